@@ -1,0 +1,55 @@
+import reactNative from '@react-native/eslint-config/flat'
+import typescript from 'typescript-eslint'
+
+// The project has no Flow.
+const base = reactNative.filter(config => !config.plugins?.['ft-flow'])
+
+/** Imports run one way: screens → hooks → client → domain ← server. */
+const forbidImports = (files, patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+})
+const server = { regex: '(^|/)server/', message: 'Only the server imports the server.' }
+const app = { regex: '(^|/)mobile/', message: 'Only the app imports the app.' }
+const screens = { regex: '(^|/)ui/', message: 'Nothing below the screens imports them.' }
+
+export default [
+  { ignores: ['dist', 'data', 'mobile/android', 'mobile/ios'] },
+  ...base,
+  {
+    plugins: { '@typescript-eslint': typescript.plugin },
+    languageOptions: { parser: typescript.parser },
+    rules: {
+      curly: 'off',
+      'no-bitwise': 'off',
+      'no-void': 'off',
+      'no-undef': 'off',
+      'react-native/no-inline-styles': 'off',
+    },
+  },
+  {
+    files: ['src/**/*.ts', 'stand-in/**/*.ts', 'mobile/App.tsx', 'mobile/{src,web}/**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  forbidImports(
+    ['src/domain/**'],
+    [server, app, { regex: '^(node:|react)', message: 'The domain is pure and runs anywhere.' }],
+  ),
+  forbidImports(['src/server/**'], [app]),
+  forbidImports(['mobile/src/**'], [server, screens]),
+  forbidImports(
+    ['mobile/src/api/http.ts', 'mobile/src/api/calls/**'],
+    [
+      server,
+      screens,
+      { regex: '^react|/(hooks|state|platform)/', message: 'The client is plain.' },
+    ],
+  ),
+  forbidImports(
+    ['mobile/src/ui/**'],
+    [server, { regex: '^axios$|/api/calls/', message: 'Screens reach the server through hooks.' }],
+  ),
+]

@@ -1,0 +1,33 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { useEffect, useState, type ReactElement } from 'react'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { persistOptionsFor, queryClient } from './src/api/query-client'
+import { watchConnection } from './src/api/watch-connection'
+import { restoreAccount, useAccount } from './src/state/account'
+import { usePreferences } from './src/state/preferences'
+import { Shell } from './src/ui/shell/Shell'
+
+export function App(): ReactElement | null {
+  const [restored, setRestored] = useState(false)
+  const userId = useAccount(account => account.user?.id)
+
+  useEffect(() => {
+    void Promise.allSettled([restoreAccount(), usePreferences.persist.rehydrate()]).then(() =>
+      setRestored(true),
+    )
+  }, [])
+  useEffect(() => (restored ? watchConnection() : undefined), [restored])
+
+  if (!restored) return null
+  return (
+    <SafeAreaProvider>
+      <PersistQueryClientProvider
+        key={userId}
+        client={queryClient}
+        persistOptions={persistOptionsFor(userId)}
+      >
+        <Shell />
+      </PersistQueryClientProvider>
+    </SafeAreaProvider>
+  )
+}

@@ -1,0 +1,16 @@
+const path = require('node:path')
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
+
+const workspace = path.resolve(__dirname, '..')
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.join(workspace, 'node_modules'), path.join(workspace, 'src/domain')],
+  resolver: {
+    resolveRequest: (context, name, platform) =>
+      context.resolveRequest(
+        context,
+        name.replace(/^@domain\//, () => path.join(workspace, 'src/domain/')),
+        platform,
+      ),
+  },
+})

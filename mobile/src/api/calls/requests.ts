@@ -1,0 +1,28 @@
+import type { List } from '@domain/api'
+import type {
+  PastSong,
+  RequestChange,
+  RequestInput,
+  SongRepeat,
+  SongRequest,
+} from '@domain/request'
+import type { Http } from '../http'
+
+export const submitRequest = (http: Http, request: RequestInput): Promise<SongRequest> =>
+  http.post('/requests', request)
+
+export const changeRequest = (
+  http: Http,
+  requestId: string,
+  change: RequestChange,
+): Promise<SongRequest> => http.patch(`/requests/${requestId}`, change)
+
+export const fetchMyRequests = async (http: Http): Promise<SongRequest[]> =>
+  (await http.get<List<SongRequest>>('/requests', { mine: 1 })).items
+
+/** Latest first, one entry a song, from every venue. */
+export const fetchPastSongs = async (http: Http): Promise<PastSong[]> =>
+  (await http.get<List<PastSong>>('/requests/history')).items
+
+export const fetchRepeats = async (http: Http, sessionId: string): Promise<SongRepeat[]> =>
+  (await http.get<List<SongRepeat>>(`/sessions/${sessionId}/repeats`)).items

@@ -1,0 +1,20 @@
+import type { Session, Tonight } from '@domain/venue'
+import type { Http } from '../http'
+
+export const fetchTonight = (http: Http, venueId: string): Promise<Tonight> =>
+  http.get(`/venues/${encodeURIComponent(venueId)}/tonight`)
+
+export const openRequests = (http: Http, venueId: string): Promise<Session> =>
+  http.post(`/venues/${venueId}/sessions`)
+
+export const openSession = (http: Http, sessionId: string): Promise<Session> =>
+  http.post(`/sessions/${sessionId}/open`)
+
+export const closeSession = (http: Http, sessionId: string): Promise<Session> =>
+  http.post(`/sessions/${sessionId}/close`)
+
+export const extendSession = (http: Http, sessionId: string): Promise<Session> =>
+  http.post(`/sessions/${sessionId}/extend`)
+
+export const setLastCall = (http: Http, sessionId: string, lastCall: boolean): Promise<Session> =>
+  http.patch(`/sessions/${sessionId}`, { lastCall })

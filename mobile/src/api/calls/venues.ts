@@ -1,0 +1,37 @@
+import type { List } from '@domain/api'
+import type { Coordinates, Night, NightsQuery, Venue, VenueInput } from '@domain/venue'
+import type { Http } from '../http'
+
+export const fetchVenue = (http: Http, venueId: string): Promise<Venue> =>
+  http.get(`/venues/${encodeURIComponent(venueId)}`)
+
+export const fetchMyVenues = async (http: Http): Promise<Venue[]> =>
+  (await http.get<List<Venue>>('/venues', { mine: 1 })).items
+
+export const fetchVenuesNear = async (
+  http: Http,
+  { lat, lng }: Coordinates,
+  radiusKm: number,
+): Promise<Venue[]> => (await http.get<List<Venue>>('/venues', { lat, lng, radiusKm })).items
+
+export const createVenue = (http: Http, venue: VenueInput): Promise<Venue> =>
+  http.post('/venues', venue)
+
+export const changeVenue = (
+  http: Http,
+  venueId: string,
+  change: Partial<VenueInput>,
+): Promise<Venue> => http.patch(`/venues/${venueId}`, change)
+
+export const deleteVenue = (http: Http, venueId: string): Promise<unknown> =>
+  http.delete(`/venues/${venueId}`)
+
+export const skipNight = (http: Http, venueId: string, date: string): Promise<Venue> =>
+  http.put(`/venues/${venueId}/skips/${date}`)
+
+export const unskipNight = (http: Http, venueId: string, date: string): Promise<Venue> =>
+  http.delete(`/venues/${venueId}/skips/${date}`)
+
+/** The next nights that some hours would give, saved or not. */
+export const previewNights = async (http: Http, query: NightsQuery): Promise<Night[]> =>
+  (await http.post<List<Night>>('/nights', query)).items

@@ -1,0 +1,16 @@
+import { log } from '../log'
+import { endAccount, useAccount } from '../state/account'
+import { noteServerTime } from '../state/clock'
+import { useConnection } from '../state/connection'
+import { createHttp, type Http, type Outcome } from './http'
+
+function learnFrom({ method, path, status, token, serverTime, tookMs }: Outcome): void {
+  useConnection.setState({ serverAnswers: status !== null })
+  if (serverTime !== null) noteServerTime(serverTime, tookMs)
+  if (status === null || status >= 400) log(`${method} ${path}: ${status ?? 'no answer'}`)
+  // A late 401 for an earlier account must not sign out the present one.
+  if (status === 401 && token && token === useAccount.getState().token) void endAccount()
+}
+
+/** The app's client: it calls the account's server with the account's token. */
+export const http: Http = createHttp(() => useAccount.getState(), learnFrom)

@@ -1,0 +1,92 @@
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios'
+import { SERVER_TIME_HEADER, type ErrorBody } from '@domain/api'
+import { SECOND } from '@domain/time'
+
+export const TIMEOUT_MS = 10 * SECOND
+
+/** Its message is fit to show a user. `status` is null when the server did not answer. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number | null,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message)
+  }
+}
+
+export const offlineError = (): ApiError =>
+  new ApiError(null, 'offline', 'The server did not answer. Check your connection and try again.')
+
+export interface Outcome {
+  method: string
+  path: string
+  /** Null when nothing came back from our server. */
+  status: number | null
+  /** The token that the call carried. */
+  token: string | null
+  serverTime: number | null
+  tookMs: number
+}
+
+export interface Http {
+  get<Reply>(path: string, query?: object): Promise<Reply>
+  post<Reply>(path: string, body?: object): Promise<Reply>
+  put<Reply>(path: string, body?: object): Promise<Reply>
+  patch<Reply>(path: string, body: object): Promise<Reply>
+  delete<Reply>(path: string): Promise<Reply>
+  /** For uploads, downloads and conditional calls. */
+  send<Reply>(call: AxiosRequestConfig): Promise<AxiosResponse<Reply>>
+}
+
+export function createHttp(
+  target: () => { serverUrl: string; token: string | null },
+  onOutcome?: (outcome: Outcome) => void,
+): Http {
+  async function send<Reply>(call: AxiosRequestConfig): Promise<AxiosResponse<Reply>> {
+    const { serverUrl, token } = target()
+    const startedAt = Date.now()
+    const response = await axios
+      .request<Reply>({
+        baseURL: serverUrl,
+        allowAbsoluteUrls: false,
+        timeout: TIMEOUT_MS,
+        validateStatus: null,
+        ...call,
+        headers: { ...call.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      })
+      .catch((error: unknown) => {
+        if (axios.isCancel(error)) throw error
+        return null
+      })
+
+    // A proxy's error page or a Wi-Fi sign-in page lacks our header, and is no answer.
+    const serverTime = Number(response?.headers[SERVER_TIME_HEADER]) || null
+    const answer = serverTime === null ? null : response
+    onOutcome?.({
+      method: call.method ?? 'GET',
+      path: call.url ?? '',
+      status: answer?.status ?? null,
+      token,
+      serverTime,
+      tookMs: Date.now() - startedAt,
+    })
+
+    if (!answer) throw offlineError()
+    if (answer.status < 400) return answer
+    const { code, message } = answer.data as Partial<ErrorBody>
+    throw new ApiError(answer.status, code ?? 'error', message ?? 'The server refused that.')
+  }
+
+  const body = async <Reply>(call: AxiosRequestConfig): Promise<Reply> =>
+    (await send<Reply>(call)).data
+
+  return {
+    send,
+    get: (url, params) => body({ method: 'GET', url, params }),
+    post: (url, data = {}) => body({ method: 'POST', url, data }),
+    put: (url, data = {}) => body({ method: 'PUT', url, data }),
+    patch: (url, data) => body({ method: 'PATCH', url, data }),
+    delete: url => body({ method: 'DELETE', url }),
+  }
+}

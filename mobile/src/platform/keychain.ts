@@ -1,0 +1,25 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain'
+
+const service = 'app.karaokerequest'
+
+/** Holds the one secret that the app has: who is signed in, and where. */
+export const keychain = {
+  async read(): Promise<string | null> {
+    const entry = await getGenericPassword({ service })
+    return entry ? entry.password : null
+  },
+  async write(secret: string): Promise<void> {
+    await setGenericPassword('account', secret, {
+      service,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    })
+  },
+  async clear(): Promise<void> {
+    await resetGenericPassword({ service })
+  },
+}

@@ -1,0 +1,2 @@
+/** A phone has every screen in its bundle, so drawing again is all the restart that it needs. */
+export function restartPage(): void {}

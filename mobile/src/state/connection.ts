@@ -1,0 +1,15 @@
+import { create } from 'zustand'
+
+interface Connection {
+  /** What the device says of its network. */
+  hasNetwork: boolean
+  /** False from a call that got no answer until the next one that gets one. */
+  serverAnswers: boolean
+}
+
+export const useConnection = create<Connection>(() => ({ hasNetwork: true, serverAnswers: true }))
+
+export const isOnline = (connection = useConnection.getState()): boolean =>
+  connection.hasNetwork && connection.serverAnswers
+
+export const useOnline = (): boolean => useConnection(isOnline)

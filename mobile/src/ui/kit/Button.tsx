@@ -1,0 +1,95 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactElement } from 'react'
+import { ActivityIndicator, StyleSheet } from 'react-native'
+import { useColors } from '../theme'
+import { RADIUS, SIZE, SPACE, type Colors } from '../tokens'
+import { Copy } from './Copy'
+import { Touchable, type TouchableProps } from './Touchable'
+
+const LOOKS = {
+  primary: { fill: 'accent', ink: 'onAccent' },
+  secondary: { fill: 'raised', ink: 'text' },
+  danger: { fill: 'dangerTint', ink: 'danger' },
+  quiet: { fill: null, ink: 'accentText' },
+  bare: { fill: null, ink: 'text' },
+} satisfies Record<string, { fill: keyof Colors | null; ink: keyof Colors }>
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string
+  look?: keyof typeof LOOKS
+  icon?: LucideIcon
+  /** For a row of actions, where a full-height button would shout. */
+  compact?: boolean
+  busy?: boolean
+}
+
+export function Button({
+  label,
+  look = 'primary',
+  icon: Icon,
+  compact,
+  busy,
+  disabled,
+  style,
+  ...touchable
+}: Props): ReactElement {
+  const colors = useColors()
+  const { fill, ink } = LOOKS[look]
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      {...touchable}
+      disabled={disabled || busy}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        fill && { backgroundColor: colors[fill] },
+        style,
+      ]}
+    >
+      {busy && <ActivityIndicator color={colors[ink]} aria-hidden />}
+      {Icon && !busy && <Icon size={SIZE.icon} color={colors[ink]} />}
+      <Copy kind={compact ? 'strong' : 'heading'} color={ink} centered style={styles.label}>
+        {label}
+      </Copy>
+    </Touchable>
+  )
+}
+
+/** A round button with an icon alone. Its label is for screen readers. */
+export function IconButton({
+  label,
+  look = 'secondary',
+  icon: Icon,
+  style,
+  ...touchable
+}: Omit<Props, 'compact' | 'busy'> & { icon: LucideIcon }): ReactElement {
+  const colors = useColors()
+  const { fill, ink } = LOOKS[look]
+  return (
+    <Touchable
+      aria-label={label}
+      {...touchable}
+      style={[styles.round, fill && { backgroundColor: colors[fill] }, style]}
+    >
+      <Icon size={SIZE.icon + SPACE.hair} color={colors[ink]} />
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+  compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.md },
+  label: { flexShrink: 1 },
+  round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+})

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react'
+import { ScrollView, View } from 'react-native'
+import { create } from 'zustand'
+import { Overlay } from '../../platform/Overlay'
+import { themed } from '../theme'
+import { RADIUS, SIZE, SPACE } from '../tokens'
+import { Button } from './Button'
+import { Copy } from './Copy'
+import { Scrim } from './Scrim'
+import { Column } from './Stack'
+
+interface Question {
+  title: string
+  message?: string
+  cancelLabel?: string
+}
+
+interface Choice<Value> {
+  label: string
+  value: Value
+  look?: 'primary' | 'secondary' | 'danger'
+}
+
+interface Asking extends Question {
+  choices: Choice<unknown>[]
+  answer(value: unknown): void
+}
+
+const useAsking = create<Asking | null>(() => null)
+
+/** Asks the user to pick one. Resolves to null if they back out. */
+export function choose<Value>(question: Question, choices: Choice<Value>[]): Promise<Value | null> {
+  useAsking.getState()?.answer(null)
+  return new Promise(resolve => {
+    const answer = (value: unknown): void => {
+      useAsking.setState(null, true)
+      resolve(value as Value | null)
+    }
+    useAsking.setState({ ...question, choices, answer }, true)
+  })
+}
+
+export async function confirm(
+  question: Question & { confirmLabel: string; destructive?: boolean },
+): Promise<boolean> {
+  const look = question.destructive ? 'danger' : 'primary'
+  return (await choose(question, [{ label: question.confirmLabel, value: true, look }])) ?? false
+}
+
+export function DialogHost(): ReactElement | null {
+  const asking = useAsking()
+  const styles = useStyles()
+  if (!asking) return null
+  const backOut = (): void => asking.answer(null)
+  return (
+    <Overlay label={asking.title} onClose={backOut}>
+      <View style={styles.centre}>
+        <Scrim onPress={backOut} />
+        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+          <Copy kind="title" role="heading" aria-level={2}>
+            {asking.title}
+          </Copy>
+          {asking.message !== undefined && <Copy color="dim">{asking.message}</Copy>}
+          <Column gap="sm">
+            {asking.choices.map(({ label, value, look = 'secondary' }) => (
+              <Button key={label} label={label} look={look} onPress={() => asking.answer(value)} />
+            ))}
+            <Button label={asking.cancelLabel ?? 'Not now'} look="bare" onPress={backOut} />
+          </Column>
+        </ScrollView>
+      </View>
+    </Overlay>
+  )
+}
+
+const useStyles = themed(colors => ({
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.gutter },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: SIZE.dialog,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.panel,
+  },
+  content: { gap: SPACE.lg, padding: SPACE.gutter },
+}))

@@ -1,0 +1,93 @@
+import { createContext, useContext, useState, type ComponentType, type ReactElement } from 'react'
+import { TextInput, type TextInputProps } from 'react-native'
+import { themed, useColors } from '../theme'
+import { RADIUS, SIZE, SPACE, TYPE } from '../tokens'
+import { Copy } from './Copy'
+import { Column, Row } from './Stack'
+
+/** A sheet swaps in its own input, so that it can keep clear of the keyboard. */
+export const InputComponent = createContext<ComponentType<TextInputProps>>(TextInput)
+
+/** The bare box. It needs an `aria-label`. */
+export function Input({
+  invalid,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextInputProps & { invalid?: boolean }): ReactElement {
+  const Component = useContext(InputComponent)
+  const styles = useStyles()
+  const colors = useColors()
+  const [focused, setFocused] = useState(false)
+  return (
+    <Component
+      placeholderTextColor={colors.dim}
+      selectionColor={colors.accent}
+      aria-invalid={invalid}
+      {...input}
+      onFocus={event => {
+        setFocused(true)
+        onFocus?.(event)
+      }}
+      onBlur={event => {
+        setFocused(false)
+        onBlur?.(event)
+      }}
+      style={[styles.input, invalid && styles.invalid, focused && styles.focused, style]}
+    />
+  )
+}
+
+interface Props extends TextInputProps {
+  label: string
+  error?: string | false | null
+  hint?: string
+  /** Shows "12/140" beside the label. It needs `maxLength`. */
+  counted?: boolean
+}
+
+export function Field({ label, error, hint, counted, ...input }: Props): ReactElement {
+  return (
+    <Column gap="xs">
+      <Row>
+        <Copy kind="strong" style={{ flex: 1 }}>
+          {label}
+        </Copy>
+        {counted && (
+          <Copy kind="detail" color="dim">
+            {input.value?.length ?? 0}/{input.maxLength}
+          </Copy>
+        )}
+      </Row>
+      <Input aria-label={label} invalid={Boolean(error)} {...input} />
+      {error ? (
+        <Copy kind="detail" color="danger" role="alert">
+          {error}
+        </Copy>
+      ) : (
+        hint !== undefined && (
+          <Copy kind="detail" color="dim">
+            {hint}
+          </Copy>
+        )
+      )}
+    </Column>
+  )
+}
+
+const useStyles = themed(colors => ({
+  input: {
+    minHeight: SIZE.button,
+    paddingHorizontal: SPACE.md + SPACE.hair,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.panel,
+    color: colors.text,
+    fontSize: TYPE.body.fontSize,
+  },
+  focused: { borderColor: colors.accentText, boxShadow: `0 0 0 1px ${colors.accentText}` },
+  invalid: { borderColor: colors.danger },
+}))

@@ -1,0 +1,120 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import Menu from 'lucide-react-native/icons/menu'
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import type { ReactElement, ReactNode } from 'react'
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useOnline } from '../../state/connection'
+import { openSideMenu } from '../shell/side-menu-state'
+import { themed } from '../theme'
+import { SIZE, SPACE } from '../tokens'
+import { IconButton } from './Button'
+import { Copy } from './Copy'
+import { Glow } from './Glow'
+import { Notice } from './Notice'
+import { Column, Row } from './Stack'
+
+interface Props {
+  title: string
+  subtitle?: string
+  /** Icon buttons beside the menu. */
+  actions?: ReactNode
+  /** Stays at the bottom, under the thumb: the screen's main action. */
+  footer?: ReactNode
+  /** False gives the children the whole body, with no gutter: for a list or a map. */
+  scrolls?: boolean
+  /** Lets a large window use more than one column. */
+  wide?: boolean
+  refreshControl?: ScrollViewProps['refreshControl']
+  children: ReactNode
+}
+
+/** The frame of every screen: title, way back, menu, Offline banner and safe areas. */
+export function Screen({ title, subtitle, scrolls = true, ...props }: Props): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const online = useOnline()
+  const navigation = useNavigation()
+  const { key } = useRoute()
+  const isFirst = useNavigationState(state => state.routes[0].key === key)
+  const column = [styles.column, props.wide && styles.wide]
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <Glow />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Row gap="xs" style={[column, styles.header, isFirst && styles.firstHeader]}>
+          {!isFirst && (
+            <IconButton label="Back" icon={ChevronLeft} look="bare" onPress={navigation.goBack} />
+          )}
+          <Column grow style={styles.titles}>
+            <Copy kind="title" role="heading" aria-level={1} numberOfLines={2}>
+              {title}
+            </Copy>
+            {subtitle !== undefined && (
+              <Copy kind="detail" color="dim" numberOfLines={2}>
+                {subtitle}
+              </Copy>
+            )}
+          </Column>
+          {props.actions}
+          <IconButton label="Menu" icon={Menu} look="bare" onPress={openSideMenu} />
+        </Row>
+        {!online && (
+          <View style={[column, styles.banner]}>
+            <Notice
+              tone="danger"
+              icon={WifiOff}
+              title="Offline"
+              message="Showing what was last saved. Nothing can be sent until you are back."
+            />
+          </View>
+        )}
+        {scrolls ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={props.refreshControl}
+            contentContainerStyle={[column, styles.content]}
+          >
+            {props.children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{props.children}</View>
+        )}
+        {props.footer ? (
+          <View style={styles.footer}>
+            <Column gap="sm" style={[column, styles.footerContent]}>
+              {props.footer}
+            </Column>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  )
+}
+
+const useStyles = themed(colors => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
+  wide: { maxWidth: SIZE.page },
+  header: { paddingLeft: SPACE.sm, paddingRight: SPACE.md, paddingVertical: SPACE.md },
+  firstHeader: { paddingLeft: SPACE.gutter },
+  titles: { gap: 0 },
+  banner: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.md },
+  content: { flexGrow: 1, gap: SPACE.lg, padding: SPACE.gutter, paddingTop: SPACE.xs },
+  footer: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.ground },
+  footerContent: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.md },
+}))

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useColors } from '../theme'
+
+/** Dims what is behind an overlay. It takes no focus: every overlay has its own way out. */
+export function Scrim({ onPress }: { onPress(): void }): ReactElement {
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+      style={[StyleSheet.absoluteFill, { backgroundColor: useColors().scrim }]}
+    />
+  )
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { themed } from '../theme'
+import { RADIUS, SPACE } from '../tokens'
+import { Copy } from './Copy'
+import { Touchable } from './Touchable'
+
+interface Props<Value> {
+  label: string
+  options: readonly { value: Value; label: string }[]
+  value: Value
+  onChange(value: Value): void
+}
+
+/** One choice among a few, the chosen one filled with the accent. */
+export function Segments<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+  const styles = useStyles()
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => (
+        <Touchable
+          key={String(option.value)}
+          role="radio"
+          aria-label={option.label}
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, option.value === value && styles.chosen]}
+        >
+          <Copy kind="strong" color={option.value === value ? 'onAccent' : 'dim'} centered>
+            {option.label}
+          </Copy>
+        </Touchable>
+      ))}
+    </View>
+  )
+}
+
+const useStyles = themed(colors => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: SPACE.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.panel,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+  chosen: { backgroundColor: colors.accent },
+}))

@@ -1,0 +1,51 @@
+import { useEffect, type ReactElement } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { create } from 'zustand'
+import { SECOND } from '@domain/time'
+import { themed } from '../theme'
+import { RADIUS, SIZE, SPACE } from '../tokens'
+import { Copy } from './Copy'
+
+const SHOWN_FOR = 3.5 * SECOND
+
+const useToast = create<{ message: string } | null>(() => null)
+
+/** Says that something worked. An error belongs in a Notice, which stays. */
+export function toast(message: string): void {
+  useToast.setState({ message }, true)
+  AccessibilityInfo.announceForAccessibility(message)
+}
+
+export function ToastHost(): ReactElement | null {
+  const shown = useToast()
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  useEffect(() => {
+    const timer = setTimeout(() => useToast.setState(null, true), SHOWN_FOR)
+    return () => clearTimeout(timer)
+  }, [shown])
+
+  if (!shown) return null
+  return (
+    <View role="status" style={[styles.toast, { marginBottom: insets.bottom }]}>
+      <Copy kind="strong" color="ground" centered>
+        {shown.message}
+      </Copy>
+    </View>
+  )
+}
+
+const useStyles = themed(colors => ({
+  toast: {
+    position: 'absolute',
+    bottom: SIZE.button + 2 * SPACE.gutter,
+    alignSelf: 'center',
+    maxWidth: '88%',
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+}))

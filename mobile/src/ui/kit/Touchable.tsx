@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react'
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import { useOnline } from '../../state/connection'
+import { OPACITY, SIZE } from '../tokens'
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>
+  /** It changes something on the server, so it is disabled while offline. */
+  writes?: boolean
+}
+
+/** The base of everything that is tapped: a role, a thumb-sized target and a pressed look. */
+export function Touchable({ writes, disabled, style, ...pressable }: TouchableProps): ReactElement {
+  const online = useOnline()
+  const off = Boolean(disabled || (writes && !online))
+  return (
+    <Pressable
+      role="button"
+      {...pressable}
+      disabled={off}
+      aria-disabled={off}
+      style={({ pressed }) => [
+        { minHeight: SIZE.target, minWidth: SIZE.target },
+        style,
+        pressed && { opacity: OPACITY.pressed },
+        off && { opacity: OPACITY.disabled },
+      ]}
+    />
+  )
+}

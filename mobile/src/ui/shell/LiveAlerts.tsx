@@ -1,0 +1,3 @@
+export function LiveAlerts(): null {
+  return null
+}

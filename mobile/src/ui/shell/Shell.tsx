@@ -1,0 +1,42 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { useMemo, type ReactElement } from 'react'
+import { StatusBar, View } from 'react-native'
+import { DialogHost } from '../kit/Dialog'
+import { ToastHost } from '../kit/Toast'
+import { useColors, useScheme } from '../theme'
+import { linking } from './linking'
+import { LiveAlerts } from './LiveAlerts'
+import { Navigator } from './Navigator'
+import { navigationRef } from './routes'
+import { SideMenu } from './SideMenu'
+
+/** The up-next alert owns the tab's title. */
+const FIXED_TITLE = { enabled: false }
+
+/** The screens, and what lies over all of them. It is mounted afresh for each account. */
+export function Shell(): ReactElement {
+  const scheme = useScheme()
+  const colors = useColors()
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme
+    return { ...base, colors: { ...base.colors, background: colors.ground } }
+  }, [scheme, colors])
+
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.ground }}>
+      <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        linking={linking}
+        documentTitle={FIXED_TITLE}
+      >
+        <Navigator />
+      </NavigationContainer>
+      <SideMenu />
+      <LiveAlerts />
+      <ToastHost />
+      <DialogHost />
+    </View>
+  )
+}

@@ -1,0 +1,168 @@
+import type { LucideIcon } from 'lucide-react-native'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import CreditCard from 'lucide-react-native/icons/credit-card'
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
+import ListMusic from 'lucide-react-native/icons/list-music'
+import LogIn from 'lucide-react-native/icons/log-in'
+import LogOut from 'lucide-react-native/icons/log-out'
+import MapIcon from 'lucide-react-native/icons/map'
+import Settings from 'lucide-react-native/icons/settings'
+import Store from 'lucide-react-native/icons/store'
+import X from 'lucide-react-native/icons/x'
+import { useEffect, useState, type ReactElement } from 'react'
+import { Animated, Platform, ScrollView } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import type { User } from '@domain/account'
+import { Overlay } from '../../platform/Overlay'
+import { useAccount } from '../../state/account'
+import { askToSignOut } from '../account/sign-out'
+import { IconButton } from '../kit/Button'
+import { Copy } from '../kit/Copy'
+import { Logo } from '../kit/Logo'
+import { Scrim } from '../kit/Scrim'
+import { Column, Row } from '../kit/Stack'
+import { Touchable } from '../kit/Touchable'
+import { themed, useColors } from '../theme'
+import { MOTION_MS, RADIUS, SIZE, SPACE } from '../tokens'
+import { homeOf, navigationRef, type Routes } from './routes'
+import { closeSideMenu, useSideMenuOpen } from './side-menu-state'
+
+type Destination = [label: string, icon: LucideIcon, route: keyof Routes]
+
+const SETTINGS: Destination = ['Settings', Settings, 'Settings']
+const FOR_PATRONS: Destination[] = [
+  ['Map', MapIcon, 'Map'],
+  ['My Requests', ListMusic, 'MyRequests'],
+]
+const FOR_HOSTS: Destination[] = [
+  ['Dashboard', LayoutDashboard, 'Dashboard'],
+  ['Venues', Store, 'Venues'],
+  ['Songbooks', BookOpen, 'Songbook'],
+  ['Subscription', CreditCard, 'Subscription'],
+]
+
+function destinationsFor(user: User | null): Destination[] {
+  if (!user) return [['Sign in', LogIn, 'Welcome'], SETTINGS]
+  return [...(user.role === 'host' ? FOR_HOSTS : []), ...FOR_PATRONS, SETTINGS]
+}
+
+export function SideMenu(): ReactElement | null {
+  return useSideMenuOpen() ? <OpenMenu /> : null
+}
+
+function OpenMenu(): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const user = useAccount(account => account.user)
+  const current = navigationRef.getCurrentRoute()?.name
+  const [slide] = useState(() => new Animated.Value(SIZE.menu))
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web'
+    Animated.timing(slide, { toValue: 0, duration: MOTION_MS, useNativeDriver }).start()
+  }, [slide])
+
+  function go(name: keyof Routes): void {
+    closeSideMenu()
+    if (name === current) return
+    // Back from any of these leads home, so the stack never piles up.
+    const home = homeOf(user)
+    const key = navigationRef.getRootState()?.routes.find(route => route.name === home)?.key
+    const under = { name: home, key }
+    navigationRef.reset({ routes: name === home ? [under] : [under, { name }] })
+  }
+
+  return (
+    <Overlay label="Menu" onClose={closeSideMenu}>
+      <Scrim onPress={closeSideMenu} />
+      <Animated.View
+        style={[
+          styles.panel,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+          { transform: [{ translateX: slide }] },
+        ]}
+      >
+        <ScrollView contentContainerStyle={styles.items}>
+          <Row style={styles.who}>
+            <Logo size={SIZE.target} />
+            <Column gap="hair" grow>
+              <Copy kind="heading" numberOfLines={2}>
+                {user?.displayName ?? 'Karaoke Request'}
+              </Copy>
+              <Copy kind="detail" color="dim" numberOfLines={1}>
+                {user ? (user.email ?? 'Singer') : 'Not signed in'}
+              </Copy>
+            </Column>
+            <IconButton label="Close menu" icon={X} look="bare" onPress={closeSideMenu} />
+          </Row>
+          {destinationsFor(user).map(([label, icon, route]) => (
+            <MenuItem
+              key={route}
+              label={label}
+              icon={icon}
+              current={route === current}
+              onPress={() => go(route)}
+            />
+          ))}
+          <Column grow />
+          {user && (
+            <MenuItem
+              label="Sign out"
+              icon={LogOut}
+              onPress={() => {
+                closeSideMenu()
+                void askToSignOut(user)
+              }}
+            />
+          )}
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
+  )
+}
+
+interface ItemProps {
+  label: string
+  icon: LucideIcon
+  current?: boolean
+  onPress(): void
+}
+
+function MenuItem({ label, icon: Icon, current, onPress }: ItemProps): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.item, current && styles.current]}
+    >
+      <Icon size={SIZE.icon} color={current ? colors.accentText : colors.dim} />
+      <Copy kind="heading" color={current ? 'accentText' : 'text'}>
+        {label}
+      </Copy>
+    </Touchable>
+  )
+}
+
+const useStyles = themed(colors => ({
+  panel: {
+    flex: 1,
+    alignSelf: 'flex-end',
+    width: SIZE.menu,
+    maxWidth: '88%',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderBottomLeftRadius: RADIUS.sheet,
+    backgroundColor: colors.panel,
+  },
+  items: { flexGrow: 1, gap: SPACE.hair, padding: SPACE.md },
+  who: { paddingLeft: SPACE.sm, paddingBottom: SPACE.lg },
+  item: {
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.control,
+  },
+  current: { backgroundColor: colors.accentTint },
+}))

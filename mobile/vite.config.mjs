@@ -1,0 +1,68 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { fileURLToPath } from 'node:url'
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib'
+import babel from '@babel/core'
+import react from '@vitejs/plugin-react'
+import { defineConfig } from 'vite'
+
+const fromHere = path => fileURLToPath(new URL(path, import.meta.url))
+const OUT_DIR = fromHere('../dist/app')
+const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json']
+const USES_WORKLETS = /worklet|reanimated|gesture-handler|@gorhom/
+
+/** Reanimated finds a hook's dependencies through its Babel plugin, on the web too. */
+const worklets = () => ({
+  name: 'worklets',
+  enforce: 'pre',
+  async transform(code, filename) {
+    const telltale = filename.includes('node_modules') ? filename : code
+    if (!/\.[jt]sx?$/.test(filename) || !USES_WORKLETS.test(telltale)) return null
+    if (!/['"]worklet['"]|useAnimated|useDerivedValue|Gesture\b|withTiming|withSpring/.test(code)) {
+      return null
+    }
+    const result = await babel.transformAsync(code, {
+      filename,
+      babelrc: false,
+      configFile: false,
+      parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'] },
+      plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+    })
+    return { code: result.code, map: null }
+  },
+})
+
+/** The server sends these as they are, so it never compresses an asset while serving. */
+const precompress = () => ({
+  name: 'precompress',
+  writeBundle() {
+    const params = { [constants.BROTLI_PARAM_QUALITY]: Number(process.env.BROTLI_QUALITY ?? 11) }
+    for (const name of readdirSync(join(OUT_DIR, 'assets'))) {
+      if (!/\.(js|css|json)$/.test(name)) continue
+      const path = join(OUT_DIR, 'assets', name)
+      const bytes = readFileSync(path)
+      writeFileSync(`${path}.br`, brotliCompressSync(bytes, { params }))
+      writeFileSync(`${path}.gz`, gzipSync(bytes))
+    }
+  },
+})
+
+export default defineConfig({
+  root: fromHere('web'),
+  base: '/app/',
+  plugins: [worklets(), react(), precompress()],
+  define: { global: 'globalThis', __DEV__: 'false' },
+  resolve: {
+    extensions: EXTENSIONS,
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: '@domain', replacement: fromHere('../src/domain') },
+    ],
+  },
+  build: {
+    outDir: OUT_DIR,
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 1000,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
+})

@@ -1,0 +1,33 @@
+// Builds the server into dist/server and the browser app into dist/app.
+import { readdirSync, rmSync, statSync } from 'node:fs'
+import { join } from 'node:path'
+import * as esbuild from 'esbuild'
+import * as vite from 'vite'
+
+const CLI = 'dist/server/cli.js'
+const modified = path => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0
+
+function isCurrent() {
+  const sources = ['src', 'mobile/src', 'mobile/web'].flatMap(folder =>
+    readdirSync(folder, { recursive: true }).map(name => join(folder, name)),
+  )
+  const built = Math.min(modified(CLI), modified('dist/app/index.html'))
+  return [...sources, 'mobile/App.tsx', 'mobile/vite.config.mjs', 'package-lock.json'].every(
+    path => modified(path) < built,
+  )
+}
+
+if (!(process.argv.includes('--if-stale') && isCurrent())) {
+  rmSync('dist/server', { recursive: true, force: true })
+  await vite.build({ configFile: 'mobile/vite.config.mjs', logLevel: 'warn' })
+  await esbuild.build({
+    entryPoints: { cli: 'src/server/cli/main.ts' },
+    outdir: 'dist/server',
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    packages: 'external',
+  })
+}

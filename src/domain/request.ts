@@ -1,0 +1,140 @@
+import type { Instant } from './time'
+
+export const MAX_KEY_CHANGE = 6
+export const MAX_NOTE_LENGTH = 140
+export const MAX_WAITING_REQUESTS = 3
+
+export const REQUEST_STATUSES = [
+  'pending',
+  'accepted',
+  'rejected',
+  'upnext',
+  'sung',
+  'cancelled',
+] as const
+export type RequestStatus = (typeof REQUEST_STATUSES)[number]
+
+const TRANSITIONS: Record<RequestStatus, readonly RequestStatus[]> = {
+  pending: ['accepted', 'rejected', 'cancelled'],
+  accepted: ['upnext', 'cancelled', 'rejected'],
+  upnext: ['sung', 'cancelled'],
+  rejected: [],
+  sung: [],
+  cancelled: [],
+}
+
+export const canBecome = (from: RequestStatus, to: RequestStatus): boolean =>
+  TRANSITIONS[from].includes(to)
+
+/** These count towards the limit, and their key and note can still change. */
+export const WAITING_STATUSES: readonly RequestStatus[] = ['pending', 'accepted']
+export const isWaiting = (status: RequestStatus): boolean => WAITING_STATUSES.includes(status)
+
+export const isLive = (status: RequestStatus): boolean => isWaiting(status) || status === 'upnext'
+
+export const canPutBack = (status: RequestStatus): boolean =>
+  status === 'rejected' || status === 'cancelled' || status === 'upnext'
+
+export type CallAnswer = 'coming' | 'declined'
+
+/** The latest time that a singer was called, and what came of it. */
+export interface Call {
+  calledAt: Instant
+  /** When one of the singer's devices said that it had the call. */
+  deliveredAt: Instant | null
+  answer: CallAnswer | null
+}
+
+export type CancelledBy = 'patron' | 'host' | 'close'
+
+export interface SongRequest {
+  id: string
+  sessionId: string
+  venueId: string
+  venueName: string
+  /** The account, or for a walk-up an id that follows the name through the night. */
+  patronId: string
+  walkUp: boolean
+  singerName: string
+  songId: string
+  songSnapshot: { artist: string; title: string; code: string | null }
+  keyChange: number
+  note: string
+  status: RequestStatus
+  position: number | null
+  rejectReason: string | null
+  cancelledBy: CancelledBy | null
+  isNewSong: boolean
+  createdAt: Instant
+  updatedAt: Instant
+  /** What the patron first asked for, when the key or note differs from it now. */
+  changedFrom: { keyChange: number; note: string } | null
+  /** For a waiting request: another one for this song is in the queue, or was sung, tonight. */
+  repeat: 'queued' | 'sung' | null
+  /** For an accepted request: when the singer can expect the call, at tonight's pace. */
+  expectedAt: Instant | null
+  call: Call | null
+}
+
+export interface RequestInput {
+  /** Made by the client, so that a retry makes no second request. */
+  id: string
+  sessionId: string
+  songId: string
+  keyChange: number
+  note: string
+  /** Left out, it is the account's display name. */
+  singerName?: string
+}
+
+export interface RequestChange {
+  status?: RequestStatus
+  reason?: string | null
+  position?: number
+  keyChange?: number
+  note?: string
+}
+
+export interface PutBackInput {
+  /** The id of the new request, made by the client. */
+  id: string
+  /** Left out, the end of the queue. */
+  position?: number
+}
+
+export interface NotifyNextInput {
+  sessionId: string
+  /** The request that the host's screen showed on top. */
+  requestId?: string
+  /** The up-next request to mark sung in the same step. */
+  sungRequestId?: string
+}
+
+export interface Singer {
+  patronId: string
+  singerName: string
+  walkUp: boolean
+  requestCount: number
+  sungCount: number
+}
+
+/** A song that a patron has asked for before, with the key of the latest time. */
+export interface PastSong {
+  songId: string
+  artist: string
+  title: string
+  keyChange: number
+  requestedAt: Instant
+}
+
+export interface BlockedPatron {
+  patronId: string
+  singerName: string
+  blockedAt: Instant
+}
+
+/** A song that is in tonight's queue, or was sung tonight. */
+export interface SongRepeat {
+  songId: string
+  repeat: 'queued' | 'sung'
+}

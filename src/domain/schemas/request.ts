@@ -1,0 +1,58 @@
+import Joi from 'joi'
+import { MAX_NAME_LENGTH } from '../account'
+import {
+  MAX_KEY_CHANGE,
+  MAX_NOTE_LENGTH,
+  REQUEST_STATUSES,
+  type NotifyNextInput,
+  type PutBackInput,
+  type RequestChange,
+  type RequestInput,
+} from '../request'
+import { identifier, typedText } from './common'
+
+const keyChange = Joi.number()
+  .integer()
+  .min(-MAX_KEY_CHANGE)
+  .max(MAX_KEY_CHANGE)
+  .label('Key change')
+const note = typedText(MAX_NOTE_LENGTH).allow('').label('Note')
+const singerName = typedText(MAX_NAME_LENGTH).label('Singer name')
+const position = Joi.number().integer().min(1).label('Position')
+const clientId = Joi.string().uuid({ wrapper: false, separator: '-' }).required()
+
+export const requestSchema = Joi.object<RequestInput, true>({
+  id: clientId,
+  sessionId: identifier().required(),
+  songId: identifier().required(),
+  keyChange: keyChange.default(0),
+  note: note.empty(null).default(''),
+  singerName,
+})
+
+export const walkUpSchema = requestSchema.keys({
+  singerName: singerName.required(),
+}) as Joi.ObjectSchema<Required<RequestInput>>
+
+export const requestChangeSchema = Joi.object<RequestChange, true>({
+  status: Joi.string()
+    .valid(...REQUEST_STATUSES)
+    .label('Status'),
+  reason: typedText(MAX_NOTE_LENGTH).allow('', null).label('Reason'),
+  position,
+  keyChange,
+  note,
+})
+
+export const putBackSchema = Joi.object<PutBackInput, true>({ id: clientId, position })
+
+export const reorderSchema = Joi.object<{ sessionId: string; requestIds: string[] }, true>({
+  sessionId: identifier().required(),
+  requestIds: Joi.array().items(identifier()).unique().required(),
+})
+
+export const notifyNextSchema = Joi.object<NotifyNextInput, true>({
+  sessionId: identifier().required(),
+  requestId: identifier(),
+  sungRequestId: identifier(),
+})

@@ -1,0 +1,60 @@
+import Joi from 'joi'
+import {
+  MAX_OPEN_OFFSET,
+  MAX_VENUE_NAME_LENGTH,
+  MIN_OPEN_OFFSET,
+  type NightsQuery,
+  type Slot,
+  type VenueInput,
+} from '../venue'
+import { typedText } from './common'
+
+const MAX_SLOTS = 70
+
+const time = Joi.string()
+  .pattern(/^([01]\d|2[0-3]):[0-5]\d$/)
+  .required()
+  .messages({ 'string.pattern.base': '{{#label}} must be a time such as 20:00.' })
+
+const slot = Joi.object<Slot, true>({
+  weekday: Joi.number().integer().min(1).max(7).required().label('Weekday'),
+  start: time.label('Start'),
+  end: time.label('End'),
+})
+
+export const latitude = Joi.number().min(-90).max(90).unsafe().label('Latitude')
+export const longitude = Joi.number().min(-180).max(180).unsafe().label('Longitude')
+
+const fields = {
+  name: typedText(MAX_VENUE_NAME_LENGTH).label('Name'),
+  addressText: typedText(200).allow('').label('Address'),
+  lat: latitude,
+  lng: longitude,
+  timezone: typedText(64).label('Time zone'),
+  requestOpenOffsetMin: Joi.number()
+    .integer()
+    .min(MIN_OPEN_OFFSET)
+    .max(MAX_OPEN_OFFSET)
+    .label('Request-open offset'),
+  active: Joi.boolean().label('Active'),
+  hours: Joi.array().items(slot).max(MAX_SLOTS).label('Hours'),
+}
+
+/** How the slots fit together is checked by `slotProblems`, which can name each one. */
+export const venueSchema = Joi.object<VenueInput, true>({
+  ...fields,
+  name: fields.name.required(),
+  addressText: fields.addressText.default(''),
+  lat: latitude.required(),
+  lng: longitude.required(),
+  requestOpenOffsetMin: fields.requestOpenOffsetMin.default(0),
+  hours: fields.hours.default([]),
+})
+
+export const venueChangeSchema = Joi.object<Partial<VenueInput>, true>(fields)
+
+export const nightsQuerySchema = Joi.object<NightsQuery, true>({
+  timezone: fields.timezone.required(),
+  requestOpenOffsetMin: fields.requestOpenOffsetMin.required(),
+  hours: fields.hours.required(),
+})

@@ -1,0 +1,38 @@
+import { weekdayName } from './time'
+import type { Slot } from './venue'
+
+export const MINUTES_A_DAY = 24 * 60
+const MINUTES_A_WEEK = 7 * MINUTES_A_DAY
+
+export const minuteOfDay = (time: string): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3))
+
+export const crossesMidnight = (slot: Slot): boolean => slot.end < slot.start
+
+export const slotMinutes = (slot: Slot): number =>
+  (minuteOfDay(slot.end) - minuteOfDay(slot.start) + MINUTES_A_DAY) % MINUTES_A_DAY
+
+export const minuteOfWeek = (slot: Slot): number =>
+  (slot.weekday - 1) * MINUTES_A_DAY + minuteOfDay(slot.start)
+
+/** "Friday 20:00–01:00". */
+export const describeSlot = (slot: Slot): string =>
+  `${weekdayName(slot.weekday)} ${slot.start}–${slot.end}`
+
+export const inWeekOrder = <Item extends Slot>(slots: Item[]): Item[] =>
+  [...slots].sort((first, second) => minuteOfWeek(first) - minuteOfWeek(second))
+
+const startsDuring = (slot: Slot, other: Slot): boolean =>
+  (minuteOfWeek(slot) - minuteOfWeek(other) + MINUTES_A_WEEK) % MINUTES_A_WEEK < slotMinutes(other)
+
+/** For each slot, why it cannot stand, or null. */
+export function slotProblems(slots: Slot[], openOffsetMin: number): (string | null)[] {
+  return slots.map((slot, index) => {
+    if (slot.start === slot.end) return `${describeSlot(slot)} starts and ends at the same time.`
+    if (openOffsetMin >= slotMinutes(slot)) {
+      return `${describeSlot(slot)} would end before requests open. Open requests earlier.`
+    }
+    const other = slots.find((candidate, at) => at !== index && startsDuring(slot, candidate))
+    return other ? `${describeSlot(slot)} overlaps ${describeSlot(other)}.` : null
+  })
+}

@@ -1,0 +1,35 @@
+import { DAY, type Instant } from './time'
+
+export const MAX_SONG_TEXT_LENGTH = 300
+export const MAX_BOOK_SONGS = 500_000
+export const MAX_IMPORT_ROWS = 20_000
+export const NEW_SONG_PERIOD = 14 * DAY
+
+export interface SongInput {
+  artist: string
+  title: string
+  code?: string | null
+}
+
+export interface Song extends Required<SongInput> {
+  id: string
+  songbookId: string
+  addedAt: Instant
+  searchKey: string
+}
+
+export const isNewSong = (addedAt: number, now: number): boolean => now - addedAt <= NEW_SONG_PERIOD
+
+const NUMBER_DIGITS = 8
+
+/**
+ * A song's UUID is its songbook's UUID with the song's number as the last eight digits, so a
+ * download carries one small number a song. Every songbook's id ends in eight zeros.
+ */
+export const songIdOf = (songbookId: string, songNumber: number): string =>
+  songbookId.slice(0, -NUMBER_DIGITS) + songNumber.toString(16).padStart(NUMBER_DIGITS, '0')
+
+export const splitSongId = (songId: string): { songbookId: string; songNumber: number } => ({
+  songbookId: songIdOf(songId, 0),
+  songNumber: parseInt(songId.slice(-NUMBER_DIGITS), 16),
+})

@@ -1,0 +1,42 @@
+import { calendarDate, clockTime, DAY, weekdayName, weekdayOf } from './time'
+import type { Session, Venue } from './venue'
+
+export interface VenueStatus {
+  kind: 'open' | 'soon' | 'closed'
+  /** "Requests open", "Opens at 19:30" or "Closed". */
+  label: string
+  /** More to say about a closed venue, such as "Next: Friday at 19:30". */
+  detail: string | null
+}
+
+/** Whether requests are taken at `now`, even when the session was fetched before it opened. */
+export const takesRequests = (session: Session, now: number): boolean =>
+  !session.lastCall &&
+  now < Date.parse(session.closesAt) &&
+  (session.state === 'open' ||
+    (session.state === 'scheduled' && now >= Date.parse(session.opensAt)))
+
+const closed = (detail: string | null): VenueStatus => ({ kind: 'closed', label: 'Closed', detail })
+
+export function venueStatus(
+  { session, utcOffsetMin, skippedDates }: Pick<Venue, 'session' | 'utcOffsetMin' | 'skippedDates'>,
+  now: number,
+): VenueStatus {
+  const today = calendarDate(now, utcOffsetMin)
+  const nightOff = skippedDates.includes(today) ? 'No karaoke tonight' : null
+  if (!session) return closed(nightOff)
+  if (takesRequests(session, now)) return { kind: 'open', label: 'Requests open', detail: null }
+  if (now >= Date.parse(session.closesAt)) return closed(null)
+  if (session.state === 'open') return closed('Last call: the queue is being sung out')
+
+  const opensAt = Date.parse(session.opensAt)
+  const time = clockTime(session.opensAt, session.opensUtcOffsetMin)
+  const day = calendarDate(opensAt, session.opensUtcOffsetMin)
+  // A night that opens just after midnight is still "tonight" to someone who is out.
+  if (day === today || opensAt - now < DAY / 4) {
+    return { kind: 'soon', label: `Opens at ${time}`, detail: null }
+  }
+  const dayName = opensAt - now < 7 * DAY ? weekdayName(weekdayOf(day)) : day
+  const next = `Next: ${dayName} at ${time}`
+  return closed(nightOff ? `${nightOff}. ${next}` : next)
+}

@@ -1,0 +1,3 @@
+export interface AccountSettings {}
+
+export const DEFAULT_ACCOUNT_SETTINGS: AccountSettings = {}

@@ -1,0 +1,46 @@
+import { hash, randomBytes } from 'node:crypto'
+import { DAY } from '@domain/time'
+import type { Command, Context } from '../context'
+import type { UserRow } from './tables'
+
+const IDLE_LIFETIME = 90 * DAY
+
+export interface Caller extends UserRow {
+  tokenHash: string
+}
+
+export const newSecret = (): string => randomBytes(32).toString('base64url')
+
+/** A secret is random and long, so a fast hash is enough to keep it useless at rest. */
+export const hashSecret = (secret: string): string => hash('sha256', secret, 'base64url')
+
+export async function issueToken({ db, now }: Command, userId: string): Promise<string> {
+  const token = newSecret()
+  await db
+    .insertInto('tokens')
+    .values({ hash: hashSecret(token), userId, lastUsedAt: now })
+    .execute()
+  return token
+}
+
+export async function findCaller(context: Context, token: string): Promise<Caller | undefined> {
+  const tokenHash = hashSecret(token)
+  const found = await context.db
+    .selectFrom('tokens')
+    .innerJoin('users', 'users.id', 'tokens.userId')
+    .selectAll('users')
+    .select(['tokens.hash as tokenHash', 'tokens.lastUsedAt'])
+    .where('tokens.hash', '=', tokenHash)
+    .executeTakeFirst()
+  if (!found) return undefined
+
+  const idleFor = context.now() - found.lastUsedAt
+  if (idleFor >= IDLE_LIFETIME) return undefined
+  // Once a day is close enough, and keeps reads from writing.
+  if (idleFor >= DAY) {
+    await context.command(({ db, now }) =>
+      db.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', tokenHash).execute(),
+    )
+  }
+  return found
+}

@@ -1,0 +1,24 @@
+/** An answer that is no fault of the server. Its message is fit to show a user. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message)
+  }
+}
+
+export const badInput = (message: string, code = 'bad_input'): Refusal =>
+  new Refusal(400, code, message)
+
+export const signedOut = (): Refusal => new Refusal(401, 'signed_out', 'Please sign in again.')
+
+export const forbidden = (message: string, code = 'forbidden'): Refusal =>
+  new Refusal(403, code, message)
+
+/** Also for what belongs to someone else, so that ids cannot be probed. */
+export const notFound = (thing: string): Refusal =>
+  new Refusal(404, 'not_found', `That ${thing} was not found.`)
+
+export const conflict = (code: string, message: string): Refusal => new Refusal(409, code, message)

@@ -1,0 +1,44 @@
+import type { CallAnswer, CancelledBy, RequestStatus } from '@domain/request'
+import type { Flag } from '../db/flag'
+
+export interface RequestRow {
+  id: string
+  sessionId: string
+  /** Counts up within the session. Times can tie, or run backwards when a clock is set. */
+  arrival: number
+  patronId: string
+  /** Null for a walk-up. */
+  accountId: string | null
+  singerName: string
+  songId: string
+  artist: string
+  title: string
+  code: string | null
+  isNewSong: Flag
+  keyChange: number
+  note: string
+  /** As first submitted: a retry is compared with these, and the host is shown a change. */
+  firstKeyChange: number
+  firstNote: string
+  status: RequestStatus
+  position: number | null
+  /** Where it stood when a close cancelled it, so that the queue can be put back. */
+  positionAtClose: number | null
+  rejectReason: string | null
+  cancelledBy: CancelledBy | null
+  /** The request that Put back made from this one, which lists show in its place. */
+  replacedBy: string | null
+  /** When it became up next. */
+  turnAt: number | null
+  /** The latest call, which Call again moves. */
+  calledAt: number | null
+  deliveredAt: number | null
+  answer: CallAnswer | null
+  createdAt: number
+  updatedAt: number
+}
+
+export interface RequestTables {
+  requests: RequestRow
+  blocks: { hostId: string; patronId: string; singerName: string; blockedAt: number }
+}

@@ -1,0 +1,69 @@
+import { chromium } from 'playwright-core'
+import { afterAll, expect, onTestFinished } from 'vitest'
+import { findBrowser } from '../../scripts/find-browser.mjs'
+
+export const PHONE = { width: 390, height: 844 }
+export const LAPTOP = { width: 1280, height: 800 }
+
+let launching
+afterAll(async () => (await launching)?.close())
+
+const launch = () =>
+  (launching ??= chromium.launch({
+    executablePath: findBrowser(),
+    args: ['--disable-gpu', '--disable-quic', '--disable-background-networking'],
+  }))
+
+/**
+ * Opens the app in a browser profile of its own. `as` is a person from scene.ts, and any other
+ * option is Playwright's. The test fails on a page error or a call to a host that is not ours.
+ */
+export async function openApp(
+  server,
+  { as = null, path = '', otherOrigins = [], ...options } = {},
+) {
+  const account = as && JSON.stringify({ serverUrl: server.url, token: as.token, user: as.user })
+  const context = await (
+    await launch()
+  ).newContext({
+    viewport: PHONE,
+    colorScheme: 'dark',
+    storageState: {
+      cookies: [],
+      origins: as
+        ? [{ origin: server.url, localStorage: [{ name: 'account', value: account }] }]
+        : [],
+    },
+    ...options,
+  })
+  context.setDefaultTimeout(20_000)
+
+  const problems = []
+  context.on('weberror', failure => problems.push(failure.error().stack))
+  context.on('request', request => {
+    const { protocol, origin } = new URL(request.url())
+    if (protocol.startsWith('http') && ![server.url, ...otherOrigins].includes(origin)) {
+      problems.push(`A call went to ${origin}`)
+    }
+  })
+  onTestFinished(async () => {
+    await context.close()
+    expect(problems).toEqual([])
+  })
+
+  const page = await context.newPage()
+  await page.goto(`${server.url}/app/${path}`)
+  return page
+}
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true })
+
+/** Screens lower in the stack stay in the page, hidden, so only what is visible counts. */
+export const text = (scope, content) => scope.getByText(content).filter({ visible: true }).first()
+
+export const see = (scope, content) => text(scope, content).waitFor()
+
+export async function openFromMenu(page, item) {
+  await button(page, 'Menu').click()
+  await button(page.getByRole('dialog'), item).click()
+}
