@@ -3,13 +3,18 @@ import type { Instant } from './time'
 export type Role = 'patron' | 'host'
 
 export const MAX_NAME_LENGTH = 30
+export const MIN_PASSWORD_LENGTH = 8
+
+/** How an account gets back in. A guest cannot: its one token is all that it has. */
+export type SignInMethod = 'guest' | 'password' | 'federated'
 
 export interface User {
   id: string
   role: Role
   displayName: string
-  /** Null for a guest. */
+  /** Null unless the account has a password. */
   email: string | null
+  signInMethod: SignInMethod
   pushEnabled: boolean
   createdAt: Instant
 }
@@ -19,9 +24,52 @@ export interface SignIn {
   user: User
 }
 
-export interface SignUpInput {
+export interface Credentials {
   email: string
   password: string
+}
+
+export interface SignUpInput extends Credentials {
   role: Role
+  displayName?: string
+}
+
+export type ProfileChange = Partial<Pick<User, 'displayName' | 'pushEnabled'>>
+
+export interface PasswordChange {
+  currentPassword: string
+  newPassword: string
+}
+
+export interface PasswordReset extends Credentials {
+  code: string
+}
+
+export interface SignInOptions {
+  /** What to call the operator's OpenID Connect provider; null without one. */
+  providerName: string | null
+}
+
+/** What a venue's link shows to someone who has no account yet. */
+export interface Invitation {
+  venueName: string
+  hostName: string
+}
+
+/** Where a federated sign-in comes back to. */
+export type ReturnTarget = 'browser' | 'phone'
+
+export interface FederatedStart {
+  /** The provider's page. */
+  url: string
+  /** Stays on the device, so that a stolen code is of no use. */
+  flowSecret: string
+}
+
+export interface FederatedInput {
+  code: string
+  flowSecret: string
+  /** Needed the first time; without it the reply is a 409 `role_needed`. */
+  role?: Role
   displayName?: string
 }

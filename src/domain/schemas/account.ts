@@ -1,12 +1,59 @@
 import Joi from 'joi'
-import { MAX_NAME_LENGTH, type SignUpInput } from '../account'
-import { typedText } from './common'
+import {
+  MAX_NAME_LENGTH,
+  MIN_PASSWORD_LENGTH,
+  type Credentials,
+  type FederatedInput,
+  type PasswordChange,
+  type PasswordReset,
+  type ProfileChange,
+  type SignUpInput,
+} from '../account'
+import { identifier, typedText } from './common'
 
 export const displayName = typedText(MAX_NAME_LENGTH).label('Name')
 
+const role = Joi.string().valid('patron', 'host').label('Role')
+const anyEmail = typedText(254).lowercase().required().label('Email')
+const email = anyEmail
+  .email({ tlds: false })
+  .messages({ 'string.email': '{{#label}} should look like name@example.com.' })
+const anyPassword = Joi.string().max(200).required().label('Password')
+const password = anyPassword.min(MIN_PASSWORD_LENGTH)
+
+export const signInSchema = Joi.object<Credentials, true>({
+  email: anyEmail,
+  password: anyPassword,
+})
+
+export const credentialsSchema = Joi.object<Credentials, true>({ email, password })
+
 export const signUpSchema = Joi.object<SignUpInput, true>({
-  email: typedText(254).lowercase().email({ tlds: false }).required().label('Email'),
-  password: Joi.string().min(8).max(200).required().label('Password'),
-  role: Joi.string().valid('patron', 'host').required().label('Role'),
+  email,
+  password,
+  role: role.required(),
+  displayName,
+})
+
+export const profileSchema = Joi.object<ProfileChange, true>({
+  displayName,
+  pushEnabled: Joi.boolean(),
+})
+
+export const passwordChangeSchema = Joi.object<PasswordChange, true>({
+  currentPassword: anyPassword.label('Current password'),
+  newPassword: password.label('New password'),
+})
+
+export const passwordResetSchema = Joi.object<PasswordReset, true>({
+  email,
+  code: identifier().required().label('Reset code'),
+  password: password.label('New password'),
+})
+
+export const federatedSchema = Joi.object<FederatedInput, true>({
+  code: identifier().required(),
+  flowSecret: identifier().required(),
+  role,
   displayName,
 })

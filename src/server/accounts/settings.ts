@@ -1,3 +1,22 @@
-export interface AccountSettings {}
+/** The operator's OpenID Connect provider. */
+export interface Federation {
+  /** On the button: "Continue with …". */
+  providerName: string
+  issuer: string
+  clientId: string
+  /** Null for a public client. */
+  clientSecret: string | null
+  /** This server's `/auth/federated/callback`, as registered with the provider. */
+  redirectUri: string
+}
 
-export const DEFAULT_ACCOUNT_SETTINGS: AccountSettings = {}
+export interface AccountSettings {
+  /** False where the operator grants plans from the command line. */
+  selfServicePlans: boolean
+  federation: Federation | null
+}
+
+export const DEFAULT_ACCOUNT_SETTINGS: AccountSettings = {
+  selfServicePlans: true,
+  federation: null,
+}

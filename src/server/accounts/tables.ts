@@ -1,4 +1,4 @@
-import type { Role } from '@domain/account'
+import type { ReturnTarget, Role } from '@domain/account'
 import type { Flag } from '../db/flag'
 
 export interface UserRow {
@@ -6,6 +6,9 @@ export interface UserRow {
   role: Role
   email: string | null
   passwordHash: string | null
+  /** With `subject`, who an OpenID Connect provider says this is. */
+  issuer: string | null
+  subject: string | null
   displayName: string
   pushEnabled: Flag
   createdAt: number
@@ -19,8 +22,25 @@ export interface SubscriptionRow {
   originalTransactionId: string
 }
 
+/** One federated sign-in, from its start until its code is spent. */
+export interface SignInFlowRow {
+  secretHash: string
+  /** Null once the provider has answered, so that an answer counts once. */
+  stateHash: string | null
+  nonce: string
+  codeVerifier: string
+  returnTo: ReturnTarget
+  codeHash: string | null
+  issuer: string | null
+  subject: string | null
+  expiresAt: number
+}
+
 export interface AccountTables {
   users: UserRow
   tokens: { hash: string; userId: string; lastUsedAt: number }
   subscriptions: SubscriptionRow
+  signInFlows: SignInFlowRow
+  resetCodes: { userId: string; hash: string; expiresAt: number }
+  wrongPasswords: { emailHash: string; count: number; expiresAt: number }
 }

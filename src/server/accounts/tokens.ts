@@ -1,9 +1,10 @@
 import { hash, randomBytes } from 'node:crypto'
 import { DAY } from '@domain/time'
 import type { Command, Context } from '../context'
+import { userTopic } from '../live/topics'
 import type { UserRow } from './tables'
 
-const IDLE_LIFETIME = 90 * DAY
+export const IDLE_LIFETIME = 90 * DAY
 
 export interface Caller extends UserRow {
   tokenHash: string
@@ -21,6 +22,19 @@ export async function issueToken({ db, now }: Command, userId: string): Promise<
     .values({ hash: hashSecret(token), userId, lastUsedAt: now })
     .execute()
   return token
+}
+
+/** Ends a user's tokens: all of them, the one `only`, or all `except` one. */
+export async function revokeTokens(
+  { db, tell }: Command,
+  userId: string,
+  { only, except }: { only?: string; except?: string } = {},
+): Promise<void> {
+  let revoking = db.deleteFrom('tokens').where('userId', '=', userId)
+  if (only) revoking = revoking.where('hash', '=', only)
+  if (except) revoking = revoking.where('hash', '!=', except)
+  await revoking.execute()
+  tell(userTopic(userId), { type: 'revoked' })
 }
 
 export async function findCaller(context: Context, token: string): Promise<Caller | undefined> {

@@ -1,47 +1,78 @@
 import { randomUUID } from 'node:crypto'
-import type { SignIn, User } from '@domain/account'
-import { TRIAL } from '@domain/subscription'
-import { DAY, toInstant } from '@domain/time'
+import type { SignIn, SignInMethod, User } from '@domain/account'
+import { toInstant } from '@domain/time'
 import type { Command } from '../context'
-import { conflict } from '../http/refusal'
+import type { Db } from '../db/store'
+import { conflict, signedOut, type Refusal } from '../http/refusal'
 import { createSongbook } from '../songbook/songbooks'
+import { startTrial } from '../subscriptions/subscriptions'
 import type { UserRow } from './tables'
 import { issueToken } from './tokens'
+
+export function signInMethodOf(row: UserRow): SignInMethod {
+  if (row.subject !== null) return 'federated'
+  return row.email === null ? 'guest' : 'password'
+}
 
 export const toUser = (row: UserRow): User => ({
   id: row.id,
   role: row.role,
   displayName: row.displayName,
   email: row.email,
+  signInMethod: signInMethodOf(row),
   pushEnabled: row.pushEnabled === 1,
   createdAt: toInstant(row.createdAt),
 })
 
-export async function createUser(
-  command: Command,
-  profile: Pick<UserRow, 'role' | 'email' | 'passwordHash' | 'displayName'>,
-): Promise<SignIn> {
+export const emailTaken = (advice: string): Refusal =>
+  conflict('email_taken', `That email already has an account. ${advice}`)
+
+export const findByEmail = (db: Db, email: string): Promise<UserRow | undefined> =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst()
+
+/** The user as they now stand, held until the command ends. */
+export const lockUser = ({ db }: Command, userId: string): Promise<UserRow> =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(signedOut)
+
+export const changeUser = (
+  { db }: Command,
+  userId: string,
+  change: Partial<UserRow>,
+): Promise<UserRow> =>
+  db
+    .updateTable('users')
+    .set(change)
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow(signedOut)
+
+export const signIn = async (command: Command, row: UserRow): Promise<SignIn> => ({
+  token: await issueToken(command, row.id),
+  user: toUser(row),
+})
+
+type NewUser = Pick<UserRow, 'role'> &
+  Partial<Pick<UserRow, 'displayName' | 'email' | 'passwordHash' | 'issuer' | 'subject'>>
+
+export async function createUser(command: Command, profile: NewUser): Promise<SignIn> {
   const { db, now } = command
+  // Never taken from the email address, since other people see the name.
+  const displayName = profile.displayName ?? (profile.role === 'host' ? 'Host' : 'Singer')
   const row = await db
     .insertInto('users')
-    .values({ ...profile, id: randomUUID(), pushEnabled: 1, createdAt: now })
+    .values({ ...profile, displayName, id: randomUUID(), pushEnabled: 1, createdAt: now })
     .onConflict(taken => taken.column('email').doNothing())
     .returningAll()
-    .executeTakeFirst()
-  if (!row) throw conflict('email_taken', 'That email already has an account. Sign in instead.')
+    .executeTakeFirstOrThrow(() => emailTaken('Sign in instead.'))
 
   if (row.role === 'host') {
     await createSongbook(command, row.id)
-    await db
-      .insertInto('subscriptions')
-      .values({
-        hostId: row.id,
-        productId: TRIAL.productId,
-        maxVenues: TRIAL.maxVenues,
-        expiresAt: now + TRIAL.days * DAY,
-        originalTransactionId: randomUUID(),
-      })
-      .execute()
+    await startTrial(command, row.id)
   }
-  return { token: await issueToken(command, row.id), user: toUser(row) }
+  return signIn(command, row)
 }

@@ -1,4 +1,36 @@
+import Joi from 'joi'
+import { subscriptionState, type SubscriptionStatus } from '@domain/subscription'
+import { toInstant } from '@domain/time'
 import type { Context } from '../context'
-import type { Api } from '../http/api'
+import { HOSTS, instant, replySchema, type Api } from '../http/api'
+import { countActiveVenues, readSubscription } from './subscriptions'
 
-export function subscriptionRoutes(_api: Api, _context: Context): void {}
+const statusReply = replySchema<SubscriptionStatus>({
+  hostId: Joi.string(),
+  productId: Joi.string(),
+  maxVenues: Joi.number().integer(),
+  expiresAt: instant,
+  state: Joi.string().valid('active', 'grace', 'expired'),
+  originalTransactionId: Joi.string(),
+  activeVenues: Joi.number().integer(),
+  selfService: Joi.boolean(),
+})
+
+export function subscriptionRoutes(api: Api, context: Context): void {
+  async function statusOf(hostId: string): Promise<SubscriptionStatus> {
+    const row = await readSubscription(context.db, hostId)
+    return {
+      ...row,
+      expiresAt: toInstant(row.expiresAt),
+      state: subscriptionState(row.expiresAt, context.now()),
+      activeVenues: await countActiveVenues(context.db, hostId),
+      selfService: context.settings.selfServicePlans,
+    }
+  }
+
+  api.get(
+    '/subscription',
+    { config: HOSTS, schema: { summary: "The host's plan", response: { 200: statusReply } } },
+    ({ caller }) => statusOf(caller.id),
+  )
+}

@@ -8,9 +8,12 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('role', 'text', required)
     .addColumn('email', 'text', column => column.unique())
     .addColumn('passwordHash', 'text')
+    .addColumn('issuer', 'text')
+    .addColumn('subject', 'text')
     .addColumn('displayName', 'text', required)
     .addColumn('pushEnabled', 'integer', required)
     .addColumn('createdAt', 'bigint', required)
+    .addUniqueConstraint('one_account_an_identity', ['issuer', 'subject'])
     .execute()
 
   await schema
@@ -28,5 +31,32 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('maxVenues', 'integer', required)
     .addColumn('expiresAt', 'bigint', required)
     .addColumn('originalTransactionId', 'text', required)
+    .execute()
+
+  await schema
+    .createTable('signInFlows')
+    .addColumn('secretHash', 'text', primary)
+    .addColumn('stateHash', 'text', column => column.unique())
+    .addColumn('nonce', 'text', required)
+    .addColumn('codeVerifier', 'text', required)
+    .addColumn('returnTo', 'text', required)
+    .addColumn('codeHash', 'text')
+    .addColumn('issuer', 'text')
+    .addColumn('subject', 'text')
+    .addColumn('expiresAt', 'bigint', required)
+    .execute()
+
+  await schema
+    .createTable('resetCodes')
+    .addColumn('userId', 'text', column => ownedBy('users.id')(column).primaryKey())
+    .addColumn('hash', 'text', required)
+    .addColumn('expiresAt', 'bigint', required)
+    .execute()
+
+  await schema
+    .createTable('wrongPasswords')
+    .addColumn('emailHash', 'text', primary)
+    .addColumn('count', 'integer', required)
+    .addColumn('expiresAt', 'bigint', required)
     .execute()
 }

@@ -1,0 +1,88 @@
+import { hash, verify } from '@node-rs/argon2'
+import type { Credentials, PasswordChange, SignIn } from '@domain/account'
+import type { Command, Context } from '../context'
+import { conflict, forbidden, Refusal } from '../http/refusal'
+import { countWrongPassword, forgetWrongPasswords, refuseIfOutOfAttempts } from './attempts'
+import type { UserRow } from './tables'
+import { revokeTokens, type Caller } from './tokens'
+import { changeUser, emailTaken, findByEmail, lockUser, signIn, signInMethodOf } from './users'
+
+/** Keyboards compose accents differently, and the same password must work on all of them. */
+const normalised = (password: string): string => password.normalize('NFKC')
+
+export const hashPassword = (password: string): Promise<string> => hash(normalised(password))
+
+/** Runs `work` if the password is right. An unknown email takes the same steps as a wrong password. */
+async function withPassword<Result>(
+  context: Context,
+  { email, password }: Credentials,
+  wrong: Refusal,
+  work: (command: Command, user: UserRow) => Promise<Result>,
+): Promise<Result> {
+  await refuseIfOutOfAttempts(context.db, context.now(), email)
+  const found = await findByEmail(context.db, email)
+  // Hashing costs what verifying does, so the time taken does not tell which emails exist.
+  const matches = found?.passwordHash
+    ? await verify(found.passwordHash, normalised(password))
+    : await hashPassword(password).then(() => false)
+  if (!found || !matches) {
+    await context.command(command => countWrongPassword(command, email))
+    throw wrong
+  }
+
+  return context.command(async command => {
+    const user = await lockUser(command, found.id)
+    if (user.passwordHash !== found.passwordHash) throw wrong
+    await refuseIfOutOfAttempts(command.db, command.now, email)
+    await forgetWrongPasswords(command, email)
+    return work(command, user)
+  })
+}
+
+export function signInWithPassword(context: Context, credentials: Credentials): Promise<SignIn> {
+  const wrong = new Refusal(401, 'wrong_credentials', 'That email and password do not match.')
+  return withPassword(context, credentials, wrong, signIn)
+}
+
+/** Ends every token but `keptTokenHash`, and any reset code. */
+export async function replacePassword(
+  command: Command,
+  userId: string,
+  passwordHash: string,
+  keptTokenHash?: string,
+): Promise<UserRow> {
+  const user = await changeUser(command, userId, { passwordHash })
+  await command.db.deleteFrom('resetCodes').where('userId', '=', userId).execute()
+  await revokeTokens(command, userId, { except: keptTokenHash })
+  return user
+}
+
+export async function changePassword(
+  context: Context,
+  { email, tokenHash }: Caller,
+  { currentPassword, newPassword }: PasswordChange,
+): Promise<UserRow> {
+  if (email === null) throw conflict('no_password', 'This account has no password to change.')
+  const passwordHash = await hashPassword(newPassword)
+  // A 401 would sign the user out.
+  const wrong = forbidden('That is not your current password.', 'wrong_password')
+  return withPassword(context, { email, password: currentPassword }, wrong, (command, user) =>
+    replacePassword(command, user.id, passwordHash, tokenHash),
+  )
+}
+
+/** Gives a guest a way back in. The account, and so all that it has, stays the same. */
+export async function addCredentials(
+  context: Context,
+  userId: string,
+  { email, password }: Credentials,
+): Promise<UserRow> {
+  const passwordHash = await hashPassword(password)
+  return context.command(async command => {
+    if (signInMethodOf(await lockUser(command, userId)) !== 'guest') {
+      throw conflict('not_a_guest', 'This account already has a way to sign in.')
+    }
+    if (await findByEmail(command.db, email)) throw emailTaken('Use another email.')
+    return changeUser(command, userId, { email, passwordHash })
+  })
+}
