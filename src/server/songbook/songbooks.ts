@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { songIdOf, splitSongId } from '@domain/song'
+import { MAX_BOOK_SONGS, songIdOf, splitSongId } from '@domain/song'
+import { counted, formatCount } from '@domain/wording'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
-import type { SongRow } from './tables'
+import { conflict, notFound } from '../http/refusal'
+import type { SongbookRow, SongRow } from './tables'
 
 export async function createSongbook({ db, now }: Command, hostId: string): Promise<void> {
   await db
@@ -12,9 +14,71 @@ export async function createSongbook({ db, now }: Command, hostId: string): Prom
       hostId,
       version: 0,
       lastSongNumber: 0,
+      songCount: 0,
+      lastImportId: null,
       updatedAt: now,
     })
     .execute()
+}
+
+async function bookOf(db: Db, hostId: string, locked: boolean): Promise<SongbookRow> {
+  const book = await db
+    .selectFrom('songbooks')
+    .selectAll()
+    .where('hostId', '=', hostId)
+    .$if(locked, query => query.forUpdate())
+    .executeTakeFirst()
+  if (!book) throw notFound('songbook')
+  return book
+}
+
+export const readOwnBook = (db: Db, hostId: string): Promise<SongbookRow> =>
+  bookOf(db, hostId, false)
+
+/** Every change to a book starts here, so that changes to one book take turns. */
+export const lockBook = ({ db }: Command, hostId: string): Promise<SongbookRow> =>
+  bookOf(db, hostId, true)
+
+interface BookChange {
+  /** Songs that took new numbers. */
+  added?: number
+  /** Songs that came back under their old numbers. */
+  restored?: number
+  removed?: number
+}
+
+/** Every change to a locked book ends here. */
+export async function saveBook(
+  { db, now }: Command,
+  book: SongbookRow,
+  { added = 0, restored = 0, removed = 0 }: BookChange = {},
+): Promise<void> {
+  await db
+    .updateTable('songbooks')
+    .set({
+      version: book.version + 1,
+      lastSongNumber: book.lastSongNumber + added,
+      songCount: book.songCount + added + restored - removed,
+      updatedAt: now,
+    })
+    .where('id', '=', book.id)
+    .execute()
+}
+
+export function checkRoom(book: SongbookRow, adding: number): void {
+  if (book.songCount + adding <= MAX_BOOK_SONGS) return
+  throw conflict(
+    'songbook_full',
+    `A songbook holds up to ${counted(MAX_BOOK_SONGS, 'song')}. Yours has ` +
+      `${formatCount(book.songCount)}, so there is no room for ${formatCount(adding)} more.`,
+  )
+}
+
+/** The number in a song's id, or null if no song of this book could have that id. */
+export function songNumberIn(songbookId: string, songId: string): number | null {
+  const { songNumber } = splitSongId(songId)
+  const fits = songNumber >= 0 && songNumber < 2 ** 31
+  return fits && songIdOf(songbookId, songNumber) === songId ? songNumber : null
 }
 
 /** A song, if it is in this host's book. */
@@ -23,10 +87,9 @@ export async function findSong(
   hostId: string,
   songId: string,
 ): Promise<SongRow | undefined> {
-  const { songbookId, songNumber } = splitSongId(songId)
-  if (!(songNumber >= 0 && songNumber < 2 ** 31) || songIdOf(songbookId, songNumber) !== songId) {
-    return undefined
-  }
+  const { songbookId } = splitSongId(songId)
+  const songNumber = songNumberIn(songbookId, songId)
+  if (songNumber === null) return undefined
   return db
     .selectFrom('songs')
     .innerJoin('songbooks', 'songbooks.id', 'songs.songbookId')

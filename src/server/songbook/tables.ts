@@ -5,6 +5,9 @@ export interface SongbookRow {
   version: number
   /** Numbers are never used twice, so a song's id never comes to mean another song. */
   lastSongNumber: number
+  songCount: number
+  /** The import that can be undone. */
+  lastImportId: string | null
   updatedAt: number
 }
 
@@ -17,7 +20,40 @@ export interface SongRow {
   addedAt: number
 }
 
+/** An import that changed a book, however many parts it came in. */
+export interface ImportRow {
+  /** The songbook's id and the import's, which a client may have chosen. */
+  key: string
+  songbookId: string
+  fileName: string | null
+  added: number
+  removed: number
+  recoded: number
+  changedAt: number
+}
+
+export interface ImportPartRow {
+  importKey: string
+  part: number
+  checksum: number
+  /** The part added the songs above this number, up to `lastNumber`. */
+  afterNumber: number
+  lastNumber: number
+}
+
+/** Songs as they were before an import removed them or changed their codes. */
+export interface ReplacedSongsRow {
+  importKey: string
+  batch: number
+  change: 'removed' | 'recoded'
+  /** SongRows as JSON: they are only ever read back whole. */
+  songs: string
+}
+
 export interface SongbookTables {
   songbooks: SongbookRow
-  songs: SongRow
+  songs: SongRow & { fingerprint: number }
+  imports: ImportRow
+  importParts: ImportPartRow
+  replacedSongs: ReplacedSongsRow
 }

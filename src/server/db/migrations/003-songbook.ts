@@ -8,6 +8,8 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('hostId', 'text', column => ownedBy('users.id')(column).unique())
     .addColumn('version', 'integer', required)
     .addColumn('lastSongNumber', 'integer', required)
+    .addColumn('songCount', 'integer', required)
+    .addColumn('lastImportId', 'text')
     .addColumn('updatedAt', 'bigint', required)
     .execute()
 
@@ -19,6 +21,39 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('title', 'text', required)
     .addColumn('code', 'text')
     .addColumn('addedAt', 'bigint', required)
+    .addColumn('fingerprint', 'bigint', required)
     .addPrimaryKeyConstraint('songs_key', ['songbookId', 'number'])
+    .execute()
+  await schema.createIndex('songs_by_fingerprint').on('songs').column('fingerprint').execute()
+
+  await schema
+    .createTable('imports')
+    .addColumn('key', 'text', primary)
+    .addColumn('songbookId', 'text', ownedBy('songbooks.id'))
+    .addColumn('fileName', 'text')
+    .addColumn('added', 'integer', required)
+    .addColumn('removed', 'integer', required)
+    .addColumn('recoded', 'integer', required)
+    .addColumn('changedAt', 'bigint', required)
+    .execute()
+  await schema.createIndex('imports_by_songbook').on('imports').column('songbookId').execute()
+
+  await schema
+    .createTable('importParts')
+    .addColumn('importKey', 'text', ownedBy('imports.key'))
+    .addColumn('part', 'integer', required)
+    .addColumn('checksum', 'bigint', required)
+    .addColumn('afterNumber', 'integer', required)
+    .addColumn('lastNumber', 'integer', required)
+    .addPrimaryKeyConstraint('import_parts_key', ['importKey', 'part'])
+    .execute()
+
+  await schema
+    .createTable('replacedSongs')
+    .addColumn('importKey', 'text', ownedBy('imports.key'))
+    .addColumn('batch', 'integer', required)
+    .addColumn('change', 'text', required)
+    .addColumn('songs', 'text', required)
+    .addPrimaryKeyConstraint('replaced_songs_key', ['importKey', 'batch'])
     .execute()
 }

@@ -1,0 +1,75 @@
+// Which column holds what: certain where the file says so, and otherwise only a suggestion.
+import type { ImportQuery } from '../song-import'
+import { FileProblem } from './file-text'
+import { namedColumns, ROLES } from './header-names'
+import type { CsvRecord } from './records'
+import { filledCount, PLAIN_WIDTH, type Survey } from './survey'
+
+export interface Columns {
+  artist: number
+  /** The same as `artist` when one column holds both, with " - " between them. */
+  title: number
+  code: number | null
+  header: boolean
+  /** That one column reads "Title - Artist". */
+  titleFirst?: boolean
+}
+
+/** The row to skip when there is said to be a header, even one whose names we do not know. */
+export const headerOf = (survey: Survey): CsvRecord =>
+  survey.header ??
+  survey.sample.find(record => filledCount(record) >= Math.min(2, survey.filledWidth)) ??
+  survey.sample[0]
+
+const unclear = (cause: string): FileProblem =>
+  new FileProblem(
+    'unclear_columns',
+    `${cause} Choose the artist and title columns, or give the file one header row that names ` +
+      'them Artist and Title.',
+  )
+
+/** Throws unless the file leaves no doubt. */
+function certainColumns(survey: Survey, mayHaveHeader: boolean): Columns {
+  const { header, sample, filledWidth } = survey
+  if (header && mayHaveHeader) {
+    const { artist, title, code } = namedColumns(header.cells)
+    if (artist.length > 1 || title.length > 1) {
+      throw unclear(`The header on line ${header.line} has two columns of the same name.`)
+    }
+    // Title rows are skipped uncounted, so they must not look like songs.
+    const above = sample.slice(0, sample.indexOf(header))
+    if (above.filter(record => filledCount(record) >= filledCount(header)).length > 1) {
+      throw unclear(`There are rows that may be songs above the header on line ${header.line}.`)
+    }
+    return { artist: artist[0], title: title[0], code: code[0] ?? null, header: true }
+  }
+  if (filledWidth < 2) throw unclear('This file has only one column.')
+  const named = namedColumns(headerOf(survey).cells)
+  if (mayHaveHeader && ROLES.some(role => named[role].length > 0)) {
+    const missing = named.artist.length > 0 ? 'title' : 'artist'
+    throw unclear(`Line ${headerOf(survey).line} looks like a header with no ${missing} column.`)
+  }
+  if (filledWidth > PLAIN_WIDTH) {
+    throw unclear(`This file has ${filledWidth} columns and no header that names them.`)
+  }
+  return { artist: 0, title: 1, code: 2, header: false }
+}
+
+/** The columns that a caller asked for, with what it left out taken from the file. */
+export function settleColumns(survey: Survey, asked: ImportQuery): Columns {
+  const { artist, title, code } = asked
+  const header = asked.header === undefined ? survey.header !== undefined : asked.header === 1
+  if (artist === undefined || title === undefined) {
+    const found = certainColumns(survey, asked.header !== 0)
+    return { ...found, code: code ?? found.code, header }
+  }
+  const width = Math.max(...survey.sample.map(record => record.cells.length))
+  const outside = [artist, title].find(column => column >= width)
+  if (outside !== undefined) {
+    throw new FileProblem(
+      'unclear_columns',
+      `This file has no column ${outside}. Its columns count from 0 to ${width - 1}.`,
+    )
+  }
+  return { artist, title, code: code ?? null, header }
+}

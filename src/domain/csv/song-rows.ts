@@ -1,0 +1,97 @@
+import { MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
+import type { SkippedRow } from '../song-import'
+import { tidy } from '../song-text'
+import { headerOf, type Columns } from './columns'
+import { withoutGuard } from './formula-guard'
+import { isBlank, readRecords, type CsvRecord } from './records'
+import { commonest, filledWidthOf, PLAIN_WIDTH, type Survey } from './survey'
+
+const MAX_QUOTED_TEXT = 1000
+const LENGTH_A_SLICE = 64_000
+
+export const DASH = / [-–—] /
+
+export interface SongLine extends Required<SongInput>, Omit<SkippedRow, 'reason'> {}
+
+/** Every song row of a file is one or the other. */
+export type ReadRow = SongLine | SkippedRow
+
+export const isSong = (row: ReadRow): row is SongLine => !('reason' in row)
+
+/** The most cells that a row may have. One more means that a comma has shifted its columns. */
+function allowedWidth(survey: Survey, columns: Columns, header: CsvRecord | null): number {
+  const picked = Math.max(columns.artist, columns.title, columns.code ?? 0) + 1
+  if (!header) return Math.max(survey.usualWidth, picked, PLAIN_WIDTH)
+  const rows = survey.sample.filter(record => record.line > header.line)
+  // Some programs end every row but the header with a delimiter.
+  const padded = rows.filter(record => filledWidthOf(record) <= header.cells.length)
+  const paddedWidth = commonest(padded.map(record => record.cells.length))
+  const times = padded.filter(record => record.cells.length === paddedWidth).length
+  return Math.max(header.cells.length, times * 2 > rows.length ? paddedWidth : 0)
+}
+
+const cellText = (cell: string | undefined): string => (cell ? withoutGuard(tidy(cell)) : '')
+
+function splitAtDash(cell: string, titleFirst = false): [artist: string, title: string] | null {
+  const at = cell.search(DASH)
+  if (at < 0) return null
+  const [before, after] = [cell.slice(0, at), cell.slice(at + ' - '.length)]
+  return titleFirst ? [after, before] : [before, after]
+}
+
+function faultIn(artist: string, title: string, code: string): string | null {
+  if (!artist) return title ? 'The artist is empty' : 'The artist and the title are empty'
+  if (!title) return 'The title is empty'
+  if (Math.max(artist.length, title.length, code.length) <= MAX_SONG_TEXT_LENGTH) return null
+  const [name] = Object.entries({ artist, title, code }).find(
+    ([, text]) => text.length > MAX_SONG_TEXT_LENGTH,
+  )!
+  return `The ${name} is longer than ${MAX_SONG_TEXT_LENGTH} characters`
+}
+
+/**
+ * Gives the file's song rows in slices that take a few milliseconds each, so that the caller can
+ * let a server answer or a screen draw in between.
+ */
+export function* readSongRows(text: string, survey: Survey, columns: Columns): Generator<ReadRow[]> {
+  const header = columns.header ? headerOf(survey) : null
+  const width = allowedWidth(survey, columns, header)
+  const filledWidth = header?.cells.length ?? width
+  const tooManyCells = `It has more cells than ${header ? 'the header' : 'the other rows'}`
+
+  function read(record: CsvRecord, row: number): ReadRow {
+    const { cells, line } = record
+    const quoted = record.text.slice(0, MAX_QUOTED_TEXT)
+    let reason = record.fault ?? null
+    if (cells.length > width || (cells.length > filledWidth && filledWidthOf(record) > filledWidth)) {
+      reason = `${tooManyCells}. A name with the separator in it needs quotes`
+    }
+    if (record.text === header?.text) reason = 'It repeats the header'
+    let artist = cellText(cells[columns.artist])
+    let title = cellText(cells[columns.title])
+    if (columns.artist === columns.title) {
+      const halves = splitAtDash(artist, columns.titleFirst)
+      if (halves) [artist, title] = halves
+      else reason ??= 'It has no " - " between the artist and the title'
+    }
+    const code = columns.code === null ? '' : cellText(cells[columns.code])
+    reason ??= faultIn(artist, title, code)
+    return reason
+      ? { row, line, text: quoted, reason }
+      : { row, line, text: quoted, artist, title, code: code || null }
+  }
+
+  const next = readRecords(text, survey.delimiter)
+  let slice: ReadRow[] = []
+  let length = 0
+  let row = 0
+  for (let record = next(); record; record = next()) {
+    if (record.line > (header?.line ?? 0) && !isBlank(record)) slice.push(read(record, (row += 1)))
+    length += record.text.length + 1
+    if (length < LENGTH_A_SLICE) continue
+    yield slice
+    slice = []
+    length = 0
+  }
+  yield slice
+}

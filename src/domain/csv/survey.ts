@@ -1,0 +1,74 @@
+// Works a file's form out from its first rows.
+import { emptyFile } from './file-text'
+import { namedColumns } from './header-names'
+import { isBlank, isFilled, readRecords, type CsvRecord } from './records'
+
+/** On a tie the earlier wins: names hold commas far more often than tabs. */
+const DELIMITERS = ['\t', ';', '|', ',']
+const SAMPLE_ROWS = 100
+const SAMPLE_LENGTH = 200_000
+const MAX_TITLE_ROWS = 20
+
+/** Without a header, up to this many columns are artist, title and code. */
+export const PLAIN_WIDTH = 3
+
+export interface Survey {
+  delimiter: string
+  /** The first rows that are not empty. */
+  sample: CsvRecord[]
+  /** The row that names an artist and a title column. */
+  header: CsvRecord | undefined
+  /** The cells that most rows have, counting empty ones. */
+  usualWidth: number
+  /** The column after the last one that most rows fill. */
+  filledWidth: number
+}
+
+export const filledCount = ({ cells }: CsvRecord): number => cells.filter(isFilled).length
+
+export const filledWidthOf = ({ cells }: CsvRecord): number =>
+  cells.map(isFilled).lastIndexOf(true) + 1
+
+/** The commonest of some widths. A tie goes to the narrower, since a stray comma only widens. */
+export function commonest(widths: readonly number[]): number {
+  const times = (width: number): number => widths.filter(other => other === width).length
+  return [...new Set(widths)].sort((one, other) => times(other) - times(one) || one - other)[0] ?? 0
+}
+
+function namesBoth({ cells }: CsvRecord): boolean {
+  const { artist, title } = namedColumns(cells)
+  return artist.length > 0 && title.length > 0
+}
+
+function surveyWith(text: string, delimiter: string): Survey {
+  const next = readRecords(text, delimiter)
+  const sample: CsvRecord[] = []
+  for (let record = next(); record && sample.length < SAMPLE_ROWS; record = next()) {
+    if (!isBlank(record)) sample.push(record)
+  }
+  const whole = sample.filter(record => !record.fault)
+  const split = whole.filter(record => record.cells.length > 1)
+  const typical = split.length * 2 >= whole.length ? split : whole
+  return {
+    delimiter,
+    sample,
+    header: sample.slice(0, MAX_TITLE_ROWS + 1).find(namesBoth),
+    usualWidth: commonest(typical.map(record => record.cells.length)),
+    filledWidth: commonest(typical.map(filledWidthOf)),
+  }
+}
+
+/** A known header settles the delimiter. Failing that, it is the one that splits rows evenly. */
+function merit({ header, sample, usualWidth }: Survey): number {
+  if (header) return Infinity
+  const even = sample.filter(record => record.cells.length === usualWidth).length
+  const split = sample.filter(record => record.cells.length > 1).length
+  return usualWidth > 1 ? even + split : 0
+}
+
+export function surveyFile(text: string): Survey {
+  const start = text.slice(0, SAMPLE_LENGTH)
+  const surveys = DELIMITERS.map(delimiter => surveyWith(start, delimiter))
+  if (surveys.some(survey => survey.sample.length === 0)) throw emptyFile()
+  return surveys.reduce((best, survey) => (merit(survey) > merit(best) ? survey : best))
+}

@@ -1,0 +1,49 @@
+import Joi from 'joi'
+import { MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
+import { MAX_FILE_NAME_LENGTH, MAX_SONGS_A_DELETE, type ImportQuery, type SongDeletion } from '../song-import'
+import { tidy } from '../song-text'
+import { identifier, typedText } from './common'
+
+const songText = typedText(MAX_SONG_TEXT_LENGTH)
+
+const name = songText.custom((text: string, { error }) => tidy(text) || error('string.empty'))
+
+const fields = {
+  artist: name.label('Artist'),
+  title: name.label('Title'),
+  code: songText
+    .allow('', null)
+    .custom((text: string) => tidy(text))
+    .label('Disc code'),
+}
+
+export const songChangeSchema = Joi.object<Partial<SongInput>>(fields)
+
+export const songSchema = Joi.object<SongInput>(fields).fork(['artist', 'title'], field =>
+  field.required(),
+)
+
+const partOfImport = { importId: identifier(), fileName: typedText(MAX_FILE_NAME_LENGTH) }
+
+export const songDeletionSchema = Joi.object<SongDeletion>({
+  ids: Joi.array().max(MAX_SONGS_A_DELETE).items(Joi.string()).required(),
+  ...partOfImport,
+})
+
+const column = Joi.number().integer().min(0).max(10_000)
+const onOrOff = Joi.number().valid(0, 1)
+
+export const importQuerySchema = Joi.object<ImportQuery>({
+  artist: column,
+  title: column
+    .invalid(Joi.ref('artist'))
+    .messages({ 'any.invalid': 'The artist and the title need different columns.' }),
+  code: column,
+  header: onOrOff,
+  notNew: onOrOff,
+  updateCodes: onOrOff,
+  part: Joi.number().integer().min(1).max(10_000),
+  ...partOfImport,
+})
+  .and('artist', 'title')
+  .messages({ 'object.and': 'Give both the artist column and the title column, or neither.' })

@@ -1,0 +1,59 @@
+import type { Instant } from './time'
+
+export const MAX_IMPORT_BYTES = 32 * 2 ** 20
+export const MAX_SONGS_A_DELETE = 10_000
+export const MAX_FILE_NAME_LENGTH = 255
+
+/** A song row that was not imported. Rows count from 1, without the header and empty rows. */
+export interface SkippedRow {
+  row: number
+  /** Where the row starts in the file, from 1. */
+  line: number
+  text: string
+  reason: string
+}
+
+export interface ImportSummary {
+  imported: number
+  duplicates: number
+  rejected: SkippedRow[]
+  duplicateRows: number[]
+}
+
+export interface ImportOptions {
+  /** Parts that share an id are undone together, and a part that is sent again changes nothing. */
+  importId?: string
+  part?: number
+  fileName?: string
+  /** Dates the songs back, so that none is marked New. */
+  notNew?: 0 | 1
+  /** A song that is already in the book takes the file's code. */
+  updateCodes?: 0 | 1
+}
+
+/** Columns count from 0. */
+export interface ImportQuery extends ImportOptions {
+  artist?: number
+  title?: number
+  code?: number
+  header?: 0 | 1
+}
+
+/** With an `importId`, undoing that import brings the songs back. */
+export interface SongDeletion extends Pick<ImportOptions, 'importId' | 'fileName'> {
+  ids: string[]
+}
+
+export interface PastImport {
+  id: string
+  fileName: string | null
+  added: number
+  removed: number
+  recoded: number
+  changedAt: Instant
+}
+
+export interface LastImport {
+  /** Null when there is none to undo. */
+  import: PastImport | null
+}

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto'
+import { crc32 } from 'node:zlib'
+import { NEW_SONG_PERIOD } from '@domain/song'
+import type { ImportQuery, ImportSummary } from '@domain/song-import'
+import { DAY } from '@domain/time'
+import type { Command, Context } from '../context'
+import { conflict } from '../http/refusal'
+import { importKeyOf, logImport } from './import-log'
+import { readUpload, type Upload, type UploadedSong } from './read-upload'
+import { findByIdentity, insertSongs, setCodes } from './song-rows'
+import { checkRoom, lockBook, readOwnBook, saveBook } from './songbooks'
+import type { SongRow } from './tables'
+
+interface Part extends ImportQuery {
+  importId: string
+  part: number
+  checksum: number
+}
+
+/** Gives the rows whose songs the book already had. */
+async function storePart(
+  command: Command,
+  hostId: string,
+  { songs }: Upload,
+  { importId, part, checksum, fileName, notNew, updateCodes }: Part,
+): Promise<number[]> {
+  const { db, now } = command
+  const book = await lockBook(command, hostId)
+  const importKey = importKeyOf(book, importId)
+  const earlierTry = await db
+    .selectFrom('importParts')
+    .selectAll()
+    .where('importKey', '=', importKey)
+    .where('part', '=', part)
+    .executeTakeFirst()
+  if (earlierTry && earlierTry.checksum !== checksum) {
+    throw conflict('import_id_used', `Part ${part} of that import was a different file.`)
+  }
+
+  // A retry is answered from the book as the first try found it.
+  const afterNumber = earlierTry?.afterNumber ?? book.lastSongNumber
+  const inBook = await findByIdentity(
+    db,
+    book.id,
+    songs.map(song => song.fingerprint),
+  )
+  const fresh: UploadedSong[] = []
+  const knownRows: number[] = []
+  const recoded: { before: SongRow; code: string | null }[] = []
+  for (const uploaded of songs) {
+    const known = inBook.get(uploaded.identity)
+    const { row, code } = uploaded.song
+    if (!known || known.number > afterNumber) {
+      fresh.push(uploaded)
+      continue
+    }
+    knownRows.push(row)
+    if (updateCodes && known.code !== code) recoded.push({ before: known, code })
+  }
+  if (earlierTry || fresh.length + recoded.length === 0) return knownRows
+
+  checkRoom(book, fresh.length)
+  const addedAt = notNew ? now - NEW_SONG_PERIOD - DAY : now
+  await insertSongs(
+    db,
+    fresh.map(({ song: { artist, title, code }, fingerprint }, index) => ({
+      songbookId: book.id,
+      number: afterNumber + index + 1,
+      artist,
+      title,
+      code,
+      addedAt,
+      fingerprint,
+    })),
+  )
+  await setCodes(
+    db,
+    recoded.map(({ before, code }) => ({ ...before, code })),
+  )
+  await saveBook(command, book, { added: fresh.length })
+  await logImport(command, book, {
+    importId,
+    fileName,
+    added: fresh.length,
+    recoded: recoded.map(({ before }) => before),
+  })
+  await db
+    .insertInto('importParts')
+    .values({ importKey, part, checksum, afterNumber, lastNumber: afterNumber + fresh.length })
+    .execute()
+  return knownRows
+}
+
+export async function importFile(
+  context: Context,
+  hostId: string,
+  bytes: Buffer,
+  query: ImportQuery,
+): Promise<ImportSummary> {
+  const book = await readOwnBook(context.db, hostId)
+  const upload = await readUpload(bytes, query, book.id)
+  const part = { importId: randomUUID(), part: 1, ...query, checksum: crc32(bytes) }
+  const knownRows = await context.command(command => storePart(command, hostId, upload, part))
+  const duplicateRows = [...upload.repeatedRows, ...knownRows].sort((one, other) => one - other)
+  return {
+    imported: upload.songs.length - knownRows.length,
+    duplicates: duplicateRows.length,
+    rejected: upload.rejected,
+    duplicateRows,
+  }
+}

@@ -1,0 +1,62 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import { settleColumns } from '@domain/csv/columns'
+import { emptyFile, FileProblem, textOfFile } from '@domain/csv/file-text'
+import { isSong, readSongRows, type SongLine } from '@domain/csv/song-rows'
+import { surveyFile } from '@domain/csv/survey'
+import { MAX_IMPORT_ROWS } from '@domain/song'
+import type { ImportQuery, SkippedRow } from '@domain/song-import'
+import { identityOf } from '@domain/song-text'
+import { counted } from '@domain/wording'
+import { fingerprintOf } from './song-rows'
+
+export interface UploadedSong {
+  song: SongLine
+  identity: string
+  fingerprint: number
+}
+
+export interface Upload {
+  /** The first row of each song. */
+  songs: UploadedSong[]
+  repeatedRows: number[]
+  rejected: SkippedRow[]
+}
+
+const utf8 = new TextDecoder('utf-8', { fatal: true })
+
+/** Does all the work that needs no transaction, letting other calls in as it goes. */
+export async function readUpload(
+  bytes: Buffer,
+  query: ImportQuery,
+  songbookId: string,
+): Promise<Upload> {
+  const text = textOfFile(bytes, all => utf8.decode(all))
+  const survey = surveyFile(text)
+  const upload: Upload = { songs: [], repeatedRows: [], rejected: [] }
+  const seen = new Set<string>()
+  let rowCount = 0
+
+  for (const slice of readSongRows(text, survey, settleColumns(survey, query))) {
+    rowCount += slice.length
+    if (rowCount > MAX_IMPORT_ROWS) {
+      throw new FileProblem(
+        'too_many_rows',
+        `One import takes at most ${counted(MAX_IMPORT_ROWS, 'row')}, and this file has more. ` +
+          'Send it in parts, as the app does.',
+      )
+    }
+    for (const row of slice) {
+      if (!isSong(row)) {
+        upload.rejected.push(row)
+        continue
+      }
+      const identity = identityOf(row)
+      if (seen.has(identity)) upload.repeatedRows.push(row.row)
+      else upload.songs.push({ song: row, identity, fingerprint: fingerprintOf(songbookId, identity) })
+      seen.add(identity)
+    }
+    await nextTurn()
+  }
+  if (rowCount === 0) throw emptyFile()
+  return upload
+}

@@ -1,0 +1,93 @@
+import type { SongInput } from '@domain/song'
+import type { SongDeletion } from '@domain/song-import'
+import { identityOf } from '@domain/song-text'
+import type { Command } from '../context'
+import { conflict, notFound } from '../http/refusal'
+import { logImport } from './import-log'
+import { deleteByNumber, findByIdentity, fingerprintOf, insertSongs } from './song-rows'
+import { checkRoom, findSong, lockBook, saveBook, songNumberIn } from './songbooks'
+import type { SongRow } from './tables'
+
+/** Refuses a song that another in its book already is. */
+async function uniqueFingerprint({ db }: Command, song: SongRow): Promise<number> {
+  const identity = identityOf(song)
+  const fingerprint = fingerprintOf(song.songbookId, identity)
+  const twin = (await findByIdentity(db, song.songbookId, [fingerprint])).get(identity)
+  if (twin && twin.number !== song.number) {
+    throw conflict('duplicate_song', `${twin.title} by ${twin.artist} is already in your songbook.`)
+  }
+  return fingerprint
+}
+
+async function requireSong({ db }: Command, hostId: string, songId: string): Promise<SongRow> {
+  const song = await findSong(db, hostId, songId)
+  if (!song) throw notFound('song')
+  return song
+}
+
+export async function addSong(
+  command: Command,
+  hostId: string,
+  { artist, title, code }: SongInput,
+): Promise<SongRow> {
+  const book = await lockBook(command, hostId)
+  const song = {
+    songbookId: book.id,
+    number: book.lastSongNumber + 1,
+    artist,
+    title,
+    code: code || null,
+    addedAt: command.now,
+  }
+  const fingerprint = await uniqueFingerprint(command, song)
+  checkRoom(book, 1)
+  await insertSongs(command.db, [{ ...song, fingerprint }])
+  await saveBook(command, book, { added: 1 })
+  return song
+}
+
+export async function changeSong(
+  command: Command,
+  hostId: string,
+  songId: string,
+  change: Partial<SongInput>,
+): Promise<SongRow> {
+  const book = await lockBook(command, hostId)
+  const song = { ...(await requireSong(command, hostId, songId)), ...change }
+  const fields = { artist: song.artist, title: song.title, code: song.code || null }
+  await command.db
+    .updateTable('songs')
+    .set({ ...fields, fingerprint: await uniqueFingerprint(command, song) })
+    .where('songbookId', '=', book.id)
+    .where('number', '=', song.number)
+    .execute()
+  await saveBook(command, book)
+  return { ...song, ...fields }
+}
+
+export async function deleteSong(
+  command: Command,
+  hostId: string,
+  songId: string,
+): Promise<SongRow> {
+  const book = await lockBook(command, hostId)
+  const song = await requireSong(command, hostId, songId)
+  await deleteByNumber(command.db, book.id, [song.number])
+  await saveBook(command, book, { removed: 1 })
+  return song
+}
+
+/** Ids that are not in the book are passed over, so a retry succeeds. Gives the number deleted. */
+export async function deleteSongs(
+  command: Command,
+  hostId: string,
+  { ids, importId, fileName }: SongDeletion,
+): Promise<number> {
+  const book = await lockBook(command, hostId)
+  const numbers = ids.flatMap(id => songNumberIn(book.id, id) ?? [])
+  const removed = await deleteByNumber(command.db, book.id, numbers)
+  if (removed.length === 0) return 0
+  await saveBook(command, book, { removed: removed.length })
+  if (importId) await logImport(command, book, { importId, fileName, removed })
+  return removed.length
+}
