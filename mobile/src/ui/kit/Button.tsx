@@ -9,6 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable'
 const LOOKS = {
   primary: { fill: 'accent', ink: 'onAccent' },
   secondary: { fill: 'raised', ink: 'text' },
+  success: { fill: 'successTint', ink: 'success' },
   danger: { fill: 'dangerTint', ink: 'danger' },
   quiet: { fill: null, ink: 'accentText' },
   bare: { fill: null, ink: 'text' },
