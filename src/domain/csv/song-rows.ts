@@ -53,7 +53,11 @@ function faultIn(artist: string, title: string, code: string): string | null {
  * Gives the file's song rows in slices that take a few milliseconds each, so that the caller can
  * let a server answer or a screen draw in between.
  */
-export function* readSongRows(text: string, survey: Survey, columns: Columns): Generator<ReadRow[]> {
+export function* readSongRows(
+  text: string,
+  survey: Survey,
+  columns: Columns,
+): Generator<ReadRow[]> {
   const header = columns.header ? headerOf(survey) : null
   const width = allowedWidth(survey, columns, header)
   const filledWidth = header?.cells.length ?? width
@@ -63,7 +67,10 @@ export function* readSongRows(text: string, survey: Survey, columns: Columns): G
     const { cells, line } = record
     const quoted = record.text.slice(0, MAX_QUOTED_TEXT)
     let reason = record.fault ?? null
-    if (cells.length > width || (cells.length > filledWidth && filledWidthOf(record) > filledWidth)) {
+    if (
+      cells.length > width ||
+      (cells.length > filledWidth && filledWidthOf(record) > filledWidth)
+    ) {
       reason = `${tooManyCells}. A name with the separator in it needs quotes`
     }
     if (record.text === header?.text) reason = 'It repeats the header'

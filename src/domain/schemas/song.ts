@@ -1,6 +1,11 @@
 import Joi from 'joi'
 import { MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
-import { MAX_FILE_NAME_LENGTH, MAX_SONGS_A_DELETE, type ImportQuery, type SongDeletion } from '../song-import'
+import {
+  MAX_FILE_NAME_LENGTH,
+  MAX_SONGS_A_DELETE,
+  type ImportQuery,
+  type SongDeletion,
+} from '../song-import'
 import { tidy } from '../song-text'
 import { identifier, typedText } from './common'
 

@@ -7,7 +7,7 @@ const SONGS_A_PAGE = 2000
 /** The book as CSV, a page at a time, in the order in which its songs were added. */
 export async function* exportBook(db: Db, songbookId: string): AsyncGenerator<string> {
   yield SONGS_HEADER
-  for (let afterNumber = 0; ; ) {
+  for (let afterNumber = 0; ;) {
     const songs = await db
       .selectFrom('songs')
       .select(['number', 'artist', 'title', 'code'])

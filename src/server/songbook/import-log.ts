@@ -52,7 +52,11 @@ export async function logImport(
       .execute()
   }
   if (book.lastImportId === importId) return
-  await db.updateTable('songbooks').set({ lastImportId: importId }).where('id', '=', book.id).execute()
+  await db
+    .updateTable('songbooks')
+    .set({ lastImportId: importId })
+    .where('id', '=', book.id)
+    .execute()
   await db
     .deleteFrom('imports')
     .where('songbookId', '=', book.id)

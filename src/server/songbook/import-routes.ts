@@ -52,7 +52,11 @@ function explain(error: Error & { code?: string }): Error {
   }
   if (error.code !== 'FST_ERR_CTP_BODY_TOO_LARGE') return error
   const limits = `${MAX_IMPORT_BYTES / 2 ** 20} MB and ${counted(MAX_IMPORT_ROWS, 'row')}`
-  return new Refusal(413, 'too_large', `One import takes at most ${limits}. Send the file in parts.`)
+  return new Refusal(
+    413,
+    'too_large',
+    `One import takes at most ${limits}. Send the file in parts.`,
+  )
 }
 
 /** In a scope of its own, since no other route takes a body as bytes. */

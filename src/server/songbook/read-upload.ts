@@ -52,7 +52,8 @@ export async function readUpload(
       }
       const identity = identityOf(row)
       if (seen.has(identity)) upload.repeatedRows.push(row.row)
-      else upload.songs.push({ song: row, identity, fingerprint: fingerprintOf(songbookId, identity) })
+      else
+        upload.songs.push({ song: row, identity, fingerprint: fingerprintOf(songbookId, identity) })
       seen.add(identity)
     }
     await nextTurn()

@@ -1,4 +1,53 @@
+import Joi from 'joi'
+import { idParams } from '@domain/schemas/common'
+import { songChangeSchema, songDeletionSchema, songSchema } from '@domain/schemas/song'
 import type { Context } from '../context'
-import type { Api } from '../http/api'
+import { HOSTS, replySchema, type Api } from '../http/api'
+import { importRoutes } from './import-routes'
+import { songReply, toSong } from './song-reply'
+import { addSong, changeSong, deleteSong, deleteSongs } from './songs'
 
-export function songbookRoutes(_api: Api, _context: Context): void {}
+export async function songbookRoutes(api: Api, context: Context): Promise<void> {
+  const response = { 200: songReply }
+
+  api.post(
+    '/songbook/songs',
+    { config: HOSTS, schema: { summary: 'Add a song', body: songSchema, response } },
+    ({ caller, body }) =>
+      context.command(command => addSong(command, caller.id, body)).then(toSong),
+  )
+
+  api.patch(
+    '/songbook/songs/:id',
+    {
+      config: HOSTS,
+      schema: { summary: 'Change a song', params: idParams, body: songChangeSchema, response },
+    },
+    ({ caller, params, body }) =>
+      context.command(command => changeSong(command, caller.id, params.id, body)).then(toSong),
+  )
+
+  api.delete(
+    '/songbook/songs/:id',
+    { config: HOSTS, schema: { summary: 'Delete a song', params: idParams, response } },
+    ({ caller, params }) =>
+      context.command(command => deleteSong(command, caller.id, params.id)).then(toSong),
+  )
+
+  api.post(
+    '/songbook/songs/delete',
+    {
+      config: HOSTS,
+      schema: {
+        summary: 'Delete many songs',
+        body: songDeletionSchema,
+        response: { 200: replySchema<{ deleted: number }>({ deleted: Joi.number() }) },
+      },
+    },
+    async ({ caller, body }) => ({
+      deleted: await context.command(command => deleteSongs(command, caller.id, body)),
+    }),
+  )
+
+  await importRoutes(api, context)
+}

@@ -78,7 +78,10 @@ async function undoNextPiece(command: Command, hostId: string, importId: string)
   if (book.lastImportId !== importId) {
     const earlier = command.db.selectFrom('imports').select('key').where('key', '=', importKey)
     if (!(await earlier.executeTakeFirst())) return false
-    throw conflict('not_last_import', 'Only the last import can be undone, and there is a newer one.')
+    throw conflict(
+      'not_last_import',
+      'Only the last import can be undone, and there is a newer one.',
+    )
   }
   for (const step of [removeAddedPart, restoreReplacedBatch]) {
     if (await step(command, book, importKey)) return true
@@ -96,7 +99,11 @@ async function undoNextPiece(command: Command, hostId: string, importId: string)
  * Each piece is a command of its own, so that undoing a huge import holds nobody up. An undo that
  * is cut short is still on offer and carries on, and one that is repeated does nothing.
  */
-export async function undoImport(context: Context, hostId: string, importId: string): Promise<void> {
+export async function undoImport(
+  context: Context,
+  hostId: string,
+  importId: string,
+): Promise<void> {
   let isLeft = true
   while (isLeft) isLeft = await context.command(command => undoNextPiece(command, hostId, importId))
 }

@@ -1,0 +1,25 @@
+import Joi from 'joi'
+import { searchKeyOf } from '@domain/search/normalise'
+import { songIdOf, type Song } from '@domain/song'
+import { instant, replySchema } from '../http/api'
+import type { SongRow } from './tables'
+
+export const songReply = replySchema<Song>({
+  id: Joi.string(),
+  songbookId: Joi.string(),
+  artist: Joi.string(),
+  title: Joi.string(),
+  code: Joi.string().allow(null),
+  addedAt: instant,
+  searchKey: Joi.string().allow(''),
+})
+
+export const toSong = ({ songbookId, number, artist, title, code, addedAt }: SongRow): Song => ({
+  id: songIdOf(songbookId, number),
+  songbookId,
+  artist,
+  title,
+  code,
+  addedAt: new Date(addedAt).toISOString(),
+  searchKey: searchKeyOf({ artist, title, code }),
+})
