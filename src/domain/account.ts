@@ -73,3 +73,8 @@ export interface FederatedInput {
   role?: Role
   displayName?: string
 }
+
+export type FederatedProblem = 'cancelled' | 'expired' | 'failed'
+
+/** The query of the link that brings a federated sign-in back to the app. */
+export type FederatedAnswer = { code: string } | { problem: FederatedProblem }

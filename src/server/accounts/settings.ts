@@ -1,3 +1,5 @@
+export const CALLBACK_PATH = '/auth/federated/callback'
+
 /** The operator's OpenID Connect provider. */
 export interface Federation {
   /** On the button: "Continue with …". */
@@ -6,7 +8,7 @@ export interface Federation {
   clientId: string
   /** Null for a public client. */
   clientSecret: string | null
-  /** This server's `/auth/federated/callback`, as registered with the provider. */
+  /** This server's public address and `CALLBACK_PATH`, as registered with the provider. */
   redirectUri: string
 }
 

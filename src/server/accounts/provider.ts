@@ -1,0 +1,80 @@
+// The OpenID Connect client: code flow with PKCE, state and nonce.
+import * as oidc from 'openid-client'
+import type { Federation } from './settings'
+import type { SignInFlowRow } from './tables'
+
+/** Under the app's own time-out, so that a slow provider is not taken for a lost server. */
+const TIMEOUT_SECONDS = 7
+
+export type FlowChecks = Pick<SignInFlowRow, 'nonce' | 'codeVerifier'> & { state: string }
+
+export interface Identity {
+  issuer: string
+  subject: string
+}
+
+/** Plain HTTP would expose the sign-in on any network but the machine's own. */
+export const isSafeIssuer = ({ protocol, hostname }: URL): boolean =>
+  protocol === 'https:' ||
+  (protocol === 'http:' && ['localhost', '127.0.0.1', '[::1]'].includes(hostname))
+
+/** Basic is the standard's default, and a provider that lists no methods means it. */
+const authenticateWith =
+  (secret: string): oidc.ClientAuth =>
+  (provider, ...rest) => {
+    const methods = provider.token_endpoint_auth_methods_supported
+    const takesBasic = methods?.includes('client_secret_basic') ?? true
+    return (takesBasic ? oidc.ClientSecretBasic : oidc.ClientSecretPost)(secret)(provider, ...rest)
+  }
+
+const discovered = new WeakMap<Federation, oidc.Configuration>()
+
+/** Asked for at the first sign-in, so that the server starts while the provider is down. */
+async function discover(federation: Federation): Promise<oidc.Configuration> {
+  const { clientId, clientSecret } = federation
+  const issuer = new URL(federation.issuer)
+  const onLoopback = issuer.protocol === 'http:' && isSafeIssuer(issuer)
+  const configuration =
+    discovered.get(federation) ??
+    (await oidc.discovery(
+      issuer,
+      clientId,
+      undefined,
+      clientSecret === null ? oidc.None() : authenticateWith(clientSecret),
+      { timeout: TIMEOUT_SECONDS, execute: onLoopback ? [oidc.allowInsecureRequests] : [] },
+    ))
+  discovered.set(federation, configuration)
+  return configuration
+}
+
+export async function providerPage(federation: Federation, checks: FlowChecks): Promise<string> {
+  return oidc.buildAuthorizationUrl(await discover(federation), {
+    redirect_uri: federation.redirectUri,
+    scope: 'openid',
+    state: checks.state,
+    nonce: checks.nonce,
+    code_challenge: await oidc.calculatePKCECodeChallenge(checks.codeVerifier),
+    code_challenge_method: 'S256',
+  }).href
+}
+
+/** Who the provider says signed in, or null if they declined. `answer` is the callback's URL. */
+export async function readAnswer(
+  federation: Federation,
+  answer: string,
+  checks: FlowChecks,
+): Promise<Identity | null> {
+  // Behind a proxy, the address that we were called at is not the registered one.
+  const callback = new URL(federation.redirectUri)
+  callback.search = new URL(answer, callback).search
+  if (callback.searchParams.get('error') === 'access_denied') return null
+
+  const tokens = await oidc.authorizationCodeGrant(await discover(federation), callback, {
+    expectedState: checks.state,
+    expectedNonce: checks.nonce,
+    pkceCodeVerifier: checks.codeVerifier,
+  })
+  // An expected nonce makes the ID token compulsory.
+  const { iss, sub } = tokens.claims()!
+  return { issuer: iss, subject: sub }
+}
