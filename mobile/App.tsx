@@ -3,26 +3,28 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { persistOptionsFor, queryClient } from './src/api/query-client'
 import { watchConnection } from './src/api/watch-connection'
-import { restoreAccount, useAccount } from './src/state/account'
+import { accountKey, restoreAccount, useAccount } from './src/state/account'
 import { usePreferences } from './src/state/preferences'
 import { Shell } from './src/ui/shell/Shell'
 
 export function App(): ReactElement | null {
   const [restored, setRestored] = useState(false)
   const userId = useAccount(account => account.user?.id)
+  const serverUrl = useAccount(account => account.serverUrl)
+  const key = useAccount(accountKey)
 
   useEffect(() => {
     void Promise.allSettled([restoreAccount(), usePreferences.persist.rehydrate()]).then(() =>
       setRestored(true),
     )
   }, [])
-  useEffect(() => (restored ? watchConnection() : undefined), [restored])
+  useEffect(() => (restored ? watchConnection() : undefined), [restored, serverUrl])
 
   if (!restored) return null
   return (
     <SafeAreaProvider>
       <PersistQueryClientProvider
-        key={userId}
+        key={key}
         client={queryClient}
         persistOptions={persistOptionsFor(userId)}
       >

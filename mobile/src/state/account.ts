@@ -17,6 +17,9 @@ export const useAccount = create<Account>(() => ({
   user: null,
 }))
 
+/** Differs whenever the person or the server does, and the app then starts afresh. */
+export const accountKey = ({ serverUrl, user }: Account): string => `${serverUrl} ${user?.id}`
+
 function change(account: Partial<Account>): Promise<void> {
   useAccount.setState(account)
   return keychain.write(JSON.stringify(useAccount.getState()))
@@ -27,9 +30,18 @@ export async function restoreAccount(): Promise<void> {
   if (stored) useAccount.setState(JSON.parse(stored) as Account)
 }
 
-export const startAccount = ({ token, user }: SignIn): Promise<void> => change({ token, user })
+/** A reply that comes after a move to another server is dropped. */
+export async function startAccount(
+  { token, user }: SignIn,
+  issuedBy = useAccount.getState().serverUrl,
+): Promise<void> {
+  if (issuedBy === useAccount.getState().serverUrl) await change({ token, user })
+}
 
-export const updateUser = (user: User): Promise<void> => change({ user })
+/** A reply that comes after signing out is dropped. */
+export async function updateUser(user: User): Promise<void> {
+  if (user.id === useAccount.getState().user?.id) await change({ user })
+}
 
 /** Forgets the token and everything cached for it, and optionally moves to another server. */
 export async function endAccount(serverUrl = useAccount.getState().serverUrl): Promise<void> {

@@ -84,6 +84,7 @@ export const SIZE = {
 }
 
 export const TYPE = {
+  hero: { fontSize: 42, lineHeight: 45, fontWeight: '800', letterSpacing: -1.2 },
   display: { fontSize: 34, lineHeight: 40, fontWeight: '800', letterSpacing: -0.6 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '800', letterSpacing: -0.3 },
   heading: { fontSize: 17, lineHeight: 22, fontWeight: '700' },

@@ -1,6 +1,82 @@
-import type { ReactElement } from 'react'
+import { lazy, Suspense, useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { CAN_CHANGE_SERVER } from '../../platform/server-address'
+import { useAccount } from '../../state/account'
+import { Button } from '../kit/Button'
+import { Copy } from '../kit/Copy'
 import { Screen } from '../kit/Screen'
+import { Column, Row } from '../kit/Stack'
+import type { ScreenProps } from '../shell/routes'
+import { useIsWide } from '../theme'
+import { SIZE, SPACE } from '../tokens'
+import { ProviderButton } from './ProviderButton'
+import { Spotlight } from './Spotlight'
 
-export default function WelcomeScreen(): ReactElement {
-  return <Screen title="Welcome">{null}</Screen>
+const ServerSheet = lazy(() => import('./ServerSheet'))
+
+export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const wide = useIsWide()
+  return (
+    <Screen title="Karaoke Request" wide={wide}>
+      <View style={wide ? styles.beside : styles.stacked}>
+        <View style={wide ? styles.pictureBeside : styles.picture}>
+          <Spotlight />
+        </View>
+        <Column gap="xl" style={wide && styles.words}>
+          <Column>
+            <Copy kind="hero" role="heading" aria-level={2}>
+              Your song.{'\n'}Your key.{'\n'}
+              <Copy kind="hero" color="accentText">
+                Your turn.
+              </Copy>
+            </Copy>
+            <Copy color="dim">
+              Find a karaoke night, request from your seat, and know when you are up next. Hosts run
+              the whole queue, with no paper slips.
+            </Copy>
+          </Column>
+          <Column gap="sm">
+            <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
+            <Button
+              label="Sign in"
+              look="secondary"
+              onPress={() => navigation.navigate('SignIn')}
+            />
+            <ProviderButton />
+            {CAN_CHANGE_SERVER ? (
+              <ServerChoice />
+            ) : (
+              <Copy kind="detail" color="dim" centered style={styles.footnote}>
+                At a venue? Scan its QR code. All you need is a name.
+              </Copy>
+            )}
+          </Column>
+        </Column>
+      </View>
+    </Screen>
+  )
 }
+
+function ServerChoice(): ReactElement {
+  const serverUrl = useAccount(account => account.serverUrl)
+  const [changing, setChanging] = useState(false)
+  return (
+    <Row>
+      <Copy kind="detail" color="dim" numberOfLines={1} style={styles.fill}>
+        {serverUrl}
+      </Copy>
+      <Button label="Change server" look="quiet" compact onPress={() => setChanging(true)} />
+      <Suspense>{changing && <ServerSheet onClose={() => setChanging(false)} />}</Suspense>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stacked: { flexGrow: 1, gap: SPACE.sm },
+  beside: { flexGrow: 1, flexDirection: 'row-reverse', alignItems: 'center', gap: 2 * SPACE.xl },
+  picture: { flexGrow: 1, minHeight: 2 * SIZE.button },
+  pictureBeside: { flex: 1, height: '70%' },
+  words: { width: SIZE.dialog },
+  footnote: { paddingTop: SPACE.sm },
+})

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 import { create } from 'zustand'
 import { Overlay } from '../../platform/Overlay'
@@ -50,6 +50,8 @@ export async function confirm(
 export function DialogHost(): ReactElement | null {
   const asking = useAsking()
   const styles = useStyles()
+  // A question that was put to one account must not be answered for the next.
+  useEffect(() => () => useAsking.getState()?.answer(null), [])
   if (!asking) return null
   const backOut = (): void => asking.answer(null)
   return (

@@ -7,6 +7,10 @@ import { ScreenBoundary } from './ScreenBoundary'
 
 // A browser fetches a screen when it is first opened, so patrons never load the host's.
 const Welcome = lazy(() => import('../account/WelcomeScreen'))
+const SignIn = lazy(() => import('../account/SignInScreen'))
+const SignUp = lazy(() => import('../account/SignUpScreen'))
+const ResetPassword = lazy(() => import('../account/ResetPasswordScreen'))
+const Federated = lazy(() => import('../account/FederatedScreen'))
 const Join = lazy(() => import('../account/JoinScreen'))
 const Settings = lazy(() => import('../account/SettingsScreen'))
 const Diagnostics = lazy(() => import('../account/DiagnosticsScreen'))
@@ -53,6 +57,10 @@ export function Navigator(): ReactElement {
       ) : (
         <>
           <Stack.Screen name="Welcome" component={Welcome} />
+          <Stack.Screen name="SignIn" component={SignIn} />
+          <Stack.Screen name="SignUp" component={SignUp} />
+          <Stack.Screen name="ResetPassword" component={ResetPassword} />
+          <Stack.Screen name="Federated" component={Federated} />
           <Stack.Screen name="SongbookBrowser" component={Join} />
         </>
       )}

@@ -4,7 +4,7 @@ import { StatusBar, View } from 'react-native'
 import { DialogHost } from '../kit/Dialog'
 import { ToastHost } from '../kit/Toast'
 import { useColors, useScheme } from '../theme'
-import { linking } from './linking'
+import { useOpening } from './linking'
 import { LiveAlerts } from './LiveAlerts'
 import { Navigator } from './Navigator'
 import { navigationRef } from './routes'
@@ -17,6 +17,7 @@ const FIXED_TITLE = { enabled: false }
 export function Shell(): ReactElement {
   const scheme = useScheme()
   const colors = useColors()
+  const opening = useOpening()
   const theme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme
     return { ...base, colors: { ...base.colors, background: colors.ground } }
@@ -28,7 +29,7 @@ export function Shell(): ReactElement {
       <NavigationContainer
         ref={navigationRef}
         theme={theme}
-        linking={linking}
+        {...opening}
         documentTitle={FIXED_TITLE}
       >
         <Navigator />

@@ -16,6 +16,7 @@ import type { User } from '@domain/account'
 import { Overlay } from '../../platform/Overlay'
 import { useAccount } from '../../state/account'
 import { askToSignOut } from '../account/sign-out'
+import { describeAccount } from '../account/wording'
 import { IconButton } from '../kit/Button'
 import { Copy } from '../kit/Copy'
 import { Logo } from '../kit/Logo'
@@ -89,7 +90,7 @@ function OpenMenu(): ReactElement {
                 {user?.displayName ?? 'Karaoke Request'}
               </Copy>
               <Copy kind="detail" color="dim" numberOfLines={1}>
-                {user ? (user.email ?? 'Singer') : 'Not signed in'}
+                {user ? describeAccount(user) : 'Not signed in'}
               </Copy>
             </Column>
             <IconButton label="Close menu" icon={X} look="bare" onPress={closeSideMenu} />

@@ -1,9 +1,13 @@
 import { createNavigationContainerRef } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { User } from '@domain/account'
+import type { FederatedProblem, User } from '@domain/account'
 
 export type Routes = {
   Welcome: undefined
+  SignIn: undefined
+  SignUp: undefined
+  ResetPassword: undefined
+  Federated: { code?: string; problem?: FederatedProblem } | undefined
   Settings: undefined
   Diagnostics: undefined
   Stage: { stageKey: string }
