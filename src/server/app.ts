@@ -1,30 +1,46 @@
 import Fastify from 'fastify'
-import { SERVER_TIME_HEADER } from '@domain/api'
+import { MINUTE } from '@domain/time'
 import type { Context } from './context'
 import { FEATURES } from './features'
 import { guardRoutes } from './http/access'
-import { DONE, doneReply, PUBLIC, type Api, type JoiProvider } from './http/api'
+import { DONE, doneReply, UNMETERED, type Api, type JoiProvider } from './http/api'
+import { BODY_LIMIT, budgetUploads, parseBodies } from './http/bodies'
 import { serveBrowserApp } from './http/browser-app'
-import { answerErrors } from './http/errors'
+import { answerErrors, answersBeforeRouting } from './http/errors'
+import { loggerOptions } from './http/logging'
+import { finishReplies } from './http/replies'
 import { applySchemas } from './http/schemas'
 
 export async function buildApp(context: Context): Promise<Api> {
   const { settings } = context
-  const api = Fastify({ logger: { level: settings.logLevel } }).withTypeProvider<JoiProvider>()
+  const api: Api = Fastify({
+    https: settings.tls,
+    trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
+    bodyLimit: BODY_LIMIT,
+    // Long enough to upload a songbook on a poor connection.
+    requestTimeout: 3 * MINUTE,
+    // The store stays open until the last call is answered, so there is no need to turn one away.
+    return503OnClosing: false,
+    logger: loggerOptions(settings.logLevel),
+    ...answersBeforeRouting(context.now),
+  }).withTypeProvider<JoiProvider>()
+  api.server.maxConnections = settings.maxConnections
 
-  api.addHook('onSend', (_request, reply, payload, done) => {
-    reply.header(SERVER_TIME_HEADER, context.now())
-    done(null, payload)
-  })
+  finishReplies(api, context.now)
   answerErrors(api)
   guardRoutes(api, context)
+  budgetUploads(api)
+  parseBodies(api)
   await applySchemas(api)
   if (settings.appDir) await serveBrowserApp(api, settings.appDir)
 
   api.get(
     '/health',
-    { config: PUBLIC, schema: { summary: 'Is the server ready?', response: { 200: doneReply } } },
-    async () => DONE,
+    {
+      config: UNMETERED,
+      schema: { summary: 'Is the server ready, and its database?', response: { 200: doneReply } },
+    },
+    () => context.store.check().then(() => DONE),
   )
 
   for (const addRoutes of FEATURES) await addRoutes(api, context)

@@ -16,7 +16,8 @@ const launch = () =>
 
 /**
  * Opens the app in a browser profile of its own. `as` is a person from scene.ts, and any other
- * option is Playwright's. The test fails on a page error or a call to a host that is not ours.
+ * option is Playwright's. The test fails on a page error, on anything that the content security
+ * policy blocks, and on a call to a host that is not ours.
  */
 export async function openApp(
   server,
@@ -40,6 +41,9 @@ export async function openApp(
 
   const problems = []
   context.on('weberror', failure => problems.push(failure.error().stack))
+  context.on('console', message => {
+    if (message.text().includes('Content Security Policy')) problems.push(message.text())
+  })
   context.on('request', request => {
     const { protocol, origin } = new URL(request.url())
     if (protocol.startsWith('http') && ![server.url, ...otherOrigins].includes(origin)) {

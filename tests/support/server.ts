@@ -1,12 +1,16 @@
 import { onTestFinished } from 'vitest'
+import { openPostgresStore } from '../../src/server/db/postgres-store'
 import { startStandIn, type StandInOptions } from '../../stand-in/server'
+import { createDatabase, POSTGRES_URL } from './postgres'
 
 /** A Friday evening in London, in winter, when its clocks show UTC. */
 export const FRIDAY_EVENING = '2027-01-08T20:30:00Z'
 
-/** A server of this test's own, closed when the test ends. */
+/** A server of this test's own, closed when the test ends. It is on PostgreSQL if there is one. */
 export async function startServer(options: StandInOptions = {}) {
-  const server = await startStandIn({ time: FRIDAY_EVENING, ...options })
+  const store =
+    options.store ?? (POSTGRES_URL ? await openPostgresStore(await createDatabase()) : undefined)
+  const server = await startStandIn({ time: FRIDAY_EVENING, ...options, store })
   onTestFinished(() => server.close())
   return server
 }

@@ -1,4 +1,5 @@
-import { Migrator, type Migration } from 'kysely'
+import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely'
+import { OperatorError } from '../operator-error'
 import * as accounts from './migrations/001-accounts'
 import * as venues from './migrations/002-venues'
 import * as songbook from './migrations/003-songbook'
@@ -17,7 +18,27 @@ const MIGRATIONS: Record<string, Migration> = {
   '006-calls': calls,
 }
 
+/** The migrations that this database still lacks. Refuses one that a later version has changed. */
+export async function pendingMigrations(db: Db): Promise<string[]> {
+  const known = Object.keys(MIGRATIONS)
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true })
+  if (!tables.some(table => table.name === DEFAULT_MIGRATION_TABLE)) return known
+
+  const { rows } = await sql<{
+    name: string
+  }>`select name from ${sql.table(DEFAULT_MIGRATION_TABLE)}`.execute(db)
+  const applied = rows.map(row => row.name)
+  if (applied.some(name => !known.includes(name))) {
+    throw new OperatorError(
+      'This data was written by a newer version of Karaoke Request. Install that version, or restore an older backup.',
+    )
+  }
+  return known.filter(name => !applied.includes(name))
+}
+
+/** On PostgreSQL kysely holds an advisory lock, so servers that start together take turns. */
 export async function migrate(db: Db): Promise<void> {
+  if ((await pendingMigrations(db)).length === 0) return
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } })
   const { error } = await migrator.migrateToLatest()
   if (error) throw error

@@ -1,11 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import Sqlite, { type Database } from 'better-sqlite3'
 import { Kysely } from 'kysely'
+import { SECOND } from '@domain/time'
 import { migrate } from './migrate'
 import { sqliteDialect } from './sqlite-dialect'
-import type { Db, Notice, Store, Work } from './store'
+import { closeOnFailure, type Db, type Notice, type Store, type Work } from './store'
 
 export const IN_MEMORY = ':memory:'
+
+const LOG_ERASE_INTERVAL = 30 * SECOND
+const BUSY_TIMEOUT = 5 * SECOND
 
 interface Job {
   work: Work<unknown>
@@ -20,6 +24,7 @@ class SqliteStore implements Store {
   private readonly listeners: ((notice: Notice) => void)[] = []
   private waiting: Job[] = []
   private draining: Promise<void> | null = null
+  private readonly eraser = setInterval(() => this.eraseLog(), LOG_ERASE_INTERVAL).unref()
 
   constructor(
     private readonly writer: Database,
@@ -40,10 +45,31 @@ class SqliteStore implements Store {
     this.listeners.push(listener)
   }
 
+  /** Notices never leave this process, so none is missed. */
+  onGap(): void {}
+
+  async check(): Promise<void> {
+    await this.db.selectFrom('users').select('id').limit(1).execute()
+  }
+
   async close(): Promise<void> {
+    clearInterval(this.eraser)
     await this.draining
     this.reader.close()
     this.writer.close()
+  }
+
+  /** `secure_delete` clears deleted rows from the main file, but the log keeps its older pages. */
+  private eraseLog(): void {
+    if (this.writer.inTransaction) return
+    // A backup that is reading must not make the server wait.
+    this.writer.pragma('busy_timeout = 0')
+    try {
+      this.writer.pragma('wal_checkpoint(TRUNCATE)')
+    } catch {
+      // The log stays whole, and the next write reports the disk's fault.
+    }
+    this.writer.pragma(`busy_timeout = ${BUSY_TIMEOUT}`)
   }
 
   private async drain(): Promise<void> {
@@ -90,12 +116,15 @@ class SqliteStore implements Store {
 }
 
 export async function openSqliteStore(file: string): Promise<Store> {
-  const writer = new Sqlite(file)
+  const writer = new Sqlite(file, { timeout: BUSY_TIMEOUT })
   writer.pragma('journal_mode = WAL')
   writer.pragma('synchronous = FULL')
+  // On macOS a plain sync stops at the drive's cache.
+  writer.pragma('fullfsync = ON')
   writer.pragma('foreign_keys = ON')
+  writer.pragma('secure_delete = ON')
   const reader = file === IN_MEMORY ? writer : new Sqlite(file, { readonly: true })
   const store = new SqliteStore(writer, reader)
-  await store.transact(migrate)
+  await closeOnFailure(store, store.transact(migrate))
   return store
 }

@@ -10,7 +10,10 @@ export interface Notice {
   event: LiveEvent
 }
 
-/** Runs in one transaction. It awaits nothing but `db`, as other writers are waiting. */
+/**
+ * Runs in one transaction. It awaits nothing but `db`, as other writers are waiting, and changes
+ * nothing else, as it is run again if it loses a race on PostgreSQL.
+ */
 export type Work<Result> = (db: Db, notices: Notice[]) => Promise<Result>
 
 export interface Store {
@@ -20,5 +23,22 @@ export interface Store {
   transact<Result>(work: Work<Result>): Promise<Result>
   /** Hears the notices of every server that shares this database. */
   onNotice(listener: (notice: Notice) => void): void
+  /** Hears that notices may have been missed, once they flow again. */
+  onGap(listener: () => void): void
+  /** Throws unless the database answers and notices flow. */
+  check(): Promise<void>
   close(): Promise<void>
+}
+
+/** An open store would keep the process alive after a start that failed. */
+export async function closeOnFailure<Result>(
+  store: Store,
+  start: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await start
+  } catch (error) {
+    await store.close()
+    throw error
+  }
 }

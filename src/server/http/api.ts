@@ -28,6 +28,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Left out, any signed-in user: a route is never public by accident. */
     access?: 'public' | 'host'
+    /** Outside the rate limits: a cheap call that a whole room makes at once. */
+    unmetered?: boolean
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
@@ -36,6 +38,7 @@ declare module 'fastify' {
 }
 
 export const PUBLIC = { access: 'public' } as const
+export const UNMETERED = { ...PUBLIC, unmetered: true } as const
 export const HOSTS = { access: 'host' } as const
 
 /** Describes a reply. Every field is required unless it says `.optional()`. */

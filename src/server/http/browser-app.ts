@@ -1,19 +1,54 @@
+import { hash } from 'node:crypto'
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet'
 import fastifyStatic from '@fastify/static'
 import type { FastifyReply } from 'fastify'
-import { PUBLIC, type Api } from './api'
+import { UNMETERED, type Api } from './api'
 
-/** Serves the built browser app under /app/. */
+const SELF = "'self'"
+const NONE = "'none'"
+/** react-native-web adds an empty style element and fills it through the CSSOM. */
+const EMPTY_STYLE = `'sha256-${hash('sha256', '', 'base64')}'`
+
+/** Nothing here upgrades to HTTPS, which a venue's own network may lack. */
+const PAGE_HEADERS: FastifyHelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: [NONE],
+      scriptSrc: [SELF],
+      workerSrc: [SELF],
+      styleSrc: [SELF, EMPTY_STYLE],
+      imgSrc: [SELF, 'data:'],
+      connectSrc: [SELF],
+      manifestSrc: [SELF],
+      mediaSrc: [SELF],
+      baseUri: [NONE],
+      formAction: [NONE],
+      frameAncestors: [NONE],
+    },
+  },
+  frameguard: { action: 'deny' },
+  strictTransportSecurity: { includeSubDomains: false },
+  // Browsers warn of these two on plain HTTP.
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+}
+
+/** Serves the built browser app under /app/. Only its replies carry the headers that pages need. */
 export async function serveBrowserApp(api: Api, appDir: string): Promise<void> {
-  await api.register(fastifyStatic, { root: appDir, serve: false, preCompressed: true })
+  await api.register(async pages => {
+    await pages.register(helmet, PAGE_HEADERS)
+    await pages.register(fastifyStatic, { root: appDir, serve: false, preCompressed: true })
 
-  const toApp = (_request: unknown, reply: FastifyReply): FastifyReply => reply.redirect('/app/')
-  api.get('/', { config: PUBLIC }, toApp)
-  api.get('/app', { config: PUBLIC }, toApp)
+    const toApp = (_request: unknown, reply: FastifyReply): FastifyReply => reply.redirect('/app/')
+    pages.get('/', { config: UNMETERED }, toApp)
+    pages.get('/app', { config: UNMETERED }, toApp)
 
-  api.get<{ Params: { '*': string } }>('/app/*', { config: PUBLIC }, (request, reply) => {
-    const path = request.params['*']
-    // Assets carry a hash of their content in their names.
-    if (path.startsWith('assets/')) return reply.sendFile(path, { maxAge: '1y', immutable: true })
-    return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html')
+    pages.get<{ Params: { '*': string } }>('/app/*', { config: UNMETERED }, (request, reply) => {
+      const path = request.params['*']
+      // Assets carry a hash of their content in their names.
+      if (path.startsWith('assets/')) return reply.sendFile(path, { maxAge: '1y', immutable: true })
+      return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html')
+    })
   })
 }

@@ -1,15 +1,41 @@
-import type { FastifyError } from 'fastify'
-import type { ErrorBody } from '@domain/api'
+import { STATUS_CODES } from 'node:http'
+import type { Socket } from 'node:net'
+import type { FastifyError, FastifyReply, FastifyRequest, FastifyServerOptions } from 'fastify'
+import { SERVER_TIME_HEADER, type ErrorBody } from '@domain/api'
+import { storageFaultOf, type StorageFault } from '../db/faults'
 import type { Api } from './api'
-import { notFound, Refusal } from './refusal'
+import { badInput, notFound, Refusal, TooFast } from './refusal'
 
-function asRefusal(error: FastifyError | Refusal): Refusal | null {
-  if (error instanceof Refusal) return error
-  const status = error.statusCode ?? 500
-  if (status >= 500) return null
-  if (status === 413) return new Refusal(413, 'too_large', 'That is too large to send.')
-  return new Refusal(status, 'bad_input', error.message)
+const STORAGE_MESSAGES: Record<StorageFault, string> = {
+  disk_full: "The server's disk is full, so that was not saved. Tell whoever runs the server.",
+  storage_failed: 'The server cannot write to its disk. Tell whoever runs the server.',
+  database_unavailable: 'The server cannot reach its database. Try again in a moment.',
 }
+
+function describeSize(bytes: number): string {
+  const kilobytes = bytes / 1024
+  return kilobytes < 1024 ? `${Math.floor(kilobytes)} kB` : `${Math.floor(kilobytes / 1024)} MB`
+}
+
+function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error
+  if (error.statusCode === 413) {
+    const limit = describeSize(request.routeOptions.bodyLimit)
+    return new Refusal(413, 'too_large', `That is too large to send. The limit is ${limit}.`)
+  }
+  if (error.statusCode === 404) return notFound('address')
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal(error.statusCode, 'bad_input', error.message)
+  }
+
+  request.log.error({ req: request, err: error }, 'A request failed')
+  const fault = storageFaultOf(error)
+  return fault
+    ? new Refusal(503, fault, STORAGE_MESSAGES[fault])
+    : new Refusal(500, 'server_error', 'The server could not do that. Please try again.')
+}
+
+const bodyOf = ({ code, message }: Refusal): ErrorBody => ({ code, message })
 
 /** Gives every error the shape `{code, message}`. */
 export function answerErrors(api: Api): void {
@@ -17,11 +43,42 @@ export function answerErrors(api: Api): void {
     throw notFound('address')
   })
   api.setErrorHandler((error: FastifyError | Refusal, request, reply) => {
-    const refusal = asRefusal(error)
-    if (!refusal) request.log.error({ err: error }, 'A request failed')
-    const body: ErrorBody = refusal
-      ? { code: refusal.code, message: refusal.message }
-      : { code: 'server_error', message: 'The server could not do that. Please try again.' }
-    return reply.code(refusal?.status ?? 500).send(body)
+    const refusal = asRefusal(error, request)
+    if (refusal instanceof TooFast) reply.header('retry-after', refusal.retryAfterSeconds)
+    return reply.code(refusal.status).type('application/json').send(bodyOf(refusal))
   })
 }
+
+const UNREADABLE_CALLS: Record<string, Refusal> = {
+  HPE_HEADER_OVERFLOW: new Refusal(431, 'too_large', 'The address and headers are over 16 kB.'),
+  ERR_HTTP_REQUEST_TIMEOUT: new Refusal(408, 'too_slow', 'That took too long to arrive.'),
+}
+
+/** The same shape, and our header, for calls that are refused before they reach a route. */
+export const answersBeforeRouting = (
+  now: () => number,
+): Pick<FastifyServerOptions, 'frameworkErrors' | 'clientErrorHandler'> => ({
+  frameworkErrors(error, _request, reply) {
+    const refusal =
+      error.code === 'FST_ERR_BAD_URL'
+        ? badInput('That address is not valid.')
+        : notFound('address')
+    ;(reply as FastifyReply)
+      .code(refusal.status)
+      .header(SERVER_TIME_HEADER, now())
+      .send(bodyOf(refusal))
+  },
+  clientErrorHandler(error, socket: Socket) {
+    const refusal = UNREADABLE_CALLS[error.code] ?? badInput('That is not an HTTP request.')
+    const body = JSON.stringify(bodyOf(refusal))
+    const head = [
+      `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}`,
+      'connection: close',
+      'content-type: application/json',
+      `content-length: ${body.length}`,
+      `${SERVER_TIME_HEADER}: ${now()}`,
+    ]
+    if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`)
+    socket.destroy()
+  },
+})

@@ -22,3 +22,9 @@ export const notFound = (thing: string): Refusal =>
   new Refusal(404, 'not_found', `That ${thing} was not found.`)
 
 export const conflict = (code: string, message: string): Refusal => new Refusal(409, code, message)
+
+export class TooFast extends Refusal {
+  constructor(readonly retryAfterSeconds: number) {
+    super(429, 'too_fast', `That is too much at once. Try again in ${retryAfterSeconds} s.`)
+  }
+}

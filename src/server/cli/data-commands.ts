@@ -1,0 +1,33 @@
+import { Command } from 'commander'
+import type { DataLocation } from '../db/location'
+import { OperatorError } from '../operator-error'
+import { withDataOptions } from './options'
+
+/** Loaded on demand, so that `serve` does not carry it. */
+const loadBackup = (): Promise<typeof import('../db/backup')> => import('../db/backup')
+
+export const dataCommands = (): Command[] => [
+  withDataOptions(new Command('backup'))
+    .description('write all the data to one file, also while serving')
+    .argument('<file>', 'the file to create')
+    .action(async (file: string, location: DataLocation) => {
+      await (await loadBackup()).backUp(location, file)
+      console.log(`Backed up to ${file}.`)
+    }),
+
+  withDataOptions(new Command('restore'))
+    .description('fill an empty data folder or PostgreSQL database from a backup')
+    .argument('<file>', 'the backup')
+    .action(async (file: string, location: DataLocation) => {
+      const rows = await (await loadBackup()).restore(file, location)
+      console.log(`Restored ${rows} rows.`)
+    }),
+
+  withDataOptions(new Command('move-to-postgres'))
+    .description("copy a stopped server's SQLite data into an empty PostgreSQL database")
+    .action(async ({ dataDir, databaseUrl }: DataLocation) => {
+      if (!databaseUrl) throw new OperatorError('Name the PostgreSQL database with --database-url.')
+      const rows = await (await loadBackup()).moveToPostgres({ dataDir, databaseUrl })
+      console.log(`Copied ${rows} rows. Serve with DATABASE_URL set. ${dataDir} is left as it was.`)
+    }),
+]

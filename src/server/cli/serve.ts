@@ -1,0 +1,147 @@
+import { readFileSync } from 'node:fs'
+import type { Server as HttpsServer } from 'node:https'
+import type { AddressInfo } from 'node:net'
+import { createSecureContext } from 'node:tls'
+import { fileURLToPath } from 'node:url'
+import { Command } from 'commander'
+import Joi from 'joi'
+import { SECOND } from '@domain/time'
+import { buildApp } from '../app'
+import { createContext } from '../context'
+import { withStore, type DataLocation } from '../db/location'
+import type { Api } from '../http/api'
+import { OperatorError } from '../operator-error'
+import { DEFAULT_SETTINGS, LOG_LEVELS, type Settings } from '../settings'
+import { parsedBy, setting, withDataOptions } from './options'
+
+const APP_DIR = fileURLToPath(new URL('../app', import.meta.url))
+const STOP_GRACE = 20 * SECOND
+
+interface ServeOptions
+  extends
+    DataLocation,
+    Pick<Settings, 'logLevel' | 'trustProxy' | 'rateLimitScale' | 'maxConnections'> {
+  port: number
+  host: string
+  tlsCert?: string
+  tlsKey?: string
+}
+
+function readCertificate({ tlsCert, tlsKey }: ServeOptions): Settings['tls'] {
+  if (!tlsCert && !tlsKey) return null
+  if (!tlsCert || !tlsKey) throw new OperatorError('HTTPS needs both --tls-cert and --tls-key.')
+  try {
+    const tls = { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) }
+    createSecureContext(tls)
+    return tls
+  } catch (error) {
+    throw new OperatorError(
+      `The certificate or its key cannot be used (${(error as Error).message}).`,
+    )
+  }
+}
+
+function reloadCertificateOnHangUp(api: Api, options: ServeOptions): void {
+  process.on('SIGHUP', () => {
+    try {
+      ;(api.server as HttpsServer).setSecureContext({ ...readCertificate(options) })
+    } catch (error) {
+      api.log.error({ err: error }, 'The old certificate stays in use')
+    }
+  })
+}
+
+async function listen(api: Api, { host, port }: ServeOptions): Promise<void> {
+  await api.ready()
+  await api.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is already in use. Stop what is using it, or choose another with --port.`
+        : `Cannot listen on ${host}, port ${port} (${error.message}).`,
+    )
+  })
+}
+
+const askedToStop = (): Promise<unknown> =>
+  new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve))
+
+/** Lets running calls finish. Node closes only the connections that are idle at the start. */
+async function stop(api: Api): Promise<void> {
+  const sweeping = setInterval(() => api.server.closeIdleConnections(), SECOND / 20)
+  const givingUp = setTimeout(() => api.server.closeAllConnections(), STOP_GRACE)
+  await api.close()
+  clearInterval(sweeping)
+  clearTimeout(givingUp)
+}
+
+async function serve(options: ServeOptions): Promise<void> {
+  const { logLevel, trustProxy, rateLimitScale, maxConnections } = options
+  const settings: Settings = {
+    ...DEFAULT_SETTINGS,
+    logLevel,
+    trustProxy,
+    rateLimitScale,
+    maxConnections,
+    appDir: APP_DIR,
+    tls: readCertificate(options),
+  }
+  await withStore(options, async store => {
+    const api = await buildApp(createContext(store, settings))
+    try {
+      await listen(api, options)
+      const stopping = askedToStop()
+      if (settings.tls) reloadCertificateOnHangUp(api, options)
+      const host = options.host.includes(':') ? `[${options.host}]` : options.host
+      const { port } = api.server.address() as AddressInfo
+      console.log(
+        `Karaoke Request is running at ${settings.tls ? 'https' : 'http'}://${host}:${port}/app/`,
+      )
+      await stopping
+    } finally {
+      await stop(api)
+    }
+  })
+}
+
+const parseAddress = parsedBy(
+  Joi.string()
+    .trim()
+    .ip({ version: ['ipv4', 'ipv6'] }),
+)
+
+export const serveCommand = (): Command =>
+  withDataOptions(new Command('serve'))
+    .description('run the server and its browser app')
+    .addOption(
+      setting('--port <number>', 'the port to listen on')
+        .argParser(parsedBy(Joi.number().port()))
+        .default(8080),
+    )
+    .addOption(
+      setting('--host <address>', 'the address to listen on; 0.0.0.0 lets other devices in')
+        .argParser(parsedBy(Joi.string().trim()))
+        .default('127.0.0.1'),
+    )
+    .addOption(setting('--tls-cert <file>', 'serve HTTPS with this PEM certificate chain'))
+    .addOption(setting('--tls-key <file>', "the certificate's private key"))
+    .addOption(
+      setting('--trust-proxy <addresses>', 'believe X-Forwarded-* from these addresses or ranges')
+        .argParser(list => list.split(',').filter(Boolean).map(parseAddress))
+        .default(DEFAULT_SETTINGS.trustProxy, 'none'),
+    )
+    .addOption(
+      setting('--rate-limit-scale <factor>', 'multiply every rate limit')
+        .argParser(parsedBy(Joi.number().positive()))
+        .default(DEFAULT_SETTINGS.rateLimitScale),
+    )
+    .addOption(
+      setting('--max-connections <number>', 'connections that may be open at once')
+        .argParser(parsedBy(Joi.number().integer().positive()))
+        .default(DEFAULT_SETTINGS.maxConnections),
+    )
+    .addOption(
+      setting('--log-level <level>', 'info adds two lines for each call')
+        .choices(LOG_LEVELS)
+        .default(DEFAULT_SETTINGS.logLevel),
+    )
+    .action(serve)

@@ -1,0 +1,23 @@
+/** PostgreSQL could not be reached, or the connection to it broke. */
+export class DatabaseUnreachable extends Error {
+  constructor(cause: Error & { code?: string }) {
+    // A host with several addresses fails with an AggregateError, whose message is empty.
+    super(cause.message || cause.code)
+  }
+}
+
+const DISK_FULL = /^(SQLITE_FULL|53100)$/
+const CANNOT_WRITE = /^(SQLITE_IOERR|SQLITE_READONLY|25006$|58030$)/
+/** PostgreSQL's classes 08, 53 and 57 are a lost connection, no resources, and a shutdown. */
+const UNAVAILABLE = /^(SQLITE_(BUSY|CANTOPEN|CORRUPT|NOTADB)|(08|53|57)\w{3}$|25P03$)/
+
+export type StorageFault = 'disk_full' | 'storage_failed' | 'database_unavailable'
+
+/** Tells a fault of the disk or the database from a mistake in our code. */
+export function storageFaultOf(error: Error & { code?: string }): StorageFault | null {
+  const code = String(error.code)
+  if (DISK_FULL.test(code)) return 'disk_full'
+  if (CANNOT_WRITE.test(code)) return 'storage_failed'
+  if (error instanceof DatabaseUnreachable || UNAVAILABLE.test(code)) return 'database_unavailable'
+  return null
+}

@@ -1,0 +1,51 @@
+import { isIPv6 } from 'node:net'
+import type { FastifyRequest } from 'fastify'
+import { LRUCache } from 'lru-cache'
+import { MINUTE, SECOND } from '@domain/time'
+import { TooFast } from './refusal'
+
+/** Calls a minute, on each server. */
+export const RATE_LIMITS = {
+  patronReads: 1200,
+  patronWrites: 600,
+  /** Each of a host's devices fetches again on every change in a full room. */
+  hostReads: 6000,
+  hostWrites: 3000,
+  imports: 60,
+  /** By address: a whole bar shares one. */
+  signIns: 1200,
+  /** By address: any other call without a valid token. */
+  strangerCalls: 3000,
+} as const
+
+export type RateLimit = keyof typeof RATE_LIMITS
+export type Spend = (limit: RateLimit, spender: string) => void
+
+const REMEMBERED_WINDOWS = 100_000
+
+/** A home or a phone is given a whole IPv6 /64, so that counts as one address. */
+export function networkOf({ ip = '' }: Pick<FastifyRequest, 'ip'>): string {
+  if (!isIPv6(ip) || ip.includes('.')) return ip
+  const [head, tail = []] = ip.split('::').map(half => half.split(':').filter(Boolean))
+  const skipped = Array<string>(8 - head.length - tail.length).fill('0')
+  return [...head, ...skipped, ...tail].slice(0, 4).join(':')
+}
+
+/** Counts on the monotonic clock. By the wall clock, setting it back would lock everyone out. */
+export function createRateLimiter(scale: number, elapsed = () => performance.now()): Spend {
+  const windows = new LRUCache<string, { spent: number; endsAt: number }>({
+    maxSize: REMEMBERED_WINDOWS,
+    sizeCalculation: () => 1,
+  })
+  return (limit, spender) => {
+    const key = `${limit} ${spender}`
+    const now = elapsed()
+    let window = windows.get(key)
+    if (!window || window.endsAt <= now)
+      windows.set(key, (window = { spent: 0, endsAt: now + MINUTE }))
+    window.spent += 1
+    if (window.spent > RATE_LIMITS[limit] * scale) {
+      throw new TooFast(Math.ceil((window.endsAt - now) / SECOND))
+    }
+  }
+}

@@ -1,0 +1,23 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { onTestFinished } from 'vitest'
+import { spawnServer } from './command-line'
+import { createDatabase, POSTGRES_URL } from './postgres'
+
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'karaoke-test-'))
+  onTestFinished(() => rmSync(folder, { recursive: true }))
+  return folder
+}
+
+/** The flags for an empty place to keep data, on PostgreSQL if there is one. */
+export const newDataFlags = async () =>
+  POSTGRES_URL ? ['--database-url', await createDatabase()] : ['--data-dir', scratchFolder()]
+
+/** The built server in a process of its own, ended when the test ends. */
+export async function serve(flags, options) {
+  const server = await spawnServer(flags, options)
+  onTestFinished(() => server.stop('SIGKILL'))
+  return server
+}
