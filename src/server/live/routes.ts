@@ -1,4 +1,24 @@
+import websocket from '@fastify/websocket'
 import type { Context } from '../context'
-import type { Api } from '../http/api'
+import { PUBLIC, type Api } from '../http/api'
+import { Hub } from './hub'
+import { LIMITS } from './limits'
 
-export function liveRoutes(_api: Api, _context: Context): void {}
+export async function liveRoutes(api: Api, context: Context): Promise<void> {
+  const hub = new Hub(context, error => api.log.error(error))
+
+  await api.register(websocket, {
+    options: { maxPayload: LIMITS.messageBytes },
+    // A broken or oversized frame is the client's fault, and ws has already sent the close code.
+    errorHandler: (_error, socket) => socket.terminate(),
+    async preClose() {
+      await hub.close()
+      // A client that has gone silent would never finish the closing handshake.
+      for (const socket of api.websocketServer.clients) socket.terminate()
+    },
+  })
+
+  api.get('/events', { config: PUBLIC, websocket: true }, (socket, request) =>
+    hub.accept(socket, request.ip),
+  )
+}

@@ -1,0 +1,43 @@
+import type { List } from '@domain/api'
+import type { Device, MessageInput, MessageReceipt, SingerReach } from '@domain/call'
+import type { CallAnswer } from '@domain/request'
+import type { Stage, StageLink } from '@domain/stage'
+import type { Instant } from '@domain/time'
+import type { Http } from '../http'
+
+export const registerDevice = (http: Http, device: Device): Promise<unknown> =>
+  http.post('/devices', device)
+
+export const confirmDelivery = (
+  http: Http,
+  requestId: string,
+  calledAt: Instant,
+): Promise<unknown> => http.post(`/requests/${requestId}/delivered`, { calledAt })
+
+export const answerCall = (http: Http, requestId: string, answer: CallAnswer): Promise<unknown> =>
+  http.post(`/requests/${requestId}/answer`, { answer })
+
+export const callAgain = (http: Http, requestId: string): Promise<unknown> =>
+  http.post(`/requests/${requestId}/call-again`)
+
+export const fetchReach = async (http: Http, sessionId: string): Promise<SingerReach[]> =>
+  (await http.get<List<SingerReach>>(`/sessions/${sessionId}/reach`)).items
+
+export const sendMessage = (
+  http: Http,
+  sessionId: string,
+  message: MessageInput,
+): Promise<MessageReceipt> => http.post(`/sessions/${sessionId}/messages`, message)
+
+export const fetchStageLink = (http: Http, venueId: string): Promise<StageLink> =>
+  http.get(`/venues/${venueId}/stage-link`)
+
+/** Any earlier link stops working. */
+export const createStageLink = (http: Http, venueId: string): Promise<StageLink> =>
+  http.post(`/venues/${venueId}/stage-link`)
+
+export const revokeStageLink = (http: Http, venueId: string): Promise<StageLink> =>
+  http.delete(`/venues/${venueId}/stage-link`)
+
+export const fetchStage = (http: Http, stageKey: string): Promise<Stage> =>
+  http.get(`/stage/${encodeURIComponent(stageKey)}`)

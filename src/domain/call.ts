@@ -1,0 +1,66 @@
+import type { CallAnswer, SongRequest } from './request'
+import { MINUTE, SECOND, type Instant } from './time'
+
+/** With no word from a device in this time, the host is told to use the microphone. */
+export const CONFIRM_WITHIN = 10 * SECOND
+
+export const MAX_MESSAGE_LENGTH = 140
+
+/** A singer who is out of reach still gets a message if they are back within this time. */
+export const MESSAGE_LIFETIME = 15 * MINUTE
+
+/** One call to one singer, with all that the alert shows, so that it needs no further fetch. */
+export interface Summons {
+  requestId: string
+  calledAt: Instant
+  singerName: string
+  artist: string
+  title: string
+  keyChange: number
+}
+
+export interface HostMessage {
+  id: string
+  venueName: string
+  text: string
+}
+
+export interface MessageInput {
+  /** Made by the client, so that a retry sends nothing twice. */
+  id: string
+  text: string
+  /** Left out, all of tonight's singers. */
+  patronId?: string
+}
+
+export interface MessageReceipt {
+  recipients: number
+  /** How many of them have a device that can alert now. */
+  reachable: number
+}
+
+/** `muted` is connected, but would show nothing until the singer looks. */
+export type Reach = 'reachable' | 'muted' | 'away'
+
+export interface SingerReach {
+  patronId: string
+  reach: Reach
+}
+
+export interface Device {
+  pushId: string
+  platform: string
+}
+
+export type CallProgress = 'aloud' | 'sent' | 'unconfirmed' | 'delivered' | CallAnswer
+
+/** What the host may believe of an up-next request's call. */
+export function callProgress(
+  { walkUp, call }: Pick<SongRequest, 'walkUp' | 'call'>,
+  now: number,
+): CallProgress {
+  if (walkUp || !call) return 'aloud'
+  if (call.answer) return call.answer
+  if (call.deliveredAt) return 'delivered'
+  return now - Date.parse(call.calledAt) < CONFIRM_WITHIN ? 'sent' : 'unconfirmed'
+}

@@ -1,0 +1,26 @@
+import type { Instant } from './time'
+
+export const STAGE_ROWS = 5
+
+export interface StageTurn {
+  singerName: string
+  artist: string
+  title: string
+  expectedAt: Instant | null
+}
+
+/** All that a stage link shows. It carries no ids of people or requests, and no notes. */
+export interface Stage {
+  venueId: string
+  venueName: string
+  takingRequests: boolean
+  up: StageTurn | null
+  next: StageTurn[]
+  /** How many more are in the queue after `next`. */
+  later: number
+}
+
+export interface StageLink {
+  /** Null while the venue has no link. */
+  stageKey: string | null
+}
