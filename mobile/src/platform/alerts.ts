@@ -1,0 +1,73 @@
+import { AppState, Linking, Platform, Vibration } from 'react-native'
+import notifee, { AuthorizationStatus } from 'react-native-notify-kit'
+import { VIBRATIONS } from '../push/alert'
+import type { AlertDevice } from '../push/alert-device'
+import type { Permission } from '../push/push-service'
+import { afterPause, CHANNELS, createChannels, ON_ANDROID } from './alert-channels'
+import { showWaitReminder } from './wait-reminder'
+import { registerWaitService, showWaitService } from './wait-service'
+
+const isAndroid = Platform.OS === 'android'
+
+async function readPermission(): Promise<Permission> {
+  const { authorizationStatus } = await notifee.getNotificationSettings()
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'unasked'
+  if (authorizationStatus === AuthorizationStatus.DENIED) return 'denied'
+  return isAndroid && (await notifee.isChannelBlocked(CHANNELS.call)) ? 'denied' : 'granted'
+}
+
+let lastWaitChange: Promise<unknown> = Promise.resolve()
+
+export const alertDevice: AlertDevice = {
+  limit: isAndroid
+    ? 'With alerts allowed you can lock your phone. A strict battery saver can still cut the app off.'
+    : 'An iPhone that is locked, or in another app, cannot be woken by this app. You would get only a reminder at the estimated time.',
+
+  install() {
+    // A tap opens the app, which is all that is needed, but the library wants a handler.
+    notifee.onBackgroundEvent(async () => undefined)
+    if (isAndroid) registerWaitService()
+  },
+
+  readPermission,
+
+  async requestPermission() {
+    await notifee.requestPermission({ alert: true, sound: true, badge: false })
+    return readPermission()
+  },
+
+  openSettings: () => void (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings()),
+
+  async raise({ kind, title, body }) {
+    if (AppState.currentState === 'active') {
+      // iOS buzzes for a fixed time, and reads the pattern as the pauses between buzzes.
+      Vibration.vibrate(isAndroid ? afterPause(VIBRATIONS[kind]) : [0, ...VIBRATIONS[kind].slice(1)])
+    }
+    if ((await readPermission()) !== 'granted') return false
+    if (isAndroid) await createChannels()
+    await notifee.displayNotification({
+      id: kind,
+      title,
+      body,
+      android: { ...ON_ANDROID, channelId: kind === 'call' ? CHANNELS.call : CHANNELS.note },
+      ios: {
+        sound: 'default',
+        // In front, the app draws the alert and the system only sounds it.
+        foregroundPresentationOptions: { banner: false, list: false, sound: true, badge: false },
+      },
+    })
+    return true
+  },
+
+  withdraw(kind) {
+    if (kind === 'call') Vibration.cancel()
+    return notifee.cancelNotification(kind)
+  },
+
+  /** Changes take turns, so that a stop cannot overtake the start before it. */
+  showWait(wait) {
+    const changed = lastWaitChange.then(() => (isAndroid ? showWaitService : showWaitReminder)(wait))
+    lastWaitChange = changed.catch(() => undefined)
+    return changed
+  },
+}

@@ -1,0 +1,69 @@
+import { VIBRATIONS } from '../push/alert'
+import type { AlertDevice } from '../push/alert-device'
+import type { Permission } from '../push/push-service'
+import { chime, unlockChime } from './chime.web'
+
+const PAGE_TITLE = document.title
+const CAN_NOTIFY = isSecureContext && 'Notification' in window && 'serviceWorker' in navigator
+
+let worker: Promise<ServiceWorkerRegistration> | undefined
+
+/** Chrome on Android shows notifications only through a service worker. */
+function readyWorker(): Promise<ServiceWorkerRegistration> {
+  worker ??= navigator.serviceWorker.register('/app/alerts-worker.js').then(
+    () => navigator.serviceWorker.ready,
+    (error: unknown) => {
+      worker = undefined
+      throw error
+    },
+  )
+  return worker
+}
+
+function permission(): Permission {
+  if (!CAN_NOTIFY) return 'unavailable'
+  return Notification.permission === 'default' ? 'unasked' : Notification.permission
+}
+
+export const alertDevice: AlertDevice = {
+  limit:
+    'A browser can alert you only while this page is open, and a locked phone may put it to sleep.',
+  install: unlockChime,
+  openSettings: null,
+  readPermission: async () => permission(),
+
+  async requestPermission() {
+    if (CAN_NOTIFY) await Notification.requestPermission()
+    return permission()
+  },
+
+  async raise({ kind, title, body }) {
+    if (kind === 'call') document.title = `🎤 ${title}`
+    navigator.vibrate?.(VIBRATIONS[kind])
+    // Starting the audio can take a while, so the alert is drawn first.
+    setTimeout(() => void chime(kind).catch(() => undefined), 50)
+    if (permission() !== 'granted' || (kind !== 'call' && !document.hidden)) return false
+    const options = {
+      body,
+      tag: kind,
+      icon: '/app/icon.svg',
+      renotify: true,
+      requireInteraction: kind === 'call',
+      vibrate: VIBRATIONS[kind],
+    }
+    await (await readyWorker()).showNotification(title, options)
+    return true
+  },
+
+  async withdraw(kind) {
+    if (kind === 'call') document.title = PAGE_TITLE
+    if (permission() !== 'granted') return
+    const registration = await navigator.serviceWorker.getRegistration()
+    for (const shown of (await registration?.getNotifications({ tag: kind })) ?? []) shown.close()
+  },
+
+  /** Fetches the worker while there is a network to fetch it with. */
+  async showWait(wait) {
+    if (wait) await readyWorker()
+  },
+}

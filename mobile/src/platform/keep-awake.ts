@@ -1,0 +1,3 @@
+export { useKeepAwake } from '@sayem314/react-native-keep-awake'
+
+export const CAN_KEEP_AWAKE: boolean = true

@@ -1,0 +1,182 @@
+import { QueryObserver } from '@tanstack/react-query'
+import { AppState } from 'react-native'
+import { MAX_WATCHED_VENUES, type LiveEvent } from '@domain/events'
+import type { SongRequest } from '@domain/request'
+import { MINUTE, SECOND } from '@domain/time'
+import { fetchMyRequests } from '../api/calls/requests'
+import { http } from '../api/client'
+import { keys } from '../api/keys'
+import { queryClient } from '../api/query-client'
+import { log } from '../log'
+import { alertDevice } from '../platform/alerts'
+import { useAccount } from '../state/account'
+import { serverNow } from '../state/clock'
+import { isOnline, useConnection } from '../state/connection'
+import { AlertDesk, type AlertMemory } from './alert-desk'
+import { describeDevice, saveAlertMemory } from './device-records'
+import { openSocket } from './open-socket'
+import { usePush } from './push-state'
+import { refresh, refreshAfter } from './refresh'
+import { createSocketPushService, type SocketPushService } from './socket-push-service'
+import { planWait, soonestRequest } from './wait'
+
+/** Some networks let no WebSocket through. The call is then found by asking. */
+const ASK_EVERY = 5 * SECOND
+/** A singer who has had no server for this long has gone home. */
+const GIVE_UP_AFTER = 30 * MINUTE
+
+const isInFront = (): boolean => AppState.currentState === 'active'
+const isSwitchedOn = (): boolean => useAccount.getState().user?.pushEnabled ?? false
+
+const logFailure = (error: unknown): false => {
+  log(`Alerts: ${String(error)}`)
+  return false
+}
+
+export const readPermission = (): Promise<unknown> =>
+  alertDevice.readPermission().then(permission => usePush.setState({ permission }), logFailure)
+
+/** Everything that listens for one signed-in account: its connection, its requests and its alerts. */
+export class AccountListener {
+  readonly push: SocketPushService
+  readonly desk: AlertDesk
+  private readonly stops: (() => void)[]
+  private requests: SongRequest[] = []
+  private heardAt = Date.now()
+  private registered = false
+  private shownWait = ''
+  private stopped = false
+
+  constructor(serverUrl: string, token: string, memory: AlertMemory) {
+    this.push = createSocketPushService({
+      serverUrl,
+      credential: { token },
+      http,
+      openSocket,
+      describeDevice,
+      requestPermission: alertDevice.requestPermission,
+      onDown: reason => this.noteDown(reason),
+    })
+    this.desk = new AlertDesk({
+      memory,
+      saveMemory: saveAlertMemory,
+      isSwitchedOn,
+      isInFront,
+      raise: alert => alertDevice.raise(alert).catch(logFailure),
+      withdraw: kind => void alertDevice.withdraw(kind).catch(logFailure),
+      show: alerts => usePush.setState({ alerts }),
+      acknowledge: this.push.acknowledge,
+    })
+
+    const asking = setInterval(() => this.askIfCutOff(), ASK_EVERY)
+    const appState = AppState.addEventListener('change', () => this.noteAppState())
+    this.stops = [
+      () => clearInterval(asking),
+      () => appState.remove(),
+      this.push.onMessage(event => this.hear(event)),
+      this.watchRequests(),
+      usePush.subscribe(() => this.update()),
+      useAccount.subscribe(({ user }, before) => {
+        if (user?.pushEnabled === before.user?.pushEnabled || !user) return
+        if (user.pushEnabled) refresh(keys.myRequests)
+        else this.desk.clear()
+        this.update()
+      }),
+      useConnection.subscribe((now, before) => {
+        if (now.hasNetwork && !before.hasNetwork) this.push.connection.connect()
+        else if (isOnline(now) !== isOnline(before)) this.push.connection.check()
+      }),
+    ]
+    void readPermission()
+    this.update()
+    this.push.connection.connect()
+  }
+
+  stop(): void {
+    for (const stop of this.stops) stop()
+    this.stopped = true
+    this.push.connection.stop()
+    this.desk.clear()
+    usePush.setState({ connected: false, waiting: false })
+    void alertDevice.showWait(null).catch(logFailure)
+  }
+
+  private hear(event: LiveEvent): void {
+    this.desk.hear(event)
+    // At once, which drops a fetch from before the call.
+    if (event.type === 'upnext') void queryClient.invalidateQueries({ queryKey: keys.myRequests })
+    else refreshAfter(event)
+    if (event.type !== 'ready') return
+    log('Live events connected')
+    usePush.setState({ connected: true })
+    if (!this.registered) this.push.register().then(() => (this.registered = true), logFailure)
+  }
+
+  private noteDown(reason: string): void {
+    if (usePush.getState().connected) {
+      log(`Live events lost: ${reason}`)
+      this.heardAt = Date.now()
+      usePush.setState({ connected: false })
+    }
+    // If the token is gone, the 401 signs this device out.
+    if (reason === 'refused') refresh(keys.myRequests)
+  }
+
+  private noteAppState(): void {
+    this.update()
+    if (!isInFront()) return
+    void readPermission()
+    this.push.connection.check()
+    this.desk.cameToFront()
+  }
+
+  /** Only a list that was just fetched counts. One from the disk could bring back an old call. */
+  private watchRequests(): () => void {
+    const observer = new QueryObserver(queryClient, {
+      queryKey: keys.myRequests,
+      queryFn: () => fetchMyRequests(http),
+    })
+    const stopObserving = observer.subscribe(() => undefined)
+    const stopHearing = queryClient.getQueryCache().subscribe(change => {
+      if (change.type !== 'updated' || change.query !== observer.getCurrentQuery()) return
+      if (change.action.type !== 'success' || change.action.manual) return
+      this.requests = change.action.data as SongRequest[]
+      this.heardAt = Date.now()
+      this.desk.see(this.requests)
+      this.update()
+    })
+    return () => {
+      stopObserving()
+      stopHearing()
+    }
+  }
+
+  private askIfCutOff(): void {
+    const { connected, waiting } = usePush.getState()
+    if (connected || !waiting) return
+    refresh(keys.myRequests)
+    this.update()
+  }
+
+  /** Brings the server and the system up to date with this device's state. */
+  private update(): void {
+    if (this.stopped) return
+    const { permission, connected, watched, waiting } = usePush.getState()
+    const hasGivenUp = !connected && Date.now() - this.heardAt > GIVE_UP_AFTER
+    const request = hasGivenUp ? undefined : soonestRequest(this.requests)
+    // This comes straight back here, through the subscription.
+    if (waiting !== Boolean(request)) return usePush.setState({ waiting: Boolean(request) })
+
+    const canNotify = isSwitchedOn() && permission === 'granted'
+    this.push.connection.listen({
+      urgent: waiting || (useAccount.getState().user?.role === 'host' && isInFront()),
+      canAlert: canNotify || (isSwitchedOn() && isInFront()),
+      venueIds: [...new Set(watched)].slice(-MAX_WATCHED_VENUES),
+    })
+
+    const wait = request && canNotify ? planWait(request, connected, serverNow()) : null
+    const shown = JSON.stringify([wait, isInFront()])
+    if (shown !== this.shownWait) void alertDevice.showWait(wait).catch(logFailure)
+    this.shownWait = shown
+  }
+}

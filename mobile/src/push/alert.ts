@@ -1,0 +1,61 @@
+import type { HostMessage, Summons } from '@domain/call'
+import { keyFigure } from '@domain/key-change'
+import type { SongRequest } from '@domain/request'
+
+export const ALERT_KINDS = ['call', 'top', 'message'] as const
+export type AlertKind = (typeof ALERT_KINDS)[number]
+
+/** Something to bring to the singer's notice, once. A call takes the whole screen. */
+export interface Alert {
+  key: string
+  kind: AlertKind
+  title: string
+  body: string
+  /** On a real call, and not on a test. */
+  summons?: Summons
+}
+
+/** Milliseconds on and off. A call must be felt through a pocket, next to a loudspeaker. */
+export const VIBRATIONS: Record<AlertKind, number[]> = {
+  call: [700, 200, 700, 200, 700, 600, 700, 200, 700, 200, 700],
+  top: [200],
+  message: [200, 120, 200],
+}
+
+export const callAlert = (summons: Summons): Alert => ({
+  key: `call ${summons.requestId} ${summons.calledAt}`,
+  kind: 'call',
+  title: "You're up next",
+  body: `${summons.title}, ${summons.keyChange === 0 ? 'original key' : `key ${keyFigure(summons.keyChange)}`}`,
+  summons,
+})
+
+export const testAlert = (): Alert => ({
+  key: `test ${Date.now()}`,
+  kind: 'call',
+  title: 'This is a test alert',
+  body: 'Your real call will look, sound and feel like this.',
+})
+
+export const messageAlert = ({ id, venueName, text }: HostMessage): Alert => ({
+  key: `message ${id}`,
+  kind: 'message',
+  title: `From the host at ${venueName}`,
+  body: text,
+})
+
+/** What a request calls for as it stands, if anything. */
+export function alertFor(request: SongRequest): Alert | null {
+  const { id: requestId, singerName, keyChange, call } = request
+  const { artist, title } = request.songSnapshot
+  if (request.status === 'upnext' && call && !call.answer) {
+    return callAlert({ requestId, calledAt: call.calledAt, singerName, artist, title, keyChange })
+  }
+  if (request.position !== 1) return null
+  return {
+    key: `top ${requestId}`,
+    kind: 'top',
+    title: 'Nearly your turn',
+    body: `${title} is at the top of the queue. Stay close.`,
+  }
+}

@@ -1,0 +1,37 @@
+import { isLive, type SongRequest } from '@domain/request'
+import { MINUTE, SECOND } from '@domain/time'
+
+const REMIND_AHEAD = 2 * MINUTE
+const SOONEST_REMINDER = 10 * SECOND
+
+/** Where a singer stands, for what the system shows while the app is out of sight. */
+export interface Wait {
+  title: string
+  body: string
+  /** By the server's clock. Null when there is no estimate, or it has passed. */
+  remindAt: number | null
+  songTitle: string
+}
+
+/** The live request that will be called first. */
+export function soonestRequest(requests: SongRequest[]): SongRequest | undefined {
+  const rank = ({ status, position }: SongRequest): number =>
+    status === 'upnext' ? 0 : (position ?? Number.MAX_SAFE_INTEGER)
+  return requests.filter(({ status }) => isLive(status)).sort((a, b) => rank(a) - rank(b))[0]
+}
+
+export function describePlace({ status, position }: SongRequest): string {
+  if (status === 'upnext') return "You're up next"
+  return position === null ? 'Waiting for the host' : `Number ${position} in the queue`
+}
+
+export function planWait(request: SongRequest, connected: boolean, now: number): Wait {
+  const songTitle = request.songSnapshot.title
+  const expected = request.expectedAt ? Date.parse(request.expectedAt) : 0
+  return {
+    title: describePlace(request),
+    body: connected ? `${songTitle} at ${request.venueName}` : 'No connection. Listen for your name.',
+    remindAt: [expected - REMIND_AHEAD, expected].find(at => at >= now + SOONEST_REMINDER) ?? null,
+    songTitle,
+  }
+}
