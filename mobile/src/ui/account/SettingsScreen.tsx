@@ -1,6 +1,153 @@
-import type { ReactElement } from 'react'
+import KeyRound from 'lucide-react-native/icons/key-round'
+import Pencil from 'lucide-react-native/icons/pencil'
+import ScrollText from 'lucide-react-native/icons/scroll-text'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import type { User } from '@domain/account'
+import { useDeleteAccount, useFreshProfile } from '../../api/hooks/account'
+import { useAccount } from '../../state/account'
+import { usePreferences, type ThemeChoice } from '../../state/preferences'
+import { Artwork } from '../kit/Artwork'
+import { Button } from '../kit/Button'
+import { Card } from '../kit/Card'
+import { Copy, SectionLabel } from '../kit/Copy'
+import { confirm } from '../kit/Dialog'
+import { ErrorNotice, Notice } from '../kit/Notice'
 import { Screen } from '../kit/Screen'
+import { Segments } from '../kit/Segments'
+import { Column, Row } from '../kit/Stack'
+import { toast } from '../kit/Toast'
+import type { ScreenProps } from '../shell/routes'
+import { CredentialsSheet, NameSheet, PasswordSheet } from './account-sheets'
+import { SettingsRow } from './SettingsRow'
+import { deletionWarning, describeAccount } from './wording'
 
-export default function SettingsScreen(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>
+const THEMES: { value: ThemeChoice; label: string }[] = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+]
+
+const SHEETS = { name: NameSheet, password: PasswordSheet, credentials: CredentialsSheet }
+
+export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const user = useAccount(account => account.user)
+  const theme = usePreferences(preferences => preferences.theme)
+  return (
+    <Screen title="Settings">
+      {user && <Profile user={user} />}
+      <Section label="Theme">
+        <Segments
+          label="Theme"
+          options={THEMES}
+          value={theme}
+          onChange={chosen => usePreferences.setState({ theme: chosen })}
+        />
+      </Section>
+      <Section label="Your data">
+        <Card>
+          <SettingsRow
+            label="Diagnostic log"
+            detail="To share when something goes wrong"
+            icon={ScrollText}
+            onPress={() => navigation.navigate('Diagnostics')}
+          />
+          {user && <Deletion user={user} />}
+        </Card>
+      </Section>
+    </Screen>
+  )
+}
+
+function Section({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionLabel>{label}</SectionLabel>
+      {children}
+    </Column>
+  )
+}
+
+function Profile({ user }: { user: User }): ReactElement {
+  useFreshProfile()
+  const [editing, setEditing] = useState<keyof typeof SHEETS | null>(null)
+  const OpenSheet = editing && SHEETS[editing]
+  return (
+    <Card>
+      <Row>
+        <Artwork seed={user.displayName} />
+        <Column gap="hair" grow>
+          <Copy kind="heading">{user.displayName}</Copy>
+          <Copy kind="detail" color="dim">
+            {describeAccount(user)}
+          </Copy>
+        </Column>
+      </Row>
+      {user.signInMethod === 'guest' && (
+        <Notice
+          tone="accent"
+          message="Add an email and a password to keep your requests, favourites and keys, and to have them on any device."
+        >
+          <Button
+            label="Add email and password"
+            compact
+            writes
+            onPress={() => setEditing('credentials')}
+          />
+        </Notice>
+      )}
+      <SettingsRow
+        label="Display name"
+        detail="What other people see"
+        icon={Pencil}
+        writes
+        onPress={() => setEditing('name')}
+      />
+      {user.signInMethod === 'password' && (
+        <SettingsRow
+          label="Change password"
+          detail="Signs your other devices out"
+          icon={KeyRound}
+          writes
+          onPress={() => setEditing('password')}
+        />
+      )}
+      {OpenSheet && <OpenSheet user={user} onClose={() => setEditing(null)} />}
+    </Card>
+  )
+}
+
+function Deletion({ user }: { user: User }): ReactElement {
+  const deletion = useDeleteAccount()
+
+  async function askToDelete(): Promise<void> {
+    const agreed = await confirm({
+      title: 'Delete your account?',
+      message: deletionWarning(user),
+      confirmLabel: 'Delete for good',
+      cancelLabel: 'Keep my account',
+      destructive: true,
+    })
+    if (!agreed) return
+    // This screen is gone by the time it succeeds, so `onSuccess` would never run.
+    deletion.mutateAsync().then(
+      () => toast('Your account is deleted'),
+      () => undefined,
+    )
+  }
+
+  return (
+    <>
+      <SettingsRow
+        label="Delete account"
+        detail="Removes everything, for good"
+        icon={Trash}
+        destructive
+        writes
+        disabled={deletion.isPending}
+        onPress={askToDelete}
+      />
+      <ErrorNotice error={deletion.error} />
+    </>
+  )
 }

@@ -1,0 +1,29 @@
+import { findPlan, type Plan } from '@domain/subscription'
+import { fetchSubscription, takePlan } from '../api/calls/subscription'
+import type { Http } from '../api/http'
+import type { SubscriptionService } from './service'
+
+/** What a store would show by itself. With no store, the screen supplies it. */
+export interface SubscriptionPrompts {
+  confirmPlan(plan: Plan): Promise<boolean>
+  showManagement(): Promise<void>
+}
+
+export function createServerSubscriptions(
+  http: Http,
+  prompts: SubscriptionPrompts,
+): SubscriptionService {
+  const getStatus: SubscriptionService['getStatus'] = () => fetchSubscription(http)
+  return {
+    getStatus,
+    // The plan belongs to the account and not to a device, so there is no receipt to send.
+    restore: getStatus,
+    openManagement: prompts.showManagement,
+    async subscribe(productId) {
+      const plan = findPlan(productId)
+      if (plan && !(await prompts.confirmPlan(plan))) return 'cancelled'
+      await takePlan(http, productId)
+      return 'subscribed'
+    },
+  }
+}

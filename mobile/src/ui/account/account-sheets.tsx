@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react'
+import type { User } from '@domain/account'
+import { credentialsSchema, passwordChangeSchema, profileSchema } from '@domain/schemas/account'
+import { useAddCredentials, useChangePassword, useUpdateProfile } from '../../api/hooks/account'
+import { useForm } from '../kit/forms'
+import { Sheet } from '../kit/Sheet'
+import { toast } from '../kit/Toast'
+import { EmailField, NameField, PasswordField } from './fields'
+import { Submit } from './Submit'
+import { NAME_HINTS } from './wording'
+
+export interface AccountSheetProps {
+  user: User
+  onClose(): void
+}
+
+const thenSay = (message: string, onClose: () => void): { onSuccess(): void } => ({
+  onSuccess() {
+    toast(message)
+    onClose()
+  },
+})
+
+export function NameSheet({ user, onClose }: AccountSheetProps): ReactElement {
+  const update = useUpdateProfile()
+  const form = useForm({
+    initialValues: { displayName: user.displayName },
+    schema: profileSchema,
+    onSubmit: change => update.mutate(change, thenSay('Name saved', onClose)),
+  })
+  return (
+    <Sheet title="Display name" unsaved={form.dirty} onClose={onClose}>
+      <NameField
+        {...form.field('displayName')}
+        hint={NAME_HINTS[user.role]}
+        onSubmitEditing={form.submit}
+      />
+      <Submit label="Save name" write={update} onPress={form.submit} />
+    </Sheet>
+  )
+}
+
+export function PasswordSheet({ onClose }: AccountSheetProps): ReactElement {
+  const change = useChangePassword()
+  const form = useForm({
+    initialValues: { currentPassword: '', newPassword: '' },
+    schema: passwordChangeSchema,
+    onSubmit: passwords => change.mutate(passwords, thenSay('Password changed', onClose)),
+  })
+  return (
+    <Sheet
+      title="Change password"
+      subtitle="Your other devices will be signed out."
+      unsaved={form.dirty}
+      onClose={onClose}
+    >
+      <PasswordField label="Current password" {...form.field('currentPassword')} />
+      <PasswordField
+        isNew
+        label="New password"
+        {...form.field('newPassword')}
+        onSubmitEditing={form.submit}
+      />
+      <Submit label="Save password" write={change} onPress={form.submit} />
+    </Sheet>
+  )
+}
+
+export function CredentialsSheet({ onClose }: AccountSheetProps): ReactElement {
+  const add = useAddCredentials()
+  const form = useForm({
+    initialValues: { email: '', password: '' },
+    schema: credentialsSchema,
+    onSubmit: credentials =>
+      add.mutate(credentials, thenSay('You can now sign in anywhere', onClose)),
+  })
+  return (
+    <Sheet
+      title="Keep your account"
+      subtitle="Hosts never see your email."
+      unsaved={form.dirty}
+      onClose={onClose}
+    >
+      <EmailField {...form.field('email')} />
+      <PasswordField isNew {...form.field('password')} onSubmitEditing={form.submit} />
+      <Submit label="Save account" write={add} onPress={form.submit} />
+    </Sheet>
+  )
+}
