@@ -20,6 +20,11 @@ export default defineConfig({
           sequence: { groupOrder: 1 },
         },
       },
+      {
+        extends: true,
+        // Where npm finds no ready-made SQLite module, each install compiles one.
+        test: { name: 'package', include: ['tests/package/*.test.ts'], testTimeout: 1_200_000 },
+      },
     ],
   },
 })

@@ -12,9 +12,14 @@ function isCurrent() {
     readdirSync(folder, { recursive: true }).map(name => join(folder, name)),
   )
   const built = Math.min(modified(CLI), modified('dist/app/index.html'))
-  return [...sources, 'mobile/App.tsx', 'mobile/vite.config.mjs', 'package-lock.json'].every(
-    path => modified(path) < built,
-  )
+  const others = [
+    'mobile/App.tsx',
+    'mobile/vite.config.mjs',
+    'scripts/build.mjs',
+    'package.json',
+    'package-lock.json',
+  ]
+  return [...sources, ...others].every(path => modified(path) < built)
 }
 
 if (!(process.argv.includes('--if-stale') && isCurrent())) {
