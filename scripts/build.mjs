@@ -4,6 +4,9 @@ import { join } from 'node:path'
 import * as esbuild from 'esbuild'
 import * as vite from 'vite'
 
+// Whatever the caller's environment says, or Vite would ship React's development build.
+process.env.NODE_ENV = 'production'
+
 const CLI = 'dist/server/cli.js'
 const modified = path => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0
 

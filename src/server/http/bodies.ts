@@ -12,7 +12,7 @@ export const MAX_NESTING = 16
 
 /** Bodies above the small size share a budget while they are arriving and being worked on. */
 const SMALL_BODY = 8 * KB
-export const UPLOAD_BUDGET = { perSender: 64 * MB, perServer: 256 * MB }
+export const UPLOAD_BUDGET = { perSender: 128 * MB, perServer: 256 * MB }
 
 const isNestedBeyond = (depth: number, value: unknown): boolean =>
   typeof value === 'object' &&
