@@ -1,4 +1,5 @@
 // Builds the server into dist/server and the browser app into dist/app.
+import { execFileSync } from 'node:child_process'
 import { readdirSync, rmSync, statSync } from 'node:fs'
 import { join } from 'node:path'
 import * as esbuild from 'esbuild'
@@ -24,6 +25,8 @@ function isCurrent() {
   ]
   return [...sources, ...others].every(path => modified(path) < built)
 }
+
+execFileSync(process.execPath, ['--import=tsx', 'scripts/build-towns.ts'], { stdio: 'inherit' })
 
 if (!(process.argv.includes('--if-stale') && isCurrent())) {
   rmSync('dist/server', { recursive: true, force: true })

@@ -2,7 +2,10 @@ import type { Coordinates } from './venue'
 
 export const EARTH_RADIUS_KM = 6371.0088
 
-const radians = (degrees: number): number => (degrees * Math.PI) / 180
+export const radians = (degrees: number): number => (degrees * Math.PI) / 180
+
+/** The same meridian, from -180 up to 180. */
+export const wrapLongitude = (lng: number): number => lng - 360 * Math.floor((lng + 180) / 360)
 
 /** Great-circle distance, by the haversine formula. */
 export function distanceKm(from: Coordinates, to: Coordinates): number {
@@ -29,6 +32,5 @@ export function boundsAround({ lat, lng }: Coordinates, radiusKm: number): Bound
   const [south, north] = [lat - reach, lat + reach]
   if (south <= -90 || north >= 90) return { south, north, west: -180, east: 180 }
   const spread = (Math.asin(Math.sin(angle) / Math.cos(radians(lat))) * 180) / Math.PI
-  const wrap = (degrees: number): number => ((degrees + 540) % 360) - 180
-  return { south, north, west: wrap(lng - spread), east: wrap(lng + spread) }
+  return { south, north, west: wrapLongitude(lng - spread), east: wrapLongitude(lng + spread) }
 }

@@ -100,9 +100,3 @@ export interface NightsQuery {
   requestOpenOffsetMin: number
   hours: Slot[]
 }
-
-export interface Place extends Coordinates {
-  name: string
-  country: string
-  timezone: string
-}

@@ -25,6 +25,8 @@ const dark = {
   lemon: '#f5f13d',
   onLemon: '#222100',
   lemonTint: '#38380c',
+  /** The sea on our own map, whose land is a panel. */
+  water: '#0d161b',
 }
 
 export type Colors = typeof dark
@@ -50,6 +52,7 @@ const light: Colors = {
   lemon: '#f0ec1f',
   onLemon: '#222100',
   lemonTint: '#fdfcae',
+  water: '#dbe9ec',
 }
 
 export const PALETTES = { dark, light }

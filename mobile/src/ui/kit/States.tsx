@@ -50,7 +50,7 @@ export function LoadingState({ label = 'Loading' }: { label?: string }): ReactEl
 }
 
 interface LoadedProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch(): unknown }
   loadingLabel?: string
   children(data: Data): ReactNode
 }

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { offsetOf, pointsPerKm, snapCamera, snappedReach, type Offset } from '@domain/map/camera'
+import { formatDistance } from '@domain/map/nearby'
+import { usePlacesAround } from '../../api/hooks/places'
+import type { MapProps } from '../../platform/map-types'
+import { Copy } from '../kit/Copy'
+import { TYPE } from '../tokens'
+import type { Ring } from './rings'
+
+/** Closer than this there are no more towns to ask for, and the server learns no exact view. */
+const TOWN_ZOOM = 11
+const LETTER_WIDTH = 0.62 * TYPE.tag.fontSize
+const LABEL_WIDTH = 240
+const GAP = 18
+
+interface Box extends Offset {
+  width: number
+  height: number
+}
+
+interface Label extends Box {
+  key: string
+  text: string
+  color: 'dim' | 'accentText'
+}
+
+const toLabel = (key: string, text: string, at: Offset, color: Label['color']): Label => ({
+  key,
+  text,
+  color,
+  ...at,
+  width: text.length * LETTER_WIDTH + GAP,
+  height: TYPE.tag.lineHeight + GAP,
+})
+
+const overlap = (one: Box, other: Box): boolean =>
+  2 * Math.abs(one.x - other.x) < one.width + other.width &&
+  2 * Math.abs(one.y - other.y) < one.height + other.height
+
+/** Keeps each label that is clear of the markers and of the labels before it. */
+function withoutOverlaps(labels: Label[], markers: Box[]): Label[] {
+  const kept: Label[] = []
+  for (const label of labels) {
+    const isInTheWay = (other: Box): boolean => overlap(label, other)
+    if (!markers.some(isInTheWay) && !kept.some(isInTheWay)) kept.push(label)
+  }
+  return kept
+}
+
+/** The names of towns, the largest first where they crowd, and the rings' distances. */
+export function GroundLabels({
+  size,
+  camera,
+  markers,
+  rings,
+}: Pick<MapProps, 'size' | 'camera' | 'markers'> & { rings: Ring[] }): ReactElement[] {
+  const snapped = snapCamera(camera, TOWN_ZOOM)
+  const towns = usePlacesAround(snapped, snappedReach(size) / pointsPerKm(snapped)).data ?? []
+
+  const labels = [
+    ...rings.map(({ km, x, y, radius }) =>
+      toLabel(`${km}`, formatDistance(km), { x, y: y + radius - GAP / 2 }, 'accentText'),
+    ),
+    ...towns.map(town =>
+      toLabel(`${town.name} ${town.lat} ${town.lng}`, town.name, offsetOf(town, camera), 'dim'),
+    ),
+  ]
+  const taken = markers.map(({ at, size: { width, height }, anchorY }) => {
+    const { x, y } = offsetOf(at, camera)
+    return { x, y: y + (0.5 - anchorY) * height, width: width - GAP, height: height - GAP }
+  })
+
+  return withoutOverlaps(labels, taken)
+    .filter(label => overlap(label, { x: 0, y: 0, ...size }))
+    .map(({ key, text, color, x, y }) => (
+      <Copy
+        key={key}
+        kind="tag"
+        color={color}
+        centered
+        allowFontScaling={false}
+        style={[styles.label, { transform: [{ translateX: x }, { translateY: y }] }]}
+      >
+        {text}
+      </Copy>
+    ))
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    left: '50%',
+    top: '50%',
+    width: LABEL_WIDTH,
+    marginLeft: -LABEL_WIDTH / 2,
+    marginTop: -TYPE.tag.lineHeight / 2,
+    fontWeight: '500',
+  },
+})

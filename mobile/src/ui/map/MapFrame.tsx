@@ -1,0 +1,82 @@
+import Minus from 'lucide-react-native/icons/minus'
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { MAX_ZOOM, MIN_ZOOM, zoomCamera } from '@domain/map/camera'
+import type { MapProps } from '../../platform/map-types'
+import { StreetMap } from '../../platform/street-map'
+import { IconButton } from '../kit/Button'
+import { Copy } from '../kit/Copy'
+import { Column } from '../kit/Stack'
+import { themed, useScheme } from '../theme'
+import { RADIUS, SPACE } from '../tokens'
+import { PlainMap } from './PlainMap'
+import type { Viewfinder } from './use-camera'
+
+const BestMap = StreetMap ?? PlainMap
+const CREDIT = `Towns: GeoNames (CC BY 4.0).${StreetMap ? '' : ' Outlines: Natural Earth.'}`
+
+interface Props extends Pick<MapProps, 'markers' | 'ringsAround' | 'inForm' | 'onPress'> {
+  label: string
+  viewfinder: Viewfinder
+  /** Left out, the map fills its column. */
+  height?: number
+  /** More round buttons, above the zoom buttons. */
+  children?: ReactNode
+}
+
+/** The best map that this device has, with its zoom buttons and its credits. */
+export function MapFrame({ label, viewfinder, height, children, ...map }: Props): ReactElement {
+  const styles = useStyles()
+  const scheme = useScheme()
+  const { size, camera, moveTo } = viewfinder
+  const fills = height === undefined
+
+  return (
+    <Column gap="xs" grow={fills}>
+      <View
+        role="group"
+        aria-label={label}
+        style={[styles.frame, fills ? styles.fill : { height }]}
+      >
+        <View onLayout={viewfinder.onLayout} style={styles.fill}>
+          {size && (
+            <BestMap {...map} size={size} camera={camera} scheme={scheme} onCameraChange={moveTo} />
+          )}
+        </View>
+        <Column gap="sm" style={styles.buttons}>
+          {children}
+          <IconButton
+            label="Zoom in"
+            icon={Plus}
+            disabled={camera.zoom >= MAX_ZOOM}
+            onPress={() => moveTo(zoomCamera(camera, 1))}
+          />
+          <IconButton
+            label="Zoom out"
+            icon={Minus}
+            disabled={camera.zoom <= MIN_ZOOM}
+            onPress={() => moveTo(zoomCamera(camera, -1))}
+          />
+        </Column>
+      </View>
+      <Copy kind="tag" color="dim" style={styles.credit}>
+        {CREDIT}
+      </Copy>
+    </Column>
+  )
+}
+
+const useStyles = themed(colors => ({
+  fill: { flex: 1 },
+  frame: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.panel,
+  },
+  // At the top, since Apple and Google put their own marks along the bottom.
+  buttons: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, pointerEvents: 'box-none' },
+  credit: { fontWeight: '400', textAlign: 'right' },
+}))

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import X from 'lucide-react-native/icons/x'
+import { memo, type ReactElement } from 'react'
+import { formatDistance, todaysHours, type NearbyVenue } from '@domain/map/nearby'
+import { venueStatus } from '@domain/venue-status'
+import { Artwork } from '../kit/Artwork'
+import { Button, IconButton } from '../kit/Button'
+import { TouchableCard } from '../kit/Card'
+import { Copy } from '../kit/Copy'
+import { Pill } from '../kit/Pill'
+import { Column, Row } from '../kit/Stack'
+import { useColors } from '../theme'
+import { SIZE } from '../tokens'
+
+const TONES = { open: 'success', soon: 'accent', closed: 'neutral' } as const
+
+interface Props {
+  venue: NearbyVenue
+  now: number
+}
+
+function Summary({ venue, now, children }: Props & { children: ReactElement }): ReactElement {
+  const status = venueStatus(venue, now)
+  return (
+    <Row>
+      <Artwork seed={venue.name} />
+      <Column gap="xs" grow>
+        <Copy kind="heading" numberOfLines={2}>
+          {venue.name}
+        </Copy>
+        <Copy kind="detail" color="dim">
+          {formatDistance(venue.distanceKm)} · {todaysHours(venue, now)}
+        </Copy>
+        <Row gap="sm" wrap>
+          <Pill label={status.label} tone={TONES[status.kind]} />
+          {status.detail !== null && (
+            <Copy kind="detail" color="dim" style={{ flexShrink: 1 }}>
+              {status.detail}
+            </Copy>
+          )}
+        </Row>
+      </Column>
+      {children}
+    </Row>
+  )
+}
+
+/** A venue in the list. */
+export const VenueRow = memo(function NearbyVenueRow({ venue, now }: Props): ReactElement {
+  const navigation = useNavigation()
+  const colors = useColors()
+  return (
+    <TouchableCard onPress={() => navigation.navigate('VenueDetail', { venueId: venue.id })}>
+      <Summary venue={venue} now={now}>
+        <ChevronRight size={SIZE.icon} color={colors.dim} />
+      </Summary>
+    </TouchableCard>
+  )
+})
+
+/** What a tap on a pin opens. */
+export function PinCard({ venue, now, onClose }: Props & { onClose(): void }): ReactElement {
+  const navigation = useNavigation()
+  const params = { venueId: venue.id }
+  return (
+    <Column role="region" aria-label={venue.name} aria-live="polite">
+      <Summary venue={venue} now={now}>
+        <IconButton label="Close" icon={X} onPress={onClose} style={{ alignSelf: 'flex-start' }} />
+      </Summary>
+      <Row gap="sm" wrap>
+        <Button
+          label="Details"
+          look="secondary"
+          onPress={() => navigation.navigate('VenueDetail', params)}
+          style={{ flexGrow: 1 }}
+        />
+        <Button
+          label="Browse songbook"
+          onPress={() => navigation.navigate('SongbookBrowser', params)}
+          style={{ flexGrow: 2 }}
+        />
+      </Row>
+    </Column>
+  )
+}

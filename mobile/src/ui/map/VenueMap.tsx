@@ -1,0 +1,82 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import { useMemo, type ReactElement } from 'react'
+import { cameraToOpen, clustersAt, type Cluster } from '@domain/map/clusters'
+import type { NearbyVenue } from '@domain/map/nearby'
+import { NEARBY_RADIUS_KM } from '@domain/venue'
+import { counted } from '@domain/wording'
+import type { Origin } from '../../api/hooks/nearby'
+import type { MapMarker } from '../../platform/map-types'
+import { IconButton } from '../kit/Button'
+import { useColors } from '../theme'
+import { MapFrame } from './MapFrame'
+import { countLook, originLook, pinLook } from './markers'
+import { useCamera } from './use-camera'
+
+const VENUES_IN_FIRST_VIEW = 8
+/** Leaves room for a pin's height at the edge of the first view. */
+const MARGIN = 1.45
+
+function firstViewKm(venues: NearbyVenue[]): number {
+  const farthest = venues.slice(0, VENUES_IN_FIRST_VIEW).pop()
+  return farthest ? Math.max(1, Math.ceil(farthest.distanceKm * MARGIN)) : NEARBY_RADIUS_KM * 1.1
+}
+
+interface Props {
+  origin: Origin | undefined
+  venues: NearbyVenue[]
+  chosenIds: string[]
+  height?: number
+  /** More than one only for venues at one address, which no zoom can part. */
+  onChoose(venueIds: string[]): void
+  onLocate(): void
+}
+
+export function VenueMap({ origin, venues, chosenIds, onChoose, ...props }: Props): ReactElement {
+  const colors = useColors()
+  const viewfinder = useCamera(origin, firstViewKm(venues))
+  const level = Math.floor(viewfinder.camera.zoom)
+  const clusters = useMemo(() => clustersAt(venues, level), [venues, level])
+
+  function open(cluster: Cluster<NearbyVenue>): void {
+    const closer = cluster.isPin ? null : cameraToOpen(cluster, level)
+    if (closer) viewfinder.moveTo(closer)
+    else onChoose(cluster.items.map(venue => venue.id))
+  }
+
+  const markers = clusters.map((cluster): MapMarker => {
+    const [{ id, name }] = cluster.items
+    const count = cluster.items.length
+    const isChosen = chosenIds.includes(id)
+    return {
+      key: [id, cluster.isPin, count, isChosen, colors.ground].join(),
+      at: cluster,
+      label: cluster.isPin ? `Pin: ${name}` : `${counted(count, 'venue')} here`,
+      onPress: () => open(cluster),
+      ...(cluster.isPin ? pinLook(colors, isChosen) : countLook(colors, count)),
+    }
+  })
+  if (origin) {
+    const label = origin.name ?? 'Your position'
+    markers.unshift({ key: colors.ground, at: origin, label, ...originLook(colors) })
+  }
+
+  return (
+    <MapFrame
+      label="Map of venues"
+      viewfinder={viewfinder}
+      height={props.height}
+      markers={markers}
+      ringsAround={origin}
+      onPress={() => onChoose([])}
+    >
+      <IconButton
+        label="Centre on me"
+        icon={LocateFixed}
+        onPress={() => {
+          viewfinder.goHome()
+          props.onLocate()
+        }}
+      />
+    </MapFrame>
+  )
+}
