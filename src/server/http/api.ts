@@ -57,3 +57,6 @@ export const doneReply = replySchema<{ ok: boolean }>({ ok: Joi.boolean() })
 export const DONE = { ok: true }
 
 export const instant = Joi.string().isoDate()
+
+/** `?mine=1` */
+export const mineFlag = Joi.boolean().truthy('1').falsy('0')

@@ -22,7 +22,7 @@ export interface RequestRow {
   firstNote: string
   status: RequestStatus
   position: number | null
-  /** Where it stood when a close cancelled it, so that the queue can be put back. */
+  /** Where it stood when a close cancelled it (0 in the inbox), so that it can be put back. */
   positionAtClose: number | null
   rejectReason: string | null
   cancelledBy: CancelledBy | null

@@ -41,7 +41,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createIndex('sessions_by_venue')
     .on('sessions')
-    .columns(['venueId', 'closesAt'])
+    .columns(['venueId', 'closedAt'])
     .execute()
   await schema
     .createIndex('one_open_and_one_scheduled_session')

@@ -1,0 +1,137 @@
+import { isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
+import { toInstant, toInstantOrNull } from '@domain/time'
+import { expectedCall, paceOf, TURNS_TO_LEARN_FROM } from '@domain/wait'
+import type { Db } from '../db/store'
+import type { VenueRow } from '../venues/tables'
+import { hasStatus } from './rows'
+import type { RequestRow } from './tables'
+
+interface Reading {
+  db: Db
+  now: number
+}
+
+type VenueName = Pick<VenueRow, 'id' | 'name'>
+
+/** Past this many, reading the whole night costs less than naming each song. */
+const MAX_SONGS_NAMED = 20
+
+/** For each song, how often it is in the queue and whether it was sung. */
+async function playsIn(
+  db: Db,
+  sessionId: string,
+  songIds?: string[],
+): Promise<Map<string, { queued: number; sung: boolean }>> {
+  const all = db
+    .selectFrom('requests')
+    .select(['songId', 'status'])
+    .where('sessionId', '=', sessionId)
+    .where(hasStatus('accepted', 'upnext', 'sung'))
+  const named = songIds && songIds.length <= MAX_SONGS_NAMED
+  const rows =
+    songIds?.length === 0 ? [] : await (named ? all.where('songId', 'in', songIds) : all).execute()
+
+  const plays = new Map<string, { queued: number; sung: boolean }>()
+  for (const { songId, status } of rows) {
+    const play = plays.get(songId) ?? { queued: 0, sung: false }
+    if (status === 'sung') play.sung = true
+    else play.queued += 1
+    plays.set(songId, play)
+  }
+  return plays
+}
+
+export const repeatsIn = async (db: Db, sessionId: string): Promise<SongRepeat[]> =>
+  [...(await playsIn(db, sessionId))].map(([songId, { sung }]) => ({
+    songId,
+    repeat: sung ? 'sung' : 'queued',
+  }))
+
+/** A function from a position to when it can expect its call. */
+async function forecastFor(
+  { db, now }: Reading,
+  sessionId: string,
+): Promise<(position: number) => number> {
+  const turns = await db
+    .selectFrom('requests')
+    .select(['turnAt', 'status'])
+    .where('sessionId', '=', sessionId)
+    .where('turnAt', 'is not', null)
+    .orderBy('turnAt', 'desc')
+    .limit(TURNS_TO_LEARN_FROM)
+    .execute()
+  const pace = paceOf(turns.map(turn => turn.turnAt!))
+  const currentTurnAt = turns.find(turn => turn.status === 'upnext')?.turnAt ?? null
+  return position => expectedCall(position, pace, currentTurnAt, now)
+}
+
+const toRequest = (
+  row: RequestRow,
+  venue: VenueName,
+  repeat: SongRequest['repeat'],
+  expectedAt: number | null,
+): SongRequest => ({
+  id: row.id,
+  sessionId: row.sessionId,
+  venueId: venue.id,
+  venueName: venue.name,
+  patronId: row.patronId,
+  walkUp: row.accountId === null,
+  singerName: row.singerName,
+  songId: row.songId,
+  songSnapshot: { artist: row.artist, title: row.title, code: row.code },
+  keyChange: row.keyChange,
+  note: row.note,
+  status: row.status,
+  position: row.position,
+  rejectReason: row.rejectReason,
+  cancelledBy: row.cancelledBy,
+  isNewSong: row.isNewSong === 1,
+  createdAt: toInstant(row.createdAt),
+  updatedAt: toInstant(row.updatedAt),
+  changedFrom:
+    row.keyChange === row.firstKeyChange && row.note === row.firstNote
+      ? null
+      : { keyChange: row.firstKeyChange, note: row.firstNote },
+  repeat,
+  expectedAt: toInstantOrNull(expectedAt),
+  call:
+    row.calledAt === null
+      ? null
+      : {
+          calledAt: toInstant(row.calledAt),
+          deliveredAt: toInstantOrNull(row.deliveredAt),
+          answer: row.answer,
+        },
+})
+
+/** Rows of one session as the API gives them, with what follows from the rest of the night. */
+export async function presentRequests(
+  reading: Reading,
+  venue: VenueName,
+  rows: RequestRow[],
+): Promise<SongRequest[]> {
+  if (rows.length === 0) return []
+  const { sessionId } = rows[0]
+  const waitingSongs = rows.filter(row => isWaiting(row.status)).map(row => row.songId)
+  const plays = await playsIn(reading.db, sessionId, waitingSongs)
+  const forecast =
+    rows.some(row => row.position !== null) && (await forecastFor(reading, sessionId))
+
+  function repeatOf({ status, songId }: RequestRow): SongRequest['repeat'] {
+    const play = isWaiting(status) && plays.get(songId)
+    if (!play) return null
+    if (play.sung) return 'sung'
+    return play.queued > (status === 'accepted' ? 1 : 0) ? 'queued' : null
+  }
+
+  return rows.map(row =>
+    toRequest(row, venue, repeatOf(row), forecast && row.position ? forecast(row.position) : null),
+  )
+}
+
+export const presentRequest = async (
+  reading: Reading,
+  venue: VenueName,
+  row: RequestRow,
+): Promise<SongRequest> => (await presentRequests(reading, venue, [row]))[0]

@@ -1,0 +1,140 @@
+import { hash } from 'node:crypto'
+import {
+  MAX_WAITING_REQUESTS,
+  WAITING_STATUSES,
+  type RequestInput,
+  type SongRequest,
+} from '@domain/request'
+import { isNewSong } from '@domain/song'
+import type { Caller } from '../accounts/tokens'
+import type { Command } from '../context'
+import { toFlag } from '../db/flag'
+import type { Db } from '../db/store'
+import { conflict, notFound } from '../http/refusal'
+import { requireOpen } from '../sessions/by-hand'
+import { lockNight, lockOwnNight } from '../sessions/lock'
+import { tellNight, tellPatrons, type LockedNight } from '../sessions/tell'
+import { findSong } from '../songbook/songbooks'
+import { isBlocked } from './blocks'
+import { presentRequest } from './present'
+import { findRequest, hasStatus, idTaken, insertRequest } from './rows'
+import { changeStatus } from './status'
+import type { RequestRow } from './tables'
+
+type Requester = Pick<RequestRow, 'patronId' | 'accountId'>
+
+/** What a singer has pending or accepted in a session. */
+export function waitingFor(
+  db: Db,
+  sessionId: string,
+  { patronId, accountId }: Requester,
+): Promise<Pick<RequestRow, 'id' | 'songId' | 'status'>[]> {
+  const waiting = db
+    .selectFrom('requests')
+    .select(['id', 'songId', 'status'])
+    .where('sessionId', '=', sessionId)
+    .where(hasStatus(...WAITING_STATUSES))
+  return (
+    accountId
+      ? waiting.where('accountId', '=', accountId)
+      : waiting.where('patronId', '=', patronId)
+  ).execute()
+}
+
+export function checkLimit(waiting: unknown[], whoHas: string): void {
+  if (waiting.length < MAX_WAITING_REQUESTS) return
+  throw conflict(
+    'request_limit',
+    `${whoHas} reached the limit of ${MAX_WAITING_REQUESTS} requests at a time. ` +
+      'Another can go in when one is called or cancelled.',
+  )
+}
+
+/** The request that an earlier try of this same submission made, if it got through. */
+async function earlierTry(
+  db: Db,
+  { patronId }: Requester,
+  input: RequestInput,
+): Promise<RequestRow | undefined> {
+  const row = await findRequest(db, input.id)
+  if (!row) return undefined
+  const isSame =
+    row.patronId === patronId &&
+    row.sessionId === input.sessionId &&
+    row.songId === input.songId &&
+    row.firstKeyChange === input.keyChange &&
+    row.firstNote === input.note &&
+    row.singerName === (input.singerName ?? row.singerName)
+  if (!isSame) throw idTaken()
+  return row
+}
+
+async function addRequest(
+  command: Command,
+  night: LockedNight,
+  requester: Requester,
+  input: Required<RequestInput>,
+): Promise<RequestRow> {
+  const song = await findSong(command.db, night.venue.hostId, input.songId)
+  if (!song) throw notFound('song')
+
+  const waiting = await waitingFor(command.db, input.sessionId, requester)
+  const whoHas = requester.accountId ? 'You have' : `${input.singerName} has`
+  if (waiting.some(other => other.songId === input.songId && other.status === 'pending')) {
+    throw conflict('duplicate_song', `${whoHas} already asked for this song.`)
+  }
+  checkLimit(waiting, whoHas)
+
+  const request = await insertRequest(command, {
+    ...input,
+    ...requester,
+    artist: song.artist,
+    title: song.title,
+    code: song.code,
+    isNewSong: toFlag(isNewSong(song.addedAt, command.now)),
+  })
+  tellNight(command, night)
+  tellPatrons(command, [request])
+  return request
+}
+
+export async function submitRequest(
+  command: Command,
+  caller: Caller,
+  input: RequestInput,
+): Promise<SongRequest> {
+  const night = await lockNight(command, input.sessionId)
+  const { venue, session } = night
+  const requester = { patronId: caller.id, accountId: caller.id }
+  const earlier = await earlierTry(command.db, requester, input)
+  if (earlier) return presentRequest(command, venue, earlier)
+
+  if (session.state !== 'open' || session.lastCall) {
+    throw conflict('requests_closed', 'Requests are closed')
+  }
+  if (await isBlocked(command.db, venue.hostId, caller.id)) {
+    throw conflict('blocked', 'This host is not taking requests from you. Have a word with them.')
+  }
+  const singerName = input.singerName ?? caller.displayName
+  const request = await addRequest(command, night, requester, { ...input, singerName })
+  return presentRequest(command, venue, request)
+}
+
+/** A singer with no phone. The host adds them, so they go straight in, at last call too. */
+export async function addWalkUp(
+  command: Command,
+  hostId: string,
+  input: Required<RequestInput>,
+): Promise<SongRequest> {
+  const night = await lockOwnNight(command, hostId, input.sessionId)
+  // The same name is the same walk-up all night, so that they take turns like anyone else.
+  const name = input.singerName.normalize().toLowerCase()
+  const requester = { patronId: `walk-up-${hash('sha256', name).slice(0, 16)}`, accountId: null }
+  const earlier = await earlierTry(command.db, requester, input)
+  if (earlier) return presentRequest(command, night.venue, earlier)
+
+  requireOpen(night.session)
+  const request = await addRequest(command, night, requester, input)
+  const accepted = await changeStatus(command, { ...night, request }, 'accepted')
+  return presentRequest(command, night.venue, accepted)
+}

@@ -1,0 +1,119 @@
+import type { List } from '@domain/api'
+import { boundsAround, distanceKm } from '@domain/geo'
+import { utcOffsetAt } from '@domain/opening-hours'
+import { GRACE_PERIOD, subscriptionState } from '@domain/subscription'
+import { calendarDate, toInstant } from '@domain/time'
+import type { Coordinates, Venue } from '@domain/venue'
+import type { Context } from '../context'
+import { notFound } from '../http/refusal'
+import { readOnTime } from '../sessions/due'
+import { toSession, unclosedSessions } from '../sessions/rows'
+import { hoursOf, skippedDatesOf } from './schedule'
+import type { SessionRow, VenueRow } from './tables'
+
+const VENUES_A_PAGE = 500
+
+function toVenue(
+  row: VenueRow & { hostName: string },
+  session: SessionRow | undefined,
+  now: number,
+): Venue {
+  const utcOffsetMin = utcOffsetAt(row.timezone, now)
+  const today = calendarDate(now, utcOffsetMin)
+  return {
+    id: row.id,
+    hostId: row.hostId,
+    hostName: row.hostName,
+    name: row.name,
+    addressText: row.addressText,
+    lat: row.lat,
+    lng: row.lng,
+    timezone: row.timezone,
+    utcOffsetMin,
+    requestOpenOffsetMin: row.requestOpenOffsetMin,
+    active: row.active === 1,
+    createdAt: toInstant(row.createdAt),
+    hours: hoursOf(row).map(slot => ({ ...slot, venueId: row.id })),
+    skippedDates: skippedDatesOf(row).filter(date => date >= today),
+    session: session ? toSession(session) : null,
+  }
+}
+
+/** `listed` says whether patrons may find the venue. */
+async function readVenues(
+  context: Context,
+  column: 'venues.id' | 'venues.hostId',
+  values: string[],
+): Promise<{ venue: Venue; listed: boolean }[]> {
+  if (values.length === 0) return []
+  const rows = await readOnTime(context, () =>
+    context.db
+      .selectFrom('venues')
+      .innerJoin('users', 'users.id', 'venues.hostId')
+      .innerJoin('subscriptions', 'subscriptions.hostId', 'venues.hostId')
+      .selectAll('venues')
+      .select(['venues.id as venueId', 'users.displayName as hostName', 'subscriptions.expiresAt'])
+      .where(column, 'in', values)
+      .orderBy('venues.createdAt')
+      .execute(),
+  )
+  if (rows.length === 0) return []
+
+  const shown = new Map<string, SessionRow>()
+  const venueIds = rows.map(row => row.id)
+  for (const session of await unclosedSessions(context.db, venueIds)) {
+    if (session.state === 'open' || !shown.has(session.venueId)) shown.set(session.venueId, session)
+  }
+  const now = context.now()
+  return rows.map(row => ({
+    venue: toVenue(row, shown.get(row.id), now),
+    listed: row.active === 1 && subscriptionState(row.expiresAt, now) !== 'expired',
+  }))
+}
+
+/** A hidden venue is found only by its host, and by anyone while its last session runs out. */
+export async function readVenue(
+  context: Context,
+  viewerId: string | null,
+  venueId: string,
+): Promise<Venue> {
+  const [found] = await readVenues(context, 'venues.id', [venueId])
+  if (!found) throw notFound('venue')
+  const { venue, listed } = found
+  if (listed || venue.hostId === viewerId || venue.session?.state === 'open') return venue
+  throw notFound('venue')
+}
+
+export const readHostVenues = async (context: Context, hostId: string): Promise<Venue[]> =>
+  (await readVenues(context, 'venues.hostId', [hostId])).map(({ venue }) => venue)
+
+export async function readVenuesNear(
+  context: Context,
+  centre: Coordinates,
+  radiusKm: number,
+  skip: number,
+): Promise<List<Venue>> {
+  const { south, north, west, east } = boundsAround(centre, radiusKm)
+  const inBox = await context.db
+    .selectFrom('venues')
+    .innerJoin('subscriptions', 'subscriptions.hostId', 'venues.hostId')
+    .select(['venues.id', 'lat', 'lng'])
+    .where(where => where.between('lat', south, north))
+    .where(where =>
+      where[west <= east ? 'and' : 'or']([where('lng', '>=', west), where('lng', '<=', east)]),
+    )
+    .where('active', '=', 1)
+    .where('expiresAt', '>', context.now() - GRACE_PERIOD)
+    .execute()
+  const inRange = inBox
+    .map(place => ({ id: place.id, distance: distanceKm(centre, place) }))
+    .filter(({ distance }) => distance <= radiusKm)
+    .sort((first, second) => first.distance - second.distance)
+
+  const end = skip + VENUES_A_PAGE
+  const page = inRange.slice(skip, end).map(({ id }) => id)
+  const items = (await readVenues(context, 'venues.id', page))
+    .map(({ venue }) => ({ ...venue, distanceKm: distanceKm(centre, venue) }))
+    .sort((first, second) => first.distanceKm - second.distanceKm)
+  return end < inRange.length ? { items, next: String(end) } : { items }
+}

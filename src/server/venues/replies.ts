@@ -1,0 +1,40 @@
+import Joi from 'joi'
+import type { HoursSlot, Night, Venue } from '@domain/venue'
+import { instant, replySchema } from '../http/api'
+import { sessionReply } from '../sessions/rows'
+
+const slotReply = replySchema<HoursSlot>({
+  id: Joi.string(),
+  venueId: Joi.string(),
+  weekday: Joi.number(),
+  start: Joi.string(),
+  end: Joi.string(),
+})
+
+export const venueReply = replySchema<Venue>({
+  id: Joi.string(),
+  hostId: Joi.string(),
+  hostName: Joi.string(),
+  name: Joi.string(),
+  addressText: Joi.string().allow(''),
+  lat: Joi.number().unsafe(),
+  lng: Joi.number().unsafe(),
+  timezone: Joi.string(),
+  utcOffsetMin: Joi.number(),
+  requestOpenOffsetMin: Joi.number(),
+  active: Joi.boolean(),
+  createdAt: instant,
+  hours: Joi.array().items(slotReply.optional()),
+  skippedDates: Joi.array().items(Joi.string()),
+  session: sessionReply.allow(null),
+  distanceKm: Joi.number().unsafe().optional(),
+})
+
+export const nightReply = replySchema<Night>({
+  date: Joi.string(),
+  opens: Joi.string(),
+  start: Joi.string(),
+  end: Joi.string(),
+  opensAt: instant,
+  closesAt: instant,
+})

@@ -1,0 +1,30 @@
+import type { Command } from '../context'
+import { lockVenue } from '../sessions/lock'
+import { endSession } from '../sessions/open-close'
+import { sessionsOf } from '../sessions/rows'
+import { tellPatrons, tellVenue } from '../sessions/tell'
+import type { VenueRow } from './tables'
+
+/** Deletes a locked venue with its sessions and requests, and tells those who were there. */
+export async function removeVenue(command: Command, venue: VenueRow): Promise<void> {
+  const { db } = command
+  const { open, closed } = await sessionsOf(db, venue.id)
+  if (open) await endSession(command, { venue, session: open }, command.now)
+
+  const latest = open ?? closed.at(0)
+  if (latest) {
+    const patrons = db.selectFrom('requests').select('accountId').where('sessionId', '=', latest.id)
+    tellPatrons(command, await patrons.distinct().execute())
+  }
+  await db.deleteFrom('venues').where('id', '=', venue.id).execute()
+  tellVenue(command, venue.id)
+}
+
+/** The first step in deleting a host. */
+export async function retireHostVenues(command: Command, hostId: string): Promise<void> {
+  const venues = command.db.selectFrom('venues').select('id').where('hostId', '=', hostId)
+  for (const { id } of await venues.orderBy('id').execute()) {
+    const venue = await lockVenue(command, id)
+    if (venue) await removeVenue(command, venue)
+  }
+}
