@@ -11,3 +11,5 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }))
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'))
+jest.mock('@sayem314/react-native-keep-awake', () => ({ useKeepAwake: jest.fn() }))

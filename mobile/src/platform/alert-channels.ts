@@ -7,6 +7,9 @@ export const CHANNELS = { call: 'up-next', note: 'notes', wait: 'place-in-queue'
 /** Android's patterns start with a pause, which the library wants to be above zero. */
 export const afterPause = (pattern: number[]): number[] => [1, ...pattern]
 
+/** The library reads a title or a body as HTML on Android. */
+export const asHtml = (text: string): string => text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+
 export const ON_ANDROID = {
   smallIcon: 'ic_notification',
   pressAction: { id: 'default' },

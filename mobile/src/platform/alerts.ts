@@ -3,7 +3,7 @@ import notifee, { AuthorizationStatus } from 'react-native-notify-kit'
 import { VIBRATIONS } from '../push/alert'
 import type { AlertDevice } from '../push/alert-device'
 import type { Permission } from '../push/push-service'
-import { afterPause, CHANNELS, createChannels, ON_ANDROID } from './alert-channels'
+import { afterPause, asHtml, CHANNELS, createChannels, ON_ANDROID } from './alert-channels'
 import { showWaitReminder } from './wait-reminder'
 import { registerWaitService, showWaitService } from './wait-service'
 
@@ -36,19 +36,22 @@ export const alertDevice: AlertDevice = {
     return readPermission()
   },
 
-  openSettings: () => void (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings()),
+  openSettings: () =>
+    void (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings()),
 
   async raise({ kind, title, body }) {
     if (AppState.currentState === 'active') {
       // iOS buzzes for a fixed time, and reads the pattern as the pauses between buzzes.
-      Vibration.vibrate(isAndroid ? afterPause(VIBRATIONS[kind]) : [0, ...VIBRATIONS[kind].slice(1)])
+      Vibration.vibrate(
+        isAndroid ? afterPause(VIBRATIONS[kind]) : [0, ...VIBRATIONS[kind].slice(1)],
+      )
     }
     if ((await readPermission()) !== 'granted') return false
     if (isAndroid) await createChannels()
     await notifee.displayNotification({
       id: kind,
-      title,
-      body,
+      title: isAndroid ? asHtml(title) : title,
+      body: isAndroid ? asHtml(body) : body,
       android: { ...ON_ANDROID, channelId: kind === 'call' ? CHANNELS.call : CHANNELS.note },
       ios: {
         sound: 'default',
@@ -66,7 +69,9 @@ export const alertDevice: AlertDevice = {
 
   /** Changes take turns, so that a stop cannot overtake the start before it. */
   showWait(wait) {
-    const changed = lastWaitChange.then(() => (isAndroid ? showWaitService : showWaitReminder)(wait))
+    const changed = lastWaitChange.then(() =>
+      (isAndroid ? showWaitService : showWaitReminder)(wait),
+    )
     lastWaitChange = changed.catch(() => undefined)
     return changed
   },

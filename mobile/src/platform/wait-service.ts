@@ -1,7 +1,7 @@
 import { AppState } from 'react-native'
 import notifee, { AndroidForegroundServiceType } from 'react-native-notify-kit'
 import type { Wait } from '../push/wait'
-import { CHANNELS, createChannels, ON_ANDROID } from './alert-channels'
+import { asHtml, CHANNELS, createChannels, ON_ANDROID } from './alert-channels'
 
 let running = false
 let endTask: (() => void) | undefined
@@ -30,7 +30,7 @@ export async function showWaitService(wait: Wait | null): Promise<void> {
   await notifee.displayNotification({
     id: 'wait',
     title: wait.title,
-    body: wait.body,
+    body: asHtml(wait.body),
     android: {
       ...ON_ANDROID,
       channelId: CHANNELS.wait,

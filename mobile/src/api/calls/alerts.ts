@@ -32,7 +32,7 @@ export const sendMessage = (
 export const fetchStageLink = (http: Http, venueId: string): Promise<StageLink> =>
   http.get(`/venues/${venueId}/stage-link`)
 
-/** Any earlier link stops working. */
+/** A venue that has a link keeps it. */
 export const createStageLink = (http: Http, venueId: string): Promise<StageLink> =>
   http.post(`/venues/${venueId}/stage-link`)
 

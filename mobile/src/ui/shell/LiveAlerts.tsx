@@ -1,3 +1,17 @@
-export function LiveAlerts(): null {
-  return null
+import type { ReactElement } from 'react'
+import { usePush } from '../../push/push-state'
+import { NoteBar } from '../alerts/NoteBar'
+import { UpNextAlert } from '../alerts/UpNextAlert'
+
+/** Part of the first download, since a call can be the last thing that the network brings. */
+export function LiveAlerts(): ReactElement {
+  const alerts = usePush(push => push.alerts)
+  const call = alerts.filter(({ kind }) => kind === 'call').pop()
+  const note = alerts.filter(({ kind }) => kind !== 'call').pop()
+  return (
+    <>
+      {note && <NoteBar note={note} />}
+      {call && <UpNextAlert key={call.key} alert={call} />}
+    </>
+  )
 }

@@ -1,0 +1,84 @@
+import type { LucideIcon } from 'lucide-react-native'
+import CheckCheck from 'lucide-react-native/icons/check-check'
+import CircleX from 'lucide-react-native/icons/circle-x'
+import Footprints from 'lucide-react-native/icons/footprints'
+import Megaphone from 'lucide-react-native/icons/megaphone'
+import Send from 'lucide-react-native/icons/send'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { callProgress, type CallProgress } from '@domain/call'
+import type { SongRequest } from '@domain/request'
+import { SECOND } from '@domain/time'
+import { useCallAgain } from '../../api/hooks/alerts'
+import { useNow } from '../../state/clock'
+import { Button } from '../kit/Button'
+import { Copy } from '../kit/Copy'
+import { ErrorNotice } from '../kit/Notice'
+import { Column, Row } from '../kit/Stack'
+import { useTone, type Tone } from '../theme'
+import { RADIUS, SIZE, SPACE } from '../tokens'
+import { CALL_WORDS } from './alert-wording'
+
+const LOOKS: Record<CallProgress, { tone: Tone; icon: LucideIcon }> = {
+  aloud: { tone: 'neutral', icon: Megaphone },
+  sent: { tone: 'neutral', icon: Send },
+  unconfirmed: { tone: 'danger', icon: Megaphone },
+  delivered: { tone: 'success', icon: CheckCheck },
+  coming: { tone: 'success', icon: Footprints },
+  declined: { tone: 'danger', icon: CircleX },
+}
+
+interface Props {
+  request: SongRequest
+  onPutBack(): void
+}
+
+/** What came of calling the singer who is up next. Its buttons stay put as the status changes. */
+export function CallStatus({ request, onPutBack }: Props): ReactElement {
+  const progress = callProgress(request, useNow(SECOND / 2))
+  const { tone, icon: Icon } = LOOKS[progress]
+  const { fill, ink } = useTone(tone)
+  const calling = useCallAgain(request)
+  return (
+    <Column gap="sm">
+      <Row role="status" gap="sm" style={[styles.status, { backgroundColor: fill }]}>
+        <Icon size={SIZE.icon} color={ink} />
+        <Copy kind="strong" style={[styles.grow, { color: ink }]}>
+          {CALL_WORDS[progress]}
+        </Copy>
+      </Row>
+      <ErrorNotice error={calling.error} />
+      <Row gap="sm">
+        {progress !== 'aloud' && (
+          <Button
+            label="Call again"
+            look="secondary"
+            compact
+            writes
+            busy={calling.isPending}
+            onPress={() => calling.mutate()}
+            style={styles.grow}
+          />
+        )}
+        <Button
+          label="Put back"
+          look="secondary"
+          compact
+          writes
+          onPress={onPutBack}
+          style={styles.grow}
+        />
+      </Row>
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  status: {
+    minHeight: SIZE.target,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.hair,
+    borderRadius: RADIUS.control,
+  },
+  grow: { flex: 1 },
+})

@@ -1,0 +1,87 @@
+import Send from 'lucide-react-native/icons/send'
+import { useState, type ReactElement } from 'react'
+import { MAX_MESSAGE_LENGTH, type MessageReceipt } from '@domain/call'
+import { useSendMessage } from '../../api/hooks/alerts'
+import { newId } from '../../api/new-id'
+import { Button } from '../kit/Button'
+import { Field } from '../kit/Field'
+import { ErrorNotice, Notice } from '../kit/Notice'
+import { Sheet } from '../kit/Sheet'
+import { Row } from '../kit/Stack'
+import { toast } from '../kit/Toast'
+import { describeReceipt } from './alert-wording'
+
+const FOR_ONE = ['Please come and see me', 'You are on in two songs', 'Still here?']
+const FOR_ALL = ['Back in 10 minutes', 'Last call for requests', 'Thanks for singing tonight!']
+
+interface Props {
+  sessionId: string
+  /** Left out, the message goes to all of tonight's singers. */
+  singer?: { patronId: string; singerName: string }
+  onClose(): void
+}
+
+export function MessageSheet({ sessionId, singer, onClose }: Props): ReactElement {
+  const [draft, setDraft] = useState(() => ({ id: newId(), text: '' }))
+  const sending = useSendMessage(sessionId)
+  const write = (text: string): void => setDraft({ id: newId(), text })
+  const hasText = draft.text.trim() !== ''
+
+  function closeIfAllReached(receipt: MessageReceipt): void {
+    if (receipt.reachable < receipt.recipients) return
+    toast(describeReceipt(receipt))
+    onClose()
+  }
+
+  return (
+    <Sheet
+      title={singer ? `Message ${singer.singerName}` : 'Message everyone'}
+      subtitle={singer ? undefined : 'All who have asked for a song tonight'}
+      unsaved={hasText && !sending.data}
+      onClose={onClose}
+    >
+      {sending.data ? (
+        <>
+          <Notice tone="accent" message={describeReceipt(sending.data)} />
+          <Button label="Done" onPress={onClose} />
+        </>
+      ) : (
+        <>
+          <Field
+            label="Message"
+            value={draft.text}
+            onChangeText={write}
+            maxLength={MAX_MESSAGE_LENGTH}
+            counted
+            multiline
+          />
+          <Row wrap gap="sm">
+            {(singer ? FOR_ONE : FOR_ALL).map(text => (
+              <Button
+                key={text}
+                label={text}
+                look="secondary"
+                compact
+                onPress={() => write(text)}
+              />
+            ))}
+          </Row>
+          <ErrorNotice error={sending.error} />
+          <Button
+            label="Send"
+            icon={Send}
+            writes
+            disabled={!hasText}
+            busy={sending.isPending}
+            onPress={() =>
+              sending.mutate(
+                { ...draft, patronId: singer?.patronId },
+                { onSuccess: closeIfAllReached },
+              )
+            }
+          />
+        </>
+      )}
+    </Sheet>
+  )
+}
