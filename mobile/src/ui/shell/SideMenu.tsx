@@ -19,6 +19,7 @@ import { askToSignOut } from '../account/sign-out'
 import { describeAccount } from '../account/wording'
 import { IconButton } from '../kit/Button'
 import { Copy } from '../kit/Copy'
+import { mayLeave } from '../kit/leave-guard'
 import { Logo } from '../kit/Logo'
 import { Scrim } from '../kit/Scrim'
 import { Column, Row } from '../kit/Stack'
@@ -109,9 +110,9 @@ function OpenMenu(): ReactElement {
             <MenuItem
               label="Sign out"
               icon={LogOut}
-              onPress={() => {
+              onPress={async () => {
                 closeSideMenu()
-                void askToSignOut(user)
+                if (await mayLeave()) await askToSignOut(user)
               }}
             />
           )}
