@@ -37,13 +37,18 @@ export interface Http {
   delete<Reply>(path: string): Promise<Reply>
   /** For uploads, downloads and conditional calls. */
   send<Reply>(call: AxiosRequestConfig): Promise<AxiosResponse<Reply>>
+  /** A large reply, unparsed. It times out only when nothing has arrived for a while. */
+  download(path: string): Promise<string>
 }
 
 export function createHttp(
   target: () => { serverUrl: string; token: string | null },
   onOutcome?: (outcome: Outcome) => void,
 ): Http {
-  async function send<Reply>(call: AxiosRequestConfig): Promise<AxiosResponse<Reply>> {
+  async function send<Reply>(
+    call: AxiosRequestConfig,
+    abortIsTimeout = false,
+  ): Promise<AxiosResponse<Reply>> {
     const { serverUrl, token } = target()
     const startedAt = Date.now()
     const response = await axios
@@ -56,7 +61,7 @@ export function createHttp(
         headers: { ...call.headers, ...(token && { Authorization: `Bearer ${token}` }) },
       })
       .catch((error: unknown) => {
-        if (axios.isCancel(error)) throw error
+        if (axios.isCancel(error) && !abortIsTimeout) throw error
         return null
       })
 
@@ -81,8 +86,28 @@ export function createHttp(
   const body = async <Reply>(call: AxiosRequestConfig): Promise<Reply> =>
     (await send<Reply>(call)).data
 
+  async function download(url: string): Promise<string> {
+    const stalled = new AbortController()
+    let timer: ReturnType<typeof setTimeout> | undefined
+    const waitAgain = (): void => {
+      clearTimeout(timer)
+      timer = setTimeout(() => stalled.abort(), TIMEOUT_MS)
+    }
+    const call: AxiosRequestConfig = {
+      url,
+      timeout: 0,
+      signal: stalled.signal,
+      responseType: 'text',
+      transformResponse: (text, _headers, status) => (status === 200 ? text : JSON.parse(text)),
+      onDownloadProgress: waitAgain,
+    }
+    waitAgain()
+    return (await send<string>(call, true).finally(() => clearTimeout(timer))).data
+  }
+
   return {
     send,
+    download,
     get: (url, params) => body({ method: 'GET', url, params }),
     post: (url, data = {}) => body({ method: 'POST', url, data }),
     put: (url, data = {}) => body({ method: 'PUT', url, data }),

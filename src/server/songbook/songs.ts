@@ -1,6 +1,7 @@
 import type { SongInput } from '@domain/song'
 import type { SongDeletion } from '@domain/song-import'
 import { identityOf } from '@domain/song-text'
+import { logEdit } from '../browse/edits'
 import type { Command } from '../context'
 import { conflict, notFound } from '../http/refusal'
 import { logImport } from './import-log'
@@ -43,6 +44,7 @@ export async function addSong(
   checkRoom(book, 1)
   await insertSongs(command.db, [{ ...song, fingerprint }])
   await saveBook(command, book, { added: 1 })
+  await logEdit(command, book, song.number)
   return song
 }
 
@@ -62,6 +64,7 @@ export async function changeSong(
     .where('number', '=', song.number)
     .execute()
   await saveBook(command, book)
+  await logEdit(command, book, song.number)
   return { ...song, ...fields }
 }
 
@@ -74,6 +77,7 @@ export async function deleteSong(
   const song = await requireSong(command, hostId, songId)
   await deleteByNumber(command.db, book.id, [song.number])
   await saveBook(command, book, { removed: 1 })
+  await logEdit(command, book, song.number)
   return song
 }
 

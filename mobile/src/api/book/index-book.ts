@@ -1,0 +1,42 @@
+import { runPaced, type Pacer } from '@domain/search/job'
+import { toJsonText } from '@domain/search/json-text'
+import type { PackedBook } from '@domain/search/pack'
+import { buildWordIndex, INDEX_FORMAT, type WordIndex } from '@domain/search/word-index'
+import type { BookSource } from '../calls/browse'
+import { keptBook } from './kept-books'
+
+interface KeptIndex {
+  madeFrom: string
+  words: string[]
+  starts: number[]
+  hits: number[]
+}
+
+/** Leaves room for touches and frames. */
+const BETWEEN_FRAMES: Pacer = {
+  now: () => Date.now(),
+  pause: () => new Promise<void>(resume => setTimeout(resume, 0)),
+}
+
+async function restoreOrBuild(source: BookSource, pack: PackedBook): Promise<WordIndex> {
+  const kept = keptBook(source)
+  const madeFrom = `${INDEX_FORMAT}.${pack.edition}`
+  const stored = await kept.read<KeptIndex>('index')
+  if (stored?.madeFrom === madeFrom) {
+    const { words, starts, hits } = stored
+    return { words, starts: new Int32Array(starts), hits: new Int32Array(hits) }
+  }
+  const index = await runPaced(buildWordIndex(pack), BETWEEN_FRAMES)
+  void runPaced(toJsonText({ madeFrom, ...index }), BETWEEN_FRAMES).then(json =>
+    kept.write('index', json),
+  )
+  return index
+}
+
+const indexes = new WeakMap<PackedBook, Promise<WordIndex>>()
+
+/** Indexing a large book takes a phone seconds, so it is done once and kept. */
+export function indexBook(source: BookSource, pack: PackedBook): Promise<WordIndex> {
+  if (!indexes.has(pack)) indexes.set(pack, restoreOrBuild(source, pack))
+  return indexes.get(pack)!
+}

@@ -1,0 +1,31 @@
+import type { List } from '@domain/api'
+import type { Favourite } from '@domain/favourite'
+import type { BookEdits } from '@domain/search/pack'
+import type { Http } from '../http'
+
+/** A venue's id, or 'mine' for a host's own book. */
+export type BookSource = string
+
+const songsPath = (source: BookSource): string =>
+  source === 'mine' ? '/songbook/songs' : `/venues/${encodeURIComponent(source)}/songs`
+
+/** A PackedBook as JSON text, which is how the device keeps it. */
+export const downloadBook = (http: Http, source: BookSource): Promise<string> =>
+  http.download(`${songsPath(source)}/packed`)
+
+/** Null when the book must be downloaded again. */
+export const fetchBookEdits = async (
+  http: Http,
+  source: BookSource,
+  since: string,
+): Promise<BookEdits | null> =>
+  (await http.get<{ edits: BookEdits | null }>(`${songsPath(source)}/edits`, { since })).edits
+
+export const fetchFavourites = async (http: Http): Promise<Favourite[]> =>
+  (await http.get<List<Favourite>>('/favourites')).items
+
+export const addFavourite = (http: Http, { songId, ...song }: Favourite): Promise<unknown> =>
+  http.put(`/favourites/${songId}`, song)
+
+export const removeFavourite = (http: Http, songId: string): Promise<unknown> =>
+  http.delete(`/favourites/${songId}`)

@@ -1,0 +1,43 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { Favourite } from '@domain/favourite'
+import { addFavourite, fetchFavourites, removeFavourite } from '../calls/browse'
+import { http } from '../client'
+import { queryClient } from '../query-client'
+import { useWrite, type Write } from './use-write'
+
+const FAVOURITES = ['favourites']
+
+export const useFavourites = (): UseQueryResult<Favourite[]> =>
+  useQuery({ queryKey: FAVOURITES, queryFn: () => fetchFavourites(http) })
+
+export interface FavouriteChange {
+  add: Favourite[]
+  /** One song may have been made a favourite in several books. */
+  remove: Favourite[]
+}
+
+function apply({ add, remove }: FavouriteChange): void {
+  const touched = new Set([...add, ...remove].map(song => song.songId))
+  queryClient.setQueryData<Favourite[]>(FAVOURITES, (songs = []) => [
+    ...add,
+    ...songs.filter(song => !touched.has(song.songId)),
+  ])
+}
+
+let lastChange: Promise<unknown> = Promise.resolve()
+
+/** The heart changes at once, and changes back if the server does not take it. */
+export const useChangeFavourites = (): Write<FavouriteChange, void> =>
+  useWrite(async ({ add, remove }: FavouriteChange) => {
+    await queryClient.cancelQueries({ queryKey: FAVOURITES })
+    apply({ add, remove })
+    // Two quick taps must reach the server in their order.
+    const sent = lastChange.then(() =>
+      Promise.all([
+        ...add.map(song => addFavourite(http, song)),
+        ...remove.map(song => removeFavourite(http, song.songId)),
+      ]),
+    )
+    lastChange = sent.catch(() => apply({ add: remove, remove: add }))
+    await sent
+  })

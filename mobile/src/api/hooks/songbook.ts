@@ -1,0 +1,63 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useEffect, useMemo, useState } from 'react'
+import type { PackedBook } from '@domain/search/pack'
+import type { Songbook } from '@domain/search/songbook'
+import type { WordIndex } from '@domain/search/word-index'
+import { MINUTE } from '@domain/time'
+import { useAccount } from '../../state/account'
+import { indexBook } from '../book/index-book'
+import { syncBook } from '../book/sync-book'
+import type { BookSource } from '../calls/browse'
+import { keys } from '../keys'
+import { queryClient } from '../query-client'
+
+export type SongbookQuery = Pick<UseQueryResult<Songbook>, 'data' | 'error' | 'refetch'>
+
+const keyOf = (source: BookSource): string[] => [...keys.songs, 'book', source]
+
+const lastSync = new Map<string, Promise<unknown>>()
+
+/** A refresh waits for the one before it, so that a slow download is never started over. */
+function syncInTurn(source: BookSource): Promise<Songbook> {
+  const userId = useAccount.getState().user?.id
+  const turn = `${userId} ${source}`
+  const show = (book: Songbook): void => {
+    if (useAccount.getState().user?.id === userId) queryClient.setQueryData(keyOf(source), book)
+  }
+  const synced = Promise.resolve(lastSync.get(turn)).then(() =>
+    syncBook(source, queryClient.getQueryData(keyOf(source)), show),
+  )
+  const forget = (): void => undefined
+  lastSync.set(turn, synced.then(forget, forget))
+  return synced
+}
+
+/**
+ * A whole songbook, from the device and then from the server. It can be listed at once, and
+ * searched a moment later. A screen that is covered passes `watching: false`, so that each part of
+ * an import does not start a download.
+ */
+export function useSongbook(source: BookSource, { watching = true } = {}): SongbookQuery {
+  const { data, error, refetch } = useQuery({
+    queryKey: keyOf(source),
+    queryFn: () => syncInTurn(source),
+    enabled: watching,
+    structuralSharing: false,
+    gcTime: 10 * MINUTE,
+    meta: { persist: false },
+  })
+
+  const pack = data?.pack
+  const [indexed, setIndexed] = useState<{ pack: PackedBook; index: WordIndex }>()
+  useEffect(() => {
+    let wanted = true
+    if (pack) void indexBook(source, pack).then(index => wanted && setIndexed({ pack, index }))
+    return () => void (wanted = false)
+  }, [source, pack])
+
+  const book = useMemo(
+    () => (data && indexed?.pack === data.pack ? data.withIndex(indexed.index) : data),
+    [data, indexed],
+  )
+  return { data: book, error, refetch }
+}

@@ -1,0 +1,94 @@
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { MAX_QUERY_LENGTH } from '@domain/search/query'
+import { selectSongs } from '@domain/search/search'
+import type { BookSong, Section, Songbook } from '@domain/search/songbook'
+import { counted } from '@domain/wording'
+import { Copy } from '../kit/Copy'
+import { SearchField } from '../kit/SearchField'
+import { Column } from '../kit/Stack'
+import { EmptyState, LoadingState } from '../kit/States'
+import { SPACE } from '../tokens'
+import { SongRows } from './SongRows'
+
+export interface SongFilter {
+  /** As in "No matches in New songs". */
+  name: string
+  /** In the order to list them. */
+  places: readonly number[]
+  /** Shown when there are none. */
+  empty: ReactNode
+}
+
+interface Props {
+  book: Songbook
+  /** Keep it stable: every row on screen is drawn again when it changes. */
+  renderSong(song: BookSong): ReactElement
+  filter?: SongFilter
+  /** Under the search field. */
+  toolbar?: ReactNode
+  /** Inside something that has side margins of its own, such as a sheet. */
+  flush?: boolean
+}
+
+const NO_SECTIONS: Section[] = []
+
+/** A search field over a whole songbook. It fills its parent, which must have a height. */
+export function SongList({ book, renderSong, filter, toolbar, flush }: Props): ReactElement {
+  const [typed, setTyped] = useState('')
+  const query = typed.trim()
+  const places = filter?.places
+  const selection = useMemo(() => selectSongs(book, query, places), [book, query, places])
+  const sections = useMemo(() => book.sections(), [book])
+  const gutter = flush ? 0 : SPACE.gutter
+
+  function whyNone(): ReactNode {
+    if (!selection) return <LoadingState label="Getting search ready" />
+    if (filter?.places.length === 0) return filter.empty
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={filter ? `No matches in ${filter.name}` : 'No matches'}
+        message={
+          filter
+            ? 'Switch the filter off to search the whole songbook.'
+            : 'Try fewer words, or just the artist.'
+        }
+      />
+    )
+  }
+
+  return (
+    <View style={styles.fill}>
+      <Column gap="sm" style={{ paddingHorizontal: gutter, paddingBottom: SPACE.xs }}>
+        <SearchField
+          label="Search artist or title"
+          value={typed}
+          onChangeText={setTyped}
+          maxLength={MAX_QUERY_LENGTH}
+        />
+        {toolbar}
+        <Copy kind="section" color="dim" aria-live="polite" style={styles.count}>
+          {query && selection
+            ? counted(selection.length, 'match', 'matches')
+            : `${counted(places?.length ?? book.size, 'song')}${filter ? '' : ' · by artist'}`}
+        </Copy>
+      </Column>
+      {selection && selection.length > 0 ? (
+        <SongRows
+          book={book}
+          selection={selection}
+          sections={query || filter ? NO_SECTIONS : sections}
+          subject={`${filter?.name ?? ''}:${query}`}
+          gutter={gutter}
+          renderSong={renderSong}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled">{whyNone()}</ScrollView>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, count: { paddingTop: SPACE.xs } })

@@ -1,0 +1,96 @@
+import { firstWhere } from './bisect'
+import { inStretches, NUMBER_STEPS, sortedOrder, TEXT_STEPS, type Job } from './job'
+import type { PackedSongs } from './pack'
+import { forEachWord, WEIGHT_BITS } from './words'
+
+/** Every word of a book in order, so that the words with one beginning are side by side. */
+export interface WordIndex {
+  words: string[]
+  /** The hits of `words[n]` run from `starts[n]` up to `starts[n + 1]`. */
+  starts: Int32Array
+  /** A song's index on its shelf, above the word's weight in that song. */
+  hits: Int32Array
+}
+
+/** Raise it with any change to words or weights: devices keep the indexes that they built. */
+export const INDEX_FORMAT = 1
+
+const TITLE_BONUS = 4
+
+export function* buildWordIndex(pack: PackedSongs): Job<WordIndex> {
+  const { spellings, batches } = yield* collectHits(pack)
+  const order = yield* sortedOrder(spellings)
+
+  const nextSlot = new Int32Array(spellings.length)
+  for (const pairs of batches) {
+    for (let at = 0; at < pairs.length; at += 2) nextSlot[pairs[at]] += 1
+    yield
+  }
+
+  const words: string[] = []
+  const starts = new Int32Array(spellings.length + 1)
+  yield* inStretches(order.length, NUMBER_STEPS, (from, to) => {
+    for (let rank = from; rank < to; rank++) {
+      const wordId = order[rank]
+      words.push(spellings[wordId])
+      starts[rank + 1] = starts[rank] + nextSlot[wordId]
+      nextSlot[wordId] = starts[rank]
+    }
+  })
+
+  const hits = new Int32Array(starts[words.length])
+  for (const pairs of batches) {
+    for (let at = 0; at < pairs.length; at += 2) hits[nextSlot[pairs[at]]++] = pairs[at + 1]
+    yield
+  }
+  return { words, starts, hits }
+}
+
+/** Each batch holds pairs: a word's index in `spellings`, then a hit. */
+function* collectHits(pack: PackedSongs): Job<{ spellings: string[]; batches: Int32Array[] }> {
+  const spellings: string[] = []
+  const wordIds = new Map<string, number>()
+  const batches: Int32Array[] = []
+
+  /** The words of the song in hand and their weights, in pairs, the artist's first. */
+  const weighted: number[] = []
+  const note = (word: string, weight: number): void => {
+    let wordId = wordIds.get(word)
+    if (wordId === undefined) wordIds.set(word, (wordId = spellings.push(word) - 1))
+    weighted.push(wordId, weight)
+  }
+
+  let [run, runEnd, artistLength] = [0, 0, 0]
+  yield* inStretches(pack.titles.length, TEXT_STEPS, (from, to) => {
+    const pairs: number[] = []
+    for (let song = from; song < to; song++) {
+      if (song === runEnd) {
+        weighted.length = 0
+        forEachWord(pack.artists[run], 0, note)
+        artistLength = weighted.length
+        runEnd += pack.artistRuns[run++]
+      }
+      weighted.length = artistLength
+      forEachWord(pack.titles[song], TITLE_BONUS, note)
+      if (pack.codes[song]) forEachWord(pack.codes[song], 0, note)
+      for (let at = 0; at < weighted.length; at += 2) {
+        pairs.push(weighted[at], (song << WEIGHT_BITS) | weighted[at + 1])
+      }
+    }
+    batches.push(new Int32Array(pairs))
+  })
+  return { spellings, batches }
+}
+
+/** Indexes into `words`, from the first that has a beginning up to the first that is past it. */
+export type WordRange = readonly [from: number, to: number]
+
+export function wordsStartingWith(
+  { words }: WordIndex,
+  prefix: string,
+  [low, high]: WordRange = [0, words.length],
+): WordRange {
+  const from = firstWhere(low, high, word => words[word] >= prefix)
+  if (from === high || !words[from].startsWith(prefix)) return [from, from]
+  return [from, firstWhere(from, high, word => !words[word].startsWith(prefix))]
+}

@@ -1,0 +1,93 @@
+import Joi from 'joi'
+import { MAX_FAVOURITES, type Favourite } from '@domain/favourite'
+import { idParams, typedText } from '@domain/schemas/common'
+import { MAX_SONG_TEXT_LENGTH } from '@domain/song'
+import { counted } from '@domain/wording'
+import type { Command, Context } from '../context'
+import { DONE, doneReply, listOf, replySchema, type Api } from '../http/api'
+import { conflict } from '../http/refusal'
+
+const favouriteReply = replySchema<Favourite>({
+  songId: Joi.string(),
+  artist: Joi.string(),
+  title: Joi.string(),
+})
+
+const favouriteBody = Joi.object<Omit<Favourite, 'songId'>, true>({
+  artist: typedText(MAX_SONG_TEXT_LENGTH).label('Artist').required(),
+  title: typedText(MAX_SONG_TEXT_LENGTH).label('Title').required(),
+})
+
+async function addFavourite({ db, now }: Command, userId: string, song: Favourite): Promise<void> {
+  await db.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute()
+  const { others } = await db
+    .selectFrom('favourites')
+    .select(({ fn }) => fn.countAll().as('others'))
+    .where('userId', '=', userId)
+    .where('songId', '!=', song.songId)
+    .executeTakeFirstOrThrow()
+  if (Number(others) >= MAX_FAVOURITES) {
+    const limit = counted(MAX_FAVOURITES, 'favourite')
+    throw conflict('favourites_full', `You can keep ${limit}. Remove one to add another.`)
+  }
+  await db
+    .insertInto('favourites')
+    .values({ ...song, userId, createdAt: now })
+    .onConflict(row => row.columns(['userId', 'songId']).doNothing())
+    .execute()
+}
+
+export function favouriteRoutes(api: Api, context: Context): void {
+  const response = { 200: doneReply }
+
+  api.get(
+    '/favourites',
+    {
+      schema: {
+        summary: 'Your favourite songs from every songbook, latest first',
+        response: { 200: listOf(favouriteReply) },
+      },
+    },
+    async ({ caller }) => ({
+      items: await context.db
+        .selectFrom('favourites')
+        .select(['songId', 'artist', 'title'])
+        .where('userId', '=', caller.id)
+        .orderBy('createdAt', 'desc')
+        .execute(),
+    }),
+  )
+
+  api.put(
+    '/favourites/:id',
+    {
+      schema: {
+        summary: 'Make a song a favourite',
+        params: idParams,
+        body: favouriteBody,
+        response,
+      },
+    },
+    async ({ caller, params, body }) => {
+      await context.command(command =>
+        addFavourite(command, caller.id, { ...body, songId: params.id }),
+      )
+      return DONE
+    },
+  )
+
+  api.delete(
+    '/favourites/:id',
+    { schema: { summary: 'Remove a song from your favourites', params: idParams, response } },
+    async ({ caller, params }) => {
+      await context.command(({ db }) =>
+        db
+          .deleteFrom('favourites')
+          .where('userId', '=', caller.id)
+          .where('songId', '=', params.id)
+          .execute(),
+      )
+      return DONE
+    },
+  )
+}

@@ -1,0 +1,47 @@
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import { runPaced, type Job } from '@domain/search/job'
+import { packSongs, type NumberedSong, type PackedBook } from '@domain/search/pack'
+import type { Db } from '../db/store'
+import { notFound } from '../http/refusal'
+import { editionOf, type BookState } from './edits'
+
+const SONGS_A_READ = 2000
+
+export type StoredBook = BookState & { songCount: number }
+
+/** Lets other requests be answered while a long job runs. */
+export const inTurns = <Result>(job: Job<Result>): Promise<Result> =>
+  runPaced(job, { now: () => performance.now(), pause: nextTurn })
+
+export async function findVenueBook(db: Db, venueId: string): Promise<StoredBook> {
+  const book = await db
+    .selectFrom('venues')
+    .innerJoin('songbooks', 'songbooks.hostId', 'venues.hostId')
+    .select(['songbooks.id', 'version', 'updatedAt', 'songCount'])
+    .where('venues.id', '=', venueId)
+    .executeTakeFirst()
+  if (!book) throw notFound('venue')
+  return book
+}
+
+/**
+ * The book may change while it is read, and the pack is then newer than its edition says. That is
+ * safe: edits replace whole songs, and any other change makes the edition stale.
+ */
+export async function readPack(db: Db, book: BookState): Promise<PackedBook> {
+  const songs: NumberedSong[] = []
+  for (;;) {
+    const page = await db
+      .selectFrom('songs')
+      .select(['number', 'artist', 'title', 'code', 'addedAt'])
+      .where('songbookId', '=', book.id)
+      .where('number', '>', songs.at(-1)?.number ?? 0)
+      .orderBy('number')
+      .limit(SONGS_A_READ)
+      .execute()
+    songs.push(...page)
+    if (page.length < SONGS_A_READ) break
+    await nextTurn()
+  }
+  return { songbookId: book.id, edition: editionOf(book), ...(await inTurns(packSongs(songs))) }
+}
