@@ -1,6 +1,93 @@
-import type { ReactElement } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import Printer from 'lucide-react-native/icons/printer'
+import Share2 from 'lucide-react-native/icons/share-2'
+import { useEffect, useState, type ReactElement } from 'react'
+import { Linking, Share, useWindowDimensions, View } from 'react-native'
+import { isLoopback, posterLink, venueLink } from '@domain/links'
+import { useInvitation } from '../../api/hooks/sign-in'
+import { PrintedPage, printPage } from '../../platform/printing'
+import { useAccount } from '../../state/account'
+import { usePreferences } from '../../state/preferences'
+import { Button } from '../kit/Button'
+import { ErrorNotice, Notice } from '../kit/Notice'
 import { Screen } from '../kit/Screen'
+import { Loaded } from '../kit/States'
+import type { ScreenProps } from '../shell/routes'
+import { SIZE, SPACE } from '../tokens'
+import { Poster } from './venue/Poster'
 
-export default function PosterScreen(): ReactElement {
-  return <Screen title="Poster">{null}</Screen>
+/** In CSS pixels, of which US Letter is 816 by 1,056 and A4 is 794 by 1,123. */
+const PRINTED_WIDTH = 740
+
+/** Open to anyone, like the link on it, so that it prints from a browser that is not signed in. */
+export default function PosterScreen({ route }: ScreenProps<'Poster'>): ReactElement {
+  const { venueId } = route.params
+  const invitation = useInvitation(venueId)
+  useEffect(() => {
+    usePreferences.setState(({ postersSeen }) => ({
+      postersSeen: [...new Set([...postersSeen, venueId])],
+    }))
+  }, [venueId])
+  if (invitation.data) return <PosterPage venueId={venueId} name={invitation.data.venueName} />
+  return (
+    <Screen title="Poster">
+      <Loaded query={invitation}>{() => null}</Loaded>
+    </Screen>
+  )
+}
+
+function PosterPage({ venueId, name }: { venueId: string; name: string }): ReactElement {
+  const serverUrl = useAccount(account => account.serverUrl)
+  const focused = useIsFocused()
+  const width = Math.min(SIZE.dialog, useWindowDimensions().width - 2 * SPACE.gutter)
+  const link = venueLink(serverUrl, venueId)
+  return (
+    <Screen
+      title="Poster"
+      subtitle="One for each table, and one for the door"
+      footer={
+        printPage ? (
+          <Button label="Print" icon={Printer} onPress={printPage} />
+        ) : (
+          <HandOver link={posterLink(serverUrl, venueId)} />
+        )
+      }
+    >
+      {isLoopback(serverUrl) && (
+        <Notice
+          tone="accent"
+          title="Phones cannot follow this code"
+          message={`${serverUrl} works on this device only. Open the app at the server’s network address, and print from there.`}
+        />
+      )}
+      <View style={{ alignItems: 'center' }}>
+        <Poster name={name} link={link} width={width} />
+      </View>
+      {focused && (
+        <PrintedPage>
+          <Poster name={name} link={link} width={PRINTED_WIDTH} />
+        </PrintedPage>
+      )}
+    </Screen>
+  )
+}
+
+function HandOver({ link }: { link: string }): ReactElement {
+  const [error, setError] = useState<Error | null>(null)
+  return (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        label="Print from the browser"
+        icon={Printer}
+        onPress={() => Linking.openURL(link).catch(setError)}
+      />
+      <Button
+        label="Send the poster’s link"
+        icon={Share2}
+        look="secondary"
+        onPress={() => Share.share({ message: link }).catch(setError)}
+      />
+    </>
+  )
 }

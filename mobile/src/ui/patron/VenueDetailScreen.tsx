@@ -1,6 +1,157 @@
+import BookOpen from 'lucide-react-native/icons/book-open'
+import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
+import { venueLink } from '@domain/links'
+import { describeSlot, inWeekOrder } from '@domain/slots'
+import { calendarDate, clockTime, SECOND, toInstant, weekdayOf } from '@domain/time'
+import type { Venue } from '@domain/venue'
+import { venueStatus } from '@domain/venue-status'
+import { useVenue } from '../../api/hooks/venues'
+import { useWatchVenue } from '../../push/watch-venue'
+import { useAccount } from '../../state/account'
+import { useNow } from '../../state/clock'
+import { describeDate } from '../host/venue/nights'
+import { Section } from '../host/venue/Panes'
+import { describeOffset } from '../host/venue/week'
+import { zoneTitle } from '../host/venue/zones'
+import { Artwork } from '../kit/Artwork'
+import { Button, IconButton } from '../kit/Button'
+import { Card } from '../kit/Card'
+import { Copy } from '../kit/Copy'
+import { Pill } from '../kit/Pill'
+import { QrCode } from '../kit/QrCode'
 import { Screen } from '../kit/Screen'
+import { Column, Row } from '../kit/Stack'
+import { Loaded } from '../kit/States'
+import type { ScreenProps } from '../shell/routes'
 
-export default function VenueDetailScreen(): ReactElement {
-  return <Screen title="VenueDetail">{null}</Screen>
+const TONES = { open: 'success', soon: 'accent', closed: 'neutral' } as const
+const ARTWORK_SIZE = 64
+const QR_SIZE = 168
+
+export default function VenueDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'VenueDetail'>): ReactElement {
+  const { venueId } = route.params
+  const query = useVenue(venueId)
+  useWatchVenue(venueId)
+  const userId = useAccount(account => account.user?.id)
+  const venue = query.error?.status === 404 ? undefined : query.data
+  return (
+    <Screen
+      title={venue?.name ?? 'Venue'}
+      actions={
+        venue?.hostId === userId && (
+          <IconButton
+            label="Edit venue"
+            icon={Pencil}
+            look="bare"
+            onPress={() => navigation.navigate('VenueForm', { venueId })}
+          />
+        )
+      }
+      footer={
+        venue && (
+          <Button
+            label="Browse songbook"
+            icon={BookOpen}
+            onPress={() => navigation.navigate('SongbookBrowser', { venueId })}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
+        {loaded => (
+          <>
+            <Summary venue={loaded} />
+            <WeeklyHours venue={loaded} />
+            <Invite venue={loaded} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  )
+}
+
+function Summary({ venue }: { venue: Venue }): ReactElement {
+  const status = venueStatus(venue, useNow(SECOND))
+  return (
+    <Card>
+      <Row gap="lg">
+        <Artwork seed={venue.name} size={ARTWORK_SIZE} />
+        <Column gap="hair" grow>
+          {venue.addressText !== '' && (
+            <Copy kind="heading" selectable>
+              {venue.addressText}
+            </Copy>
+          )}
+          <Copy color="dim">Hosted by {venue.hostName}</Copy>
+        </Column>
+      </Row>
+      <Row gap="sm" wrap role="status">
+        <Pill label={status.label} tone={TONES[status.kind]} />
+        {status.detail !== null && (
+          <Copy kind="detail" color="dim" style={{ flexShrink: 1 }}>
+            {status.detail}
+          </Copy>
+        )}
+      </Row>
+    </Card>
+  )
+}
+
+function WeeklyHours({ venue }: { venue: Venue }): ReactElement {
+  const now = useNow(SECOND)
+  const today = calendarDate(now, venue.utcOffsetMin)
+  return (
+    <Section title="Karaoke hours">
+      <Card>
+        {inWeekOrder(venue.hours).map(slot => (
+          <Row key={slot.id} gap="sm" wrap style={{ justifyContent: 'space-between' }}>
+            <Copy kind="heading">{describeSlot(slot)}</Copy>
+            {slot.weekday === weekdayOf(today) &&
+              (venue.skippedDates.includes(today) ? (
+                <Pill label="Off today" tone="danger" />
+              ) : (
+                <Pill label="Today" />
+              ))}
+          </Row>
+        ))}
+        <Copy kind="detail" color="dim">
+          {venue.hours.length === 0
+            ? 'No regular nights. The host opens requests when karaoke is on.'
+            : `${describeOffset(venue.requestOpenOffsetMin, venue.hours)}. Times are in ${zoneTitle(venue.timezone)}, where it is ${clockTime(toInstant(now), venue.utcOffsetMin)} now.`}
+        </Copy>
+        {venue.skippedDates.length > 0 && (
+          <Row gap="sm" wrap>
+            <Copy kind="strong">No karaoke on</Copy>
+            {venue.skippedDates.map(date => (
+              <Pill key={date} label={describeDate(date)} tone="danger" />
+            ))}
+          </Row>
+        )}
+      </Card>
+    </Section>
+  )
+}
+
+function Invite({ venue }: { venue: Venue }): ReactElement {
+  const link = venueLink(
+    useAccount(account => account.serverUrl),
+    venue.id,
+  )
+  return (
+    <Section title="Bring a friend">
+      <Card style={{ alignItems: 'center' }}>
+        <QrCode text={link} label={`QR code for ${venue.name}`} size={QR_SIZE} />
+        <Copy kind="detail" centered>
+          Scanning this opens the songbook. There is nothing to install.
+        </Copy>
+        <Copy kind="detail" color="dim" centered selectable style={{ alignSelf: 'stretch' }}>
+          {link}
+        </Copy>
+      </Card>
+    </Section>
+  )
 }

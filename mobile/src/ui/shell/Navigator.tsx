@@ -71,7 +71,6 @@ export function Navigator(): ReactElement {
           <Stack.Screen name="Singers" component={Singers} />
           <Stack.Screen name="Venues" component={Venues} />
           <Stack.Screen name="VenueForm" component={VenueForm} />
-          <Stack.Screen name="Poster" component={Poster} />
           <Stack.Screen name="Songbook" component={Songbook} />
           <Stack.Screen name="Import" component={Import} />
           <Stack.Screen name="Subscription" component={Subscription} />
@@ -79,6 +78,7 @@ export function Navigator(): ReactElement {
       )}
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="Diagnostics" component={Diagnostics} />
+      <Stack.Screen name="Poster" component={Poster} />
       <Stack.Screen name="Stage" component={Stage} />
     </Stack.Navigator>
   )

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react'
+
+/** Null where the app cannot print: a phone hands the page to its browser instead. */
+export const printPage: (() => void) | null = null
+
+export const PrintedPage: (props: { children: ReactNode }) => ReactNode = () => null

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native'
+import Undo from 'lucide-react-native/icons/undo-2'
+import { useState, type ReactElement } from 'react'
+import type { Session, Tonight } from '@domain/venue'
+import { counted } from '@domain/wording'
+import { useRestoreQueue } from '../../../api/hooks/queue'
+import { useCloseSession, useLastCall } from '../../../api/hooks/sessions'
+import { Button } from '../../kit/Button'
+import { choose } from '../../kit/Dialog'
+import { ErrorNotice, Notice } from '../../kit/Notice'
+import { Column, Row } from '../../kit/Stack'
+import { SwitchRow } from '../../kit/SwitchRow'
+import { closingWarning, whatClosingCancels } from './closing'
+import { ClosingSoonNotice } from './ClosingSoonNotice'
+import { ExtendButton } from './ExtendButton'
+
+const CLOSE = { label: 'Close now', value: 'close', look: 'danger' } as const
+const LAST_CALL = { label: 'Last call instead', value: 'lastCall', look: 'primary' } as const
+
+interface Props {
+  session: Session
+  tonight: Tonight
+  look: 'primary' | 'secondary'
+  now: number
+}
+
+export function OpenNightControls({ session, tonight, look, now }: Props): ReactElement {
+  const navigation = useNavigation()
+  const lastCall = useLastCall(session.id)
+  const close = useCloseSession(session.id)
+  const closingSoon = closingWarning(session, now) !== null
+
+  async function askToClose(): Promise<void> {
+    const alternative = session.lastCall ? '' : ' Last call stops new requests and keeps the queue.'
+    const choice = await choose(
+      {
+        title: 'Close requests?',
+        message: whatClosingCancels(tonight.counts) + alternative,
+        cancelLabel: 'Stay open',
+      },
+      session.lastCall ? [CLOSE] : [LAST_CALL, CLOSE],
+    )
+    if (choice === 'close') close.mutate()
+    if (choice === 'lastCall') lastCall.mutate(true)
+  }
+
+  return (
+    <>
+      <ClosingSoonNotice session={session} />
+      {tonight.restorable > 0 && <RestoreOffer session={session} count={tonight.restorable} />}
+      <Button
+        label="Go to the queue"
+        look={closingSoon ? 'secondary' : look}
+        onPress={() => navigation.navigate('Queue', { venueId: session.venueId })}
+      />
+      <SwitchRow
+        label="Last call"
+        detail="No new requests. The queue is sung out."
+        on={session.lastCall}
+        writes
+        disabled={lastCall.isPending}
+        onChange={lastCall.mutate}
+      />
+      <ErrorNotice error={close.error ?? lastCall.error} />
+      <Row gap="sm" wrap style={{ alignItems: 'flex-start' }}>
+        {!closingSoon && (
+          <Column gap="sm" style={{ flexGrow: 1, flexShrink: 1 }}>
+            <ExtendButton session={session} look="secondary" />
+          </Column>
+        )}
+        <Button
+          label="Close requests"
+          look="danger"
+          compact
+          writes
+          busy={close.isPending}
+          onPress={askToClose}
+          style={{ flexGrow: 1 }}
+        />
+      </Row>
+    </>
+  )
+}
+
+function RestoreOffer({
+  session,
+  count,
+}: {
+  session: Session
+  count: number
+}): ReactElement | null {
+  const restore = useRestoreQueue()
+  const [declined, setDeclined] = useState(false)
+  if (declined) return null
+  return (
+    <Notice
+      tone="accent"
+      icon={Undo}
+      title="Put the old queue back?"
+      message={`Closing cancelled ${counted(count, 'request')}. The order is kept.`}
+    >
+      <Row gap="sm" wrap>
+        <Button
+          label="Put it back"
+          compact
+          writes
+          busy={restore.isPending}
+          onPress={() => restore.mutate(session.id)}
+        />
+        <Button label="Start afresh" look="bare" compact onPress={() => setDeclined(true)} />
+      </Row>
+      <ErrorNotice error={restore.error} />
+    </Notice>
+  )
+}

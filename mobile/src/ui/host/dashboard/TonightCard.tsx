@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, type ReactElement } from 'react'
+import { SECOND } from '@domain/time'
+import type { Tonight, Venue } from '@domain/venue'
+import { useOpenRequests } from '../../../api/hooks/sessions'
+import { useNow } from '../../../state/clock'
+import { Button } from '../../kit/Button'
+import { Card } from '../../kit/Card'
+import { Copy } from '../../kit/Copy'
+import { ErrorNotice, Notice } from '../../kit/Notice'
+import { Pill } from '../../kit/Pill'
+import { ProgressRail } from '../../kit/ProgressRail'
+import { Column, Row } from '../../kit/Stack'
+import type { Tone } from '../../theme'
+import { TYPE } from '../../tokens'
+import { OpenNightControls } from './OpenNightControls'
+import { describeTonight, isOverdue, type Obstacle, type TonightCopy } from './tonight'
+
+const TONES: Record<TonightCopy['status'], Tone> = {
+  'Requests open': 'success',
+  'Last call': 'accent',
+  Scheduled: 'neutral',
+  Closed: 'neutral',
+}
+
+interface Props {
+  venue: Venue
+  tonight: Tonight
+  obstacle: Obstacle | null
+  /** Of the main button, which gives way to an unfinished step of setting up. */
+  look: 'primary' | 'secondary'
+  onOverdue(): void
+}
+
+export function TonightCard({ venue, tonight, obstacle, look, onOverdue }: Props): ReactElement {
+  const navigation = useNavigation()
+  const open = useOpenRequests(venue.id)
+  const now = useNow(SECOND)
+  const overdue = isOverdue(tonight, now)
+  useEffect(() => {
+    if (overdue) onOverdue()
+  }, [overdue, onOverdue])
+
+  const { session, counts, canReopen } = tonight
+  const { status, headline, detail, elapsed } = describeTonight(
+    tonight,
+    venue,
+    obstacle !== null,
+    now,
+  )
+  return (
+    <Card role="group" aria-label="Tonight">
+      <Row role="status">
+        <Pill label={status} tone={TONES[status]} />
+      </Row>
+      <Column gap="xs">
+        <Copy kind="display" style={{ fontVariant: TYPE.figure.fontVariant }}>
+          {headline}
+        </Copy>
+        {detail !== '' && (
+          <Copy kind="detail" color="dim">
+            {detail}
+          </Copy>
+        )}
+      </Column>
+      {elapsed !== undefined && <ProgressRail label="The night so far" done={elapsed} />}
+      {session && (
+        <Row>
+          <Count label="Pending" count={counts.pending} urgent />
+          <Count label="In the queue" count={counts.accepted + counts.upnext} />
+          <Count label="Sung" count={counts.sung} />
+        </Row>
+      )}
+      {session?.state === 'open' ? (
+        <OpenNightControls session={session} tonight={tonight} look={look} now={now} />
+      ) : (
+        <>
+          {obstacle && (
+            <Notice tone="danger" message={obstacle.reason}>
+              <Button
+                label={obstacle.cure.label}
+                look="secondary"
+                compact
+                onPress={() => navigation.navigate(obstacle.cure.screen)}
+              />
+            </Notice>
+          )}
+          <ErrorNotice error={open.error} />
+          <Button
+            label="Open requests"
+            look={look}
+            writes
+            disabled={obstacle !== null}
+            busy={open.isPending}
+            onPress={() => open.mutate(session && canReopen ? session.id : null)}
+          />
+        </>
+      )}
+    </Card>
+  )
+}
+
+function Count(props: { label: string; count: number; urgent?: boolean }): ReactElement {
+  return (
+    <Column gap="hair" grow accessible>
+      <Copy kind="figure" color={props.urgent && props.count > 0 ? 'accentText' : 'text'}>
+        {props.count}
+      </Copy>
+      <Copy kind="tag" color="dim">
+        {props.label}
+      </Copy>
+    </Column>
+  )
+}

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react'
+import { MINUTE } from '@domain/time'
+import type { Venue } from '@domain/venue'
+import { useNightOff } from '../../../api/hooks/manage-venues'
+import { useNow } from '../../../state/clock'
+import { Button } from '../../kit/Button'
+import { Copy } from '../../kit/Copy'
+import { ErrorNotice } from '../../kit/Notice'
+import { Column, Row } from '../../kit/Stack'
+import { comingDates, describeDate, describeTimes, type ComingDate } from './nights'
+
+const SHOWN_AT_FIRST = 3
+const MORE_EACH_TIME = 10
+
+/** A venue's next dates, each of which can be skipped without touching the weekly hours. */
+export function ComingNights({ venue }: { venue: Venue }): ReactElement {
+  const [count, setCount] = useState(SHOWN_AT_FIRST)
+  const dates = comingDates(venue, useNow(MINUTE), count)
+  return (
+    <Column gap="sm">
+      {dates.map(night => (
+        <NightRow key={night.date} venue={venue} night={night} />
+      ))}
+      {venue.hours.length === 0 ? (
+        <Copy kind="detail" color="dim">
+          There are no weekly hours, so requests open only when you open them.
+        </Copy>
+      ) : (
+        <Button
+          label="Show later nights"
+          look="quiet"
+          compact
+          onPress={() => setCount(count + MORE_EACH_TIME)}
+        />
+      )}
+    </Column>
+  )
+}
+
+function NightRow({ venue, night }: { venue: Venue; night: ComingDate }): ReactElement {
+  const setOff = useNightOff(venue.id, night.date)
+  const day = describeDate(night.date)
+  const action = night.off ? 'Undo' : 'Skip'
+  const running = !night.off && venue.session?.state === 'open' && venue.session.date === night.date
+  return (
+    <Column gap="sm">
+      <Row>
+        <Column gap="hair" grow>
+          <Copy kind="strong" style={night.off && { textDecorationLine: 'line-through' }}>
+            {day}
+          </Copy>
+          <Copy kind="detail" color={night.off ? 'danger' : 'dim'}>
+            {night.off ? 'Night off' : night.slots.map(describeTimes).join(', ')}
+          </Copy>
+        </Column>
+        {running ? (
+          <Copy kind="strong" color="success">
+            On now
+          </Copy>
+        ) : (
+          <Button
+            label={action}
+            aria-label={`${action} ${day}`}
+            look="secondary"
+            compact
+            writes
+            busy={setOff.isPending}
+            onPress={() => setOff.mutate(!night.off)}
+          />
+        )}
+      </Row>
+      <ErrorNotice error={setOff.error} />
+    </Column>
+  )
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { SectionLabel } from '../../kit/Copy'
+import { Column } from '../../kit/Stack'
+import { useIsWide } from '../../theme'
+import { SPACE } from '../../tokens'
+
+/** Side by side in a large window, and one above the other in a small one. */
+export function Panes({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
+  const wide = useIsWide()
+  return (
+    <View style={wide ? { flexDirection: 'row', gap: SPACE.xl } : { gap: SPACE.gutter }}>
+      <Column gap="gutter" grow={wide}>
+        {first}
+      </Column>
+      <Column gap="gutter" grow={wide}>
+        {second}
+      </Column>
+    </View>
+  )
+}
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionLabel>{title}</SectionLabel>
+      {children}
+    </Column>
+  )
+}
+
+/** A footer's content, which in a large window keeps to the second pane. */
+export function MainAction({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm" style={useIsWide() && { marginLeft: '50%', paddingLeft: SPACE.xl / 2 }}>
+      {children}
+    </Column>
+  )
+}

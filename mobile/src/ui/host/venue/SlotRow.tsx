@@ -1,0 +1,77 @@
+import Moon from 'lucide-react-native/icons/moon'
+import Trash from 'lucide-react-native/icons/trash'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { Slot } from '@domain/venue'
+import { TimePicker } from '../../../platform/TimePicker'
+import { IconButton } from '../../kit/Button'
+import { Copy } from '../../kit/Copy'
+import { Pill } from '../../kit/Pill'
+import { Column, Row } from '../../kit/Stack'
+import { useColors, useScheme } from '../../theme'
+import { RADIUS, SIZE, SPACE, TYPE } from '../../tokens'
+import { describeOvernight } from './week'
+
+interface Props {
+  /** "Friday", or "Friday slot 2". */
+  name: string
+  slot: Slot
+  problem: string | null
+  onChange(slot: Slot): void
+  onRemove(): void
+}
+
+export function SlotRow({ name, slot, problem, onChange, onRemove }: Props): ReactElement {
+  const colors = useColors()
+  const scheme = useScheme()
+  const overnight = describeOvernight(slot)
+  const picker = (edge: 'start' | 'end'): ReactElement => (
+    <View style={styles.picker}>
+      <TimePicker
+        label={`${name} ${edge}`}
+        value={slot[edge]}
+        onChange={time => onChange({ ...slot, [edge]: time })}
+        invalid={problem !== null}
+        scheme={scheme}
+        box={{
+          minHeight: SIZE.target,
+          paddingLeft: SPACE.sm,
+          paddingRight: SPACE.xs,
+          borderWidth: 1,
+          borderRadius: RADIUS.control,
+          borderColor: problem ? colors.danger : colors.outline,
+          backgroundColor: colors.panel,
+          color: colors.text,
+          fontSize: TYPE.body.fontSize,
+          fontWeight: '700',
+        }}
+      />
+    </View>
+  )
+  return (
+    <Column gap="sm">
+      <Row gap="xs">
+        <Row gap="xs" wrap grow>
+          {picker('start')}
+          <Copy color="dim" aria-hidden>
+            –
+          </Copy>
+          {picker('end')}
+        </Row>
+        <IconButton label={`Remove ${name} hours`} icon={Trash} look="bare" onPress={onRemove} />
+      </Row>
+      {problem !== null && (
+        <Copy kind="detail" color="danger" role="alert">
+          {problem}
+        </Copy>
+      )}
+      {overnight !== null && (
+        <Row>
+          <Pill label={overnight} icon={Moon} />
+        </Row>
+      )}
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({ picker: { flexGrow: 1 } })

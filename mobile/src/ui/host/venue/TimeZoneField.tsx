@@ -1,0 +1,89 @@
+import Globe from 'lucide-react-native/icons/globe'
+import { useState, type ReactElement } from 'react'
+import type { Timezone } from '@domain/place'
+import { clockTime, MINUTE, toInstant } from '@domain/time'
+import { useTimezones } from '../../../api/hooks/places'
+import { useNow } from '../../../state/clock'
+import { Button } from '../../kit/Button'
+import { Card } from '../../kit/Card'
+import { Copy } from '../../kit/Copy'
+import { SearchField } from '../../kit/SearchField'
+import { Column, Row } from '../../kit/Stack'
+import { Loaded } from '../../kit/States'
+import { Touchable } from '../../kit/Touchable'
+import { useColors } from '../../theme'
+import { SIZE } from '../../tokens'
+import { describeUtcOffset, findZones, zoneTitle } from './zones'
+
+const MOST_SHOWN = 6
+
+interface Props {
+  value: string
+  onChange(timezone: string): void
+}
+
+export function TimeZoneField({ value, onChange }: Props): ReactElement {
+  const colors = useColors()
+  const query = useTimezones()
+  const now = toInstant(useNow(MINUTE))
+  const [typed, setTyped] = useState<string | null>(null)
+  const current = query.data?.find(({ name }) => name === value)
+  const clockOf = ({ utcOffsetMin }: Timezone): string =>
+    `${clockTime(now, utcOffsetMin)} there now · ${describeUtcOffset(utcOffsetMin)}`
+
+  function choices(zones: Timezone[]): ReactElement {
+    const found = findZones(zones, typed ?? '', value).slice(0, MOST_SHOWN)
+    return (
+      <Column gap="sm">
+        {found.map(zone => (
+          <Touchable
+            key={zone.name}
+            onPress={() => {
+              onChange(zone.name)
+              setTyped(null)
+            }}
+          >
+            <Copy kind="strong" color={zone.name === value ? 'accentText' : 'text'}>
+              {zoneTitle(zone.name)}
+            </Copy>
+            <Copy kind="detail" color="dim">
+              {clockOf(zone)}
+            </Copy>
+          </Touchable>
+        ))}
+        {found.length === 0 && (
+          <Copy kind="detail" color="dim" role="status">
+            Zones are named after large cities. Try your capital.
+          </Copy>
+        )}
+      </Column>
+    )
+  }
+
+  return (
+    <Card>
+      <Row>
+        <Globe size={SIZE.icon} color={colors.dim} />
+        <Column gap="hair" grow>
+          <Copy kind="strong">{zoneTitle(value)}</Copy>
+          <Copy kind="detail" color="dim">
+            Time zone{current && ` · ${clockTime(now, current.utcOffsetMin)} there now`}
+          </Copy>
+        </Column>
+        <Button
+          label={typed === null ? 'Change' : 'Keep'}
+          aria-label={typed === null ? 'Change time zone' : 'Keep time zone'}
+          look="quiet"
+          compact
+          onPress={() => setTyped(typed === null ? '' : null)}
+        />
+      </Row>
+      {typed !== null && (
+        <>
+          <SearchField label="Search time zones" autoFocus value={typed} onChangeText={setTyped} />
+          <Loaded query={query}>{choices}</Loaded>
+        </>
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,39 @@
+import { format } from 'date-fns/format'
+import { parseISO } from 'date-fns/parseISO'
+import { crossesMidnight, inWeekOrder } from '@domain/slots'
+import { addDays, calendarDate, clockTime, toInstant, weekdayOf } from '@domain/time'
+import type { Slot, Venue } from '@domain/venue'
+
+/** "Fri 8 Jan". */
+export const describeDate = (date: string): string => format(parseISO(date), 'EEE d MMM')
+
+export const describeTimes = ({ start, end }: Pick<Slot, 'start' | 'end'>): string =>
+  `${start}–${end}`
+
+export interface ComingDate {
+  date: string
+  slots: Slot[]
+  off: boolean
+}
+
+/** The next `count` dates that have karaoke still to come, and every night off, however far. */
+export function comingDates(
+  { hours, utcOffsetMin, skippedDates }: Pick<Venue, 'hours' | 'utcOffsetMin' | 'skippedDates'>,
+  now: number,
+  count: number,
+): ComingDate[] {
+  const today = calendarDate(now, utcOffsetMin)
+  const time = clockTime(toInstant(now), utcOffsetMin)
+  const week = inWeekOrder(hours)
+  const slotsOn = (date: string): Slot[] =>
+    week.filter(
+      slot =>
+        slot.weekday === weekdayOf(date) &&
+        (date > today || crossesMidnight(slot) || slot.end > time),
+    )
+  const days = Array.from({ length: (count + 1) * 7 }, (_, index) => addDays(today, index))
+  const next = days.filter(date => slotsOn(date).length > 0).slice(0, count)
+  return [...new Set([...next, ...skippedDates])]
+    .sort()
+    .map(date => ({ date, slots: slotsOn(date), off: skippedDates.includes(date) }))
+}

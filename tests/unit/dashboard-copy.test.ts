@@ -1,0 +1,113 @@
+import { expect, test } from 'vitest'
+import { closingWarning, whatClosingCancels } from '../../mobile/src/ui/host/dashboard/closing'
+import { stepsLeft } from '../../mobile/src/ui/host/dashboard/setup'
+import {
+  countdown,
+  describeTonight,
+  isOverdue,
+  whyCannotOpen,
+} from '../../mobile/src/ui/host/dashboard/tonight'
+import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/time'
+
+const at = Date.parse
+const VENUE = { utcOffsetMin: 60, skippedDates: [] }
+const SCHEDULED = {
+  date: '2027-01-08',
+  state: 'scheduled',
+  opensAt: '2027-01-08T18:30:00Z',
+  closesAt: '2027-01-09T00:00:00Z',
+  opensUtcOffsetMin: 60,
+  closesUtcOffsetMin: 60,
+  openedAt: null,
+  closedAt: null,
+  lastCall: false,
+}
+const OPEN = { ...SCHEDULED, state: 'open', openedAt: SCHEDULED.opensAt }
+const NOTHING = { session: null, next: null, canReopen: false }
+const copy = (tonight, time, venue = VENUE, blocked = false) =>
+  describeTonight({ ...NOTHING, ...tonight }, venue, blocked, at(time))
+
+test.each([
+  [-SECOND, '0 s'],
+  [40 * SECOND, '40 s'],
+  [11 * MINUTE + SECOND, '12 min'],
+  [HOUR - SECOND, '1 h'],
+  [2 * HOUR + 5 * MINUTE, '2 h 5 min'],
+  [3 * DAY, '3 days'],
+])('%i ms count down as %s', (left, words) => expect(countdown(left)).toBe(words))
+
+test("an open night counts down to its end on the venue's clock", () => {
+  expect(copy({ session: OPEN }, '2027-01-08T21:15Z')).toEqual({
+    status: 'Requests open',
+    headline: '2 h 45 min left',
+    detail: 'Closes at 01:00.',
+    elapsed: 0.5,
+  })
+  expect(copy({ session: { ...OPEN, lastCall: true } }, '2027-01-08T21:15Z').status).toBe(
+    'Last call',
+  )
+})
+
+test('before a night, it says what opening by hand would do', () => {
+  const sameDay = copy({ next: SCHEDULED }, '2027-01-08T18:00Z')
+  expect(sameDay.headline).toBe('Opens in 30 min')
+  expect(sameDay.detail).toMatch(/Fri 8 Jan at 19:30\. You can open them early/)
+  expect(copy({ next: SCHEDULED }, '2027-01-06T18:00Z').detail).toMatch(
+    /one-off night of four hours/,
+  )
+  expect(copy({}, '2027-01-06T18:00Z').headline).toBe('No night planned')
+  const skipped = { ...VENUE, skippedDates: ['2027-01-06'] }
+  expect(copy({ next: SCHEDULED }, '2027-01-06T18:00Z', skipped).headline).toBe('Night off')
+})
+
+test('a night closed too soon offers to carry on', () => {
+  const session = { ...OPEN, state: 'closed', closedAt: '2027-01-08T21:00:00Z' }
+  const { headline, detail } = copy({ session, canReopen: true }, '2027-01-08T21:01Z')
+  expect(headline).toBe('Closed at 22:00')
+  expect(detail).toMatch(/carries on the same night/)
+})
+
+test('an expired plan or a venue that is off promises no opening, but a running night finishes', () => {
+  expect(whyCannotOpen({ active: true }, { state: 'grace' })).toBeNull()
+  expect(whyCannotOpen({ active: false }, { state: 'expired' }).cure.screen).toBe('Subscription')
+  expect(whyCannotOpen({ active: false }, undefined).cure.screen).toBe('Venues')
+  expect(copy({ next: SCHEDULED }, '2027-01-08T18:00Z', VENUE, true).status).toBe('Closed')
+  expect(copy({ session: OPEN }, '2027-01-08T21:00Z', VENUE, true).status).toBe('Requests open')
+})
+
+test('what was fetched goes stale at the opening and at the close', () => {
+  expect(isOverdue({ ...NOTHING, next: SCHEDULED }, at(SCHEDULED.opensAt) - 1)).toBe(false)
+  expect(isOverdue({ ...NOTHING, next: SCHEDULED }, at(SCHEDULED.opensAt))).toBe(true)
+  expect(isOverdue({ ...NOTHING, session: OPEN }, at(OPEN.closesAt))).toBe(true)
+  expect(isOverdue(NOTHING, at(OPEN.closesAt))).toBe(false)
+})
+
+test('the warning runs for the last 15 minutes of an open session', () => {
+  const before = (left, session = OPEN) => closingWarning(session, at(OPEN.closesAt) - left)
+  expect(before(15 * MINUTE + 1)).toBeNull()
+  expect(before(15 * MINUTE)).toBe('Closes in 15 minutes')
+  expect(before(SECOND)).toBe('Closes in 1 minute')
+  expect(before(0)).toBeNull()
+  expect(before(MINUTE, { ...OPEN, state: 'closed' })).toBeNull()
+})
+
+test.each([
+  [[0, 0, 0], 'Nobody is waiting, so nothing is cancelled.'],
+  [[1, 0, 0], 'This cancels 1 request: 1 pending.'],
+  [
+    [1, 2, 1],
+    'This cancels 3 requests: 1 pending and 2 in the queue. Whoever is up next can still sing.',
+  ],
+])('closing with %j counts what it cancels', ([pending, accepted, upnext], words) =>
+  expect(whatClosingCancels({ pending, accepted, upnext, sung: 4 })).toBe(words),
+)
+
+test('setting up lists only the steps that are left', () => {
+  const venue = { id: 'blue', createdAt: '2027-01-08T12:00:00Z' }
+  const left = progress =>
+    stepsLeft({ venue, songCount: 0, postersSeen: [], now: at(venue.createdAt), ...progress })
+  expect(left({ venue: undefined })).toEqual(['venue', 'songs', 'poster'])
+  expect(left({ venue: undefined, songCount: 9 })).toEqual(['venue', 'poster'])
+  expect(left({ songCount: 9, postersSeen: ['blue'] })).toEqual([])
+  expect(left({ now: at(venue.createdAt) + 8 * DAY })).toEqual(['songs'])
+})
