@@ -87,6 +87,7 @@ export const SIZE = {
 }
 
 export const TYPE = {
+  giant: { fontSize: 144, lineHeight: 156, fontWeight: '300', fontVariant: ['tabular-nums'] },
   hero: { fontSize: 42, lineHeight: 45, fontWeight: '800', letterSpacing: -1.2 },
   display: { fontSize: 34, lineHeight: 40, fontWeight: '800', letterSpacing: -0.6 },
   title: { fontSize: 22, lineHeight: 28, fontWeight: '800', letterSpacing: -0.3 },
@@ -108,3 +109,12 @@ export const TYPE = {
 export const OPACITY = { pressed: 0.7, disabled: 0.45 }
 
 export const MOTION_MS = 200
+
+/** The stage screen is drawn at this size, in these text sizes, and scaled to fit the TV. */
+export const STAGE = {
+  width: 1920,
+  height: 1080,
+  margin: 72,
+  side: 460,
+  text: { small: 30, body: 38, heading: 52, title: 60, name: 124 },
+}

@@ -29,6 +29,7 @@ export class Hub {
       for (const [peer, identity] of this.peers) if (identity) peer.pulse()
     }, PULSE_MS).unref()
     context.store.onNotice(notice => this.forward(notice))
+    context.store.onGap(() => this.sendAway('Events may have been missed.'))
   }
 
   accept(socket: WebSocket, address: string): void {
@@ -65,16 +66,16 @@ export class Hub {
     })
   }
 
-  /** Ends every connection. Clients come back, and fetch what they may have missed. */
-  sendAway(reason: string): void {
-    for (const peer of this.peers.keys()) peer.end(CLOSE_CODES.goingAway, reason)
-  }
-
   async close(): Promise<void> {
     clearInterval(this.pulsing)
     this.sendAway('The server is stopping.')
     this.peers.clear()
     await this.presence.close()
+  }
+
+  /** Ends every connection. Clients come back, and fetch what they may have missed. */
+  private sendAway(reason: string): void {
+    for (const peer of this.peers.keys()) peer.end(CLOSE_CODES.goingAway, reason)
   }
 
   private forward({ topic, event }: Notice): void {

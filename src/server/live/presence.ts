@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Reach } from '@domain/call'
+import { isLive, REQUEST_STATUSES } from '@domain/request'
 import { SECOND } from '@domain/time'
 import type { Command, Context } from '../context'
 import { toFlag } from '../db/flag'
@@ -12,7 +13,7 @@ const LEASE = 3 * RENEW_EVERY
 const ACCOUNTS_PER_WRITE = 500
 
 /** The reach of those accounts that any running server has a connection from. */
-export async function readReach(
+export async function readPresence(
   db: Db,
   now: number,
   accountIds: string[],
@@ -37,7 +38,7 @@ async function tellHosts({ db, tell }: Command, accountIds: string[]): Promise<v
     .select(['requests.sessionId', 'venues.hostId'])
     .distinct()
     .where('requests.accountId', 'in', accountIds)
-    .where('requests.status', 'in', ['pending', 'accepted', 'upnext'])
+    .where('requests.status', 'in', REQUEST_STATUSES.filter(isLive))
     .execute()
   for (const { hostId, sessionId } of nights) tell(userTopic(hostId), { type: 'reach', sessionId })
 }

@@ -1,6 +1,7 @@
 import websocket from '@fastify/websocket'
 import type { Context } from '../context'
-import { PUBLIC, type Api } from '../http/api'
+import { UNMETERED, type Api } from '../http/api'
+import { networkOf } from '../http/rate-limits'
 import { Hub } from './hub'
 import { LIMITS } from './limits'
 
@@ -18,7 +19,8 @@ export async function liveRoutes(api: Api, context: Context): Promise<void> {
     },
   })
 
-  api.get('/events', { config: PUBLIC, websocket: true }, (socket, request) =>
-    hub.accept(socket, request.ip),
+  // The hub has limits of its own, which let everyone back in at once after a restart.
+  api.get('/events', { config: UNMETERED, websocket: true }, (socket, request) =>
+    hub.accept(socket, networkOf(request)),
   )
 }

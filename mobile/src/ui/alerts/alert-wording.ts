@@ -49,3 +49,15 @@ export function describeReceipt({ recipients, reachable }: MessageReceipt): stri
   const minutes = MESSAGE_LIFETIME / MINUTE
   return `${sent} ${who} out of reach, and will see it only if back in the app with alerts on within ${minutes} minutes.`
 }
+
+/** For the waiting view: whether a call would show on it now. */
+export function describeListening(state: {
+  online: boolean
+  connected: boolean
+  switchedOn: boolean
+}): { words: string; isSound: boolean } {
+  if (!state.online) return { words: 'Offline. Listen for your name.', isSound: false }
+  if (!state.connected) return { words: 'Reconnecting. Listen for your name.', isSound: false }
+  if (!state.switchedOn) return { words: 'Alerts are switched off', isSound: false }
+  return { words: 'Ready for your call', isSound: true }
+}

@@ -1,6 +1,54 @@
 import type { ReactElement } from 'react'
-import { Screen } from '../kit/Screen'
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useStage } from '../../api/hooks/stage'
+import { useKeepAwake } from '../../platform/keep-awake'
+import { NIGHT } from '../alerts/NightCopy'
+import { Glow } from '../kit/Glow'
+import type { ScreenProps } from '../shell/routes'
+import { STAGE } from '../tokens'
+import { StageBoard } from './stage/StageBoard'
+import { StageMessage } from './stage/StageText'
 
-export default function StageScreen(): ReactElement {
-  return <Screen title="Stage">{null}</Screen>
+export default function StageScreen({ route }: ScreenProps<'Stage'>): ReactElement {
+  const { data, error } = useStage(route.params.stageKey)
+  const { width, height } = useWindowDimensions()
+  const scale = Math.min(width / STAGE.width, height / STAGE.height)
+  useKeepAwake()
+
+  function content(): ReactElement {
+    if (error?.status === 404) {
+      return (
+        <StageMessage
+          title="This stage link is no longer valid"
+          message="The host can make a new one on the Dashboard."
+        />
+      )
+    }
+    if (data) return <StageBoard stage={data} isStale={error !== null} />
+    return <StageMessage title="Connecting…" message={error?.message ?? ''} />
+  }
+
+  return (
+    <View role="main" style={styles.page}>
+      <StatusBar hidden />
+      <Glow color={NIGHT.glow} />
+      <View style={[styles.canvas, { transform: [{ scale }] }]}>{content()}</View>
+    </View>
+  )
 }
+
+const styles = StyleSheet.create({
+  page: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: NIGHT.ground,
+  },
+  canvas: {
+    position: 'absolute',
+    width: STAGE.width,
+    height: STAGE.height,
+    padding: STAGE.margin,
+  },
+})

@@ -6,8 +6,9 @@ import { useColors } from '../theme'
 const HEIGHT = 360
 
 /** The stage light that falls from the top of every screen. */
-export function Glow(): ReactElement {
+export function Glow({ color }: { color?: string }): ReactElement {
   const colors = useColors()
+  const glow = color ?? colors.glow
   // Screens lower in the stack stay in the page, so each gradient needs an id of its own.
   const id = useId()
   return (
@@ -15,9 +16,9 @@ export function Glow(): ReactElement {
       <Svg width="100%" height={HEIGHT}>
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.glow} />
-            <Stop offset="0.45" stopColor={colors.glow} stopOpacity={0.35} />
-            <Stop offset="1" stopColor={colors.glow} stopOpacity={0} />
+            <Stop offset="0" stopColor={glow} />
+            <Stop offset="0.45" stopColor={glow} stopOpacity={0.35} />
+            <Stop offset="1" stopColor={glow} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height={HEIGHT} fill={`url(#${id})`} />

@@ -1,0 +1,74 @@
+import {
+  MESSAGE_LIFETIME,
+  type MessageInput,
+  type MessageReceipt,
+  type SingerReach,
+} from '@domain/call'
+import type { Command } from '../context'
+import type { Db } from '../db/store'
+import { conflict, notFound } from '../http/refusal'
+import { readPresence } from '../live/presence'
+import { userTopic } from '../live/topics'
+import { lockOwnNight } from '../sessions/lock'
+
+const ROWS_PER_INSERT = 1000
+
+/** Everyone with an account who has asked for a song in the session, and is not blocked. */
+export async function readReach(
+  { db, now }: { db: Db; now: number },
+  hostId: string,
+  sessionId: string,
+): Promise<SingerReach[]> {
+  const singers = await db
+    .selectFrom('requests')
+    .select('patronId')
+    .distinct()
+    .where('sessionId', '=', sessionId)
+    .where('accountId', 'is not', null)
+    .where(
+      'patronId',
+      'not in',
+      db.selectFrom('blocks').select('patronId').where('hostId', '=', hostId),
+    )
+    .execute()
+  const accountIds = singers.map(({ patronId }) => patronId)
+  const present = await readPresence(db, now, accountIds)
+  return accountIds.map(patronId => ({ patronId, reach: present.get(patronId) ?? 'away' }))
+}
+
+export async function sendMessage(
+  command: Command,
+  hostId: string,
+  sessionId: string,
+  { id, text, patronId }: MessageInput,
+): Promise<MessageReceipt> {
+  const { db, now, tell } = command
+  const { venue } = await lockOwnNight(command, hostId, sessionId)
+  const singers = await readReach(command, hostId, sessionId)
+  const recipients = singers.filter(singer => (patronId ?? singer.patronId) === singer.patronId)
+  if (recipients.length === 0) {
+    throw patronId ? notFound('singer') : conflict('no_singers', 'No singer tonight has a phone.')
+  }
+
+  await db
+    .deleteFrom('messages')
+    .where('sessionId', '=', sessionId)
+    .where('sentAt', '<', now - MESSAGE_LIFETIME)
+    .execute()
+  const rows = recipients.map(to => ({ accountId: to.patronId, id, sessionId, text, sentAt: now }))
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const added = await db
+      .insertInto('messages')
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .onConflict(retry => retry.doNothing())
+      .returning('accountId')
+      .execute()
+    for (const { accountId } of added) {
+      tell(userTopic(accountId), { type: 'message', message: { id, venueName: venue.name, text } })
+    }
+  }
+  return {
+    recipients: recipients.length,
+    reachable: recipients.filter(({ reach }) => reach === 'reachable').length,
+  }
+}

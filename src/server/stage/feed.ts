@@ -1,0 +1,41 @@
+import type { SongRequest } from '@domain/request'
+import { STAGE_ROWS, type Stage, type StageTurn } from '@domain/stage'
+import type { Context } from '../context'
+import { notFound } from '../http/refusal'
+import { readSessionRequests } from '../requests/lists'
+import { readOnTime } from '../sessions/due'
+import { readTonight } from '../sessions/tonight'
+
+const toTurn = ({ singerName, songSnapshot, expectedAt }: SongRequest): StageTurn => ({
+  singerName,
+  artist: songSnapshot.artist,
+  title: songSnapshot.title,
+  expectedAt,
+})
+
+export async function readStage(context: Context, stageKey: string): Promise<Stage> {
+  const [venue] = await readOnTime(context, () =>
+    context.db
+      .selectFrom('stageLinks')
+      .innerJoin('venues', 'venues.id', 'stageLinks.venueId')
+      .select(['venueId', 'name', 'hostId', 'dueAt'])
+      .where('stageKey', '=', stageKey)
+      .execute(),
+  )
+  if (!venue) throw notFound('stage link')
+
+  const { session } = await readTonight(context, venue.venueId)
+  const requests = session ? await readSessionRequests(context, venue.hostId, session.id) : []
+  const up = requests.find(({ status }) => status === 'upnext')
+  const queue = requests
+    .filter(({ status }) => status === 'accepted')
+    .sort((first, second) => first.position! - second.position!)
+  return {
+    venueId: venue.venueId,
+    venueName: venue.name,
+    takingRequests: session?.state === 'open' && !session.lastCall,
+    up: up ? toTurn(up) : null,
+    next: queue.slice(0, STAGE_ROWS).map(toTurn),
+    later: Math.max(0, queue.length - STAGE_ROWS),
+  }
+}
