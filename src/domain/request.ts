@@ -93,6 +93,7 @@ export interface RequestChange {
   position?: number
   keyChange?: number
   note?: string
+  singerName?: string
 }
 
 export interface PutBackInput {

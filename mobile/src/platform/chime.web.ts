@@ -15,7 +15,8 @@ let audio: AudioContext | undefined
 /** Safari lets a page make a sound later only if its audio was first started in a tap. */
 export function unlockChime(): void {
   if (!('GestureEvent' in window)) return
-  const unlock = (): void => void (audio ??= new AudioContext()).resume().then(() => audio?.suspend())
+  const unlock = (): void =>
+    void (audio ??= new AudioContext()).resume().then(() => audio?.suspend())
   addEventListener('click', unlock, { once: true, capture: true })
 }
 

@@ -1,14 +1,7 @@
 import type { Summons } from '@domain/call'
 import type { LiveEvent } from '@domain/events'
 import { isLive, type SongRequest } from '@domain/request'
-import {
-  ALERT_KINDS,
-  alertFor,
-  callAlert,
-  messageAlert,
-  type Alert,
-  type AlertKind,
-} from './alert'
+import { ALERT_KINDS, alertFor, callAlert, messageAlert, type Alert, type AlertKind } from './alert'
 
 /** The keys of the latest alerts that this device has sounded, and that its user has closed. */
 export interface AlertMemory {

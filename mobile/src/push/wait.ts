@@ -30,7 +30,9 @@ export function planWait(request: SongRequest, connected: boolean, now: number):
   const expected = request.expectedAt ? Date.parse(request.expectedAt) : 0
   return {
     title: describePlace(request),
-    body: connected ? `${songTitle} at ${request.venueName}` : 'No connection. Listen for your name.',
+    body: connected
+      ? `${songTitle} at ${request.venueName}`
+      : 'No connection. Listen for your name.',
     remindAt: [expected - REMIND_AHEAD, expected].find(at => at >= now + SOONEST_REMINDER) ?? null,
     songTitle,
   }

@@ -42,6 +42,7 @@ export const requestChangeSchema = Joi.object<RequestChange, true>({
   position,
   keyChange,
   note,
+  singerName,
 })
 
 export const putBackSchema = Joi.object<PutBackInput, true>({ id: clientId, position })

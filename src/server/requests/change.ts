@@ -16,25 +16,31 @@ function authorise({ venue, request }: LockedRequest, userId: string, change: Re
 
   const runsQueue = (change.status ?? 'cancelled') !== 'cancelled' || change.position !== undefined
   if (runsQueue && !isHost) throw forbidden('Only the host can do that.')
-  const edits = change.keyChange !== undefined || change.note !== undefined
+  const edits = (change.keyChange ?? change.note ?? change.singerName) !== undefined
   if (edits && !isSinger && request.accountId !== null) {
-    throw forbidden('Only the singer can change their key or note.')
+    throw forbidden('Only the singer can change their key, note or name.')
   }
 }
 
-async function editKeyAndNote(
+async function editSlip(
   command: Command,
   locked: LockedRequest,
-  { keyChange = locked.request.keyChange, note = locked.request.note }: RequestChange,
+  change: RequestChange,
 ): Promise<RequestRow> {
   const { request } = locked
-  if (keyChange === request.keyChange && note === request.note) return request
+  const {
+    keyChange = request.keyChange,
+    note = request.note,
+    singerName = request.singerName,
+  } = change
+  if (keyChange === request.keyChange && note === request.note && singerName === request.singerName)
+    return request
   if (!isWaiting(request.status)) {
     throw conflict('too_late', 'It is too late to change this request here. Tell the host.')
   }
   tellNight(command, locked)
   tellPatrons(command, [request])
-  return updateRequest(command, request.id, { keyChange, note })
+  return updateRequest(command, request.id, { keyChange, note, singerName })
 }
 
 export async function changeRequest(
@@ -46,7 +52,7 @@ export async function changeRequest(
   const locked = await lockRequest(command, requestId)
   authorise(locked, userId, change)
   const { status, reason, position } = change
-  let request = await editKeyAndNote(command, locked, change)
+  let request = await editSlip(command, locked, change)
 
   if (status && status !== request.status) {
     if (status === 'upnext')

@@ -32,7 +32,7 @@ export function requestRoutes(api: Api, context: Context): void {
     '/requests/:id',
     {
       schema: {
-        summary: "Change a request's status, position, key or note",
+        summary: "Change a request's status, position, key, note or singer name",
         params: idParams,
         body: requestChangeSchema,
         response: { 200: requestReply },

@@ -6,7 +6,7 @@ import type {
   SongRepeat,
   SongRequest,
 } from '@domain/request'
-import type { Http } from '../http'
+import { ApiError, type Http } from '../http'
 
 export const submitRequest = (http: Http, request: RequestInput): Promise<SongRequest> =>
   http.post('/requests', request)
@@ -26,3 +26,17 @@ export const fetchPastSongs = async (http: Http): Promise<PastSong[]> =>
 
 export const fetchRepeats = async (http: Http, sessionId: string): Promise<SongRepeat[]> =>
   (await http.get<List<SongRepeat>>(`/sessions/${sessionId}/repeats`)).items
+
+/**
+ * A try that timed out may have got through. If the patron changed what they typed before
+ * trying again, the request that it made is changed to match.
+ */
+export async function submitOrAmend(http: Http, request: RequestInput): Promise<SongRequest> {
+  try {
+    return await submitRequest(http, request)
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'id_taken')) throw error
+    const { id, keyChange, note, singerName } = request
+    return changeRequest(http, id, { keyChange, note, singerName })
+  }
+}

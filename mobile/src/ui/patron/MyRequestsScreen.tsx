@@ -1,6 +1,121 @@
-import type { ReactElement } from 'react'
+import ListMusic from 'lucide-react-native/icons/list-music'
+import Moon from 'lucide-react-native/icons/moon'
+import Plus from 'lucide-react-native/icons/plus'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import { useState, type ReactElement } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { isWaiting, type SongRequest } from '@domain/request'
+import { SECOND } from '@domain/time'
+import { useMyRequests } from '../../api/hooks/my-requests'
+import { PullToRefresh } from '../../platform/PullToRefresh'
+import { useNow } from '../../state/clock'
+import { AlertBanner, useRequestPollInterval } from '../alerts/AlertBanner'
+import { Button, IconButton } from '../kit/Button'
+import { SectionLabel } from '../kit/Copy'
+import { ErrorNotice } from '../kit/Notice'
 import { Screen } from '../kit/Screen'
+import { Column } from '../kit/Stack'
+import { EmptyState, Loaded } from '../kit/States'
+import { ChangeRequestSheet } from '../requests/ChangeRequestSheet'
+import { MyRequestCard } from '../requests/MyRequestCard'
+import { sortMyRequests } from '../requests/wording'
+import type { ScreenProps } from '../shell/routes'
+import { useColors } from '../theme'
 
-export default function MyRequestsScreen(): ReactElement {
-  return <Screen title="MyRequests">{null}</Screen>
+export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests'>): ReactElement {
+  const colors = useColors()
+  const query = useMyRequests(useRequestPollInterval())
+  const now = useNow(15 * SECOND)
+  const [changing, setChanging] = useState<SongRequest | null>(null)
+  const [refreshing, setRefreshing] = useState(false)
+
+  const requests = query.data ?? []
+  const { live, over } = sortMyRequests(requests)
+  const latest = requests.at(-1)
+  const atOneVenue = requests.every(request => request.venueId === latest?.venueId)
+
+  function refresh(): void {
+    setRefreshing(true)
+    void query.refetch().finally(() => setRefreshing(false))
+  }
+
+  const cards = (some: SongRequest[]): ReactElement[] =>
+    some.map(request => (
+      <MyRequestCard
+        key={request.id}
+        request={request}
+        now={now}
+        namesVenue={!atOneVenue}
+        onChange={() => setChanging(request)}
+      />
+    ))
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <Screen
+        title="My Requests"
+        subtitle={atOneVenue ? latest?.venueName : undefined}
+        actions={
+          <IconButton
+            label="Refresh"
+            icon={RefreshCw}
+            look="bare"
+            disabled={refreshing}
+            onPress={refresh}
+          />
+        }
+        refreshControl={
+          <PullToRefresh
+            refreshing={refreshing}
+            onRefresh={refresh}
+            tintColor={colors.accentText}
+          />
+        }
+        footer={
+          latest && (
+            <Button
+              label="Request another song"
+              icon={Plus}
+              onPress={() => navigation.popTo('SongbookBrowser', { venueId: latest.venueId })}
+            />
+          )
+        }
+      >
+        <Loaded query={query} loadingLabel="Loading your requests">
+          {() => (
+            <>
+              {query.error?.status !== null && <ErrorNotice error={query.error} />}
+              {live.length > 0 && <Column>{cards(live)}</Column>}
+              <AlertBanner />
+              {live.some(request => isWaiting(request.status)) && (
+                <Button
+                  label="Keep the screen on while I wait"
+                  icon={Moon}
+                  look="quiet"
+                  compact
+                  onPress={() => navigation.navigate('Waiting')}
+                />
+              )}
+              {over.length > 0 && (
+                <Column>
+                  <SectionLabel>Earlier tonight</SectionLabel>
+                  {cards(over)}
+                </Column>
+              )}
+              {!latest && (
+                <EmptyState
+                  icon={ListMusic}
+                  title="No requests tonight"
+                  message="Pick a venue, or scan its QR code, and choose a song. It will show up here."
+                >
+                  <Button label="Find a venue" onPress={() => navigation.popTo('Map')} />
+                </EmptyState>
+              )}
+            </>
+          )}
+        </Loaded>
+      </Screen>
+      {changing && <ChangeRequestSheet request={changing} onClose={() => setChanging(null)} />}
+    </GestureHandlerRootView>
+  )
 }

@@ -1,0 +1,73 @@
+// What the request sheet and My Requests say, as plain functions of what they know.
+import { keyFigure } from '@domain/key-change'
+import { isLive, type PastSong, type RequestStatus, type SongRequest } from '@domain/request'
+import { plainName } from '@domain/search/normalise'
+import { describeWait } from '@domain/wait'
+
+export const STATUS_LABELS: Record<RequestStatus, string> = {
+  pending: 'Pending',
+  accepted: 'Accepted',
+  rejected: 'Rejected',
+  upnext: 'Up next',
+  sung: 'Sung',
+  cancelled: 'Cancelled',
+}
+
+export const REPEAT_WARNINGS = {
+  queued: 'This song is already in the queue tonight.',
+  sung: 'This song has already been sung tonight.',
+}
+
+/** The key in which this song was last asked for, in this host's book or another's. */
+export function rememberedKey(
+  latestFirst: PastSong[],
+  song: { id: string; artist: string; title: string },
+): number | undefined {
+  const [artist, title] = [plainName(song.artist), plainName(song.title)]
+  return latestFirst.find(
+    past =>
+      past.songId === song.id ||
+      (title !== '' && plainName(past.title) === title && plainName(past.artist) === artist),
+  )?.keyChange
+}
+
+export function keyRemark(remembered: number | undefined, chosen: number): string | null {
+  if (remembered === undefined) return null
+  if (remembered === chosen) return 'The key that you asked for last time'
+  return `Last time: ${remembered === 0 ? 'the original key' : keyFigure(remembered)}`
+}
+
+/** The line under a request's status. */
+export function progressOf(request: SongRequest, now: number): string | null {
+  switch (request.status) {
+    case 'pending':
+      return 'Waiting for the host'
+    case 'accepted':
+      return request.expectedAt && describeWait(request.expectedAt, now)
+    case 'upnext':
+      return 'Head for the stage'
+    case 'rejected':
+      return request.rejectReason ?? 'The host gave no reason'
+    case 'cancelled':
+      return { patron: 'By you', host: 'By the host', close: 'The night closed' }[
+        request.cancelledBy ?? 'close'
+      ]
+    case 'sung':
+      return null
+  }
+}
+
+const turnOf = ({ status, position }: SongRequest): number =>
+  status === 'upnext' ? 0 : (position ?? Number.MAX_SAFE_INTEGER)
+
+/** What is still to come, soonest first, and what is over, latest first. */
+export const sortMyRequests = (
+  requests: SongRequest[],
+): { live: SongRequest[]; over: SongRequest[] } => ({
+  live: requests
+    .filter(request => isLive(request.status))
+    .sort((first, second) => turnOf(first) - turnOf(second)),
+  over: requests
+    .filter(request => !isLive(request.status))
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
+})
