@@ -3,7 +3,6 @@ import { AppState } from 'react-native'
 import { SECOND } from '@domain/time'
 import { log } from '../log'
 import { watchNetwork } from '../platform/network'
-import { useAccount } from '../state/account'
 import { isOnline, useConnection } from '../state/connection'
 import { http } from './client'
 import { queryClient } from './query-client'
@@ -25,9 +24,7 @@ export function watchConnection(): () => void {
     if (isOnline(connection)) void queryClient.invalidateQueries()
     else probing = setInterval(probe, PROBE_EVERY)
   })
-  const stopNetwork = watchNetwork(useAccount.getState().serverUrl, hasNetwork =>
-    useConnection.setState({ hasNetwork }),
-  )
+  const stopNetwork = watchNetwork(hasNetwork => useConnection.setState({ hasNetwork }))
   const appState = AppState.addEventListener('change', state =>
     focusManager.setFocused(state === 'active'),
   )

@@ -1,7 +1,4 @@
-export function watchNetwork(
-  _serverUrl: string,
-  onChange: (connected: boolean) => void,
-): () => void {
+export function watchNetwork(onChange: (connected: boolean) => void): () => void {
   const report = (): void => onChange(navigator.onLine)
   const listening = new AbortController()
   addEventListener('online', report, { signal: listening.signal })

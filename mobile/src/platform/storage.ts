@@ -12,12 +12,12 @@ import {
 const FOLDER = `${DocumentDirectoryPath}/store`
 const pathOf = (key: string): string => `${FOLDER}/${encodeURIComponent(key)}`
 
-let lastChange: Promise<unknown> = Promise.resolve()
+let lastTurn: Promise<unknown> = Promise.resolve()
 
-/** Changes take turns, so that two writes of one key cannot land in the wrong order. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const done = lastChange.then(change)
-  lastChange = done.catch(() => undefined)
+/** Calls take turns, so that writes land in order and a read never meets a file being replaced. */
+function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
+  const done = lastTurn.then(call)
+  lastTurn = done.catch(() => undefined)
   return done
 }
 
@@ -27,14 +27,14 @@ async function removeFile(path: string): Promise<void> {
 
 /** Text by key, kept across restarts. It is not for secrets. */
 export const storage = {
-  getItem: async (key: string): Promise<string | null> =>
-    (await exists(pathOf(key))) ? readFile(pathOf(key)) : null,
+  getItem: (key: string): Promise<string | null> =>
+    inTurn(async () => ((await exists(pathOf(key))) ? readFile(pathOf(key)) : null)),
 
   setItem: (key: string, value: string): Promise<void> =>
     inTurn(async () => {
       // Moved into place whole, so that a killed app leaves no half-written value.
       const draft = `${FOLDER}.draft`
-      await mkdir(FOLDER)
+      await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true })
       await writeFile(draft, value)
       await removeFile(pathOf(key))
       await moveFile(draft, pathOf(key))
@@ -42,6 +42,8 @@ export const storage = {
 
   removeItem: (key: string): Promise<void> => inTurn(() => removeFile(pathOf(key))),
 
-  keys: async (): Promise<string[]> =>
-    (await exists(FOLDER)) ? (await readdir(FOLDER)).map(decodeURIComponent) : [],
+  keys: (): Promise<string[]> =>
+    inTurn(async () =>
+      (await exists(FOLDER)) ? (await readdir(FOLDER)).map(decodeURIComponent) : [],
+    ),
 }
