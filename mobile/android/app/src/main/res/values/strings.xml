@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">KaraokeRequest</string>
+    <string name="app_name">Karaoke Request</string>
 </resources>
