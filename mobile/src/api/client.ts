@@ -7,7 +7,9 @@ import { createHttp, type Http, type Outcome } from './http'
 function learnFrom({ method, path, status, token, serverTime, tookMs }: Outcome): void {
   useConnection.setState({ serverAnswers: status !== null })
   if (serverTime !== null) noteServerTime(serverTime, tookMs)
-  if (status === null || status >= 400) log(`${method} ${path}: ${status ?? 'no answer'}`)
+  // A stage link's key is a credential, and users share the log.
+  const loggedPath = path.replace(/^\/stage\/.*/, '/stage/…')
+  if (status === null || status >= 400) log(`${method} ${loggedPath}: ${status ?? 'no answer'}`)
   // A late 401 for an earlier account must not sign out the present one.
   if (status === 401 && token && token === useAccount.getState().token) void endAccount()
 }

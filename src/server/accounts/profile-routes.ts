@@ -1,7 +1,8 @@
 import { credentialsSchema, passwordChangeSchema, profileSchema } from '@domain/schemas/account'
 import type { Context } from '../context'
 import { toFlag } from '../db/flag'
-import type { Api } from '../http/api'
+import { DONE, doneReply, type Api } from '../http/api'
+import { deleteUser } from './deletion'
 import { addCredentials, changePassword } from './passwords'
 import { userReply } from './replies'
 import { changeUser, lockUser, toUser } from './users'
@@ -26,6 +27,15 @@ export function profileRoutes(api: Api, context: Context): void {
           await changeUser(command, caller.id, { displayName, pushEnabled: toFlag(pushEnabled) }),
         )
       }),
+  )
+
+  api.delete(
+    '/me',
+    { schema: { summary: 'Delete the account and all its data', response: { 200: doneReply } } },
+    async ({ caller }) => {
+      await context.command(command => deleteUser(command, caller))
+      return DONE
+    },
   )
 
   api.post(

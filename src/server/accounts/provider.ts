@@ -1,6 +1,6 @@
 // The OpenID Connect client: code flow with PKCE, state and nonce.
 import * as oidc from 'openid-client'
-import type { Federation } from './settings'
+import { isSafeIssuer, type Federation } from './settings'
 import type { SignInFlowRow } from './tables'
 
 /** Under the app's own time-out, so that a slow provider is not taken for a lost server. */
@@ -12,11 +12,6 @@ export interface Identity {
   issuer: string
   subject: string
 }
-
-/** Plain HTTP would expose the sign-in on any network but the machine's own. */
-export const isSafeIssuer = ({ protocol, hostname }: URL): boolean =>
-  protocol === 'https:' ||
-  (protocol === 'http:' && ['localhost', '127.0.0.1', '[::1]'].includes(hostname))
 
 /** Basic is the standard's default, and a provider that lists no methods means it. */
 const authenticateWith =

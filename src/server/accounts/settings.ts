@@ -22,3 +22,9 @@ export const DEFAULT_ACCOUNT_SETTINGS: AccountSettings = {
   selfServicePlans: true,
   federation: null,
 }
+
+/** Plain HTTP would expose the sign-in on any network but the machine's own. */
+export const isSafeIssuer = ({ protocol, hostname }: URL): boolean =>
+  protocol === 'https:' ||
+  (protocol === 'http:' && ['localhost', '127.0.0.1', '[::1]'].includes(hostname))
+

@@ -4,6 +4,7 @@ import { description, version } from '../../../package.json'
 import { storageFaultOf } from '../db/faults'
 import { Refusal } from '../http/refusal'
 import { OperatorError } from '../operator-error'
+import { accountCommands } from './account-commands'
 import { dataCommands } from './data-commands'
 import { serveCommand } from './serve'
 
@@ -19,7 +20,7 @@ function plainMessage(error: Error): string | null {
 }
 
 program.name('karaoke-request').description(description).version(version)
-for (const command of [serveCommand(), ...dataCommands()]) program.addCommand(command)
+for (const command of [serveCommand(), ...accountCommands(), ...dataCommands()]) program.addCommand(command)
 
 await program.parseAsync().catch((error: Error) => {
   const message = plainMessage(error)

@@ -12,6 +12,7 @@ import { withStore, type DataLocation } from '../db/location'
 import type { Api } from '../http/api'
 import { OperatorError } from '../operator-error'
 import { DEFAULT_SETTINGS, LOG_LEVELS, type Settings } from '../settings'
+import { accountSettingsOf, withAccountOptions, type AccountOptions } from './account-options'
 import { parsedBy, setting, withDataOptions } from './options'
 
 const APP_DIR = fileURLToPath(new URL('../app', import.meta.url))
@@ -20,6 +21,7 @@ const STOP_GRACE = 20 * SECOND
 interface ServeOptions
   extends
     DataLocation,
+    AccountOptions,
     Pick<Settings, 'logLevel' | 'trustProxy' | 'rateLimitScale' | 'maxConnections'> {
   port: number
   host: string
@@ -78,6 +80,7 @@ async function serve(options: ServeOptions): Promise<void> {
   const { logLevel, trustProxy, rateLimitScale, maxConnections } = options
   const settings: Settings = {
     ...DEFAULT_SETTINGS,
+    ...accountSettingsOf(options),
     logLevel,
     trustProxy,
     rateLimitScale,
@@ -110,7 +113,7 @@ const parseAddress = parsedBy(
 )
 
 export const serveCommand = (): Command =>
-  withDataOptions(new Command('serve'))
+  withAccountOptions(withDataOptions(new Command('serve')))
     .description('run the server and its browser app')
     .addOption(
       setting('--port <number>', 'the port to listen on')

@@ -1,8 +1,10 @@
 import Joi from 'joi'
-import { subscriptionState, type SubscriptionStatus } from '@domain/subscription'
+import { findPlan, PLANS, subscriptionState, type SubscriptionStatus } from '@domain/subscription'
 import { toInstant } from '@domain/time'
 import type { Context } from '../context'
 import { HOSTS, instant, replySchema, type Api } from '../http/api'
+import { forbidden } from '../http/refusal'
+import { setPlan } from './plans'
 import { countActiveVenues, readSubscription } from './subscriptions'
 
 const statusReply = replySchema<SubscriptionStatus>({
@@ -14,6 +16,10 @@ const statusReply = replySchema<SubscriptionStatus>({
   originalTransactionId: Joi.string(),
   activeVenues: Joi.number().integer(),
   selfService: Joi.boolean(),
+})
+
+const planChoice = Joi.object<{ productId: string }, true>({
+  productId: Joi.string().valid(...PLANS.map(plan => plan.productId)).required().label('Plan'),
 })
 
 export function subscriptionRoutes(api: Api, context: Context): void {
@@ -32,5 +38,17 @@ export function subscriptionRoutes(api: Api, context: Context): void {
     '/subscription',
     { config: HOSTS, schema: { summary: "The host's plan", response: { 200: statusReply } } },
     ({ caller }) => statusOf(caller.id),
+  )
+
+  api.post(
+    '/subscription',
+    { config: HOSTS, schema: { summary: 'Take a plan', body: planChoice, response: { 200: statusReply } } },
+    async ({ caller, body }) => {
+      if (!context.settings.selfServicePlans) {
+        throw forbidden('Whoever runs this server grants plans. Please ask them.', 'plans_granted')
+      }
+      await context.command(command => setPlan(command, caller.id, findPlan(body.productId)!))
+      return statusOf(caller.id)
+    },
   )
 }

@@ -7,6 +7,7 @@ import type { User } from '@domain/account'
 import { useDeleteAccount, useFreshProfile } from '../../api/hooks/account'
 import { useAccount } from '../../state/account'
 import { usePreferences, type ThemeChoice } from '../../state/preferences'
+import { AlertSettings } from '../alerts/AlertSettings'
 import { Artwork } from '../kit/Artwork'
 import { Button } from '../kit/Button'
 import { Card } from '../kit/Card'
@@ -36,6 +37,11 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
   return (
     <Screen title="Settings">
       {user && <Profile user={user} />}
+      {user && (
+        <Section label="Alerts">
+          <AlertSettings />
+        </Section>
+      )}
       <Section label="Theme">
         <Segments
           label="Theme"

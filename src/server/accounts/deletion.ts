@@ -1,0 +1,15 @@
+import type { Command } from '../context'
+import { withdrawPatron } from '../requests/withdraw'
+import { retireHostVenues } from '../venues/retire'
+import { forgetWrongPasswords } from './attempts'
+import type { UserRow } from './tables'
+import { revokeTokens } from './tokens'
+
+/** Every other row of theirs refers to the user, and goes with it. */
+export async function deleteUser(command: Command, { id, role, email }: UserRow): Promise<void> {
+  if (role === 'host') await retireHostVenues(command, id)
+  await withdrawPatron(command, id)
+  await revokeTokens(command, id)
+  await command.db.deleteFrom('users').where('id', '=', id).execute()
+  if (email !== null) await forgetWrongPasswords(command, email)
+}

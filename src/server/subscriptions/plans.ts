@@ -1,0 +1,33 @@
+import { PLAN_TERM, whyPlanIsTooSmall, type Plan } from '@domain/subscription'
+import type { SubscriptionRow } from '../accounts/tables'
+import type { Command } from '../context'
+import { conflict, signedOut } from '../http/refusal'
+import { markHostVenuesDue } from '../sessions/due'
+import { countActiveVenues } from './subscriptions'
+
+/** Without `expiresAt` it runs for a term from now, or as long as it already would have. */
+export async function setPlan(
+  { db, now }: Command,
+  hostId: string,
+  { productId, maxVenues }: Pick<Plan, 'productId' | 'maxVenues'>,
+  expiresAt?: number,
+): Promise<SubscriptionRow> {
+  // Saving a venue takes the same lock, so none becomes active after the count.
+  const before = await db
+    .selectFrom('subscriptions')
+    .selectAll()
+    .where('hostId', '=', hostId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(signedOut)
+  const tooSmall = whyPlanIsTooSmall(maxVenues, await countActiveVenues(db, hostId))
+  if (tooSmall) throw conflict('plan_too_small', tooSmall)
+
+  const change = {
+    productId,
+    maxVenues,
+    expiresAt: expiresAt ?? Math.max(before.expiresAt, now + PLAN_TERM),
+  }
+  await db.updateTable('subscriptions').set(change).where('hostId', '=', hostId).execute()
+  await markHostVenuesDue(db, hostId)
+  return { ...before, ...change }
+}
