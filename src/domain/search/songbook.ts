@@ -131,10 +131,6 @@ export class Songbook {
     return found
   }
 
-  hasNewSongs(now: number): boolean {
-    return this.parts.some(({ shelf }) => shelf.pack.dates.some(date => isNewSong(date, now)))
-  }
-
   /** Where a song from this or any other book is: by its id, or else by artist and title. */
   placeOf(wanted: { songId: string; artist: string; title: string }): number | null {
     const { songbookId, songNumber } = splitSongId(wanted.songId)

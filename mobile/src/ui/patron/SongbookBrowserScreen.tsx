@@ -1,6 +1,117 @@
-import type { ReactElement } from 'react'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import ListMusic from 'lucide-react-native/icons/list-music'
+import { lazy, Suspense, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import type { BookSong } from '@domain/search/songbook'
+import { isNewSong } from '@domain/song'
+import { SECOND } from '@domain/time'
+import { venueStatus } from '@domain/venue-status'
+import { useSongbook } from '../../api/hooks/songbook'
+import { useVenue } from '../../api/hooks/venues'
+import { useWatchVenue } from '../../push/watch-venue'
+import { useNow } from '../../state/clock'
+import { Button, IconButton } from '../kit/Button'
+import { Notice } from '../kit/Notice'
 import { Screen } from '../kit/Screen'
+import { preloadSheet } from '../kit/Sheet'
+import { EmptyState, Loaded } from '../kit/States'
+import type { ScreenProps } from '../shell/routes'
+import { browserStatus } from '../songs/browser-status'
+import { PatronSongList } from '../songs/PatronSongList'
+import { SPACE } from '../tokens'
 
-export default function SongbookBrowserScreen(): ReactElement {
-  return <Screen title="SongbookBrowser">{null}</Screen>
+const loadRequestSheet = (): Promise<typeof import('../requests/RequestSheet')> =>
+  import('../requests/RequestSheet')
+const RequestSheet = lazy(async () => ({ default: (await loadRequestSheet()).RequestSheet }))
+
+/** The sheet is fetched once the book is usable, so that it neither delays that nor the first tap. */
+function usePreloadedSheet(bookIsReady: boolean): void {
+  useEffect(() => {
+    if (!bookIsReady) return undefined
+    const timer = setTimeout(
+      () => Promise.allSettled([preloadSheet(), loadRequestSheet()]),
+      SECOND / 4,
+    )
+    return () => clearTimeout(timer)
+  }, [bookIsReady])
 }
+
+export default function SongbookBrowserScreen({
+  route,
+  navigation,
+}: ScreenProps<'SongbookBrowser'>): ReactElement {
+  const { venueId } = route.params
+  const { data: venue, error: venueError, refetch: refetchVenue } = useVenue(venueId)
+  const songbook = useSongbook(venueId)
+  useWatchVenue(venueId)
+  usePreloadedSheet(songbook.data?.canSearch ?? false)
+
+  const now = useNow(SECOND)
+  const { open, buttonLabel, subtitle } = browserStatus(venue && venueStatus(venue, now))
+  const requests = useMemo(() => ({ open, label: buttonLabel }), [open, buttonLabel])
+
+  const [chosen, setChosen] = useState<BookSong | null>(null)
+  const choose = useCallback((song: BookSong) => {
+    Keyboard.dismiss()
+    setChosen(song)
+  }, [])
+
+  return (
+    <Screen
+      title={venue?.name ?? 'Songbook'}
+      subtitle={subtitle}
+      scrolls={false}
+      actions={
+        <IconButton
+          label="My Requests"
+          icon={ListMusic}
+          look="bare"
+          onPress={() => navigation.navigate('MyRequests')}
+        />
+      }
+    >
+      <Loaded query={songbook} loadingLabel="Fetching the songbook">
+        {book => (
+          <>
+            {!venue && venueError?.status && (
+              <View style={styles.notice}>
+                <Notice tone="danger" message={venueError.message}>
+                  <Button
+                    label="Try again"
+                    look="secondary"
+                    compact
+                    onPress={() => refetchVenue()}
+                  />
+                </Notice>
+              </View>
+            )}
+            {book.size > 0 ? (
+              <PatronSongList book={book} requests={requests} onRequest={choose} />
+            ) : (
+              <EmptyState
+                icon={BookOpen}
+                title="No songs yet"
+                message="The host has not filled this songbook. Ask them what they have tonight."
+              >
+                <Button label="Check again" look="secondary" onPress={() => songbook.refetch()} />
+              </EmptyState>
+            )}
+          </>
+        )}
+      </Loaded>
+      {venue && chosen && (
+        <Suspense>
+          <RequestSheet
+            venue={venue}
+            song={{ ...chosen, isNew: isNewSong(chosen.addedAt, now) }}
+            onClose={() => setChosen(null)}
+          />
+        </Suspense>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.md },
+})
