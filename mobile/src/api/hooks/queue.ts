@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useRef } from 'react'
 import type {
   BlockedPatron,
   PutBackInput,
@@ -6,27 +7,32 @@ import type {
   Singer,
   SongRequest,
 } from '@domain/request'
+import { isOnline } from '../../state/connection'
 import {
   addWalkUp,
+  applyFairOrder,
   blockPatron,
   fetchBlocked,
   fetchSessionRequests,
   fetchSingers,
+  notifyNext,
   putBack,
+  reorderQueue,
   restoreQueue,
   unblockPatron,
 } from '../calls/queue'
+import { changeRequest } from '../calls/requests'
 import { http } from '../client'
+import { offlineError } from '../http'
 import { keys } from '../keys'
+import { queryClient } from '../query-client'
+import { foresee, type QueueChange } from '../queue-changes'
 import { useWrite, type Write } from './use-write'
 import { HOST_REFRESH_EVERY } from './venues'
 
 const BLOCKED = [...keys.nights, 'blocked']
 
-export const sessionRequestsKey = (sessionId: string): string[] => [
-  ...keys.session(sessionId),
-  'requests',
-]
+const sessionRequestsKey = (sessionId: string): string[] => [...keys.session(sessionId), 'requests']
 
 /** `visible` is false while another screen covers this one, which stops the polling. */
 export const useSessionRequests = (
@@ -48,6 +54,41 @@ export const useSingers = (sessionId: string, visible: boolean): UseQueryResult<
 
 export const useBlocked = (): UseQueryResult<BlockedPatron[]> =>
   useQuery({ queryKey: BLOCKED, queryFn: () => fetchBlocked(http) })
+
+function send(sessionId: string, change: QueueChange): Promise<unknown> {
+  // The change before this one may have timed out while this one waited its turn.
+  if (!isOnline()) return Promise.reject(offlineError())
+  switch (change.kind) {
+    case 'status':
+      return changeRequest(http, change.requestId, { status: change.status, reason: change.reason })
+    case 'order':
+      return reorderQueue(http, sessionId, change.requestIds)
+    case 'notify': {
+      const { requestId, sungRequestId } = change
+      return notifyNext(http, { sessionId, requestId, sungRequestId })
+    }
+  }
+}
+
+/** Sends changes one at a time, since each was made on a screen that showed the one before. */
+export function useQueueChange(sessionId: string): Write<QueueChange, void> {
+  const previous = useRef<Promise<unknown>>(Promise.resolve())
+  return useWrite(
+    async change => {
+      const sending = previous.current.then(() => send(sessionId, change))
+      previous.current = sending.catch(() => undefined)
+      await sending
+      // A read that began before the change would bring the old list back.
+      const queryKey = sessionRequestsKey(sessionId)
+      await queryClient.cancelQueries({ queryKey })
+      queryClient.setQueryData<SongRequest[]>(queryKey, cached => cached && foresee(cached, change))
+    },
+    [keys.nights],
+  )
+}
+
+export const useFairOrder = (sessionId: string): Write<void, SongRequest[]> =>
+  useWrite(() => applyFairOrder(http, sessionId), [keys.nights])
 
 /** Takes the session's id. */
 export const useRestoreQueue = (): Write<string, SongRequest[]> =>

@@ -1,6 +1,86 @@
-import type { ReactElement } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import Megaphone from 'lucide-react-native/icons/megaphone'
+import Users from 'lucide-react-native/icons/users'
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react'
+import { useSessionRequests } from '../../api/hooks/queue'
+import { useTonight, useVenue } from '../../api/hooks/venues'
+import { Button, IconButton } from '../kit/Button'
 import { Screen } from '../kit/Screen'
+import { preloadSheet } from '../kit/Sheet'
+import { Loaded } from '../kit/States'
+import type { ScreenProps } from '../shell/routes'
+import { useIsWide } from '../theme'
+import type { Task } from './queue/actions'
+import { sessionLine } from './queue/queue-copy'
+import { QueueBoard } from './queue/QueueBoard'
+import { WithSession } from './queue/WithSession'
 
-export default function QueueScreen(): ReactElement {
-  return <Screen title="Queue">{null}</Screen>
+export default function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactElement {
+  const { venueId } = route.params
+  const wide = useIsWide()
+  const tonight = useTonight(venueId)
+  const venueName = useVenue(venueId).data?.name
+  const [task, setTask] = useState<Task | null>(null)
+  useEffect(() => void preloadSheet().catch(() => undefined), [])
+
+  const session = tonight.data?.session
+  const Tool = wide ? Button : IconButton
+  const tool = { look: 'bare', ...(wide && { compact: true }) } as const
+  const tools = (
+    <>
+      {wide && (
+        <Tool
+          {...tool}
+          label="Message everyone"
+          icon={Megaphone}
+          writes
+          onPress={() => setTask({ kind: 'messageAll' })}
+        />
+      )}
+      <Tool
+        {...tool}
+        label="Finished"
+        icon={ListChecks}
+        onPress={() => setTask({ kind: 'finished' })}
+      />
+      <Tool
+        {...tool}
+        label="Singers"
+        icon={Users}
+        onPress={() => navigation.navigate('Singers', { venueId })}
+      />
+    </>
+  )
+
+  return (
+    <Screen
+      title="Queue"
+      subtitle={session ? sessionLine(session, wide ? venueName : undefined) : venueName}
+      actions={session && tools}
+      scrolls={false}
+      wide={wide}
+    >
+      <WithSession tonight={tonight}>
+        {(current, { restorable }) => (
+          <SessionQueue
+            key={current.id}
+            session={current}
+            restorable={restorable}
+            task={task}
+            onTask={setTask}
+          />
+        )}
+      </WithSession>
+    </Screen>
+  )
+}
+
+function SessionQueue(props: Omit<ComponentProps<typeof QueueBoard>, 'requests'>): ReactElement {
+  const query = useSessionRequests(props.session.id, useIsFocused())
+  return (
+    <Loaded query={query} loadingLabel="Loading the queue">
+      {requests => <QueueBoard {...props} requests={requests} />}
+    </Loaded>
+  )
 }

@@ -1,0 +1,106 @@
+import GripHorizontal from 'lucide-react-native/icons/grip-horizontal'
+import { useCallback, useContext, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react'
+import { StyleSheet, View, type ViewStyle } from 'react-native'
+import { GestureDetector, usePanGesture, type PanGestureConfig } from 'react-native-gesture-handler'
+import { useSharedValue } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+import { useOnline } from '../../../state/connection'
+import { Copy } from '../../kit/Copy'
+import { useColors } from '../../theme'
+import { SIZE, SPACE, type Colors } from '../../tokens'
+import { stepAside } from './drag-geometry'
+import { Motion } from './motion'
+import type { DragControls } from './use-row-drag'
+
+/** Less than a scroll needs, so that the grip wins over the list. */
+const LIFTS_AFTER = 2
+
+/** While another row is dragged past, it shows the position that this one would be left with. */
+function Figure({ position, ink }: { position: number; ink: keyof Colors }): ReactElement {
+  const { drag } = useContext(Motion)
+  return (
+    <Copy kind="heading" color={ink} style={styles.figure}>
+      {position + (drag ? Math.sign(stepAside(position, drag)) : 0)}
+    </Copy>
+  )
+}
+
+/** A row's position, over the mark that says it can be dragged. */
+export function GripFace({
+  position,
+  lifted,
+}: {
+  position: number
+  lifted?: boolean
+}): ReactElement {
+  const colors = useColors()
+  const ink = lifted ? 'accentText' : 'dim'
+  return (
+    <View collapsable={false} testID="grip" style={styles.grip}>
+      <Figure position={position} ink={ink} />
+      <GripHorizontal size={SIZE.icon} color={colors[ink]} />
+    </View>
+  )
+}
+
+export function Grip({
+  position,
+  controls: { travel, lift, drop },
+}: {
+  position: number
+  controls: DragControls
+}): ReactElement {
+  const online = useOnline()
+  const touchedAt = useSharedValue(0)
+  // The list hands this cell to other rows as it scrolls, and the gesture must outlive that.
+  const current = useRef(position)
+  useLayoutEffect(() => {
+    current.current = position
+  })
+  const liftThisRow = useCallback(() => lift(current.current), [lift])
+
+  const pan = usePanGesture(
+    useMemo<PanGestureConfig>(
+      () => ({
+        enabled: online,
+        minDistance: LIFTS_AFTER,
+        maxPointers: 1,
+        activeCursor: 'grabbing',
+        onBegin: ({ absoluteY }) => {
+          'worklet'
+          touchedAt.set(absoluteY)
+        },
+        onActivate: ({ absoluteY }) => {
+          'worklet'
+          travel.set(absoluteY - touchedAt.get())
+          scheduleOnRN(liftThisRow)
+        },
+        onUpdate: ({ absoluteY }: { absoluteY: number }) => {
+          'worklet'
+          travel.set(absoluteY - touchedAt.get())
+        },
+        onDeactivate: ({ canceled }) => {
+          'worklet'
+          scheduleOnRN(drop, canceled)
+        },
+      }),
+      [online, touchedAt, travel, liftThisRow, drop],
+    ),
+  )
+
+  return (
+    <GestureDetector gesture={pan}>
+      <GripFace position={position} />
+    </GestureDetector>
+  )
+}
+
+const styles = StyleSheet.create({
+  grip: {
+    minWidth: SIZE.target + SPACE.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'grab' as ViewStyle['cursor'],
+  },
+  figure: { fontVariant: ['tabular-nums'] },
+})

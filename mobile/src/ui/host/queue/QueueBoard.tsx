@@ -1,0 +1,101 @@
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import type { SongRequest } from '@domain/request'
+import type { Session } from '@domain/venue'
+import { useFairOrder } from '../../../api/hooks/queue'
+import { moveTo, type QueueChange } from '../../../api/queue-changes'
+import { toast } from '../../kit/Toast'
+import { useIsWide } from '../../theme'
+import { QueueActionsContext, type QueueActions, type Task } from './actions'
+import { Dock } from './Dock'
+import { FloatingButton } from './ListParts'
+import { Pane } from './Pane'
+import { SessionNotices } from './SessionNotices'
+import { TaskSheet } from './TaskSheet'
+import { useSteadyBoard } from './use-steady-board'
+
+interface Props {
+  session: Session
+  restorable: number
+  requests: SongRequest[]
+  task: Task | null
+  onTask(task: Task | null): void
+}
+
+export function QueueBoard({ session, restorable, requests, task, onTask }: Props): ReactElement {
+  const wide = useIsWide()
+  const { board, shift, news, hand, attempt, setDragging } = useSteadyBoard(
+    session.id,
+    requests,
+    wide,
+  )
+  const [error, setError] = useState<Error | null>(null)
+  const { mutate: askFairOrder } = useFairOrder(session.id)
+
+  // The actions stay the same object, or every change would draw every row again.
+  const queue = useRef(board.queue)
+  useLayoutEffect(() => {
+    queue.current = board.queue
+  })
+  const actions = useMemo<QueueActions>(() => {
+    function perform(change: QueueChange): void {
+      setError(null)
+      attempt(change).catch(setError)
+    }
+    return {
+      attempt,
+      perform,
+      setDragging,
+      open: onTask,
+      move(requestId, position) {
+        const order = queue.current.map(entry => entry.key)
+        perform(moveTo(order, requestId, position))
+      },
+      fairOrder() {
+        setError(null)
+        askFairOrder(undefined, {
+          onError: setError,
+          onSuccess() {
+            hand.excuse()
+            toast('Singers now take turns')
+          },
+        })
+      },
+    }
+  }, [attempt, setDragging, onTask, askFairOrder, hand])
+
+  return (
+    <QueueActionsContext value={actions}>
+      <GestureHandlerRootView style={styles.columns}>
+        <View style={styles.first}>
+          <View style={styles.fill} {...hand.listeners}>
+            <Pane entries={board.panes[0]} shift={shift} pointsToInbox={!wide && news === null} />
+          </View>
+          <Dock
+            board={board}
+            error={error}
+            onDismissError={() => setError(null)}
+            notices={
+              <SessionNotices session={session} restorable={restorable} onRestored={hand.excuse} />
+            }
+          />
+        </View>
+        {wide && (
+          <View style={styles.second} {...hand.listeners}>
+            <Pane entries={board.panes[1]} shift={shift} queueLength={board.queue.length} />
+          </View>
+        )}
+        {news !== null && <FloatingButton label={news} onPress={hand.excuse} />}
+      </GestureHandlerRootView>
+      {task && <TaskSheet task={task} session={session} board={board} onDone={hand.excuse} />}
+    </QueueActionsContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  first: { flex: 4, minWidth: 0 },
+  second: { flex: 5, minWidth: 0 },
+})

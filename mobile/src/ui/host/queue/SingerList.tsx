@@ -1,0 +1,140 @@
+import { useIsFocused } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import Users from 'lucide-react-native/icons/users'
+import { useMemo, useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { useBlocked, useSessionRequests, useSingers } from '../../../api/hooks/queue'
+import { MessageSheet } from '../../alerts/MessageSheet'
+import { Artwork } from '../../kit/Artwork'
+import { Button } from '../../kit/Button'
+import { TouchableCard } from '../../kit/Card'
+import { Copy } from '../../kit/Copy'
+import { Pill } from '../../kit/Pill'
+import { Sheet } from '../../kit/Sheet'
+import { Column, Row } from '../../kit/Stack'
+import { EmptyState, Loaded } from '../../kit/States'
+import { SPACE } from '../../tokens'
+import { BlockButton } from './BlockButton'
+import { BlockedList } from './BlockedList'
+import { singerRows, type SingerRow } from './singer-rows'
+
+const NO_ANCHOR = { disabled: true }
+
+export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
+  const focused = useIsFocused()
+  const singers = useSingers(sessionId, focused)
+  const { data: requests } = useSessionRequests(sessionId, focused)
+  const [chosen, setChosen] = useState<SingerRow | null>(null)
+  const rows = useMemo(
+    () => singerRows(singers.data ?? [], requests ?? []),
+    [singers.data, requests],
+  )
+
+  return (
+    <Loaded query={singers} loadingLabel="Loading the singers">
+      {() => (
+        <>
+          <FlashList
+            data={rows}
+            keyExtractor={row => row.patronId}
+            renderItem={({ item }) => <SingerCard row={item} onPress={() => setChosen(item)} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={Users}
+                title="No singers yet"
+                message="Everyone who makes a request tonight is listed here."
+              />
+            }
+            ListFooterComponent={BlockedList}
+            ListFooterComponentStyle={styles.footer}
+            maintainVisibleContentPosition={NO_ANCHOR}
+            contentContainerStyle={styles.content}
+          />
+          {chosen && (
+            <SingerSheet sessionId={sessionId} row={chosen} onClose={() => setChosen(null)} />
+          )}
+        </>
+      )}
+    </Loaded>
+  )
+}
+
+function useIsBlocked(patronId: string): boolean {
+  return useBlocked().data?.some(blocked => blocked.patronId === patronId) ?? false
+}
+
+function SingerCard({ row, onPress }: { row: SingerRow; onPress(): void }): ReactElement {
+  const blocked = useIsBlocked(row.patronId)
+  return (
+    <TouchableCard onPress={onPress} style={styles.card}>
+      <Artwork seed={row.patronId} />
+      <Column gap="hair" grow>
+        <Row gap="sm" wrap>
+          <Copy kind="heading" style={styles.name}>
+            {row.name}
+          </Copy>
+          {row.upNext && <Pill label="Up next" tone="accent" />}
+          {row.walkUp && <Pill label="Walk-up" />}
+          {blocked && <Pill label="Blocked" tone="danger" />}
+        </Row>
+        <Copy kind="detail" numberOfLines={2}>
+          {row.next}
+        </Copy>
+        <Copy kind="detail" color="dim">
+          {row.counts}
+        </Copy>
+      </Column>
+    </TouchableCard>
+  )
+}
+
+interface SheetProps {
+  sessionId: string
+  row: SingerRow
+  onClose(): void
+}
+
+function SingerSheet({ sessionId, row, onClose }: SheetProps): ReactElement {
+  const blocked = useIsBlocked(row.patronId)
+  const [messaging, setMessaging] = useState(false)
+  if (messaging)
+    return (
+      <MessageSheet
+        sessionId={sessionId}
+        singer={{ ...row, singerName: row.name }}
+        onClose={onClose}
+      />
+    )
+  return (
+    <Sheet
+      title={row.name}
+      subtitle={row.counts}
+      leading={<Artwork seed={row.patronId} />}
+      onClose={onClose}
+    >
+      {row.walkUp ? (
+        <Copy color="dim">A walk-up has no phone in the app, so call them aloud.</Copy>
+      ) : (
+        <Column gap="sm">
+          <Button
+            label="Send a message"
+            look="secondary"
+            icon={MessageCircle}
+            compact
+            writes
+            onPress={() => setMessaging(true)}
+          />
+          {!blocked && <BlockButton patronId={row.patronId} name={row.name} onBlocked={onClose} />}
+        </Column>
+      )}
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md, marginBottom: SPACE.sm },
+  name: { flexShrink: 1 },
+  footer: { marginTop: SPACE.md },
+})

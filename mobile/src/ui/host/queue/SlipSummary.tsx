@@ -1,0 +1,101 @@
+import Pencil from 'lucide-react-native/icons/pencil'
+import { memo, type ReactElement } from 'react'
+import { View, type ViewProps } from 'react-native'
+import type { SongRequest } from '@domain/request'
+import { ReachMark } from '../../alerts/ReachMark'
+import { Copy } from '../../kit/Copy'
+import { NewTag, Pill } from '../../kit/Pill'
+import { Column, Row } from '../../kit/Stack'
+import { KeyBadge } from '../../requests/KeyBadge'
+import { themed } from '../../theme'
+import { RADIUS, SIZE, SPACE } from '../../tokens'
+import { shapeOf, type Slip } from './board'
+import { describeSlip, remarksOn } from './queue-copy'
+
+const REGULAR = { fontWeight: '400' } as const
+
+/** The card that one request stands on: lemon when its song is new. */
+export function SlipCard({ slip, style, ...view }: { slip: Slip } & ViewProps): ReactElement {
+  const styles = useStyles()
+  return (
+    <View
+      role="group"
+      aria-label={describeSlip(slip)}
+      {...view}
+      style={[styles.card, slip.request.isNewSong && styles.newSong, style]}
+    />
+  )
+}
+
+/** Who sings what, in which key. A reorder changes every position, and none of this. */
+export const SlipSummary = memo(
+  function Summary({ slip: { request, singer } }: { slip: Slip }): ReactElement {
+    const { title, artist } = request.songSnapshot
+    return (
+      <Column gap="xs">
+        <Row gap="sm">
+          <Column gap="hair" grow>
+            <Copy kind="heading" numberOfLines={2}>
+              {singer}
+            </Copy>
+            <Copy kind="strong" numberOfLines={3}>
+              {title}
+              <Copy kind="detail" color="dim" style={REGULAR}>{` · ${artist}`}</Copy>
+            </Copy>
+          </Column>
+          <KeyBadge keyChange={request.keyChange} />
+        </Row>
+        <Tags request={request} />
+        {request.note !== '' && <Copy kind="detail">“{request.note}”</Copy>}
+      </Column>
+    )
+  },
+  (before, after) => shapeOf(before.slip) === shapeOf(after.slip),
+)
+
+function Tags({ request }: { request: SongRequest }): ReactElement {
+  const styles = useStyles()
+  const { code } = request.songSnapshot
+  const { changes, repeat } = remarksOn(request)
+  return (
+    <Row gap="sm" wrap style={styles.tags}>
+      {code ? (
+        <Copy kind="strong" style={styles.code}>
+          {code}
+        </Copy>
+      ) : null}
+      {request.isNewSong && <NewTag />}
+      {request.status === 'accepted' && (
+        <View style={styles.reach}>
+          <ReachMark request={request} />
+        </View>
+      )}
+      {changes.map(change => (
+        <Pill key={change} label={change} tone="accent" icon={Pencil} />
+      ))}
+      {repeat !== null && <Pill label={repeat} />}
+    </Row>
+  )
+}
+
+const useStyles = themed(colors => ({
+  card: {
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.panel,
+  },
+  newSong: { borderColor: colors.lemon, backgroundColor: colors.lemonTint },
+  tags: { rowGap: SPACE.xs },
+  // Room for its longest wording, so that a phone going out of reach never rewraps the row.
+  reach: { minWidth: 2 * SIZE.target + SPACE.xs },
+  code: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.hair / 2,
+    borderRadius: RADIUS.small,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    fontVariant: ['tabular-nums'],
+  },
+}))

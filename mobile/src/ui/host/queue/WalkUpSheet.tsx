@@ -1,0 +1,138 @@
+import Music from 'lucide-react-native/icons/music'
+import { useCallback, useState, type ReactElement } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { MAX_NAME_LENGTH } from '@domain/account'
+import { MAX_NOTE_LENGTH } from '@domain/request'
+import { walkUpSchema } from '@domain/schemas/request'
+import type { BookSong } from '@domain/search/songbook'
+import type { Session } from '@domain/venue'
+import { useAddWalkUp } from '../../../api/hooks/queue'
+import { useSongbook } from '../../../api/hooks/songbook'
+import { newId } from '../../../api/new-id'
+import { Artwork } from '../../kit/Artwork'
+import { Button } from '../../kit/Button'
+import { Field } from '../../kit/Field'
+import { useForm } from '../../kit/forms'
+import { ErrorNotice } from '../../kit/Notice'
+import { Sheet } from '../../kit/Sheet'
+import { Row } from '../../kit/Stack'
+import { EmptyState, Loaded } from '../../kit/States'
+import { toast } from '../../kit/Toast'
+import { Touchable } from '../../kit/Touchable'
+import { KeyStepper } from '../../requests/KeyStepper'
+import { SongList } from '../../songs/SongList'
+import { SongText } from '../../songs/SongText'
+import { SPACE } from '../../tokens'
+
+/** Of the window's height. It leaves the sheet's title on screen. */
+const PICKER_SHARE = 0.62
+
+interface Props {
+  session: Session
+  onClose(): void
+}
+
+export function WalkUpSheet({ session, onClose }: Props): ReactElement {
+  const [id] = useState(newId)
+  const [song, setSong] = useState<BookSong | null>(null)
+  const adding = useAddWalkUp()
+  const form = useForm({
+    initialValues: { singerName: '', keyChange: 0, note: '' },
+    schema: walkUpSchema,
+    toInput: values => ({ ...values, id, sessionId: session.id, songId: song?.id }),
+    onSubmit: request =>
+      adding.mutate(request, {
+        onSuccess({ singerName, position }) {
+          toast(`${singerName} is at position ${position}`)
+          onClose()
+        },
+      }),
+  })
+
+  return (
+    <Sheet
+      title="Add a walk-up"
+      subtitle={
+        song ? 'They join the end of the queue' : 'For a singer with no phone. Pick their song.'
+      }
+      unsaved={form.dirty}
+      onClose={onClose}
+    >
+      {song ? (
+        <>
+          <Row>
+            <SongLine song={song} />
+            <Button
+              label="Change"
+              aria-label="Change the song"
+              look="secondary"
+              compact
+              onPress={() => setSong(null)}
+            />
+          </Row>
+          <Field
+            label="Singer name"
+            {...form.field('singerName')}
+            maxLength={MAX_NAME_LENGTH}
+            autoCapitalize="words"
+            autoComplete="off"
+            onSubmitEditing={form.submit}
+          />
+          <KeyStepper
+            value={form.values.keyChange}
+            onChange={keyChange => void form.setFieldValue('keyChange', keyChange)}
+          />
+          <Field label="Note" {...form.field('note')} maxLength={MAX_NOTE_LENGTH} counted />
+          <ErrorNotice error={adding.error} />
+          <Button label="Add to the queue" writes busy={adding.isPending} onPress={form.submit} />
+        </>
+      ) : (
+        <SongPicker onPick={setSong} />
+      )}
+    </Sheet>
+  )
+}
+
+function SongLine({ song }: { song: BookSong }): ReactElement {
+  const detail = song.code ? `${song.artist} · ${song.code}` : song.artist
+  return (
+    <>
+      <Artwork seed={song.title} />
+      <SongText title={song.title} detail={detail} isNew={false} />
+    </>
+  )
+}
+
+function SongPicker({ onPick }: { onPick(song: BookSong): void }): ReactElement {
+  const songbook = useSongbook('mine')
+  const { height } = useWindowDimensions()
+  const renderSong = useCallback(
+    (song: BookSong) => (
+      <Touchable onPress={() => onPick(song)} style={styles.song}>
+        <SongLine song={song} />
+      </Touchable>
+    ),
+    [onPick],
+  )
+  return (
+    <View style={{ height: height * PICKER_SHARE }}>
+      <Loaded query={songbook} loadingLabel="Loading your songbook">
+        {book =>
+          book.size > 0 ? (
+            <SongList book={book} renderSong={renderSong} flush />
+          ) : (
+            <EmptyState
+              icon={Music}
+              title="Your songbook is empty"
+              message="Add or import songs under Songbooks in the menu."
+            />
+          )
+        }
+      </Loaded>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  song: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+})

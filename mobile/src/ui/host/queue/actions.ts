@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react'
+import type { QueueChange } from '../../../api/queue-changes'
+import type { Slip } from './board'
+
+/** What a sheet over the queue is open for. */
+export type Task =
+  | { kind: 'actions' | 'reject' | 'putBack' | 'message'; slip: Slip }
+  | { kind: 'walkUp' | 'finished' | 'messageAll' }
+
+export interface QueueActions {
+  /** For a caller that shows the refusal itself. */
+  attempt(change: QueueChange): Promise<void>
+  perform(change: QueueChange): void
+  /** `position` counts from 1. */
+  move(requestId: string, position: number): void
+  fairOrder(): void
+  open(task: Task | null): void
+  setDragging(dragging: boolean): void
+}
+
+export const QueueActionsContext = createContext<QueueActions | null>(null)
+
+export const useQueueActions = (): QueueActions => useContext(QueueActionsContext)!

@@ -1,0 +1,95 @@
+import { isLive, type SongRequest } from '@domain/request'
+import { queueOf } from '../../../api/queue-changes'
+import { singerNames } from './singer-names'
+
+/** A request, with the name that tells its singer from any namesake. */
+export interface Slip {
+  request: SongRequest
+  singer: string
+}
+
+interface Keyed {
+  key: string
+  /** Equal for two entries that are the same thing and take the same room. */
+  shape: string
+}
+
+export type SlipEntry = Keyed & Slip & { kind: 'pending' | 'queued' }
+export type Entry =
+  | SlipEntry
+  | (Keyed & { kind: 'inboxHeading' | 'queueHeading'; count: number })
+  | (Keyed & { kind: 'hint'; text: string })
+
+/** A session's requests, sorted into what the queue screen shows. */
+export interface Board {
+  upNext: Slip | null
+  queue: SlipEntry[]
+  /** Latest first. */
+  finished: Slip[]
+  /** One list with the inbox above the queue, or the two side by side. */
+  panes: Entry[][]
+}
+
+/** The part of a row that can change while the request waits. */
+export const shapeOf = ({ request, singer }: Slip): string =>
+  JSON.stringify([
+    request.id,
+    request.status,
+    singer,
+    request.keyChange,
+    request.note,
+    request.changedFrom,
+    request.repeat,
+  ])
+
+function section(
+  kind: 'inboxHeading' | 'queueHeading',
+  rows: SlipEntry[],
+  whenEmpty: string,
+): Entry[] {
+  const hint: Entry = { kind: 'hint', key: whenEmpty, shape: whenEmpty, text: whenEmpty }
+  return [{ kind, key: kind, shape: kind, count: rows.length }, ...(rows.length ? rows : [hint])]
+}
+
+export function boardOf(requests: SongRequest[], sideBySide: boolean): Board {
+  const nameOf = singerNames(requests)
+  const slipOf = (request: SongRequest): Slip => ({ request, singer: nameOf(request) })
+  const entries = (kind: SlipEntry['kind'], list: SongRequest[]): SlipEntry[] =>
+    list.map(slipOf).map(slip => ({ ...slip, kind, key: slip.request.id, shape: shapeOf(slip) }))
+
+  const pending = requests
+    .filter(request => request.status === 'pending')
+    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
+  const queue = entries('queued', queueOf(requests))
+  const upNext = requests.find(request => request.status === 'upnext')
+  const sections = [
+    section('inboxHeading', entries('pending', pending), 'New requests arrive here.'),
+    section('queueHeading', queue, 'Accept a request, or add a walk-up singer.'),
+  ]
+
+  return {
+    upNext: upNext ? slipOf(upNext) : null,
+    queue,
+    finished: requests
+      .filter(request => !isLive(request.status))
+      .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
+      .map(slipOf),
+    panes: sideBySide ? sections : [sections.flat()],
+  }
+}
+
+/**
+ * The keys of the entries that would not stay where they are, or would take another's place.
+ * It is empty when the lists only grow at their ends.
+ */
+export function shiftedKeys(before: Board, after: Board): Set<string> {
+  return new Set(
+    before.panes.flatMap((oldPane, paneIndex) => {
+      const newPane = after.panes[paneIndex]
+      const standing = oldPane.at(-1)?.kind === 'hint' ? oldPane.slice(0, -1) : oldPane
+      const from = standing.findIndex((entry, index) => entry.shape !== newPane[index]?.shape)
+      if (from === -1) return []
+      return [...standing.slice(from), ...newPane.slice(from)].map(entry => entry.key)
+    }),
+  )
+}

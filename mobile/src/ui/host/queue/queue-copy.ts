@@ -1,0 +1,83 @@
+import { keyFigure } from '@domain/key-change'
+import type { RequestStatus, SongRequest } from '@domain/request'
+import { clockTime } from '@domain/time'
+import type { Session } from '@domain/venue'
+import { counted } from '@domain/wording'
+import type { QueueChange } from '../../../api/queue-changes'
+import type { Board, Slip } from './board'
+
+export const REJECT_REASONS = [
+  "Not in tonight's set",
+  'Already sung tonight',
+  'No time left tonight',
+  'Track not available',
+]
+
+/** For the label of a button on one row among many. */
+export const describeSlip = ({ request, singer }: Slip): string =>
+  `${singer}, ${request.songSnapshot.title}`
+
+export const become = ({ request }: Slip, status: RequestStatus, reason?: string): QueueChange => ({
+  kind: 'status',
+  requestId: request.id,
+  status,
+  reason,
+})
+
+/** The screen's one main button. With no `change` it is disabled. */
+export function mainAction({ upNext, queue }: Board): { label: string; change?: QueueChange } {
+  const top = queue.at(0)
+  if (!top)
+    return upNext
+      ? { label: 'Mark sung', change: become(upNext, 'sung') }
+      : { label: 'Notify next' }
+  return {
+    label: upNext ? `Mark sung and notify ${top.singer}` : `Notify next: ${top.singer}`,
+    change: { kind: 'notify', requestId: top.request.id, sungRequestId: upNext?.request.id },
+  }
+}
+
+/** What the host should know of a request beyond its song, key and note. */
+export function remarksOn({ changedFrom, keyChange, note, repeat }: SongRequest): {
+  changes: string[]
+  repeat: string | null
+} {
+  const changes = []
+  if (changedFrom && changedFrom.keyChange !== keyChange) {
+    changes.push(`Key changed from ${keyFigure(changedFrom.keyChange)}`)
+  }
+  if (changedFrom && changedFrom.note !== note) changes.push(note ? 'Note changed' : 'Note removed')
+  return {
+    changes,
+    repeat: repeat && { sung: 'Sung tonight', queued: 'Also in the queue' }[repeat],
+  }
+}
+
+export function outcomeOf({ status, cancelledBy, rejectReason }: SongRequest): string {
+  if (status === 'sung') return 'Sung'
+  if (status === 'rejected') return rejectReason ? `Rejected: ${rejectReason}` : 'Rejected'
+  if (cancelledBy === 'patron') return 'Cancelled by the singer'
+  return cancelledBy === 'close' ? 'Cancelled at closing' : 'Removed'
+}
+
+function stateWords(session: Session): string {
+  if (session.state !== 'open') return 'Closed'
+  const end = clockTime(session.closesAt, session.closesUtcOffsetMin)
+  return session.lastCall ? `Last call, closes at ${end}` : `Open until ${end}`
+}
+
+export const sessionLine = (session: Session, venueName?: string): string =>
+  venueName ? `${venueName} · ${stateWords(session)}` : stateWords(session)
+
+/** Where a request would stand if it joined `queue` at `position`. */
+export function placeWords(queue: Slip[], position: number): string {
+  if (position > 1) return `After ${queue[position - 2].singer}`
+  return queue.length > 0 ? `First, before ${queue[0].singer}` : 'First in the queue'
+}
+
+/** Names the news that is kept back while the host's hand is on the list. */
+export function heldNews(shown: SongRequest[], fresh: SongRequest[]): string {
+  const known = new Set(shown.map(request => request.id))
+  const arrivals = fresh.filter(({ id, status }) => status === 'pending' && !known.has(id)).length
+  return arrivals > 0 ? `Show ${counted(arrivals, 'new request')}` : 'Show changes'
+}

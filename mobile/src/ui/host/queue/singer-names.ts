@@ -1,0 +1,23 @@
+import type { SongRequest } from '@domain/request'
+
+type Named = Pick<SongRequest, 'patronId' | 'singerName'>
+export type NameOf = (singer: Named) => string
+
+const spoken = (name: string): string => name.normalize('NFC').toLowerCase()
+
+/** Two people called John become "John (1)" and "John (2)", in the order that they first asked. */
+export function singerNames(requests: SongRequest[]): NameOf {
+  const namesakes = new Map<string, string[]>()
+  const oldestFirst = [...requests].sort((first, second) =>
+    first.createdAt + first.id < second.createdAt + second.id ? -1 : 1,
+  )
+  for (const { patronId, singerName } of oldestFirst) {
+    const people = namesakes.get(spoken(singerName)) ?? []
+    if (!people.includes(patronId)) namesakes.set(spoken(singerName), [...people, patronId])
+  }
+  return ({ patronId, singerName }) => {
+    const people = namesakes.get(spoken(singerName)) ?? []
+    const number = people.indexOf(patronId) + 1
+    return people.length > 1 && number > 0 ? `${singerName} (${number})` : singerName
+  }
+}

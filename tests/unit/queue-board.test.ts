@@ -1,0 +1,230 @@
+import fc from 'fast-check'
+import { describe, expect, test } from 'vitest'
+import { foresee, moveTo, queueOf } from '../../mobile/src/api/queue-changes'
+import { boardOf, shiftedKeys } from '../../mobile/src/ui/host/queue/board'
+import { edgeSpeed, landingPosition, stepAside } from '../../mobile/src/ui/host/queue/drag-geometry'
+import {
+  heldNews,
+  mainAction,
+  outcomeOf,
+  placeWords,
+  remarksOn,
+} from '../../mobile/src/ui/host/queue/queue-copy'
+import { singerNames } from '../../mobile/src/ui/host/queue/singer-names'
+import { singerRows } from '../../mobile/src/ui/host/queue/singer-rows'
+
+let made = 0
+const slip = (id, status, fields = {}) => ({
+  id,
+  status,
+  patronId: `patron-${id}`,
+  singerName: id,
+  songSnapshot: { artist: 'Traditional', title: `Song of ${id}`, code: null },
+  keyChange: 0,
+  note: '',
+  position: null,
+  changedFrom: null,
+  repeat: null,
+  createdAt: new Date(++made * 1000).toISOString(),
+  updatedAt: new Date(made * 1000).toISOString(),
+  ...fields,
+})
+const queued = (...ids) => ids.map((id, index) => slip(id, 'accepted', { position: index + 1 }))
+const order = requests => queueOf(requests).map(request => request.id)
+
+describe('a change shown before the server answers', () => {
+  const night = [slip('up', 'upnext'), ...queued('a', 'b', 'c'), slip('new', 'pending')]
+
+  test('accepting appends', () => {
+    const accept = { kind: 'status', requestId: 'new', status: 'accepted' }
+    expect(order(foresee(night, accept))).toEqual(['a', 'b', 'c', 'new'])
+  })
+
+  test('one step marks the singer sung and calls the next', () => {
+    const after = foresee(night, { kind: 'notify', requestId: 'a', sungRequestId: 'up' })
+    expect(after.map(({ status, position }) => [status, position])).toEqual([
+      ['sung', null],
+      ['upnext', null],
+      ['accepted', 1],
+      ['accepted', 2],
+      ['pending', null],
+    ])
+  })
+
+  test('a request that was cancelled meanwhile stays cancelled', () => {
+    const requests = [slip('gone', 'cancelled')]
+    expect(foresee(requests, { kind: 'status', requestId: 'gone', status: 'accepted' })).toEqual(
+      requests,
+    )
+  })
+
+  test('positions stay 1..n, and showing a change twice is showing it once', () => {
+    const ids = night.map(request => request.id)
+    const requestId = fc.constantFrom(...ids)
+    const status = fc.constantFrom('accepted', 'rejected', 'cancelled', 'sung')
+    const change = fc.oneof(
+      fc.record({ kind: fc.constant('status'), requestId, status }),
+      fc.record({ kind: fc.constant('order'), requestIds: fc.shuffledSubarray(ids) }),
+      fc.record({ kind: fc.constant('notify'), requestId }),
+    )
+    const holds = changes => {
+      const after = changes.reduce(foresee, night)
+      const positions = after.map(request => request.position).filter(Boolean)
+      expect(positions.sort()).toEqual(order(after).map((_, index) => index + 1))
+      expect(foresee(after, changes.at(-1))).toEqual(after)
+    }
+    fc.assert(fc.property(fc.array(change, { minLength: 1 }), holds), { seed: 7 })
+  })
+
+  test('a move takes one request to its position', () => {
+    expect(moveTo(['a', 'b', 'c'], 'c', 1).requestIds).toEqual(['c', 'a', 'b'])
+    expect(moveTo(['a', 'b', 'c'], 'a', 2).requestIds).toEqual(['b', 'a', 'c'])
+  })
+})
+
+describe('which rows a change would move', () => {
+  const waiting = slip('first', 'pending')
+  const [top, second, third] = queued('a', 'b', 'c')
+  const night = [waiting, top, second, third]
+  const moved = (after, sideBySide, before = night) =>
+    [...shiftedKeys(boardOf(before, sideBySide), boardOf(after, sideBySide))].sort()
+
+  test('an arrival pushes the queue on a phone, and nothing side by side', () => {
+    const after = [...night, slip('late', 'pending')]
+    expect(moved(after, false)).toEqual(['a', 'b', 'c', 'late', 'queueHeading'])
+    expect(moved(after, true)).toEqual([])
+    expect(moved([waiting], true, [])).toEqual([])
+  })
+
+  test('a cancel or a new note moves that row and those below it', () => {
+    expect(moved([waiting, top, third], true)).toEqual(['b', 'c'])
+    expect(moved([waiting, top, { ...second, note: 'Duet' }, third], true)).toEqual(['b', 'c'])
+  })
+
+  test('a new wait estimate moves nothing', () => {
+    expect(
+      moved(
+        night.map(request => ({ ...request, expectedAt: 'later' })),
+        false,
+      ),
+    ).toEqual([])
+  })
+
+  test('what is kept back is named', () => {
+    expect(heldNews(night, [...night, slip('late', 'pending')])).toBe('Show 1 new request')
+    expect(heldNews(night, [top])).toBe('Show changes')
+  })
+})
+
+describe('dragging', () => {
+  const heights = [100, 40, 200, 100]
+  const spanAt = position => ({
+    y: heights.slice(0, position - 1).reduce((sum, height) => sum + height, 0),
+    height: heights[position - 1],
+  })
+
+  test.each([
+    [100, 2],
+    [51, 2],
+    [49, 1],
+    [-500, 1],
+    [199, 2],
+    [201, 3],
+    [5000, 4],
+  ])('the second of four uneven rows, held at %i, lands at %i', (y, position) => {
+    expect(landingPosition({ y, height: 40 }, 2, 4, spanAt)).toBe(position)
+  })
+
+  test('only the rows that it has passed step aside', () => {
+    const steps = drag => [1, 2, 3, 4].map(position => stepAside(position, { ...drag, height: 40 }))
+    expect(steps({ from: 2, to: 4 })).toEqual([0, 0, -40, -40])
+    expect(steps({ from: 3, to: 1 })).toEqual([40, 40, 0, 0])
+  })
+
+  test('the list scrolls at the edge that the row was moved towards', () => {
+    const direction = (y, travelled) => Math.sign(edgeSpeed({ y, height: 80 }, 600, travelled)) || 0
+    expect([direction(0, -100), direction(250, -100), direction(520, 100)]).toEqual([-1, 0, 1])
+    expect([direction(520, 0), direction(520, -30)]).toEqual([0, 0])
+  })
+})
+
+describe('what the screen says', () => {
+  const action = requests => mainAction(boardOf(requests, false))
+
+  test('the main button names its singer and carries their request', () => {
+    expect(action([])).toEqual({ label: 'Notify next' })
+    expect(action(queued('Ann', 'Bo'))).toEqual({
+      label: 'Notify next: Ann',
+      change: { kind: 'notify', requestId: 'Ann' },
+    })
+    expect(action([slip('Cy', 'upnext'), ...queued('Ann')])).toEqual({
+      label: 'Mark sung and notify Ann',
+      change: { kind: 'notify', requestId: 'Ann', sungRequestId: 'Cy' },
+    })
+    expect(action([slip('Cy', 'upnext')])).toEqual({
+      label: 'Mark sung',
+      change: { kind: 'status', requestId: 'Cy', status: 'sung' },
+    })
+  })
+
+  test('a row says what changed and what repeats', () => {
+    const changedFrom = { keyChange: -1, note: 'Slow' }
+    expect(remarksOn(slip('a', 'pending', { keyChange: 2, note: 'Slow', changedFrom }))).toEqual({
+      changes: ['Key changed from −1'],
+      repeat: null,
+    })
+    expect(remarksOn(slip('a', 'pending', { keyChange: -1, changedFrom, repeat: 'sung' }))).toEqual(
+      {
+        changes: ['Note removed'],
+        repeat: 'Sung tonight',
+      },
+    )
+  })
+
+  test('a finished request says how it ended', () => {
+    expect(outcomeOf({ status: 'rejected', rejectReason: 'Too long' })).toBe('Rejected: Too long')
+    expect(outcomeOf({ status: 'cancelled', cancelledBy: 'patron' })).toBe(
+      'Cancelled by the singer',
+    )
+    expect(outcomeOf({ status: 'cancelled', cancelledBy: 'host' })).toBe('Removed')
+  })
+
+  test('a position is given by its neighbour', () => {
+    const { queue } = boardOf(queued('Ann', 'Bo'), false)
+    expect([1, 3].map(position => placeWords(queue, position))).toEqual([
+      'First, before Ann',
+      'After Bo',
+    ])
+  })
+
+  test('namesakes are numbered by who asked first, whatever the order of the list', () => {
+    const john = (id, patronId, singerName) => slip(id, 'pending', { patronId, singerName })
+    const requests = [
+      john('1', 'x', 'John'),
+      john('2', 'y', 'john'),
+      john('3', 'x', 'John'),
+      john('4', 'z', 'Jo'),
+    ]
+    expect(requests.map(singerNames(requests.toReversed()))).toEqual([
+      'John (1)',
+      'john (2)',
+      'John (1)',
+      'Jo',
+    ])
+  })
+
+  test("the singer list gives each singer's counts and soonest song", () => {
+    const requests = [
+      slip('x', 'pending', { patronId: 'ann' }),
+      slip('y', 'accepted', { patronId: 'ann', position: 2 }),
+    ]
+    const singers = [
+      { patronId: 'ann', singerName: 'Ann', requestCount: 2, sungCount: 0 },
+      { patronId: 'bo', singerName: 'Bo', requestCount: 1, sungCount: 1 },
+    ]
+    expect(singerRows(singers, requests).map(({ counts, next }) => [counts, next])).toEqual([
+      ['2 requests · 0 sung', 'Song of y · position 2'],
+      ['1 request · 1 sung', 'Nothing waiting'],
+    ])
+  })
+})
