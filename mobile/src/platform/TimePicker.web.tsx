@@ -16,7 +16,8 @@ export function TimePicker({ label, value, onChange, ...look }: TimePickerProps)
         minWidth: '100%',
         borderStyle: 'solid',
         colorScheme: look.scheme,
-        fontFamily: 'system-ui, sans-serif',
+        fontFamily:
+          '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
         outline: 'revert',
       }}
     />

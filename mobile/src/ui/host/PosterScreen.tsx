@@ -2,10 +2,11 @@ import { useIsFocused } from '@react-navigation/native'
 import Printer from 'lucide-react-native/icons/printer'
 import Share2 from 'lucide-react-native/icons/share-2'
 import { useEffect, useState, type ReactElement } from 'react'
-import { Linking, Share, useWindowDimensions, View } from 'react-native'
+import { Linking, useWindowDimensions, View } from 'react-native'
 import { isLoopback, posterLink, venueLink } from '@domain/links'
 import { useInvitation } from '../../api/hooks/sign-in'
 import { PrintedPage, printPage } from '../../platform/printing'
+import { shareText } from '../../platform/share-text'
 import { useAccount } from '../../state/account'
 import { usePreferences } from '../../state/preferences'
 import { Button } from '../kit/Button'
@@ -60,7 +61,7 @@ function PosterPage({ venueId, name }: { venueId: string; name: string }): React
           message={`${serverUrl} works on this device only. Open the app at the server’s network address, and print from there.`}
         />
       )}
-      <View style={{ alignItems: 'center' }}>
+      <View role="group" aria-label="Preview" tabIndex={0} style={{ alignItems: 'center' }}>
         <Poster name={name} link={link} width={width} />
       </View>
       {focused && (
@@ -86,7 +87,7 @@ function HandOver({ link }: { link: string }): ReactElement {
         label="Send the poster’s link"
         icon={Share2}
         look="secondary"
-        onPress={() => Share.share({ message: link }).catch(setError)}
+        onPress={() => shareText(link).catch(setError)}
       />
     </>
   )

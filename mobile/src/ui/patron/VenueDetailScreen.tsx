@@ -1,12 +1,14 @@
 import BookOpen from 'lucide-react-native/icons/book-open'
 import Pencil from 'lucide-react-native/icons/pencil'
-import type { ReactElement } from 'react'
+import Share2 from 'lucide-react-native/icons/share-2'
+import { useState, type ReactElement } from 'react'
 import { venueLink } from '@domain/links'
 import { describeSlot, inWeekOrder } from '@domain/slots'
 import { calendarDate, clockTime, SECOND, toInstant, weekdayOf } from '@domain/time'
 import type { Venue } from '@domain/venue'
 import { venueStatus } from '@domain/venue-status'
 import { useVenue } from '../../api/hooks/venues'
+import { shareText } from '../../platform/share-text'
 import { useWatchVenue } from '../../push/watch-venue'
 import { useAccount } from '../../state/account'
 import { useNow } from '../../state/clock'
@@ -18,11 +20,13 @@ import { Artwork } from '../kit/Artwork'
 import { Button, IconButton } from '../kit/Button'
 import { Card } from '../kit/Card'
 import { Copy } from '../kit/Copy'
+import { ErrorNotice } from '../kit/Notice'
 import { Pill } from '../kit/Pill'
 import { QrCode } from '../kit/QrCode'
 import { Screen } from '../kit/Screen'
 import { Column, Row } from '../kit/Stack'
 import { Loaded } from '../kit/States'
+import { toast } from '../kit/Toast'
 import type { ScreenProps } from '../shell/routes'
 
 const TONES = { open: 'success', soon: 'accent', closed: 'neutral' } as const
@@ -141,6 +145,11 @@ function Invite({ venue }: { venue: Venue }): ReactElement {
     useAccount(account => account.serverUrl),
     venue.id,
   )
+  const [error, setError] = useState<Error | null>(null)
+  const share = (): Promise<void> =>
+    shareText(link).then(outcome => {
+      if (outcome === 'copied') toast('Link copied')
+    }, setError)
   return (
     <Section title="Bring a friend">
       <Card style={{ alignItems: 'center' }}>
@@ -151,6 +160,8 @@ function Invite({ venue }: { venue: Venue }): ReactElement {
         <Copy kind="detail" color="dim" centered selectable style={{ alignSelf: 'stretch' }}>
           {link}
         </Copy>
+        <Button label="Share link" icon={Share2} look="secondary" compact onPress={share} />
+        <ErrorNotice error={error} />
       </Card>
     </Section>
   )

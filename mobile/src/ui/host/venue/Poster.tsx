@@ -5,9 +5,9 @@ import { QrCode } from '../../kit/QrCode'
 import { FIXED } from '../../tokens'
 
 /** Upright, and squat enough for both A4 and US Letter. */
-export const POSTER_ASPECT = 1.36
+const POSTER_ASPECT = 1.36
 const LONG_NAME = 24
-const STEPS = ['Scan the code', 'Pick a song and a key', 'We call you when you’re next']
+const STEPS = ['Scan the code', 'Pick a song and a key', 'Your phone says when you’re next']
 
 interface Props {
   name: string
@@ -50,7 +50,7 @@ export function Poster({ name, link, width }: Props): ReactElement {
         {words('Sing tonight', 13, '800')}
         {words(name, name.length > LONG_NAME ? 4 : 6, '700')}
       </View>
-      <QrCode text={link} label={`QR code for ${name}`} size={62 * unit} />
+      <QrCode text={link} label={`QR code for ${name}`} size={56 * unit} />
       <View style={{ flexDirection: 'row', alignSelf: 'stretch', gap: 4 * unit }}>
         {STEPS.map((step, index) => (
           <View key={step} style={{ flex: 1 }}>

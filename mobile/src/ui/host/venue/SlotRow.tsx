@@ -1,7 +1,7 @@
 import Moon from 'lucide-react-native/icons/moon'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import type { Slot } from '@domain/venue'
 import { TimePicker } from '../../../platform/TimePicker'
 import { IconButton } from '../../kit/Button'
@@ -26,7 +26,10 @@ export function SlotRow({ name, slot, problem, onChange, onRemove }: Props): Rea
   const scheme = useScheme()
   const overnight = describeOvernight(slot)
   const picker = (edge: 'start' | 'end'): ReactElement => (
-    <View style={styles.picker}>
+    <Column gap="xs" style={styles.picker}>
+      <Copy kind="tag" color="dim" aria-hidden>
+        {edge === 'start' ? 'Start' : 'End'}
+      </Copy>
       <TimePicker
         label={`${name} ${edge}`}
         value={slot[edge]}
@@ -35,7 +38,7 @@ export function SlotRow({ name, slot, problem, onChange, onRemove }: Props): Rea
         scheme={scheme}
         box={{
           minHeight: SIZE.target,
-          paddingLeft: SPACE.sm,
+          paddingLeft: SPACE.sm + SPACE.hair,
           paddingRight: SPACE.xs,
           borderWidth: 1,
           borderRadius: RADIUS.control,
@@ -46,16 +49,13 @@ export function SlotRow({ name, slot, problem, onChange, onRemove }: Props): Rea
           fontWeight: '700',
         }}
       />
-    </View>
+    </Column>
   )
   return (
     <Column gap="sm">
-      <Row gap="xs">
-        <Row gap="xs" wrap grow>
+      <Row gap="hair" style={styles.times}>
+        <Row gap="sm" wrap grow>
           {picker('start')}
-          <Copy color="dim" aria-hidden>
-            –
-          </Copy>
           {picker('end')}
         </Row>
         <IconButton label={`Remove ${name} hours`} icon={Trash} look="bare" onPress={onRemove} />
@@ -74,4 +74,4 @@ export function SlotRow({ name, slot, problem, onChange, onRemove }: Props): Rea
   )
 }
 
-const styles = StyleSheet.create({ picker: { flexGrow: 1 } })
+const styles = StyleSheet.create({ times: { alignItems: 'flex-end' }, picker: { flexGrow: 1 } })

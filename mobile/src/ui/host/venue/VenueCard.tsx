@@ -77,8 +77,8 @@ export function VenueCard({ venue, noRoom }: Props): ReactElement {
           <ChevronRight size={SIZE.icon} color={colors.dim} />
         </Row>
       </Touchable>
-      <Copy kind="detail" numberOfLines={4}>
-        {inWeekOrder(venue.hours).map(describeSlot).join(' · ') || 'No weekly hours'}
+      <Copy kind="detail" numberOfLines={7}>
+        {inWeekOrder(venue.hours).map(describeSlot).join('\n') || 'No weekly hours'}
       </Copy>
       <SwitchRow
         label="Active"

@@ -41,7 +41,7 @@ export function WeekEditor({ hours, problems, onChange }: Props): ReactElement {
         return (
           <View key={weekday} style={slots.length > 0 && styles.busyDay}>
             <Touchable
-              aria-label={`Add hours on ${day}`}
+              aria-label={`${shortDayName(weekday)}: add hours`}
               onPress={() => onChange([...hours, suggestSlot(hours, weekday)])}
               style={styles.day}
             >

@@ -1,6 +1,5 @@
 import {
   crossesMidnight,
-  inWeekOrder,
   minuteOfDay,
   MINUTES_A_DAY,
   slotMinutes,
@@ -68,7 +67,7 @@ export function describeOvernight(slot: Slot): string | null {
 export function describeOffset(offsetMin: number, hours: Slot[]): string {
   const minutes = counted(Math.abs(offsetMin), 'minute')
   const when = offsetMin === 0 ? 'right at' : `${minutes} ${offsetMin < 0 ? 'before' : 'after'}`
-  const starts = [...new Set(inWeekOrder(hours.filter(isFilledIn)).map(slot => slot.start))]
+  const starts = [...new Set(hours.filter(isFilledIn).map(slot => slot.start))].sort()
   if (starts.length === 0) return `Requests open ${when} the start`
   if (starts.length > 2) return `Requests open ${when} each start`
   const times = starts.map(start => timeAt(minuteOfDay(start) + offsetMin))
