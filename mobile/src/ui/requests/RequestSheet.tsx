@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState, type ReactElement } from 'react'
+import { useMemo, useState, type ReactElement } from 'react'
 import { MAX_NAME_LENGTH } from '@domain/account'
 import { SECOND } from '@domain/time'
 import type { Venue } from '@domain/venue'
@@ -35,7 +35,8 @@ export function RequestSheet({ venue, song, onClose }: Props): ReactElement {
   const repeat = useRepeats(isOpen ? venue.session?.id : undefined).data?.find(
     ({ songId }) => songId === song.id,
   )?.repeat
-  const remembered = rememberedKey(usePastSongs().data ?? [], song)
+  const pastSongs = usePastSongs().data
+  const remembered = useMemo(() => rememberedKey(pastSongs ?? [], song), [pastSongs, song])
 
   // One id for the sheet's life, so that a double tap or a retry makes one request.
   const [id] = useState(newId)

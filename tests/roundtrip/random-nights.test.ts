@@ -1,0 +1,176 @@
+// RANDOM_NIGHTS=500 plays a long run. Each night's number is its seed.
+import { randomUUID } from 'node:crypto'
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { MINUTE } from '@domain/time'
+import * as queue from '../../mobile/src/api/calls/queue'
+import { changeRequest, fetchMyRequests, submitRequest } from '../../mobile/src/api/calls/requests'
+import * as sessions from '../../mobile/src/api/calls/sessions'
+import { fetchVenue } from '../../mobile/src/api/calls/venues'
+import { NightModel } from '../support/night-model'
+import { clientFor, newGuest, openNight, PASSWORD } from '../support/scene'
+import { FRIDAY_EVENING, startServer } from '../support/server'
+
+const NIGHTS = Number(process.env.RANDOM_NIGHTS ?? 4)
+const STEPS = 250
+const PATRONS = 12
+/** In minutes. None lands a step on the very moment of an opening or a close. */
+const CLOCK_JUMPS = [1.37, 7.13, 23.71, 61.19, 127.07, -11.29, -93.17, 1319.53]
+
+const WEIGHTS = {
+  submit: 30,
+  accept: 20,
+  hostStatus: 10,
+  cancel: 4,
+  changeKey: 3,
+  reorder: 6,
+  notify: 10,
+  putBack: 5,
+  lastCall: 1,
+  extend: 1,
+  close: 1,
+  reopen: 6,
+  jump: 4,
+}
+
+const anyStep = fc.record({
+  kind: fc.constantFrom(...Object.entries(WEIGHTS).flatMap(([kind, weight]) => Array(weight).fill(kind))),
+  dice: fc.array(fc.nat(9999), { minLength: 3, maxLength: 3 }),
+  retry: fc.constantFrom('none', 'none', 'none', 'at once', 'after a lost reply'),
+})
+
+const pick = (items, die) => items[die % items.length]
+
+/** What the model says of a step, and the call that plays it on a host device. */
+function plan({ kind, dice: [first, second, third] }, { model, sessionId, patrons, songs }) {
+  const { requests } = model.night
+  const request = pick(requests.slice(-15), first)
+  const id = randomUUID()
+  const keyChange = (third % 13) - 6
+  const byHost = (target, status) =>
+    target && [model.setStatus(target, status), host => changeRequest(host, target.id, { status })]
+  const bySinger = (allowed, change) => [
+    allowed,
+    () => changeRequest(request.patron.http, request.id, change),
+  ]
+
+  return {
+    submit() {
+      const [patron, song] = [pick(patrons, first), pick(songs, second)]
+      const input = { id, sessionId, songId: song.id, keyChange, note: '' }
+      return [model.submit({ id, patron, song, keyChange }), () => submitRequest(patron.http, input)]
+    },
+    accept: () => byHost(requests.find(({ status }) => status === 'pending'), 'accepted'),
+    hostStatus: () =>
+      byHost(
+        (third % 2 && model.upNext()) || request,
+        pick(['sung', 'sung', 'rejected', 'cancelled', 'accepted', 'pending', 'upnext'], second),
+      ),
+    cancel: () => request && bySinger(model.setStatus(request, 'cancelled'), { status: 'cancelled' }),
+    changeKey: () => request && bySinger(model.setKey(request, keyChange), { keyChange }),
+    reorder() {
+      // From a stale screen: it may hold requests that have left, or miss one that has come.
+      const shown = requests.map(other => other.id).slice(0, third % 4 ? undefined : -1)
+      const [ids] = fc.sample(fc.shuffledSubarray(shown, { minLength: shown.length }), { seed: second, numRuns: 1 })
+      return [model.reorder(ids), host => queue.reorderQueue(host, sessionId, ids)]
+    },
+    notify() {
+      const requestId = model.night.queue[third % 5 ? 0 : 1]?.id ?? id
+      return [model.notifyNext(requestId), host => queue.notifyNext(host, { sessionId, requestId })]
+    },
+    putBack() {
+      const position = 1 + (second % 8)
+      return (
+        request && [
+          model.putBack(request, id, position),
+          host => queue.putBack(host, request.id, { id, position }),
+        ]
+      )
+    },
+    lastCall: () => [model.setLastCall(first % 3 === 0), host => sessions.setLastCall(host, sessionId, first % 3 === 0)],
+    extend: () => [model.extend(), host => sessions.extendSession(host, sessionId)],
+    close: () => [model.close(), host => sessions.closeSession(host, sessionId)],
+    reopen: () => [model.reopen(), host => sessions.openSession(host, sessionId)],
+  }[kind]()
+}
+
+const outcomeOf = call => call.then(() => 200, error => error.status)
+
+async function play(step, scene) {
+  const { server, model, devices } = scene
+  if (step.kind === 'jump') model.setTime(model.now + Math.round(pick(CLOCK_JUMPS, step.dice[0]) * MINUTE))
+  server.setTime(model.now)
+  const planned = step.kind !== 'jump' && plan(step, scene)
+  if (!planned) return
+
+  const [allowed, call] = planned
+  // A second Extend is another half hour, and a second Notify next is refused.
+  const retry = step.kind === 'extend' ? 'none' : step.retry
+  const expected = [allowed ? 200 : 409, allowed && step.kind !== 'notify' ? 200 : 409]
+  if (retry === 'at once') {
+    expect((await Promise.all(devices.map(device => outcomeOf(call(device))))).sort()).toEqual(expected)
+  } else if (retry === 'after a lost reply') {
+    server.inject('lose-reply', /^(POST|PATCH) /)
+    expect(await outcomeOf(call(devices[0]))).toBeNull()
+    expect(await outcomeOf(call(devices[0]))).toBe(expected[1])
+  } else {
+    expect(await outcomeOf(call(pick(devices, step.dice[2])))).toBe(expected[0])
+  }
+}
+
+async function check({ model, devices: [host], venue, sessionIds }, patron) {
+  const { night } = model
+  const { session } = await fetchVenue(host, venue.id)
+  expect(session.state === 'open').toBe(night.open)
+  if (night.open) {
+    if (!sessionIds.has(night)) sessionIds.set(night, session.id)
+    const { date, lastCall } = night
+    expect(session).toMatchObject({ id: sessionIds.get(night), date, lastCall })
+    expect(Date.parse(session.closesAt)).toBe(night.closesAt)
+  }
+
+  const stored = await queue.fetchSessionRequests(host, sessionIds.get(night))
+  expect(stored).toMatchObject(
+    night.requests.map(request => ({
+      id: request.id,
+      patronId: request.patron.user.id,
+      songId: request.song.id,
+      keyChange: request.keyChange,
+      status: request.status,
+      position: night.queue.indexOf(request) + 1 || null,
+    })),
+  )
+
+  const isLive = ({ status }) => ['pending', 'accepted', 'upnext'].includes(status)
+  const mine = await fetchMyRequests(patron.http)
+  expect(mine.filter(request => request.patronId !== patron.user.id)).toEqual([])
+  expect(mine.filter(isLive).map(({ id }) => id)).toEqual(
+    night.requests.filter(request => request.patron === patron && isLive(request)).map(({ id }) => id),
+  )
+}
+
+test.each(Array.from({ length: NIGHTS }, (_night, seed) => seed))(
+  'random night %d keeps to the rules after every step',
+  async seed => {
+    const server = await startServer({ settings: { rateLimitScale: 100 } })
+    const hours = [1, 2, 3, 4, 5, 6, 7].map(weekday => ({ weekday, start: '20:00', end: '01:00' }))
+    const { host, venue, songs } = await openNight(server, { hours, timezone: 'UTC' })
+    const laptop = await clientFor(server).post('/auth/login', { email: host.user.email, password: PASSWORD })
+    const patrons = await Promise.all(Array.from({ length: PATRONS }, () => newGuest(server)))
+    const scene = {
+      server,
+      venue,
+      songs,
+      patrons,
+      devices: [host.http, clientFor(server, laptop.token)],
+      model: new NightModel(Date.parse(FRIDAY_EVENING) + 17_000),
+      sessionIds: new Map(),
+    }
+
+    await check(scene, patrons[0])
+    for (const step of fc.sample(anyStep, { seed, numRuns: STEPS, unbiased: true })) {
+      await play(step, { ...scene, sessionId: scene.sessionIds.get(scene.model.night) })
+      await check(scene, pick(patrons, step.dice[0]))
+    }
+  },
+)
