@@ -1,0 +1,298 @@
+import { describe, expect, test } from 'vitest'
+import { fetchSessionRequests } from '../../mobile/src/api/calls/queue'
+import { closeSession, openSession } from '../../mobile/src/api/calls/sessions'
+import { queueOf } from '../../mobile/src/api/queue-changes'
+import { DAY, MINUTE } from '../../src/domain/time'
+import { expectAccessible } from '../support/accessibility'
+import { button, LAPTOP, openApp, see } from '../support/browser'
+import { fingerOf, gripOf, mouseOf, pull, queueOnScreen, row } from '../support/queue'
+import { addSongs, newGuest, openNight } from '../support/scene'
+import { FRIDAY_EVENING, startServer } from '../support/server'
+
+const SMALL_PHONE = { width: 320, height: 568 }
+
+/** A night with one accepted request for each of `names`, in that order. */
+async function nightWith(names, serverOptions = {}) {
+  const server = await startServer(serverOptions)
+  const night = await openNight(server)
+  const guests = []
+  const requests = []
+  for (const [index, name] of names.entries()) {
+    guests.push(await newGuest(server, name))
+    requests.push(await night.queueUp(guests[index], index % night.songs.length))
+  }
+  const stored = () => fetchSessionRequests(night.host.http, night.session.id)
+  return {
+    ...night,
+    server,
+    guests,
+    requests,
+    stored,
+    storedQueue: async () => queueOf(await stored()).map(request => request.singerName),
+    openQueue: options =>
+      openApp(server, { as: night.host, path: `host/queue/${night.venue.id}`, ...options }),
+  }
+}
+
+const expectQueue = (page, singers) => expect.poll(() => queueOnScreen(page)).toEqual(singers)
+const sheet = page => page.getByRole('dialog').last()
+const openMore = (page, singer) => row(page, singer).getByRole('button', { name: /^More/ }).click()
+const topOf = async locator => (await locator.boundingBox()).y
+
+test('acceptance check 7: the host drags the third request to the top, and its patron sees position 1', async () => {
+  const night = await nightWith(['Ann', 'Bo', 'Cy'])
+  const host = await night.openQueue({ hasTouch: true })
+  const patron = await openApp(night.server, { as: night.guests[2], path: 'requests' })
+  await see(patron, 'Position 3')
+
+  const finger = await fingerOf(host)
+  await pull(finger, await gripOf(host, 'Cy'), await topOf(row(host, 'Ann')))
+  await finger.up()
+
+  await expectQueue(host, ['Cy', 'Ann', 'Bo'])
+  await see(patron, 'Position 1')
+  expect(await night.storedQueue()).toEqual(['Cy', 'Ann', 'Bo'])
+})
+
+test('acceptance check 9: a request for a song added 3 days ago is highlighted yellow', async () => {
+  const daysAgo = days => Date.parse(FRIDAY_EVENING) - days * DAY
+  const server = await startServer({ time: new Date(daysAgo(21)).toISOString() })
+  const { host, venue } = await openNight(server)
+  server.setTime(daysAgo(3))
+  await addSongs(host, [{ artist: 'Traditional', title: 'Greensleeves' }])
+  server.setTime(FRIDAY_EVENING)
+
+  const hostPage = await openApp(server, { as: host, path: `host/queue/${venue.id}` })
+  for (const [name, title] of [
+    ['Ann', 'Greensleeves'],
+    ['Bo', 'Danny Boy'],
+  ]) {
+    const patron = await openApp(server, {
+      as: await newGuest(server, name),
+      path: `v/${venue.id}`,
+    })
+    await patron
+      .getByRole('button', { name: new RegExp(title) })
+      .first()
+      .click()
+    await sheet(patron)
+      .getByRole('button', { name: /^(Request|Submit|Send)/ })
+      .click()
+    await see(patron, 'Pending')
+  }
+
+  const isYellow = singer =>
+    row(hostPage, singer).evaluate(card => {
+      const [red, green, blue] = getComputedStyle(card).backgroundColor.match(/\d+/g).map(Number)
+      return Math.abs(red - green) < 5 && green - blue > 40
+    })
+  for (const colorScheme of ['dark', 'light']) {
+    await hostPage.emulateMedia({ colorScheme })
+    await expectAccessible(hostPage)
+    expect([await isYellow('Ann'), await isYellow('Bo')]).toEqual([true, false])
+  }
+  await see(row(hostPage, 'Ann'), /^New$/)
+})
+
+test('a host works the inbox and calls singers in turn, on the smallest phone', async () => {
+  const night = await nightWith(['Ann'])
+  await night.request(await newGuest(night.server, 'Bo'), 0, { note: 'A duet' })
+  await night.request(await newGuest(night.server, 'Cy'), 2, { keyChange: -3 })
+  const page = await night.openQueue({ viewport: SMALL_PHONE })
+
+  for (const shown of ['PD-01', 'A duet', 'Also in the queue']) await see(row(page, 'Bo'), shown)
+  await see(row(page, 'Cy'), '−3')
+  await expectAccessible(page)
+
+  await button(row(page, 'Bo'), 'Accept').click()
+  await button(row(page, 'Cy'), 'Reject').click()
+  await page.getByRole('checkbox', { name: 'No time left tonight' }).click()
+  await expectAccessible(page)
+  await button(page, 'Reject request').click()
+
+  await button(page, 'Notify next: Ann').dblclick()
+  await button(page, 'Mark sung and notify Bo').waitFor()
+  await expectAccessible(page)
+  await button(page, 'Mark sung and notify Bo').click()
+  await button(page, 'Mark sung').last().click()
+
+  const outcomes = async () =>
+    Object.fromEntries(
+      (await night.stored()).map(each => [each.singerName, each.rejectReason ?? each.status]),
+    )
+  await expect.poll(outcomes).toEqual({ Ann: 'sung', Bo: 'sung', Cy: 'No time left tonight' })
+})
+
+test('fair order, the move buttons, Remove and Put back set the order', async () => {
+  const night = await nightWith(['Ann'])
+  await night.queueUp(night.guests[0], 1)
+  await night.queueUp(await newGuest(night.server, 'Bo'), 2)
+  await night.queueUp(await newGuest(night.server, 'Cy'), 3)
+  const page = await night.openQueue({ viewport: LAPTOP })
+
+  await button(page, 'Fair order').click()
+  await expectQueue(page, ['Ann', 'Bo', 'Cy', 'Ann'])
+  await expectAccessible(page)
+  await button(row(page, 'Cy'), 'Move up').press('Enter')
+  await expectQueue(page, ['Ann', 'Cy', 'Bo', 'Ann'])
+  await openMore(page, 'Bo')
+  await button(page, 'Move to the top').click()
+  await see(sheet(page), 'Position 1 of 4')
+  await button(page, 'Remove').click()
+  await expectQueue(page, ['Ann', 'Cy', 'Ann'])
+
+  await button(page, 'Finished').click()
+  await button(row(sheet(page), 'Bo'), 'Put back').click()
+  await button(page, 'Earlier').click()
+  await see(sheet(page), 'After Cy')
+  await expectAccessible(page)
+  await button(page, 'Put back in the queue').click()
+  await expectQueue(page, ['Ann', 'Cy', 'Bo', 'Ann'])
+  expect(await night.storedQueue()).toEqual(['Ann', 'Cy', 'Bo', 'Ann'])
+})
+
+test('a walk-up joins the queue with a key change', async () => {
+  const night = await nightWith(['Ann'])
+  const page = await night.openQueue()
+  await button(page, 'Walk-up').click()
+  await sheet(page).getByRole('searchbox').fill('daisy')
+  await sheet(page)
+    .getByRole('button', { name: /Daisy Bell/ })
+    .click()
+  await button(page, 'Add to the queue').click()
+  await see(sheet(page), /Singer name .*(empty|required|needed)/)
+  await page.getByLabel('Singer name').fill('Pat')
+  await sheet(page)
+    .getByRole('button', { name: /^Raise/ })
+    .click()
+  await expectAccessible(page)
+  await button(page, 'Add to the queue').click()
+
+  await expectQueue(page, ['Ann', 'Pat'])
+  await see(row(page, 'Pat'), '+1')
+})
+
+test('two Johns are told apart, and one is blocked and unblocked', async () => {
+  const night = await nightWith(['John', 'John'])
+  const page = await night.openQueue({ viewport: SMALL_PHONE })
+  await expectQueue(page, ['John (1)', 'John (2)'])
+  await openMore(page, 'John (2)')
+  await expectAccessible(page)
+  await button(page, 'Block John (2)').click()
+  await button(page, 'Block').click()
+  await expectQueue(page, ['John (1)'])
+  await expect(night.request(night.guests[1], 3)).rejects.toThrow()
+
+  await button(page, 'Singers').click()
+  await see(page.getByRole('button', { name: /^John \(1\)/ }), '1 request · 0 sung')
+  await see(page.getByRole('button', { name: /^John \(2\)/ }), 'Blocked')
+  await expectAccessible(page)
+  await button(page, 'Unblock John').click()
+  await see(page, 'can request again')
+  expect((await night.request(night.guests[1], 3)).status).toBe('pending')
+})
+
+test('the queue is restored after a reopen, and the night is extended from it', async () => {
+  const night = await nightWith(['Ann', 'Bo'])
+  const page = await night.openQueue()
+  await closeSession(night.host.http, night.session.id)
+  await see(page, 'Requests are closed')
+  await openSession(night.host.http, night.session.id)
+  await button(page, 'Restore the queue').click()
+  await expectQueue(page, ['Ann', 'Bo'])
+
+  night.server.setTime(Date.parse(night.session.closesAt) - 10 * MINUTE)
+  await page.reload()
+  await button(page, 'Extend 30 min').click()
+  await see(page, 'Open until 01:30')
+})
+
+describe('rows under the hand', () => {
+  test('an arrival waits for a drag to end, and the drop still lands', async () => {
+    const night = await nightWith(['Ann', 'Bo', 'Cy'])
+    const page = await night.openQueue()
+    const mouse = mouseOf(page)
+    await pull(mouse, await gripOf(page, 'Cy'), (await gripOf(page, 'Bo')).y)
+    const before = await topOf(row(page, 'Ann'))
+
+    const fetched = page.waitForResponse(
+      async reply => reply.url().includes('/requests?') && (await reply.text()).includes('Dee'),
+    )
+    await night.request(await newGuest(night.server, 'Dee'), 4)
+    await fetched
+    await mouse.up()
+    await button(page, 'Show 1 new request').waitFor()
+    expect(await topOf(row(page, 'Ann'))).toBe(before)
+
+    await row(page, 'Dee').waitFor()
+    await expectQueue(page, ['Ann', 'Cy', 'Bo'])
+  })
+
+  test('a long queue scrolls under a drag, and stands still when a request arrives above', async () => {
+    const names = Array.from({ length: 30 }, (_, index) => `Singer ${index + 1}`)
+    const night = await nightWith(names)
+    const page = await night.openQueue()
+    const mouse = mouseOf(page)
+    await pull(mouse, await gripOf(page, 'Singer 1'), page.viewportSize().height - 40)
+    await expect.poll(() => page.locator('[aria-hidden] [data-testid=grip]').innerText()).toBe('30')
+    await mouse.up()
+    await expect.poll(night.storedQueue).toEqual([...names.slice(1), 'Singer 1'])
+
+    await page.mouse.move(0, 0)
+    await gripOf(page, 'Singer 29')
+    await page.mouse.move(0, 0)
+    const before = await topOf(row(page, 'Singer 29'))
+    await night.request(await newGuest(night.server, 'Dee'), 4)
+    await see(page, '1 in the inbox')
+    await expect.poll(() => topOf(row(page, 'Singer 29'))).toBeCloseTo(before, -0.5)
+  })
+})
+
+describe('when a change does not go through', () => {
+  test('it shows at once, then is taken back with the reason', async () => {
+    const night = await nightWith(['Ann'])
+    await night.request(await newGuest(night.server, 'Bo'), 1)
+    const page = await night.openQueue()
+    let answer
+    const answering = new Promise(resolve => (answer = resolve))
+    await page.route('**/requests/*', async route => {
+      await answering
+      await route.continue()
+    })
+    night.server.inject('error', /^PATCH \/requests/)
+
+    await button(row(page, 'Bo'), 'Accept').click()
+    await expectQueue(page, ['Ann', 'Bo'])
+    answer()
+    await see(page, 'The server had a fault.')
+    await expectQueue(page, ['Ann'])
+  })
+
+  test("a reorder that missed another device's accept fetches again", async () => {
+    const night = await nightWith(['Ann', 'Bo'])
+    const page = await night.openQueue({ viewport: LAPTOP })
+    const mouse = mouseOf(page)
+    await pull(mouse, await gripOf(page, 'Bo'), await topOf(row(page, 'Ann')))
+    await night.queueUp(await newGuest(night.server, 'Cy'), 2)
+    await mouse.up()
+
+    await page.getByRole('alert').waitFor()
+    await expectQueue(page, ['Ann', 'Bo', 'Cy'])
+  })
+
+  test('offline, the queue stays and nothing can be sent', async () => {
+    const night = await nightWith(['Ann', 'Bo'])
+    await night.request(await newGuest(night.server, 'Cy'), 2)
+    const page = await night.openQueue()
+    await expectQueue(page, ['Ann', 'Bo'])
+    await page.context().setOffline(true)
+    await see(page, 'Offline')
+
+    for (const name of ['Accept', 'Reject', 'Fair order', 'Walk-up', 'Notify next: Ann']) {
+      expect(await button(page, name).isDisabled(), name).toBe(true)
+    }
+    const mouse = mouseOf(page)
+    await pull(mouse, await gripOf(page, 'Bo'), await topOf(row(page, 'Ann')))
+    expect(await queueOnScreen(page)).toEqual(['Ann', 'Bo'])
+  })
+})

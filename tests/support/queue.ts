@@ -1,0 +1,48 @@
+/** The card of one request on the host's queue, or its line in the Finished sheet. */
+export const row = (scope, singer) =>
+  scope.getByRole('group', { name: new RegExp(`^${singer.replace(/[()]/g, '\\$&')}, `) })
+
+/** The singers in the queue, as they stand on screen: the list reuses its elements in any order. */
+export const queueOnScreen = page =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('[role=group]:has([data-testid=grip])')]
+      .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
+      .map(card => card.ariaLabel.split(', ')[0]),
+  )
+
+/** The middle of a row's grip, once the row has come to rest. */
+export async function gripOf(page, singer) {
+  const grip = row(page, singer).getByTestId('grip')
+  await grip.click({ trial: true })
+  const { x, y, width, height } = await grip.boundingBox()
+  return { x: x + width / 2, y: y + height / 2 }
+}
+
+export const mouseOf = page => ({
+  async down({ x, y }) {
+    await page.mouse.move(x, y)
+    await page.mouse.down()
+  },
+  move: ({ x, y }) => page.mouse.move(x, y),
+  up: () => page.mouse.up(),
+})
+
+/** Playwright's own touch screen can only tap. */
+export async function fingerOf(page) {
+  const devtools = await page.context().newCDPSession(page)
+  const touch = (type, ...touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints })
+  return {
+    down: point => touch('touchStart', point),
+    move: point => touch('touchMove', point),
+    up: () => touch('touchEnd'),
+  }
+}
+
+/** Presses at `from` and slides to the height `toY`, without letting go. */
+export async function pull(pointer, from, toY, steps = 10) {
+  await pointer.down(from)
+  for (let step = 1; step <= steps; step++) {
+    await pointer.move({ x: from.x, y: from.y + ((toY - from.y) * step) / steps })
+  }
+}
