@@ -13,12 +13,12 @@ export interface Cluster<Item> extends Coordinates {
   isPin: boolean
 }
 
-/**
- * Each item joins a cluster within reach or starts its own. Only whole zoom levels count and the
- * view's position does not, so clusters hold still while the map moves.
- */
+/** Clusters change in steps of a quarter of a level, so they do not flicker during a pinch. */
+export const clusterZoom = (zoom: number): number => Math.floor(zoom * 4) / 4
+
+/** Each item joins a cluster within reach or starts its own. Panning the map changes nothing. */
 export function clustersAt<Item extends Coordinates>(items: Item[], zoom: number): Cluster<Item>[] {
-  const camera = { ...items[0], zoom: Math.floor(zoom) }
+  const camera = { ...items[0], zoom: clusterZoom(zoom) }
   const clusters: Cluster<Item>[] = []
   const cells = new Map<string, { x: number; y: number; cluster: Cluster<Item> }[]>()
 
@@ -52,7 +52,7 @@ export function cameraToOpen({ items }: Cluster<Coordinates>, fromZoom: number):
     const offsets = parts.map(part => offsetOf(part, first))
     const middle = (values: number[]): number => (Math.min(...values) + Math.max(...values)) / 2
     const centre = { x: middle(offsets.map(({ x }) => x)), y: middle(offsets.map(({ y }) => y)) }
-    // Halfway into the level, since a phone's own map lands only near the zoom that it is given.
+    // A little closer than is needed, since a phone's own map lands only near the zoom asked for.
     return { ...placeAt(centre, first), zoom: zoom + 0.5 }
   }
   return null

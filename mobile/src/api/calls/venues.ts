@@ -8,11 +8,20 @@ export const fetchVenue = (http: Http, venueId: string): Promise<Venue> =>
 export const fetchMyVenues = async (http: Http): Promise<Venue[]> =>
   (await http.get<List<Venue>>('/venues', { mine: 1 })).items
 
-export const fetchVenuesNear = async (
+export async function fetchVenuesNear(
   http: Http,
   { lat, lng }: Coordinates,
   radiusKm: number,
-): Promise<Venue[]> => (await http.get<List<Venue>>('/venues', { lat, lng, radiusKm })).items
+): Promise<Venue[]> {
+  const venues: Venue[] = []
+  let next: string | undefined
+  do {
+    const page: List<Venue> = await http.get('/venues', { lat, lng, radiusKm, next })
+    venues.push(...page.items)
+    next = page.next
+  } while (next !== undefined)
+  return venues
+}
 
 export const createVenue = (http: Http, venue: VenueInput): Promise<Venue> =>
   http.post('/venues', venue)

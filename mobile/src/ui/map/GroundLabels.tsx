@@ -5,7 +5,7 @@ import { formatDistance } from '@domain/map/nearby'
 import { usePlacesAround } from '../../api/hooks/places'
 import type { MapProps } from '../../platform/map-types'
 import { Copy } from '../kit/Copy'
-import { TYPE } from '../tokens'
+import { SIZE, TYPE } from '../tokens'
 import type { Ring } from './rings'
 
 /** Closer than this there are no more towns to ask for, and the server learns no exact view. */
@@ -13,6 +13,8 @@ const TOWN_ZOOM = 11
 const LETTER_WIDTH = 0.62 * TYPE.tag.fontSize
 const LABEL_WIDTH = 240
 const GAP = 18
+/** Centred on the top right corner, this covers the frame's three buttons. */
+const BUTTONS_CORNER = { width: 2 * SIZE.target, height: 7 * SIZE.target }
 
 interface Box extends Offset {
   width: number
@@ -71,8 +73,14 @@ export function GroundLabels({
     return { x, y: y + (0.5 - anchorY) * height, width: width - GAP, height: height - GAP }
   })
 
+  const buttons = { x: size.width / 2, y: -size.height / 2, ...BUTTONS_CORNER }
+  const isWhole = (label: Label): boolean =>
+    2 * Math.abs(label.x) + label.width - GAP < size.width &&
+    2 * Math.abs(label.y) + label.height - GAP < size.height &&
+    !overlap(label, buttons)
+
   return withoutOverlaps(labels, taken)
-    .filter(label => overlap(label, { x: 0, y: 0, ...size }))
+    .filter(isWhole)
     .map(({ key, text, color, x, y }) => (
       <Copy
         key={key}

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
-import type { ReactElement, ReactNode } from 'react'
+import type { ComponentProps, ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { MAX_ZOOM, MIN_ZOOM, zoomCamera } from '@domain/map/camera'
 import type { MapProps } from '../../platform/map-types'
@@ -14,15 +14,22 @@ import { PlainMap } from './PlainMap'
 import type { Viewfinder } from './use-camera'
 
 const BestMap = StreetMap ?? PlainMap
-const CREDIT = `Towns: GeoNames (CC BY 4.0).${StreetMap ? '' : ' Outlines: Natural Earth.'}`
+const CREDIT = StreetMap
+  ? 'Town search: GeoNames (CC BY 4.0)'
+  : 'GeoNames (CC BY 4.0) · Natural Earth'
 
 interface Props extends Pick<MapProps, 'markers' | 'ringsAround' | 'inForm' | 'onPress'> {
   label: string
   viewfinder: Viewfinder
   /** Left out, the map fills its column. */
   height?: number
-  /** More round buttons, above the zoom buttons. */
+  /** Another `MapButton`, above the zoom buttons. */
   children?: ReactNode
+}
+
+/** An edge keeps it apart from whatever ground lies under it. */
+export function MapButton(button: ComponentProps<typeof IconButton>): ReactElement {
+  return <IconButton {...button} style={useStyles().button} />
 }
 
 /** The best map that this device has, with its zoom buttons and its credits. */
@@ -46,13 +53,13 @@ export function MapFrame({ label, viewfinder, height, children, ...map }: Props)
         </View>
         <Column gap="sm" style={styles.buttons}>
           {children}
-          <IconButton
+          <MapButton
             label="Zoom in"
             icon={Plus}
             disabled={camera.zoom >= MAX_ZOOM}
             onPress={() => moveTo(zoomCamera(camera, 1))}
           />
-          <IconButton
+          <MapButton
             label="Zoom out"
             icon={Minus}
             disabled={camera.zoom <= MIN_ZOOM}
@@ -78,5 +85,6 @@ const useStyles = themed(colors => ({
   },
   // At the top, since Apple and Google put their own marks along the bottom.
   buttons: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, pointerEvents: 'box-none' },
+  button: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.panel },
   credit: { fontWeight: '400', textAlign: 'right' },
 }))

@@ -1,13 +1,12 @@
 import { useIsFocused } from '@react-navigation/native'
 import LocateOff from 'lucide-react-native/icons/locate-off'
 import MapPinOff from 'lucide-react-native/icons/map-pin-off'
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react'
-import { AppState, FlatList, StyleSheet, useWindowDimensions } from 'react-native'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native'
 import type { NearbyVenue } from '@domain/map/nearby'
 import { MINUTE } from '@domain/time'
 import { useNearbyVenues, type Origin } from '../../api/hooks/nearby'
 import { useNow } from '../../state/clock'
-import { locate, type Fix } from '../../state/position'
 import { Button } from '../kit/Button'
 import { Card } from '../kit/Card'
 import { Notice } from '../kit/Notice'
@@ -17,6 +16,7 @@ import { EmptyState, Loaded, LoadingState } from '../kit/States'
 import { useIsWide } from '../theme'
 import { SIZE, SPACE } from '../tokens'
 import { TownSearch } from './TownSearch'
+import { usePosition } from './use-position'
 import { PinCard, VenueRow } from './VenueCards'
 import { VenueMap } from './VenueMap'
 import { describeSearch, LOCATION_BANNERS } from './wording'
@@ -25,22 +25,6 @@ const NO_VENUES: NearbyVenue[] = []
 /** The map's share of a phone's height leaves the first venues in sight below it. */
 const MAP_SHARE = 0.42
 const LEAST_MAP_HEIGHT = 200
-
-/** Where the device is: found at first, on request, and on coming back to the app. */
-function usePosition(isVisible: boolean): [Fix | null, () => void] {
-  const [fix, setFix] = useState<Fix | null>(null)
-  const refresh = useCallback(() => void locate('rough').then(setFix), [])
-  useEffect(refresh, [refresh])
-
-  // Not after a refusal: on Android the permission prompt itself leaves the app and comes back.
-  const follows = isVisible && fix !== null && 'position' in fix
-  useEffect(() => {
-    if (!follows) return undefined
-    const listener = AppState.addEventListener('change', state => state === 'active' && refresh())
-    return () => listener.remove()
-  }, [follows, refresh])
-  return [fix, refresh]
-}
 
 /** The Map screen: the venues in range, as pins and as a list. */
 export default function VenueFinder(): ReactElement {

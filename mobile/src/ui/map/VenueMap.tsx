@@ -1,14 +1,13 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import { useMemo, type ReactElement } from 'react'
-import { cameraToOpen, clustersAt, type Cluster } from '@domain/map/clusters'
+import { cameraToOpen, clustersAt, clusterZoom, type Cluster } from '@domain/map/clusters'
 import type { NearbyVenue } from '@domain/map/nearby'
 import { NEARBY_RADIUS_KM } from '@domain/venue'
 import { counted } from '@domain/wording'
 import type { Origin } from '../../api/hooks/nearby'
 import type { MapMarker } from '../../platform/map-types'
-import { IconButton } from '../kit/Button'
 import { useColors } from '../theme'
-import { MapFrame } from './MapFrame'
+import { MapButton, MapFrame } from './MapFrame'
 import { countLook, originLook, pinLook } from './markers'
 import { useCamera } from './use-camera'
 
@@ -34,7 +33,7 @@ interface Props {
 export function VenueMap({ origin, venues, chosenIds, onChoose, ...props }: Props): ReactElement {
   const colors = useColors()
   const viewfinder = useCamera(origin, firstViewKm(venues))
-  const level = Math.floor(viewfinder.camera.zoom)
+  const level = clusterZoom(viewfinder.camera.zoom)
   const clusters = useMemo(() => clustersAt(venues, level), [venues, level])
 
   function open(cluster: Cluster<NearbyVenue>): void {
@@ -69,7 +68,7 @@ export function VenueMap({ origin, venues, chosenIds, onChoose, ...props }: Prop
       ringsAround={origin}
       onPress={() => onChoose([])}
     >
-      <IconButton
+      <MapButton
         label="Centre on me"
         icon={LocateFixed}
         onPress={() => {

@@ -13,7 +13,7 @@ interface Outline extends Bounds {
 }
 
 /** From here on, few enough countries are in view to draw them finely. */
-const FINE_FROM_ZOOM = 5
+const FINE_FROM_ZOOM = 4
 
 const ATLASES = {
   coarse: (): Promise<{ default: unknown }> => import('world-atlas/countries-110m.json'),

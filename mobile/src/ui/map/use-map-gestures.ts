@@ -75,6 +75,7 @@ export function useMapGestures(props: MapProps): Gestures {
     // On Android, true keeps a scrolling parent from taking the gesture.
     onResponderGrant: () => true,
     onResponderTerminationRequest: () => false,
+    onResponderStart: event => (touch.grip = gripOf(event)),
     onResponderMove(event) {
       touch.moved ||= hasMoved(event)
       const [from, to] = [touch.grip, gripOf(event)]
