@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react'
 import { createPortal } from 'react-dom'
-import './printing.css'
 
 export const printPage: (() => void) | null = () => print()
 
-/** While it is mounted, its children are all that the browser prints. */
+/** While it is mounted, its children are all that the browser prints: see page.css. */
 export function PrintedPage({ children }: { children: ReactNode }): ReactNode {
   return createPortal(<div id="printed">{children}</div>, document.body)
 }
