@@ -1,8 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { runPaced, type Job } from '@domain/search/job'
 import { packSongs, type NumberedSong, type PackedBook } from '@domain/search/pack'
+import type { Context } from '../context'
 import type { Db } from '../db/store'
 import { notFound } from '../http/refusal'
+import { isListed, readVenue } from '../venues/read'
 import { editionOf, type BookState } from './edits'
 
 const SONGS_A_READ = 2000
@@ -13,15 +15,22 @@ export type StoredBook = BookState & { songCount: number }
 export const inTurns = <Result>(job: Job<Result>): Promise<Result> =>
   runPaced(job, { now: () => performance.now(), pause: nextTurn })
 
-export async function findVenueBook(db: Db, venueId: string): Promise<StoredBook> {
-  const book = await db
+/** It is there for whoever may see the venue. */
+export async function findVenueBook(
+  context: Context,
+  viewerId: string,
+  venueId: string,
+): Promise<StoredBook> {
+  const found = await context.db
     .selectFrom('venues')
     .innerJoin('songbooks', 'songbooks.hostId', 'venues.hostId')
-    .select(['songbooks.id', 'version', 'updatedAt', 'songCount'])
+    .innerJoin('subscriptions', 'subscriptions.hostId', 'venues.hostId')
+    .select(['songbooks.id', 'version', 'songbooks.updatedAt', 'songCount', 'active', 'expiresAt'])
     .where('venues.id', '=', venueId)
     .executeTakeFirst()
-  if (!book) throw notFound('venue')
-  return book
+  if (!found) throw notFound('venue')
+  if (!isListed(found, context.now())) await readVenue(context, viewerId, venueId)
+  return found
 }
 
 /**

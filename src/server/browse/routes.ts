@@ -29,8 +29,8 @@ export function browseRoutes(api: Api, context: Context): void {
       name: "a venue's songbook",
       config: {},
       schema: { params: idParams },
-      find: ({ params }: FastifyRequest): Promise<StoredBook> =>
-        findVenueBook(db, (params as { id: string }).id),
+      find: ({ caller, params }: FastifyRequest): Promise<StoredBook> =>
+        findVenueBook(context, caller.id, (params as { id: string }).id),
     },
   ]
 

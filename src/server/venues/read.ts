@@ -39,7 +39,12 @@ function toVenue(
   }
 }
 
-/** `listed` says whether patrons may find the venue. */
+/** Whether patrons may find the venue. */
+export const isListed = (
+  row: Pick<VenueRow, 'active'> & { expiresAt: number },
+  now: number,
+): boolean => row.active === 1 && subscriptionState(row.expiresAt, now) !== 'expired'
+
 async function readVenues(
   context: Context,
   column: 'venues.id' | 'venues.hostId',
@@ -67,7 +72,7 @@ async function readVenues(
   const now = context.now()
   return rows.map(row => ({
     venue: toVenue(row, shown.get(row.id), now),
-    listed: row.active === 1 && subscriptionState(row.expiresAt, now) !== 'expired',
+    listed: isListed(row, now),
   }))
 }
 

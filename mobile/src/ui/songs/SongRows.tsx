@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import {
   useCallback,
   useEffect,
@@ -7,8 +7,15 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type Ref,
 } from 'react'
-import { View } from 'react-native'
+import {
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ViewProps,
+} from 'react-native'
+import { firstWhere } from '@domain/search/bisect'
 import type { Selection } from '@domain/search/search'
 import type { BookSong, Section, Songbook } from '@domain/search/songbook'
 import { Copy } from '../kit/Copy'
@@ -21,6 +28,8 @@ const FIRST_ROWS = 40
 const MORE_ROWS = 200
 /** In screens from either end. */
 const GROW_WITHIN = 1.5
+/** In points. Each row drawn ahead is drawn again on every keystroke. */
+const DRAW_AHEAD = 120
 
 interface Props {
   book: Songbook
@@ -32,6 +41,16 @@ interface Props {
   gutter: number
   renderSong(song: BookSong): ReactElement
 }
+
+/**
+ * Leaves out the list's `onLayout`, which a browser calls late, for a row that a keystroke has
+ * removed. The list measures its rows whenever it draws them anyway.
+ */
+const Cell = ({ ref, style, children }: ViewProps & { ref?: Ref<View> }): ReactElement => (
+  <View ref={ref} style={style}>
+    {children}
+  </View>
+)
 
 const typeOfRow = (row: ListRow): string => typeof row
 
@@ -54,6 +73,7 @@ export function SongRows({
   )
   // Otherwise going back to an earlier subject would take up its stretch again.
   if (!isCurrent && (grown.from > 0 || grown.to > FIRST_ROWS)) setStretch(stretch)
+  if (sections.length === 0 && section > 0) setSection(0)
   const rows = useMemo(() => rowsOf(selection, sections, stretch), [selection, sections, stretch])
 
   const growUp = useCallback(
@@ -89,12 +109,11 @@ export function SongRows({
     return () => clearTimeout(timer)
   }, [subject, jumps, growUp])
 
-  const noteVisible = useCallback(
-    ({ viewableItems: [first] }: { viewableItems: ViewToken<ListRow>[] }) => {
-      if (first && settled.current) setSection(Math.max(0, sectionOfRow(sections, first.item)))
-    },
-    [sections],
-  )
+  function followScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const top = nativeEvent.contentOffset.y + SPACE.sm
+    const below = firstWhere(0, rows.length, row => (list.current?.getLayout(row)?.y ?? 0) > top)
+    if (settled.current && below > 0) setSection(sectionOfRow(sections, rows[below - 1]))
+  }
 
   // A key is new after a jump or a keystroke, or the list would follow a row to its new place.
   const keyOf = useCallback(
@@ -137,7 +156,9 @@ export function SongRows({
         onStartReachedThreshold={GROW_WITHIN}
         onEndReached={growDown}
         onEndReachedThreshold={GROW_WITHIN}
-        onViewableItemsChanged={hasRail ? noteVisible : undefined}
+        onScroll={hasRail ? followScroll : undefined}
+        CellRendererComponent={Cell}
+        drawDistance={DRAW_AHEAD}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={!hasRail}
         nestedScrollEnabled
