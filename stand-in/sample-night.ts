@@ -22,16 +22,17 @@ const OTHER_VENUES = [
 ]
 
 type Stage = 'sung' | 'upnext' | 'accepted' | 'pending'
-const REQUESTS: [singer: string, title: string, keyChange: number, stage: Stage, note?: string][] = [
-  ['Priya', 'Scarborough Fair', 0, 'sung'],
-  ['Marco', '’O sole mio', -2, 'sung'],
-  ['Jules', 'The House of the Rising Sun', -1, 'upnext'],
-  ['Priya', 'Habanera', 2, 'accepted'],
-  ['Sam', 'Danny Boy', 2, 'accepted', 'It is my birthday'],
-  ['Marco', 'Whiskey in the Jar', 0, 'accepted'],
-  ['Noor', 'Wellerman', -3, 'pending', 'Four of us, two mics please'],
-  ['Sam', 'Auld Lang Syne', 0, 'pending'],
-]
+const REQUESTS: [singer: string, title: string, keyChange: number, stage: Stage, note?: string][] =
+  [
+    ['Priya', 'Scarborough Fair', 0, 'sung'],
+    ['Marco', '’O sole mio', -2, 'sung'],
+    ['Jules', 'The House of the Rising Sun', -1, 'upnext'],
+    ['Priya', 'Habanera', 2, 'accepted'],
+    ['Sam', 'Danny Boy', 2, 'accepted', 'It is my birthday'],
+    ['Marco', 'Whiskey in the Jar', 0, 'accepted'],
+    ['Noor', 'Wellerman', -3, 'pending', 'Four of us, two mics please'],
+    ['Sam', 'Auld Lang Syne', 0, 'pending'],
+  ]
 
 const slotsOn = (weekdays: number[], start: string, end: string): Slot[] =>
   weekdays.map(weekday => ({ weekday, start, end }))

@@ -34,7 +34,9 @@ const WEIGHTS = {
 }
 
 const anyStep = fc.record({
-  kind: fc.constantFrom(...Object.entries(WEIGHTS).flatMap(([kind, weight]) => Array(weight).fill(kind))),
+  kind: fc.constantFrom(
+    ...Object.entries(WEIGHTS).flatMap(([kind, weight]) => Array(weight).fill(kind)),
+  ),
   dice: fc.array(fc.nat(9999), { minLength: 3, maxLength: 3 }),
   retry: fc.constantFrom('none', 'none', 'none', 'at once', 'after a lost reply'),
 })
@@ -58,20 +60,31 @@ function plan({ kind, dice: [first, second, third] }, { model, sessionId, patron
     submit() {
       const [patron, song] = [pick(patrons, first), pick(songs, second)]
       const input = { id, sessionId, songId: song.id, keyChange, note: '' }
-      return [model.submit({ id, patron, song, keyChange }), () => submitRequest(patron.http, input)]
+      return [
+        model.submit({ id, patron, song, keyChange }),
+        () => submitRequest(patron.http, input),
+      ]
     },
-    accept: () => byHost(requests.find(({ status }) => status === 'pending'), 'accepted'),
+    accept: () =>
+      byHost(
+        requests.find(({ status }) => status === 'pending'),
+        'accepted',
+      ),
     hostStatus: () =>
       byHost(
         (third % 2 && model.upNext()) || request,
         pick(['sung', 'sung', 'rejected', 'cancelled', 'accepted', 'pending', 'upnext'], second),
       ),
-    cancel: () => request && bySinger(model.setStatus(request, 'cancelled'), { status: 'cancelled' }),
+    cancel: () =>
+      request && bySinger(model.setStatus(request, 'cancelled'), { status: 'cancelled' }),
     changeKey: () => request && bySinger(model.setKey(request, keyChange), { keyChange }),
     reorder() {
       // From a stale screen: it may hold requests that have left, or miss one that has come.
       const shown = requests.map(other => other.id).slice(0, third % 4 ? undefined : -1)
-      const [ids] = fc.sample(fc.shuffledSubarray(shown, { minLength: shown.length }), { seed: second, numRuns: 1 })
+      const [ids] = fc.sample(fc.shuffledSubarray(shown, { minLength: shown.length }), {
+        seed: second,
+        numRuns: 1,
+      })
       return [model.reorder(ids), host => queue.reorderQueue(host, sessionId, ids)]
     },
     notify() {
@@ -87,18 +100,26 @@ function plan({ kind, dice: [first, second, third] }, { model, sessionId, patron
         ]
       )
     },
-    lastCall: () => [model.setLastCall(first % 3 === 0), host => sessions.setLastCall(host, sessionId, first % 3 === 0)],
+    lastCall: () => [
+      model.setLastCall(first % 3 === 0),
+      host => sessions.setLastCall(host, sessionId, first % 3 === 0),
+    ],
     extend: () => [model.extend(), host => sessions.extendSession(host, sessionId)],
     close: () => [model.close(), host => sessions.closeSession(host, sessionId)],
     reopen: () => [model.reopen(), host => sessions.openSession(host, sessionId)],
   }[kind]()
 }
 
-const outcomeOf = call => call.then(() => 200, error => error.status)
+const outcomeOf = call =>
+  call.then(
+    () => 200,
+    error => error.status,
+  )
 
 async function play(step, scene) {
   const { server, model, devices } = scene
-  if (step.kind === 'jump') model.setTime(model.now + Math.round(pick(CLOCK_JUMPS, step.dice[0]) * MINUTE))
+  if (step.kind === 'jump')
+    model.setTime(model.now + Math.round(pick(CLOCK_JUMPS, step.dice[0]) * MINUTE))
   server.setTime(model.now)
   const planned = step.kind !== 'jump' && plan(step, scene)
   if (!planned) return
@@ -108,7 +129,9 @@ async function play(step, scene) {
   const retry = step.kind === 'extend' ? 'none' : step.retry
   const expected = [allowed ? 200 : 409, allowed && step.kind !== 'notify' ? 200 : 409]
   if (retry === 'at once') {
-    expect((await Promise.all(devices.map(device => outcomeOf(call(device))))).sort()).toEqual(expected)
+    expect((await Promise.all(devices.map(device => outcomeOf(call(device))))).sort()).toEqual(
+      expected,
+    )
   } else if (retry === 'after a lost reply') {
     server.inject('lose-reply', /^(POST|PATCH) /)
     expect(await outcomeOf(call(devices[0]))).toBeNull()
@@ -145,7 +168,9 @@ async function check({ model, devices: [host], venue, sessionIds }, patron) {
   const mine = await fetchMyRequests(patron.http)
   expect(mine.filter(request => request.patronId !== patron.user.id)).toEqual([])
   expect(mine.filter(isLive).map(({ id }) => id)).toEqual(
-    night.requests.filter(request => request.patron === patron && isLive(request)).map(({ id }) => id),
+    night.requests
+      .filter(request => request.patron === patron && isLive(request))
+      .map(({ id }) => id),
   )
 }
 
@@ -155,7 +180,10 @@ test.each(Array.from({ length: NIGHTS }, (_night, seed) => seed))(
     const server = await startServer({ settings: { rateLimitScale: 100 } })
     const hours = [1, 2, 3, 4, 5, 6, 7].map(weekday => ({ weekday, start: '20:00', end: '01:00' }))
     const { host, venue, songs } = await openNight(server, { hours, timezone: 'UTC' })
-    const laptop = await clientFor(server).post('/auth/login', { email: host.user.email, password: PASSWORD })
+    const laptop = await clientFor(server).post('/auth/login', {
+      email: host.user.email,
+      password: PASSWORD,
+    })
     const patrons = await Promise.all(Array.from({ length: PATRONS }, () => newGuest(server)))
     const scene = {
       server,

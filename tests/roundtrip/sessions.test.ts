@@ -71,6 +71,12 @@ test('a clock that is set back reopens nothing', async () => {
   })
 })
 
+test('a night still opens after a clock that ran a week ahead is put right', async () => {
+  const { sessionAt } = await venueAt(friday('12:00'))
+  await sessionAt('2027-01-16T12:00:00Z')
+  expect(await sessionAt(friday('19:45'))).toMatchObject({ state: 'open', date: '2027-01-08' })
+})
+
 test("the clock never undoes a host's close, even after an edit of the hours", async () => {
   const { http, venue, sessionAt } = await venueAt(friday('20:30'))
   await closeSession(http, venue.session.id)

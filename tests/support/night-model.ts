@@ -56,7 +56,9 @@ export class NightModel {
 
   submit(request) {
     const waiting = this.waitingOf(request.patron)
-    const isRepeat = waiting.some(other => other.song === request.song && other.status === 'pending')
+    const isRepeat = waiting.some(
+      other => other.song === request.song && other.status === 'pending',
+    )
     if (!this.night.open || this.night.lastCall || isRepeat || waiting.length >= 3) return false
     this.night.requests.push({ ...request, status: 'pending' })
     return true

@@ -27,4 +27,3 @@ export const DEFAULT_ACCOUNT_SETTINGS: AccountSettings = {
 export const isSafeIssuer = ({ protocol, hostname }: URL): boolean =>
   protocol === 'https:' ||
   (protocol === 'http:' && ['localhost', '127.0.0.1', '[::1]'].includes(hostname))
-

@@ -74,7 +74,10 @@ export const accountCommands = (): Command[] => [
     .argument('<account>', "the host's email, or the id under Subscription, Manage")
     .addArgument(new Argument('<plan>').choices(PLANS.map(plan => plan.productId)))
     .addOption(
-      new Option('--until <day>', 'expire as this day begins, in UTC (default: in a year)').argParser(parseDay),
+      new Option(
+        '--until <day>',
+        'expire as this day begins, in UTC (default: in a year)',
+      ).argParser(parseDay),
     )
     .addOption(
       new Option('--venues <number>', "active venues allowed, in place of the plan's").argParser(

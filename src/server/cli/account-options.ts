@@ -1,6 +1,11 @@
 import type { Command } from 'commander'
 import Joi from 'joi'
-import { CALLBACK_PATH, isSafeIssuer, type AccountSettings, type Federation } from '../accounts/settings'
+import {
+  CALLBACK_PATH,
+  isSafeIssuer,
+  type AccountSettings,
+  type Federation,
+} from '../accounts/settings'
 import { OperatorError } from '../operator-error'
 import { parsedBy, setting } from './options'
 
@@ -13,7 +18,11 @@ export interface AccountOptions {
   oidcName?: string
 }
 
-const parseUrl = parsedBy(Joi.string().uri({ scheme: ['https', 'http'] }).allow(''))
+const parseUrl = parsedBy(
+  Joi.string()
+    .uri({ scheme: ['https', 'http'] })
+    .allow(''),
+)
 
 /** Adds the options that make `AccountOptions`. */
 export const withAccountOptions = (command: Command): Command =>
@@ -23,17 +32,33 @@ export const withAccountOptions = (command: Command): Command =>
         .choices(['self-service', 'granted'])
         .default('self-service'),
     )
-    .addOption(setting('--public-url <url>', "this server's address, for the provider to return to").argParser(parseUrl))
-    .addOption(setting('--oidc-issuer <url>', 'offer sign-in at this OpenID Connect provider').argParser(parseUrl))
+    .addOption(
+      setting(
+        '--public-url <url>',
+        "this server's address, for the provider to return to",
+      ).argParser(parseUrl),
+    )
+    .addOption(
+      setting('--oidc-issuer <url>', 'offer sign-in at this OpenID Connect provider').argParser(
+        parseUrl,
+      ),
+    )
     .addOption(setting('--oidc-client-id <id>', 'the client id that the provider gave'))
     .addOption(setting('--oidc-client-secret <secret>', 'its secret; prefer the variable'))
-    .addOption(setting('--oidc-name <name>', "what the button calls the provider (default: the issuer's host)"))
+    .addOption(
+      setting(
+        '--oidc-name <name>',
+        "what the button calls the provider (default: the issuer's host)",
+      ),
+    )
 
 function federationOf(options: AccountOptions): Federation | null {
   const { publicUrl, oidcIssuer, oidcClientId, oidcClientSecret, oidcName } = options
   if (!oidcIssuer && !oidcClientId) return null
   if (!oidcIssuer || !oidcClientId || !publicUrl) {
-    throw new OperatorError('OpenID Connect needs --oidc-issuer, --oidc-client-id and --public-url.')
+    throw new OperatorError(
+      'OpenID Connect needs --oidc-issuer, --oidc-client-id and --public-url.',
+    )
   }
   const issuer = new URL(oidcIssuer)
   if (!isSafeIssuer(issuer)) throw new OperatorError('--oidc-issuer must be an https address.')

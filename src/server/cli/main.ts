@@ -20,7 +20,8 @@ function plainMessage(error: Error): string | null {
 }
 
 program.name('karaoke-request').description(description).version(version)
-for (const command of [serveCommand(), ...accountCommands(), ...dataCommands()]) program.addCommand(command)
+for (const command of [serveCommand(), ...accountCommands(), ...dataCommands()])
+  program.addCommand(command)
 
 await program.parseAsync().catch((error: Error) => {
   const message = plainMessage(error)

@@ -22,7 +22,7 @@ export async function venueOfSession(context: Context, sessionId: string): Promi
     context.db
       .selectFrom('sessions')
       .innerJoin('venues', 'venues.id', 'sessions.venueId')
-      .select(['venues.id', 'name', 'hostId', 'venueId', 'dueAt'])
+      .select(['venues.id', 'name', 'hostId', 'venueId', 'dueAt', 'advancedAt'])
       .where('sessions.id', '=', sessionId)
       .execute(),
   )
@@ -71,7 +71,7 @@ export async function readMyRequests(context: Context, userId: string): Promise<
       .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
       .innerJoin('venues', 'venues.id', 'sessions.venueId')
       .selectAll('requests')
-      .select(['sessions.venueId', 'venues.name as venueName', 'venues.dueAt'])
+      .select(['sessions.venueId', 'venues.name as venueName', 'dueAt', 'advancedAt'])
       .where('accountId', '=', userId)
       .where('replacedBy', 'is', null)
       .where(where =>

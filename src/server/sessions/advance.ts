@@ -101,7 +101,7 @@ export async function advanceVenue(command: Command, venue: VenueRow): Promise<V
     sessions.scheduled?.closesAt,
     ...(await expireCalls(command, venue, sessions.closed)),
   ].filter((time): time is number => time !== undefined && time > now)
-  const dueAt = coming.length > 0 ? Math.min(...coming) : null
-  await db.updateTable('venues').set({ dueAt }).where('id', '=', venue.id).execute()
-  return { ...venue, dueAt }
+  const clock = { dueAt: coming.length > 0 ? Math.min(...coming) : null, advancedAt: now }
+  await db.updateTable('venues').set(clock).where('id', '=', venue.id).execute()
+  return { ...venue, ...clock }
 }

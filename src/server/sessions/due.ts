@@ -1,7 +1,7 @@
 import type { Context } from '../context'
 import type { Db } from '../db/store'
 import type { Api } from '../http/api'
-import { isDue, lockVenue } from './lock'
+import { CLOCK_TOLERANCE_MS, isDue, lockVenue, type VenueClock } from './lock'
 
 const CHECK_EVERY_MS = 500
 const VENUES_AT_ONCE = 50
@@ -15,7 +15,7 @@ const advanceAll = (context: Context, venueIds: Iterable<string>): Promise<unkno
   Promise.all([...venueIds].map(id => context.command(command => lockVenue(command, id))))
 
 /** Reads rows that name their venues, and reads again if the clock had moved on for any of those. */
-export async function readOnTime<Row extends { venueId: string; dueAt: number | null }>(
+export async function readOnTime<Row extends VenueClock & { venueId: string }>(
   context: Context,
   read: () => Promise<Row[]>,
 ): Promise<Row[]> {
@@ -34,13 +34,13 @@ export function watchClock(api: Api, context: Context): void {
   let checking: Promise<void> | undefined
 
   async function check(): Promise<void> {
+    const now = context.now()
     let backlog = false
     try {
       const due = await context.db
         .selectFrom('venues')
         .select('id')
-        .where('dueAt', '<=', context.now())
-        .orderBy('dueAt')
+        .where(where => where('dueAt', '<=', now).or('advancedAt', '>', now + CLOCK_TOLERANCE_MS))
         .limit(VENUES_AT_ONCE)
         .execute()
       await advanceAll(

@@ -5,8 +5,13 @@ import type { VenueRow } from '../venues/tables'
 import { advanceVenue } from './advance'
 import type { LockedNight } from './tell'
 
-export const isDue = ({ dueAt }: Pick<VenueRow, 'dueAt'>, now: number): boolean =>
-  dueAt !== null && dueAt <= now
+/** Servers that share a database may disagree on the time by this much. */
+export const CLOCK_TOLERANCE_MS = 2000
+
+export type VenueClock = Pick<VenueRow, 'dueAt' | 'advancedAt'>
+
+export const isDue = ({ dueAt, advancedAt }: VenueClock, now: number): boolean =>
+  (dueAt !== null && dueAt <= now) || advancedAt > now + CLOCK_TOLERANCE_MS
 
 /** Locks a venue and brings it to the clock. */
 export async function lockVenue(command: Command, venueId: string): Promise<VenueRow | undefined> {

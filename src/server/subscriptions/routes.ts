@@ -19,7 +19,10 @@ const statusReply = replySchema<SubscriptionStatus>({
 })
 
 const planChoice = Joi.object<{ productId: string }, true>({
-  productId: Joi.string().valid(...PLANS.map(plan => plan.productId)).required().label('Plan'),
+  productId: Joi.string()
+    .valid(...PLANS.map(plan => plan.productId))
+    .required()
+    .label('Plan'),
 })
 
 export function subscriptionRoutes(api: Api, context: Context): void {
@@ -42,7 +45,10 @@ export function subscriptionRoutes(api: Api, context: Context): void {
 
   api.post(
     '/subscription',
-    { config: HOSTS, schema: { summary: 'Take a plan', body: planChoice, response: { 200: statusReply } } },
+    {
+      config: HOSTS,
+      schema: { summary: 'Take a plan', body: planChoice, response: { 200: statusReply } },
+    },
     async ({ caller, body }) => {
       if (!context.settings.selfServicePlans) {
         throw forbidden('Whoever runs this server grants plans. Please ask them.', 'plans_granted')

@@ -17,6 +17,8 @@ export interface VenueRow {
   skippedDates: string
   /** When the clock next changes something here; null when it never will. */
   dueAt: number | null
+  /** When `dueAt` was worked out. If that is in the future, the clock has been set back. */
+  advancedAt: number
   createdAt: number
 }
 

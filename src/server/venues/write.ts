@@ -65,6 +65,7 @@ export async function createVenue(
     hours: storedHours(hours),
     skippedDates: '[]',
     dueAt: null,
+    advancedAt: command.now,
     createdAt: command.now,
   }
   checkSchedule(scheduleOf(venue))

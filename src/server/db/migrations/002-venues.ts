@@ -16,11 +16,13 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('hours', 'text', required)
     .addColumn('skippedDates', 'text', required)
     .addColumn('dueAt', 'bigint')
+    .addColumn('advancedAt', 'bigint', required)
     .addColumn('createdAt', 'bigint', required)
     .execute()
   await schema.createIndex('venues_by_host').on('venues').column('hostId').execute()
   await schema.createIndex('venues_by_place').on('venues').columns(['lat', 'lng']).execute()
   await schema.createIndex('venues_by_due').on('venues').column('dueAt').execute()
+  await schema.createIndex('venues_by_advance').on('venues').column('advancedAt').execute()
 
   await schema
     .createTable('sessions')
