@@ -18,7 +18,7 @@ export async function readStage(context: Context, stageKey: string): Promise<Sta
     context.db
       .selectFrom('stageLinks')
       .innerJoin('venues', 'venues.id', 'stageLinks.venueId')
-      .select(['venueId', 'name', 'hostId', 'dueAt'])
+      .select(['venueId', 'name', 'hostId', 'dueAt', 'advancedAt'])
       .where('stageKey', '=', stageKey)
       .execute(),
   )
