@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { persistOptionsFor, queryClient } from './src/api/query-client'
 import { watchConnection } from './src/api/watch-connection'
-import { accountKey, restoreAccount, useAccount } from './src/state/account'
+import { accountKey, followOtherTabs, restoreAccount, useAccount } from './src/state/account'
 import { usePreferences } from './src/state/preferences'
 import { Shell } from './src/ui/shell/Shell'
 
@@ -18,6 +18,7 @@ export function App(): ReactElement | null {
       setRestored(true),
     )
   }, [])
+  useEffect(followOtherTabs, [])
   useEffect(() => (restored ? watchConnection() : undefined), [restored, serverUrl])
 
   if (!restored) return null

@@ -1,9 +1,4 @@
-import {
-  ACCESSIBLE,
-  getGenericPassword,
-  resetGenericPassword,
-  setGenericPassword,
-} from 'react-native-keychain'
+import { ACCESSIBLE, getGenericPassword, setGenericPassword } from 'react-native-keychain'
 
 const service = 'app.karaokerequest'
 
@@ -19,7 +14,9 @@ export const keychain = {
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     })
   },
-  async clear(): Promise<void> {
-    await resetGenericPassword({ service })
-  },
+  /** Nothing but this app writes to it. */
+  watch:
+    (_onChange: () => void): (() => void) =>
+    () =>
+      undefined,
 }

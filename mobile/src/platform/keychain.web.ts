@@ -4,5 +4,10 @@ const KEY = 'account'
 export const keychain = {
   read: async (): Promise<string | null> => localStorage.getItem(KEY),
   write: async (secret: string): Promise<void> => localStorage.setItem(KEY, secret),
-  clear: async (): Promise<void> => localStorage.removeItem(KEY),
+  /** Reports what other tabs write. Returns a function that stops it. */
+  watch(onChange: () => void): () => void {
+    const hear = ({ key }: StorageEvent): void => void (key === KEY && onChange())
+    addEventListener('storage', hear)
+    return () => removeEventListener('storage', hear)
+  },
 }

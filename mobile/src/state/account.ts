@@ -27,8 +27,15 @@ function change(account: Partial<Account>): Promise<void> {
 
 export async function restoreAccount(): Promise<void> {
   const stored = await keychain.read()
-  if (stored) useAccount.setState(JSON.parse(stored) as Account)
+  if (!stored) return
+  const account = JSON.parse(stored) as Account
+  const { user } = useAccount.getState()
+  useAccount.setState(account)
+  if (user && user.id !== account.user?.id) await forgetAccountData()
 }
+
+/** A tab that kept an old token would, at its next 401, wipe the account that replaced it. */
+export const followOtherTabs = (): (() => void) => keychain.watch(() => void restoreAccount())
 
 /** A reply that comes after a move to another server is dropped. */
 export async function startAccount(

@@ -24,7 +24,7 @@ export function SettingsRow({
 }: Props): ReactElement {
   const colors = useColors()
   return (
-    <Touchable aria-label={label} {...touchable} style={styles.row}>
+    <Touchable {...touchable} style={styles.row}>
       <Icon size={SIZE.icon} color={destructive ? colors.danger : colors.dim} />
       <Column gap="hair" grow>
         <Copy kind="strong" color={destructive ? 'danger' : 'text'}>

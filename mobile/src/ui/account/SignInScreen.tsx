@@ -19,7 +19,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
   })
   return (
     <Screen title="Sign in">
-      <EmailField {...form.field('email')} />
+      <EmailField {...form.field('email')} onSubmitEditing={form.submit} />
       <PasswordField {...form.field('password')} enterKeyHint="go" onSubmitEditing={form.submit} />
       <Column gap="sm">
         <Submit label="Sign in" write={signIn} onPress={form.submit} />

@@ -1,5 +1,8 @@
-import type { ComponentProps, ReactElement } from 'react'
+import Eye from 'lucide-react-native/icons/eye'
+import EyeOff from 'lucide-react-native/icons/eye-off'
+import { useState, type ComponentProps, type ReactElement } from 'react'
 import { MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '@domain/account'
+import { IconButton } from '../kit/Button'
 import { Field } from '../kit/Field'
 
 type Props = Partial<ComponentProps<typeof Field>>
@@ -25,10 +28,19 @@ export function EmailField(field: Props): ReactElement {
 }
 
 export function PasswordField({ isNew, ...field }: Props & { isNew?: boolean }): ReactElement {
+  const [shown, setShown] = useState(false)
   return (
     <Field
       label="Password"
-      secureTextEntry
+      secureTextEntry={!shown}
+      trailing={
+        <IconButton
+          label={shown ? 'Hide what is typed' : 'Show what is typed'}
+          icon={shown ? EyeOff : Eye}
+          look="bare"
+          onPress={() => setShown(!shown)}
+        />
+      }
       autoComplete={isNew ? 'new-password' : 'current-password'}
       hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}
       {...VERBATIM}

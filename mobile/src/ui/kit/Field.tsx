@@ -1,5 +1,5 @@
 import { createContext, useContext, useState, type ComponentType, type ReactElement } from 'react'
-import { TextInput, type TextInputProps } from 'react-native'
+import { TextInput, View, type TextInputProps } from 'react-native'
 import { themed, useColors } from '../theme'
 import { RADIUS, SIZE, SPACE, TYPE } from '../tokens'
 import { Copy } from './Copy'
@@ -45,9 +45,12 @@ interface Props extends TextInputProps {
   hint?: string
   /** Shows "12/140" beside the label. It needs `maxLength`. */
   counted?: boolean
+  /** An icon button inside the box, at its end. */
+  trailing?: ReactElement
 }
 
-export function Field({ label, error, hint, counted, ...input }: Props): ReactElement {
+export function Field({ label, error, hint, counted, trailing, ...input }: Props): ReactElement {
+  const styles = useStyles()
   return (
     <Column gap="xs">
       <Row>
@@ -60,7 +63,15 @@ export function Field({ label, error, hint, counted, ...input }: Props): ReactEl
           </Copy>
         )}
       </Row>
-      <Input aria-label={label} invalid={Boolean(error)} {...input} />
+      <View>
+        <Input
+          aria-label={label}
+          invalid={Boolean(error)}
+          {...input}
+          style={[trailing && styles.besideTrailing, input.style]}
+        />
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
       {error ? (
         <Copy kind="detail" color="danger" role="alert">
           {error}
@@ -90,4 +101,6 @@ const useStyles = themed(colors => ({
   },
   focused: { borderColor: colors.accentText, boxShadow: `0 0 0 1px ${colors.accentText}` },
   invalid: { borderColor: colors.danger },
+  besideTrailing: { paddingRight: SIZE.button },
+  trailing: { position: 'absolute', top: 0, bottom: 0, right: SPACE.xs, justifyContent: 'center' },
 }))

@@ -1,12 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { lazy, Suspense, type ReactElement } from 'react'
 import { useAccount } from '../../state/account'
+// Not lazy, since signing out leads here and must work offline.
+import Welcome from '../account/WelcomeScreen'
 import { LoadingState } from '../kit/States'
 import { homeOf, type Routes } from './routes'
 import { ScreenBoundary } from './ScreenBoundary'
 
 // A browser fetches a screen when it is first opened, so patrons never load the host's.
-const Welcome = lazy(() => import('../account/WelcomeScreen'))
 const SignIn = lazy(() => import('../account/SignInScreen'))
 const SignUp = lazy(() => import('../account/SignUpScreen'))
 const ResetPassword = lazy(() => import('../account/ResetPasswordScreen'))
