@@ -28,7 +28,6 @@ const copy = (tonight, time, venue = VENUE, blocked = false) =>
   describeTonight({ ...NOTHING, ...tonight }, venue, blocked, at(time))
 
 test.each([
-  [-SECOND, '0 s'],
   [40 * SECOND, '40 s'],
   [11 * MINUTE + SECOND, '12 min'],
   [HOUR - SECOND, '1 h'],
@@ -73,6 +72,11 @@ test('an expired plan or a venue that is off promises no opening, but a running 
   expect(whyCannotOpen({ active: false }, undefined).cure.screen).toBe('Venues')
   expect(copy({ next: SCHEDULED }, '2027-01-08T18:00Z', VENUE, true).status).toBe('Closed')
   expect(copy({ session: OPEN }, '2027-01-08T21:00Z', VENUE, true).status).toBe('Requests open')
+})
+
+test('with no fresh answer, the countdown does not run below zero', () => {
+  expect(copy({ session: OPEN }, OPEN.closesAt).headline).toBe('Closed at 01:00')
+  expect(copy({ next: SCHEDULED }, SCHEDULED.opensAt).headline).toBe('Due to open')
 })
 
 test('what was fetched goes stale at the opening and at the close', () => {

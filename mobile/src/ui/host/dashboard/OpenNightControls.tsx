@@ -91,7 +91,7 @@ function RestoreOffer({
 }): ReactElement | null {
   const restore = useRestoreQueue()
   const [declined, setDeclined] = useState(false)
-  if (declined) return null
+  if (declined || restore.isSuccess) return null
   return (
     <Notice
       tone="accent"

@@ -15,7 +15,7 @@ export interface TonightCopy {
 
 /** "3 days", "2 h 5 min", "12 min" or, in the last minute, "40 s". */
 export function countdown(milliseconds: number): string {
-  if (milliseconds < MINUTE) return `${Math.max(0, Math.ceil(milliseconds / SECOND))} s`
+  if (milliseconds < MINUTE) return `${Math.ceil(milliseconds / SECOND)} s`
   if (milliseconds >= 2 * DAY) return counted(Math.round(milliseconds / DAY), 'day')
   const minutes = Math.ceil(milliseconds / MINUTE)
   const parts = [
@@ -60,6 +60,10 @@ export function describeTonight(
   now: number,
 ): TonightCopy {
   if (session?.state === 'open') {
+    // Offline, nothing says that it has closed but the clock.
+    if (now >= Date.parse(session.closesAt)) {
+      return { status: 'Closed', headline: `Closed at ${closingTime(session)}`, detail: '' }
+    }
     const openedAt = Date.parse(session.openedAt ?? session.opensAt)
     return {
       elapsed: (now - openedAt) / (Date.parse(session.closesAt) - openedAt),
@@ -87,10 +91,11 @@ export function describeTonight(
   }
   const oneOff = 'Opening now starts a one-off night of four hours.'
   if (!next) return { status: 'Closed', headline: 'No night planned', detail: oneOff }
+  const wait = Date.parse(next.opensAt) - now
   const isToday = next.date <= today
   return {
     status: 'Scheduled',
-    headline: `Opens in ${countdown(Date.parse(next.opensAt) - now)}`,
+    headline: wait > 0 ? `Opens in ${countdown(wait)}` : 'Due to open',
     detail: `Requests open by themselves on ${openingOf(next)}. ${isToday ? 'You can open them early.' : oneOff}`,
   }
 }
