@@ -6,6 +6,7 @@ import { expect, test } from 'vitest'
 import { version } from '../../package.json'
 import { openApp, see } from '../support/browser'
 import { runCommand } from '../support/command-line'
+import { importHymns } from '../support/hymns'
 import { scratchFolder, serve } from '../support/installation'
 import { newGuest, openNight } from '../support/scene'
 
@@ -26,13 +27,8 @@ async function expectItRunsANight(folder, bin) {
 
   const { host, session, queueUp } = await openNight(server)
   const patron = await newGuest(server)
-  await host.http.send({
-    method: 'POST',
-    url: '/songbook/import',
-    headers: { 'content-type': 'text/csv' },
-    data: 'artist,title\nTraditional,Greensleeves\n',
-  })
-  expect((await host.http.get('/songbook/songs', { q: 'greens' })).total).toBe(1)
+  await importHymns(host, 100)
+  expect((await host.http.get('/songbook/songs', { q: 'hymn' })).total).toBe(100)
   expect((await patron.http.get('/places', { q: 'Leeds' })).items[0].name).toBe('Leeds')
   await queueUp(patron, 0, { keyChange: 2 })
 

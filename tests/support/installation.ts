@@ -11,9 +11,19 @@ export function scratchFolder() {
   return folder
 }
 
-/** The flags for an empty place to keep data, on PostgreSQL if there is one. */
-export const newDataFlags = async () =>
-  POSTGRES_URL ? ['--database-url', await createDatabase()] : ['--data-dir', scratchFolder()]
+/** An empty place to keep data, on PostgreSQL if there is one. */
+export const newLocation = async () => ({
+  dataDir: scratchFolder(),
+  databaseUrl: POSTGRES_URL && (await createDatabase()),
+})
+
+export const flagsFor = ({ dataDir, databaseUrl }) => [
+  '--data-dir',
+  dataDir,
+  ...(databaseUrl ? ['--database-url', databaseUrl] : []),
+]
+
+export const newDataFlags = async () => flagsFor(await newLocation())
 
 /** The built server in a process of its own, ended when the test ends. */
 export async function serve(flags, options) {
