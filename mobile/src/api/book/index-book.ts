@@ -1,7 +1,8 @@
-import { runPaced, type Pacer } from '@domain/search/job'
+import { runPaced } from '@domain/search/job'
 import { toJsonText } from '@domain/search/json-text'
 import type { PackedBook } from '@domain/search/pack'
 import { buildWordIndex, INDEX_FORMAT, type WordIndex } from '@domain/search/word-index'
+import { BETWEEN_FRAMES } from '../between-frames'
 import type { BookSource } from '../calls/browse'
 import { keptBook } from './kept-books'
 
@@ -10,12 +11,6 @@ interface KeptIndex {
   words: string[]
   starts: number[]
   hits: number[]
-}
-
-/** Leaves room for touches and frames. */
-const BETWEEN_FRAMES: Pacer = {
-  now: () => Date.now(),
-  pause: () => new Promise<void>(resume => setTimeout(resume, 0)),
 }
 
 async function restoreOrBuild(source: BookSource, pack: PackedBook): Promise<WordIndex> {
