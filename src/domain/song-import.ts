@@ -1,6 +1,8 @@
 import type { Instant } from './time'
 
 export const MAX_IMPORT_BYTES = 32 * 2 ** 20
+/** The app reads a file itself and sends it in parts, so it takes far larger ones. */
+export const MAX_FILE_BYTES = 150 * 2 ** 20
 export const MAX_SONGS_A_DELETE = 10_000
 export const MAX_FILE_NAME_LENGTH = 255
 
@@ -56,4 +58,6 @@ export interface PastImport {
 export interface LastImport {
   /** Null when there is none to undo. */
   import: PastImport | null
+  /** In the whole book. */
+  songCount: number
 }

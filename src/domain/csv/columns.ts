@@ -21,6 +21,15 @@ export const headerOf = (survey: Survey): CsvRecord =>
   survey.sample.find(record => filledCount(record) >= Math.min(2, survey.filledWidth)) ??
   survey.sample[0]
 
+/** Whether the first row has a column's name in it. One that comes again below is just a name. */
+export function startsWithColumnName(survey: Survey): boolean {
+  const first = headerOf(survey)
+  const named = namedColumns(first.cells)
+  const isAlone = (column: number): boolean =>
+    survey.sample.every(record => record === first || record.cells[column] !== first.cells[column])
+  return ROLES.some(role => named[role].some(isAlone))
+}
+
 const unclear = (cause: string): FileProblem =>
   new FileProblem(
     'unclear_columns',
@@ -29,7 +38,7 @@ const unclear = (cause: string): FileProblem =>
   )
 
 /** Throws unless the file leaves no doubt. */
-function certainColumns(survey: Survey, mayHaveHeader: boolean): Columns {
+export function certainColumns(survey: Survey, mayHaveHeader: boolean): Columns {
   const { header, sample, filledWidth } = survey
   if (header && mayHaveHeader) {
     const { artist, title, code } = namedColumns(header.cells)
@@ -43,11 +52,12 @@ function certainColumns(survey: Survey, mayHaveHeader: boolean): Columns {
     }
     return { artist: artist[0], title: title[0], code: code[0] ?? null, header: true }
   }
-  if (filledWidth < 2) throw unclear('This file has only one column.')
-  const named = namedColumns(headerOf(survey).cells)
-  if (mayHaveHeader && ROLES.some(role => named[role].length > 0)) {
-    const missing = named.artist.length > 0 ? 'title' : 'artist'
-    throw unclear(`Line ${headerOf(survey).line} looks like a header with no ${missing} column.`)
+  if (filledWidth < 2 || sample.every(record => !record.cells[0]?.trim()))
+    throw unclear('This file has no separate artist and title columns at its start.')
+  if (mayHaveHeader && startsWithColumnName(survey)) {
+    const { line, cells } = headerOf(survey)
+    const missing = namedColumns(cells).artist.length > 0 ? 'title' : 'artist'
+    throw unclear(`Line ${line} looks like a header with no ${missing} column.`)
   }
   if (filledWidth > PLAIN_WIDTH) {
     throw unclear(`This file has ${filledWidth} columns and no header that names them.`)

@@ -10,19 +10,17 @@ export class FileProblem extends Error {
 
 const SAVE_AS_CSV = 'Open it in your spreadsheet, save it as "CSV UTF-8", and import that file.'
 
-const OTHER_FORMATS = [
-  {
-    start: 'PK\x03\x04',
-    message: `This is a spreadsheet or zip file (such as .xlsx, .ods or .numbers), not a CSV. ${SAVE_AS_CSV}`,
-  },
-  {
-    start: '\xd0\xcf\x11\xe0',
-    message: `This is an Excel or Word file (.xls or .doc), not a CSV. ${SAVE_AS_CSV}`,
-  },
-  {
-    start: '%PDF-',
-    message: 'This is a PDF, not a CSV. Export the list as CSV from the program that made it.',
-  },
+const SAVE_AS_TEXT =
+  'Copy the list into a spreadsheet, save it as "CSV UTF-8", and import that file.'
+
+const OTHER_FORMATS: [start: string, name: string, cure: string][] = [
+  ['PK\x03\x04', 'a spreadsheet or zip file (such as .xlsx, .ods or .numbers)', SAVE_AS_CSV],
+  ['\xd0\xcf\x11\xe0', 'an Excel or Word file (.xls or .doc)', SAVE_AS_CSV],
+  ['<?xml', 'an XML file', SAVE_AS_CSV],
+  ['<html', 'a web page', SAVE_AS_TEXT],
+  ['<!DOCTYP', 'a web page', SAVE_AS_TEXT],
+  ['{\\rtf', 'a rich text document', SAVE_AS_TEXT],
+  ['%PDF-', 'a PDF', 'Export the list as CSV from the program that made it.'],
 ]
 
 const notUtf8 = (): FileProblem =>
@@ -34,15 +32,25 @@ export const emptyFile = (): FileProblem =>
     'This file is empty: it has no songs. Check that you saved the sheet that lists them.',
   )
 
-/** `decode` is the platform's strict UTF-8 decoder, which drops a byte order mark. */
-export function textOfFile(bytes: Uint8Array, decode: (bytes: Uint8Array) => string): string {
-  const start = String.fromCharCode(...bytes.subarray(0, 8))
-  const format = OTHER_FORMATS.find(candidate => start.startsWith(candidate.start))
-  if (format) throw new FileProblem('not_csv', format.message)
+export const SIGNATURE_LENGTH = 8
+
+export interface FileContents {
+  /** The first bytes, one character each. */
+  signature: string
+  /** As UTF-8, without a byte order mark. It throws on anything else. */
+  decode(): string
+}
+
+export function textOfFile({ signature, decode }: FileContents): string {
+  for (const [start, name, cure] of OTHER_FORMATS) {
+    if (signature.toLowerCase().startsWith(start.toLowerCase())) {
+      throw new FileProblem('not_csv', `This is ${name}, not a CSV. ${cure}`)
+    }
+  }
   // UTF-16 without accents would pass for UTF-8, but for its zero bytes.
-  if (start.includes('\0')) throw notUtf8()
+  if (signature.includes('\0')) throw notUtf8()
   try {
-    return decode(bytes)
+    return decode()
   } catch {
     throw notUtf8()
   }

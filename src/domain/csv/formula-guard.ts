@@ -4,5 +4,10 @@
  */
 export const NEEDS_GUARD = /^'*[=+\-@＝＋－＠\t\r]/
 
-export const withoutGuard = (cell: string): string =>
-  cell[0] === "'" && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell
+/** Some programs write ="007", so that a spreadsheet keeps the zeros. */
+const TEXT_AS_FORMULA = /^="([^"]*)"$/
+
+export function withoutGuard(cell: string): string {
+  if (cell[0] === '=') return cell.replace(TEXT_AS_FORMULA, '$1').trim()
+  return cell[0] === "'" && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell
+}

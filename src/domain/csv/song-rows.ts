@@ -7,9 +7,9 @@ import { isBlank, readRecords, type CsvRecord } from './records'
 import { commonest, filledWidthOf, PLAIN_WIDTH, type Survey } from './survey'
 
 const MAX_QUOTED_TEXT = 1000
-const LENGTH_A_SLICE = 64_000
+const LENGTH_A_SLICE = 16_000
 
-export const DASH = / [-–—] /
+const DASH = / [-–—] /
 
 export interface SongLine extends Required<SongInput>, Omit<SkippedRow, 'reason'> {}
 

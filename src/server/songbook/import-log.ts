@@ -1,7 +1,7 @@
 // What each import changed, kept so that a retry is recognised and the last one can be undone.
 import { sql } from 'kysely'
 import type { PastImport } from '@domain/song-import'
-import { DAY } from '@domain/time'
+import { DAY, toInstant } from '@domain/time'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
 import type { SongbookRow, SongRow } from './tables'
@@ -71,7 +71,5 @@ export async function readLastImport(db: Db, book: SongbookRow): Promise<PastImp
     .select(['fileName', 'added', 'removed', 'recoded', 'changedAt'])
     .where('key', '=', importKeyOf(book, book.lastImportId))
     .executeTakeFirst()
-  return last
-    ? { ...last, id: book.lastImportId, changedAt: new Date(last.changedAt).toISOString() }
-    : null
+  return last ? { ...last, id: book.lastImportId, changedAt: toInstant(last.changedAt) } : null
 }

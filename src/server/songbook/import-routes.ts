@@ -44,6 +44,7 @@ const lastImportReply = replySchema<LastImport>({
     recoded: Joi.number(),
     changedAt: instant,
   }).allow(null),
+  songCount: Joi.number(),
 })
 
 function explain(error: Error & { code?: string }): Error {
@@ -92,9 +93,10 @@ export async function importRoutes(api: Api, context: Context): Promise<void> {
       config: HOSTS,
       schema: { summary: 'The import that can be undone', response: { 200: lastImportReply } },
     },
-    async ({ caller }) => ({
-      import: await readLastImport(context.db, await readOwnBook(context.db, caller.id)),
-    }),
+    async ({ caller }) => {
+      const book = await readOwnBook(context.db, caller.id)
+      return { import: await readLastImport(context.db, book), songCount: book.songCount }
+    },
   )
 
   api.post(

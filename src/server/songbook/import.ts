@@ -7,8 +7,8 @@ import type { Command, Context } from '../context'
 import { conflict } from '../http/refusal'
 import { importKeyOf, logImport } from './import-log'
 import { readUpload, type Upload, type UploadedSong } from './read-upload'
-import { findByIdentity, insertSongs, setCodes } from './song-rows'
-import { checkRoom, lockBook, readOwnBook, saveBook } from './songbooks'
+import { findByFingerprint, insertSongs, setCodes } from './song-rows'
+import { checkRoom, lockBook, saveBook } from './songbooks'
 import type { SongRow } from './tables'
 
 interface Part extends ImportQuery {
@@ -39,7 +39,7 @@ async function storePart(
 
   // A retry is answered from the book as the first try found it.
   const afterNumber = earlierTry?.afterNumber ?? book.lastSongNumber
-  const inBook = await findByIdentity(
+  const inBook = await findByFingerprint(
     db,
     book.id,
     songs.map(song => song.fingerprint),
@@ -63,8 +63,8 @@ async function storePart(
   const addedAt = notNew ? now - NEW_SONG_PERIOD - DAY : now
   await insertSongs(
     db,
+    book.id,
     fresh.map(({ song: { artist, title, code }, fingerprint }, index) => ({
-      songbookId: book.id,
       number: afterNumber + index + 1,
       artist,
       title,
@@ -75,7 +75,8 @@ async function storePart(
   )
   await setCodes(
     db,
-    recoded.map(({ before, code }) => ({ ...before, code })),
+    book.id,
+    recoded.map(({ before, code }) => ({ number: before.number, code })),
   )
   await saveBook(command, book, { added: fresh.length })
   await logImport(command, book, {
@@ -97,8 +98,7 @@ export async function importFile(
   bytes: Buffer,
   query: ImportQuery,
 ): Promise<ImportSummary> {
-  const book = await readOwnBook(context.db, hostId)
-  const upload = await readUpload(bytes, query, book.id)
+  const upload = await readUpload(bytes, query)
   const part = { importId: randomUUID(), part: 1, ...query, checksum: crc32(bytes) }
   const knownRows = await context.command(command => storePart(command, hostId, upload, part))
   const duplicateRows = [...upload.repeatedRows, ...knownRows].sort((one, other) => one - other)

@@ -1,13 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { settleColumns } from '@domain/csv/columns'
-import { emptyFile, FileProblem, textOfFile } from '@domain/csv/file-text'
+import { emptyFile, FileProblem, SIGNATURE_LENGTH, textOfFile } from '@domain/csv/file-text'
 import { isSong, readSongRows, type SongLine } from '@domain/csv/song-rows'
 import { surveyFile } from '@domain/csv/survey'
 import { MAX_IMPORT_ROWS } from '@domain/song'
 import type { ImportQuery, SkippedRow } from '@domain/song-import'
 import { identityOf } from '@domain/song-text'
 import { counted } from '@domain/wording'
-import { fingerprintOf } from './song-rows'
+import { fingerprintOf } from './fingerprints'
 
 export interface UploadedSong {
   song: SongLine
@@ -25,12 +25,11 @@ export interface Upload {
 const utf8 = new TextDecoder('utf-8', { fatal: true })
 
 /** Does all the work that needs no transaction, letting other calls in as it goes. */
-export async function readUpload(
-  bytes: Buffer,
-  query: ImportQuery,
-  songbookId: string,
-): Promise<Upload> {
-  const text = textOfFile(bytes, all => utf8.decode(all))
+export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upload> {
+  const text = textOfFile({
+    signature: bytes.toString('latin1', 0, SIGNATURE_LENGTH),
+    decode: () => utf8.decode(bytes),
+  })
   const survey = surveyFile(text)
   const upload: Upload = { songs: [], repeatedRows: [], rejected: [] }
   const seen = new Set<string>()
@@ -52,8 +51,7 @@ export async function readUpload(
       }
       const identity = identityOf(row)
       if (seen.has(identity)) upload.repeatedRows.push(row.row)
-      else
-        upload.songs.push({ song: row, identity, fingerprint: fingerprintOf(songbookId, identity) })
+      else upload.songs.push({ song: row, identity, fingerprint: fingerprintOf(identity) })
       seen.add(identity)
     }
     await nextTurn()

@@ -1,6 +1,7 @@
 import Joi from 'joi'
 import { searchKeyOf } from '@domain/search/normalise'
 import { songIdOf, type Song } from '@domain/song'
+import { toInstant } from '@domain/time'
 import { instant, replySchema } from '../http/api'
 import type { SongRow } from './tables'
 
@@ -20,6 +21,6 @@ export const toSong = ({ songbookId, number, artist, title, code, addedAt }: Son
   artist,
   title,
   code,
-  addedAt: new Date(addedAt).toISOString(),
+  addedAt: toInstant(addedAt),
   searchKey: searchKeyOf({ artist, title, code }),
 })

@@ -4,6 +4,7 @@ import { counted, formatCount } from '@domain/wording'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
+import { dropEmptyBlocks } from './fingerprints'
 import type { SongbookRow, SongRow } from './tables'
 
 export async function createSongbook({ db, now }: Command, hostId: string): Promise<void> {
@@ -63,6 +64,7 @@ export async function saveBook(
     })
     .where('id', '=', book.id)
     .execute()
+  if (removed > 0) await dropEmptyBlocks(db, book.id)
 }
 
 export function checkRoom(book: SongbookRow, adding: number): void {

@@ -4,20 +4,27 @@ import { identityOf } from '@domain/song-text'
 import { logEdit } from '../browse/edits'
 import type { Command } from '../context'
 import { conflict, notFound } from '../http/refusal'
+import { saveFingerprints } from './fingerprints'
 import { logImport } from './import-log'
-import { deleteByNumber, findByIdentity, fingerprintOf, insertSongs } from './song-rows'
+import {
+  deleteByNumber,
+  findByFingerprint,
+  insertSongs,
+  withFingerprint,
+  type PrintedSong,
+} from './song-rows'
 import { checkRoom, findSong, lockBook, saveBook, songNumberIn } from './songbooks'
 import type { SongRow } from './tables'
 
 /** Refuses a song that another in its book already is. */
-async function uniqueFingerprint({ db }: Command, song: SongRow): Promise<number> {
-  const identity = identityOf(song)
-  const fingerprint = fingerprintOf(song.songbookId, identity)
-  const twin = (await findByIdentity(db, song.songbookId, [fingerprint])).get(identity)
+async function checkUnique({ db }: Command, song: SongRow): Promise<PrintedSong> {
+  const printed = withFingerprint(song)
+  const alike = await findByFingerprint(db, song.songbookId, [printed.fingerprint])
+  const twin = alike.get(identityOf(song))
   if (twin && twin.number !== song.number) {
     throw conflict('duplicate_song', `${twin.title} by ${twin.artist} is already in your songbook.`)
   }
-  return fingerprint
+  return printed
 }
 
 async function requireSong({ db }: Command, hostId: string, songId: string): Promise<SongRow> {
@@ -40,9 +47,9 @@ export async function addSong(
     code: code || null,
     addedAt: command.now,
   }
-  const fingerprint = await uniqueFingerprint(command, song)
+  const printed = await checkUnique(command, song)
   checkRoom(book, 1)
-  await insertSongs(command.db, [{ ...song, fingerprint }])
+  await insertSongs(command.db, book.id, [printed])
   await saveBook(command, book, { added: 1 })
   await logEdit(command, book, song.number)
   return song
@@ -57,9 +64,10 @@ export async function changeSong(
   const book = await lockBook(command, hostId)
   const song = { ...(await requireSong(command, hostId, songId)), ...change }
   const fields = { artist: song.artist, title: song.title, code: song.code || null }
+  await saveFingerprints(command.db, book.id, [await checkUnique(command, song)])
   await command.db
     .updateTable('songs')
-    .set({ ...fields, fingerprint: await uniqueFingerprint(command, song) })
+    .set(fields)
     .where('songbookId', '=', book.id)
     .where('number', '=', song.number)
     .execute()

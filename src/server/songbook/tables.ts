@@ -20,6 +20,13 @@ export interface SongRow {
   addedAt: number
 }
 
+export interface FingerprintBlockRow {
+  songbookId: string
+  firstNumber: number
+  /** In base64. See fingerprints.ts. */
+  fingerprints: string
+}
+
 /** An import that changed a book, however many parts it came in. */
 export interface ImportRow {
   /** The songbook's id and the import's, which a client may have chosen. */
@@ -52,7 +59,8 @@ export interface ReplacedSongsRow {
 
 export interface SongbookTables {
   songbooks: SongbookRow
-  songs: SongRow & { fingerprint: number }
+  songs: SongRow
+  fingerprintBlocks: FingerprintBlockRow
   imports: ImportRow
   importParts: ImportPartRow
   replacedSongs: ReplacedSongsRow

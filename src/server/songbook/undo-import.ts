@@ -2,7 +2,7 @@ import { identityOf } from '@domain/song-text'
 import type { Command, Context } from '../context'
 import { conflict } from '../http/refusal'
 import { importKeyOf } from './import-log'
-import { findByIdentity, fingerprintOf, insertSongs, setCodes } from './song-rows'
+import { findByFingerprint, insertSongs, setCodes, withFingerprint } from './song-rows'
 import { checkRoom, lockBook, saveBook } from './songbooks'
 import type { SongbookRow, SongRow } from './tables'
 
@@ -35,18 +35,15 @@ const removeAddedPart: Step = async (command, book, importKey) => {
 
 /** Leaves out a song that the host has since added again. */
 async function putBack(command: Command, book: SongbookRow, songs: SongRow[]): Promise<number> {
-  const rows = songs.map(song => ({
-    ...song,
-    fingerprint: fingerprintOf(book.id, identityOf(song)),
-  }))
-  const inBook = await findByIdentity(
+  const rows = songs.map(withFingerprint)
+  const inBook = await findByFingerprint(
     command.db,
     book.id,
     rows.map(row => row.fingerprint),
   )
   const missing = rows.filter(row => !inBook.has(identityOf(row)))
   checkRoom(book, missing.length)
-  await insertSongs(command.db, missing)
+  await insertSongs(command.db, book.id, missing)
   return missing.length
 }
 
@@ -61,7 +58,7 @@ const restoreReplacedBatch: Step = async (command, book, importKey) => {
     .executeTakeFirst()
   if (!replaced) return false
   const songs: SongRow[] = JSON.parse(replaced.songs)
-  if (replaced.change === 'recoded') await setCodes(db, songs)
+  if (replaced.change === 'recoded') await setCodes(db, book.id, songs)
   const restored = replaced.change === 'removed' ? await putBack(command, book, songs) : 0
   await db
     .deleteFrom('replacedSongs')

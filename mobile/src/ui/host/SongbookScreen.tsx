@@ -1,6 +1,89 @@
-import type { ReactElement } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import FileUp from 'lucide-react-native/icons/file-up'
+import Plus from 'lucide-react-native/icons/plus'
+import { useCallback, useState, type ReactElement } from 'react'
+import type { BookSong } from '@domain/search/songbook'
+import { useSongbook } from '../../api/hooks/songbook'
+import { Button, IconButton } from '../kit/Button'
 import { Screen } from '../kit/Screen'
+import { Row } from '../kit/Stack'
+import { EmptyState, Loaded } from '../kit/States'
+import type { ScreenProps } from '../shell/routes'
+import { SongList } from '../songs/SongList'
+import { OwnSongRow } from './songbook/OwnSongRow'
+import { SelectSongs } from './songbook/SelectSongs'
+import { SongbookActionsSheet } from './songbook/SongbookActionsSheet'
+import { SongSheet } from './songbook/SongSheet'
 
-export default function SongbookScreen(): ReactElement {
-  return <Screen title="Songbook">{null}</Screen>
+type Task = BookSong | 'add' | 'actions' | 'select' | null
+
+export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>): ReactElement {
+  const query = useSongbook('mine', { watching: useIsFocused() })
+  const [task, setTask] = useState<Task>(null)
+  const finish = (): void => setTask(null)
+  const renderSong = useCallback(
+    (song: BookSong) => <OwnSongRow song={song} onPress={setTask} />,
+    [],
+  )
+  const hasSongs = Boolean(query.data?.size)
+
+  if (task === 'select' && query.data) return <SelectSongs book={query.data} onDone={finish} />
+
+  return (
+    <Screen
+      title="Songbook"
+      subtitle="Shared by all your venues"
+      scrolls={false}
+      actions={
+        hasSongs && (
+          <IconButton
+            label="Select, export or undo"
+            icon={Ellipsis}
+            look="bare"
+            onPress={() => setTask('actions')}
+          />
+        )
+      }
+      footer={
+        <Row gap="sm">
+          <Button
+            label="Add a song"
+            icon={Plus}
+            look="secondary"
+            writes
+            onPress={() => setTask('add')}
+            style={{ flex: 1 }}
+          />
+          <Button
+            label="Import"
+            icon={FileUp}
+            writes
+            onPress={() => navigation.navigate('Import')}
+            style={{ flex: 1 }}
+          />
+        </Row>
+      }
+    >
+      <Loaded query={query} loadingLabel="Loading your songbook">
+        {book =>
+          hasSongs ? (
+            <SongList book={book} renderSong={renderSong} />
+          ) : (
+            <EmptyState
+              icon={BookOpen}
+              title="Your songbook is empty"
+              message="Import your list from a CSV file, or add songs one at a time. Patrons request from it at all your venues."
+            />
+          )
+        }
+      </Loaded>
+      {task === 'actions' && (
+        <SongbookActionsSheet onSelect={() => setTask('select')} onClose={finish} />
+      )}
+      {task === 'add' && <SongSheet song={null} onClose={finish} />}
+      {task !== null && typeof task === 'object' && <SongSheet song={task} onClose={finish} />}
+    </Screen>
+  )
 }

@@ -21,10 +21,16 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('title', 'text', required)
     .addColumn('code', 'text')
     .addColumn('addedAt', 'bigint', required)
-    .addColumn('fingerprint', 'bigint', required)
     .addPrimaryKeyConstraint('songs_key', ['songbookId', 'number'])
     .execute()
-  await schema.createIndex('songs_by_fingerprint').on('songs').column('fingerprint').execute()
+
+  await schema
+    .createTable('fingerprintBlocks')
+    .addColumn('songbookId', 'text', ownedBy('songbooks.id'))
+    .addColumn('firstNumber', 'integer', required)
+    .addColumn('fingerprints', 'text', required)
+    .addPrimaryKeyConstraint('fingerprint_blocks_key', ['songbookId', 'firstNumber'])
+    .execute()
 
   await schema
     .createTable('imports')

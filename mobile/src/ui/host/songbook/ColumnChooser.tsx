@@ -1,0 +1,146 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
+import Check from 'lucide-react-native/icons/check'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import { useState, type ReactElement } from 'react'
+import type { Columns } from '@domain/csv/columns'
+import { ROLES, type Role } from '@domain/csv/header-names'
+import { columnsOf, type FileColumn } from '@domain/csv/suggest'
+import type { Survey } from '@domain/csv/survey'
+import { Button } from '../../kit/Button'
+import { Card } from '../../kit/Card'
+import { Copy, SectionLabel } from '../../kit/Copy'
+import { Sheet } from '../../kit/Sheet'
+import { Column, Row } from '../../kit/Stack'
+import { SwitchRow } from '../../kit/SwitchRow'
+import { Touchable } from '../../kit/Touchable'
+import { themed, useColors } from '../../theme'
+import { RADIUS, SIZE, SPACE } from '../../tokens'
+import { columnLabel, titleRowsNote } from './import-wording'
+
+const ROLE_NAMES: Record<Role, string> = { artist: 'Artist', title: 'Title', code: 'Disc code' }
+const EXAMPLES_SHOWN = 3
+const NO_COLUMN = 'None'
+
+interface Props {
+  survey: Survey
+  columns: Columns
+  onChange(columns: Columns): void
+}
+
+export function ColumnChooser({ survey, columns, onChange }: Props): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+  const [choosing, setChoosing] = useState<Role | null>(null)
+  const offered = columnsOf(survey, columns.header)
+  const { artist, title, titleFirst } = columns
+
+  function labelOf(role: Role): string {
+    const chosen = offered.find(({ column }) => column === columns[role])
+    return chosen ? columnLabel(chosen) : NO_COLUMN
+  }
+
+  const swapped = { artist: title, title: artist, titleFirst: artist === title && !titleFirst }
+
+  return (
+    <Card>
+      <SectionLabel>Columns</SectionLabel>
+      <Column gap="sm">
+        {ROLES.map(role => (
+          <Touchable
+            key={role}
+            aria-label={`${ROLE_NAMES[role]}: ${labelOf(role)}`}
+            onPress={() => setChoosing(role)}
+            style={styles.choice}
+          >
+            <Copy kind="strong">{ROLE_NAMES[role]}</Copy>
+            <Copy kind="detail" color="dim" numberOfLines={1} style={styles.chosen}>
+              {labelOf(role)}
+            </Copy>
+            <ChevronDown size={SIZE.icon} color={colors.dim} />
+          </Touchable>
+        ))}
+        <Button
+          label="Swap artist and title"
+          icon={ArrowUpDown}
+          look="quiet"
+          compact
+          onPress={() => onChange({ ...columns, ...swapped })}
+        />
+      </Column>
+      <SwitchRow
+        label="The file has a header row"
+        detail={titleRowsNote(survey, columns)}
+        on={columns.header}
+        onChange={header => onChange({ ...columns, header })}
+      />
+      {choosing && (
+        <Sheet
+          title={`Which column has the ${ROLE_NAMES[choosing].toLowerCase()}?`}
+          onClose={() => setChoosing(null)}
+        >
+          <Column gap="sm" role="radiogroup" aria-label={ROLE_NAMES[choosing]}>
+            {(choosing === 'code' ? [null, ...offered] : offered).map(option => (
+              <ColumnOption
+                key={option?.column ?? NO_COLUMN}
+                option={option}
+                isChosen={(option?.column ?? null) === columns[choosing]}
+                onPress={() => {
+                  onChange({ ...columns, [choosing]: option?.column ?? null })
+                  setChoosing(null)
+                }}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </Card>
+  )
+}
+
+interface OptionProps {
+  option: FileColumn | null
+  isChosen: boolean
+  onPress(): void
+}
+
+function ColumnOption({ option, isChosen, onPress }: OptionProps): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+  const examples = [...new Set(option?.values)].slice(0, EXAMPLES_SHOWN).join('  ·  ')
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.choice, isChosen && styles.current]}
+    >
+      <Row grow>
+        <Column gap="hair" grow>
+          <Copy kind="strong" numberOfLines={1}>
+            {option ? columnLabel(option) : NO_COLUMN}
+          </Copy>
+          {examples !== '' && (
+            <Copy kind="detail" color="dim" numberOfLines={1}>
+              {examples}
+            </Copy>
+          )}
+        </Column>
+        {isChosen && <Check size={SIZE.icon} color={colors.accentText} />}
+      </Row>
+    </Touchable>
+  )
+}
+
+const useStyles = themed(colors => ({
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.raised,
+  },
+  chosen: { flex: 1, textAlign: 'right' },
+  current: { backgroundColor: colors.accentTint },
+}))

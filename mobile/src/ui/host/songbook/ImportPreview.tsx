@@ -1,0 +1,171 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react'
+import type { Columns } from '@domain/csv/columns'
+import { planImport, type ImportPlan } from '@domain/csv/plan'
+import { isSong, readSongRows, type ReadRow } from '@domain/csv/song-rows'
+import { MAX_BOOK_SONGS, MAX_IMPORT_ROWS } from '@domain/song'
+import { counted, formatCount } from '@domain/wording'
+import type { ImportRun } from '../../../api/hooks/import-run'
+import { Button } from '../../kit/Button'
+import { Card } from '../../kit/Card'
+import { Copy, SectionLabel } from '../../kit/Copy'
+import { Notice } from '../../kit/Notice'
+import { Screen } from '../../kit/Screen'
+import { Column, Row } from '../../kit/Stack'
+import { SwitchRow } from '../../kit/SwitchRow'
+import { useIsWide } from '../../theme'
+import { ColumnChooser } from './ColumnChooser'
+import { planLine } from './import-wording'
+import { SkippedItem, SongItem } from './LineItem'
+import { ReplaceReview } from './ReplaceReview'
+import { useJob } from './use-job'
+import type { SongFile } from './use-song-file'
+
+const ROWS_SHOWN = { narrow: 3, wide: 8 }
+
+function firstRows({ text, survey }: SongFile, columns: Columns): ReadRow[] {
+  const rows: ReadRow[] = []
+  for (const slice of readSongRows(text, survey, columns)) {
+    if (rows.push(...slice.slice(0, ROWS_SHOWN.wide)) >= ROWS_SHOWN.wide) break
+  }
+  return rows
+}
+
+function PlanNotice({ plan }: { plan: ImportPlan }): ReactElement | null {
+  if (plan.songs.size === 0) {
+    const cure =
+      plan.rowCount === 0
+        ? 'It has a header and nothing under it. Check that you saved the sheet that lists them.'
+        : 'No row has both an artist and a title. Check the columns.'
+    return <Notice tone="danger" title="This file has no songs" message={cure} />
+  }
+  if (plan.songs.size > MAX_BOOK_SONGS) {
+    const limit = `A songbook holds up to ${counted(MAX_BOOK_SONGS, 'song')}.`
+    return <Notice tone="danger" title="This file has too many songs" message={limit} />
+  }
+  if (plan.parts.length === 1) return null
+  const why = `One import takes ${formatCount(MAX_IMPORT_ROWS)} rows`
+  return <Notice message={`${why}, so this file goes in ${plan.parts.length} parts.`} />
+}
+
+function ColumnsNotice({
+  file,
+  columns,
+}: {
+  file: SongFile
+  columns: Columns
+}): ReactElement | null {
+  if (columns.artist === columns.title) {
+    const order = columns.titleFirst ? 'Title - Artist' : 'Artist - Title'
+    const message = `It is read as "${order}" and split at the first " - ".`
+    return <Notice tone="accent" title="One column holds both" message={message} />
+  }
+  if (file.isCertain) return null
+  const message = 'This file does not name them in a way that we know, so these are our guess.'
+  return <Notice tone="accent" title="Check the columns" message={message} />
+}
+
+interface Props {
+  file: SongFile
+  canReplace: boolean
+  onChooseAnother(): void
+  onStart(run: Omit<ImportRun, 'importId'>): void
+}
+
+export function ImportPreview({ file, canReplace, onChooseAnother, onStart }: Props): ReactElement {
+  const isWide = useIsWide()
+  const [columns, setColumns] = useState(file.columns)
+  const [notNew, setNotNew] = useState(false)
+  const [replaces, setReplaces] = useState(false)
+  const [isReviewing, setReviewing] = useState(false)
+  const rows = useMemo(() => firstRows(file, columns), [file, columns])
+  const plan = useJob(
+    useCallback(() => planImport(file.text, file.survey, columns), [file, columns]),
+  )
+  const run = plan && { fileName: file.name, plan, notNew, replacement: null }
+  const isReady = run && plan.songs.size > 0 && plan.songs.size <= MAX_BOOK_SONGS
+
+  if (run && isReviewing) {
+    return (
+      <ReplaceReview
+        fileName={file.name}
+        plan={run.plan}
+        onCancel={() => setReviewing(false)}
+        onReplace={replacement => onStart({ ...run, replacement })}
+      />
+    )
+  }
+
+  const preview = (
+    <Card>
+      <SectionLabel>First rows</SectionLabel>
+      {rows
+        .slice(0, ROWS_SHOWN[isWide ? 'wide' : 'narrow'])
+        .map(row =>
+          isSong(row) ? (
+            <SongItem key={row.row} song={row} />
+          ) : (
+            <SkippedItem key={row.row} row={row} isFault />
+          ),
+        )}
+      <Copy kind="detail" color="dim" role="status">
+        {plan ? planLine(plan) : 'Reading the rest…'}
+      </Copy>
+      {plan && <PlanNotice plan={plan} />}
+    </Card>
+  )
+  const choices = (
+    <>
+      <ColumnChooser survey={file.survey} columns={columns} onChange={setColumns} />
+      <Card>
+        <SwitchRow
+          label="These are not new songs"
+          detail="Otherwise they are marked New for 14 days."
+          on={notNew}
+          onChange={setNotNew}
+        />
+        {canReplace && (
+          <SwitchRow
+            label="Replace my book with this file"
+            detail="Removes songs that are not in it. You see the changes first."
+            on={replaces}
+            onChange={setReplaces}
+          />
+        )}
+      </Card>
+      <Button label="Choose another file" look="quiet" compact onPress={onChooseAnother} />
+    </>
+  )
+  const importLabel = plan ? `Import ${counted(plan.songs.size, 'song')}` : 'Reading the file'
+
+  return (
+    <Screen
+      title="Import songs"
+      subtitle={file.name}
+      wide={isWide}
+      footer={
+        <Button
+          label={replaces && plan ? 'Review the changes' : importLabel}
+          writes
+          busy={!plan}
+          disabled={!isReady}
+          onPress={() => (replaces ? setReviewing(true) : run && onStart(run))}
+        />
+      }
+    >
+      <ColumnsNotice file={file} columns={columns} />
+      {isWide ? (
+        <Row gap="lg" style={{ alignItems: 'flex-start' }}>
+          <Column grow>{preview}</Column>
+          <Column gap="lg" grow>
+            {choices}
+          </Column>
+        </Row>
+      ) : (
+        <>
+          {preview}
+          {choices}
+        </>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,56 @@
+import Download from 'lucide-react-native/icons/download'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import type { ReactElement } from 'react'
+import { useExportSongbook, useLastImport } from '../../../api/hooks/own-songs'
+import { Button } from '../../kit/Button'
+import { Copy } from '../../kit/Copy'
+import { ErrorNotice } from '../../kit/Notice'
+import { Sheet } from '../../kit/Sheet'
+import { Column } from '../../kit/Stack'
+import { toast } from '../../kit/Toast'
+import { changeLine } from './import-wording'
+import { UndoImportButton } from './UndoImportButton'
+
+interface Props {
+  onSelect(): void
+  onClose(): void
+}
+
+export function SongbookActionsSheet({ onSelect, onClose }: Props): ReactElement {
+  const exporting = useExportSongbook()
+  const last = useLastImport().data?.import
+
+  function onExported(isSaved: boolean): void {
+    if (!isSaved) return
+    toast('Songbook exported')
+    onClose()
+  }
+
+  return (
+    <Sheet title="Your songbook" onClose={onClose}>
+      <Column gap="sm">
+        <Button
+          label="Select songs to delete"
+          icon={ListChecks}
+          look="secondary"
+          onPress={onSelect}
+        />
+        <Button
+          label="Export as CSV"
+          icon={Download}
+          look="secondary"
+          writes
+          busy={exporting.isPending}
+          onPress={() => exporting.mutate(undefined, { onSuccess: onExported })}
+        />
+        <ErrorNotice error={exporting.error} />
+        <UndoImportButton onUndone={onClose} />
+        {last && (
+          <Copy kind="detail" color="dim" centered>
+            {last.fileName ?? 'Last import'}: {changeLine(last)}
+          </Copy>
+        )}
+      </Column>
+    </Sheet>
+  )
+}

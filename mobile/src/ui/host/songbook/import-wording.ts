@@ -1,0 +1,88 @@
+// What the import screens say, apart from how they draw it.
+import { headerOf, type Columns } from '@domain/csv/columns'
+import type { ImportPlan, Replacement } from '@domain/csv/plan'
+import type { FileColumn } from '@domain/csv/suggest'
+import type { Survey } from '@domain/csv/survey'
+import { BYTE_ORDER_MARK, csvLines } from '@domain/csv/write'
+import type { PastImport, SkippedRow } from '@domain/song-import'
+import { counted, formatCount } from '@domain/wording'
+import type { ImportOutcome } from '../../../api/hooks/import-run'
+
+const ROWS_NAMED = 5
+
+function rowNumbers(rows: readonly SkippedRow[]): string {
+  const named = rows.slice(0, ROWS_NAMED).map(({ row }) => row)
+  const more = rows.length > ROWS_NAMED ? ` and ${formatCount(rows.length - ROWS_NAMED)} more` : ''
+  return `${rows.length === 1 ? 'row' : 'rows'} ${named.join(', ')}${more}`
+}
+
+const listed = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ')
+
+/** "2 imported, 1 rejected (row 3)". */
+export const summaryLine = ({ imported, duplicates, rejected }: ImportOutcome): string =>
+  listed(
+    `${formatCount(imported)} imported`,
+    duplicates.length > 0 && `${counted(duplicates.length, 'duplicate')} skipped`,
+    rejected.length > 0 && `${formatCount(rejected.length)} rejected (${rowNumbers(rejected)})`,
+  )
+
+export const planLine = ({ rowCount, songs, repeated, rejected }: ImportPlan): string =>
+  `${counted(rowCount, 'row')}: ` +
+  listed(
+    counted(songs.size, 'song'),
+    repeated.length > 0 && counted(repeated.length, 'duplicate'),
+    rejected.length > 0 && `${formatCount(rejected.length)} that cannot be imported`,
+  )
+
+type Counts = Pick<PastImport, 'added' | 'removed' | 'recoded'>
+
+export const countsOf = ({ added, removed, recoded }: Replacement): Counts => ({
+  added: added.length,
+  removed: removed.length,
+  recoded: recoded.length,
+})
+
+/** "120 added, 3 removed, 1 new code". */
+export const changeLine = ({ added, removed, recoded }: Counts): string =>
+  listed(
+    added > 0 && `${formatCount(added)} added`,
+    removed > 0 && `${formatCount(removed)} removed`,
+    recoded > 0 && counted(recoded, 'new code'),
+  ) || 'Nothing changes'
+
+export function undoMessage({ added, removed, recoded }: Counts): string {
+  const effects = listed(
+    added > 0 && `removes the ${counted(added, 'song')} that it added`,
+    removed > 0 && `brings back the ${counted(removed, 'song')} that it removed`,
+    recoded > 0 && `restores ${counted(recoded, 'disc code')}`,
+  )
+  return `This ${effects}. Requests already made stay as they are.`
+}
+
+export const progressLine = (partsDone: number, partCount: number): string =>
+  partCount > 1
+    ? `Part ${Math.min(partsDone + 1, partCount)} of ${partCount}`
+    : 'Sending your songs'
+
+/** "A", "B" … "AA", as a spreadsheet names them. */
+export const columnLetter = (column: number): string =>
+  (column >= 26 ? columnLetter(Math.floor(column / 26) - 1) : '') +
+  String.fromCharCode(65 + (column % 26))
+
+export const columnLabel = ({ column, name }: FileColumn): string =>
+  `Column ${columnLetter(column)}${name && `: ${name}`}`
+
+/** Says so when rows above the header are passed over, since they are in no count. */
+export function titleRowsNote(survey: Survey, { header }: Columns): string | undefined {
+  const above = header ? survey.sample.indexOf(headerOf(survey)) : 0
+  if (above === 0) return undefined
+  return `It is on line ${headerOf(survey).line}. ${counted(above, 'row', 'rows')} above it will be left out.`
+}
+
+/** The rows that were left out, as a file to work through. */
+export function skippedRowsCsv({ rejected, duplicates }: ImportOutcome): string {
+  const linesOf = (rows: SkippedRow[], result: string): string =>
+    csvLines(rows.map(({ row, line, reason, text }) => [row, line, result, reason, text]))
+  const header = `${BYTE_ORDER_MARK}row,line,result,reason,text\r\n`
+  return header + linesOf(rejected, 'rejected') + linesOf(duplicates, 'duplicate')
+}

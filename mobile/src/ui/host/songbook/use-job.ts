@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react'
+import { runPaced, type Job } from '@domain/search/job'
+import { BETWEEN_FRAMES } from '../../../api/between-frames'
+
+/**
+ * Runs long work between frames, and gives null until it is done. A new `start` drops the work in
+ * hand, so it must be memoised.
+ */
+export function useJob<Result>(start: (() => Job<Result>) | null): Result | null {
+  const [done, setDone] = useState<{ start: unknown; result: Result } | null>(null)
+  useEffect(() => {
+    if (!start) return
+    let isWanted = true
+    const pause = (): Promise<unknown> =>
+      isWanted ? BETWEEN_FRAMES.pause() : new Promise(() => undefined)
+    void runPaced(start(), { ...BETWEEN_FRAMES, pause }).then(result => {
+      if (isWanted) setDone({ start, result })
+    })
+    return () => void (isWanted = false)
+  }, [start])
+  return done?.start === start ? done.result : null
+}

@@ -1,0 +1,49 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { textOfFile } from '@domain/csv/file-text'
+import { suggestColumns, type Suggestion } from '@domain/csv/suggest'
+import { surveyFile, type Survey } from '@domain/csv/survey'
+import { MAX_FILE_BYTES } from '@domain/song-import'
+import { newId } from '../../../api/new-id'
+import { pickFile } from '../../../platform/files'
+import type { PickedFile } from '../../../platform/picked-file'
+
+export interface SongFile extends Suggestion {
+  id: string
+  name: string
+  text: string
+  survey: Survey
+}
+
+async function openSongFile({ name, size, read }: PickedFile): Promise<SongFile> {
+  if (size > MAX_FILE_BYTES) {
+    const limit = `${MAX_FILE_BYTES / 2 ** 20} MB`
+    throw new Error(`This file is over ${limit}, which no songbook is. Check that it is your CSV.`)
+  }
+  const text = textOfFile(await read())
+  const survey = surveyFile(text)
+  return { id: newId(), name, text, survey, ...suggestColumns(survey) }
+}
+
+interface Choosing {
+  file: SongFile | undefined
+  isReading: boolean
+  problem: Error | null
+  choose(): Promise<void>
+}
+
+/** Picks a file and reads it on the device. Nothing is sent. */
+export function useSongFile(): Choosing {
+  const opening = useMutation({ mutationFn: openSongFile, gcTime: 0 })
+  const [pickerError, setPickerError] = useState<Error | null>(null)
+  return {
+    file: pickerError ? undefined : opening.data,
+    isReading: opening.isPending,
+    problem: pickerError ?? opening.error,
+    async choose() {
+      setPickerError(null)
+      const picked = await pickFile().catch(setPickerError)
+      if (picked) opening.mutate(picked)
+    },
+  }
+}

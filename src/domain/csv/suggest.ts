@@ -1,0 +1,98 @@
+// A first choice of columns for the preview, where the host sees its result and can change it.
+import { certainColumns, headerOf, startsWithColumnName, type Columns } from './columns'
+import { FileProblem } from './file-text'
+import { namedColumns } from './header-names'
+import { isFilled } from './records'
+import { filledWidthOf, PLAIN_WIDTH, type Survey } from './survey'
+
+const MAX_CODE_LENGTH = 24
+const MAX_COLUMNS_OFFERED = 100
+
+export interface FileColumn {
+  column: number
+  /** Its cell in the header, if there is one. */
+  name: string
+  /** Its filled cells in the first rows. */
+  values: string[]
+}
+
+/** The columns that hold anything. */
+export function columnsOf(survey: Survey, hasHeader: boolean): FileColumn[] {
+  const header = hasHeader ? headerOf(survey) : null
+  const rows = survey.sample.filter(record => record.line > (header?.line ?? 0))
+  const width = Math.min(MAX_COLUMNS_OFFERED, Math.max(...survey.sample.map(filledWidthOf)))
+  return Array.from({ length: width }, (_unset, column) => ({
+    column,
+    name: header?.cells[column]?.trim() ?? '',
+    values: rows.map(record => record.cells[column]?.trim() ?? '').filter(isFilled),
+  })).filter(({ name, values }) => name !== '' || values.length > 0)
+}
+
+const mostly = (values: string[], passes: (value: string) => boolean): boolean =>
+  values.filter(passes).length * 2 > values.length
+
+const isNumber = (value: string): boolean => /^\d+$/.test(value)
+const looksLikeCode = (value: string): boolean => /^[A-Za-z]{0,6}[\s-]?\d[\d-]{2,}$/.test(value)
+const variety = ({ values }: FileColumn): number => new Set(values).size / values.length
+
+/** A header in words that we do not know still stands out above a column of numbers. */
+function seemsToHaveHeader(survey: Survey): boolean {
+  return (
+    survey.header !== undefined ||
+    startsWithColumnName(survey) ||
+    columnsOf(survey, true).some(
+      ({ name, values }) => /^\D+$/.test(name) && values.length > 2 && values.every(isNumber),
+    )
+  )
+}
+
+function guessColumns(survey: Survey): Columns {
+  const header = seemsToHaveHeader(survey)
+  const all = columnsOf(survey, header)
+  const fullest = Math.max(...all.map(({ values }) => values.length))
+  const filled = all.filter(({ values }) => values.length * 2 > fullest)
+  const [first, second] = filled.filter(
+    ({ values }) => !mostly(values, looksLikeCode) && !mostly(values, isNumber),
+  )
+  const codeBeside = (...taken: FileColumn[]): number | null =>
+    filled.find(
+      candidate =>
+        !taken.includes(candidate) &&
+        variety(candidate) > 0.8 &&
+        mostly(candidate.values, value => value.length <= MAX_CODE_LENGTH && !/[\\/]/.test(value)),
+    )?.column ?? null
+
+  if (!first) return { artist: 0, title: 1, code: null, header }
+  if (!second) return { artist: first.column, title: first.column, code: codeBeside(first), header }
+  const named = namedColumns(header ? headerOf(survey).cells : [])
+  // Artists repeat more than titles do.
+  const isTitleFirst =
+    named.title.includes(first.column) ||
+    named.artist.includes(second.column) ||
+    (survey.filledWidth > PLAIN_WIDTH && variety(second) < variety(first))
+  const [artist, title] = isTitleFirst ? [second, first] : [first, second]
+  return { artist: artist.column, title: title.column, code: codeBeside(first, second), header }
+}
+
+export interface Suggestion {
+  columns: Columns
+  /** The file's own header names them. */
+  isCertain: boolean
+}
+
+export function suggestColumns(survey: Survey): Suggestion {
+  try {
+    const columns = certainColumns(survey, true)
+    if (columns.header) return { columns, isCertain: true }
+    const guess = guessColumns(survey)
+    const isPlain = guess.artist === columns.artist && guess.title === columns.title
+    const hasThird = columnsOf(survey, false).some(({ column }) => column === columns.code)
+    return {
+      columns: isPlain ? { ...guess, code: hasThird ? columns.code : null } : guess,
+      isCertain: false,
+    }
+  } catch (error) {
+    if (!(error instanceof FileProblem)) throw error
+    return { columns: guessColumns(survey), isCertain: false }
+  }
+}

@@ -1,0 +1,83 @@
+/**
+ * How a duplicate is found: four bytes for each song number, kept in blocks. A scan of them gives
+ * the few songs worth comparing in full. With a database index in their place, a part
+ * would rewrite most of its pages, and take twice as long in a large book as in an empty one.
+ *
+ * A deleted song's fingerprint is harmless, so it stays until its whole block is empty.
+ */
+import { crc32 } from 'node:zlib'
+import { sql } from 'kysely'
+import type { Db } from '../db/store'
+
+const BLOCK_SIZE = 1024
+
+/** Thirty bits, which the engine holds without allocating. */
+export const fingerprintOf = (identity: string): number => crc32(identity) >>> 2
+
+function decode(text = ''): Int32Array {
+  const block = new Int32Array(BLOCK_SIZE)
+  Buffer.from(block.buffer).write(text, 'base64')
+  return block
+}
+
+export async function numbersMatching(
+  db: Db,
+  songbookId: string,
+  fingerprints: ReadonlySet<number>,
+): Promise<number[]> {
+  const stored = await db
+    .selectFrom('fingerprintBlocks')
+    .select(['firstNumber', 'fingerprints'])
+    .where('songbookId', '=', songbookId)
+    .execute()
+  const numbers: number[] = []
+  for (const row of stored) {
+    const block = decode(row.fingerprints)
+    for (let slot = 0; slot < BLOCK_SIZE; slot++) {
+      if (fingerprints.has(block[slot])) numbers.push(row.firstNumber + slot)
+    }
+  }
+  return numbers
+}
+
+export async function saveFingerprints(
+  db: Db,
+  songbookId: string,
+  songs: readonly { number: number; fingerprint: number }[],
+): Promise<void> {
+  if (songs.length === 0) return
+  const blockOf = (number: number): number => number - (number % BLOCK_SIZE)
+  const blocks = new Map<number, Int32Array>()
+  for (const { number } of songs) {
+    if (!blocks.has(blockOf(number))) blocks.set(blockOf(number), decode())
+  }
+  const stored = await db
+    .selectFrom('fingerprintBlocks')
+    .select(['firstNumber', 'fingerprints'])
+    .where('songbookId', '=', songbookId)
+    .where('firstNumber', 'in', [...blocks.keys()])
+    .execute()
+  for (const row of stored) blocks.set(row.firstNumber, decode(row.fingerprints))
+  for (const { number, fingerprint } of songs) {
+    blocks.get(blockOf(number))![number % BLOCK_SIZE] = fingerprint
+  }
+  for (const [firstNumber, block] of blocks) {
+    const fingerprints = Buffer.from(block.buffer).toString('base64')
+    await db
+      .insertInto('fingerprintBlocks')
+      .values({ songbookId, firstNumber, fingerprints })
+      .onConflict(old => old.columns(['songbookId', 'firstNumber']).doUpdateSet({ fingerprints }))
+      .execute()
+  }
+}
+
+export async function dropEmptyBlocks(db: Db, songbookId: string): Promise<void> {
+  await db
+    .deleteFrom('fingerprintBlocks')
+    .where('songbookId', '=', songbookId)
+    .where(
+      sql<boolean>`not exists (select 1 from "songs" where "songs"."songbookId" = ${songbookId}
+        and "number" >= "firstNumber" and "number" < "firstNumber" + ${sql.lit(BLOCK_SIZE)})`,
+    )
+    .execute()
+}
