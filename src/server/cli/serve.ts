@@ -5,18 +5,18 @@ import { createSecureContext } from 'node:tls'
 import { fileURLToPath } from 'node:url'
 import { Command } from 'commander'
 import Joi from 'joi'
-import { SECOND } from '@domain/time'
 import { buildApp } from '../app'
 import { createContext } from '../context'
+import { lockFolder } from '../db/folder-lock'
 import { withStore, type DataLocation } from '../db/location'
 import type { Api } from '../http/api'
 import { OperatorError } from '../operator-error'
 import { DEFAULT_SETTINGS, LOG_LEVELS, type Settings } from '../settings'
 import { accountSettingsOf, withAccountOptions, type AccountOptions } from './account-options'
 import { parsedBy, setting, withDataOptions } from './options'
+import { askedToStop, prepareToStop } from './stopping'
 
 const APP_DIR = fileURLToPath(new URL('../app', import.meta.url))
-const STOP_GRACE = 20 * SECOND
 
 interface ServeOptions
   extends
@@ -64,18 +64,6 @@ async function listen(api: Api, { host, port }: ServeOptions): Promise<void> {
   })
 }
 
-const askedToStop = (): Promise<unknown> =>
-  new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve))
-
-/** Lets running calls finish. Node closes only the connections that are idle at the start. */
-async function stop(api: Api): Promise<void> {
-  const sweeping = setInterval(() => api.server.closeIdleConnections(), SECOND / 20)
-  const givingUp = setTimeout(() => api.server.closeAllConnections(), STOP_GRACE)
-  await api.close()
-  clearInterval(sweeping)
-  clearTimeout(givingUp)
-}
-
 async function serve(options: ServeOptions): Promise<void> {
   const { logLevel, trustProxy, rateLimitScale, maxConnections } = options
   const settings: Settings = {
@@ -90,8 +78,10 @@ async function serve(options: ServeOptions): Promise<void> {
   }
   await withStore(options, async store => {
     const api = await buildApp(createContext(store, settings))
+    const stop = prepareToStop(api)
     try {
       await listen(api, options)
+      if (!options.databaseUrl) process.once('exit', lockFolder(options.dataDir).release)
       const stopping = askedToStop()
       if (settings.tls) reloadCertificateOnHangUp(api, options)
       const host = options.host.includes(':') ? `[${options.host}]` : options.host
@@ -101,7 +91,7 @@ async function serve(options: ServeOptions): Promise<void> {
       )
       await stopping
     } finally {
-      await stop(api)
+      await stop()
     }
   })
 }

@@ -6,6 +6,7 @@ import Sqlite, { type Database } from 'better-sqlite3'
 import { Kysely } from 'kysely'
 import { OperatorError } from '../operator-error'
 import { copyRows, describeTables } from './copy'
+import { lockFolder } from './folder-lock'
 import { prepareFolder, sqliteFileIn, withStore, type DataLocation } from './location'
 import { pendingMigrations } from './migrate'
 import { postgresDialect } from './postgres-dialect'
@@ -27,10 +28,9 @@ async function inScratchFolder<Result>(
 async function withSqliteFile<Result>(
   file: string,
   work: (database: Database) => Promise<Result>,
-  options: Sqlite.Options = { readonly: true },
 ): Promise<Result> {
   if (!existsSync(file)) throw new OperatorError(`There is no database at ${file}.`)
-  const database = new Sqlite(file, options)
+  const database = new Sqlite(file, { readonly: true })
   try {
     return await work(database)
   } finally {
@@ -92,23 +92,9 @@ const fill = (target: DataLocation, source: Database): Promise<number> =>
 export const restore = (file: string, target: DataLocation): Promise<number> =>
   withSqliteFile(file, source => fill(target, source))
 
-/** A server that went on writing to the old file would lose those writes, so none may have it open. */
-function lockOutServers(database: Database): void {
-  try {
-    database.pragma('locking_mode = EXCLUSIVE')
-    database.exec('begin exclusive; commit')
-  } catch (error) {
-    if ((error as { code?: string }).code !== 'SQLITE_BUSY') throw error
-    throw new OperatorError('A server is using this data. Stop it, then move the data.')
-  }
-}
-
+/** A server that went on writing to the old file would lose those writes, so none may be running. */
 export const moveToPostgres = (location: Required<DataLocation>): Promise<number> =>
-  withSqliteFile(
-    sqliteFileIn(location.dataDir),
-    source => {
-      lockOutServers(source)
-      return fill(location, source)
-    },
-    { timeout: 0 },
-  )
+  withSqliteFile(sqliteFileIn(location.dataDir), source => {
+    const lock = lockFolder(location.dataDir)
+    return fill(location, source).finally(lock.release)
+  })

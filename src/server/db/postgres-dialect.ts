@@ -29,12 +29,17 @@ export function throwUnreachable(error: Error): never {
 /** A broken connection also fails the query that is using it, which is where it is reported. */
 const ignore = (): void => {}
 
-export function postgresDialect(url: string): Dialect {
+/** A query that gets no answer within `queryTimeout` ms fails; 0 waits for ever. */
+export function postgresDialect(url: string, queryTimeout = 30 * SECOND): Dialect {
   // pg would read anything else as the name of a database on a host called "base".
   if (!/^postgres(ql)?:\/\//.test(url)) {
     throw new OperatorError('The database URL must begin with postgres:// or postgresql://.')
   }
-  const pool = new pg.Pool({ ...connectionSettings(url), max: POOL_SIZE })
+  const pool = new pg.Pool({
+    ...connectionSettings(url),
+    max: POOL_SIZE,
+    query_timeout: queryTimeout,
+  })
   pool.on('error', ignore)
   pool.on('connect', client => client.on('error', ignore))
 
@@ -44,6 +49,8 @@ export function postgresDialect(url: string): Dialect {
       client.query(text, values).catch((error: Error) => {
         // Only what PostgreSQL itself said has a type of its own.
         if (error instanceof pg.DatabaseError) throw error
+        // After a time-out pg would put the silent connection back in the pool.
+        void client.end()
         return throwUnreachable(error)
       })
     return { query, release: client.release } as unknown as PostgresPoolClient

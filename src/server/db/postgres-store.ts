@@ -18,13 +18,15 @@ class PostgresStore implements Store {
   readonly db: Db
   private readonly notices: NoticeListener
 
-  constructor(url: string) {
+  constructor(private readonly url: string) {
     this.db = new Kysely({ dialect: postgresDialect(url) })
     this.notices = new NoticeListener(url)
   }
 
   async start(): Promise<void> {
-    await migrate(this.db)
+    // A migration, or the wait for another server's, may take longer than any query should.
+    const patient: Db = new Kysely({ dialect: postgresDialect(this.url, 0) })
+    await migrate(patient).finally(() => patient.destroy())
     await this.notices.start()
   }
 

@@ -3,6 +3,7 @@ import { once } from 'node:events'
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
 import { request } from 'node:http'
 import { Agent } from 'node:https'
+import { connect } from 'node:net'
 import { join } from 'node:path'
 import { json } from 'node:stream/consumers'
 import { describe, expect, test } from 'vitest'
@@ -30,9 +31,8 @@ test('it serves on loopback from its variables, and keeps its files private', as
   expect((await fetch(`${server.url}/health`)).status).toBe(200)
   expect((await fetch(server.url)).url).toBe(`${server.url}/app/`)
   expect(statSync(dataDir).mode & 0o777).toBe(0o700)
-  expect(readdirSync(dataDir).map(name => statSync(join(dataDir, name)).mode & 0o777)).toEqual([
-    0o600, 0o600, 0o600,
-  ])
+  const modes = readdirSync(dataDir).map(name => statSync(join(dataDir, name)).mode & 0o777)
+  expect(new Set(modes)).toEqual(new Set([0o600]))
 })
 
 describe('a start that fails says why in one line', () => {
@@ -49,6 +49,12 @@ describe('a start that fails says why in one line', () => {
   test('a busy port', async () => {
     const { port } = await serve(await newDataFlags())
     await expectPlainError(['--port', port], `Port ${port} is already in use`)
+  })
+
+  test('a folder that another server is using', async () => {
+    const flags = ['--data-dir', scratchFolder()]
+    await serve(flags)
+    await expectPlainError(flags, 'A server is using the folder')
   })
 
   test('a folder that cannot be written', async () => {
@@ -89,7 +95,13 @@ test('SIGTERM finishes a call that is running, then ends cleanly', async () => {
   })
   await once(call, 'continue')
 
+  // Browsers open connections that they may never use.
+  const unused = connect(Number(server.port), '127.0.0.1').resume()
+  await once(unused, 'connect')
+  await fetch(`${server.url}/health`)
+
   const ended = server.stop('SIGTERM')
+  await once(unused, 'close')
   await expect
     .poll(() => fetch(`${server.url}/health`).catch(() => 'refused'), { timeout: 10_000 })
     .toBe('refused')

@@ -1,6 +1,7 @@
 import { sql } from 'kysely'
 import { describe, expect, onTestFinished, test } from 'vitest'
 import { fetchSessionRequests, notifyNext } from '../../../mobile/src/api/calls/queue'
+import { DatabaseUnreachable } from '../../../src/server/db/faults'
 import { openPostgresStore } from '../../../src/server/db/postgres-store'
 import { serve } from '../../support/installation'
 import { eventually, openConnection } from '../../support/open-connection'
@@ -90,6 +91,16 @@ describe.runIf(POSTGRES_URL)('the PostgreSQL store', () => {
     expect(attempts).toBeGreaterThan(2)
     await tell(store, 'last')
     await eventually(() => heard.toSorted()).toEqual(['from 1', 'from 2', 'last'])
+  })
+
+  test('a query that gets no answer fails, and its connection is not used again', async () => {
+    const link = await startRelay(await createDatabase())
+    const { store } = await openListening(`${link.url}?query_timeout=2000`)
+    await tell(store, 'before')
+    link.silence()
+    await expect(sql`select 1`.execute(store.db)).rejects.toBeInstanceOf(DatabaseUnreachable)
+    await expect(tell(store, 'after')).resolves.toBeUndefined()
+    link.cut()
   })
 
   test('a LISTEN connection that goes silent is noticed and replaced', async () => {
