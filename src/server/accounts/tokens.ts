@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto'
 import { DAY } from '@domain/time'
 import type { Command, Context } from '../context'
+import { prepared } from '../db/prepared'
 import { userTopic } from '../live/topics'
 import type { UserRow } from './tables'
 
@@ -37,15 +38,18 @@ export async function revokeTokens(
   tell(userTopic(userId), { type: 'revoked' })
 }
 
-export async function findCaller(context: Context, token: string): Promise<Caller | undefined> {
-  const tokenHash = hashSecret(token)
-  const found = await context.db
+const callerByToken = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .selectAll('users')
     .select(['tokens.hash as tokenHash', 'tokens.lastUsedAt'])
-    .where('tokens.hash', '=', tokenHash)
-    .executeTakeFirst()
+    .where('tokens.hash', '=', tokenHash),
+)
+
+export async function findCaller(context: Context, token: string): Promise<Caller | undefined> {
+  const tokenHash = hashSecret(token)
+  const found = await callerByToken.first(context.db, { tokenHash })
   if (!found) return undefined
 
   const idleFor = context.now() - found.lastUsedAt

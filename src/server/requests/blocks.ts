@@ -1,19 +1,23 @@
 import { isWaiting, WAITING_STATUSES, type BlockedPatron } from '@domain/request'
 import { toInstant } from '@domain/time'
 import type { Command } from '../context'
+import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
 import { lockRequest } from './lock'
 import { hasStatus } from './rows'
 import { changeStatus } from './status'
 
-export const isBlocked = async (db: Db, hostId: string, patronId: string): Promise<boolean> =>
-  (await db
+const blockOf = prepared((db, { hostId, patronId }: { hostId: string; patronId: string }) =>
+  db
     .selectFrom('blocks')
     .select('blockedAt')
     .where('hostId', '=', hostId)
-    .where('patronId', '=', patronId)
-    .executeTakeFirst()) !== undefined
+    .where('patronId', '=', patronId),
+)
+
+export const isBlocked = async (db: Db, hostId: string, patronId: string): Promise<boolean> =>
+  (await blockOf.first(db, { hostId, patronId })) !== undefined
 
 export async function readBlocked(db: Db, hostId: string): Promise<BlockedPatron[]> {
   const rows = await db

@@ -2,6 +2,7 @@ import type { PastSong, Singer, SongRequest } from '@domain/request'
 import { toInstant } from '@domain/time'
 import { singersInTurnOrder } from '@domain/turns'
 import type { Context } from '../context'
+import { prepared } from '../db/prepared'
 import { notFound } from '../http/refusal'
 import { readOnTime } from '../sessions/due'
 import { CLOSED_NIGHT_STAYS_FOR } from '../sessions/tonight'
@@ -61,25 +62,26 @@ export async function readSingers(
   return singersInTurnOrder(rows.map(row => ({ ...row, walkUp: row.accountId === null })))
 }
 
+const requestsOfTonight = prepared((db, { userId, since }: { userId: string; since: number }) =>
+  db
+    .selectFrom('requests')
+    .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
+    .innerJoin('venues', 'venues.id', 'sessions.venueId')
+    .selectAll('requests')
+    .select(['sessions.venueId', 'venues.name as venueName', 'dueAt', 'advancedAt'])
+    .where('accountId', '=', userId)
+    .where('replacedBy', 'is', null)
+    .where(where => where('closedAt', 'is', null).or('closedAt', '>', since))
+    .orderBy('sessions.opensAt')
+    .orderBy('arrival'),
+)
+
 /** A patron's requests in sessions that are open or have lately closed. */
 export async function readMyRequests(context: Context, userId: string): Promise<SongRequest[]> {
   const { db } = context
   const now = context.now()
   const rows = await readOnTime(context, () =>
-    db
-      .selectFrom('requests')
-      .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
-      .innerJoin('venues', 'venues.id', 'sessions.venueId')
-      .selectAll('requests')
-      .select(['sessions.venueId', 'venues.name as venueName', 'dueAt', 'advancedAt'])
-      .where('accountId', '=', userId)
-      .where('replacedBy', 'is', null)
-      .where(where =>
-        where('closedAt', 'is', null).or('closedAt', '>', now - CLOSED_NIGHT_STAYS_FOR),
-      )
-      .orderBy('sessions.opensAt')
-      .orderBy('arrival')
-      .execute(),
+    requestsOfTonight.all(db, { userId, since: now - CLOSED_NIGHT_STAYS_FOR }),
   )
   const nights = [...new Set(rows.map(row => row.sessionId))].map(sessionId => {
     const mine = rows.filter(row => row.sessionId === sessionId)

@@ -1,6 +1,7 @@
 import { isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
 import { toInstant, toInstantOrNull } from '@domain/time'
 import { expectedCall, paceOf, TURNS_TO_LEARN_FROM } from '@domain/wait'
+import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import type { VenueRow } from '../venues/tables'
 import { hasStatus } from './rows'
@@ -13,23 +14,49 @@ interface Reading {
 
 type VenueName = Pick<VenueRow, 'id' | 'name'>
 
-/** Past this many, reading the whole night costs less than naming each song. */
-const MAX_SONGS_NAMED = 20
+/** Past this many, reading the whole night costs less than asking after each song. */
+const MAX_SONGS_ASKED_AFTER = 3
+
+const PLAYED = hasStatus('accepted', 'upnext', 'sung')
+
+const playsOfNight = prepared((db, { sessionId }: { sessionId: string }) =>
+  db
+    .selectFrom('requests')
+    .select(['songId', 'status'])
+    .where('sessionId', '=', sessionId)
+    .where(PLAYED),
+)
+
+const playsOfSong = prepared((db, song: { sessionId: string; songId: string }) =>
+  db
+    .selectFrom('requests')
+    .select(['songId', 'status'])
+    .where('sessionId', '=', song.sessionId)
+    .where('songId', '=', song.songId)
+    .where(PLAYED),
+)
+
+const latestTurns = prepared((db, { sessionId }: { sessionId: string }) =>
+  db
+    .selectFrom('requests')
+    .select(['turnAt', 'status'])
+    .where('sessionId', '=', sessionId)
+    .where('turnAt', 'is not', null)
+    .orderBy('turnAt', 'desc')
+    .limit(TURNS_TO_LEARN_FROM),
+)
 
 /** For each song, how often it is in the queue and whether it was sung. */
 async function playsIn(
   db: Db,
   sessionId: string,
-  songIds?: string[],
+  songIds?: Set<string>,
 ): Promise<Map<string, { queued: number; sung: boolean }>> {
-  const all = db
-    .selectFrom('requests')
-    .select(['songId', 'status'])
-    .where('sessionId', '=', sessionId)
-    .where(hasStatus('accepted', 'upnext', 'sung'))
-  const named = songIds && songIds.length <= MAX_SONGS_NAMED
-  const rows =
-    songIds?.length === 0 ? [] : await (named ? all.where('songId', 'in', songIds) : all).execute()
+  const reads =
+    songIds && songIds.size <= MAX_SONGS_ASKED_AFTER
+      ? [...songIds].map(songId => playsOfSong.all(db, { sessionId, songId }))
+      : [playsOfNight.all(db, { sessionId })]
+  const rows = (await Promise.all(reads)).flat()
 
   const plays = new Map<string, { queued: number; sung: boolean }>()
   for (const { songId, status } of rows) {
@@ -52,14 +79,7 @@ async function forecastFor(
   { db, now }: Reading,
   sessionId: string,
 ): Promise<(position: number) => number> {
-  const turns = await db
-    .selectFrom('requests')
-    .select(['turnAt', 'status'])
-    .where('sessionId', '=', sessionId)
-    .where('turnAt', 'is not', null)
-    .orderBy('turnAt', 'desc')
-    .limit(TURNS_TO_LEARN_FROM)
-    .execute()
+  const turns = await latestTurns.all(db, { sessionId })
   const pace = paceOf(turns.map(turn => turn.turnAt!))
   const currentTurnAt = turns.find(turn => turn.status === 'upnext')?.turnAt ?? null
   return position => expectedCall(position, pace, currentTurnAt, now)
@@ -114,7 +134,7 @@ export async function presentRequests(
   if (rows.length === 0) return []
   const { sessionId } = rows[0]
   const waitingSongs = rows.filter(row => isWaiting(row.status)).map(row => row.songId)
-  const plays = await playsIn(reading.db, sessionId, waitingSongs)
+  const plays = await playsIn(reading.db, sessionId, new Set(waitingSongs))
   const forecast =
     rows.some(row => row.position !== null) && (await forecastFor(reading, sessionId))
 

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely'
 import type { RequestStatus } from '@domain/request'
 import type { Command } from '../context'
+import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict } from '../http/refusal'
 import type { RequestRow } from './tables'
@@ -13,8 +14,12 @@ export function hasStatus(...statuses: RequestStatus[]): RawBuilder<boolean> {
     : sql`"status" in (${sql.join(literals)})`
 }
 
+const requestById = prepared((db, { requestId }: { requestId: string }) =>
+  db.selectFrom('requests').selectAll().where('id', '=', requestId),
+)
+
 export const findRequest = (db: Db, requestId: string): Promise<RequestRow | undefined> =>
-  db.selectFrom('requests').selectAll().where('id', '=', requestId).executeTakeFirst()
+  requestById.first(db, { requestId })
 
 /** A session's requests as they arrived, without those that Put back replaced. */
 export const requestsIn = (db: Db, sessionId: string): Promise<RequestRow[]> =>
@@ -57,9 +62,8 @@ export type NewRequest = Pick<
 export const idTaken = (): Error =>
   conflict('id_taken', 'That id already belongs to a different request.')
 
-/** Stores a pending request. */
-export async function insertRequest({ db, now }: Command, fields: NewRequest): Promise<RequestRow> {
-  const row = await db
+const insertPending = prepared((db, fields: NewRequest & { now: number }) =>
+  db
     .insertInto('requests')
     .values({
       id: fields.id,
@@ -78,12 +82,16 @@ export async function insertRequest({ db, now }: Command, fields: NewRequest): P
       firstKeyChange: fields.keyChange,
       firstNote: fields.note,
       status: 'pending',
-      createdAt: now,
-      updatedAt: now,
+      createdAt: fields.now,
+      updatedAt: fields.now,
     })
     .onConflict(taken => taken.column('id').doNothing())
-    .returningAll()
-    .executeTakeFirst()
+    .returningAll(),
+)
+
+/** Stores a pending request. */
+export async function insertRequest({ db, now }: Command, fields: NewRequest): Promise<RequestRow> {
+  const row = await insertPending.first(db, { ...fields, now })
   if (!row) throw idTaken()
   return row
 }

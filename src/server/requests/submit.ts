@@ -9,6 +9,7 @@ import { isNewSong } from '@domain/song'
 import type { Caller } from '../accounts/tokens'
 import type { Command } from '../context'
 import { toFlag } from '../db/flag'
+import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
 import { requireOpen } from '../sessions/by-hand'
@@ -23,23 +24,22 @@ import type { RequestRow } from './tables'
 
 type Requester = Pick<RequestRow, 'patronId' | 'accountId'>
 
-/** What a singer has pending or accepted in a session. */
-export function waitingFor(
-  db: Db,
-  sessionId: string,
-  { patronId, accountId }: Requester,
-): Promise<Pick<RequestRow, 'id' | 'songId' | 'status'>[]> {
-  const waiting = db
+const waitingOfPatron = prepared((db, singer: { sessionId: string; patronId: string }) =>
+  db
     .selectFrom('requests')
     .select(['id', 'songId', 'status'])
-    .where('sessionId', '=', sessionId)
-    .where(hasStatus(...WAITING_STATUSES))
-  return (
-    accountId
-      ? waiting.where('accountId', '=', accountId)
-      : waiting.where('patronId', '=', patronId)
-  ).execute()
-}
+    .where('patronId', '=', singer.patronId)
+    .where('sessionId', '=', singer.sessionId)
+    .where(hasStatus(...WAITING_STATUSES)),
+)
+
+/** What a singer has pending or accepted in a session. */
+export const waitingFor = (
+  db: Db,
+  sessionId: string,
+  { patronId }: Requester,
+): Promise<Pick<RequestRow, 'id' | 'songId' | 'status'>[]> =>
+  waitingOfPatron.all(db, { sessionId, patronId })
 
 export function checkLimit(waiting: unknown[], whoHas: string): void {
   if (waiting.length < MAX_WAITING_REQUESTS) return

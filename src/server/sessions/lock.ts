@@ -1,5 +1,6 @@
 // Every change to a night takes its venue's row lock first, which makes the rules hold in a race.
 import type { Command } from '../context'
+import { prepared } from '../db/prepared'
 import { notFound } from '../http/refusal'
 import type { VenueRow } from '../venues/tables'
 import { advanceVenue } from './advance'
@@ -13,16 +14,32 @@ export type VenueClock = Pick<VenueRow, 'dueAt' | 'advancedAt'>
 export const isDue = ({ dueAt, advancedAt }: VenueClock, now: number): boolean =>
   (dueAt !== null && dueAt <= now) || advancedAt > now + CLOCK_TOLERANCE_MS
 
-/** Locks a venue and brings it to the clock. */
-export async function lockVenue(command: Command, venueId: string): Promise<VenueRow | undefined> {
-  const venue = await command.db
+const venueForUpdate = prepared((db, { venueId }: { venueId: string }) =>
+  db.selectFrom('venues').selectAll().where('id', '=', venueId).forUpdate(),
+)
+
+const venueOfSessionForUpdate = prepared((db, { sessionId }: { sessionId: string }) =>
+  db
     .selectFrom('venues')
     .selectAll()
-    .where('id', '=', venueId)
-    .forUpdate()
-    .executeTakeFirst()
-  return venue && isDue(venue, command.now) ? advanceVenue(command, venue) : venue
-}
+    .where(
+      'id',
+      '=',
+      db.selectFrom('sessions').select('venueId').where('sessions.id', '=', sessionId),
+    )
+    .forUpdate(),
+)
+
+const sessionById = prepared((db, { sessionId }: { sessionId: string }) =>
+  db.selectFrom('sessions').selectAll().where('id', '=', sessionId),
+)
+
+const onTime = async (command: Command, venue?: VenueRow): Promise<VenueRow | undefined> =>
+  venue && isDue(venue, command.now) ? advanceVenue(command, venue) : venue
+
+/** Locks a venue and brings it to the clock. */
+export const lockVenue = async (command: Command, venueId: string): Promise<VenueRow | undefined> =>
+  onTime(command, await venueForUpdate.first(command.db, { venueId }))
 
 export async function lockOwnVenue(
   command: Command,
@@ -35,11 +52,11 @@ export async function lockOwnVenue(
 }
 
 export async function lockNight(command: Command, sessionId: string): Promise<LockedNight> {
-  const find = command.db.selectFrom('sessions').selectAll().where('id', '=', sessionId)
-  const unlocked = await find.executeTakeFirst()
-  const venue = unlocked && (await lockVenue(command, unlocked.venueId))
-  // Read again: it may have changed while we waited for the lock.
-  const session = venue && (await find.executeTakeFirst())
+  const venue = await onTime(
+    command,
+    await venueOfSessionForUpdate.first(command.db, { sessionId }),
+  )
+  const session = await sessionById.first(command.db, { sessionId })
   if (!venue || !session) throw notFound('session')
   return { venue, session }
 }

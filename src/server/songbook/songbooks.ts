@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { MAX_BOOK_SONGS, songIdOf, splitSongId } from '@domain/song'
 import { counted, formatCount } from '@domain/wording'
 import type { Command } from '../context'
+import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
 import { dropEmptyBlocks } from './fingerprints'
@@ -83,6 +84,20 @@ export function songNumberIn(songbookId: string, songId: string): number | null 
   return fits && songIdOf(songbookId, songNumber) === songId ? songNumber : null
 }
 
+const songOfHost = prepared(
+  (
+    db,
+    { hostId, songbookId, songNumber }: { hostId: string; songbookId: string; songNumber: number },
+  ) =>
+    db
+      .selectFrom('songs')
+      .innerJoin('songbooks', 'songbooks.id', 'songs.songbookId')
+      .selectAll('songs')
+      .where('songbooks.hostId', '=', hostId)
+      .where('songs.songbookId', '=', songbookId)
+      .where('songs.number', '=', songNumber),
+)
+
 /** A song, if it is in this host's book. */
 export async function findSong(
   db: Db,
@@ -92,12 +107,5 @@ export async function findSong(
   const { songbookId } = splitSongId(songId)
   const songNumber = songNumberIn(songbookId, songId)
   if (songNumber === null) return undefined
-  return db
-    .selectFrom('songs')
-    .innerJoin('songbooks', 'songbooks.id', 'songs.songbookId')
-    .selectAll('songs')
-    .where('songbooks.hostId', '=', hostId)
-    .where('songs.songbookId', '=', songbookId)
-    .where('songs.number', '=', songNumber)
-    .executeTakeFirst()
+  return songOfHost.first(db, { hostId, songbookId, songNumber })
 }

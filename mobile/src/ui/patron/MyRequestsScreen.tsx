@@ -85,8 +85,8 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
           {() => (
             <>
               {query.error?.status !== null && <ErrorNotice error={query.error} />}
-              {live.length > 0 && <Column>{cards(live)}</Column>}
               <AlertBanner />
+              {live.length > 0 && <Column>{cards(live)}</Column>}
               {live.some(request => isWaiting(request.status)) && (
                 <Button
                   label="Keep the screen on while I wait"
