@@ -10,8 +10,8 @@ import { endAccount } from '../src/state/account'
 import { navigationRef } from '../src/ui/shell/routes'
 import { startDemo } from './support/demo'
 
-// The sheet is real here: it is older than the gesture library that it runs on.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet'))
+// The real sheet, from the source that Metro bundles: it is older than our gesture library.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'))
 
 jest.setTimeout(180_000)
 configure({ asyncUtilTimeout: 60_000 })
@@ -78,7 +78,9 @@ test('a patron finds a venue on the street map and requests a song in another ke
   await see('4 venues within 25 km of you')
 
   const layout = { width: 350, height: 350 }
-  fireEvent(screen.getByLabelText('Map of venues').children[0], 'layout', { nativeEvent: { layout } })
+  fireEvent(screen.getByLabelText('Map of venues').children[0], 'layout', {
+    nativeEvent: { layout },
+  })
   const map = screen.getByTestId('street-map')
   fireEvent(map, 'mapReady')
   const country = { latitude: 51.5, longitude: -0.12, latitudeDelta: 8, longitudeDelta: 12 }

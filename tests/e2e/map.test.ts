@@ -143,3 +143,32 @@ test('a link straight to a songbook neither loads the map nor asks where anyone 
   await see(page, 'Blue Mic')
   expect(server.calls.join()).not.toMatch(/VenueFinder|countries|lat=/)
 })
+
+test("a venue's pin is placed by town, by drag and by the host's position, with its zone", async () => {
+  const server = await startServer()
+  const page = await openApp(server, {
+    as: await newHost(server),
+    path: 'host/venue',
+    ...at({ lat: 35.66, lng: 139.7 }),
+  })
+  const pin = page.getByRole('img', { name: "The venue's pin" })
+  const position = async () =>
+    (await pin.getAttribute('aria-label')).match(/-?\d+\.\d+/g).map(Number)
+
+  await page.getByRole('searchbox', { name: 'Town or coordinates' }).fill('portland, maine')
+  await button(page, 'Portland, Maine, United States').click()
+  await see(page, /New.York/)
+  const [lat, lng] = await position()
+
+  await pin.hover()
+  const { x, y } = await middleOf(pin)
+  await page.mouse.down()
+  await page.mouse.move(x, y - 43, { steps: 3 })
+  await page.mouse.up()
+  await expect.poll(position).toEqual([expect.closeTo(lat + 1 / KM_A_DEGREE, 3), lng])
+  await expectAccessible(page)
+
+  await button(page, 'I am here').click()
+  await see(page, '35.66000, 139.70000')
+  await see(page, /Tokyo/)
+})

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
 import { offsetOf, snapCamera, snappedReach } from '@domain/map/camera'
+import { NEARBY_RADIUS_KM } from '@domain/venue'
 import type { MapProps } from '../../platform/map-types'
 import { useColors } from '../theme'
 import { landPath, useOutlines } from './outlines'
@@ -8,6 +9,8 @@ import type { Ring } from './rings'
 
 const GRID_STEP = 64
 const COAST_OPACITY = 0.6
+/** The outlines are a kilometre or more out, so they fade before they can put a bar in the sea. */
+const COAST_GONE_AT_ZOOM = 11.5
 
 /** Faint lines that move with the ground, so that a drag shows far from any coast. */
 function gridPath(reach: number): string {
@@ -32,11 +35,12 @@ export function Ground({
     [outlines, lat, lng, zoom, reach],
   )
   const shift = offsetOf({ lat, lng }, camera)
+  const coast = Math.max(0, Math.min(1, COAST_GONE_AT_ZOOM - camera.zoom))
   const scale = 2 ** (camera.zoom - zoom)
 
   return (
     <Svg {...size}>
-      <Rect {...size} fill={land === null ? colors.panel : colors.water} />
+      {land !== null && <Rect {...size} fill={colors.water} fillOpacity={coast} />}
       <G transform={`translate(${size.width / 2} ${size.height / 2})`}>
         <G transform={`translate(${shift.x} ${shift.y}) scale(${scale})`} strokeWidth={1 / scale}>
           {land ? (
@@ -44,7 +48,7 @@ export function Ground({
               d={land}
               fill={colors.panel}
               stroke={colors.outline}
-              strokeOpacity={COAST_OPACITY}
+              strokeOpacity={COAST_OPACITY * coast}
               strokeLinejoin="round"
             />
           ) : null}
@@ -57,7 +61,7 @@ export function Ground({
             cy={ring.y}
             r={ring.radius}
             fill={colors.accent}
-            fillOpacity={0.03}
+            fillOpacity={ring.km === NEARBY_RADIUS_KM ? 0.05 : 0}
             stroke={colors.accentText}
             strokeOpacity={0.4}
           />

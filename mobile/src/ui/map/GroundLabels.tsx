@@ -40,12 +40,14 @@ const overlap = (one: Box, other: Box): boolean =>
   2 * Math.abs(one.x - other.x) < one.width + other.width &&
   2 * Math.abs(one.y - other.y) < one.height + other.height
 
-/** Keeps each label that is clear of the markers and of the labels before it. */
+/** Keeps each label that is clear of those before it. One under a marker tries just below it. */
 function withoutOverlaps(labels: Label[], markers: Box[]): Label[] {
   const kept: Label[] = []
   for (const label of labels) {
-    const isInTheWay = (other: Box): boolean => overlap(label, other)
-    if (!markers.some(isInTheWay) && !kept.some(isInTheWay)) kept.push(label)
+    const cover = markers.find(marker => overlap(label, marker))
+    const moved = cover ? { ...label, y: cover.y + (cover.height + label.height) / 2 + 1 } : label
+    const isInTheWay = (other: Box): boolean => overlap(moved, other)
+    if (!markers.some(isInTheWay) && !kept.some(isInTheWay)) kept.push(moved)
   }
   return kept
 }
