@@ -80,6 +80,8 @@ test('the form shows each fault beside its field, and a failed save loses nothin
   await placePin(page, '51.5, -0.12')
   await button(page, 'Change time zone').click()
   await field(page, 'Search time zones').fill('new york')
+  await see(page, 'America/New York')
+  await expectAccessible(page)
   await text(page, 'America/New York').click()
 
   server.inject('error', /^POST \/venues/)
@@ -93,6 +95,23 @@ test('the form shows each fault beside its field, and a failed save loses nothin
   expect(saved.hours.map(({ weekday, start, end }) => `${weekday} ${start} ${end}`).sort()).toEqual(
     ['1 20:00 02:00', '7 20:00 02:00'],
   )
+})
+
+test('saving without hours asks first, and a lost reply makes no second venue', async () => {
+  const server = await startServer({ time: WEDNESDAY })
+  const host = await newHost(server)
+  const page = await openApp(server, { as: host, path: 'host/venue' })
+  await field(page, 'Name').fill('Blue Mic')
+  await placePin(page, '51.5, -0.12')
+  await page.route('**/venues', route => route.fetch().then(() => route.abort()), { times: 1 })
+  await button(page, 'Save venue').click()
+  await button(page, 'Save without hours').click()
+  await see(page, 'The server did not answer.')
+
+  await button(page, 'Fri: add hours').click()
+  await button(page, 'Save venue').click()
+  await see(page, 'Venue saved')
+  expect(await fetchMyVenues(host.http)).toMatchObject([{ active: true, hours: [{ weekday: 5 }] }])
 })
 
 test('every way out of an edited form asks first', async () => {

@@ -1,15 +1,18 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useRef } from 'react'
 import { MINUTE } from '@domain/time'
 import type { Night, NightsQuery, Venue, VenueInput } from '@domain/venue'
 import {
   changeVenue,
   createVenue,
   deleteVenue,
+  fetchMyVenues,
   previewNights,
   skipNight,
   unskipNight,
 } from '../calls/venues'
 import { http } from '../client'
+import type { ApiError } from '../http'
 import { keys } from '../keys'
 import { queryClient } from '../query-client'
 import { useWrite, type Write } from './use-write'
@@ -27,13 +30,23 @@ function remember(venue: Venue): Venue {
   return venue
 }
 
-/** With no id, it adds a venue. */
-export const useSaveVenue = (venueId: string | undefined): Write<VenueInput, Venue> =>
-  useWrite(
-    (input: VenueInput) =>
-      (venueId ? changeVenue(http, venueId, input) : createVenue(http, input)).then(remember),
-    REFRESHES,
-  )
+async function findAdded({ name, lat, lng }: VenueInput): Promise<string | undefined> {
+  const venues = await fetchMyVenues(http)
+  return venues.find(venue => venue.name === name && venue.lat === lat && venue.lng === lng)?.id
+}
+
+/** With no id, it adds a venue: only one, even when a first try arrived and its reply was lost. */
+export function useSaveVenue(venueId: string | undefined): Write<VenueInput, Venue> {
+  const unanswered = useRef<VenueInput>(null)
+  return useWrite(async (input: VenueInput) => {
+    const id = venueId ?? (unanswered.current && (await findAdded(unanswered.current)))
+    if (id) return remember(await changeVenue(http, id, input))
+    return createVenue(http, input).then(remember, (error: ApiError) => {
+      if (error.status === null) unanswered.current = input
+      throw error
+    })
+  }, REFRESHES)
+}
 
 export const useSwitchVenue = (venueId: string): Write<boolean, Venue> =>
   useWrite((active: boolean) => changeVenue(http, venueId, { active }).then(remember), REFRESHES)

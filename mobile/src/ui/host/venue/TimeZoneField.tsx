@@ -8,6 +8,7 @@ import { Button } from '../../kit/Button'
 import { Card } from '../../kit/Card'
 import { Copy } from '../../kit/Copy'
 import { SearchField } from '../../kit/SearchField'
+import { Sheet } from '../../kit/Sheet'
 import { Column, Row } from '../../kit/Stack'
 import { Loaded } from '../../kit/States'
 import { Touchable } from '../../kit/Touchable'
@@ -71,18 +72,22 @@ export function TimeZoneField({ value, onChange }: Props): ReactElement {
           </Copy>
         </Column>
         <Button
-          label={typed === null ? 'Change' : 'Keep'}
-          aria-label={typed === null ? 'Change time zone' : 'Keep time zone'}
+          label="Change"
+          aria-label="Change time zone"
           look="quiet"
           compact
-          onPress={() => setTyped(typed === null ? '' : null)}
+          onPress={() => setTyped('')}
         />
       </Row>
       {typed !== null && (
-        <>
-          <SearchField label="Search time zones" autoFocus value={typed} onChangeText={setTyped} />
+        <Sheet
+          title="Time zone"
+          subtitle="The hours follow its clocks"
+          onClose={() => setTyped(null)}
+        >
+          <SearchField label="Search time zones" value={typed} onChangeText={setTyped} />
           <Loaded query={query}>{choices}</Loaded>
-        </>
+        </Sheet>
       )}
     </Card>
   )

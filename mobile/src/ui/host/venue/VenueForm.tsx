@@ -9,6 +9,7 @@ import { usePreferences } from '../../../state/preferences'
 import { Button } from '../../kit/Button'
 import { Card } from '../../kit/Card'
 import { Copy } from '../../kit/Copy'
+import { confirm } from '../../kit/Dialog'
 import { Field } from '../../kit/Field'
 import { useForm } from '../../kit/forms'
 import { useLeaveGuard } from '../../kit/leave-guard'
@@ -27,14 +28,24 @@ import { TimeZoneField } from './TimeZoneField'
 import { hoursProblems } from './week'
 import { WeekEditor } from './WeekEditor'
 
+/** On a phone, Save is in reach before the hours have scrolled into view. */
+const NO_HOURS = {
+  title: 'No karaoke hours yet',
+  message:
+    'With weekly hours, singers see when to come and requests open by themselves. They are further down this form.',
+  confirmLabel: 'Save without hours',
+  cancelLabel: 'Keep editing',
+}
+
 /** With no venue, it adds one. */
 export function VenueForm({ venue }: { venue?: Venue }): ReactElement {
   const save = useSaveVenue(venue?.id)
   const form = useForm({
     initialValues: venue ? draftOf(venue) : BLANK_DRAFT,
     schema: venueSchema,
-    onSubmit: input => {
-      if (!hoursProblems(input.hours, input.requestOpenOffsetMin).some(Boolean)) save.mutate(input)
+    onSubmit: async input => {
+      if (hoursProblems(input.hours, input.requestOpenOffsetMin).some(Boolean)) return
+      if (venue || input.hours.length > 0 || (await confirm(NO_HOURS))) save.mutate(input)
     },
   })
   const { lat, lng, timezone, hours, requestOpenOffsetMin, active } = form.values
