@@ -62,6 +62,8 @@ async function snapshotPostgres(url: string, dataDir: string): Promise<void> {
         .setIsolationLevel('repeatable read')
         .execute(moment => target.transact(db => copyRows(tables, moment, db)))
     })
+    // In WAL mode it could not be opened from a disk that is read-only.
+    new Sqlite(sqliteFileIn(dataDir)).exec('pragma journal_mode = DELETE').close()
   } finally {
     await source.destroy()
   }

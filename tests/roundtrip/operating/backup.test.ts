@@ -29,10 +29,10 @@ test('a backup taken while serving restores the whole night', async () => {
   const backingUp = run(['backup', file], original).then(result => (outcome = result))
   for (let guests = 0; !outcome && guests < 1000; guests++) await newGuest(server)
   expect(await backingUp).toMatchObject(succeeded)
-  expect(readdirSync(dirname(file))).toEqual(['backup.sqlite'])
   expect(statSync(file).mode & 0o777).toBe(0o600)
 
   expect(await run(['restore', file], restored)).toMatchObject(succeeded)
+  expect(readdirSync(dirname(file))).toEqual(['backup.sqlite'])
   const revived = await startOn(restored)
   const views = [...viewsOf(night), { token: importer.token, path: '/songbook/export' }]
   expect(await readViews(revived, views)).toEqual(await readViews(server, views))
