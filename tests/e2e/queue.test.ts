@@ -2,7 +2,8 @@ import { describe, expect, test } from 'vitest'
 import { fetchSessionRequests } from '../../mobile/src/api/calls/queue'
 import { closeSession, openSession } from '../../mobile/src/api/calls/sessions'
 import { queueOf } from '../../mobile/src/api/queue-changes'
-import { DAY, MINUTE } from '../../src/domain/time'
+import { PALETTES } from '../../mobile/src/ui/tokens'
+import { DAY, MINUTE, SECOND } from '../../src/domain/time'
 import { expectAccessible } from '../support/accessibility'
 import { button, LAPTOP, openApp, see } from '../support/browser'
 import { fingerOf, gripOf, mouseOf, pull, queueOnScreen, row } from '../support/queue'
@@ -71,40 +72,36 @@ test('acceptance check 9: a request for a song added 3 days ago is highlighted y
       as: await newGuest(server, name),
       path: `v/${venue.id}`,
     })
-    await patron
-      .getByRole('button', { name: new RegExp(title) })
-      .first()
-      .click()
-    await sheet(patron)
-      .getByRole('button', { name: /^(Request|Submit|Send)/ })
-      .click()
+    await patron.getByRole('button', { name: new RegExp(`^Request ${title}`) }).click()
+    await button(patron, 'Send request').click()
     await see(patron, 'Pending')
   }
 
-  const isYellow = singer =>
+  const fillOf = singer =>
     row(hostPage, singer).evaluate(card => {
-      const [red, green, blue] = getComputedStyle(card).backgroundColor.match(/\d+/g).map(Number)
-      return Math.abs(red - green) < 5 && green - blue > 40
+      const channels = getComputedStyle(card).backgroundColor.match(/\d+/g)
+      return `#${channels.map(value => Number(value).toString(16).padStart(2, '0')).join('')}`
     })
-  for (const colorScheme of ['dark', 'light']) {
+  for (const [colorScheme, { lemonTint, panel }] of Object.entries(PALETTES)) {
     await hostPage.emulateMedia({ colorScheme })
-    await expectAccessible(hostPage)
-    expect([await isYellow('Ann'), await isYellow('Bo')]).toEqual([true, false])
+    await expect.poll(() => Promise.all(['Ann', 'Bo'].map(fillOf))).toEqual([lemonTint, panel])
   }
+  await expectAccessible(hostPage)
   await see(row(hostPage, 'Ann'), /^New$/)
 })
 
 test('a host works the inbox and calls singers in turn, on the smallest phone', async () => {
   const night = await nightWith(['Ann'])
   await night.request(await newGuest(night.server, 'Bo'), 0, { note: 'A duet' })
-  await night.request(await newGuest(night.server, 'Cy'), 2, { keyChange: -3 })
+  await night.request(await newGuest(night.server, 'Cy'), 2, { keyChange: -3, note: 'Slowly' })
   const page = await night.openQueue({ viewport: SMALL_PHONE })
 
   for (const shown of ['PD-01', 'A duet', 'Also in the queue']) await see(row(page, 'Bo'), shown)
   await see(row(page, 'Cy'), '−3')
   await expectAccessible(page)
 
-  await button(row(page, 'Bo'), 'Accept').click()
+  // The second tap lands on the row that took Bo's place, and must do nothing.
+  await button(row(page, 'Bo'), 'Accept').dblclick({ delay: 30 })
   await button(row(page, 'Cy'), 'Reject').click()
   await page.getByRole('checkbox', { name: 'No time left tonight' }).click()
   await expectAccessible(page)
@@ -198,13 +195,27 @@ test('the queue is restored after a reopen, and the night is extended from it', 
   await closeSession(night.host.http, night.session.id)
   await see(page, 'Requests are closed')
   await openSession(night.host.http, night.session.id)
-  await button(page, 'Restore the queue').click()
+  await button(page, 'Put it back').click()
   await expectQueue(page, ['Ann', 'Bo'])
 
   night.server.setTime(Date.parse(night.session.closesAt) - 10 * MINUTE)
   await page.reload()
   await button(page, 'Extend 30 min').click()
   await see(page, 'Open until 01:30')
+})
+
+test('with no live connection, the queue still refreshes every 15 seconds', async () => {
+  const night = await nightWith(['Ann'])
+  const page = await night.openQueue()
+  await page.routeWebSocket(/events/, () => {})
+  await page.clock.install()
+  await page.reload()
+  await expectQueue(page, ['Ann'])
+  await page.waitForLoadState('networkidle')
+
+  await night.queueUp(await newGuest(night.server, 'Bo'), 1)
+  await page.clock.fastForward(15 * SECOND)
+  await row(page, 'Bo').waitFor({ timeout: 10 * SECOND })
 })
 
 describe('rows under the hand', () => {
@@ -221,9 +232,11 @@ describe('rows under the hand', () => {
     await night.request(await newGuest(night.server, 'Dee'), 4)
     await fetched
     await mouse.up()
+    await page.mouse.down()
     await button(page, 'Show 1 new request').waitFor()
     expect(await topOf(row(page, 'Ann'))).toBe(before)
 
+    await mouse.up()
     await row(page, 'Dee').waitFor()
     await expectQueue(page, ['Ann', 'Cy', 'Bo'])
   })

@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
-import { useRef } from 'react'
 import type {
   BlockedPatron,
   PutBackInput,
@@ -70,21 +69,24 @@ function send(sessionId: string, change: QueueChange): Promise<unknown> {
   }
 }
 
-/** Sends changes one at a time, since each was made on a screen that showed the one before. */
-export function useQueueChange(sessionId: string): Write<QueueChange, void> {
-  const previous = useRef<Promise<unknown>>(Promise.resolve())
-  return useWrite(
-    async change => {
-      const sending = previous.current.then(() => send(sessionId, change))
-      previous.current = sending.catch(() => undefined)
-      await sending
-      // A read that began before the change would bring the old list back.
-      const queryKey = sessionRequestsKey(sessionId)
-      await queryClient.cancelQueries({ queryKey })
-      queryClient.setQueryData<SongRequest[]>(queryKey, cached => cached && foresee(cached, change))
-    },
-    [keys.nights],
-  )
+let previousChange: Promise<unknown> = Promise.resolve()
+
+/**
+ * Sends changes one at a time, since each was made on a screen that showed the one before. It is
+ * not a mutation, whose every state would draw the queue again in the middle of a drop.
+ */
+export async function sendQueueChange(sessionId: string, change: QueueChange): Promise<void> {
+  const sending = previousChange.then(() => send(sessionId, change))
+  previousChange = sending.catch(() => undefined)
+  try {
+    await sending
+    // A read that began before the change would bring the old list back.
+    const queryKey = sessionRequestsKey(sessionId)
+    await queryClient.cancelQueries({ queryKey })
+    queryClient.setQueryData<SongRequest[]>(queryKey, cached => cached && foresee(cached, change))
+  } finally {
+    void queryClient.invalidateQueries({ queryKey: keys.nights })
+  }
 }
 
 export const useFairOrder = (sessionId: string): Write<void, SongRequest[]> =>

@@ -82,7 +82,7 @@ export function OpenNightControls({ session, tonight, look, now }: Props): React
   )
 }
 
-function RestoreOffer({
+export function RestoreOffer({
   session,
   count,
 }: {

@@ -3,7 +3,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Trash from 'lucide-react-native/icons/trash'
-import Undo from 'lucide-react-native/icons/undo-2'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
@@ -56,14 +55,6 @@ export function ActionsSheet({ slip, queue, onClose }: Props): ReactElement {
             label="Send a message"
             icon={MessageCircle}
             onPress={() => open({ kind: 'message', slip })}
-          />
-        )}
-        {status === 'upnext' && (
-          <Button
-            {...ACTION}
-            label="Put back"
-            icon={Undo}
-            onPress={() => open({ kind: 'putBack', slip })}
           />
         )}
         {status === 'accepted' && !walkUp && (

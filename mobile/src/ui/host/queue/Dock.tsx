@@ -1,13 +1,15 @@
 import X from 'lucide-react-native/icons/x'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { ScrollView, useWindowDimensions } from 'react-native'
+import type { Session } from '@domain/venue'
 import { IconButton } from '../../kit/Button'
 import { ErrorNotice } from '../../kit/Notice'
 import { Column, Row } from '../../kit/Stack'
-import { themed, useIsWide } from '../../theme'
+import { themed } from '../../theme'
 import { SPACE } from '../../tokens'
 import type { Board } from './board'
 import { MainButton } from './MainButton'
+import { SessionNotices } from './SessionNotices'
 import { UpNextCard } from './UpNextCard'
 
 /** In a lower window the up-next card starts folded. */
@@ -17,19 +19,25 @@ const LARGEST_SHARE = 0.48
 
 interface Props {
   board: Board
+  session: Session
+  restorable: number
   error: Error | null
-  onDismissError(): void
-  notices: ReactNode
+  onError(error: null): void
 }
 
 /** Whatever comes and goes stands here, below the rows, where it pushes none of them. */
-export function Dock({ board, error, onDismissError, notices }: Props): ReactElement {
+export const Dock = memo(function QueueDock({
+  board,
+  session,
+  restorable,
+  error,
+  onError,
+}: Props): ReactElement {
   const styles = useStyles()
-  const wide = useIsWide()
   const { height, fontScale } = useWindowDimensions()
   const [folded, setFolded] = useState(height / fontScale < ROOM_TO_UNFOLD)
   return (
-    <Column gap="sm" style={[styles.dock, !wide && styles.edged]}>
+    <Column gap="sm" style={styles.dock}>
       <ScrollView
         style={[styles.above, { maxHeight: height * LARGEST_SHARE }]}
         contentContainerStyle={styles.stack}
@@ -39,10 +47,10 @@ export function Dock({ board, error, onDismissError, notices }: Props): ReactEle
             <Column grow>
               <ErrorNotice error={error} />
             </Column>
-            <IconButton label="Dismiss" icon={X} look="bare" onPress={onDismissError} />
+            <IconButton label="Dismiss" icon={X} look="bare" onPress={() => onError(null)} />
           </Row>
         )}
-        {notices}
+        <SessionNotices session={session} restorable={restorable} />
         {board.upNext && (
           <UpNextCard
             slip={board.upNext}
@@ -55,11 +63,16 @@ export function Dock({ board, error, onDismissError, notices }: Props): ReactEle
       <MainButton board={board} />
     </Column>
   )
-}
+})
 
 const useStyles = themed(colors => ({
-  dock: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
-  edged: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.ground },
+  dock: {
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
   above: { flexGrow: 0 },
   stack: { gap: SPACE.sm },
 }))

@@ -1,5 +1,14 @@
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal'
-import { useCallback, useContext, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react'
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react'
 import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { GestureDetector, usePanGesture, type PanGestureConfig } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
@@ -15,8 +24,11 @@ import type { DragControls } from './use-row-drag'
 /** Less than a scroll needs, so that the grip wins over the list. */
 const LIFTS_AFTER = 2
 
+const RowPosition = createContext(0)
+
 /** While another row is dragged past, it shows the position that this one would be left with. */
-function Figure({ position, ink }: { position: number; ink: keyof Colors }): ReactElement {
+function Figure({ ink }: { ink: keyof Colors }): ReactElement {
+  const position = useContext(RowPosition)
   const { drag } = useContext(Motion)
   return (
     <Copy kind="heading" color={ink} style={styles.figure}>
@@ -26,39 +38,52 @@ function Figure({ position, ink }: { position: number; ink: keyof Colors }): Rea
 }
 
 /** A row's position, over the mark that says it can be dragged. */
-export function GripFace({
-  position,
-  lifted,
-}: {
-  position: number
-  lifted?: boolean
-}): ReactElement {
-  const colors = useColors()
-  const ink = lifted ? 'accentText' : 'dim'
+const Face = memo(function GripFace({ ink }: { ink: keyof Colors }): ReactElement {
   return (
     <View collapsable={false} testID="grip" style={styles.grip}>
-      <Figure position={position} ink={ink} />
-      <GripHorizontal size={SIZE.icon} color={colors[ink]} />
+      <Figure ink={ink} />
+      <GripHorizontal size={SIZE.icon} color={useColors()[ink]} />
     </View>
+  )
+})
+
+export function LiftedGrip({ position }: { position: number }): ReactElement {
+  return (
+    <RowPosition value={position}>
+      <Face ink="accentText" />
+    </RowPosition>
   )
 }
 
 export function Grip({
   position,
-  controls: { travel, lift, drop },
+  controls,
 }: {
   position: number
   controls: DragControls
 }): ReactElement {
-  const online = useOnline()
-  const touchedAt = useSharedValue(0)
   // The list hands this cell to other rows as it scrolls, and the gesture must outlive that.
   const current = useRef(position)
   useLayoutEffect(() => {
     current.current = position
   })
-  const liftThisRow = useCallback(() => lift(current.current), [lift])
+  const liftThisRow = useCallback(() => controls.lift(current.current), [controls])
+  return (
+    <RowPosition value={position}>
+      <Draggable controls={controls} liftThisRow={liftThisRow} />
+    </RowPosition>
+  )
+}
 
+const Draggable = memo(function DraggableFace({
+  controls: { travel, drop },
+  liftThisRow,
+}: {
+  controls: DragControls
+  liftThisRow(): void
+}): ReactElement {
+  const online = useOnline()
+  const touchedAt = useSharedValue(0)
   const pan = usePanGesture(
     useMemo<PanGestureConfig>(
       () => ({
@@ -90,10 +115,10 @@ export function Grip({
 
   return (
     <GestureDetector gesture={pan}>
-      <GripFace position={position} />
+      <Face ink="dim" />
     </GestureDetector>
   )
-}
+})
 
 const styles = StyleSheet.create({
   grip: {

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check'
-import { memo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button } from '../../kit/Button'
 import { Row } from '../../kit/Stack'
@@ -10,7 +10,7 @@ import { MoreButton } from './MoreButton'
 import { become } from './queue-copy'
 import { SlipCard, SlipSummary } from './SlipSummary'
 
-export const InboxRow = memo(function PendingRequest({ slip }: { slip: Slip }): ReactElement {
+export function InboxRow({ slip }: { slip: Slip }): ReactElement {
   const { perform, open } = useQueueActions()
   return (
     <SlipCard slip={slip} style={styles.card}>
@@ -37,7 +37,7 @@ export const InboxRow = memo(function PendingRequest({ slip }: { slip: Slip }): 
       </Row>
     </SlipCard>
   )
-})
+}
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md, padding: SPACE.md, paddingLeft: SPACE.lg },

@@ -1,24 +1,23 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import {
+  memo,
   useCallback,
-  useContext,
   useMemo,
   useRef,
   useState,
   type ReactElement,
-  type ReactNode,
+  type RefObject,
 } from 'react'
 import { View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { themed } from '../../theme'
-import { MOTION_MS, SPACE } from '../../tokens'
+import { SPACE } from '../../tokens'
 import { useQueueActions } from './actions'
 import type { Entry } from './board'
-import { stepAside } from './drag-geometry'
-import { Grip, GripFace } from './Grip'
-import { InboxRow } from './InboxRow'
-import { FloatingButton, Heading, Hint, QueueHeading } from './ListParts'
+import { Cell } from './Cell'
+import { LiftedGrip } from './Grip'
+import { FloatingButton } from './ListParts'
 import { Motion } from './motion'
 import { QueueRow } from './QueueRow'
 import { useRowDrag, type Drag, type DragControls } from './use-row-drag'
@@ -26,6 +25,8 @@ import { useScrollAnchor } from './use-scroll-anchor'
 import type { Shift } from './use-steady-board'
 
 const NO_ANCHOR = { disabled: true }
+/** A row or so beyond each edge. Every row that is drawn is drawn again by a reorder. */
+const DRAWN_AHEAD = 160
 const keyOf = (entry: Entry): string => entry.key
 const kindOf = (entry: Entry): string => entry.kind
 
@@ -39,40 +40,30 @@ interface Props {
 }
 
 /** One scrolling list: the inbox, the queue, or the one above the other. */
-export function Pane({ entries, shift, queueLength, pointsToInbox }: Props): ReactElement {
+export const Pane = memo(function ListPane({
+  entries,
+  shift,
+  queueLength,
+  pointsToInbox,
+}: Props): ReactElement {
   const styles = useStyles()
   const list = useRef<FlashListRef<Entry>>(null)
   const { move, setDragging } = useQueueActions()
   const [drag, controls] = useRowDrag({ list, entries, onMove: move, onDragging: setDragging })
-  const anchor = useScrollAnchor(list, entries, shift)
   const motion = useMemo(() => ({ drag, shift }), [drag, shift])
-
   const [pastInbox, setPastInbox] = useState(false)
   const pending = entries.filter(({ kind }) => kind === 'pending').length
-
-  function onScroll(): void {
-    anchor.remember()
-    setPastInbox((list.current?.getFirstVisibleIndex() ?? 0) > Math.max(pending, 1))
-  }
-
-  const renderItem = useCallback<ListRenderItem<Entry>>(
-    ({ item }) => <Cell entry={item}>{contentOf(item, controls, queueLength)}</Cell>,
-    [controls, queueLength],
-  )
 
   return (
     <View style={styles.pane}>
       <Motion value={motion}>
-        <FlashList
-          ref={list}
-          data={entries}
-          keyExtractor={keyOf}
-          getItemType={kindOf}
-          renderItem={renderItem}
-          maintainVisibleContentPosition={NO_ANCHOR}
-          contentContainerStyle={styles.content}
-          onScroll={onScroll}
-          onCommitLayoutEffect={anchor.restore}
+        <Entries
+          list={list}
+          entries={entries}
+          changedByHost={shift.byHost}
+          controls={controls}
+          queueLength={queueLength}
+          onPastInbox={setPastInbox}
         />
       </Motion>
       {pointsToInbox && pastInbox && pending > 0 && !drag && (
@@ -85,48 +76,51 @@ export function Pane({ entries, shift, queueLength, pointsToInbox }: Props): Rea
       {drag && <LiftedRow drag={drag} controls={controls} queueLength={queueLength} />}
     </View>
   )
+})
+
+interface EntriesProps extends Pick<Props, 'entries' | 'queueLength'> {
+  list: RefObject<FlashListRef<Entry> | null>
+  changedByHost: boolean
+  controls: DragControls
+  onPastInbox(past: boolean): void
 }
 
-function contentOf(entry: Entry, controls: DragControls, queueLength?: number): ReactElement {
-  switch (entry.kind) {
-    case 'inboxHeading':
-      return <Heading title="Inbox" count={entry.count} />
-    case 'queueHeading':
-      return <QueueHeading count={entry.count} />
-    case 'hint':
-      return <Hint text={entry.text} />
-    case 'pending':
-      return <InboxRow slip={entry} />
-    case 'queued': {
-      const grip = <Grip position={entry.request.position ?? 0} controls={controls} />
-      return <QueueRow slip={entry} grip={grip} queueLength={queueLength} />
-    }
-  }
-}
-
-/** The only part of a row that is drawn again during a drag. */
-function Cell({ entry, children }: { entry: Entry; children: ReactNode }): ReactElement {
+// FlashList measures every row each time that it is drawn, so a drag must not draw it.
+const Entries = memo(function EntryList({
+  list,
+  entries,
+  controls,
+  queueLength,
+  ...props
+}: EntriesProps): ReactElement {
   const styles = useStyles()
-  const { drag, shift } = useContext(Motion)
-  const position = entry.kind === 'queued' ? entry.request.position : null
-  const isRow = entry.kind === 'queued' || entry.kind === 'pending'
-  return (
-    <Animated.View
-      style={[
-        isRow || entry.kind === 'hint' ? styles.cell : null,
-        { pointerEvents: shift?.keys.has(entry.key) ? 'none' : 'auto' },
-        {
-          opacity: drag?.entry.key === entry.key ? 0 : 1,
-          transform: [{ translateY: drag && position ? stepAside(position, drag) : 0 }],
-          transitionProperty: 'transform',
-          transitionDuration: drag ? MOTION_MS : 0,
-        },
-      ]}
-    >
-      {children}
-    </Animated.View>
+  const anchor = useScrollAnchor(list, entries, props.changedByHost)
+  const renderItem = useCallback<ListRenderItem<Entry>>(
+    ({ item }) => <Cell entry={item} controls={controls} queueLength={queueLength} />,
+    [controls, queueLength],
   )
-}
+
+  function onScroll(): void {
+    anchor.remember()
+    const first = entries[list.current?.getFirstVisibleIndex() ?? 0]
+    props.onPastInbox(first?.kind === 'queued' || first?.kind === 'queueHeading')
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={entries}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={renderItem}
+      drawDistance={DRAWN_AHEAD}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      contentContainerStyle={styles.content}
+      onScroll={onScroll}
+      onCommitLayoutEffect={anchor.restore}
+    />
+  )
+})
 
 /** A copy of the dragged row that follows the finger, showing the position that it would take. */
 function LiftedRow({
@@ -146,7 +140,7 @@ function LiftedRow({
     <Animated.View aria-hidden style={[styles.floating, following]}>
       <QueueRow
         slip={entry}
-        grip={<GripFace position={to} lifted />}
+        grip={<LiftedGrip position={to} />}
         queueLength={queueLength}
         style={styles.lifted}
       />
@@ -157,7 +151,6 @@ function LiftedRow({
 const useStyles = themed(colors => ({
   pane: { flex: 1, overflow: 'hidden' },
   content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
-  cell: { paddingBottom: SPACE.sm },
   floating: {
     position: 'absolute',
     top: 0,

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react'
+import type { SongRequest } from '@domain/request'
 import { usePutBack } from '../../../api/hooks/queue'
 import { newId } from '../../../api/new-id'
 import { Button } from '../../kit/Button'
@@ -27,8 +28,8 @@ export function PutBackSheet({ slip, queue, onClose }: Props): ReactElement {
   const [wanted, setWanted] = useState(slip.request.status === 'upnext' ? NO_SHOW_POSITION : end)
   const position = Math.min(wanted, end)
 
-  function onSuccess(): void {
-    toast(`${slip.singer} is back at position ${position}`)
+  function onSuccess(request: SongRequest): void {
+    toast(`${slip.singer} is back at position ${request.position}`)
     onClose()
   }
 

@@ -11,7 +11,6 @@ import { QueueActionsContext, type QueueActions, type Task } from './actions'
 import { Dock } from './Dock'
 import { FloatingButton } from './ListParts'
 import { Pane } from './Pane'
-import { SessionNotices } from './SessionNotices'
 import { TaskSheet } from './TaskSheet'
 import { useSteadyBoard } from './use-steady-board'
 
@@ -25,7 +24,7 @@ interface Props {
 
 export function QueueBoard({ session, restorable, requests, task, onTask }: Props): ReactElement {
   const wide = useIsWide()
-  const { board, shift, news, hand, attempt, setDragging } = useSteadyBoard(
+  const { board, shift, news, hand, apply, setDragging } = useSteadyBoard(
     session.id,
     requests,
     wide,
@@ -39,19 +38,21 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
     queue.current = board.queue
   })
   const actions = useMemo<QueueActions>(() => {
-    function perform(change: QueueChange): void {
+    function perform(change: QueueChange): Promise<void> {
       setError(null)
-      attempt(change).catch(setError)
+      const sent = apply(change)
+      sent.catch(setError)
+      return sent
     }
+    const order = (): string[] => queue.current.map(entry => entry.key)
+    const move = (requestId: string, position: number): void =>
+      void perform(moveTo(order(), requestId, position))
     return {
-      attempt,
       perform,
       setDragging,
       open: onTask,
-      move(requestId, position) {
-        const order = queue.current.map(entry => entry.key)
-        perform(moveTo(order, requestId, position))
-      },
+      move,
+      moveBy: (requestId, places) => move(requestId, order().indexOf(requestId) + 1 + places),
       fairOrder() {
         setError(null)
         askFairOrder(undefined, {
@@ -63,7 +64,7 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
         })
       },
     }
-  }, [attempt, setDragging, onTask, askFairOrder, hand])
+  }, [apply, setDragging, onTask, askFairOrder, hand])
 
   return (
     <QueueActionsContext value={actions}>
@@ -74,11 +75,10 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
           </View>
           <Dock
             board={board}
+            session={session}
+            restorable={restorable}
             error={error}
-            onDismissError={() => setError(null)}
-            notices={
-              <SessionNotices session={session} restorable={restorable} onRestored={hand.excuse} />
-            }
+            onError={setError}
           />
         </View>
         {wide && (

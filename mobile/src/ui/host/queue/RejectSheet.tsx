@@ -11,7 +11,7 @@ import { become, REJECT_REASONS } from './queue-copy'
 import { SlipSheet } from './SlipSheet'
 
 export function RejectSheet({ slip, onClose }: { slip: Slip; onClose(): void }): ReactElement {
-  const { attempt } = useQueueActions()
+  const { perform } = useQueueActions()
   const [reason, setReason] = useState('')
   const [sending, setSending] = useState(false)
   const [error, setError] = useState<Error | null>(null)
@@ -20,7 +20,7 @@ export function RejectSheet({ slip, onClose }: { slip: Slip; onClose(): void }):
   function reject(): void {
     if (sending) return
     setSending(true)
-    attempt(become(slip, 'rejected', reason.trim() || undefined))
+    perform(become(slip, 'rejected', reason.trim() || undefined))
       .then(onClose, setError)
       .finally(() => setSending(false))
   }

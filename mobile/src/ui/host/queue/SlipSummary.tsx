@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil'
-import { memo, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 import { View, type ViewProps } from 'react-native'
 import type { SongRequest } from '@domain/request'
 import { ReachMark } from '../../alerts/ReachMark'
@@ -9,10 +9,8 @@ import { Column, Row } from '../../kit/Stack'
 import { KeyBadge } from '../../requests/KeyBadge'
 import { themed } from '../../theme'
 import { RADIUS, SIZE, SPACE } from '../../tokens'
-import { shapeOf, type Slip } from './board'
+import type { Slip } from './board'
 import { describeSlip, remarksOn } from './queue-copy'
-
-const REGULAR = { fontWeight: '400' } as const
 
 /** The card that one request stands on: lemon when its song is new. */
 export function SlipCard({ slip, style, ...view }: { slip: Slip } & ViewProps): ReactElement {
@@ -27,31 +25,36 @@ export function SlipCard({ slip, style, ...view }: { slip: Slip } & ViewProps): 
   )
 }
 
-/** Who sings what, in which key. A reorder changes every position, and none of this. */
-export const SlipSummary = memo(
-  function Summary({ slip: { request, singer } }: { slip: Slip }): ReactElement {
-    const { title, artist } = request.songSnapshot
-    return (
-      <Column gap="xs">
-        <Row gap="sm">
-          <Column gap="hair" grow>
-            <Copy kind="heading" numberOfLines={2}>
-              {singer}
-            </Copy>
-            <Copy kind="strong" numberOfLines={3}>
-              {title}
-              <Copy kind="detail" color="dim" style={REGULAR}>{` · ${artist}`}</Copy>
-            </Copy>
-          </Column>
-          <KeyBadge keyChange={request.keyChange} />
-        </Row>
-        <Tags request={request} />
-        {request.note !== '' && <Copy kind="detail">“{request.note}”</Copy>}
+/** Who sings what, and all else that the host must know of it but the key. */
+export function SlipText({ slip: { request, singer } }: { slip: Slip }): ReactElement {
+  const { title, artist } = request.songSnapshot
+  return (
+    <Column gap="xs">
+      <View>
+        <Copy kind="heading">{singer}</Copy>
+        <Copy kind="strong" numberOfLines={3}>
+          {title}
+        </Copy>
+        <Copy kind="detail" color="dim" numberOfLines={1}>
+          {artist}
+        </Copy>
+      </View>
+      <Tags request={request} />
+      {request.note !== '' && <Copy kind="detail">“{request.note}”</Copy>}
+    </Column>
+  )
+}
+
+export function SlipSummary({ slip }: { slip: Slip }): ReactElement {
+  return (
+    <Row gap="sm" style={useStyles().summary}>
+      <Column grow>
+        <SlipText slip={slip} />
       </Column>
-    )
-  },
-  (before, after) => shapeOf(before.slip) === shapeOf(after.slip),
-)
+      <KeyBadge keyChange={slip.request.keyChange} />
+    </Row>
+  )
+}
 
 function Tags({ request }: { request: SongRequest }): ReactElement {
   const styles = useStyles()
@@ -86,6 +89,7 @@ const useStyles = themed(colors => ({
     backgroundColor: colors.panel,
   },
   newSong: { borderColor: colors.lemon, backgroundColor: colors.lemonTint },
+  summary: { alignItems: 'flex-start' },
   tags: { rowGap: SPACE.xs },
   // Room for its longest wording, so that a phone going out of reach never rewraps the row.
   reach: { minWidth: 2 * SIZE.target + SPACE.xs },

@@ -2,7 +2,6 @@ import Music from 'lucide-react-native/icons/music'
 import { useCallback, useState, type ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { MAX_NAME_LENGTH } from '@domain/account'
-import { MAX_NOTE_LENGTH } from '@domain/request'
 import { walkUpSchema } from '@domain/schemas/request'
 import type { BookSong } from '@domain/search/songbook'
 import type { Session } from '@domain/venue'
@@ -20,6 +19,7 @@ import { EmptyState, Loaded } from '../../kit/States'
 import { toast } from '../../kit/Toast'
 import { Touchable } from '../../kit/Touchable'
 import { KeyStepper } from '../../requests/KeyStepper'
+import { NoteField } from '../../requests/NoteField'
 import { SongList } from '../../songs/SongList'
 import { SongText } from '../../songs/SongText'
 import { SPACE } from '../../tokens'
@@ -82,7 +82,7 @@ export function WalkUpSheet({ session, onClose }: Props): ReactElement {
             value={form.values.keyChange}
             onChange={keyChange => void form.setFieldValue('keyChange', keyChange)}
           />
-          <Field label="Note" {...form.field('note')} maxLength={MAX_NOTE_LENGTH} counted />
+          <NoteField {...form.field('note')} />
           <ErrorNotice error={adding.error} />
           <Button label="Add to the queue" writes busy={adding.isPending} onPress={form.submit} />
         </>

@@ -8,11 +8,11 @@ export type Task =
   | { kind: 'walkUp' | 'finished' | 'messageAll' }
 
 export interface QueueActions {
-  /** For a caller that shows the refusal itself. */
-  attempt(change: QueueChange): Promise<void>
-  perform(change: QueueChange): void
+  /** A refusal is shown beside the main button, so a caller need not wait for the answer. */
+  perform(change: QueueChange): Promise<void>
   /** `position` counts from 1. */
   move(requestId: string, position: number): void
+  moveBy(requestId: string, places: number): void
   fairOrder(): void
   open(task: Task | null): void
   setDragging(dragging: boolean): void

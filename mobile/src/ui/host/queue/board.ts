@@ -31,7 +31,7 @@ export interface Board {
 }
 
 /** The part of a row that can change while the request waits. */
-export const shapeOf = ({ request, singer }: Slip): string =>
+const shapeOf = ({ request, singer }: Slip): string =>
   JSON.stringify([
     request.id,
     request.status,

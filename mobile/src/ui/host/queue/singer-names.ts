@@ -8,12 +8,14 @@ const spoken = (name: string): string => name.normalize('NFC').toLowerCase()
 /** Two people called John become "John (1)" and "John (2)", in the order that they first asked. */
 export function singerNames(requests: SongRequest[]): NameOf {
   const namesakes = new Map<string, string[]>()
-  const oldestFirst = [...requests].sort((first, second) =>
-    first.createdAt + first.id < second.createdAt + second.id ? -1 : 1,
+  const oldestFirst = [...requests].sort(
+    (first, second) =>
+      Number(first.createdAt > second.createdAt) - Number(first.createdAt < second.createdAt),
   )
   for (const { patronId, singerName } of oldestFirst) {
-    const people = namesakes.get(spoken(singerName)) ?? []
-    if (!people.includes(patronId)) namesakes.set(spoken(singerName), [...people, patronId])
+    const name = spoken(singerName)
+    const people = namesakes.get(name) ?? []
+    if (!people.includes(patronId)) namesakes.set(name, [...people, patronId])
   }
   return ({ patronId, singerName }) => {
     const people = namesakes.get(spoken(singerName)) ?? []

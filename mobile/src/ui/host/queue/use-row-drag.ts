@@ -1,5 +1,13 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react'
+import {
+  startTransition,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react'
 import { useSharedValue, type SharedValue } from 'react-native-reanimated'
 import type { Entry, SlipEntry } from './board'
 import { edgeSpeed, landingPosition, type Span } from './drag-geometry'
@@ -93,9 +101,12 @@ export function useRowDrag(options: Options): [Drag | null, DragControls] {
         finish = null
         cancelAnimationFrame(frame)
         const position = cancelled ? from : landing()
-        if (position !== from) latest.current.onMove(entry.key, position)
-        setDrag(null)
-        onDragging(false)
+        // A drop changes every row on screen. A transition draws them in slices, then shows all at once.
+        startTransition(() => {
+          if (position !== from) latest.current.onMove(entry.key, position)
+          setDrag(null)
+          onDragging(false)
+        })
       }
       setDrag(lifted)
       onDragging(true)

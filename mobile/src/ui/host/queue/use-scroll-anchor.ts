@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useRef, type RefObject } from 'react'
 import type { Entry } from './board'
-import type { Shift } from './use-steady-board'
 
 /** The first entry on screen, and where it and the list's window were. */
 interface Anchor {
@@ -25,7 +24,7 @@ function findAgain(anchor: Anchor, entries: Entry[]): number {
 export function useScrollAnchor(
   listRef: RefObject<FlashListRef<Entry> | null>,
   entries: Entry[],
-  shift: Shift,
+  changedByHost: boolean,
 ): { remember(): void; restore(): void } {
   const anchor = useRef<Anchor | null>(null)
 
@@ -43,7 +42,7 @@ export function useScrollAnchor(
     const list = listRef.current
     const before = anchor.current
     if (!list || !before) return
-    const index = before.entries !== entries && shift.byHost ? -1 : findAgain(before, entries)
+    const index = before.entries !== entries && changedByHost ? -1 : findAgain(before, entries)
     const y = index > 0 ? list.getLayout(index)?.y : undefined
     if (y === undefined) return remember()
     const offset = before.offset + y - before.y

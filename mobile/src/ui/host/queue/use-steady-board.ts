@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react'
 import type { SongRequest } from '@domain/request'
-import { useQueueChange } from '../../../api/hooks/queue'
+import { sendQueueChange } from '../../../api/hooks/queue'
 import { foresee, type QueueChange } from '../../../api/queue-changes'
 import { boardOf, shiftedKeys, type Board } from './board'
 import { heldNews } from './queue-copy'
@@ -25,7 +25,7 @@ export interface SteadyBoard {
   hand: HandWatch
   setDragging(dragging: boolean): void
   /** Shows the change at once, and takes it back if the server refuses. */
-  attempt(change: QueueChange): Promise<void>
+  apply(change: QueueChange): Promise<void>
 }
 
 /** Follows the server's list, but never moves a row that is under the host's hand. */
@@ -38,7 +38,6 @@ export function useSteadyBoard(
   const [unanswered, setUnanswered] = useState(0)
   const [dragging, setDragging] = useState(false)
   const [handPresent, hand] = useHand()
-  const { mutateAsync: send } = useQueueChange(sessionId)
 
   const board = useMemo(() => boardOf(shown, sideBySide), [shown, sideBySide])
   const due = unanswered === 0 && !dragging && shown !== fresh
@@ -58,11 +57,14 @@ export function useSteadyBoard(
 
   useEffect(() => {
     if (shift.keys.size === 0) return
-    const timer = setTimeout(() => setView(view => ({ ...view, shift: STILL })), SETTLES_IN_MS)
+    const timer = setTimeout(
+      () => setView(view => ({ ...view, shift: { ...view.shift, keys: STILL.keys } })),
+      SETTLES_IN_MS,
+    )
     return () => clearTimeout(timer)
   }, [shift])
 
-  const attempt = useCallback(
+  const apply = useCallback(
     (change: QueueChange): Promise<void> => {
       setUnanswered(count => count + 1)
       setView(view => {
@@ -72,14 +74,14 @@ export function useSteadyBoard(
         const keys = shiftedKeys(boardOf(view.shown, sideBySide), boardOf(next, sideBySide))
         return { shown: next, shift: { keys, byHost: true } }
       })
-      return send(change)
+      return sendQueueChange(sessionId, change)
         .catch((refusal: Error) => {
           hand.excuse()
           throw refusal
         })
         .finally(() => setUnanswered(count => count - 1))
     },
-    [send, hand, sideBySide],
+    [sessionId, hand, sideBySide],
   )
 
   // How a call is going moves no row, so it is never kept back.
@@ -93,5 +95,5 @@ export function useSteadyBoard(
   )
 
   const news = held ? heldNews(shown, fresh) : null
-  return { board: current, shift, news, hand, setDragging, attempt }
+  return { board: current, shift, news, hand, setDragging, apply }
 }
