@@ -52,14 +52,16 @@ export interface Device {
   platform: string
 }
 
-export type CallProgress = 'aloud' | 'sent' | 'unconfirmed' | 'delivered' | CallAnswer
+export type CallProgress = 'aloud' | 'sending' | 'sent' | 'unconfirmed' | 'delivered' | CallAnswer
 
 /** What the host may believe of an up-next request's call. */
 export function callProgress(
   { walkUp, call }: Pick<SongRequest, 'walkUp' | 'call'>,
   now: number,
 ): CallProgress {
-  if (walkUp || !call) return 'aloud'
+  if (walkUp) return 'aloud'
+  // The host's screen shows a singer as up next before the server has made the call.
+  if (!call) return 'sending'
   if (call.answer) return call.answer
   if (call.deliveredAt) return 'delivered'
   return now - Date.parse(call.calledAt) < CONFIRM_WITHIN ? 'sent' : 'unconfirmed'

@@ -12,6 +12,7 @@ import {
 } from '../../mobile/src/ui/host/queue/queue-copy'
 import { singerNames } from '../../mobile/src/ui/host/queue/singer-names'
 import { singerRows } from '../../mobile/src/ui/host/queue/singer-rows'
+import { callProgress } from '../../src/domain/call'
 
 let made = 0
 const slip = (id, status, fields = {}) => ({
@@ -49,6 +50,14 @@ describe('a change shown before the server answers', () => {
       ['accepted', 2],
       ['pending', null],
     ])
+  })
+
+  test('a call that the server has not confirmed is not said to be sent', () => {
+    const [called] = foresee([slip('a', 'accepted', { call: null })], {
+      kind: 'notify',
+      requestId: 'a',
+    })
+    expect(callProgress(called, 0)).toBe('sending')
   })
 
   test('a request that was cancelled meanwhile stays cancelled', () => {

@@ -21,6 +21,7 @@ import { CALL_WORDS } from './alert-wording'
 
 const LOOKS: Record<CallProgress, { tone: Tone; icon: LucideIcon }> = {
   aloud: { tone: 'neutral', icon: Megaphone },
+  sending: { tone: 'neutral', icon: Send },
   sent: { tone: 'neutral', icon: Send },
   unconfirmed: { tone: 'danger', icon: Megaphone },
   delivered: { tone: 'success', icon: CheckCheck },

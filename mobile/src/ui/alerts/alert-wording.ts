@@ -35,6 +35,7 @@ export const OBSTACLES: Record<NonNullable<Obstacle>, { title: string; message: 
 
 export const CALL_WORDS: Record<CallProgress, string> = {
   aloud: 'Walk-up: call them aloud',
+  sending: 'Sending…',
   sent: 'Sent',
   unconfirmed: 'Not confirmed: call them on the mic',
   delivered: 'Delivered',
