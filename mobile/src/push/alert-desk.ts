@@ -61,6 +61,7 @@ export class AlertDesk {
     if (!this.options.isSwitchedOn()) return
     if (earlier && earlier.summons!.calledAt > summons.calledAt) return
     if (this.memory.closed.includes(key)) return summons && this.options.acknowledge(summons)
+    if (alert.kind === 'top' && this.alerts.some(up => up.summons)) return
 
     if (!this.isUp(key)) {
       const isReplaced = (up: Alert): boolean =>

@@ -1,0 +1,135 @@
+import { expect, test, vi } from 'vitest'
+import { AlertDesk } from '../../mobile/src/push/alert-desk'
+import { createLocalPushService } from '../../mobile/src/push/push-service'
+import { planWait, soonestRequest } from '../../mobile/src/push/wait'
+import { describeReceipt, obstacleOf } from '../../mobile/src/ui/alerts/alert-wording'
+import { MINUTE, toInstant } from '../../src/domain/time'
+
+const NOW = Date.parse('2027-01-08T21:00:00Z')
+const song = { artist: 'Harry Dacre', title: 'Daisy Bell' }
+const summonsAt = at => ({ requestId: 'a', calledAt: toInstant(at), keyChange: 0, ...song })
+const request = fields => ({
+  id: 'a',
+  status: 'accepted',
+  position: null,
+  keyChange: 0,
+  songSnapshot: song,
+  call: null,
+  ...fields,
+})
+const called = (answer = null) =>
+  request({ status: 'upnext', call: { calledAt: toInstant(NOW), answer } })
+
+function openDesk(overrides) {
+  const device = {
+    memory: { sounded: [], closed: [] },
+    saveMemory: memory => (device.memory = memory),
+    isSwitchedOn: () => true,
+    isInFront: () => true,
+    raise: vi.fn(async () => true),
+    withdraw: vi.fn(),
+    show: alerts => (device.showing = alerts),
+    showing: [],
+    acknowledge: vi.fn(),
+    ...overrides,
+  }
+  const desk = new AlertDesk(device)
+  const push = createLocalPushService()
+  push.onMessage(event => desk.hear(event))
+  const call = (at = NOW) => push.emit({ type: 'upnext', requestId: 'a', summons: summonsAt(at) })
+  return { desk, device, call }
+}
+
+test('after a restart a call shows again without sounding, unless it was closed', () => {
+  const first = openDesk()
+  first.call()
+  const second = openDesk({ memory: first.device.memory })
+  second.call()
+  expect(second.device.showing).toHaveLength(1)
+  expect(second.device.raise).not.toHaveBeenCalled()
+
+  second.desk.close(second.device.showing[0].key)
+  const third = openDesk({ memory: second.device.memory })
+  third.call()
+  expect(third.device.showing).toEqual([])
+  expect(third.device.acknowledge).toHaveBeenCalled()
+})
+
+test('a call found by polling alerts, and the same call as an event does not alert again', () => {
+  const { desk, device, call } = openDesk()
+  desk.see([called()])
+  call()
+  expect(device.raise).toHaveBeenCalledTimes(1)
+})
+
+test('a list or a replay from before a call does not end it', () => {
+  const { desk, device, call } = openDesk()
+  call(NOW + MINUTE)
+  desk.see([request({ position: 1 })])
+  desk.see([called('declined')])
+  call(NOW)
+  expect(device.showing).toMatchObject([{ summons: summonsAt(NOW + MINUTE) }])
+  expect(device.raise).toHaveBeenCalledTimes(1)
+})
+
+test.each([
+  ['sung', [request({ status: 'sung' })]],
+  ['cancelled', [request({ status: 'cancelled' })]],
+  ['answered elsewhere', [called('coming')]],
+  ['put back', []],
+])('a call is withdrawn once it is %s', (_how, requests) => {
+  const { desk, device, call } = openDesk()
+  call()
+  device.withdraw.mockClear()
+  desk.see(requests)
+  expect(device.showing).toEqual([])
+  expect(device.withdraw).toHaveBeenCalledWith('call')
+})
+
+test('with alerts switched off nothing shows, and the host is not told Delivered', () => {
+  const { device, call } = openDesk({ isSwitchedOn: () => false })
+  call()
+  expect(device.showing).toEqual([])
+  expect(device.raise).not.toHaveBeenCalled()
+  expect(device.acknowledge).not.toHaveBeenCalled()
+})
+
+test('a heads-up sounds once, and goes when the singer is moved down', () => {
+  const { desk, device } = openDesk()
+  for (const position of [2, 1, 2, 1, 3]) {
+    desk.see([request({ position })])
+    expect(device.showing).toHaveLength(position === 1 ? 1 : 0)
+  }
+  expect(device.raise).toHaveBeenCalledTimes(1)
+})
+
+test('the wait follows the request that will be called first', () => {
+  const [pending, third, sung] = [{ status: 'pending' }, { position: 3 }, { status: 'sung' }].map(
+    request,
+  )
+  expect(soonestRequest([sung, pending, third])).toBe(third)
+  expect(soonestRequest([third, called()]).status).toBe('upnext')
+  expect(soonestRequest([sung])).toBeUndefined()
+})
+
+test.each([
+  [10, NOW + 8 * MINUTE],
+  [1, NOW + MINUTE],
+  [0, null],
+])('the reminder for a wait of %i minutes', (minutes, remindAt) => {
+  const waiting = request({ position: 2, expectedAt: toInstant(NOW + minutes * MINUTE) })
+  expect(planWait(waiting, true, NOW).remindAt).toBe(remindAt)
+})
+
+test('what stands in the way of an alert', () => {
+  expect(obstacleOf(true, 'granted')).toBeNull()
+  expect(obstacleOf(true, null)).toBeNull()
+  expect(obstacleOf(true, 'denied')).toBe('denied')
+  expect(obstacleOf(false, 'granted')).toBe('switchedOff')
+})
+
+test('a receipt owns up to those who were not reached', () => {
+  expect(describeReceipt({ recipients: 3, reachable: 3 })).toBe('Sent to 3 singers.')
+  expect(describeReceipt({ recipients: 3, reachable: 2 })).toContain('1 is out of reach')
+  expect(describeReceipt({ recipients: 1, reachable: 0 })).toContain('They are out of reach')
+})
