@@ -72,6 +72,16 @@ test('coming back reconnects at once, or tests a connection that looks sound', (
   expect(sockets).toHaveLength(2)
 })
 
+test("a waiting singer's lost connection is replaced without a timer, but never in a loop", () => {
+  const { sockets, arrive } = connected()
+  vi.advanceTimersByTime(2000)
+  sockets[0].onclose({})
+  expect(sockets).toHaveLength(2)
+  arrive({ type: 'ready' })
+  sockets[1].onclose({})
+  expect(sockets).toHaveLength(2)
+})
+
 test('a stopped connection stays stopped', () => {
   const { connection, sockets } = connected()
   connection.stop()

@@ -8,14 +8,20 @@ const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done
 
 /** Runs a job at once, and once more afterwards for any number of askings that came meanwhile. */
 export function createCoalescer(): (name: string, job: () => Promise<unknown>) => void {
-  const askedAgain = new Map<string, boolean>()
+  const runs = new Map<string, { startedAt: number; askedAgain: boolean }>()
 
   return async function run(name, job) {
-    if (askedAgain.has(name)) return void askedAgain.set(name, true)
-    do {
-      askedAgain.set(name, false)
-      await Promise.race([Promise.allSettled([job(), pause(REST_MS)]), pause(PATIENCE)])
-    } while (askedAgain.get(name))
-    askedAgain.delete(name)
+    const current = runs.get(name)
+    // By the clock as well, since some phones stop an app's timers while it is out of sight.
+    if (current && Date.now() - current.startedAt < PATIENCE) {
+      current.askedAgain = true
+      return
+    }
+    const mine = { startedAt: Date.now(), askedAgain: false }
+    runs.set(name, mine)
+    await Promise.race([Promise.allSettled([job(), pause(REST_MS)]), pause(PATIENCE)])
+    if (runs.get(name) !== mine) return
+    runs.delete(name)
+    if (mine.askedAgain) void run(name, job)
   }
 }

@@ -33,6 +33,8 @@ const GRACE = 2 * SECOND
 const FIRST_ATTEMPT_WITHIN = 3 * SECOND
 const SLOWEST_ATTEMPT_WITHIN = 10 * SECOND
 const FIRST_BACKOFF_MS = 250
+/** A connection that ends sooner than this counts as a failed try. */
+const SOUND_AFTER = SECOND
 
 /** Doubles with each failure, and is spread out so that a whole bar does not return at once. */
 export function backoffMs(failures: number, urgent: boolean, random: number): number {
@@ -46,6 +48,7 @@ export class LiveConnection {
   private stage: 'stopped' | 'waiting' | 'opening' | 'greeting' | 'ready' = 'stopped'
   private listening: Listening = { urgent: false, canAlert: false, venueIds: [] }
   private failures = 0
+  private readyAt = 0
   private deadline = 0
   private timer: ReturnType<typeof setTimeout> | undefined
 
@@ -123,7 +126,7 @@ export class LiveConnection {
     this.expectWithin(beatInterval(this.listening.urgent) + GRACE)
     if (event.type === 'ready') {
       this.stage = 'ready'
-      this.failures = 0
+      this.readyAt = Date.now()
     }
     if (event.type === 'beat') this.send({ type: 'beat' })
     else this.options.onEvent(event)
@@ -136,11 +139,17 @@ export class LiveConnection {
   }
 
   private retry(reason: 'closed' | 'silent' | 'refused'): void {
-    this.discard()
-    this.stage = 'waiting'
-    const wait = backoffMs(this.failures, this.listening.urgent, Math.random())
-    this.failures += 1
-    this.timer = setTimeout(() => this.open(), wait)
+    const wasSound = this.isReady && Date.now() - this.readyAt >= SOUND_AFTER
+    const { urgent } = this.listening
+    if (wasSound) this.failures = 0
+    // The first try needs no timer, which some phones would not run behind a locked screen.
+    if (wasSound && urgent) this.open()
+    else {
+      this.discard()
+      this.stage = 'waiting'
+      this.timer = setTimeout(() => this.open(), backoffMs(this.failures, urgent, Math.random()))
+      this.failures += 1
+    }
     this.options.onDown?.(reason)
   }
 
