@@ -3,7 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { Vibration } from 'react-native'
 import notifee, { AndroidForegroundServiceType, AndroidImportance } from 'react-native-notify-kit'
 import { MINUTE } from '@domain/time'
-import { http } from '../src/api/client'
 import {
   displayed,
   pass,
@@ -21,6 +20,8 @@ jest.mock('react-native/Libraries/Utilities/Platform', () => ({
     Version: 35,
   },
 }))
+
+jest.mock('../src/platform/Overlay', () => jest.requireActual('../src/platform/Overlay.tsx'))
 
 const androidFile = path => readFileSync(`${__dirname}/../android/app/src/main/${path}`, 'utf8')
 
@@ -40,7 +41,10 @@ test('a call behind a locked screen is one high-importance notification, then ac
     }),
   )
   expect(phone.acknowledgements()).not.toEqual([])
-  expect(http.post).toHaveBeenCalledWith('/devices', expect.objectContaining({ platform: 'android' }))
+  expect(phone.post).toHaveBeenCalledWith(
+    '/devices',
+    expect.objectContaining({ platform: 'android' }),
+  )
 })
 
 test('in front, a call takes the screen and vibrates until it is answered', async () => {
@@ -53,7 +57,7 @@ test('in front, a call takes the screen and vibrates until it is answered', asyn
   notifee.cancelNotification.mockClear()
   fireEvent.press(screen.getByRole('button', { name: 'On my way' }))
   await pass()
-  expect(http.post).toHaveBeenCalledWith('/requests/request/answer', { answer: 'coming' })
+  expect(phone.post).toHaveBeenCalledWith('/requests/request/answer', { answer: 'coming' })
   expect(screen.queryByText("You're up next")).toBeNull()
   expect(notifee.cancelNotification).toHaveBeenCalledWith('call')
 })
@@ -65,7 +69,7 @@ test('the service shows the position while a request is live, and stops by itsel
   await phone.moveTo('background')
   await phone.setRequest({ position: 2 })
   expect(displayed('wait').at(-1)).toMatchObject({
-    title: 'Number 2 in the queue',
+    title: 'Position 2 in the queue',
     android: { asForegroundService: true },
   })
   expect(taskEnded).not.toHaveBeenCalled()

@@ -111,8 +111,8 @@ test('with permission denied, the banner shows and the waiting view still takes 
   await button(phone, 'Allow alerts').click()
   await see(phone, 'The up-next alert will not arrive')
 
-  await phone.getByRole('button', { name: /waiting view/i }).click()
-  await see(phone, 'Number 1 in the queue')
+  await button(phone, 'Keep the screen on while I wait').click()
+  await see(phone, 'Position 1 in the queue')
   await see(phone, 'Ready for your call')
   expect(await asked()).toMatchObject({ wakeLocks: 1 })
   await expectAccessible(phone)

@@ -94,7 +94,7 @@ test('backoff is jittered, grows, and stays short for a waiting singer', () => {
   const chance = fc.double({ min: 0, max: 1, noNaN: true })
   fc.assert(
     fc.property(fc.nat(5000), chance, (failures, random) => {
-      expect(backoffMs(failures, true, random)).toBeLessThanOrEqual(3000)
+      expect(backoffMs(failures, true, random)).toBeLessThanOrEqual(2000)
       expect(backoffMs(failures, false, random)).toBeLessThanOrEqual(30_000)
       expect(backoffMs(failures + 1, false, random)).toBeGreaterThanOrEqual(
         backoffMs(failures, false, random),

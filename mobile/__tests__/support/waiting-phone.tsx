@@ -78,7 +78,7 @@ export async function startPhone(requests = [REQUEST]) {
     if (!requests) throw new Error('No answer')
     return { items: requests }
   })
-  jest.spyOn(http, 'post').mockResolvedValue({ ok: true })
+  const post = jest.spyOn(http, 'post').mockResolvedValue({ ok: true })
   AppState.currentState = 'active'
 
   async function receive(event) {
@@ -102,6 +102,7 @@ export async function startPhone(requests = [REQUEST]) {
   await receive({ type: 'ready' })
 
   return {
+    post,
     setRequest,
     loseServer: () => void (requests = null),
     acknowledgements: () => sent.filter(({ type }) => type === 'delivered'),

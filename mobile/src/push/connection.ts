@@ -31,14 +31,14 @@ export interface ConnectionOptions {
 /** How late a beat may be before the connection is taken for dead. */
 const GRACE = 2 * SECOND
 const FIRST_ATTEMPT_WITHIN = 3 * SECOND
-const SLOWEST_ATTEMPT_WITHIN = 10 * SECOND
+const SLOWEST_ATTEMPT_WITHIN = 6 * SECOND
 const FIRST_BACKOFF_MS = 250
 /** A connection that ends sooner than this counts as a failed try. */
 const SOUND_AFTER = SECOND
 
 /** Doubles with each failure, and is spread out so that a whole bar does not return at once. */
 export function backoffMs(failures: number, urgent: boolean, random: number): number {
-  const ceiling = Math.min(FIRST_BACKOFF_MS * 2 ** failures, (urgent ? 3 : 30) * SECOND)
+  const ceiling = Math.min(FIRST_BACKOFF_MS * 2 ** failures, (urgent ? 2 : 30) * SECOND)
   return (ceiling * (1 + random)) / 2
 }
 

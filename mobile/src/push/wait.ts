@@ -22,7 +22,7 @@ export function soonestRequest(requests: SongRequest[]): SongRequest | undefined
 
 export function describePlace({ status, position }: SongRequest): string {
   if (status === 'upnext') return "You're up next"
-  return position === null ? 'Waiting for the host' : `Number ${position} in the queue`
+  return position === null ? 'Waiting for the host' : `Position ${position} in the queue`
 }
 
 export function planWait(request: SongRequest, connected: boolean, now: number): Wait {

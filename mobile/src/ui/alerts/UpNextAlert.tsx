@@ -1,7 +1,14 @@
 import MicVocal from 'lucide-react-native/icons/mic-vocal'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useState, type ReactElement } from 'react'
-import { AccessibilityInfo, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native'
+import {
+  AccessibilityInfo,
+  Keyboard,
+  ScrollView,
+  StatusBar,
+  useWindowDimensions,
+  View,
+} from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Summons } from '@domain/call'
 import { describeKey } from '@domain/key-change'
@@ -38,9 +45,10 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
 
   return (
     <Overlay label={title} onClose={close}>
+      <StatusBar barStyle="dark-content" />
       <View style={styles.page}>
         <View style={[styles.spotlight, { paddingTop: insets.top }]}>
-          <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
+          <ScrollView style={styles.scroll} contentContainerStyle={styles.content} tabIndex={0}>
             {hasRoom && (
               <View style={styles.halo}>
                 <View style={styles.ring} />
@@ -121,6 +129,8 @@ const useStyles = themed(colors => ({
     borderBottomRightRadius: 2 * RADIUS.sheet,
     backgroundColor: colors.accent,
   },
+  // It takes the first focus, so that a key press meant for another screen answers nothing.
+  scroll: { outlineStyle: 'solid', outlineWidth: 0 },
   content: {
     flexGrow: 1,
     justifyContent: 'center',
