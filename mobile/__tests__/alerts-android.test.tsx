@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, renderHook, screen } from '@testing-library/react-native'
 import { Vibration } from 'react-native'
 import notifee, { AndroidForegroundServiceType, AndroidImportance } from 'react-native-notify-kit'
 import { MINUTE } from '@domain/time'
@@ -11,6 +11,7 @@ import {
   signOut,
   startPhone,
 } from './support/waiting-phone'
+import { useRequestPollInterval } from '../src/ui/alerts/AlertBanner'
 
 jest.mock('react-native/Libraries/Utilities/Platform', () => ({
   __esModule: true,
@@ -132,6 +133,7 @@ test.each([
   block()
   const phone = await startPhone()
   expect(screen.getByText(/The up-next alert will not arrive/)).toBeTruthy()
+  expect(renderHook(useRequestPollInterval).result.current).toBe(30_000)
   await phone.moveTo('background')
   expect(phone.canAlert()).toBe(false)
   await phone.call()
