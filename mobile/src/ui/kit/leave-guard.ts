@@ -3,22 +3,26 @@ import { useEffect } from 'react'
 import { holdPage } from '../../platform/hold-page'
 import { confirm } from './Dialog'
 
-let unsavedScreens = 0
+type Question = Omit<Parameters<typeof confirm>[0], 'destructive'>
+
+const DISCARD: Question = {
+  title: 'Discard your changes?',
+  message: 'They have not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+}
+
+/** One for each screen that has something unsaved. */
+const questions: Question[] = []
 
 /** True at once when nothing is unsaved. Ask it before anything that ends every screen. */
 export async function mayLeave(): Promise<boolean> {
-  if (unsavedScreens === 0) return true
-  return confirm({
-    title: 'Discard your changes?',
-    message: 'They have not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    destructive: true,
-  })
+  if (questions.length === 0) return true
+  return confirm({ ...questions[questions.length - 1], destructive: true })
 }
 
 /** While `unsaved`, going back, using the menu or closing the tab asks first. */
-export function useLeaveGuard(unsaved: boolean): void {
+export function useLeaveGuard(unsaved: boolean, question = DISCARD): void {
   const navigation = useNavigation()
   usePreventRemove(unsaved, async ({ data }) => {
     if (await mayLeave()) navigation.dispatch(data.action)
@@ -26,10 +30,10 @@ export function useLeaveGuard(unsaved: boolean): void {
   useEffect(() => {
     if (!unsaved) return
     const letGo = holdPage()
-    unsavedScreens += 1
+    questions.push(question)
     return () => {
       letGo()
-      unsavedScreens -= 1
+      questions.splice(questions.indexOf(question), 1)
     }
-  }, [unsaved])
+  }, [unsaved, question])
 }
