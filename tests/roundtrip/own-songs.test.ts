@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest'
-import { MAX_BOOK_SONGS } from '@domain/song'
+import { MAX_BOOK_SONGS, songIdOf } from '@domain/song'
+import { MAX_SONGS_A_DELETE } from '@domain/song-import'
 import {
   addSong,
   changeSong,
@@ -51,6 +52,16 @@ test('deleting songs leaves their requests whole, and frees their names', async 
     { status: 'pending', songSnapshot: { title: 'Scarborough Fair' } },
   ])
   expect((await addSong(host.http, songs[0])).id).not.toBe(songs[0].id)
+})
+
+test('more songs than one call takes are deleted together', async () => {
+  const { http } = await newHost(await startServer())
+  const { songbookId } = await addSong(http, { artist: 'A', title: 'Stays' })
+  const numbers = Array.from({ length: MAX_SONGS_A_DELETE + 1 }, (_song, at) => at + 2)
+  await importCsv(http, numbers.map(number => `A,Song ${number}`).join('\n'))
+
+  await deleteSongs(http, { ids: numbers.map(number => songIdOf(songbookId, number)) })
+  expect(await titlesOf({ http })).toEqual(['Stays'])
 })
 
 test("nobody else can change a host's songs", async () => {

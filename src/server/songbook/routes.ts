@@ -1,11 +1,15 @@
 import Joi from 'joi'
 import { idParams } from '@domain/schemas/common'
 import { songChangeSchema, songDeletionSchema, songSchema } from '@domain/schemas/song'
+import { MAX_SONGS_A_DELETE } from '@domain/song-import'
 import type { Context } from '../context'
 import { HOSTS, replySchema, type Api } from '../http/api'
 import { importRoutes } from './import-routes'
 import { songReply, toSong } from './song-reply'
 import { addSong, changeSong, deleteSong, deleteSongs } from './songs'
+
+/** With room for quotes, commas and indentation. */
+const BYTES_AN_ID = 64
 
 export async function songbookRoutes(api: Api, context: Context): Promise<void> {
   const response = { 200: songReply }
@@ -38,6 +42,7 @@ export async function songbookRoutes(api: Api, context: Context): Promise<void> 
     '/songbook/songs/delete',
     {
       config: HOSTS,
+      bodyLimit: MAX_SONGS_A_DELETE * BYTES_AN_ID,
       schema: {
         summary: 'Delete many songs',
         body: songDeletionSchema,
