@@ -19,7 +19,7 @@ test.each([
   [2, 0, 0, '2 imported'],
   [2, 0, 1, '2 imported, 1 rejected (row 3)'],
   [0, 1, 2, '0 imported, 1 duplicate skipped, 2 rejected (rows 3, 4)'],
-  [27000, 0, 1200, '27,000 imported, 1,200 rejected (rows 3, 4, 5, 6, 7 and 1,195 more)'],
+  [27000, 0, 1200, '27,000 imported, 1,200 rejected'],
 ])('the summary of %i, %i and %i', (imported, duplicates, rejected, line) => {
   expect(summaryLine({ imported, duplicates: rows(duplicates), rejected: rows(rejected) })).toBe(
     line,

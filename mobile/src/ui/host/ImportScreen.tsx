@@ -9,12 +9,19 @@ import { ImportProgress } from './songbook/ImportProgress'
 import { ImportResult } from './songbook/ImportResult'
 import { useSongFile } from './songbook/use-song-file'
 
+const LEAVE_UNFINISHED = {
+  title: 'Leave before the import has finished?',
+  message: 'Your book may have only some of the file. Importing it again adds the rest.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+}
+
 export default function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const { file, choose, ...choosing } = useSongFile()
   const importing = useImporting()
   const songCount = useLastImport().data?.songCount ?? 0
   const { run, outcome } = importing
-  useLeaveGuard(run !== null && !outcome)
+  useLeaveGuard(run !== null && !outcome, LEAVE_UNFINISHED)
 
   if (run && outcome) {
     return (

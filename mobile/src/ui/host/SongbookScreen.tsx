@@ -27,7 +27,6 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
     (song: BookSong) => <OwnSongRow song={song} onPress={setTask} />,
     [],
   )
-  const hasSongs = Boolean(query.data?.size)
 
   if (task === 'select' && query.data) return <SelectSongs book={query.data} onDone={finish} />
 
@@ -37,7 +36,7 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
       subtitle="Shared by all your venues"
       scrolls={false}
       actions={
-        hasSongs && (
+        query.data && (
           <IconButton
             label="Select, export or undo"
             icon={Ellipsis}
@@ -68,7 +67,7 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
     >
       <Loaded query={query} loadingLabel="Loading your songbook">
         {book =>
-          hasSongs ? (
+          book.size > 0 ? (
             <SongList book={book} renderSong={renderSong} />
           ) : (
             <EmptyState

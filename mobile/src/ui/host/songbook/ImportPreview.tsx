@@ -56,11 +56,11 @@ function ColumnsNotice({
 }): ReactElement | null {
   if (columns.artist === columns.title) {
     const order = columns.titleFirst ? 'Title - Artist' : 'Artist - Title'
-    const message = `It is read as "${order}" and split at the first " - ".`
+    const message = `It is split at the first dash, as "${order}".`
     return <Notice tone="accent" title="One column holds both" message={message} />
   }
   if (file.isCertain) return null
-  const message = 'This file does not name them in a way that we know, so these are our guess.'
+  const message = 'The file has no header that we know, so this is a guess.'
   return <Notice tone="accent" title="Check the columns" message={message} />
 }
 
@@ -113,9 +113,11 @@ export function ImportPreview({ file, canReplace, onChooseAnother, onStart }: Pr
       {plan && <PlanNotice plan={plan} />}
     </Card>
   )
+  // Columns that need no checking give their place to the switches.
+  const chooser = <ColumnChooser survey={file.survey} columns={columns} onChange={setColumns} />
   const choices = (
     <>
-      <ColumnChooser survey={file.survey} columns={columns} onChange={setColumns} />
+      {!file.isCertain && chooser}
       <Card>
         <SwitchRow
           label="These are not new songs"
@@ -132,6 +134,7 @@ export function ImportPreview({ file, canReplace, onChooseAnother, onStart }: Pr
           />
         )}
       </Card>
+      {file.isCertain && chooser}
       <Button label="Choose another file" look="quiet" compact onPress={onChooseAnother} />
     </>
   )

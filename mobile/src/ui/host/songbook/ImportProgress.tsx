@@ -41,6 +41,9 @@ export function ImportProgress({ run, importing }: Props): ReactElement {
         <>
           <Notice tone="danger" message={error.message} />
           <UndoImportButton importId={run.importId} onUndone={reset} />
+          {partsDone === 0 && !run.replacement && (
+            <Button label="Back to the preview" look="quiet" compact onPress={reset} />
+          )}
         </>
       )}
     </Screen>

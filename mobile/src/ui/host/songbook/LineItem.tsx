@@ -16,7 +16,7 @@ export function SongItem({ song, note }: { song: SongInput; note?: string }): Re
           {song.title}
         </Copy>
         <Copy kind="detail" color="dim" numberOfLines={1}>
-          {song.artist}
+          by {song.artist}
         </Copy>
       </Column>
       <Copy kind="tag" color="dim" numberOfLines={2} style={{ maxWidth: 2 * SIZE.button }}>

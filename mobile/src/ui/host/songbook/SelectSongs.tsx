@@ -3,6 +3,7 @@ import { inStretches, runPaced, TEXT_STEPS } from '@domain/search/job'
 import { MAX_QUERY_LENGTH } from '@domain/search/query'
 import { selectSongs, type Selection } from '@domain/search/search'
 import type { BookSong, Songbook } from '@domain/search/songbook'
+import { songIdOf } from '@domain/song'
 import { counted, formatCount } from '@domain/wording'
 import { BETWEEN_FRAMES } from '../../../api/between-frames'
 import { useDeleteSongs } from '../../../api/hooks/own-songs'
@@ -17,7 +18,7 @@ import { SPACE } from '../../tokens'
 import { OwnSongRow } from './OwnSongRow'
 import { confirmDelete } from './SongSheet'
 
-const NOTHING: ReadonlySet<string> = new Set()
+const NOTHING: ReadonlySet<number> = new Set()
 
 /** Ticks songs one by one, or every match of a search, and deletes them together. */
 export function SelectSongs({ book, onDone }: { book: Songbook; onDone(): void }): ReactElement {
@@ -34,10 +35,10 @@ export function SelectSongs({ book, onDone }: { book: Songbook; onDone(): void }
     (song: BookSong) => {
       function toggle(): void {
         const next = new Set(selected)
-        if (!next.delete(song.id)) next.add(song.id)
+        if (!next.delete(song.number)) next.add(song.number)
         setSelected(next)
       }
-      return <OwnSongRow song={song} isSelected={selected.has(song.id)} onPress={toggle} />
+      return <OwnSongRow song={song} isSelected={selected.has(song.number)} onPress={toggle} />
     },
     [selected],
   )
@@ -45,7 +46,7 @@ export function SelectSongs({ book, onDone }: { book: Songbook; onDone(): void }
   async function selectAll({ length, placeAt }: Selection): Promise<void> {
     const next = new Set(selected)
     const gather = inStretches(length, TEXT_STEPS, (from, to) => {
-      for (let index = from; index < to; index++) next.add(book.songAt(placeAt(index)).id)
+      for (let index = from; index < to; index++) next.add(book.songAt(placeAt(index)).number)
     })
     setGathering(true)
     await runPaced(gather, BETWEEN_FRAMES)
@@ -55,7 +56,8 @@ export function SelectSongs({ book, onDone }: { book: Songbook; onDone(): void }
 
   async function deleteSelected(): Promise<void> {
     if (!(await confirmDelete(songs))) return
-    deleting.mutate([...selected], {
+    const ids = Array.from(selected, number => songIdOf(book.pack.songbookId, number))
+    deleting.mutate(ids, {
       onSuccess() {
         toast(`Deleted ${songs}`)
         onDone()

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { formatCount } from '@domain/wording'
 import { SectionLabel } from '../../kit/Copy'
@@ -8,17 +8,20 @@ import { Column } from '../../kit/Stack'
 import { themed } from '../../theme'
 import { SPACE } from '../../tokens'
 
+/** A list lays out all that it is given, so it is given more only as it is read. */
+const PAGE = 200
+
 export interface Tab {
   name: string
   items: readonly unknown[]
-  draw(index: number): ReactElement
+  draw(item: unknown): ReactElement
 }
 
 export const tabOf = <Item,>(
   name: string,
   items: readonly Item[],
   draw: (item: Item) => ReactElement,
-): Tab => ({ name, items, draw: index => draw(items[index]) })
+): Tab => ({ name, items, draw })
 
 /** Lists of any length under one heading, shown one at a time. An empty one is left out. */
 export function TabbedList({ tabs, children }: { tabs: Tab[]; children: ReactNode }): ReactElement {
@@ -26,6 +29,8 @@ export function TabbedList({ tabs, children }: { tabs: Tab[]; children: ReactNod
   const [chosen, setChosen] = useState('')
   const filled = tabs.filter(tab => tab.items.length > 0)
   const shown: Tab | undefined = filled.find(tab => tab.name === chosen) ?? filled[0]
+  const [length, setLength] = useState(PAGE)
+  const listed = useMemo(() => shown?.items.slice(0, length) ?? [], [shown?.items, length])
   const options = filled.map(({ name, items }) => ({
     value: name,
     label: `${name} ${formatCount(items.length)}`,
@@ -34,11 +39,12 @@ export function TabbedList({ tabs, children }: { tabs: Tab[]; children: ReactNod
     <FlashList
       // With nothing in it to tap, a keyboard could not otherwise scroll it.
       tabIndex={0}
-      data={shown?.items ?? []}
-      extraData={shown}
+      data={listed}
+      onEndReached={() => setLength(listed.length + PAGE)}
+      onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      renderItem={({ index }) => <View style={styles.item}>{shown?.draw(index)}</View>}
+      renderItem={({ item }) => <View style={styles.item}>{shown?.draw(item)}</View>}
       ListHeaderComponent={
         <Column gap="lg" style={styles.header}>
           {children}

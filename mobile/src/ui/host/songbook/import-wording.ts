@@ -10,10 +10,10 @@ import type { ImportOutcome } from '../../../api/hooks/import-run'
 
 const ROWS_NAMED = 5
 
+/** More than a few are left to the list below the summary. */
 function rowNumbers(rows: readonly SkippedRow[]): string {
-  const named = rows.slice(0, ROWS_NAMED).map(({ row }) => row)
-  const more = rows.length > ROWS_NAMED ? ` and ${formatCount(rows.length - ROWS_NAMED)} more` : ''
-  return `${rows.length === 1 ? 'row' : 'rows'} ${named.join(', ')}${more}`
+  if (rows.length > ROWS_NAMED) return ''
+  return ` (${rows.length === 1 ? 'row' : 'rows'} ${rows.map(({ row }) => row).join(', ')})`
 }
 
 const listed = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ')
@@ -23,11 +23,11 @@ export const summaryLine = ({ imported, duplicates, rejected }: ImportOutcome): 
   listed(
     `${formatCount(imported)} imported`,
     duplicates.length > 0 && `${counted(duplicates.length, 'duplicate')} skipped`,
-    rejected.length > 0 && `${formatCount(rejected.length)} rejected (${rowNumbers(rejected)})`,
+    rejected.length > 0 && `${formatCount(rejected.length)} rejected${rowNumbers(rejected)}`,
   )
 
 export const planLine = ({ rowCount, songs, repeated, rejected }: ImportPlan): string =>
-  `${counted(rowCount, 'row')}: ` +
+  (rowCount === songs.size ? '' : `${counted(rowCount, 'row')}: `) +
   listed(
     counted(songs.size, 'song'),
     repeated.length > 0 && counted(repeated.length, 'duplicate'),
@@ -76,7 +76,7 @@ export const columnLabel = ({ column, name }: FileColumn): string =>
 export function titleRowsNote(survey: Survey, { header }: Columns): string | undefined {
   const above = header ? survey.sample.indexOf(headerOf(survey)) : 0
   if (above === 0) return undefined
-  return `It is on line ${headerOf(survey).line}. ${counted(above, 'row', 'rows')} above it will be left out.`
+  return `It is on line ${headerOf(survey).line}. ${counted(above, 'row')} above it will be left out.`
 }
 
 /** The rows that were left out, as a file to work through. */
