@@ -6,16 +6,18 @@ import { IconButton } from '../../kit/Button'
 import { ErrorNotice } from '../../kit/Notice'
 import { Column, Row } from '../../kit/Stack'
 import { themed } from '../../theme'
-import { SPACE } from '../../tokens'
+import { SIZE, SPACE } from '../../tokens'
+import { ClosingSoonNotice } from '../dashboard/ClosingSoonNotice'
+import { RestoreOffer } from '../dashboard/OpenNightControls'
 import type { Board } from './board'
 import { MainButton } from './MainButton'
-import { SessionNotices } from './SessionNotices'
 import { UpNextCard } from './UpNextCard'
 
-/** In a lower window the up-next card starts folded. */
+/** In a lower window the up-next card is folded until the host says otherwise. */
 const ROOM_TO_UNFOLD = 700
-/** Of the window's height. Past it, what is above the main button scrolls. */
-const LARGEST_SHARE = 0.48
+/** For the title, the main button and a row or two. What does not fit beside that scrolls. */
+const KEPT_CLEAR = 300
+const TALLEST = 420
 
 interface Props {
   board: Board
@@ -35,11 +37,14 @@ export const Dock = memo(function QueueDock({
 }: Props): ReactElement {
   const styles = useStyles()
   const { height, fontScale } = useWindowDimensions()
-  const [folded, setFolded] = useState(height / fontScale < ROOM_TO_UNFOLD)
+  const [folded, setFolded] = useState<boolean | null>(null)
   return (
     <Column gap="sm" style={styles.dock}>
       <ScrollView
-        style={[styles.above, { maxHeight: height * LARGEST_SHARE }]}
+        style={[
+          styles.above,
+          { maxHeight: Math.min(TALLEST, Math.max(SIZE.button, height - KEPT_CLEAR)) },
+        ]}
         contentContainerStyle={styles.stack}
       >
         {error && (
@@ -50,12 +55,15 @@ export const Dock = memo(function QueueDock({
             <IconButton label="Dismiss" icon={X} look="bare" onPress={() => onError(null)} />
           </Row>
         )}
-        <SessionNotices session={session} restorable={restorable} />
+        <ClosingSoonNotice session={session} />
+        {session.state === 'open' && restorable > 0 && (
+          <RestoreOffer session={session} count={restorable} />
+        )}
         {board.upNext && (
           <UpNextCard
             slip={board.upNext}
             isLast={board.queue.length === 0}
-            folded={folded}
+            folded={folded ?? height / fontScale < ROOM_TO_UNFOLD}
             onFold={setFolded}
           />
         )}

@@ -87,6 +87,7 @@ const Draggable = memo(function DraggableFace({
   const pan = usePanGesture(
     useMemo<PanGestureConfig>(
       () => ({
+        testID: 'drag',
         enabled: online,
         minDistance: LIFTS_AFTER,
         maxPointers: 1,

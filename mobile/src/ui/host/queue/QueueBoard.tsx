@@ -10,6 +10,7 @@ import { useIsWide } from '../../theme'
 import { QueueActionsContext, type QueueActions, type Task } from './actions'
 import { Dock } from './Dock'
 import { FloatingButton } from './ListParts'
+import { NoRequests } from './NoRequests'
 import { Pane } from './Pane'
 import { TaskSheet } from './TaskSheet'
 import { useSteadyBoard } from './use-steady-board'
@@ -66,13 +67,21 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
     }
   }, [apply, setDragging, onTask, askFairOrder, hand])
 
+  const open = session.state === 'open'
   return (
     <QueueActionsContext value={actions}>
       <GestureHandlerRootView style={styles.columns}>
         <View style={styles.first}>
-          <View style={styles.fill} {...hand.listeners}>
-            <Pane entries={board.panes[0]} shift={shift} pointsToInbox={!wide && news === null} />
-          </View>
+          {open ? (
+            <View style={styles.fill} {...hand.listeners}>
+              <Pane entries={board.panes[0]} shift={shift} pointsToInbox={!wide && news === null} />
+            </View>
+          ) : (
+            <NoRequests
+              title="Requests are closed"
+              message="You can open them again from the dashboard. Tonight's songs are under Finished."
+            />
+          )}
           <Dock
             board={board}
             session={session}
@@ -81,7 +90,7 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
             onError={setError}
           />
         </View>
-        {wide && (
+        {wide && open && (
           <View style={styles.second} {...hand.listeners}>
             <Pane entries={board.panes[1]} shift={shift} queueLength={board.queue.length} />
           </View>
