@@ -31,24 +31,32 @@ export default function FederatedScreen({
   }, [code, finish])
 
   if (code && error?.code === 'role_needed') return <FirstSignIn code={code} />
-  return (
-    <Screen title="Sign in">
-      {code && !error ? (
+  if (code && !error) {
+    return (
+      <Screen title="Sign in">
         <LoadingState label="Signing you in" />
-      ) : (
-        <EmptyState
-          icon={KeyRound}
-          title="You are not signed in"
-          message={code && error ? error.message : describeProblem(problem)}
-        >
+      </Screen>
+    )
+  }
+  return (
+    <Screen
+      title="Sign in"
+      footer={
+        <>
           <ProviderButton />
           <Button
             label="Sign in another way"
             look="quiet"
             onPress={() => navigation.popTo('Welcome')}
           />
-        </EmptyState>
-      )}
+        </>
+      }
+    >
+      <EmptyState
+        icon={KeyRound}
+        title="You are not signed in"
+        message={code && error ? error.message : describeProblem(problem)}
+      />
     </Screen>
   )
 }

@@ -15,6 +15,9 @@ import { Spotlight } from './Spotlight'
 import { Submit } from './Submit'
 import { NAME_HINTS } from './wording'
 
+/** Past this many characters, large type would push the form off a small screen. */
+const LONG_NAME = 28
+
 /** A venue's link, for someone who is signed out. The form never waits for the venue's name. */
 export default function JoinScreen({
   route,
@@ -22,6 +25,7 @@ export default function JoinScreen({
 }: ScreenProps<'SongbookBrowser'>): ReactElement {
   const { venueId } = route.params
   const { data: invitation, error } = useInvitation(venueId)
+  const venueName = invitation?.venueName ?? 'Karaoke night'
   const isGone = error?.status === 404
   useEffect(() => useInvitedVenueId.setState(isGone ? null : venueId), [venueId, isGone])
   // A browser fetches the songbook's script while the name is being typed.
@@ -51,8 +55,12 @@ export default function JoinScreen({
         <Copy kind="section" color="accentText">
           You are singing at
         </Copy>
-        <Copy kind="display" role="heading" aria-level={2}>
-          {invitation?.venueName ?? 'Karaoke night'}
+        <Copy
+          kind={venueName.length > LONG_NAME ? 'title' : 'display'}
+          role="heading"
+          aria-level={2}
+        >
+          {venueName}
         </Copy>
         <Copy color="dim">{invitation ? `Hosted by ${invitation.hostName}` : ' '}</Copy>
       </Column>
