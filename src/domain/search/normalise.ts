@@ -41,10 +41,14 @@ const LETTER_RUNS = /[\p{L}\p{N}\p{M}]+/gu
 export const runsOf = (folded: string): string[] =>
   folded.match(BEYOND_ASCII.test(folded) ? LETTER_RUNS : ASCII_RUNS) ?? []
 
+const ASCII_GAPS = /[^a-z0-9]{2,}|[^a-z0-9 ]/g
+const GAPS = /[^\p{L}\p{N}\p{M}]+/gu
+
 /** A name's bare words. One with no letters at all, such as "!!!", stays as it is. */
 export function plainName(name: string): string {
   const folded = fold(name)
-  return runsOf(folded.replace(/'/g, '').replace(/&/g, ' and ')).join(' ') || folded.trim()
+  const spelt = /['&]/.test(folded) ? folded.replace(/'/g, '').replace(/&/g, ' and ') : folded
+  return spelt.replace(BEYOND_ASCII.test(spelt) ? GAPS : ASCII_GAPS, ' ').trim() || folded.trim()
 }
 
 export const searchKeyOf = ({ artist, title, code }: SongInput): string =>

@@ -1,5 +1,5 @@
 // The form in which a songbook travels and is kept. docs/SEARCH.md describes it.
-import { inStretches, NUMBER_STEPS, sortedOrder, TEXT_STEPS, type Job } from './job'
+import { inStretches, NUMBER_STEPS, runAtOnce, sortedOrder, type Job } from './job'
 import { plainName } from './normalise'
 
 export interface NumberedSong {
@@ -48,48 +48,66 @@ export function artistSortKey(artist: string): string {
   return /^[a-z]/.test(name) ? name : OTHER_INITIALS + name
 }
 
+const joinKeys = (artistKey: string, title: string): string =>
+  [artistKey, plainName(title)].join('\t')
+
 /** Songs whose keys are equal go by their numbers. */
 export const sortKeyOf = ({ artist, title }: { artist: string; title: string }): string =>
-  [artistSortKey(artist), plainName(title)].join('\t')
+  joinKeys(artistSortKey(artist), title)
 
-/** `songs` are in the order of their numbers. */
-export function* packSongs(songs: readonly NumberedSong[]): Job<PackedSongs> {
-  const pack: PackedSongs = {
-    artists: [],
-    artistRuns: [],
-    titles: [],
-    codes: [],
-    numberSteps: [],
-    dateNumbers: [],
-    dates: [],
+/** Takes songs a page at a time, and keeps only their columns, so a large book's rows never pile up. */
+export class Packer {
+  private readonly knownArtists = new Map<string, { name: string; key: string }>()
+  private readonly artists: string[] = []
+  private readonly titles: string[] = []
+  private readonly codes: string[] = []
+  private readonly numbers: number[] = []
+  private readonly keys: string[] = []
+  private readonly dateNumbers: number[] = []
+  private readonly dates: number[] = []
+
+  /** Songs must come in the order of their numbers. */
+  add(songs: readonly NumberedSong[]): this {
+    for (const { number, artist: name, title, code, addedAt } of songs) {
+      let artist = this.knownArtists.get(name)
+      if (!artist) this.knownArtists.set(name, (artist = { name, key: artistSortKey(name) }))
+      this.artists.push(artist.name)
+      this.titles.push(title)
+      this.codes.push(code ?? '')
+      this.numbers.push(number)
+      this.keys.push(joinKeys(artist.key, title))
+      if (addedAt === this.dates[this.dates.length - 1]) continue
+      this.dateNumbers.push(number)
+      this.dates.push(addedAt)
+    }
+    return this
   }
 
-  const keys: string[] = []
-  yield* inStretches(songs.length, TEXT_STEPS, (from, to) => {
-    for (let index = from; index < to; index++) {
-      const song = songs[index]
-      keys.push(sortKeyOf(song))
-      if (index > 0 && song.addedAt === songs[index - 1].addedAt) continue
-      pack.dateNumbers.push(song.number)
-      pack.dates.push(song.addedAt)
-    }
-  })
-
-  const order = yield* sortedOrder(keys)
-  let before: NumberedSong | undefined
-  yield* inStretches(songs.length, NUMBER_STEPS, (from, to) => {
-    for (let index = from; index < to; index++) {
-      const song = songs[order[index]]
-      if (song.artist === before?.artist) pack.artistRuns[pack.artistRuns.length - 1] += 1
-      else {
-        pack.artists.push(song.artist)
-        pack.artistRuns.push(1)
+  *finish(): Job<PackedSongs> {
+    const order = yield* sortedOrder(this.keys)
+    const artists: string[] = []
+    const artistRuns: number[] = []
+    const titles = this.titles.slice()
+    const codes = this.codes.slice()
+    const numberSteps = this.numbers.slice()
+    yield* inStretches(order.length, NUMBER_STEPS, (from, to) => {
+      for (let index = from; index < to; index++) {
+        const song = order[index]
+        if (this.artists[song] !== artists[artists.length - 1]) {
+          artists.push(this.artists[song])
+          artistRuns.push(0)
+        }
+        artistRuns[artistRuns.length - 1] += 1
+        titles[index] = this.titles[song]
+        codes[index] = this.codes[song]
+        numberSteps[index] = this.numbers[song] - (index > 0 ? this.numbers[order[index - 1]] : 0)
       }
-      pack.titles.push(song.title)
-      pack.codes.push(song.code ?? '')
-      pack.numberSteps.push(song.number - (before?.number ?? 0))
-      before = song
-    }
-  })
-  return pack
+    })
+    const { dateNumbers, dates } = this
+    return { artists, artistRuns, titles, codes, numberSteps, dateNumbers, dates }
+  }
 }
+
+/** For a few songs, in the order of their numbers. */
+export const packSongs = (songs: readonly NumberedSong[]): PackedSongs =>
+  runAtOnce(new Packer().add(songs).finish())

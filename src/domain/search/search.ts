@@ -16,7 +16,7 @@ const BEST_SCORE = 2047
 /** Scores are averages over the typed words, kept in quarters. */
 const SCORE_SCALE = 4
 /** Few people read past this many results, so the rest are sorted only when someone does. */
-const FIRST_RESULTS = 64
+const FIRST_RESULTS = 50
 
 /**
  * The songs that match, best first, or with nothing typed all of them from A to Z. `among` narrows

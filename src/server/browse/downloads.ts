@@ -1,12 +1,16 @@
+import type { Transform } from 'node:stream'
+import { buffer } from 'node:stream/consumers'
+import { pipeline } from 'node:stream/promises'
 import { promisify } from 'node:util'
-import { brotliCompress, constants, gunzip, gzip } from 'node:zlib'
+import { constants, createBrotliCompress, createGzip, gunzip } from 'node:zlib'
 import { negotiate } from '@fastify/accept-negotiator'
 import type { FastifyReply } from 'fastify'
-import { toJsonText } from '@domain/search/json-text'
+import { jsonPieces } from '@domain/search/json-pieces'
+import type { PackedBook } from '@domain/search/pack'
 import type { Db } from '../db/store'
 import { BookCache } from './book-cache'
 import { editedSince } from './edits'
-import { inTurns, readPack } from './read-book'
+import { readPack } from './read-book'
 
 const MEGABYTE = 2 ** 20
 
@@ -17,13 +21,19 @@ interface Download {
   gzip: Buffer
 }
 
-function compress(text: Buffer): Promise<[Buffer, Buffer]> {
-  const params = {
-    [constants.BROTLI_PARAM_QUALITY]: 6,
-    [constants.BROTLI_PARAM_SIZE_HINT]: text.length,
-  }
-  return Promise.all([promisify(brotliCompress)(text, { params }), promisify(gzip)(text)])
-}
+const TYPICAL_SONG_BYTES = 40
+
+/** Higher qualities gain little until 10, which takes ten times as long. */
+const brotliFor = (pack: PackedBook): Transform =>
+  createBrotliCompress({
+    params: {
+      [constants.BROTLI_PARAM_QUALITY]: 6,
+      [constants.BROTLI_PARAM_SIZE_HINT]: pack.titles.length * TYPICAL_SONG_BYTES,
+    },
+  })
+
+const compress = (pack: PackedBook, compressor: Transform): Promise<Buffer> =>
+  pipeline(jsonPieces(pack), compressor, buffer)
 
 export const createDownloads = (db: Db): BookCache<Download> =>
   new BookCache<Download>({
@@ -34,8 +44,11 @@ export const createDownloads = (db: Db): BookCache<Download> =>
       (await editedSince(db, book, download.edition)) ? download : null,
     async make(book) {
       const pack = await readPack(db, book)
-      const [br, gzipped] = await compress(Buffer.from(await inTurns(toJsonText(pack))))
-      return { edition: pack.edition, br, gzip: gzipped }
+      const [br, gzip] = await Promise.all([
+        compress(pack, brotliFor(pack)),
+        compress(pack, createGzip()),
+      ])
+      return { edition: pack.edition, br, gzip }
     },
   })
 

@@ -1,5 +1,4 @@
 // A short log of one-song changes, so that a copy of a book catches up without being made again.
-import { runAtOnce } from '@domain/search/job'
 import { packSongs, type BookEdits } from '@domain/search/pack'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
@@ -60,5 +59,5 @@ export async function readEdits(db: Db, book: BookState, since: string): Promise
           .where('number', 'in', numbers)
           .orderBy('number')
           .execute()
-  return { edition: editionOf(book), numbers, songs: runAtOnce(packSongs(songs)) }
+  return { edition: editionOf(book), numbers, songs: packSongs(songs) }
 }

@@ -1,13 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { runPaced, type Job } from '@domain/search/job'
-import { packSongs, type NumberedSong, type PackedBook } from '@domain/search/pack'
+import { Packer, type PackedBook } from '@domain/search/pack'
 import type { Context } from '../context'
 import type { Db } from '../db/store'
 import { notFound } from '../http/refusal'
 import { isListed, readVenue } from '../venues/read'
 import { editionOf, type BookState } from './edits'
 
-const SONGS_A_READ = 2000
+const SONGS_A_READ = 1000
 
 export type StoredBook = BookState & { songCount: number }
 
@@ -15,22 +15,26 @@ export type StoredBook = BookState & { songCount: number }
 export const inTurns = <Result>(job: Job<Result>): Promise<Result> =>
   runPaced(job, { now: () => performance.now(), pause: nextTurn })
 
-/** It is there for whoever may see the venue. */
-export async function findVenueBook(
-  context: Context,
-  viewerId: string,
-  venueId: string,
-): Promise<StoredBook> {
-  const found = await context.db
+type VenueBookFinder = (viewerId: string, venueId: string) => Promise<StoredBook>
+
+/** A book is there for whoever may see its venue. */
+export function createVenueBookFinder(context: Context): VenueBookFinder {
+  // Building this query would cost as much as the search that it comes before.
+  const query = context.db
     .selectFrom('venues')
     .innerJoin('songbooks', 'songbooks.hostId', 'venues.hostId')
     .innerJoin('subscriptions', 'subscriptions.hostId', 'venues.hostId')
     .select(['songbooks.id', 'version', 'songbooks.updatedAt', 'songCount', 'active', 'expiresAt'])
-    .where('venues.id', '=', venueId)
-    .executeTakeFirst()
-  if (!found) throw notFound('venue')
-  if (!isListed(found, context.now())) await readVenue(context, viewerId, venueId)
-  return found
+    .where('venues.id', '=', '')
+    .compile()
+
+  return async (viewerId, venueId) => {
+    const bound: typeof query = { ...query, parameters: [venueId] }
+    const [found] = (await context.db.executeQuery(bound)).rows
+    if (!found) throw notFound('venue')
+    if (!isListed(found, context.now())) await readVenue(context, viewerId, venueId)
+    return found
+  }
 }
 
 /**
@@ -38,19 +42,20 @@ export async function findVenueBook(
  * safe: edits replace whole songs, and any other change makes the edition stale.
  */
 export async function readPack(db: Db, book: BookState): Promise<PackedBook> {
-  const songs: NumberedSong[] = []
-  for (;;) {
+  const packer = new Packer()
+  for (let after = 0; ;) {
     const page = await db
       .selectFrom('songs')
       .select(['number', 'artist', 'title', 'code', 'addedAt'])
       .where('songbookId', '=', book.id)
-      .where('number', '>', songs.at(-1)?.number ?? 0)
+      .where('number', '>', after)
       .orderBy('number')
       .limit(SONGS_A_READ)
       .execute()
-    songs.push(...page)
+    packer.add(page)
     if (page.length < SONGS_A_READ) break
+    after = page[SONGS_A_READ - 1].number
     await nextTurn()
   }
-  return { songbookId: book.id, edition: editionOf(book), ...(await inTurns(packSongs(songs))) }
+  return { songbookId: book.id, edition: editionOf(book), ...(await inTurns(packer.finish())) }
 }

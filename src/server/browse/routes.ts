@@ -6,13 +6,14 @@ import { readOwnBook } from '../songbook/songbooks'
 import { createDownloads, sendDownload } from './downloads'
 import { readEdits } from './edits'
 import { favouriteRoutes } from './favourites'
-import { findVenueBook, type StoredBook } from './read-book'
+import { createVenueBookFinder, type StoredBook } from './read-book'
 import { editsQuery, editsReply, packedBookReply, songPageReply, songQuery } from './schemas'
 import { createSearchableBooks, findSongs } from './song-search'
 
 export function browseRoutes(api: Api, context: Context): void {
   const { db } = context
   const searchable = createSearchableBooks(db)
+  const findVenueBook = createVenueBookFinder(context)
   const downloads = createDownloads(db)
 
   /** A book is read in the same three ways by its host and through a venue. */
@@ -30,7 +31,7 @@ export function browseRoutes(api: Api, context: Context): void {
       config: {},
       schema: { params: idParams },
       find: ({ caller, params }: FastifyRequest): Promise<StoredBook> =>
-        findVenueBook(context, caller.id, (params as { id: string }).id),
+        findVenueBook(caller.id, (params as { id: string }).id),
     },
   ]
 

@@ -6,7 +6,7 @@ import { replySchema } from '../http/api'
 import { songReply } from '../songbook/song-reply'
 import type { SongPage, SongQuery } from './song-search'
 
-const DEFAULT_PAGE = 50
+const DEFAULT_PAGE = 25
 const LARGEST_PAGE = 1000
 
 export const songQuery = Joi.object<SongQuery, true>({

@@ -15,12 +15,20 @@ export const songReply = replySchema<Song>({
   searchKey: Joi.string().allow(''),
 })
 
+let lastDate = { epochMs: NaN, instant: '' }
+
+/** Songs in a page mostly share the date of one import, and writing a date is slow. */
+function instantOf(epochMs: number): string {
+  if (epochMs !== lastDate.epochMs) lastDate = { epochMs, instant: toInstant(epochMs) }
+  return lastDate.instant
+}
+
 export const toSong = ({ songbookId, number, artist, title, code, addedAt }: SongRow): Song => ({
   id: songIdOf(songbookId, number),
   songbookId,
   artist,
   title,
   code,
-  addedAt: toInstant(addedAt),
+  addedAt: instantOf(addedAt),
   searchKey: searchKeyOf({ artist, title, code }),
 })

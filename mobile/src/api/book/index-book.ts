@@ -1,5 +1,5 @@
-import { runPaced } from '@domain/search/job'
-import { toJsonText } from '@domain/search/json-text'
+import { runPaced, type Job } from '@domain/search/job'
+import { jsonPieces } from '@domain/search/json-pieces'
 import type { PackedBook } from '@domain/search/pack'
 import { buildWordIndex, INDEX_FORMAT, type WordIndex } from '@domain/search/word-index'
 import { BETWEEN_FRAMES } from '../between-frames'
@@ -11,6 +11,12 @@ interface KeptIndex {
   words: string[]
   starts: number[]
   hits: number[]
+}
+
+function* toJsonText(fields: object): Job<string> {
+  const pieces: string[] = []
+  for (const piece of jsonPieces(fields)) yield void pieces.push(piece)
+  return pieces.join('')
 }
 
 async function restoreOrBuild(source: BookSource, pack: PackedBook): Promise<WordIndex> {
