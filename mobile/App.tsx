@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { persistOptionsFor, queryClient } from './src/api/query-client'
 import { watchConnection } from './src/api/watch-connection'
+import { keepOfflineCopy } from './src/platform/offline-copy'
 import { accountKey, followOtherTabs, restoreAccount, useAccount } from './src/state/account'
 import { usePreferences } from './src/state/preferences'
 import { Shell } from './src/ui/shell/Shell'
@@ -11,6 +12,7 @@ export function App(): ReactElement | null {
   const [restored, setRestored] = useState(false)
   const userId = useAccount(account => account.user?.id)
   const serverUrl = useAccount(account => account.serverUrl)
+  const role = useAccount(account => account.user?.role)
   const key = useAccount(accountKey)
 
   useEffect(() => {
@@ -19,6 +21,7 @@ export function App(): ReactElement | null {
     )
   }, [])
   useEffect(followOtherTabs, [])
+  useEffect(() => role && keepOfflineCopy(role), [role])
   useEffect(() => (restored ? watchConnection() : undefined), [restored, serverUrl])
 
   if (!restored) return null

@@ -47,10 +47,29 @@ const precompress = () => ({
   },
 })
 
+/** The screens that each role's browser fetches ahead, so that they open with no network. */
+const SCREENS_KEPT = {
+  patron: /ui\/(patron\/|requests\/|alerts\/|kit\/|account\/Settings)/,
+  host: /ui\/(host|map|account)\//,
+}
+
+const offlineLists = () => ({
+  name: 'offline-lists',
+  generateBundle(_options, bundle) {
+    for (const [role, screens] of Object.entries(SCREENS_KEPT)) {
+      const chunks = Object.values(bundle).filter(chunk => screens.test(chunk.facadeModuleId))
+      const files = new Set(chunks.map(chunk => chunk.fileName))
+      for (const file of files) bundle[file].imports.forEach(imported => files.add(imported))
+      const source = JSON.stringify([...files])
+      this.emitFile({ type: 'asset', fileName: `offline-${role}.json`, source })
+    }
+  },
+})
+
 export default defineConfig({
   root: fromHere('web'),
   base: '/app/',
-  plugins: [worklets(), react(), precompress()],
+  plugins: [worklets(), react(), offlineLists(), precompress()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: EXTENSIONS,

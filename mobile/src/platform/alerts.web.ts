@@ -2,23 +2,10 @@ import { VIBRATIONS } from '../push/alert'
 import type { AlertDevice } from '../push/alert-device'
 import type { Permission } from '../push/push-service'
 import { chime, unlockChime } from './chime.web'
+import { HAS_WORKER, readyWorker } from './service-worker.web'
 
 const PAGE_TITLE = document.title
-const CAN_NOTIFY = isSecureContext && 'Notification' in window && 'serviceWorker' in navigator
-
-let worker: Promise<ServiceWorkerRegistration> | undefined
-
-/** Chrome on Android shows notifications only through a service worker. */
-function readyWorker(): Promise<ServiceWorkerRegistration> {
-  worker ??= navigator.serviceWorker.register('/app/alerts-worker.js').then(
-    () => navigator.serviceWorker.ready,
-    (error: unknown) => {
-      worker = undefined
-      throw error
-    },
-  )
-  return worker
-}
+const CAN_NOTIFY = HAS_WORKER && 'Notification' in window
 
 function permission(): Permission {
   if (!CAN_NOTIFY) return 'unavailable'

@@ -6,7 +6,8 @@ export async function shareText(text: string): Promise<'offered' | 'copied'> {
     })
     return 'offered'
   }
-  if (!navigator.clipboard) throw new Error('This browser cannot share. Select the text and copy it.')
+  if (!navigator.clipboard)
+    throw new Error('This browser cannot share. Select the text and copy it.')
   await navigator.clipboard.writeText(text)
   return 'copied'
 }

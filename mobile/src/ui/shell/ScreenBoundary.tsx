@@ -4,6 +4,7 @@ import { log } from '../../log'
 import { restartPage } from '../../platform/restart-page'
 import { Button } from '../kit/Button'
 import { EmptyState } from '../kit/States'
+import { navigationRef } from './routes'
 
 /** Keeps one broken screen, or one that a browser could not fetch, from blanking the app. */
 export class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
@@ -26,6 +27,9 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, { failed:
         message="Check your connection and try again. Your requests are safe."
       >
         <Button label="Try again" onPress={() => this.setState({ failed: false }, restartPage)} />
+        {navigationRef.canGoBack() && (
+          <Button label="Go back" look="bare" onPress={() => navigationRef.goBack()} />
+        )}
       </EmptyState>
     )
   }

@@ -1,0 +1,33 @@
+import type { Role } from '@domain/account'
+import { log } from '../log'
+import { HAS_WORKER, readyWorker } from './service-worker.web'
+
+async function fetchScreens(role: Role): Promise<void> {
+  const files: string[] = await (await fetch(`/app/offline-${role}.json`)).json()
+  // One at a time, so that they never crowd out a request on poor Wi-Fi.
+  for (const file of files) await (await fetch(`/app/${file}`, { priority: 'low' })).blob()
+}
+
+async function fetchAhead(role: Role): Promise<void> {
+  await fetchScreens('patron')
+  if (role === 'host') await fetchScreens('host')
+}
+
+const logFailure = (error: Error): void => log(`No offline copy: ${error.message}`)
+
+/** Keeps the page, and from the first touch on the screens that this role may open next. */
+export function keepOfflineCopy(role: Role): (() => void) | undefined {
+  if (HAS_WORKER) readyWorker().catch(logFailure)
+  const waiting = new AbortController()
+  for (const touch of ['pointerup', 'keyup']) {
+    addEventListener(
+      touch,
+      () => {
+        waiting.abort()
+        fetchAhead(role).catch(logFailure)
+      },
+      { capture: true, signal: waiting.signal },
+    )
+  }
+  return () => waiting.abort()
+}
