@@ -8,12 +8,10 @@ import { Artwork } from '../kit/Artwork'
 import { Button, IconButton } from '../kit/Button'
 import { TouchableCard } from '../kit/Card'
 import { Copy } from '../kit/Copy'
-import { Pill } from '../kit/Pill'
 import { Column, Row } from '../kit/Stack'
 import { useColors } from '../theme'
 import { SIZE } from '../tokens'
-
-const TONES = { open: 'success', soon: 'accent', closed: 'neutral' } as const
+import { VenueStatusLine } from '../patron/VenueStatusLine'
 
 interface Props {
   venue: NearbyVenue
@@ -32,14 +30,7 @@ function Summary({ venue, now, children }: Props & { children: ReactElement }): 
         <Copy kind="detail" color="dim">
           {formatDistance(venue.distanceKm)} · {todaysHours(venue, now)}
         </Copy>
-        <Row gap="sm" wrap>
-          <Pill label={status.label} tone={TONES[status.kind]} />
-          {status.detail !== null && (
-            <Copy kind="detail" color="dim" style={{ flexShrink: 1 }}>
-              {status.detail}
-            </Copy>
-          )}
-        </Row>
+        <VenueStatusLine status={status} />
       </Column>
       {children}
     </Row>

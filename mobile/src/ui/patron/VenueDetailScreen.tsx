@@ -28,8 +28,8 @@ import { Column, Row } from '../kit/Stack'
 import { Loaded } from '../kit/States'
 import { toast } from '../kit/Toast'
 import type { ScreenProps } from '../shell/routes'
+import { VenueStatusLine } from './VenueStatusLine'
 
-const TONES = { open: 'success', soon: 'accent', closed: 'neutral' } as const
 const ARTWORK_SIZE = 64
 const QR_SIZE = 168
 
@@ -93,14 +93,7 @@ function Summary({ venue }: { venue: Venue }): ReactElement {
           <Copy color="dim">Hosted by {venue.hostName}</Copy>
         </Column>
       </Row>
-      <Row gap="sm" wrap role="status">
-        <Pill label={status.label} tone={TONES[status.kind]} />
-        {status.detail !== null && (
-          <Copy kind="detail" color="dim" style={{ flexShrink: 1 }}>
-            {status.detail}
-          </Copy>
-        )}
-      </Row>
+      <VenueStatusLine status={status} role="status" />
     </Card>
   )
 }
