@@ -1,0 +1,26 @@
+import { runAtOnce } from '@domain/search/job'
+import { packSongs } from '@domain/search/pack'
+import { selectSongs } from '@domain/search/search'
+import { Songbook } from '@domain/search/songbook'
+import { buildWordIndex } from '@domain/search/word-index'
+
+/** From `[artist, title, code?]`. */
+export const numbered = names =>
+  names.map(([artist, title, code = null], at) => ({
+    number: at + 1,
+    artist,
+    title,
+    code,
+    addedAt: 0,
+  }))
+
+export function bookOf(songs) {
+  const songbookId = '22222222-2222-4222-8222-222200000000'
+  const pack = { songbookId, edition: 'first', ...packSongs(songs) }
+  return Songbook.of(pack).withIndex(runAtOnce(buildWordIndex(pack)))
+}
+
+export function songsIn(book, query, among) {
+  const { length, placeAt } = selectSongs(book, query, among)
+  return Array.from({ length }, (_, at) => book.songAt(placeAt(at)))
+}
