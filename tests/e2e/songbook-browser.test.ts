@@ -5,7 +5,7 @@ import { addSongs, addVenue, newGuest, newHost, openNight } from '../support/sce
 import { startServer } from '../support/server'
 
 const requestButton = (page, title) =>
-  page.getByRole('button', { name: new RegExp(`^Request ${title}`) }).filter({ visible: true })
+  page.getByRole('button', { name: new RegExp(`^${title}`) }).filter({ visible: true })
 const toggle = (page, name) => page.getByRole('checkbox', { name, exact: true })
 const downloads = server => server.calls.filter(call => call.endsWith('/songs/packed')).length
 

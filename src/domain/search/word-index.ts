@@ -54,10 +54,12 @@ function* collectHits(pack: PackedSongs): Job<{ spellings: string[]; batches: In
 
   /** The words of the song in hand and their weights, in pairs, the artist's first. */
   const weighted: number[] = []
+  let filled = 0
   const note = (word: string, weight: number): void => {
     let wordId = wordIds.get(word)
     if (wordId === undefined) wordIds.set(word, (wordId = spellings.push(word) - 1))
-    weighted.push(wordId, weight)
+    weighted[filled++] = wordId
+    weighted[filled++] = weight
   }
 
   let [run, runEnd, artistLength] = [0, 0, 0]
@@ -65,15 +67,15 @@ function* collectHits(pack: PackedSongs): Job<{ spellings: string[]; batches: In
     const pairs: number[] = []
     for (let song = from; song < to; song++) {
       if (song === runEnd) {
-        weighted.length = 0
+        filled = 0
         forEachWord(pack.artists[run], 0, note)
-        artistLength = weighted.length
+        artistLength = filled
         runEnd += pack.artistRuns[run++]
       }
-      weighted.length = artistLength
+      filled = artistLength
       forEachWord(pack.titles[song], TITLE_BONUS, note)
       if (pack.codes[song]) forEachWord(pack.codes[song], 0, note)
-      for (let at = 0; at < weighted.length; at += 2) {
+      for (let at = 0; at < filled; at += 2) {
         pairs.push(weighted[at], (song << WEIGHT_BITS) | weighted[at + 1])
       }
     }

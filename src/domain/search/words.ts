@@ -34,6 +34,10 @@ function splitName(folded: string): { whole: string[]; inner: string[] } {
   const inner: string[] = []
   const chunks = chunksOfText(folded)
   for (const chunk of chunks) {
+    if (ONLY_PLAIN_WORDS.test(chunk)) {
+      whole.push(chunk)
+      continue
+    }
     const pieces = piecesOf(chunk)
     let rest = pieces.join('')
     if (rest) whole.push(rest)

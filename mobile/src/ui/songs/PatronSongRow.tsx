@@ -25,12 +25,11 @@ interface Props {
 
 export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Props): ReactElement {
   const styles = useStyles()
-  const name = `${song.title} by ${song.artist}`
   return (
     <View style={styles.row}>
       <Touchable
         role="checkbox"
-        aria-label={`Favourite: ${name}`}
+        aria-label={`Favourite: ${song.title} by ${song.artist}`}
         aria-checked={isFavourite}
         writes
         onPress={() => on.onFavourite(song)}
@@ -41,7 +40,6 @@ export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Pro
       {/* Not a Touchable, which would dim the song too: the book is for reading before it opens. */}
       <Pressable
         role="button"
-        aria-label={`Request ${name}${isNew ? ', new' : ''}${requests.open ? '' : `. ${requests.label}`}`}
         disabled={!requests.open}
         aria-disabled={!requests.open}
         onPress={() => on.onRequest(song)}
