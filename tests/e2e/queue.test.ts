@@ -1,44 +1,18 @@
-import { describe, expect, test } from 'vitest'
-import { fetchSessionRequests } from '../../mobile/src/api/calls/queue'
+import { expect, test } from 'vitest'
 import { closeSession, openSession } from '../../mobile/src/api/calls/sessions'
-import { queueOf } from '../../mobile/src/api/queue-changes'
 import { PALETTES } from '../../mobile/src/ui/tokens'
 import { DAY, MINUTE, SECOND } from '../../src/domain/time'
 import { expectAccessible } from '../support/accessibility'
 import { button, LAPTOP, openApp, see } from '../support/browser'
-import { fingerOf, gripOf, mouseOf, pull, queueOnScreen, row } from '../support/queue'
+import { fingerOf, gripOf, pull, row, topOf } from '../support/queue'
+import { expectQueue, nightWith } from '../support/queue-night'
 import { addSongs, newGuest, openNight } from '../support/scene'
 import { FRIDAY_EVENING, startServer } from '../support/server'
 
 const SMALL_PHONE = { width: 320, height: 568 }
 
-/** A night with one accepted request for each of `names`, in that order. */
-async function nightWith(names, serverOptions = {}) {
-  const server = await startServer(serverOptions)
-  const night = await openNight(server)
-  const guests = []
-  const requests = []
-  for (const [index, name] of names.entries()) {
-    guests.push(await newGuest(server, name))
-    requests.push(await night.queueUp(guests[index], index % night.songs.length))
-  }
-  const stored = () => fetchSessionRequests(night.host.http, night.session.id)
-  return {
-    ...night,
-    server,
-    guests,
-    requests,
-    stored,
-    storedQueue: async () => queueOf(await stored()).map(request => request.singerName),
-    openQueue: options =>
-      openApp(server, { as: night.host, path: `host/queue/${night.venue.id}`, ...options }),
-  }
-}
-
-const expectQueue = (page, singers) => expect.poll(() => queueOnScreen(page)).toEqual(singers)
 const sheet = page => page.getByRole('dialog').last()
 const openMore = (page, singer) => row(page, singer).getByRole('button', { name: /^More/ }).click()
-const topOf = async locator => (await locator.boundingBox()).y
 
 test('acceptance check 7: the host drags the third request to the top, and its patron sees position 1', async () => {
   const night = await nightWith(['Ann', 'Bo', 'Cy'])
@@ -216,96 +190,4 @@ test('with no live connection, the queue still refreshes every 15 seconds', asyn
   await night.queueUp(await newGuest(night.server, 'Bo'), 1)
   await page.clock.fastForward(15 * SECOND)
   await row(page, 'Bo').waitFor({ timeout: 10 * SECOND })
-})
-
-describe('rows under the hand', () => {
-  test('an arrival waits for a drag to end, and the drop still lands', async () => {
-    const night = await nightWith(['Ann', 'Bo', 'Cy'])
-    const page = await night.openQueue()
-    const mouse = mouseOf(page)
-    await pull(mouse, await gripOf(page, 'Cy'), (await gripOf(page, 'Bo')).y)
-    const before = await topOf(row(page, 'Ann'))
-
-    const fetched = page.waitForResponse(
-      async reply => reply.url().includes('/requests?') && (await reply.text()).includes('Dee'),
-    )
-    await night.request(await newGuest(night.server, 'Dee'), 4)
-    await fetched
-    await mouse.up()
-    await page.mouse.down()
-    await button(page, 'Show 1 new request').waitFor()
-    expect(await topOf(row(page, 'Ann'))).toBe(before)
-
-    await mouse.up()
-    await row(page, 'Dee').waitFor()
-    await expectQueue(page, ['Ann', 'Cy', 'Bo'])
-  })
-
-  test('a long queue scrolls under a drag, and stands still when a request arrives above', async () => {
-    const names = Array.from({ length: 30 }, (_, index) => `Singer ${index + 1}`)
-    const night = await nightWith(names)
-    const page = await night.openQueue()
-    const mouse = mouseOf(page)
-    await pull(mouse, await gripOf(page, 'Singer 1'), page.viewportSize().height - 40)
-    await expect.poll(() => page.locator('[aria-hidden] [data-testid=grip]').innerText()).toBe('30')
-    await mouse.up()
-    await expect.poll(night.storedQueue).toEqual([...names.slice(1), 'Singer 1'])
-
-    await page.mouse.move(0, 0)
-    await gripOf(page, 'Singer 29')
-    await page.mouse.move(0, 0)
-    const before = await topOf(row(page, 'Singer 29'))
-    await night.request(await newGuest(night.server, 'Dee'), 4)
-    await see(page, '1 in the inbox')
-    await expect.poll(() => topOf(row(page, 'Singer 29'))).toBeCloseTo(before, -0.5)
-  })
-})
-
-describe('when a change does not go through', () => {
-  test('it shows at once, then is taken back with the reason', async () => {
-    const night = await nightWith(['Ann'])
-    await night.request(await newGuest(night.server, 'Bo'), 1)
-    const page = await night.openQueue()
-    let answer
-    const answering = new Promise(resolve => (answer = resolve))
-    await page.route('**/requests/*', async route => {
-      await answering
-      await route.continue()
-    })
-    night.server.inject('error', /^PATCH \/requests/)
-
-    await button(row(page, 'Bo'), 'Accept').click()
-    await expectQueue(page, ['Ann', 'Bo'])
-    answer()
-    await see(page, 'The server had a fault.')
-    await expectQueue(page, ['Ann'])
-  })
-
-  test("a reorder that missed another device's accept fetches again", async () => {
-    const night = await nightWith(['Ann', 'Bo'])
-    const page = await night.openQueue({ viewport: LAPTOP })
-    const mouse = mouseOf(page)
-    await pull(mouse, await gripOf(page, 'Bo'), await topOf(row(page, 'Ann')))
-    await night.queueUp(await newGuest(night.server, 'Cy'), 2)
-    await mouse.up()
-
-    await page.getByRole('alert').waitFor()
-    await expectQueue(page, ['Ann', 'Bo', 'Cy'])
-  })
-
-  test('offline, the queue stays and nothing can be sent', async () => {
-    const night = await nightWith(['Ann', 'Bo'])
-    await night.request(await newGuest(night.server, 'Cy'), 2)
-    const page = await night.openQueue()
-    await expectQueue(page, ['Ann', 'Bo'])
-    await page.context().setOffline(true)
-    await see(page, 'Offline')
-
-    for (const name of ['Accept', 'Reject', 'Fair order', 'Walk-up', 'Notify next: Ann']) {
-      expect(await button(page, name).isDisabled(), name).toBe(true)
-    }
-    const mouse = mouseOf(page)
-    await pull(mouse, await gripOf(page, 'Bo'), await topOf(row(page, 'Ann')))
-    expect(await queueOnScreen(page)).toEqual(['Ann', 'Bo'])
-  })
 })

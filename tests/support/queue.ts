@@ -46,3 +46,5 @@ export async function pull(pointer, from, toY, steps = 10) {
     await pointer.move({ x: from.x, y: from.y + ((toY - from.y) * step) / steps })
   }
 }
+
+export const topOf = async locator => (await locator.boundingBox()).y
