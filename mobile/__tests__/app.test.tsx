@@ -93,7 +93,7 @@ test('a patron finds a venue on the street map and requests a song in another ke
   await press('Browse songbook')
 
   await type('Search artist or title', 'grace')
-  await press(/^Request Amazing Grace/)
+  await press(/^Amazing Grace/)
   await press('Raise the key')
   await press('Send request')
   await see('Danny Boy')

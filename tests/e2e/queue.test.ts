@@ -46,7 +46,7 @@ test('acceptance check 9: a request for a song added 3 days ago is highlighted y
       as: await newGuest(server, name),
       path: `v/${venue.id}`,
     })
-    await patron.getByRole('button', { name: new RegExp(`^Request ${title}`) }).click()
+    await patron.getByRole('button', { name: new RegExp(`^${title}.*Request$`) }).click()
     await button(patron, 'Send request').click()
     await see(patron, 'Pending')
   }
