@@ -71,7 +71,7 @@ export function* readSongRows(
       cells.length > width ||
       (cells.length > filledWidth && filledWidthOf(record) > filledWidth)
     ) {
-      reason = `${tooManyCells}. A name with the separator in it needs quotes`
+      reason = tooManyCells
     }
     if (record.text === header?.text) reason = 'It repeats the header'
     let artist = cellText(cells[columns.artist])

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import { crc32 } from 'node:zlib'
 import { NEW_SONG_PERIOD } from '@domain/song'
 import type { ImportQuery, ImportSummary } from '@domain/song-import'
@@ -7,8 +8,8 @@ import type { Command, Context } from '../context'
 import { conflict } from '../http/refusal'
 import { importKeyOf, logImport } from './import-log'
 import { readUpload, type Upload, type UploadedSong } from './read-upload'
-import { findByFingerprint, insertSongs, setCodes } from './song-rows'
-import { checkRoom, lockBook, saveBook } from './songbooks'
+import { findAlike, insertSongs, setCodes } from './song-rows'
+import { checkRoom, lockBook, readOwnBook, saveBook } from './songbooks'
 import type { SongRow } from './tables'
 
 interface Part extends ImportQuery {
@@ -17,11 +18,18 @@ interface Part extends ImportQuery {
   checksum: number
 }
 
+/** The songs that may be duplicates, read before the book was locked. */
+interface Seen {
+  version: number
+  alike: Map<string, SongRow>
+}
+
 /** Gives the rows whose songs the book already had. */
 async function storePart(
   command: Command,
   hostId: string,
   { songs }: Upload,
+  seen: Seen,
   { importId, part, checksum, fileName, notNew, updateCodes }: Part,
 ): Promise<number[]> {
   const { db, now } = command
@@ -39,11 +47,7 @@ async function storePart(
 
   // A retry is answered from the book as the first try found it.
   const afterNumber = earlierTry?.afterNumber ?? book.lastSongNumber
-  const inBook = await findByFingerprint(
-    db,
-    book.id,
-    songs.map(song => song.fingerprint),
-  )
+  const inBook = seen.version === book.version ? seen.alike : await findAlike(db, book.id, songs)
   const fresh: UploadedSong[] = []
   const knownRows: number[] = []
   const recoded: { before: SongRow; code: string | null }[] = []
@@ -99,8 +103,10 @@ export async function importFile(
   query: ImportQuery,
 ): Promise<ImportSummary> {
   const upload = await readUpload(bytes, query)
+  const { id, version } = await readOwnBook(context.db, hostId)
+  const seen = { version, alike: await findAlike(context.db, id, upload.songs, nextTurn) }
   const part = { importId: randomUUID(), part: 1, ...query, checksum: crc32(bytes) }
-  const knownRows = await context.command(command => storePart(command, hostId, upload, part))
+  const knownRows = await context.command(command => storePart(command, hostId, upload, seen, part))
   const duplicateRows = [...upload.repeatedRows, ...knownRows].sort((one, other) => one - other)
   return {
     imported: upload.songs.length - knownRows.length,

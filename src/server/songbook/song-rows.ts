@@ -7,6 +7,7 @@ import { fingerprintOf, numbersMatching, saveFingerprints } from './fingerprints
 import type { SongRow } from './tables'
 
 const ROWS_A_STATEMENT = 250
+const ROWS_A_TURN = 10 * ROWS_A_STATEMENT
 
 const SONG_COLUMNS = sql`"songbookId", "number", "artist", "title", "code", "addedAt"`
 
@@ -37,19 +38,32 @@ async function runInChunks<Item>(
   return found
 }
 
-/** The book's songs that have these fingerprints, by identity. */
-export async function findByFingerprint(
+/**
+ * The book's songs that share a fingerprint with any of these, by identity. Outside a transaction,
+ * `pause` lets other calls in between reads.
+ */
+export async function findAlike(
   db: Db,
   songbookId: string,
-  fingerprints: readonly number[],
+  wanted: readonly { fingerprint: number }[],
+  pause?: () => Promise<unknown>,
 ): Promise<Map<string, SongRow>> {
-  const numbers = await numbersMatching(db, songbookId, new Set(fingerprints))
-  const songs = await runInChunks(db, songbookId, numbers, {
-    build: rows =>
-      sql`select ${SONG_COLUMNS} from "songs" where "songbookId" = ${songbookId} and "number" in (${rows})`,
-    valuesOf: number => [number],
-  })
-  return new Map(songs.map(song => [identityOf(song), song]))
+  const fingerprints = new Set(wanted.map(song => song.fingerprint))
+  const found = new Map<string, SongRow>()
+  for (const numbers of chunksOf(
+    await numbersMatching(db, songbookId, fingerprints),
+    ROWS_A_TURN,
+  )) {
+    const songs = await runInChunks(db, songbookId, numbers, {
+      build: rows =>
+        sql`select ${SONG_COLUMNS} from "songs"
+          where "songbookId" = ${songbookId} and "number" in (${rows})`,
+      valuesOf: number => [number],
+    })
+    for (const song of songs) found.set(identityOf(song), song)
+    await pause?.()
+  }
+  return found
 }
 
 export type PrintedSong = Omit<SongRow, 'songbookId'> & { fingerprint: number }

@@ -8,7 +8,7 @@ import { saveFingerprints } from './fingerprints'
 import { logImport } from './import-log'
 import {
   deleteByNumber,
-  findByFingerprint,
+  findAlike,
   insertSongs,
   withFingerprint,
   type PrintedSong,
@@ -19,7 +19,7 @@ import type { SongRow } from './tables'
 /** Refuses a song that another in its book already is. */
 async function checkUnique({ db }: Command, song: SongRow): Promise<PrintedSong> {
   const printed = withFingerprint(song)
-  const alike = await findByFingerprint(db, song.songbookId, [printed.fingerprint])
+  const alike = await findAlike(db, song.songbookId, [printed])
   const twin = alike.get(identityOf(song))
   if (twin && twin.number !== song.number) {
     throw conflict('duplicate_song', `${twin.title} by ${twin.artist} is already in your songbook.`)

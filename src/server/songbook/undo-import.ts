@@ -2,7 +2,7 @@ import { identityOf } from '@domain/song-text'
 import type { Command, Context } from '../context'
 import { conflict } from '../http/refusal'
 import { importKeyOf } from './import-log'
-import { findByFingerprint, insertSongs, setCodes, withFingerprint } from './song-rows'
+import { findAlike, insertSongs, setCodes, withFingerprint } from './song-rows'
 import { checkRoom, lockBook, saveBook } from './songbooks'
 import type { SongbookRow, SongRow } from './tables'
 
@@ -36,11 +36,7 @@ const removeAddedPart: Step = async (command, book, importKey) => {
 /** Leaves out a song that the host has since added again. */
 async function putBack(command: Command, book: SongbookRow, songs: SongRow[]): Promise<number> {
   const rows = songs.map(withFingerprint)
-  const inBook = await findByFingerprint(
-    command.db,
-    book.id,
-    rows.map(row => row.fingerprint),
-  )
+  const inBook = await findAlike(command.db, book.id, rows)
   const missing = rows.filter(row => !inBook.has(identityOf(row)))
   checkRoom(book, missing.length)
   await insertSongs(command.db, book.id, missing)

@@ -12,12 +12,16 @@ import { Row } from '../kit/Stack'
 import { EmptyState, Loaded } from '../kit/States'
 import type { ScreenProps } from '../shell/routes'
 import { SongList } from '../songs/SongList'
+import { SPACE } from '../tokens'
 import { OwnSongRow } from './songbook/OwnSongRow'
 import { SelectSongs } from './songbook/SelectSongs'
 import { SongbookActionsSheet } from './songbook/SongbookActionsSheet'
 import { SongSheet } from './songbook/SongSheet'
 
 type Task = BookSong | 'add' | 'actions' | 'select' | null
+
+/** In proportion to its label, so that neither wraps on a small phone. */
+const SHARE_OF_ROW = { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm }
 
 export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>): ReactElement {
   const query = useSongbook('mine', { watching: useIsFocused() })
@@ -53,14 +57,14 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
             look="secondary"
             writes
             onPress={() => setTask('add')}
-            style={{ flex: 1 }}
+            style={SHARE_OF_ROW}
           />
           <Button
             label="Import"
             icon={FileUp}
             writes
             onPress={() => navigation.navigate('Import')}
-            style={{ flex: 1 }}
+            style={SHARE_OF_ROW}
           />
         </Row>
       }
