@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest'
 import { createStageLink, revokeStageLink } from '../../mobile/src/api/calls/alerts'
+import { changeRequest } from '../../mobile/src/api/calls/requests'
 import { CONFIRM_WITHIN } from '../../src/domain/call'
 import { expectAccessible } from '../support/accessibility'
 import { button, LAPTOP, openApp, see, text } from '../support/browser'
@@ -23,10 +24,7 @@ async function setUp() {
 
 const alertOn = page => page.getByRole('dialog', { name: "You're up next" })
 
-/**
- * Plays the browser's side of notifications, which a headless one refuses to show, and records what
- * the page asks of the system. `answer` is what the user says when asked for permission.
- */
+/** Records what the page asks of the system. `answer` is the user's, to the permission prompt. */
 async function recordSystem(page, answer) {
   await page.addInitScript(reply => {
     const asked = (window.asked = { notifications: [], vibrations: 0, tones: 0, wakeLocks: 0 })
@@ -75,6 +73,28 @@ test('acceptance check 8: Notify next reaches the top singer, whose chip shows U
   await alertOn(phone).waitFor({ state: 'detached' })
   await see(phone, /^Up next$/)
   expect(await phone.title()).toBe('Karaoke Request')
+})
+
+test('a hidden tab shows a system notification, which goes when the turn is over', async () => {
+  const { server, night, singer, host } = await setUp()
+  const tab = await openApp(server, { as: singer, path: 'map', permissions: ['notifications'] })
+  await see(tab, 'Nearly your turn')
+  // A page that is being driven is always visible, so it is told otherwise.
+  await tab.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' })
+    document.dispatchEvent(new Event('visibilitychange'))
+  })
+  const notifications = () =>
+    tab.evaluate(async () => {
+      const shown = await (await navigator.serviceWorker.ready).getNotifications({ tag: 'call' })
+      return shown.map(({ title }) => title)
+    })
+
+  const { id } = await host.callNext()
+  await expect.poll(host.progress).toBe('delivered')
+  await expect.poll(notifications).toEqual(["You're up next"])
+  await changeRequest(night.host.http, id, { status: 'sung' })
+  await expect.poll(notifications).toEqual([])
 })
 
 test('a singer out of reach is flagged, and Call again finds them once they are back', async () => {
