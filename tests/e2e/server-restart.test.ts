@@ -15,7 +15,7 @@ test('an open app rides out a killed server, and shows what happened meanwhile',
   await see(page, 'Pending')
 
   await killed.stop('SIGKILL')
-  address.cut()
+  address.goDown()
   await see(page, 'Offline')
   await see(page, 'Scarborough Fair')
 

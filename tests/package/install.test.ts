@@ -12,7 +12,9 @@ import { newGuest, openNight } from '../support/scene'
 
 const CHECKOUT = new URL('../..', import.meta.url)
 
-const npm = (cwd, ...args) => promisify(execFile)('npm', args, { cwd })
+// Where SQLite has to be compiled, optimising it would take most of the time.
+const env = { ...process.env, CFLAGS: '-O0', CXXFLAGS: '-O0', JOBS: 'max' }
+const npm = (cwd, ...args) => promisify(execFile)('npm', args, { cwd, env })
 
 async function expectItRunsANight(folder, bin) {
   const installed = readdirSync(folder, { recursive: true, withFileTypes: true })

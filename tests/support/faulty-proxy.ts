@@ -3,13 +3,13 @@ import { connect, createServer } from 'node:net'
 
 /** Bad Wi-Fi on loopback, between one device and a server. */
 export async function startFaultyProxy(server) {
-  const port = Number(new URL(server.url).port)
+  let target = new URL(server.url)
   const links = new Set()
   let newLinks = 'pass'
 
   const proxy = createServer({ noDelay: true }, near => {
     if (newLinks === 'refuse') return near.resetAndDestroy()
-    const far = connect({ host: '127.0.0.1', port, noDelay: true })
+    const far = connect({ host: target.hostname, port: Number(target.port), noDelay: true })
     const link = { near, far, silent: newLinks === 'swallow' }
     links.add(link)
     for (const [from, to] of [
@@ -51,6 +51,11 @@ export async function startFaultyProxy(server) {
       silence()
     },
     restore: () => void (newLinks = 'pass'),
+    /** Restores, to a server that has come back on another port. */
+    pointAt(url) {
+      target = new URL(url)
+      newLinks = 'pass'
+    },
     close() {
       proxy.close()
       drop()

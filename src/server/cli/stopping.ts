@@ -5,7 +5,14 @@ import type { Api } from '../http/api'
 const GRACE = 20 * SECOND
 
 export const askedToStop = (): Promise<unknown> =>
-  new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve))
+  new Promise(resolve => {
+    process.on('SIGTERM', resolve).on('SIGINT', resolve)
+    // npm passes a signal to its shell, which may end without passing it on.
+    if (['start', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) {
+      const shell = process.ppid
+      setInterval(() => process.ppid !== shell && resolve(null), SECOND / 4).unref()
+    }
+  })
 
 /**
  * Gives a function that stops the server once its running calls are answered. Left to itself, Node

@@ -21,3 +21,7 @@ export function storageFaultOf(error: Error & { code?: string }): StorageFault |
   if (error instanceof DatabaseUnreachable || UNAVAILABLE.test(code)) return 'database_unavailable'
   return null
 }
+
+/** The row that a new one belongs to, such as the caller's account, was deleted a moment ago. */
+export const isMissingOwner = ({ code }: { code?: string }): boolean =>
+  code === '23503' || code === 'SQLITE_CONSTRAINT_FOREIGNKEY'

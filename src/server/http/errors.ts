@@ -2,9 +2,9 @@ import { STATUS_CODES } from 'node:http'
 import type { Socket } from 'node:net'
 import type { FastifyError, FastifyReply, FastifyRequest, FastifyServerOptions } from 'fastify'
 import { SERVER_TIME_HEADER, type ErrorBody } from '@domain/api'
-import { storageFaultOf, type StorageFault } from '../db/faults'
+import { isMissingOwner, storageFaultOf, type StorageFault } from '../db/faults'
 import type { Api } from './api'
-import { badInput, notFound, Refusal, TooFast } from './refusal'
+import { badInput, conflict, notFound, Refusal, TooFast } from './refusal'
 
 const STORAGE_MESSAGES: Record<StorageFault, string> = {
   disk_full: "The server's disk is full, so that was not saved. Tell whoever runs the server.",
@@ -27,6 +27,7 @@ function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(error.statusCode, 'bad_input', error.message)
   }
+  if (isMissingOwner(error)) return conflict('deleted', 'That has just been deleted.')
 
   request.log.error({ req: request, err: error }, 'A request failed')
   const fault = storageFaultOf(error)

@@ -8,7 +8,7 @@ import { join } from 'node:path'
 import { json } from 'node:stream/consumers'
 import { describe, expect, test } from 'vitest'
 import { version } from '../../../package.json'
-import { runCommand } from '../../support/command-line'
+import { BUILT, runCommand } from '../../support/command-line'
 import { newDataFlags, scratchFolder, serve } from '../../support/installation'
 import { clientFor, newGuest } from '../../support/scene'
 
@@ -111,6 +111,16 @@ test('SIGTERM finishes a call that is running, then ends cleanly', async () => {
   expect(await ended).toMatchObject({ code: 0, stderr: '' })
   const me = await clientFor(await serve(flags), token).get('/me')
   expect(me.displayName).toBe('Just in time')
+})
+
+test('under npm start, it stops when the shell above it is ended', async () => {
+  const program = ['sh', '-c', '"$@"; exit', 'sh', ...BUILT]
+  const server = await serve(await newDataFlags(), {
+    program,
+    env: { npm_lifecycle_event: 'start' },
+  })
+  await server.stop('SIGTERM')
+  await expect(fetch(`${server.url}/health`)).rejects.toThrow()
 })
 
 test('it serves HTTPS, and takes a renewed certificate on SIGHUP', async () => {

@@ -81,7 +81,7 @@ describe.runIf(POSTGRES_URL)('the PostgreSQL store', () => {
     link.silence()
     await expect(sql`select 1`.execute(store.db)).rejects.toBeInstanceOf(DatabaseUnreachable)
     await expect(tell(store, 'after')).resolves.toBeUndefined()
-    link.cut()
+    link.goDown()
   })
 
   test('a LISTEN connection that goes silent is noticed and replaced', async () => {
@@ -92,6 +92,6 @@ describe.runIf(POSTGRES_URL)('the PostgreSQL store', () => {
     await eventually(() => distant.heard).toEqual(['gap'])
     await tell(near.store, 'after')
     await eventually(() => distant.heard).toEqual(['gap', 'after'])
-    link.cut()
+    link.goDown()
   })
 })

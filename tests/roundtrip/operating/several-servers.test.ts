@@ -152,7 +152,7 @@ describe.runIf(POSTGRES_URL)('several servers', () => {
       message: expect.stringContaining('cannot reach its database'),
     }
 
-    link.cut()
+    link.goDown()
     await expect(night.request(patron)).rejects.toMatchObject(unavailable)
     await expect(newGuest(server)).rejects.toMatchObject(unavailable)
     expect(await health()).toBe(503)

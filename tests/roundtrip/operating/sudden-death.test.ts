@@ -108,7 +108,7 @@ test(
       await sleep(delay)
       app.events.length = 0
       await server.stop('SIGKILL')
-      address.cut()
+      address.goDown()
       await Promise.all(loads.map(load => load.running))
 
       server = await serve(flags)
