@@ -46,8 +46,8 @@ export async function syncBook(
 
   const json = await downloadBook(http, source)
   const downloaded = Songbook.of(JSON.parse(json) as PackedBook)
+  show(downloaded)
   kept.write('pack', json)
   kept.markUsed()
-  show(downloaded)
   return (await catchUp(source, kept, downloaded)) ?? downloaded
 }

@@ -1,8 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { MAX_QUERY_LENGTH } from '@domain/search/query'
-import { selectSongs } from '@domain/search/search'
+import { selectSongs, type Selection } from '@domain/search/search'
 import type { BookSong, Section, Songbook } from '@domain/search/songbook'
 import { counted } from '@domain/wording'
 import { Copy } from '../kit/Copy'
@@ -33,6 +33,7 @@ interface Props {
 }
 
 const NO_SECTIONS: Section[] = []
+const NO_SONGS: Selection = { length: 0, placeAt: index => index }
 
 /** A search field over a whole songbook. It fills its parent, which must have a height. */
 export function SongList({ book, renderSong, filter, toolbar, flush }: Props): ReactElement {
@@ -75,18 +76,15 @@ export function SongList({ book, renderSong, filter, toolbar, flush }: Props): R
             : `${counted(places?.length ?? book.size, 'song')}${filter ? '' : ' · by artist'}`}
         </Copy>
       </Column>
-      {selection && selection.length > 0 ? (
-        <SongRows
-          book={book}
-          selection={selection}
-          sections={query || filter ? NO_SECTIONS : sections}
-          subject={`${filter?.name ?? ''}:${query}`}
-          gutter={gutter}
-          renderSong={renderSong}
-        />
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled">{whyNone()}</ScrollView>
-      )}
+      <SongRows
+        book={book}
+        selection={selection ?? NO_SONGS}
+        sections={query || filter ? NO_SECTIONS : sections}
+        subject={`${filter?.name ?? ''}:${query}`}
+        gutter={gutter}
+        renderSong={renderSong}
+        empty={selection?.length ? undefined : <>{whyNone()}</>}
+      />
     </View>
   )
 }

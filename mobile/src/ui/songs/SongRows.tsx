@@ -29,7 +29,7 @@ const MORE_ROWS = 200
 /** In screens from either end. */
 const GROW_WITHIN = 1.5
 /** In points. Each row drawn ahead is drawn again on every keystroke. */
-const DRAW_AHEAD = 120
+const DRAW_AHEAD = 80
 
 interface Props {
   book: Songbook
@@ -40,6 +40,8 @@ interface Props {
   subject: string
   gutter: number
   renderSong(song: BookSong): ReactElement
+  /** Shown inside the list, which would cost several frames to make again at the next match. */
+  empty?: ReactElement
 }
 
 /**
@@ -61,6 +63,7 @@ export function SongRows({
   subject,
   gutter,
   renderSong,
+  empty,
 }: Props): ReactElement {
   const styles = useStyles()
   const list = useRef<FlashListRef<ListRow>>(null)
@@ -152,6 +155,7 @@ export function SongRows({
         keyExtractor={keyOf}
         getItemType={typeOfRow}
         renderItem={renderRow}
+        ListEmptyComponent={empty}
         onStartReached={() => settled.current && growUp()}
         onStartReachedThreshold={GROW_WITHIN}
         onEndReached={growDown}

@@ -11,6 +11,9 @@ interface Props {
   isNew: boolean
 }
 
+/** One element, so that a row reused for another new song does not draw it again. */
+const NEW_TAG = <NewTag />
+
 /** The two lines of a song in a list. */
 export function SongText({ title, detail, isNew }: Props): ReactElement {
   return (
@@ -19,7 +22,7 @@ export function SongText({ title, detail, isNew }: Props): ReactElement {
         {title}
       </Copy>
       <View style={styles.second}>
-        {isNew && <NewTag />}
+        {isNew && NEW_TAG}
         <Copy kind="detail" color="dim" numberOfLines={1} style={styles.detail}>
           {detail}
         </Copy>
