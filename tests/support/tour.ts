@@ -1,0 +1,83 @@
+// Every screen and the main sheets, as each kind of user reaches them on the sample night.
+import { addSampleNight, SAMPLE_HOST, SAMPLE_PATRON } from '../../stand-in/sample-night'
+import { see } from './browser'
+import { frontLayer, settled } from './layout'
+import { clientFor } from './scene'
+import { startServer } from './server'
+
+/** `[route, path, what shows once it has loaded, ...the buttons that open a sheet]` */
+export const TOUR = {
+  visitor: [
+    ['Welcome', 'welcome', 'Create account'],
+    ['Welcome', 'welcome', 'Create account', 'Change server'],
+    ['SignIn', 'sign-in', 'Password'],
+    ['SignUp', 'sign-up', 'Password'],
+    ['ResetPassword', 'reset', 'Reset code'],
+    ['Federated', 'federated', 'You are not signed in'],
+    ['SongbookBrowser', 'v/:venueId', 'Blue Mic'],
+    ['Stage', 'stage/:stageKey', 'Jules'],
+  ],
+  patron: [
+    ['Map', 'map', 'Blue Mic'],
+    ['VenueDetail', 'venue/:venueId', 'Karaoke hours'],
+    ['SongbookBrowser', 'v/:venueId', 'by artist'],
+    ['SongbookBrowser', 'v/:venueId', 'by artist', /Request$/],
+    ['MyRequests', 'requests', 'Danny Boy'],
+    ['MyRequests', 'requests', 'Danny Boy', 'Change key or note'],
+    ['Waiting', 'waiting', 'Danny Boy'],
+    ['Settings', 'settings', 'Theme'],
+    ['Settings', 'settings', 'Theme', /^Change password/],
+    ['Settings', 'settings', 'Theme', /^Delete account/],
+    ['Diagnostics', 'settings/log', 'Share log'],
+  ],
+  'host at work': [
+    ['Dashboard', 'host', 'Jules'],
+    ['Dashboard', 'host', 'Jules', 'Menu'],
+    ['Queue', 'host/queue/:venueId', 'Noor'],
+    ['Queue', 'host/queue/:venueId', 'Noor', 'Reject'],
+    ['Queue', 'host/queue/:venueId', 'Noor', /^More for Priya/],
+    ['Queue', 'host/queue/:venueId', 'Noor', 'Walk-up'],
+    ['Queue', 'host/queue/:venueId', 'Noor', 'Finished'],
+    ['Singers', 'host/singers/:venueId', 'Marco'],
+    ['Singers', 'host/singers/:venueId', 'Marco', 'Message everyone'],
+  ],
+  'host setting up': [
+    ['Venues', 'host/venues', 'Blue Mic'],
+    ['Venues', 'host/venues', 'Blue Mic', /^Nights/],
+    ['VenueForm', 'host/venue/:venueId', 'Weekly hours'],
+    ['VenueForm', 'host/venue/:venueId', 'Weekly hours', /^Copy to other days/],
+    ['Poster', 'host/poster/:venueId', 'Blue Mic'],
+    ['Songbook', 'host/songbook', 'by artist'],
+    ['Songbook', 'host/songbook', 'by artist', 'Add a song'],
+    ['Songbook', 'host/songbook', 'by artist', 'Select, export or undo'],
+    ['Import', 'host/import', 'Choose a file'],
+    ['Subscription', 'host/subscription', 'Restore'],
+  ],
+}
+
+const IN_SOHO = { permissions: ['geolocation'], geolocation: { latitude: 51.51, longitude: -0.13 } }
+
+export async function startTour(who) {
+  const server = await startServer({ time: undefined })
+  const venue = await addSampleNight(server)
+  const signIn = account => clientFor(server).post('/auth/login', account)
+  const host = await signIn(SAMPLE_HOST)
+  const { stageKey } = await clientFor(server, host.token).post(`/venues/${venue.id}/stage-link`)
+  const as = who === 'visitor' ? null : who === 'patron' ? await signIn(SAMPLE_PATRON) : host
+  const urlOf = path =>
+    `${server.url}/app/${path.replace(':venueId', venue.id).replace(':stageKey', stageKey)}`
+
+  /** Returns the screen or sheet, at rest. */
+  async function visit(page, [, path, landmark, ...buttons]) {
+    await page.goto(urlOf(path))
+    await see(page, landmark)
+    for (const name of buttons) {
+      await page.getByRole('button', { name, exact: true }).first().press('Enter')
+      await page.getByRole('dialog').getByRole('button').first().click({ trial: true })
+    }
+    const layer = await frontLayer(page)
+    await settled(layer)
+    return layer
+  }
+  return { server, options: { as, ...IN_SOHO }, urlOf, visit }
+}
