@@ -11,20 +11,45 @@ import {
 } from 'kysely'
 import { LRUCache } from 'lru-cache'
 
+type Runner = (parameters: readonly unknown[]) => QueryResult<unknown>
+
+/** Rows come as arrays and are named here, in half the time that the library takes over it. */
+function readerOf(statement: Statement): Runner {
+  statement.raw()
+  let names: string[] = []
+  let blankRow = {}
+
+  function toRow(values: unknown[]): unknown {
+    // At first, and again if a migration has changed what `*` stands for.
+    if (values.length !== names.length) {
+      names = statement.columns().map(column => column.name)
+      blankRow = Object.fromEntries(names.map(name => [name, null]))
+    }
+    const row: Record<string, unknown> = { ...blankRow }
+    for (let column = 0; column < names.length; column++) row[names[column]] = values[column]
+    return row
+  }
+  return parameters => ({ rows: (statement.all(parameters) as unknown[][]).map(toRow) })
+}
+
+const runnerOf = (statement: Statement): Runner =>
+  statement.reader
+    ? readerOf(statement)
+    : parameters => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) })
+
 /** Kysely's own SQLite driver prepares every statement afresh, which costs more than running it. */
 class CachingConnection implements DatabaseConnection {
-  private readonly statements = new LRUCache<string, Statement>({
+  private readonly runners = new LRUCache<string, Runner>({
     maxSize: 500_000,
-    sizeCalculation: (_statement, sql) => sql.length,
+    sizeCalculation: (_runner, sql) => sql.length,
   })
 
   constructor(private readonly database: Database) {}
 
   async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-    let statement = this.statements.get(sql)
-    if (!statement) this.statements.set(sql, (statement = this.database.prepare(sql)))
-    if (statement.reader) return { rows: statement.all(parameters) as Row[] }
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) }
+    let run = this.runners.get(sql)
+    if (!run) this.runners.set(sql, (run = runnerOf(this.database.prepare(sql))))
+    return run(parameters) as QueryResult<Row>
   }
 
   streamQuery(): never {

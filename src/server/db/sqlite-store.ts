@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import Sqlite, { type Database } from 'better-sqlite3'
+import Sqlite, { type Database, type Statement } from 'better-sqlite3'
 import { Kysely } from 'kysely'
 import { SECOND } from '@domain/time'
 import { migrate } from './migrate'
@@ -10,6 +10,8 @@ export const IN_MEMORY = ':memory:'
 
 const LOG_ERASE_INTERVAL = 30 * SECOND
 const BUSY_TIMEOUT = 5 * SECOND
+/** The system caches the file too, and a reader's own cache is emptied by every write. */
+const CACHE_KB = { reader: 2000, writer: 6000 }
 
 interface Job {
   work: Work<unknown>
@@ -21,6 +23,8 @@ interface Job {
 class SqliteStore implements Store {
   readonly db: Db
   private readonly writeDb: Db
+  private readonly savepoint: Statement
+  private readonly release: Statement
   private readonly listeners: ((notice: Notice) => void)[] = []
   private waiting: Job[] = []
   private draining: Promise<void> | null = null
@@ -32,6 +36,8 @@ class SqliteStore implements Store {
   ) {
     this.writeDb = new Kysely({ dialect: sqliteDialect(writer) })
     this.db = new Kysely({ dialect: sqliteDialect(reader) })
+    this.savepoint = writer.prepare('savepoint job')
+    this.release = writer.prepare('release job')
   }
 
   transact<Result>(work: Work<Result>): Promise<Result> {
@@ -98,10 +104,10 @@ class SqliteStore implements Store {
 
   private async run({ work, resolve, reject }: Job): Promise<() => void> {
     const notices: Notice[] = []
-    this.writer.exec('savepoint job')
+    this.savepoint.run()
     try {
       const result = await work(this.writeDb, notices)
-      this.writer.exec('release job')
+      this.release.run()
       return () => {
         resolve(result)
         for (const notice of notices) for (const listener of this.listeners) listener(notice)
@@ -124,6 +130,8 @@ export async function openSqliteStore(file: string): Promise<Store> {
   writer.pragma('foreign_keys = ON')
   writer.pragma('secure_delete = ON')
   const reader = file === IN_MEMORY ? writer : new Sqlite(file, { readonly: true })
+  reader.pragma(`cache_size = -${CACHE_KB.reader}`)
+  writer.pragma(`cache_size = -${CACHE_KB.writer}`)
   const store = new SqliteStore(writer, reader)
   await closeOnFailure(store, store.transact(migrate))
   return store

@@ -1,7 +1,10 @@
-import type { Kysely } from 'kysely'
+import { sql, SqliteAdapter, type Kysely } from 'kysely'
 import { ownedBy, primary, required } from './columns'
 
-export async function up({ schema }: Kysely<unknown>): Promise<void> {
+export async function up(db: Kysely<unknown>): Promise<void> {
+  const { schema } = db
+  const isSqlite = db.getExecutor().adapter instanceof SqliteAdapter
+
   await schema
     .createTable('songbooks')
     .addColumn('id', 'text', primary)
@@ -22,6 +25,8 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('code', 'text')
     .addColumn('addedAt', 'bigint', required)
     .addPrimaryKeyConstraint('songs_key', ['songbookId', 'number'])
+    // Kept in its key's order, a song is written once, and not again in an index.
+    .$call(table => (isSqlite ? table.modifyEnd(sql`without rowid`) : table))
     .execute()
 
   await schema
