@@ -78,6 +78,10 @@ export function createHttp(
     })
 
     if (!answer) throw offlineError()
+    // Work that outlives its account must not show the next one its reply, or go on in its name.
+    if (answer.status < 400 && token && token !== target().token) {
+      throw new ApiError(401, 'signed_out', 'You have signed out.')
+    }
     if (answer.status < 400) return answer
     const { code, message } = answer.data as Partial<ErrorBody>
     throw new ApiError(answer.status, code ?? 'error', message ?? 'The server refused that.')

@@ -12,22 +12,32 @@ const PROBE_EVERY = 2 * SECOND
 /** Keeps the Offline state true, and refreshes what is on screen when the server is back. */
 export function watchConnection(): () => void {
   let probing: ReturnType<typeof setInterval> | undefined
+  // An answer outranks the device's own word, which iOS leaves stale after a spell out of sight.
   const probe = (): void => {
-    http.send({ url: '/health', timeout: 2 * PROBE_EVERY }).catch(() => undefined)
+    http.send({ url: '/health', timeout: 2 * PROBE_EVERY }).then(
+      () => useConnection.setState({ hasNetwork: true }),
+      () => undefined,
+    )
   }
+  const probeWhileOffline = (): void => {
+    clearInterval(probing)
+    if (!isOnline()) probing = setInterval(probe, PROBE_EVERY)
+  }
+  const followAppState = (): void => focusManager.setFocused(AppState.currentState === 'active')
+
+  // A call can fail, and Android can reopen the app's screens, before anything here listens.
+  probeWhileOffline()
+  followAppState()
 
   const stopStore = useConnection.subscribe((connection, before) => {
     if (connection.hasNetwork && !before.hasNetwork) probe()
     if (isOnline(connection) === isOnline(before)) return
     log(isOnline(connection) ? 'Back online' : 'Offline')
-    clearInterval(probing)
+    probeWhileOffline()
     if (isOnline(connection)) void queryClient.invalidateQueries()
-    else probing = setInterval(probe, PROBE_EVERY)
   })
   const stopNetwork = watchNetwork(hasNetwork => useConnection.setState({ hasNetwork }))
-  const appState = AppState.addEventListener('change', state =>
-    focusManager.setFocused(state === 'active'),
-  )
+  const appState = AppState.addEventListener('change', followAppState)
 
   return () => {
     clearInterval(probing)

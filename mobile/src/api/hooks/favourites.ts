@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import type { Favourite } from '@domain/favourite'
+import { useAccount } from '../../state/account'
 import { addFavourite, fetchFavourites, removeFavourite } from '../calls/browse'
 import { http } from '../client'
 import { queryClient } from '../query-client'
@@ -29,15 +30,18 @@ let lastChange: Promise<unknown> = Promise.resolve()
 /** The heart changes at once, and changes back if the server does not take it. */
 export const useChangeFavourites = (): Write<FavouriteChange, void> =>
   useWrite(async ({ add, remove }: FavouriteChange) => {
+    const { token } = useAccount.getState()
+    const isSameAccount = (): boolean => token === useAccount.getState().token
     await queryClient.cancelQueries({ queryKey: FAVOURITES })
     apply({ add, remove })
     // Two quick taps must reach the server in their order.
-    const sent = lastChange.then(() =>
-      Promise.all([
+    const sent = lastChange.then(async () => {
+      if (!isSameAccount()) return
+      await Promise.all([
         ...add.map(song => addFavourite(http, song)),
         ...remove.map(song => removeFavourite(http, song.songId)),
-      ]),
-    )
-    lastChange = sent.catch(() => apply({ add: remove, remove: add }))
+      ])
+    })
+    lastChange = sent.catch(() => isSameAccount() && apply({ add: remove, remove: add }))
     await sent
   })

@@ -1,0 +1,48 @@
+import './support/phone'
+import { focusManager } from '@tanstack/react-query'
+import axios from 'axios'
+import { AppState } from 'react-native'
+import { SERVER_TIME_HEADER } from '@domain/api'
+import { sendImport } from '../src/api/calls/send-import'
+import { http } from '../src/api/client'
+import { watchConnection } from '../src/api/watch-connection'
+import { useAccount } from '../src/state/account'
+import { isOnline, useConnection } from '../src/state/connection'
+
+const answer = () => ({ status: 200, headers: { [SERVER_TIME_HEADER]: Date.now() }, data: {} })
+const request = jest.spyOn(axios, 'request')
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  request.mockReset().mockImplementation(async () => answer())
+})
+afterEach(() => jest.useRealTimers())
+
+test.each([
+  ['a call failed before anything watched', { serverAnswers: false }],
+  ['the device wrongly says that it has no network', { hasNetwork: false }],
+])('Offline ends by itself when %s', async (_when, state) => {
+  useConnection.setState(state)
+  const stop = watchConnection()
+  await jest.advanceTimersByTimeAsync(3000)
+  stop()
+  expect(isOnline()).toBe(true)
+})
+
+test('polling resumes when Android opens the screens of a running app again', () => {
+  focusManager.setFocused(false)
+  AppState.currentState = 'active'
+  watchConnection()()
+  expect(focusManager.isFocused()).toBe(true)
+})
+
+test("an import does not go on in the next host's songbook", async () => {
+  useAccount.setState({ token: 'first' })
+  request.mockImplementationOnce(async () => {
+    useAccount.setState({ token: 'second' })
+    return answer()
+  })
+  const plan = { parts: [{ csv: 'one' }, { csv: 'two' }] }
+  await expect(sendImport(http, { fileName: 'book.csv', plan })).rejects.toThrow('signed out')
+  expect(request).toHaveBeenCalledTimes(1)
+})
