@@ -27,6 +27,16 @@ test('a call while the app still runs is a local notification with a sound', asy
   expect(displayed('wait')).toEqual([])
 })
 
+test.each([
+  ['active', false],
+  ['inactive', true],
+])('a call to an %s app has a banner: %s', async (state, banner) => {
+  const phone = await startPhone()
+  await phone.moveTo(state)
+  await phone.call()
+  expect(displayed('call')).toMatchObject([{ ios: { foregroundPresentationOptions: { banner } } }])
+})
+
 test('the reminder is worded as an estimate, and moves with it', async () => {
   const [first, later] = [dueIn(12), dueIn(20)]
   const phone = await startPhone([{ ...REQUEST, ...first }])

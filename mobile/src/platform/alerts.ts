@@ -40,7 +40,8 @@ export const alertDevice: AlertDevice = {
     void (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings()),
 
   async raise({ kind, title, body }) {
-    if (AppState.currentState === 'active') {
+    const isInFront = AppState.currentState === 'active'
+    if (isInFront) {
       // iOS buzzes for a fixed time, and reads the pattern as the pauses between buzzes.
       Vibration.vibrate(
         isAndroid ? afterPause(VIBRATIONS[kind]) : [0, ...VIBRATIONS[kind].slice(1)],
@@ -55,8 +56,14 @@ export const alertDevice: AlertDevice = {
       android: { ...ON_ANDROID, channelId: kind === 'call' ? CHANNELS.call : CHANNELS.note },
       ios: {
         sound: 'default',
-        // In front, the app draws the alert and the system only sounds it.
-        foregroundPresentationOptions: { banner: false, list: false, sound: true, badge: false },
+        // In front, the app draws the alert and the system only sounds it. iOS also applies these
+        // to an app that is covered, by Control Centre or the app switcher.
+        foregroundPresentationOptions: {
+          banner: !isInFront,
+          list: !isInFront,
+          sound: true,
+          badge: false,
+        },
       },
     })
     return true
