@@ -13,6 +13,42 @@ const server = { regex: '(^|/)server/', message: 'Only the server imports the se
 const app = { regex: '(^|/)mobile/', message: 'Only the app imports the app.' }
 const screens = { regex: '(^|/)ui/', message: 'Nothing below the screens imports them.' }
 
+/** Node and Chromium have these, so no test would miss them. React Native 0.86's Hermes has not. */
+const message = 'Phones lack this, or have only a part of it. See docs/PHONES.md.'
+const missingGlobals = [
+  'TextDecoder',
+  'structuredClone',
+  'crypto',
+  'Buffer',
+  'FinalizationRegistry',
+  'Iterator',
+  'Intl',
+  'URL',
+]
+const missingMembers = [
+  'toSorted',
+  'throwIfAborted',
+  'Object.groupBy',
+  'Map.groupBy',
+  'Array.fromAsync',
+  'AbortSignal.timeout',
+  'AbortSignal.any',
+]
+const onlyWhatHermesHas = {
+  files: ['mobile/App.tsx', 'mobile/src/**', 'src/domain/**'],
+  ignores: ['**/*.web.*'],
+  rules: {
+    'no-restricted-globals': ['error', ...missingGlobals.map(name => ({ name, message }))],
+    'no-restricted-properties': [
+      'error',
+      ...missingMembers.map(member => {
+        const [property, object] = member.split('.').reverse()
+        return { property, ...(object && { object }), message }
+      }),
+    ],
+  },
+}
+
 export default [
   { ignores: ['dist', 'data', 'mobile/android', 'mobile/ios'] },
   ...base,
@@ -34,6 +70,7 @@ export default [
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  onlyWhatHermesHas,
   forbidImports(
     ['src/domain/**'],
     [server, app, { regex: '^(node:|react)', message: 'The domain is pure and runs anywhere.' }],
