@@ -43,9 +43,14 @@ test('backing out of picking or saving is no error', async () => {
 })
 
 test('a saved file is handed to the system by its URI, and a failure is shown', async () => {
+  const text = '\ufeffZoë,100% 歌 😀+, cut \ud83d'
   saveDocuments.mockResolvedValue([{ error: null }])
-  expect(await saveCsv('songbook.csv', 'text')).toBe(true)
-  expect(writeFile).toHaveBeenCalledWith('/app cache/songbook.csv', 'text')
+  expect(await saveCsv('songbook.csv', text)).toBe(true)
+  expect(writeFile).toHaveBeenLastCalledWith(
+    '/app cache/songbook.csv',
+    Buffer.from(text).toString('base64'),
+    'base64',
+  )
   expect(saveDocuments).toHaveBeenLastCalledWith(
     expect.objectContaining({ sourceUris: ['file:///app%20cache/songbook.csv'] }),
   )

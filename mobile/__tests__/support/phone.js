@@ -14,8 +14,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   mkdir: async path => void mockDevice.files.set(path, null),
   exists: async path => mockDevice.files.has(path),
-  readFile: async path => mockDevice.files.get(path),
-  writeFile: async (path, text) => void mockDevice.files.set(path, text),
+  readFile: async (path, encoding) => Buffer.from(mockDevice.files.get(path)).toString(encoding),
+  writeFile: async (path, data, encoding) =>
+    void mockDevice.files.set(path, Buffer.from(data, encoding).toString()),
   unlink: async path => void mockDevice.files.delete(path),
   async moveFile(from, to) {
     if (mockDevice.files.has(to)) throw new Error('iOS does not move a file over another.')

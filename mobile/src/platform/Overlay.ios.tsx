@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { FullWindowOverlay } from 'react-native-screens'
+import { useStandsAside } from './system-sheet'
 
 /** iOS presents one Modal at a time, and the up-next alert must show over an open sheet. */
 export function Overlay({
@@ -12,12 +13,18 @@ export function Overlay({
   onClose(): void
   children: ReactNode
 }): ReactElement {
+  const isAside = useStandsAside()
+  // The keyboard of a field underneath would stay up, on top of this.
+  useLayoutEffect(() => Keyboard.dismiss(), [])
+
   return (
-    <FullWindowOverlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!isAside}>
       <View
-        style={StyleSheet.absoluteFill}
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, isAside && styles.aside]}
         aria-label={label}
-        aria-modal
+        aria-modal={!isAside}
+        aria-hidden={isAside}
         onAccessibilityEscape={onClose}
       >
         {children}
@@ -25,3 +32,5 @@ export function Overlay({
     </FullWindowOverlay>
   )
 }
+
+const styles = StyleSheet.create({ aside: { opacity: 0, pointerEvents: 'none' } })

@@ -1,4 +1,4 @@
-import { CachesDirectoryPath, readFile, unlink, writeFile } from '@dr.pogodin/react-native-fs'
+import { CachesDirectoryPath, unlink } from '@dr.pogodin/react-native-fs'
 import {
   errorCodes,
   isErrorWithCode,
@@ -7,9 +7,9 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker'
 import { SIGNATURE_LENGTH, type FileContents } from '@domain/csv/file-text'
+import { decodeUtf8, readBytes, writeText } from './file-bytes'
 import type { PickedFile } from './picked-file'
-
-declare function atob(base64: string): string
+import { withSystemSheet } from './system-sheet'
 
 function nullIfCancelled(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null
@@ -23,17 +23,16 @@ async function readPicked(uri: string): Promise<FileContents> {
   })
   if (copy.status === 'error') throw new Error(`That file could not be read. ${copy.copyError}`)
   const path = decodeURIComponent(copy.localUri)
-  const bytes = atob(await readFile(path, 'base64').finally(() => unlink(path)))
+  const bytes = await readBytes(path).finally(() => unlink(path))
   return {
     signature: bytes.slice(0, SIGNATURE_LENGTH),
-    // The language's own strict UTF-8 decoder. The file library's lets bad bytes through.
-    decode: () => decodeURIComponent(escape(bytes)).replace(/^\ufeff/, ''),
+    decode: () => decodeUtf8(bytes).replace(/^\ufeff/, ''),
   }
 }
 
 /** Null if the user backs out. Any type may be picked, since phones label a CSV in many ways. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const [file] = (await pick().catch(nullIfCancelled)) ?? []
+  const [file] = (await withSystemSheet(() => pick()).catch(nullIfCancelled)) ?? []
   if (!file) return null
   return { name: file.name ?? 'Your file', size: file.size ?? 0, read: () => readPicked(file.uri) }
 }
@@ -41,14 +40,16 @@ export async function pickFile(): Promise<PickedFile | null> {
 /** Lets the user choose where it goes. False if they back out. */
 export async function saveCsv(fileName: string, text: string): Promise<boolean> {
   const draft = `${CachesDirectoryPath}/${fileName}`
-  await writeFile(draft, text)
+  await writeText(draft, text)
   const [saved] =
-    (await saveDocuments({
-      sourceUris: [encodeURI(`file://${draft}`)],
-      fileName,
-      mimeType: 'text/csv',
-      copy: true,
-    })
+    (await withSystemSheet(() =>
+      saveDocuments({
+        sourceUris: [encodeURI(`file://${draft}`)],
+        fileName,
+        mimeType: 'text/csv',
+        copy: true,
+      }),
+    )
       .catch(nullIfCancelled)
       .finally(() => unlink(draft))) ?? []
   if (saved?.error) throw new Error(`The file could not be saved. ${saved.error}`)

@@ -4,10 +4,9 @@ import {
   mkdir,
   moveFile,
   readdir,
-  readFile,
   unlink,
-  writeFile,
 } from '@dr.pogodin/react-native-fs'
+import { decodeUtf8, readBytes, writeText } from './file-bytes'
 
 const FOLDER = `${DocumentDirectoryPath}/store`
 const pathOf = (key: string): string => `${FOLDER}/${encodeURIComponent(key)}`
@@ -28,14 +27,16 @@ async function removeFile(path: string): Promise<void> {
 /** Text by key, kept across restarts. It is not for secrets. */
 export const storage = {
   getItem: (key: string): Promise<string | null> =>
-    inTurn(async () => ((await exists(pathOf(key))) ? readFile(pathOf(key)) : null)),
+    inTurn(async () =>
+      (await exists(pathOf(key))) ? decodeUtf8(await readBytes(pathOf(key))) : null,
+    ),
 
   setItem: (key: string, value: string): Promise<void> =>
     inTurn(async () => {
       // Moved into place whole, so that a killed app leaves no half-written value.
       const draft = `${FOLDER}.draft`
       await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true })
-      await writeFile(draft, value)
+      await writeText(draft, value)
       await removeFile(pathOf(key))
       await moveFile(draft, pathOf(key))
     }),
