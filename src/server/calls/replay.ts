@@ -1,6 +1,7 @@
 import { MESSAGE_LIFETIME } from '@domain/call'
 import type { LiveEvent } from '@domain/events'
 import type { Context } from '../context'
+import { readOnTime } from '../sessions/due'
 import { callEvent } from './announce'
 
 const MAX_REPLAYED_MESSAGES = 3
@@ -10,18 +11,25 @@ const MAX_REPLAYED_MESSAGES = 3
  * since another device may have been the one to acknowledge it, and alerts only once for each.
  */
 export async function missedEvents(
-  { db, now }: Context,
+  context: Context,
   accountId: string,
   isApp: boolean,
 ): Promise<LiveEvent[]> {
-  const calls = await db
-    .selectFrom('requests')
-    .selectAll()
-    .where('accountId', '=', accountId)
-    .where('status', '=', 'upnext')
-    .where(isApp ? 'answer' : 'deliveredAt', 'is', null)
-    .orderBy('calledAt')
-    .execute()
+  const { db, now } = context
+  // After downtime, phones are back before the timer has ended every night that is over.
+  const calls = await readOnTime(context, () =>
+    db
+      .selectFrom('requests')
+      .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
+      .innerJoin('venues', 'venues.id', 'sessions.venueId')
+      .selectAll('requests')
+      .select(['sessions.venueId', 'dueAt', 'advancedAt'])
+      .where('accountId', '=', accountId)
+      .where('status', '=', 'upnext')
+      .where(isApp ? 'answer' : 'deliveredAt', 'is', null)
+      .orderBy('calledAt')
+      .execute(),
+  )
   if (!isApp) return calls.map(callEvent)
 
   const messages = await db

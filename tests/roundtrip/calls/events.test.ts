@@ -3,6 +3,8 @@ import { expect, test } from 'vitest'
 import { confirmDelivery, sendMessage } from '../../../mobile/src/api/calls/alerts'
 import { setLastCall } from '../../../mobile/src/api/calls/sessions'
 import { CLOSE_CODES } from '../../../src/domain/events'
+import { HOUR } from '../../../src/domain/time'
+import { missedEvents } from '../../../src/server/calls/replay'
 import { LIMITS } from '../../../src/server/live/limits'
 import { hostOf, openEvents, soon } from '../../support/live'
 import { newGuest, openNight } from '../../support/scene'
@@ -51,6 +53,17 @@ test('a call is sent again on each connect until it is acknowledged', async () =
   await night.queueUp(singer, 1)
   await soon(() => events).toContainEqual(STATUS)
   expect(events.map(({ type }) => type)).not.toContain('upnext')
+})
+
+test('a call from a night that ended during downtime is not sent again', async () => {
+  const { server, night, singer, host } = await setUp()
+  await night.queueUp(singer)
+  await host.callNext()
+  const missed = () => missedEvents(server.context, singer.user.id, false)
+  expect(await missed()).toMatchObject([{ type: 'upnext' }])
+
+  server.setTime(Date.parse(night.session.closesAt) + 3 * HOUR)
+  expect(await missed()).toEqual([])
 })
 
 test('the app hears of the venues that it watches', async () => {
