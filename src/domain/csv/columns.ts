@@ -52,7 +52,9 @@ export function certainColumns(survey: Survey, mayHaveHeader: boolean): Columns 
     }
     return { artist: artist[0], title: title[0], code: code[0] ?? null, header: true }
   }
-  if (filledWidth < 2 || sample.every(record => !record.cells[0]?.trim()))
+  const pairs = sample.filter(record => filledCount(record) >= 2).length
+  const isOneColumn = filledWidth < 2 && pairs * 2 < sample.length
+  if (isOneColumn || sample.every(record => !record.cells[0]?.trim()))
     throw unclear('This file has no separate artist and title columns at its start.')
   if (mayHaveHeader && startsWithColumnName(survey)) {
     const { line, cells } = headerOf(survey)

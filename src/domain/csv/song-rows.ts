@@ -1,6 +1,7 @@
 import { MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
 import type { SkippedRow } from '../song-import'
 import { tidy } from '../song-text'
+import { isLongerThan } from '../wording'
 import { headerOf, type Columns } from './columns'
 import { withoutGuard } from './formula-guard'
 import { isBlank, readRecords, type CsvRecord } from './records'
@@ -43,10 +44,10 @@ function faultIn(artist: string, title: string, code: string): string | null {
   if (!artist) return title ? 'The artist is empty' : 'The artist and the title are empty'
   if (!title) return 'The title is empty'
   if (Math.max(artist.length, title.length, code.length) <= MAX_SONG_TEXT_LENGTH) return null
-  const [name] = Object.entries({ artist, title, code }).find(
-    ([, text]) => text.length > MAX_SONG_TEXT_LENGTH,
-  )!
-  return `The ${name} is longer than ${MAX_SONG_TEXT_LENGTH} characters`
+  const tooLong = Object.entries({ artist, title, code }).find(([, text]) =>
+    isLongerThan(text, MAX_SONG_TEXT_LENGTH),
+  )
+  return tooLong ? `The ${tooLong[0]} is longer than ${MAX_SONG_TEXT_LENGTH} characters` : null
 }
 
 /**

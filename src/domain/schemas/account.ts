@@ -32,7 +32,7 @@ export const signUpSchema = Joi.object<SignUpInput, true>({
   email,
   password,
   role: role.required(),
-  displayName,
+  displayName: displayName.empty(null),
 })
 
 export const profileSchema = Joi.object<ProfileChange, true>({
@@ -54,6 +54,6 @@ export const passwordResetSchema = Joi.object<PasswordReset, true>({
 export const federatedSchema = Joi.object<FederatedInput, true>({
   code: identifier().required(),
   flowSecret: identifier().required(),
-  role,
-  displayName,
+  role: role.empty(null),
+  displayName: displayName.empty(null),
 })

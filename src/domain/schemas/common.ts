@@ -1,4 +1,5 @@
 import Joi from 'joi'
+import { isLongerThan } from '../wording'
 
 /** Messages name the field without quotes, and fields that we do not know are dropped. */
 export const VALIDATION_OPTIONS: Joi.ValidationOptions = {
@@ -15,11 +16,31 @@ export const VALIDATION_OPTIONS: Joi.ValidationOptions = {
   },
 }
 
+/** Joi's own `max` counts UTF-16 units, of which an emoji or a rare Chinese character has two. */
+const withCharacters: { string(): { characters(limit: number): Joi.StringSchema } } = Joi.extend({
+  type: 'string',
+  base: Joi.string(),
+  rules: {
+    characters: {
+      method(limit: number) {
+        return this.$_addRule({ name: 'characters', args: { limit } })
+      },
+      validate: (text: string, { error }: Joi.CustomHelpers, { limit }: { limit: number }) =>
+        isLongerThan(text, limit) ? error('string.max', { limit }) : text,
+      jsonSchema: ({ args }: { args: { limit: number } }, schema: object) => ({
+        ...schema,
+        maxLength: args.limit,
+      }),
+    },
+  },
+} as Joi.Extension)
+
 /** Text that a person typed. PostgreSQL cannot store a NUL. */
 export const typedText = (maxLength: number): Joi.StringSchema =>
-  Joi.string()
+  withCharacters
+    .string()
+    .characters(maxLength)
     .trim()
-    .max(maxLength)
     .pattern(/^[^\0]*$/)
 
 export const identifier = (): Joi.StringSchema => typedText(100)

@@ -18,7 +18,7 @@ const keyChange = Joi.number()
   .label('Key change')
 const note = typedText(MAX_NOTE_LENGTH).allow('').label('Note')
 const singerName = typedText(MAX_NAME_LENGTH).label('Singer name')
-const position = Joi.number().integer().min(1).label('Position')
+const position = Joi.number().integer().min(1).empty(null).label('Position')
 const clientId = Joi.string().uuid({ wrapper: false, separator: '-' }).required()
 
 export const requestSchema = Joi.object<RequestInput, true>({
@@ -37,6 +37,7 @@ export const walkUpSchema = requestSchema.keys({
 export const requestChangeSchema = Joi.object<RequestChange, true>({
   status: Joi.string()
     .valid(...REQUEST_STATUSES)
+    .empty(null)
     .label('Status'),
   reason: typedText(MAX_NOTE_LENGTH).allow('', null).label('Reason'),
   position,
@@ -54,6 +55,6 @@ export const reorderSchema = Joi.object<{ sessionId: string; requestIds: string[
 
 export const notifyNextSchema = Joi.object<NotifyNextInput, true>({
   sessionId: identifier().required(),
-  requestId: identifier(),
-  sungRequestId: identifier(),
+  requestId: identifier().empty(null),
+  sungRequestId: identifier().empty(null),
 })

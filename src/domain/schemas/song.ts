@@ -35,8 +35,8 @@ export const songDeletionSchema = Joi.object<SongDeletion>({
   ...partOfImport,
 })
 
-const column = Joi.number().integer().min(0).max(10_000)
-const onOrOff = Joi.number().valid(0, 1)
+const column = Joi.number().integer().min(0).max(10_000).empty('')
+const onOrOff = Joi.number().valid(0, 1).empty('')
 
 export const importQuerySchema = Joi.object<ImportQuery>({
   artist: column,

@@ -30,13 +30,13 @@ const fields = {
   addressText: typedText(200).allow('').label('Address'),
   lat: latitude,
   lng: longitude,
-  timezone: typedText(64).label('Time zone'),
+  timezone: typedText(64).empty(null).label('Time zone'),
   requestOpenOffsetMin: Joi.number()
     .integer()
     .min(MIN_OPEN_OFFSET)
     .max(MAX_OPEN_OFFSET)
     .label('Request-open offset'),
-  active: Joi.boolean().label('Active'),
+  active: Joi.boolean().empty(null).label('Active'),
   hours: Joi.array().items(slot).max(MAX_SLOTS).label('Hours'),
 }
 

@@ -6,7 +6,8 @@ import { replySchema } from '../http/api'
 import { songReply } from '../songbook/song-reply'
 import type { SongPage, SongQuery } from './song-search'
 
-const DEFAULT_PAGE = 25
+const SEARCH_PAGE = 25
+const LIST_PAGE = 200
 const LARGEST_PAGE = 1000
 
 export const songQuery = Joi.object<SongQuery, true>({
@@ -14,9 +15,12 @@ export const songQuery = Joi.object<SongQuery, true>({
   limit: Joi.number()
     .integer()
     .min(0)
-    .default(DEFAULT_PAGE)
+    .empty('')
+    .default(({ q: query }: SongQuery) => (query.trim() ? SEARCH_PAGE : LIST_PAGE))
     .custom((limit: number) => Math.min(limit, LARGEST_PAGE))
-    .description(`A page has at most ${LARGEST_PAGE} songs, whatever the limit.`),
+    .description(
+      `${SEARCH_PAGE} for a search and ${LIST_PAGE} otherwise. At most ${LARGEST_PAGE} are sent.`,
+    ),
   next: Joi.number().integer().min(0).default(0).description('From the page before.'),
 })
 

@@ -10,7 +10,7 @@ import {
 import { NEARBY_RADIUS_KM } from '@domain/venue'
 import type { Context } from '../context'
 import { DONE, doneReply, HOSTS, listOf, mineFlag, type Api } from '../http/api'
-import { badInput } from '../http/refusal'
+import { badInput, forbidden } from '../http/refusal'
 import { lockOwnVenue } from '../sessions/lock'
 import { comingNights } from './nights'
 import { readHostVenues, readVenue, readVenuesNear } from './read'
@@ -52,6 +52,7 @@ export function venueRoutes(api: Api, context: Context): void {
       },
     },
     async ({ caller, query: { mine, lat, lng, radiusKm, next } }) => {
+      if (mine && caller.role !== 'host') throw forbidden('Only hosts have venues.')
       if (mine) return { items: await readHostVenues(context, caller.id) }
       if (lat === undefined || lng === undefined) throw badInput('Give lat and lng, or mine=1.')
       return readVenuesNear(context, { lat, lng }, radiusKm, next)
