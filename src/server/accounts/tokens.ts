@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto'
-import { DAY } from '@domain/time'
+import { DAY, HOUR } from '@domain/time'
 import type { Command, Context } from '../context'
 import { prepared } from '../db/prepared'
 import { userTopic } from '../live/topics'
@@ -54,8 +54,8 @@ export async function findCaller(context: Context, token: string): Promise<Calle
 
   const idleFor = context.now() - found.lastUsedAt
   if (idleFor >= IDLE_LIFETIME) return undefined
-  // Once a day is close enough, and keeps reads from writing.
-  if (idleFor >= DAY) {
+  // Once an hour is close enough, and keeps reads from writing.
+  if (idleFor >= HOUR) {
     await context.command(({ db, now }) =>
       db.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', tokenHash).execute(),
     )

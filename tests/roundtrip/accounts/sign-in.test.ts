@@ -100,9 +100,9 @@ test('signing out ends that token alone, and tells its connections', async () =>
 test('a token lasts while it is used, and ends after 90 days without', async () => {
   const server = await startServer()
   const [regular, absent] = [await newGuest(server), await newGuest(server)]
-  skip(server, 89 * DAY)
+  skip(server, DAY / 2)
   expect(await works(server, regular)).toBe(true)
-  skip(server, DAY)
+  skip(server, 89.75 * DAY)
   expect([await works(server, regular), await works(server, absent)]).toEqual([true, false])
 })
 
