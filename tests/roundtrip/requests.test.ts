@@ -23,6 +23,16 @@ async function setUp() {
   return { server, ...(await openNight(server)), patron: await newGuest(server) }
 }
 
+test('a late retry gets the request as it now stands, though its slip has been changed', async () => {
+  const { patron, request } = await setUp()
+  const sent = { id: randomUUID(), singerName: 'Alex' }
+  await request(patron, 0, sent)
+  const change = { keyChange: 1, note: 'A duet', singerName: 'Alex and Sam' }
+  await changeRequest(patron.http, sent.id, change)
+  expect(await request(patron, 0, sent)).toMatchObject(change)
+  await refused(request(patron, 0, { ...sent, singerName: 'Sam' }), 409)
+})
+
 test('a request reaches its host with the key, the note and the disc code', async () => {
   const { host, session, patron, request } = await setUp()
   await request(patron, 0, { keyChange: 2, note: ' Slowly ' })

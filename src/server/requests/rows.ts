@@ -81,6 +81,7 @@ const insertPending = prepared((db, fields: NewRequest & { now: number }) =>
       note: fields.note,
       firstKeyChange: fields.keyChange,
       firstNote: fields.note,
+      firstSingerName: fields.singerName,
       status: 'pending',
       createdAt: fields.now,
       updatedAt: fields.now,

@@ -64,7 +64,7 @@ async function earlierTry(
     row.songId === input.songId &&
     row.firstKeyChange === input.keyChange &&
     row.firstNote === input.note &&
-    row.singerName === (input.singerName ?? row.singerName)
+    row.firstSingerName === (input.singerName ?? row.firstSingerName)
   if (!isSame) throw idTaken()
   return row
 }

@@ -20,6 +20,7 @@ export interface RequestRow {
   /** As first submitted: a retry is compared with these, and the host is shown a change. */
   firstKeyChange: number
   firstNote: string
+  firstSingerName: string
   status: RequestStatus
   position: number | null
   /** Where it stood when a close cancelled it (0 in the inbox), so that it can be put back. */

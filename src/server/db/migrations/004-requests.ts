@@ -21,6 +21,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('note', 'text', required)
     .addColumn('firstKeyChange', 'integer', required)
     .addColumn('firstNote', 'text', required)
+    .addColumn('firstSingerName', 'text', required)
     .addColumn('status', 'text', required)
     .addColumn('position', 'integer')
     .addColumn('positionAtClose', 'integer')
