@@ -30,6 +30,24 @@ test('venues in range come nearest first, across the date line too', async () =>
   expect(near[1].distanceKm).toBeCloseTo(11.7, 1)
 })
 
+test('pages of a wide search hold every venue once, nearest first', async () => {
+  const { server, host, patron } = await setUp()
+  // Exactly a page lies within 200 km, and the rest far beyond.
+  const lats = Array.from({ length: 503 }, (_, index) => index / (index < 500 ? 300 : 10))
+  await addVenue(host, { lat: lats[0], lng: 0 })
+  await server.context.command(async ({ db }) => {
+    const row = await db.selectFrom('venues').selectAll().executeTakeFirstOrThrow()
+    const copies = lats.slice(1).map(lat => ({ ...row, id: `at ${lat}`, lat }))
+    await db.insertInto('venues').values(copies).execute()
+  })
+
+  const page = next => patron.http.get('/venues', { lat: 0, lng: 0, radiusKm: 20_000, next })
+  const first = await page()
+  const second = await page(first.next)
+  expect([...first.items, ...second.items].map(venue => venue.lat)).toEqual(lats)
+  expect(second.next).toBeUndefined()
+})
+
 test('the time zone comes from the pin when none is given', async () => {
   const { host } = await setUp()
   const venue = await addVenue(host, { lat: 35.68, lng: 139.69, timezone: undefined })

@@ -12,6 +12,7 @@ import { hoursOf, skippedDatesOf } from './schedule'
 import type { SessionRow, VenueRow } from './tables'
 
 const VENUES_A_PAGE = 500
+const FIRST_REACH_KM = 100
 
 function toVenue(
   row: VenueRow & { hostName: string },
@@ -92,12 +93,12 @@ export async function readVenue(
 export const readHostVenues = async (context: Context, hostId: string): Promise<Venue[]> =>
   (await readVenues(context, 'venues.hostId', [hostId])).map(({ venue }) => venue)
 
-export async function readVenuesNear(
+/** Nearest first. */
+async function listedWithin(
   context: Context,
   centre: Coordinates,
   radiusKm: number,
-  skip: number,
-): Promise<List<Venue>> {
+): Promise<{ id: string }[]> {
   const { south, north, west, east } = boundsAround(centre, radiusKm)
   const inBox = await context.db
     .selectFrom('venues')
@@ -110,12 +111,27 @@ export async function readVenuesNear(
     .where('active', '=', 1)
     .where('expiresAt', '>', context.now() - GRACE_PERIOD)
     .execute()
-  const inRange = inBox
+  return inBox
     .map(place => ({ id: place.id, distance: distanceKm(centre, place) }))
     .filter(({ distance }) => distance <= radiusKm)
     .sort((first, second) => first.distance - second.distance)
+}
 
+export async function readVenuesNear(
+  context: Context,
+  centre: Coordinates,
+  radiusKm: number,
+  skip: number,
+): Promise<List<Venue>> {
   const end = skip + VENUES_A_PAGE
+  // The circle grows only until it fills the page, so a map of the world need not read every venue.
+  let inRange: { id: string }[]
+  let reachKm = FIRST_REACH_KM / 2
+  do {
+    reachKm *= 2
+    inRange = await listedWithin(context, centre, Math.min(reachKm, radiusKm))
+  } while (inRange.length <= end && reachKm < radiusKm)
+
   const page = inRange.slice(skip, end).map(({ id }) => id)
   const items = (await readVenues(context, 'venues.id', page))
     .map(({ venue }) => ({ ...venue, distanceKm: distanceKm(centre, venue) }))
