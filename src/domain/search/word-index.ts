@@ -90,9 +90,14 @@ export type WordRange = readonly [from: number, to: number]
 export function wordsStartingWith(
   { words }: WordIndex,
   prefix: string,
-  [low, high]: WordRange = [0, words.length],
+  within?: WordRange,
 ): WordRange {
-  const from = firstWhere(low, high, word => words[word] >= prefix)
-  if (from === high || !words[from].startsWith(prefix)) return [from, from]
-  return [from, firstWhere(from, high, word => !words[word].startsWith(prefix))]
+  const high = within?.[1] ?? words.length
+  const isPast = (word: number): boolean => !words[word].startsWith(prefix)
+  const from = firstWhere(within?.[0] ?? 0, high, word => words[word] >= prefix)
+  if (from === high || isPast(from)) return [from, from]
+  // Few words share most beginnings, so the end is looked for nearby first.
+  let reach = 1
+  while (from + reach < high && !isPast(from + reach)) reach *= 4
+  return [from, firstWhere(from + (reach >> 2) + 1, Math.min(from + reach, high), isPast)]
 }

@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises'
 import { runPaced, type Job } from '@domain/search/job'
 import { Packer, type PackedBook } from '@domain/search/pack'
 import type { Context } from '../context'
+import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import { notFound } from '../http/refusal'
 import { isListed, readVenue } from '../venues/read'
@@ -15,26 +16,25 @@ export type StoredBook = BookState & { songCount: number }
 export const inTurns = <Result>(job: Job<Result>): Promise<Result> =>
   runPaced(job, { now: () => performance.now(), pause: nextTurn })
 
-type VenueBookFinder = (viewerId: string, venueId: string) => Promise<StoredBook>
-
-/** A book is there for whoever may see its venue. */
-export function createVenueBookFinder(context: Context): VenueBookFinder {
-  // Building this query would cost as much as the search that it comes before.
-  const query = context.db
+const bookOfVenue = prepared((db, { venueId }: { venueId: string }) =>
+  db
     .selectFrom('venues')
     .innerJoin('songbooks', 'songbooks.hostId', 'venues.hostId')
     .innerJoin('subscriptions', 'subscriptions.hostId', 'venues.hostId')
     .select(['songbooks.id', 'version', 'songbooks.updatedAt', 'songCount', 'active', 'expiresAt'])
-    .where('venues.id', '=', '')
-    .compile()
+    .where('venues.id', '=', venueId),
+)
 
-  return async (viewerId, venueId) => {
-    const bound: typeof query = { ...query, parameters: [venueId] }
-    const [found] = (await context.db.executeQuery(bound)).rows
-    if (!found) throw notFound('venue')
-    if (!isListed(found, context.now())) await readVenue(context, viewerId, venueId)
-    return found
-  }
+/** A book is there for whoever may see its venue. */
+export async function findVenueBook(
+  context: Context,
+  viewerId: string,
+  venueId: string,
+): Promise<StoredBook> {
+  const found = await bookOfVenue.first(context.db, { venueId })
+  if (!found) throw notFound('venue')
+  if (!isListed(found, context.now())) await readVenue(context, viewerId, venueId)
+  return found
 }
 
 /**

@@ -6,14 +6,13 @@ import { readOwnBook } from '../songbook/songbooks'
 import { createDownloads, sendDownload } from './downloads'
 import { readEdits } from './edits'
 import { favouriteRoutes } from './favourites'
-import { createVenueBookFinder, type StoredBook } from './read-book'
+import { findVenueBook, type StoredBook } from './read-book'
 import { editsQuery, editsReply, packedBookReply, songPageReply, songQuery } from './schemas'
 import { createSearchableBooks, findSongs } from './song-search'
 
 export function browseRoutes(api: Api, context: Context): void {
   const { db } = context
   const searchable = createSearchableBooks(db)
-  const findVenueBook = createVenueBookFinder(context)
   const downloads = createDownloads(db)
 
   /** A book is read in the same three ways by its host and through a venue. */
@@ -31,7 +30,7 @@ export function browseRoutes(api: Api, context: Context): void {
       config: {},
       schema: { params: idParams },
       find: ({ caller, params }: FastifyRequest): Promise<StoredBook> =>
-        findVenueBook(caller.id, (params as { id: string }).id),
+        findVenueBook(context, caller.id, (params as { id: string }).id),
     },
   ]
 

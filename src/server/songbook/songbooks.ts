@@ -23,23 +23,27 @@ export async function createSongbook({ db, now }: Command, hostId: string): Prom
     .execute()
 }
 
-async function bookOf(db: Db, hostId: string, locked: boolean): Promise<SongbookRow> {
-  const book = await db
-    .selectFrom('songbooks')
-    .selectAll()
-    .where('hostId', '=', hostId)
-    .$if(locked, query => query.forUpdate())
-    .executeTakeFirst()
+const [bookOfHost, bookForUpdate] = [false, true].map(locked =>
+  prepared((db, { hostId }: { hostId: string }) =>
+    db
+      .selectFrom('songbooks')
+      .selectAll()
+      .where('hostId', '=', hostId)
+      .$if(locked, query => query.forUpdate()),
+  ),
+)
+
+function required(book: SongbookRow | undefined): SongbookRow {
   if (!book) throw notFound('songbook')
   return book
 }
 
 export const readOwnBook = (db: Db, hostId: string): Promise<SongbookRow> =>
-  bookOf(db, hostId, false)
+  bookOfHost.first(db, { hostId }).then(required)
 
 /** Every change to a book starts here, so that changes to one book take turns. */
 export const lockBook = ({ db }: Command, hostId: string): Promise<SongbookRow> =>
-  bookOf(db, hostId, true)
+  bookForUpdate.first(db, { hostId }).then(required)
 
 interface BookChange {
   /** Songs that took new numbers. */
