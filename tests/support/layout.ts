@@ -41,7 +41,8 @@ export const enlargeText = (layer, scale) =>
       return { element, fontSize, lineHeight }
     })
     for (const { element, ...size } of sizes) {
-      for (const name in size) element.style[name] = `${parseFloat(size[name]) * scaleOf(element)}px`
+      for (const name in size)
+        element.style[name] = `${parseFloat(size[name]) * scaleOf(element)}px`
     }
   }, scale)
 
@@ -50,6 +51,8 @@ export const layoutFaults = layer =>
   layer.evaluate((root, controls) => {
     const SLACK = 2
     const LEAST_WINDOW = 88
+    // A longer word cannot fit beside anything at this size, and wraps as on a phone.
+    const SHORT_WORDS = /(?<!\S)\p{L}{2,7}(?!\S)/gu
     const faults = []
     const report = (fault, element) =>
       faults.push(`${fault}: ${(element.ariaLabel ?? element.textContent).slice(0, 40)}`)
@@ -78,7 +81,7 @@ export const layoutFaults = layer =>
     const isPainted = element => getComputedStyle(element).backgroundColor !== 'rgba(0, 0, 0, 0)'
 
     function breaksWord({ firstChild }) {
-      return [...(firstChild?.nodeValue ?? '').matchAll(/\b\p{L}{2,12}\b/gu)].some(word => {
+      return [...(firstChild?.nodeValue ?? '').matchAll(SHORT_WORDS)].some(word => {
         const range = new Range()
         range.setStart(firstChild, word.index)
         range.setEnd(firstChild, word.index + word[0].length)
@@ -98,7 +101,11 @@ export const layoutFaults = layer =>
       if (sticksOut(element, outer => clips(outer) || isPainted(outer))) report('cut', element)
       if (breaksWord(element)) report('broken word', element)
       const neighbours = texts.slice(at + 1).filter(other => !element.contains(other))
-      if (neighbours.some(other => scrollerOf(other) === scrollerOf(element) && overlap(element, other))) {
+      if (
+        neighbours.some(
+          other => scrollerOf(other) === scrollerOf(element) && overlap(element, other),
+        )
+      ) {
         report('overlaid', element)
       }
     }

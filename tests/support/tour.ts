@@ -9,7 +9,6 @@ import { startServer } from './server'
 export const TOUR = {
   visitor: [
     ['Welcome', 'welcome', 'Create account'],
-    ['Welcome', 'welcome', 'Create account', 'Change server'],
     ['SignIn', 'sign-in', 'Password'],
     ['SignUp', 'sign-up', 'Password'],
     ['ResetPassword', 'reset', 'Reset code'],
@@ -31,8 +30,8 @@ export const TOUR = {
     ['Diagnostics', 'settings/log', 'Share log'],
   ],
   'host at work': [
-    ['Dashboard', 'host', 'Jules'],
-    ['Dashboard', 'host', 'Jules', 'Menu'],
+    ['Dashboard', 'host', 'Go to the queue'],
+    ['Dashboard', 'host', 'Go to the queue', 'Menu'],
     ['Queue', 'host/queue/:venueId', 'Noor'],
     ['Queue', 'host/queue/:venueId', 'Noor', 'Reject'],
     ['Queue', 'host/queue/:venueId', 'Noor', /^More for Priya/],

@@ -106,6 +106,14 @@ export const TYPE = {
   figure: { fontSize: 26, lineHeight: 32, fontWeight: '800', fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>
 
+/** How far text follows the phone's text size. */
+export const LARGE_TEXT = {
+  /** No text grows past this size, so a title grows less than the words under it. */
+  largest: 32,
+  /** The most for a header or a footer, which would otherwise leave no room to scroll in. */
+  inBars: 1.3,
+}
+
 export const OPACITY = { pressed: 0.7, disabled: 0.45 }
 
 export const MOTION_MS = 200

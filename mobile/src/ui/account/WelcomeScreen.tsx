@@ -14,9 +14,6 @@ import { Spotlight } from './Spotlight'
 
 const ServerSheet = lazy(() => import('./ServerSheet'))
 
-/** It is large already, and at full scale would push the buttons far down. */
-const HERO_MAX_SCALE = 1.2
-
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const wide = useIsWide()
   return (
@@ -27,7 +24,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
         </View>
         <Column gap="xl" style={wide && styles.words}>
           <Column>
-            <Copy kind="hero" maxFontSizeMultiplier={HERO_MAX_SCALE} role="heading" aria-level={2}>
+            <Copy kind="hero" role="heading" aria-level={2}>
               Your song.{'\n'}Your key.{'\n'}
               <Copy kind="hero" color="accentText">
                 Your turn.

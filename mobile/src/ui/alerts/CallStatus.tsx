@@ -31,7 +31,8 @@ const LOOKS: Record<CallProgress, { tone: Tone; icon: LucideIcon }> = {
 
 interface Props {
   request: SongRequest
-  onPutBack(): void
+  /** Left out once requests have closed, when there is no queue to go back to. */
+  onPutBack?(): void
 }
 
 /** What came of calling the singer who is up next. Its buttons stay put as the status changes. */
@@ -61,14 +62,16 @@ export function CallStatus({ request, onPutBack }: Props): ReactElement {
             style={styles.grow}
           />
         )}
-        <Button
-          label="Put back"
-          look="secondary"
-          compact
-          writes
-          onPress={onPutBack}
-          style={styles.grow}
-        />
+        {onPutBack && (
+          <Button
+            label="Put back"
+            look="secondary"
+            compact
+            writes
+            onPress={onPutBack}
+            style={styles.grow}
+          />
+        )}
       </Row>
     </Column>
   )

@@ -16,7 +16,7 @@ const LEAVE_UNFINISHED = {
   cancelLabel: 'Stay',
 }
 
-export default function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
+export default function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactElement {
   const { file, choose, ...choosing } = useSongFile()
   const importing = useImporting()
   const songCount = useLastImport().data?.songCount ?? 0
@@ -29,7 +29,11 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>): Rea
         run={run}
         outcome={outcome}
         onUndone={importing.reset}
-        onDone={() => navigation.popTo('Songbook')}
+        next={
+          route.params?.settingUp
+            ? { label: 'Continue setting up', onPress: () => navigation.popTo('Dashboard') }
+            : { label: 'Open my songbook', onPress: () => navigation.popTo('Songbook') }
+        }
       />
     )
   }

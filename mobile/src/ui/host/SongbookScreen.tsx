@@ -26,13 +26,15 @@ const SHARE_OF_ROW = { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm }
 export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>): ReactElement {
   const query = useSongbook('mine', { watching: useIsFocused() })
   const [task, setTask] = useState<Task>(null)
+  const search = useState('')
   const finish = (): void => setTask(null)
   const renderSong = useCallback(
     (song: BookSong) => <OwnSongRow song={song} onPress={setTask} />,
     [],
   )
 
-  if (task === 'select' && query.data) return <SelectSongs book={query.data} onDone={finish} />
+  if (task === 'select' && query.data)
+    return <SelectSongs book={query.data} searched={search[0]} onDone={finish} />
 
   return (
     <Screen
@@ -72,7 +74,7 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
       <Loaded query={query} loadingLabel="Loading your songbook">
         {book =>
           book.size > 0 ? (
-            <SongList book={book} renderSong={renderSong} />
+            <SongList book={book} renderSong={renderSong} search={search} />
           ) : (
             <EmptyState
               icon={BookOpen}

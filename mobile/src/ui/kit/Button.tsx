@@ -50,7 +50,7 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator color={colors[ink]} aria-hidden />}
-      {Icon && !busy && <Icon size={SIZE.icon} color={colors[ink]} />}
+      {Icon && !busy && <Icon size={SIZE.icon} color={colors[ink]} style={styles.icon} />}
       <Copy kind={compact ? 'strong' : 'heading'} color={ink} centered style={styles.label}>
         {label}
       </Copy>
@@ -82,6 +82,7 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: SIZE.button,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -91,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.md },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
 })

@@ -1,12 +1,19 @@
-import type { ReactElement } from 'react'
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react'
 import { Text, type TextProps } from 'react-native'
 import { useColors } from '../theme'
-import { TYPE, type Colors } from '../tokens'
+import { LARGE_TEXT, TYPE, type Colors } from '../tokens'
 
 interface Props extends TextProps {
   kind?: keyof typeof TYPE
   color?: keyof Colors
   centered?: boolean
+}
+
+const ScaleLimit = createContext(Infinity)
+
+/** Wraps what stays put while the screen scrolls, so that large text there leaves room to read. */
+export function BarText({ children }: { children: ReactNode }): ReactElement {
+  return <ScaleLimit value={LARGE_TEXT.inBars}>{children}</ScaleLimit>
 }
 
 /** All text on screen. */
@@ -18,8 +25,10 @@ export function Copy({
   ...text
 }: Props): ReactElement {
   const colors = useColors()
+  const limit = Math.min(useContext(ScaleLimit), LARGE_TEXT.largest / TYPE[kind].fontSize)
   return (
     <Text
+      maxFontSizeMultiplier={Math.max(1, limit)}
       {...text}
       style={[TYPE[kind], { color: colors[color] }, centered && { textAlign: 'center' }, style]}
     />

@@ -59,9 +59,12 @@ export function DialogHost(): ReactElement | null {
       <View style={styles.centre}>
         <Scrim onPress={backOut} />
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Copy kind="title" role="heading" aria-level={2}>
-            {asking.title}
-          </Copy>
+          {/* A browser's focus starts here, so that a second Enter confirms nothing. */}
+          <View tabIndex={-1} style={styles.question}>
+            <Copy kind="title" role="heading" aria-level={2}>
+              {asking.title}
+            </Copy>
+          </View>
           {asking.message !== undefined && <Copy color="dim">{asking.message}</Copy>}
           <Column gap="sm">
             {asking.choices.map(({ label, value, look = 'secondary' }) => (
@@ -86,5 +89,6 @@ const useStyles = themed(colors => ({
     borderColor: colors.hairline,
     backgroundColor: colors.panel,
   },
+  question: { outlineWidth: 0, outlineStyle: 'solid' },
   content: { gap: SPACE.lg, padding: SPACE.gutter },
 }))

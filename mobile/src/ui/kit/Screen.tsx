@@ -10,7 +10,7 @@ import { openSideMenu } from '../shell/side-menu-state'
 import { themed } from '../theme'
 import { SIZE, SPACE } from '../tokens'
 import { IconButton } from './Button'
-import { Copy } from './Copy'
+import { BarText, Copy } from './Copy'
 import { Glow } from './Glow'
 import { Notice } from './Notice'
 import { Column, Row } from './Stack'
@@ -55,33 +55,35 @@ export function Screen({ title, subtitle, scrolls = true, ...props }: Props): Re
     >
       <Glow />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Row gap="xs" style={[column, styles.header, isFirst && styles.firstHeader]}>
-          {!isFirst && (
-            <IconButton label="Back" icon={ChevronLeft} look="bare" onPress={navigation.goBack} />
-          )}
-          <Column grow style={styles.titles}>
-            <Copy kind="title" role="heading" aria-level={1} numberOfLines={2}>
-              {title}
-            </Copy>
-            {subtitle !== undefined && (
-              <Copy kind="detail" color="dim" numberOfLines={2}>
-                {subtitle}
-              </Copy>
+        <BarText>
+          <Row gap="xs" style={[column, styles.header, isFirst && styles.firstHeader]}>
+            {!isFirst && (
+              <IconButton label="Back" icon={ChevronLeft} look="bare" onPress={navigation.goBack} />
             )}
-          </Column>
-          {props.actions}
-          <IconButton label="Menu" icon={Menu} look="bare" onPress={openSideMenu} />
-        </Row>
-        {!online && (
-          <View style={[column, styles.banner]}>
-            <Notice
-              tone="danger"
-              icon={WifiOff}
-              title="Offline"
-              message="Showing what was last saved. Nothing can be sent until you are back."
-            />
-          </View>
-        )}
+            <Column grow style={styles.titles}>
+              <Copy kind="title" role="heading" aria-level={1} numberOfLines={2}>
+                {title}
+              </Copy>
+              {subtitle !== undefined && (
+                <Copy kind="detail" color="dim" numberOfLines={2}>
+                  {subtitle}
+                </Copy>
+              )}
+            </Column>
+            {props.actions}
+            <IconButton label="Menu" icon={Menu} look="bare" onPress={openSideMenu} />
+          </Row>
+          {!online && (
+            <View style={[column, styles.banner]}>
+              <Notice
+                tone="danger"
+                icon={WifiOff}
+                title="Offline"
+                message="Showing what was last saved. Nothing can be sent until you are back."
+              />
+            </View>
+          )}
+        </BarText>
         {scrolls ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -96,7 +98,7 @@ export function Screen({ title, subtitle, scrolls = true, ...props }: Props): Re
         {props.footer ? (
           <View style={styles.footer}>
             <Column gap="sm" style={[column, styles.footerContent]}>
-              {props.footer}
+              <BarText>{props.footer}</BarText>
             </Column>
           </View>
         ) : null}

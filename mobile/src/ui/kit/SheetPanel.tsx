@@ -9,7 +9,7 @@ import { SHEET_CONTAINER_STYLE, SheetInput } from '../../platform/sheet-parts'
 import { themed } from '../theme'
 import { MOTION_MS, RADIUS, SIZE, SPACE } from '../tokens'
 import { IconButton } from './Button'
-import { Copy } from './Copy'
+import { BarText, Copy } from './Copy'
 import { confirm } from './Dialog'
 import { InputComponent } from './Field'
 import { Scrim } from './Scrim'
@@ -77,14 +77,16 @@ export function SheetPanel({
               <Row>
                 {props.leading}
                 <Column gap="hair" grow>
-                  <Copy kind="title" role="heading" aria-level={2} numberOfLines={3}>
-                    {title}
-                  </Copy>
-                  {subtitle !== undefined && (
-                    <Copy color="dim" numberOfLines={2}>
-                      {subtitle}
+                  <BarText>
+                    <Copy kind="title" role="heading" aria-level={2} numberOfLines={3}>
+                      {title}
                     </Copy>
-                  )}
+                    {subtitle !== undefined && (
+                      <Copy color="dim" numberOfLines={3}>
+                        {subtitle}
+                      </Copy>
+                    )}
+                  </BarText>
                 </Column>
                 <IconButton label="Close" icon={X} onPress={askToClose} />
               </Row>

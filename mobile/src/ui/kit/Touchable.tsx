@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react'
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
 import { useOnline } from '../../state/connection'
 import { OPACITY, SIZE } from '../tokens'
 
@@ -9,6 +15,22 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   writes?: boolean
 }
 
+interface KeyPress {
+  key: string
+  repeat: boolean
+  currentTarget: { click(): void }
+  preventDefault(): void
+}
+
+/** react-native-web gives Space to buttons alone. A switch, radio or checkbox needs it too. */
+const PRESSED_BY_SPACE: object = {
+  onKeyDown(event: KeyPress): void {
+    if (event.key !== ' ') return
+    event.preventDefault()
+    if (!event.repeat) event.currentTarget.click()
+  },
+}
+
 /** The base of everything that is tapped: a role, a thumb-sized target and a pressed look. */
 export function Touchable({ writes, disabled, style, ...pressable }: TouchableProps): ReactElement {
   const online = useOnline()
@@ -16,6 +38,7 @@ export function Touchable({ writes, disabled, style, ...pressable }: TouchablePr
   return (
     <Pressable
       role="button"
+      {...('aria-checked' in pressable && Platform.OS === 'web' && PRESSED_BY_SPACE)}
       {...pressable}
       disabled={off}
       aria-disabled={off}

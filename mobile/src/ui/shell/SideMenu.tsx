@@ -68,9 +68,12 @@ function OpenMenu(): ReactElement {
     if (name === current) return
     // Back from any of these leads home, so the stack never piles up.
     const home = homeOf(user)
-    const key = navigationRef.getRootState()?.routes.find(route => route.name === home)?.key
-    const under = { name: home, key }
-    navigationRef.reset({ routes: name === home ? [under] : [under, { name }] })
+    const stack = navigationRef.getRootState()?.routes ?? []
+    // A patron who came by a venue's code keeps that songbook as home, or would have to scan again.
+    const scanned = home === 'Map' && stack[0]?.name === 'SongbookBrowser' ? stack[0] : undefined
+    const kept = scanned ?? stack.find(route => route.name === home)
+    const under = { name: kept?.name ?? home, key: kept?.key, params: kept?.params }
+    navigationRef.reset({ routes: name === under.name ? [under] : [under, { name }] })
   }
 
   return (

@@ -25,7 +25,7 @@ export type Routes = {
   VenueForm: { venueId?: string } | undefined
   Poster: { venueId: string }
   Songbook: undefined
-  Import: undefined
+  Import: { settingUp?: boolean } | undefined
   Subscription: undefined
 }
 

@@ -5,7 +5,7 @@ import type { BookSong } from '@domain/search/songbook'
 import { Copy } from '../kit/Copy'
 import { Touchable } from '../kit/Touchable'
 import { themed, useColors } from '../theme'
-import { OPACITY, RADIUS, SIZE, SPACE } from '../tokens'
+import { LARGE_TEXT, OPACITY, RADIUS, SIZE, SPACE } from '../tokens'
 import { SongText } from './SongText'
 
 export interface RequestState {
@@ -71,7 +71,12 @@ const RequestFace = memo(function RequestLabel({
   const styles = useStyles()
   return (
     <View style={[styles.face, requests.open ? styles.openFace : styles.shutFace]}>
-      <Copy kind="tag" color={requests.open ? 'accentText' : 'dim'} centered>
+      <Copy
+        kind="tag"
+        maxFontSizeMultiplier={LARGE_TEXT.inBars}
+        color={requests.open ? 'accentText' : 'dim'}
+        centered
+      >
         {requests.label}
       </Copy>
     </View>

@@ -5,7 +5,7 @@ import { MAX_QUERY_LENGTH } from '@domain/search/query'
 import { selectSongs, type Selection } from '@domain/search/search'
 import type { BookSong, Section, Songbook } from '@domain/search/songbook'
 import { counted } from '@domain/wording'
-import { Copy } from '../kit/Copy'
+import { BarText, Copy } from '../kit/Copy'
 import { SearchField } from '../kit/SearchField'
 import { Column } from '../kit/Stack'
 import { EmptyState, LoadingState } from '../kit/States'
@@ -30,14 +30,24 @@ interface Props {
   toolbar?: ReactNode
   /** Inside something that has side margins of its own, such as a sheet. */
   flush?: boolean
+  /** For a parent that keeps the search when this list goes. */
+  search?: [typed: string, setTyped: (typed: string) => void]
 }
 
 const NO_SECTIONS: Section[] = []
 const NO_SONGS: Selection = { length: 0, placeAt: index => index }
 
 /** A search field over a whole songbook. It fills its parent, which must have a height. */
-export function SongList({ book, renderSong, filter, toolbar, flush }: Props): ReactElement {
-  const [typed, setTyped] = useState('')
+export function SongList({
+  book,
+  renderSong,
+  filter,
+  toolbar,
+  flush,
+  search,
+}: Props): ReactElement {
+  const ownSearch = useState('')
+  const [typed, setTyped] = search ?? ownSearch
   const query = typed.trim()
   const places = filter?.places
   const selection = useMemo(() => selectSongs(book, query, places), [book, query, places])
@@ -69,12 +79,14 @@ export function SongList({ book, renderSong, filter, toolbar, flush }: Props): R
           onChangeText={setTyped}
           maxLength={MAX_QUERY_LENGTH}
         />
-        {toolbar}
-        <Copy kind="section" color="dim" aria-live="polite" style={styles.count}>
-          {query && selection
-            ? counted(selection.length, 'match', 'matches')
-            : `${counted(places?.length ?? book.size, 'song')}${filter ? '' : ' · by artist'}`}
-        </Copy>
+        <BarText>
+          {toolbar}
+          <Copy kind="section" color="dim" aria-live="polite" style={styles.count}>
+            {query && selection
+              ? counted(selection.length, 'match', 'matches')
+              : `${counted(places?.length ?? book.size, 'song')}${filter ? '' : ' · by artist'}`}
+          </Copy>
+        </BarText>
       </Column>
       <SongRows
         book={book}

@@ -7,17 +7,12 @@ import {
   useRef,
   useState,
   type ReactElement,
-  type Ref,
 } from 'react'
-import {
-  View,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  type ViewProps,
-} from 'react-native'
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native'
 import { firstWhere } from '@domain/search/bisect'
 import type { Selection } from '@domain/search/search'
 import type { BookSong, Section, Songbook } from '@domain/search/songbook'
+import { ListCell, type ListCellProps } from '../../platform/ListCell'
 import { Copy } from '../kit/Copy'
 import { themed } from '../theme'
 import { MOTION_MS, SPACE } from '../tokens'
@@ -48,11 +43,7 @@ interface Props {
  * Leaves out the list's `onLayout`, which a browser calls late, for a row that a keystroke has
  * removed. The list measures its rows whenever it draws them anyway.
  */
-const Cell = ({ ref, style, children }: ViewProps & { ref?: Ref<View> }): ReactElement => (
-  <View ref={ref} style={style}>
-    {children}
-  </View>
-)
+const Cell = (cell: ListCellProps): ReactElement => <ListCell {...cell} onLayout={undefined} />
 
 const typeOfRow = (row: ListRow): string => typeof row
 

@@ -49,7 +49,7 @@ export function SetupCard({ left, venueId }: { left: StepName[]; venueId?: strin
 
   function start(): void {
     if (!venueId) navigation.navigate('VenueForm')
-    else if (current === 'songs') navigation.navigate('Import')
+    else if (current === 'songs') navigation.navigate('Import', { settingUp: true })
     else navigation.navigate('Poster', { venueId })
   }
 

@@ -65,7 +65,7 @@ export function TonightCard({ venue, tonight, obstacle, look, onOverdue }: Props
       </Column>
       {elapsed !== undefined && <ProgressRail label="The night so far" done={elapsed} />}
       {session && (
-        <Row>
+        <Row wrap>
           <Count label="Pending" count={counts.pending} urgent />
           <Count label="In the queue" count={counts.accepted + counts.upnext} />
           <Count label="Sung" count={counts.sung} />
@@ -102,7 +102,7 @@ export function TonightCard({ venue, tonight, obstacle, look, onOverdue }: Props
 
 function Count(props: { label: string; count: number; urgent?: boolean }): ReactElement {
   return (
-    <Column gap="hair" grow accessible>
+    <Column gap="hair" accessible style={{ flexGrow: 1 }}>
       <Copy kind="figure" color={props.urgent && props.count > 0 ? 'accentText' : 'text'}>
         {props.count}
       </Copy>

@@ -3,9 +3,10 @@ import { memo, useState, type ReactElement } from 'react'
 import { ScrollView, useWindowDimensions } from 'react-native'
 import type { Session } from '@domain/venue'
 import { IconButton } from '../../kit/Button'
+import { BarText } from '../../kit/Copy'
 import { ErrorNotice } from '../../kit/Notice'
 import { Column, Row } from '../../kit/Stack'
-import { themed } from '../../theme'
+import { themed, useIsWide } from '../../theme'
 import { SIZE, SPACE } from '../../tokens'
 import { ClosingSoonNotice } from '../dashboard/ClosingSoonNotice'
 import { RestoreOffer } from '../dashboard/OpenNightControls'
@@ -13,7 +14,7 @@ import type { Board } from './board'
 import { MainButton } from './MainButton'
 import { UpNextCard } from './UpNextCard'
 
-/** In a lower window the up-next card is folded until the host says otherwise. */
+/** On a phone or in a lower window, the up-next card is folded until the host says otherwise. */
 const ROOM_TO_UNFOLD = 700
 /** For the title, the main button and a row or two. What does not fit beside that scrolls. */
 const KEPT_CLEAR = 300
@@ -38,38 +39,43 @@ export const Dock = memo(function QueueDock({
   const styles = useStyles()
   const { height, fontScale } = useWindowDimensions()
   const [folded, setFolded] = useState<boolean | null>(null)
+  const sharesColumn = !useIsWide() && session.state === 'open'
+  const isCramped = sharesColumn || height / fontScale < ROOM_TO_UNFOLD
   return (
-    <Column gap="sm" style={styles.dock}>
-      <ScrollView
-        style={[
-          styles.above,
-          { maxHeight: Math.min(TALLEST, Math.max(SIZE.button, height - KEPT_CLEAR)) },
-        ]}
-        contentContainerStyle={styles.stack}
-      >
-        {error && (
-          <Row gap="xs">
-            <Column grow>
-              <ErrorNotice error={error} />
-            </Column>
-            <IconButton label="Dismiss" icon={X} look="bare" onPress={() => onError(null)} />
-          </Row>
-        )}
-        <ClosingSoonNotice session={session} />
-        {session.state === 'open' && restorable > 0 && (
-          <RestoreOffer session={session} count={restorable} />
-        )}
-        {board.upNext && (
-          <UpNextCard
-            slip={board.upNext}
-            isLast={board.queue.length === 0}
-            folded={folded ?? height / fontScale < ROOM_TO_UNFOLD}
-            onFold={setFolded}
-          />
-        )}
-      </ScrollView>
-      <MainButton board={board} />
-    </Column>
+    <BarText>
+      <Column gap="sm" style={styles.dock}>
+        <ScrollView
+          style={[
+            styles.above,
+            { maxHeight: Math.min(TALLEST, Math.max(SIZE.button, height - KEPT_CLEAR)) },
+          ]}
+          contentContainerStyle={styles.stack}
+        >
+          {error && (
+            <Row gap="xs">
+              <Column grow>
+                <ErrorNotice error={error} />
+              </Column>
+              <IconButton label="Dismiss" icon={X} look="bare" onPress={() => onError(null)} />
+            </Row>
+          )}
+          <ClosingSoonNotice session={session} />
+          {session.state === 'open' && restorable > 0 && (
+            <RestoreOffer session={session} count={restorable} />
+          )}
+          {board.upNext && (
+            <UpNextCard
+              slip={board.upNext}
+              isLast={board.queue.length === 0}
+              canPutBack={session.state === 'open'}
+              folded={folded ?? isCramped}
+              onFold={setFolded}
+            />
+          )}
+        </ScrollView>
+        <MainButton board={board} />
+      </Column>
+    </BarText>
   )
 })
 

@@ -15,7 +15,7 @@ export function InboxRow({ slip }: { slip: Slip }): ReactElement {
   return (
     <SlipCard slip={slip} style={styles.card}>
       <SlipSummary slip={slip} />
-      <Row gap="sm" style={styles.buttons}>
+      <Row gap="sm" wrap style={styles.buttons}>
         <Button
           label="Reject"
           look="secondary"
@@ -42,6 +42,6 @@ export function InboxRow({ slip }: { slip: Slip }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: SPACE.md, padding: SPACE.md, paddingLeft: SPACE.lg },
   buttons: { marginRight: -SPACE.sm },
-  reject: { flexGrow: 1, flexShrink: 1 },
-  accept: { flexGrow: 2, flexShrink: 1 },
+  reject: { flexGrow: 1 },
+  accept: { flexGrow: 2 },
 })

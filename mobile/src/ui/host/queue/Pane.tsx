@@ -11,6 +11,7 @@ import {
 } from 'react'
 import { View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { ListCell } from '../../../platform/ListCell'
 import { themed } from '../../theme'
 import { SPACE } from '../../tokens'
 import { useQueueActions } from './actions'
@@ -108,6 +109,7 @@ const Entries = memo(function EntryList({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={list}
       data={entries}
       keyExtractor={keyOf}

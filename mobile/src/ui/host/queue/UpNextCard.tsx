@@ -22,12 +22,13 @@ interface Props {
   slip: Slip
   /** Nobody follows, so the main button is already Mark sung. */
   isLast: boolean
-  /** Two lines, which leaves the room to the lists. */
+  canPutBack: boolean
+  /** A few lines, which leaves the room to the lists. */
   folded: boolean
   onFold(folded: boolean): void
 }
 
-export function UpNextCard({ slip, isLast, folded, onFold }: Props): ReactElement {
+export function UpNextCard({ slip, isLast, canPutBack, folded, onFold }: Props): ReactElement {
   const styles = useStyles()
   const { perform, open } = useQueueActions()
   const foldButton = (
@@ -68,18 +69,25 @@ export function UpNextCard({ slip, isLast, folded, onFold }: Props): ReactElemen
         {foldButton}
       </Row>
       <SlipSummary slip={slip} />
-      <CallStatus request={slip.request} onPutBack={() => open({ kind: 'putBack', slip })} />
+      <CallStatus
+        request={slip.request}
+        onPutBack={canPutBack ? () => open({ kind: 'putBack', slip }) : undefined}
+      />
     </SlipCard>
   )
 }
 
 function Headline({ slip: { request, singer } }: { slip: Slip }): ReactElement {
   const progress = callProgress(request, useNow(SECOND))
+  const { code, title } = request.songSnapshot
   const needsHost = progress === 'unconfirmed' || progress === 'declined'
   return (
     <Column gap="hair" grow>
       <Copy kind="strong" numberOfLines={1}>
         Up next: {singer}
+      </Copy>
+      <Copy kind="detail" numberOfLines={1}>
+        {code ? `${code} · ${title}` : title}
       </Copy>
       <Copy kind="detail" role="status" color={needsHost ? 'danger' : 'dim'}>
         {CALL_WORDS[progress]}

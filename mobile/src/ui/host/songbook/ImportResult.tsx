@@ -21,10 +21,11 @@ interface Props {
   run: ImportRun
   outcome: ImportOutcome
   onUndone(): void
-  onDone(): void
+  /** Where the screen's main button leads. */
+  next: { label: string; onPress(): void }
 }
 
-export function ImportResult({ run, outcome, onUndone, onDone }: Props): ReactElement {
+export function ImportResult({ run, outcome, onUndone, next }: Props): ReactElement {
   const colors = useColors()
   const { rejected, duplicates } = outcome
   const saving = useMutation({
@@ -39,7 +40,7 @@ export function ImportResult({ run, outcome, onUndone, onDone }: Props): ReactEl
       title="Import finished"
       subtitle={run.fileName}
       scrolls={false}
-      footer={<Button label="Open my songbook" onPress={onDone} />}
+      footer={<Button {...next} />}
     >
       <TabbedList tabs={tabs}>
         <Card>

@@ -20,9 +20,16 @@ import { confirmDelete } from './SongSheet'
 
 const NOTHING: ReadonlySet<number> = new Set()
 
+interface Props {
+  book: Songbook
+  /** What the host had typed before they began to select. */
+  searched: string
+  onDone(): void
+}
+
 /** Ticks songs one by one, or every match of a search, and deletes them together. */
-export function SelectSongs({ book, onDone }: { book: Songbook; onDone(): void }): ReactElement {
-  const [typed, setTyped] = useState('')
+export function SelectSongs({ book, searched, onDone }: Props): ReactElement {
+  const [typed, setTyped] = useState(searched)
   const [selected, setSelected] = useState(NOTHING)
   const [isGathering, setGathering] = useState(false)
   const deleting = useDeleteSongs()
@@ -95,7 +102,7 @@ export function SelectSongs({ book, onDone }: { book: Songbook; onDone(): void }
           onChangeText={setTyped}
           maxLength={MAX_QUERY_LENGTH}
         />
-        <Row style={{ justifyContent: 'space-between' }}>
+        <Row wrap gap="hair" style={{ justifyContent: 'space-between' }}>
           <Button
             label={matches?.length ? `Select all ${formatCount(matches.length)}` : 'No matches'}
             look="quiet"

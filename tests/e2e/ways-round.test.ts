@@ -1,0 +1,73 @@
+import { expect, test } from 'vitest'
+import { changeRequest } from '../../mobile/src/api/calls/requests'
+import { closeSession } from '../../mobile/src/api/calls/sessions'
+import { button, openApp, openFromMenu, see } from '../support/browser'
+import { row } from '../support/queue'
+import { nightWith } from '../support/queue-night'
+import { addSongs, addVenue, newGuest, newHost } from '../support/scene'
+import { startServer } from '../support/server'
+
+test('a patron who came by a venue’s code gets everywhere, and back to its songbook', async () => {
+  const { server, venue } = await nightWith([])
+  const page = await openApp(server, { as: await newGuest(server), path: `v/${venue.id}` })
+  for (const place of ['Map', 'My Requests', 'Settings']) {
+    await openFromMenu(page, place)
+    await page.getByRole('heading', { name: place, level: 1 }).waitFor()
+  }
+  await button(page, 'Back').click()
+  await see(page, 'Danny Boy')
+})
+
+test('a first import leads on to the next step of setting up', async () => {
+  const server = await startServer()
+  const host = await newHost(server)
+  await addVenue(host, { hours: [{ weekday: 1, start: '20:00', end: '23:00' }] })
+  const page = await openApp(server, { as: host, path: 'host' })
+  await button(page, 'Import your songs').click()
+  const choosing = page.waitForEvent('filechooser')
+  await button(page, 'Choose a file').click()
+  const buffer = Buffer.from('artist,title\nHarry Dacre,Daisy Bell\n')
+  await (await choosing).setFiles({ name: 'book.csv', mimeType: 'text/csv', buffer })
+  await button(page, 'Import 1 song').click()
+  await button(page, 'Continue setting up').click()
+  await button(page, 'Print your poster').waitFor()
+})
+
+test('selecting songs starts from the search that the host had typed', async () => {
+  const server = await startServer()
+  const host = await newHost(server)
+  await addSongs(host)
+  const page = await openApp(server, { as: host, path: 'host/songbook' })
+  await page.getByRole('searchbox').fill('daisy')
+  await button(page, 'Select, export or undo').click()
+  await button(page, 'Select songs to delete').click()
+  await button(page, 'Select all 1').waitFor()
+  await button(page, 'Cancel').click()
+  expect(await page.getByRole('searchbox').inputValue()).toBe('daisy')
+})
+
+test('the host sees a changed key, sends a message, and has no Put back after closing', async () => {
+  const { server, host, session, guests, requests, openQueue } = await nightWith(['Ann'])
+  const [page, phone] = await Promise.all([
+    openQueue(),
+    openApp(server, { as: guests[0], path: 'requests' }),
+  ])
+  await changeRequest(guests[0].http, requests[0].id, { keyChange: -2 })
+  await see(row(page, 'Ann'), 'Key changed from 0')
+
+  await see(row(page, 'Ann'), 'Reachable')
+  await page.getByRole('button', { name: /^More for Ann/ }).click()
+  await button(page, 'Send a message').click()
+  await button(page, 'Please come and see me').click()
+  await button(page, 'Send').click()
+  await see(phone, 'Please come and see me')
+
+  await button(page, 'Notify next: Ann').click()
+  await see(page, 'PD-01 · Scarborough Fair')
+  await button(page, 'Up next details').click()
+  await button(page, 'Put back').waitFor()
+  await closeSession(host.http, session.id)
+  await see(page, 'Requests are closed')
+  await button(page, 'Call again').waitFor()
+  expect(await button(page, 'Put back').count()).toBe(0)
+})
