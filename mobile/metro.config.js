@@ -5,6 +5,8 @@ const workspace = path.resolve(__dirname, '..')
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: [path.join(workspace, 'node_modules'), path.join(workspace, 'src/domain')],
+  // A debug build would fetch each `import()` by a path, and Metro's cannot lead above this folder.
+  server: { rewriteRequestUrl: url => url.replace('lazy=true', 'lazy=false') },
   resolver: {
     resolveRequest: (context, name, platform) =>
       context.resolveRequest(
