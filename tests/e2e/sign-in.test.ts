@@ -76,7 +76,7 @@ test("someone with an account resets a password at a venue's link, and lands in 
   const { venue } = await openNight(server)
   const { user } = await signUp(server, 'patron', 'Alex')
   const page = await openApp(server, { path: 'v/gone', viewport: NARROW })
-  await see(page, 'This venue is no longer here')
+  await see(page, 'This venue is not taking requests')
 
   await page.goto(`${server.url}/app/v/${venue.id}`)
   await button(page, 'I have an account').click()

@@ -63,6 +63,7 @@ test('venues saved at once never pass the allowance, and inactive ones are hidde
   expect(active).toHaveLength(1)
   expect(names(await fetchVenuesNear(patron.http, LONDON, 25))).toEqual(names(active))
   await refused(fetchVenue(patron.http, inactive.id), 404)
+  await refused(patron.http.get(`/auth/invitations/${inactive.id}`), 404)
 
   expect(await changeVenue(host.http, inactive.id, { active: true })).toMatchObject({
     active: false,

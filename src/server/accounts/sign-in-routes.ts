@@ -9,7 +9,7 @@ import {
 import { idParams } from '@domain/schemas/common'
 import type { Context } from '../context'
 import { DONE, doneReply, PUBLIC, replySchema, type Api } from '../http/api'
-import { notFound } from '../http/refusal'
+import { readVenue } from '../venues/read'
 import { hashPassword, signInWithPassword } from './passwords'
 import { signInReply } from './replies'
 import { resetPassword } from './reset-codes'
@@ -41,13 +41,10 @@ export function signInRoutes(api: Api, context: Context): void {
         },
       },
     },
-    ({ params }) =>
-      context.db
-        .selectFrom('venues')
-        .innerJoin('users', 'users.id', 'venues.hostId')
-        .select(['venues.name as venueName', 'users.displayName as hostName'])
-        .where('venues.id', '=', params.id)
-        .executeTakeFirstOrThrow(() => notFound('venue')),
+    async ({ params }) => {
+      const { name, hostName } = await readVenue(context, null, params.id)
+      return { venueName: name, hostName }
+    },
   )
 
   api.post(

@@ -38,7 +38,7 @@ export default function JoinScreen({
       <Screen title="Karaoke Request">
         <EmptyState
           icon={MapPinOff}
-          title="This venue is no longer here"
+          title="This venue is not taking requests"
           message="The code may be from an old poster. Ask the host for tonight's, or sign in to look at the map."
         >
           <Button label="Go to the start" onPress={() => navigation.popTo('Welcome')} />
