@@ -25,7 +25,10 @@ export default function DiagnosticsScreen(): ReactElement {
     '',
     logText() || 'Nothing has gone wrong since the app opened.',
   ].join('\n')
-  const share = useMutation({ mutationFn: () => shareText(report), onSuccess: outcome => outcome === 'copied' && toast('Copied. Paste it into a message.') })
+  const share = useMutation({
+    mutationFn: () => shareText(report),
+    onSuccess: outcome => outcome === 'copied' && toast('Copied. Paste it into a message.'),
+  })
 
   return (
     <Screen
