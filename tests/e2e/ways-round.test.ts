@@ -71,3 +71,9 @@ test('the host sees a changed key, sends a message, and has no Put back after cl
   await button(page, 'Call again').waitFor()
   expect(await button(page, 'Put back').count()).toBe(0)
 })
+
+test('the waiting view does not take a failed load for an empty list', async () => {
+  const { server, guests } = await nightWith(['Ann'])
+  server.inject('error', /^GET \/requests/, Infinity)
+  await see(await openApp(server, { as: guests[0], path: 'waiting' }), /could not be loaded/)
+})

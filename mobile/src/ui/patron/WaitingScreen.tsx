@@ -27,7 +27,7 @@ import { FIXED, RADIUS, SIZE, SPACE } from '../tokens'
 
 /** Nearly all black, so that it can stay on through a long wait at little cost to the battery. */
 export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): ReactElement {
-  const { data, isPending } = useMyRequests(useRequestPollInterval())
+  const { data, error } = useMyRequests(useRequestPollInterval())
   const request = soonestRequest(data ?? [])
   const isFocused = useIsFocused()
 
@@ -59,10 +59,12 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
         ) : (
           <Column style={styles.place}>
             <NightCopy kind="title" centered>
-              {isPending ? 'Loading…' : 'Nothing to wait for'}
+              {data ? 'Nothing to wait for' : error ? 'Your place could not be loaded' : 'Loading…'}
             </NightCopy>
             <NightCopy color="dim" centered>
-              When you have asked for a song, your place in the queue shows here.
+              {!data && error
+                ? `${error.message} Listen for your name.`
+                : 'When you have asked for a song, your place in the queue shows here.'}
             </NightCopy>
           </Column>
         )}

@@ -3,6 +3,7 @@ import { lazy, Suspense, type ReactElement } from 'react'
 import { useAccount } from '../../state/account'
 // Not lazy, since signing out leads here and must work offline.
 import Welcome from '../account/WelcomeScreen'
+import { Glow } from '../kit/Glow'
 import { LoadingState } from '../kit/States'
 import { homeOf, type Routes } from './routes'
 import { ScreenBoundary } from './ScreenBoundary'
@@ -35,7 +36,16 @@ const Stack = createNativeStackNavigator<Routes>()
 
 const guarded = ({ children }: { children: ReactElement }): ReactElement => (
   <ScreenBoundary>
-    <Suspense fallback={<LoadingState />}>{children}</Suspense>
+    <Suspense
+      fallback={
+        <>
+          <Glow />
+          <LoadingState />
+        </>
+      }
+    >
+      {children}
+    </Suspense>
   </ScreenBoundary>
 )
 

@@ -55,7 +55,7 @@ export function OpenNightControls({ session, tonight, look, now }: Props): React
       />
       <SwitchRow
         label="Last call"
-        detail="No new requests. The queue is sung out."
+        detail="Stops new requests. The queue goes on."
         on={session.lastCall}
         writes
         disabled={lastCall.isPending}

@@ -82,7 +82,7 @@ function Headline({ slip: { request, singer } }: { slip: Slip }): ReactElement {
   const { code, title } = request.songSnapshot
   const needsHost = progress === 'unconfirmed' || progress === 'declined'
   return (
-    <Column gap="hair" grow>
+    <Column gap="hair" grow style={{ paddingRight: SPACE.sm }}>
       <Copy kind="strong" numberOfLines={1}>
         Up next: {singer}
       </Copy>
