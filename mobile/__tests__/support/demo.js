@@ -9,7 +9,10 @@ export async function startDemo() {
     env: { ...process.env, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   })
-  const printed = String(await once(server.stdout, 'data'))
+  // Lines of the server's log can come first.
+  let printed = ''
+  server.stdout.on('data', text => (printed += text))
+  while (!printed.includes('/app/v/')) await once(server.stdout, 'data')
   const person = role => {
     const [, email, password] = new RegExp(`${role} +(\\S+) +(\\S+)`).exec(printed)
     return { email, password }
