@@ -7,6 +7,7 @@ import { keepOfflineCopy } from './src/platform/offline-copy'
 import { accountKey, followOtherTabs, restoreAccount, useAccount } from './src/state/account'
 import { usePreferences } from './src/state/preferences'
 import { Shell } from './src/ui/shell/Shell'
+import { SchemeContext, useWantedScheme } from './src/ui/theme'
 
 export function App(): ReactElement | null {
   const [restored, setRestored] = useState(false)
@@ -14,6 +15,7 @@ export function App(): ReactElement | null {
   const serverUrl = useAccount(account => account.serverUrl)
   const role = useAccount(account => account.user?.role)
   const key = useAccount(accountKey)
+  const scheme = useWantedScheme()
 
   useEffect(() => {
     void Promise.allSettled([restoreAccount(), usePreferences.persist.rehydrate()]).then(() =>
@@ -32,7 +34,9 @@ export function App(): ReactElement | null {
         client={queryClient}
         persistOptions={persistOptionsFor(userId)}
       >
-        <Shell />
+        <SchemeContext value={scheme}>
+          <Shell />
+        </SchemeContext>
       </PersistQueryClientProvider>
     </SafeAreaProvider>
   )

@@ -1,14 +1,21 @@
+import { createContext, useContext } from 'react'
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native'
 import { usePreferences } from '../state/preferences'
 import { PALETTES, SIZE, type Colors } from './tokens'
 
 export type Scheme = keyof typeof PALETTES
 
-export function useScheme(): Scheme {
+/** The user's choice, or else the system's. */
+export function useWantedScheme(): Scheme {
   const choice = usePreferences(preferences => preferences.theme)
   const system = useColorScheme() === 'light' ? 'light' : 'dark'
   return choice === 'system' ? system : choice
 }
+
+/** Every piece of text reads the scheme, so only the app's root listens for a change. */
+export const SchemeContext = createContext<Scheme>('dark')
+
+export const useScheme = (): Scheme => useContext(SchemeContext)
 
 export const useColors = (): Colors => PALETTES[useScheme()]
 
@@ -21,6 +28,15 @@ export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
     const scheme = useScheme()
     return (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])))
   }
+}
+
+/** A style for each token. A browser draws a sheet's styles as classes, far faster than inline ones. */
+export function styleForEach<Name extends string, Token, Style>(
+  tokens: Record<Name, Token>,
+  styleOf: (token: Token) => Style,
+): Record<Name, Style> {
+  const styles = Object.entries<Token>(tokens).map(([name, token]) => [name, styleOf(token)])
+  return Object.fromEntries(styles)
 }
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= SIZE.wideFrom

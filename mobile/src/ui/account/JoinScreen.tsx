@@ -28,10 +28,6 @@ export default function JoinScreen({
   const venueName = invitation?.venueName ?? 'Karaoke night'
   const isGone = error?.status === 404
   useEffect(() => useInvitedVenueId.setState(isGone ? null : venueId), [venueId, isGone])
-  // A browser fetches the songbook's script while the name is being typed.
-  useEffect(() => {
-    if (invitation) import('../patron/SongbookBrowserScreen').catch(() => undefined)
-  }, [invitation])
 
   if (isGone) {
     return (

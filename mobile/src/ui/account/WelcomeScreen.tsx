@@ -1,9 +1,10 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CAN_CHANGE_SERVER } from '../../platform/server-address'
 import { useAccount } from '../../state/account'
 import { Button } from '../kit/Button'
 import { Copy } from '../kit/Copy'
+import { onDemand } from '../kit/on-demand'
 import { Screen } from '../kit/Screen'
 import { Column, Row } from '../kit/Stack'
 import type { ScreenProps } from '../shell/routes'
@@ -12,7 +13,7 @@ import { SIZE, SPACE } from '../tokens'
 import { ProviderButton } from './ProviderButton'
 import { Spotlight } from './Spotlight'
 
-const ServerSheet = lazy(() => import('./ServerSheet'))
+const ServerSheet = onDemand(() => import('./ServerSheet'))
 
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const wide = useIsWide()
@@ -66,7 +67,7 @@ function ServerChoice(): ReactElement {
         {serverUrl}
       </Copy>
       <Button label="Change server" look="quiet" compact onPress={() => setChanging(true)} />
-      <Suspense>{changing && <ServerSheet onClose={() => setChanging(false)} />}</Suspense>
+      {changing && <ServerSheet onClose={() => setChanging(false)} />}
     </Row>
   )
 }

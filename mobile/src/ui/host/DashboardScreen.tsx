@@ -3,12 +3,16 @@ import { useMyVenues } from '../../api/hooks/venues'
 import { useAccount } from '../../state/account'
 import { usePreferences } from '../../state/preferences'
 import { Copy } from '../kit/Copy'
+import { usePreload } from '../kit/on-demand'
 import { Screen } from '../kit/Screen'
 import { Column } from '../kit/Stack'
 import { Loaded } from '../kit/States'
+import { Queue } from '../shell/screens'
 import { SetupCard, useStepsLeft } from './dashboard/SetupCard'
 import { VenueDashboard } from './dashboard/VenueDashboard'
 import { VenuePicker } from './dashboard/VenuePicker'
+
+const NEEDED_NEXT = [Queue]
 
 export default function DashboardScreen(): ReactElement {
   const query = useMyVenues()
@@ -19,6 +23,7 @@ export default function DashboardScreen(): ReactElement {
     venues.find(({ session }) => session?.state === 'open') ??
     venues.find(({ active }) => active) ??
     venues.at(0)
+  usePreload(NEEDED_NEXT, venue?.session?.state === 'open')
   return (
     <Screen title="Dashboard" wide={venue !== undefined}>
       <Loaded query={query}>

@@ -2,12 +2,11 @@ import { useIsFocused } from '@react-navigation/native'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Megaphone from 'lucide-react-native/icons/megaphone'
 import Users from 'lucide-react-native/icons/users'
-import { useEffect, useState, type ComponentProps, type ReactElement } from 'react'
+import { useState, type ComponentProps, type ReactElement } from 'react'
 import { useSessionRequests } from '../../api/hooks/queue'
 import { useTonight, useVenue } from '../../api/hooks/venues'
 import { Button, IconButton } from '../kit/Button'
 import { Screen } from '../kit/Screen'
-import { preloadSheet } from '../kit/Sheet'
 import { Loaded } from '../kit/States'
 import type { ScreenProps } from '../shell/routes'
 import { useIsWide } from '../theme'
@@ -22,7 +21,6 @@ export default function QueueScreen({ route, navigation }: ScreenProps<'Queue'>)
   const tonight = useTonight(venueId)
   const venueName = useVenue(venueId).data?.name
   const [task, setTask] = useState<Task | null>(null)
-  useEffect(() => void preloadSheet().catch(() => undefined), [])
 
   const session = tonight.data?.session
   const Tool = wide ? Button : IconButton

@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react'
-import { Text, type TextProps } from 'react-native'
-import { useColors } from '../theme'
+import { StyleSheet, Text, type TextProps } from 'react-native'
+import { styleForEach, themed } from '../theme'
 import { LARGE_TEXT, TYPE, type Colors } from '../tokens'
 
 interface Props extends TextProps {
@@ -24,13 +24,13 @@ export function Copy({
   style,
   ...text
 }: Props): ReactElement {
-  const colors = useColors()
+  const inks = useInks()
   const limit = Math.min(useContext(ScaleLimit), LARGE_TEXT.largest / TYPE[kind].fontSize)
   return (
     <Text
       maxFontSizeMultiplier={Math.max(1, limit)}
       {...text}
-      style={[TYPE[kind], { color: colors[color] }, centered && { textAlign: 'center' }, style]}
+      style={[styles[kind], inks[color], centered && styles.centered, style]}
     />
   )
 }
@@ -42,3 +42,7 @@ export function SectionLabel({ children }: { children: string }): ReactElement {
     </Copy>
   )
 }
+
+const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: 'center' } })
+
+const useInks = themed(colors => styleForEach(colors, color => ({ color })))

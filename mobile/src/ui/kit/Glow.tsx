@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react'
+import { memo, useId, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 import { useColors } from '../theme'
@@ -6,7 +6,7 @@ import { useColors } from '../theme'
 const HEIGHT = 360
 
 /** The stage light that falls from the top of every screen. */
-export function Glow({ color }: { color?: string }): ReactElement {
+export const Glow = memo(function StageLight({ color }: { color?: string }): ReactElement {
   const colors = useColors()
   const glow = color ?? colors.glow
   // Screens lower in the stack stay in the page, so each gradient needs an id of its own.
@@ -25,7 +25,7 @@ export function Glow({ color }: { color?: string }): ReactElement {
       </Svg>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { themed, useColors, useTone, type Tone } from '../theme'
 import { RADIUS, SIZE, SPACE } from '../tokens'
@@ -33,10 +33,10 @@ export function Pill({ tone = 'neutral', ...badge }: Props & { tone?: Tone }): R
   return <Badge {...badge} {...useTone(tone)} />
 }
 
-export function NewTag(): ReactElement {
+export const NewTag = memo(function NewSongTag(): ReactElement {
   const colors = useColors()
   return <Badge label="New" fill={colors.lemon} ink={colors.onLemon} />
-}
+})
 
 /** A filter or a choice that is on or off. */
 export function TogglePill({

@@ -28,7 +28,7 @@ export interface SheetProps {
 
 const OPENING = { duration: MOTION_MS }
 
-export function SheetPanel({
+export default function SheetPanel({
   title,
   subtitle,
   unsaved,

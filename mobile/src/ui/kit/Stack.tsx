@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
-import { View, type ViewProps } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
+import { styleForEach } from '../theme'
 import { SPACE } from '../tokens'
 
 interface Props extends ViewProps {
@@ -8,17 +9,18 @@ interface Props extends ViewProps {
   grow?: boolean
 }
 
-const GROW = { flex: 1, minWidth: 0 }
-
 export function Column({ gap = 'md', grow, style, ...view }: Props): ReactElement {
-  return <View {...view} style={[{ gap: SPACE[gap] }, grow && GROW, style]} />
+  return <View {...view} style={[gaps[gap], grow && styles.grow, style]} />
 }
 
 export function Row({ wrap, style, ...column }: Props & { wrap?: boolean }): ReactElement {
-  return (
-    <Column
-      {...column}
-      style={[{ flexDirection: 'row', alignItems: 'center' }, wrap && { flexWrap: 'wrap' }, style]}
-    />
-  )
+  return <Column {...column} style={[styles.row, wrap && styles.wrap, style]} />
 }
+
+const gaps = StyleSheet.create(styleForEach(SPACE, gap => ({ gap })))
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+})

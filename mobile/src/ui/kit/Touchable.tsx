@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import {
   Platform,
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -42,12 +43,13 @@ export function Touchable({ writes, disabled, style, ...pressable }: TouchablePr
       {...pressable}
       disabled={off}
       aria-disabled={off}
-      style={({ pressed }) => [
-        { minHeight: SIZE.target, minWidth: SIZE.target },
-        style,
-        pressed && { opacity: OPACITY.pressed },
-        off && { opacity: OPACITY.disabled },
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, off && styles.off]}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZE.target, minWidth: SIZE.target },
+  pressed: { opacity: OPACITY.pressed },
+  off: { opacity: OPACITY.disabled },
+})

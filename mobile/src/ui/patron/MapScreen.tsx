@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native'
-import { lazy, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
+import { onDemand } from '../kit/on-demand'
+import { LoadingState } from '../kit/States'
 
-const VenueFinder = lazy(() => import('../map/VenueFinder'))
+const VenueFinder = onDemand(() => import('../map/VenueFinder'), <LoadingState />)
 
 /** A link can open another screen over this one. Until it is seen, it loads and asks for nothing. */
 export default function MapScreen(): ReactElement | null {

@@ -1,6 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open'
 import ListMusic from 'lucide-react-native/icons/list-music'
-import { lazy, Suspense, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react'
+import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import type { BookSong } from '@domain/search/songbook'
 import { isNewSong } from '@domain/song'
@@ -12,29 +12,17 @@ import { useWatchVenue } from '../../push/watch-venue'
 import { useNow } from '../../state/clock'
 import { Button, IconButton } from '../kit/Button'
 import { Notice } from '../kit/Notice'
+import { onDemand, usePreload } from '../kit/on-demand'
 import { Screen } from '../kit/Screen'
-import { preloadSheet } from '../kit/Sheet'
+import { Sheet } from '../kit/Sheet'
 import { EmptyState, Loaded } from '../kit/States'
 import type { ScreenProps } from '../shell/routes'
 import { browserStatus } from '../songs/browser-status'
 import { PatronSongList } from '../songs/PatronSongList'
 import { SPACE } from '../tokens'
 
-const loadRequestSheet = (): Promise<typeof import('../requests/RequestSheet')> =>
-  import('../requests/RequestSheet')
-const RequestSheet = lazy(async () => ({ default: (await loadRequestSheet()).RequestSheet }))
-
-/** The sheet is fetched once the book is usable, so that it neither delays that nor the first tap. */
-function usePreloadedSheet(bookIsReady: boolean): void {
-  useEffect(() => {
-    if (!bookIsReady) return undefined
-    const timer = setTimeout(
-      () => Promise.allSettled([preloadSheet(), loadRequestSheet()]),
-      SECOND / 4,
-    )
-    return () => clearTimeout(timer)
-  }, [bookIsReady])
-}
+const RequestSheet = onDemand(() => import('../requests/RequestSheet'))
+const NEEDED_NEXT = [RequestSheet, Sheet]
 
 export default function SongbookBrowserScreen({
   route,
@@ -44,7 +32,7 @@ export default function SongbookBrowserScreen({
   const { data: venue, error: venueError, refetch: refetchVenue } = useVenue(venueId)
   const songbook = useSongbook(venueId)
   useWatchVenue(venueId)
-  usePreloadedSheet(songbook.data?.canSearch ?? false)
+  usePreload(NEEDED_NEXT, songbook.data?.canSearch ?? false)
 
   const now = useNow(SECOND)
   const { open, buttonLabel, subtitle } = browserStatus(venue && venueStatus(venue, now))
@@ -100,13 +88,11 @@ export default function SongbookBrowserScreen({
         )}
       </Loaded>
       {venue && chosen && (
-        <Suspense>
-          <RequestSheet
-            venue={venue}
-            song={{ ...chosen, isNew: isNewSong(chosen.addedAt, now) }}
-            onClose={() => setChosen(null)}
-          />
-        </Suspense>
+        <RequestSheet
+          venue={venue}
+          song={{ ...chosen, isNew: isNewSong(chosen.addedAt, now) }}
+          onClose={() => setChosen(null)}
+        />
       )}
     </Screen>
   )

@@ -13,9 +13,11 @@ import { Artwork } from '../kit/Artwork'
 import { Button } from '../kit/Button'
 import { Field } from '../kit/Field'
 import { ErrorNotice, Notice } from '../kit/Notice'
+import { usePreload } from '../kit/on-demand'
 import { NewTag } from '../kit/Pill'
 import { Sheet } from '../kit/Sheet'
 import { Row } from '../kit/Stack'
+import { MyRequests } from '../shell/screens'
 import { KeyStepper } from './KeyStepper'
 import { NoteField } from './NoteField'
 import { keyRemark, rememberedKey, REPEAT_WARNINGS } from './wording'
@@ -26,9 +28,12 @@ interface Props {
   onClose(): void
 }
 
-export function RequestSheet({ venue, song, onClose }: Props): ReactElement {
+const NEEDED_NEXT = [MyRequests]
+
+export default function RequestSheet({ venue, song, onClose }: Props): ReactElement {
   const navigation = useNavigation()
   const online = useOnline()
+  usePreload(NEEDED_NEXT)
   const status = venueStatus(venue, useNow(SECOND))
   const isOpen = status.kind === 'open'
   const submitting = useSubmitRequest(venue.id)

@@ -5,6 +5,8 @@ import type { SongRequest } from '@domain/request'
 import type { Session } from '@domain/venue'
 import { useFairOrder } from '../../../api/hooks/queue'
 import { moveTo, type QueueChange } from '../../../api/queue-changes'
+import { onDemand, usePreload } from '../../kit/on-demand'
+import { Sheet } from '../../kit/Sheet'
 import { toast } from '../../kit/Toast'
 import { useIsWide } from '../../theme'
 import { QueueActionsContext, type QueueActions, type Task } from './actions'
@@ -12,8 +14,10 @@ import { Dock } from './Dock'
 import { FloatingButton } from './ListParts'
 import { NoRequests } from './NoRequests'
 import { Pane } from './Pane'
-import { TaskSheet } from './TaskSheet'
 import { useSteadyBoard } from './use-steady-board'
+
+const TaskSheet = onDemand(() => import('./TaskSheet'))
+const NEEDED_NEXT = [TaskSheet, Sheet]
 
 interface Props {
   session: Session
@@ -25,6 +29,7 @@ interface Props {
 
 export function QueueBoard({ session, restorable, requests, task, onTask }: Props): ReactElement {
   const wide = useIsWide()
+  usePreload(NEEDED_NEXT)
   const { board, shift, news, hand, apply, setDragging } = useSteadyBoard(
     session.id,
     requests,

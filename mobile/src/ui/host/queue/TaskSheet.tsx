@@ -17,7 +17,7 @@ interface Props {
   onDone(): void
 }
 
-export function TaskSheet({ task, session, board, onDone }: Props): ReactElement {
+export default function TaskSheet({ task, session, board, onDone }: Props): ReactElement {
   const { open } = useQueueActions()
   const onClose = (): void => {
     open(null)
