@@ -1,7 +1,8 @@
 import type { Pacer } from '@domain/search/job'
+import { nextTask } from '../platform/next-task'
 
 /** Leaves room for touches and frames. */
 export const BETWEEN_FRAMES: Pacer = {
   now: () => Date.now(),
-  pause: () => new Promise<void>(resume => setTimeout(resume, 0)),
+  pause: nextTask,
 }

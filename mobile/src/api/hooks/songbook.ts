@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query'
 import { useEffect, useMemo, useState } from 'react'
 import type { PackedBook } from '@domain/search/pack'
 import type { Songbook } from '@domain/search/songbook'
@@ -22,7 +22,9 @@ function syncInTurn(source: BookSource): Promise<Songbook> {
   const userId = useAccount.getState().user?.id
   const turn = `${userId} ${source}`
   const show = (book: Songbook): void => {
-    if (useAccount.getState().user?.id === userId) queryClient.setQueryData(keyOf(source), book)
+    if (useAccount.getState().user?.id !== userId) return
+    queryClient.setQueryData(keyOf(source), book)
+    void indexBook(source, book.pack)
   }
   const synced = Promise.resolve(lastSync.get(turn)).then(() =>
     syncBook(source, queryClient.getQueryData(keyOf(source)), show),
@@ -32,20 +34,25 @@ function syncInTurn(source: BookSource): Promise<Songbook> {
   return synced
 }
 
+const bookQuery = (source: BookSource): UseQueryOptions<Songbook> => ({
+  queryKey: keyOf(source),
+  queryFn: () => syncInTurn(source),
+  structuralSharing: false,
+  gcTime: 10 * MINUTE,
+  meta: { persist: false },
+})
+
+/** Starts the download while the screen that will show the book is still being put up. */
+export const prefetchSongbook = (source: BookSource): void =>
+  void queryClient.prefetchQuery(bookQuery(source))
+
 /**
  * A whole songbook, from the device and then from the server. It can be listed at once, and
  * searched a moment later. A screen that is covered passes `watching: false`, so that each part of
  * an import does not start a download.
  */
 export function useSongbook(source: BookSource, { watching = true } = {}): SongbookQuery {
-  const { data, error, refetch } = useQuery({
-    queryKey: keyOf(source),
-    queryFn: () => syncInTurn(source),
-    enabled: watching,
-    structuralSharing: false,
-    gcTime: 10 * MINUTE,
-    meta: { persist: false },
-  })
+  const { data, error, refetch } = useQuery({ ...bookQuery(source), enabled: watching })
 
   const pack = data?.pack
   const [indexed, setIndexed] = useState<{ pack: PackedBook; index: WordIndex }>()

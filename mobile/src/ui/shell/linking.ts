@@ -2,6 +2,7 @@ import { getStateFromPath, type InitialState, type LinkingOptions } from '@react
 import { useEffect, useMemo } from 'react'
 import { Linking } from 'react-native'
 import { PHONE_LINK_ROOT, readLink } from '@domain/incoming-link'
+import { prefetchSongbook } from '../../api/hooks/songbook'
 import { leaveAccount } from '../../api/leave-account'
 import { accountKey, useAccount } from '../../state/account'
 import { useInvitedVenueId } from '../../state/invitation'
@@ -44,6 +45,7 @@ function planNextOpening(): void {
   const venueId = useInvitedVenueId.getState()
   useInvitedVenueId.setState(null)
   closeSideMenu()
+  if (user && venueId) prefetchSongbook(venueId)
   nextOpening = {
     routes: [
       user && venueId ? { name: 'SongbookBrowser', params: { venueId } } : { name: homeOf(user) },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, type ReactElement } from 'react'
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react'
 import { venueSchema } from '@domain/schemas/venue'
 import { MAX_VENUE_NAME_LENGTH, type Venue } from '@domain/venue'
 import { useSaveVenue } from '../../../api/hooks/manage-venues'
@@ -8,7 +8,6 @@ import { useMyVenues } from '../../../api/hooks/venues'
 import { usePreferences } from '../../../state/preferences'
 import { Button } from '../../kit/Button'
 import { Card } from '../../kit/Card'
-import { Copy } from '../../kit/Copy'
 import { confirm } from '../../kit/Dialog'
 import { Field } from '../../kit/Field'
 import { useForm } from '../../kit/forms'
@@ -22,11 +21,10 @@ import { PinPicker } from '../../map/PinPicker'
 import type { ScreenProps } from '../../shell/routes'
 import { whyNoRoom } from './allowance'
 import { BLANK_DRAFT, draftOf, whatToFix, withPin } from './draft'
-import { OpenTimeCard } from './OpenTimeCard'
 import { MainAction, Panes, Section } from './Panes'
+import { Schedule } from './Schedule'
 import { TimeZoneField } from './TimeZoneField'
 import { hoursProblems } from './week'
-import { WeekEditor } from './WeekEditor'
 
 /** On a phone, Save is in reach before the hours have scrolled into view. */
 const NO_HOURS = {
@@ -49,16 +47,28 @@ export function VenueForm({ venue }: { venue?: Venue }): ReactElement {
     },
   })
   const { lat, lng, timezone, hours, requestOpenOffsetMin, active } = form.values
-  const change = (changed: Partial<typeof form.values>): void =>
-    void form.setValues(values => ({ ...values, ...changed }))
+  // These stay the same, so that typing a name draws neither the map nor the week again.
+  const { setValues } = form
+  const change = useCallback(
+    (changed: Partial<typeof BLANK_DRAFT>) => void setValues(values => ({ ...values, ...changed })),
+    [setValues],
+  )
+  const pinPicker = useMemo(
+    () => (
+      <PinPicker
+        value={lat === undefined || lng === undefined ? null : { lat, lng }}
+        onChange={pin => void setValues(values => withPin(values, pin))}
+      />
+    ),
+    [lat, lng, setValues],
+  )
 
   useLeaveGuard(form.dirty && !save.isSuccess)
   useLeaveOnceSaved(save.data, save.variables?.active, venue === undefined)
 
   const others = useMyVenues().data?.filter(({ id }) => id !== venue?.id) ?? []
   const noRoom = whyNoRoom(others, useSubscription().data)
-  const problems = hoursProblems(hours, requestOpenOffsetMin)
-  const hoursError = problems.find(Boolean) ?? form.errors.hours
+  const hoursError = hoursProblems(hours, requestOpenOffsetMin).find(Boolean) ?? form.errors.hours
   const toFix = form.submitCount > 0 && whatToFix({ ...form.errors, hours: hoursError })
 
   const place = (
@@ -82,10 +92,7 @@ export function VenueForm({ venue }: { venue?: Venue }): ReactElement {
         {form.errorOf('lat') !== undefined && (
           <Notice tone="danger" message="Place the pin, so that singers can find the venue." />
         )}
-        <PinPicker
-          value={lat === undefined || lng === undefined ? null : { lat, lng }}
-          onChange={pin => void form.setValues(values => withPin(values, pin))}
-        />
+        {pinPicker}
         {timezone !== '' && (
           <TimeZoneField value={timezone} onChange={zone => change({ timezone: zone })} />
         )}
@@ -94,27 +101,14 @@ export function VenueForm({ venue }: { venue?: Venue }): ReactElement {
   )
   const times = (
     <>
-      <Section title="Weekly hours">
-        {hours.length === 0 && (
-          <Copy kind="detail" color="dim">
-            Tap each day that has karaoke.
-          </Copy>
-        )}
-        <WeekEditor hours={hours} problems={problems} onChange={week => change({ hours: week })} />
-        {!problems.some(Boolean) && typeof hoursError === 'string' && (
-          <Notice tone="danger" message={hoursError} />
-        )}
-      </Section>
-      <Section title="When requests open">
-        <OpenTimeCard
-          offsetMin={requestOpenOffsetMin}
-          hours={hours}
-          timezone={timezone}
-          hoursAreValid={!hoursError}
-          skippedDates={venue?.skippedDates ?? []}
-          onChange={minutes => change({ requestOpenOffsetMin: minutes })}
-        />
-      </Section>
+      <Schedule
+        hours={hours}
+        offsetMin={requestOpenOffsetMin}
+        timezone={timezone}
+        skippedDates={venue?.skippedDates}
+        hoursError={hoursError}
+        onChange={change}
+      />
       <Card>
         <SwitchRow
           label="Active"
