@@ -7,6 +7,9 @@ import { queryClient } from '../src/api/query-client'
 import { logText } from '../src/log'
 import { startListening } from '../src/push/listening'
 import { endAccount } from '../src/state/account'
+// Compiling these in the middle of a test can stall the app for so long that it goes offline.
+import '../src/ui/kit/SheetPanel'
+import '../src/ui/patron/MyRequestsScreen'
 import { navigationRef } from '../src/ui/shell/routes'
 import { startDemo } from './support/demo'
 

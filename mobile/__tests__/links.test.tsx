@@ -20,7 +20,8 @@ jest.mock('../src/ui/patron/SongbookBrowserScreen', () =>
 
 function mockScreen(titleOf) {
   const { Screen } = require('../src/ui/kit/Screen')
-  return { __esModule: true, default: ({ route }) => <Screen title={titleOf(route.params)} /> }
+  const Titled = ({ route }) => <Screen title={titleOf(route.params)} />
+  return { __esModule: true, default: Titled }
 }
 
 jest.setTimeout(180_000)
