@@ -124,7 +124,7 @@ export async function readVenuesNear(
   skip: number,
 ): Promise<List<Venue>> {
   const end = skip + VENUES_A_PAGE
-  // The circle grows only until it fills the page, so a map of the world need not read every venue.
+  // The circle grows only until it fills the page, so a very wide search need not read every venue.
   let inRange: { id: string }[]
   let reachKm = FIRST_REACH_KM / 2
   do {
