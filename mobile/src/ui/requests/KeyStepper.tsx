@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { AccessibilityInfo, Platform, View } from 'react-native'
 import { describeKey, keyFigure } from '@domain/key-change'
 import { MAX_KEY_CHANGE } from '@domain/request'
 import { Copy } from '../kit/Copy'
@@ -20,6 +20,13 @@ interface Props {
 export function KeyStepper({ value, onChange, remark }: Props): ReactElement {
   const styles = useStyles()
   const isLit = (step: number): boolean => step >= Math.min(0, value) && step <= Math.max(0, value)
+
+  function change(key: number): void {
+    onChange(key)
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(describeKey(key))
+  }
+
   return (
     <Column gap="sm" role="group" aria-label="Key change" style={styles.well}>
       <MinusPlus
@@ -28,7 +35,7 @@ export function KeyStepper({ value, onChange, remark }: Props): ReactElement {
         max={MAX_KEY_CHANGE}
         lowerLabel="Lower the key"
         raiseLabel="Raise the key"
-        onChange={onChange}
+        onChange={change}
       >
         <Copy kind="display" color={value === 0 ? 'text' : 'accentText'} style={styles.figure}>
           {keyFigure(value)}
