@@ -25,6 +25,7 @@ export const TOUR = {
     ['MyRequests', 'requests', 'Danny Boy', 'Change key or note'],
     ['Waiting', 'waiting', 'Danny Boy'],
     ['Settings', 'settings', 'Theme'],
+    ['Settings', 'settings', 'Theme', 'Send a test alert'],
     ['Settings', 'settings', 'Theme', /^Change password/],
     ['Settings', 'settings', 'Theme', /^Delete account/],
     ['Diagnostics', 'settings/log', 'Share log'],

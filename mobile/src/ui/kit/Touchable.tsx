@@ -39,7 +39,7 @@ export function Touchable({ writes, disabled, style, ...pressable }: TouchablePr
   return (
     <Pressable
       role="button"
-      {...('aria-checked' in pressable && Platform.OS === 'web' && PRESSED_BY_SPACE)}
+      {...(pressable['aria-checked'] !== undefined && Platform.OS === 'web' && PRESSED_BY_SPACE)}
       {...pressable}
       disabled={off}
       aria-disabled={off}
