@@ -6,7 +6,6 @@ import { createSecureContext } from 'node:tls'
 import { fileURLToPath } from 'node:url'
 import { Command } from 'commander'
 import Joi from 'joi'
-import { buildApp } from '../app'
 import { createContext } from '../context'
 import { lockFolder } from '../db/folder-lock'
 import { withStore, type DataLocation } from '../db/location'
@@ -79,6 +78,8 @@ async function serve(options: ServeOptions): Promise<void> {
     appDir: APP_DIR,
     tls: readCertificate(options),
   }
+  // Loaded here, so that the other commands start without it.
+  const { buildApp } = await import('../app')
   await withStore(options, async store => {
     const api = await buildApp(createContext(store, settings))
     const stop = prepareToStop(api)
