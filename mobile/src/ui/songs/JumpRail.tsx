@@ -75,18 +75,12 @@ export const JumpRail = memo(function LetterRail({
         style={[styles.rail, NO_BROWSER_GESTURES]}
       >
         {sections.map(({ letter }, section) => (
-          <View key={letter} aria-hidden style={[styles.slot, { height: letterHeight }]}>
-            {section % drawEvery === 0 && (
-              <Copy
-                kind="tag"
-                color={current >= section && current < section + drawEvery ? 'accentText' : 'dim'}
-                allowFontScaling={false}
-                style={styles.letter}
-              >
-                {letter}
-              </Copy>
-            )}
-          </View>
+          <Letter
+            key={letter}
+            letter={section % drawEvery === 0 ? letter : null}
+            height={letterHeight}
+            isCurrent={current >= section && current < section + drawEvery}
+          />
         ))}
         {held !== null && (
           <View aria-hidden style={[styles.bubble, { top: (held + 0.5) * letterHeight }]}>
@@ -96,6 +90,31 @@ export const JumpRail = memo(function LetterRail({
           </View>
         )}
       </View>
+    </View>
+  )
+})
+
+interface LetterProps {
+  /** Null where there is no room to draw it. */
+  letter: string | null
+  height: number
+  isCurrent: boolean
+}
+
+const Letter = memo(function RailLetter({ letter, height, isCurrent }: LetterProps): ReactElement {
+  const styles = useStyles()
+  return (
+    <View aria-hidden style={[styles.slot, { height }]}>
+      {letter !== null && (
+        <Copy
+          kind="tag"
+          color={isCurrent ? 'accentText' : 'dim'}
+          allowFontScaling={false}
+          style={styles.letter}
+        >
+          {letter}
+        </Copy>
+      )}
     </View>
   )
 })
