@@ -1,10 +1,39 @@
 import { MESSAGE_LIFETIME } from '@domain/call'
 import type { LiveEvent } from '@domain/events'
 import type { Context } from '../context'
+import { prepared } from '../db/prepared'
 import { readOnTime } from '../sessions/due'
 import { callEvent } from './announce'
 
 const MAX_REPLAYED_MESSAGES = 3
+
+// After a restart, every phone asks these at once.
+const [unansweredCalls, undeliveredCalls] = (['answer', 'deliveredAt'] as const).map(missing =>
+  prepared((db, { accountId }: { accountId: string }) =>
+    db
+      .selectFrom('requests')
+      .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
+      .innerJoin('venues', 'venues.id', 'sessions.venueId')
+      .selectAll('requests')
+      .select(['sessions.venueId', 'dueAt', 'advancedAt'])
+      .where('accountId', '=', accountId)
+      .where('status', '=', 'upnext')
+      .where(missing, 'is', null)
+      .orderBy('calledAt'),
+  ),
+)
+
+const messagesSince = prepared((db, { accountId, since }: { accountId: string; since: number }) =>
+  db
+    .selectFrom('messages')
+    .innerJoin('sessions', 'sessions.id', 'messages.sessionId')
+    .innerJoin('venues', 'venues.id', 'sessions.venueId')
+    .select(['messages.id', 'venues.name as venueName', 'messages.text'])
+    .where('messages.accountId', '=', accountId)
+    .where('messages.sentAt', '>', since)
+    .orderBy('messages.sentAt', 'desc')
+    .limit(MAX_REPLAYED_MESSAGES),
+)
 
 /**
  * What an account may have missed, and is still true. The app is sent a call until it is answered,
@@ -17,31 +46,11 @@ export async function missedEvents(
 ): Promise<LiveEvent[]> {
   const { db, now } = context
   // After downtime, phones are back before the timer has ended every night that is over.
-  const calls = await readOnTime(context, () =>
-    db
-      .selectFrom('requests')
-      .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
-      .innerJoin('venues', 'venues.id', 'sessions.venueId')
-      .selectAll('requests')
-      .select(['sessions.venueId', 'dueAt', 'advancedAt'])
-      .where('accountId', '=', accountId)
-      .where('status', '=', 'upnext')
-      .where(isApp ? 'answer' : 'deliveredAt', 'is', null)
-      .orderBy('calledAt')
-      .execute(),
-  )
+  const unheardCalls = isApp ? unansweredCalls : undeliveredCalls
+  const calls = await readOnTime(context, () => unheardCalls.all(db, { accountId }))
   if (!isApp) return calls.map(callEvent)
 
-  const messages = await db
-    .selectFrom('messages')
-    .innerJoin('sessions', 'sessions.id', 'messages.sessionId')
-    .innerJoin('venues', 'venues.id', 'sessions.venueId')
-    .select(['messages.id', 'venues.name as venueName', 'messages.text'])
-    .where('messages.accountId', '=', accountId)
-    .where('messages.sentAt', '>', now() - MESSAGE_LIFETIME)
-    .orderBy('messages.sentAt', 'desc')
-    .limit(MAX_REPLAYED_MESSAGES)
-    .execute()
+  const messages = await messagesSince.all(db, { accountId, since: now() - MESSAGE_LIFETIME })
   return [
     ...messages.reverse().map((message): LiveEvent => ({ type: 'message', message })),
     ...calls.map(callEvent),
