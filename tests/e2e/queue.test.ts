@@ -127,6 +127,7 @@ test('a walk-up joins the queue with a key change', async () => {
   const page = await night.openQueue()
   await button(page, 'Walk-up').click()
   await sheet(page).getByRole('searchbox').fill('daisy')
+  await see(sheet(page), '1 match')
   await sheet(page)
     .getByRole('button', { name: /Daisy Bell/ })
     .click()

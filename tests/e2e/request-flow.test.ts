@@ -23,6 +23,7 @@ async function setUp() {
 
 async function pickSong(page, title) {
   await page.getByRole('searchbox').fill(title)
+  await see(page, '1 match')
   await text(page, title).click()
   return page.getByRole('dialog', { name: title })
 }

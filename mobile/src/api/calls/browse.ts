@@ -1,6 +1,7 @@
 import type { List } from '@domain/api'
 import type { Favourite } from '@domain/favourite'
 import type { BookEdits } from '@domain/search/pack'
+import type { Song } from '@domain/song'
 import type { Http } from '../http'
 
 /** A venue's id, or 'mine' for a host's own book. */
@@ -12,6 +13,13 @@ const songsPath = (source: BookSource): string =>
 /** A PackedBook as JSON text, which is how the device keeps it. */
 export const downloadBook = (http: Http, source: BookSource): Promise<string> =>
   http.download(`${songsPath(source)}/packed`)
+
+/** The best matches, and how many there are in all. */
+export const searchSongs = (
+  http: Http,
+  source: BookSource,
+  query: string,
+): Promise<List<Song> & { total: number }> => http.get(songsPath(source), { q: query })
 
 /** Null when the book must be downloaded again. */
 export const fetchBookEdits = async (

@@ -74,7 +74,12 @@ export default function SongbookBrowserScreen({
               </View>
             )}
             {book.size > 0 ? (
-              <PatronSongList book={book} requests={requests} onRequest={choose} />
+              <PatronSongList
+                book={book}
+                venueId={venueId}
+                requests={requests}
+                onRequest={choose}
+              />
             ) : (
               <EmptyState
                 icon={BookOpen}

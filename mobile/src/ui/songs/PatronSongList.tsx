@@ -33,12 +33,14 @@ const NOTHING_TO_SING_AGAIN = (
 
 interface Props {
   book: Songbook
+  venueId: string
   requests: RequestState
   onRequest(song: BookSong): void
 }
 
 export const PatronSongList = memo(function SongsToRequest({
   book,
+  venueId,
   requests,
   onRequest,
 }: Props): ReactElement {
@@ -86,6 +88,7 @@ export const PatronSongList = memo(function SongsToRequest({
   return (
     <SongList
       book={book}
+      venueId={venueId}
       renderSong={renderSong}
       filter={newSongs || singAgain || undefined}
       toolbar={

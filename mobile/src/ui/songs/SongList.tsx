@@ -2,9 +2,10 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { MAX_QUERY_LENGTH } from '@domain/search/query'
-import { selectSongs, type Selection } from '@domain/search/search'
+import type { Selection } from '@domain/search/search'
 import type { BookSong, Section, Songbook } from '@domain/search/songbook'
 import { counted } from '@domain/wording'
+import { useSongSearch } from '../../api/hooks/song-search'
 import { BarText, Copy } from '../kit/Copy'
 import { SearchField } from '../kit/SearchField'
 import { Column } from '../kit/Stack'
@@ -23,6 +24,8 @@ export interface SongFilter {
 
 interface Props {
   book: Songbook
+  /** The venue whose book this is, so that the server can search it until the device can. */
+  venueId?: string
   /** Keep it stable: every row on screen is drawn again when it changes. */
   renderSong(song: BookSong): ReactElement
   filter?: SongFilter
@@ -40,6 +43,7 @@ const NO_SONGS: Selection = { length: 0, placeAt: index => index }
 /** A search field over a whole songbook. It fills its parent, which must have a height. */
 export function SongList({
   book,
+  venueId,
   renderSong,
   filter,
   toolbar,
@@ -50,7 +54,8 @@ export function SongList({
   const [typed, setTyped] = search ?? ownSearch
   const query = typed.trim()
   const places = filter?.places
-  const selection = useMemo(() => selectSongs(book, query, places), [book, query, places])
+  const found = useSongSearch(book, query, places, venueId)
+  const selection = found?.selection
   const sections = useMemo(() => book.sections(), [book])
   const gutter = flush ? 0 : SPACE.gutter
 
@@ -82,8 +87,8 @@ export function SongList({
         <BarText>
           {toolbar}
           <Copy kind="section" color="dim" aria-live="polite" style={styles.count}>
-            {query && selection
-              ? counted(selection.length, 'match', 'matches')
+            {query && found
+              ? counted(found.total, 'match', 'matches')
               : `${counted(places?.length ?? book.size, 'song')}${filter ? '' : ' · by artist'}`}
           </Copy>
         </BarText>

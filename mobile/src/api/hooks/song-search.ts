@@ -1,0 +1,38 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { useMemo } from 'react'
+import { selectSongs, type Selection } from '@domain/search/search'
+import type { Songbook } from '@domain/search/songbook'
+import { searchSongs } from '../calls/browse'
+import { http } from '../client'
+
+interface Found {
+  selection: Selection
+  /** More than the selection holds, while the server's first page stands in. */
+  total: number
+}
+
+/** Searches on the device. Indexing a large book takes seconds, and until then the server answers. */
+export function useSongSearch(
+  book: Songbook,
+  query: string,
+  among: readonly number[] | undefined,
+  venueId: string | undefined,
+): Found | null {
+  const onDevice = useMemo(() => selectSongs(book, query, among), [book, query, among])
+  const asksServer = !onDevice && !among && venueId !== undefined
+  const { data: page } = useQuery({
+    queryKey: ['song-search', venueId, asksServer && query],
+    queryFn: () => searchSongs(http, venueId!, query),
+    enabled: asksServer,
+    placeholderData: asksServer ? keepPreviousData : undefined,
+    gcTime: 0,
+    meta: { persist: false },
+  })
+
+  return useMemo(() => {
+    if (onDevice) return { selection: onDevice, total: onDevice.length }
+    if (!page) return null
+    const places = page.items.flatMap(song => book.placeOf({ ...song, songId: song.id }) ?? [])
+    return { selection: { length: places.length, placeAt: at => places[at] }, total: page.total }
+  }, [book, onDevice, page])
+}
