@@ -139,3 +139,6 @@ export interface SongRepeat {
   songId: string
   repeat: 'queued' | 'sung'
 }
+
+/** Equal for two names that the host would call out alike. */
+export const spokenName = (singerName: string): string => singerName.normalize('NFC').toLowerCase()

@@ -1,4 +1,4 @@
-import type { RequestStatus, Singer } from './request'
+import { isLive, type RequestStatus, type Singer, type SongRequest } from './request'
 
 interface Entry {
   patronId: string
@@ -9,13 +9,28 @@ interface Entry {
 }
 
 /** A no-show was called but did not sing, so it is no turn. */
-export const isTurn = (status: RequestStatus): boolean => status === 'upnext' || status === 'sung'
+const isTurn = (status: RequestStatus): boolean => status === 'upnext' || status === 'sung'
 
-/** The accepted requests, by position. */
-export const queueOf = <Item extends Pick<Entry, 'position'>>(requests: Item[]): Item[] =>
+type Placed = Pick<Entry, 'status' | 'position'>
+
+const rankOf = ({ status, position }: Placed): number =>
+  status === 'upnext' ? 0 : (position ?? Number.MAX_SAFE_INTEGER)
+
+/** The live requests as they will be called: who is up, then the queue, then the inbox. */
+export const soonestFirst = <Item extends Placed>(requests: Item[]): Item[] =>
   requests
-    .filter(request => request.position !== null)
-    .sort((first, second) => first.position! - second.position!)
+    .filter(({ status }) => isLive(status))
+    .sort((first, second) => rankOf(first) - rankOf(second))
+
+/** The accepted requests, by position. One that has none yet comes last. */
+export const queueOf = <Item extends Placed>(requests: Item[]): Item[] =>
+  soonestFirst(requests.filter(({ status }) => status === 'accepted'))
+
+/** The requests that are over, latest first. */
+export const finishedOf = (requests: SongRequest[]): SongRequest[] =>
+  requests
+    .filter(({ status }) => !isLive(status))
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
 
 /**
  * The accepted requests in rounds of one song a singer. Those who have not sung come first, then
@@ -52,12 +67,7 @@ export function fairOrder<Item extends Entry>(tonight: Item[]): Item[] {
 export function singersInTurnOrder(
   byArrival: (Entry & Pick<Singer, 'singerName' | 'walkUp'>)[],
 ): Singer[] {
-  const inTurn = [
-    ...byArrival.filter(request => request.status === 'upnext'),
-    ...queueOf(byArrival),
-    ...byArrival.filter(request => request.status === 'pending'),
-    ...byArrival,
-  ]
+  const inTurn = [...soonestFirst(byArrival), ...byArrival]
   const singers = new Map<string, Singer>()
   for (const { patronId, singerName, walkUp } of inTurn) {
     if (singers.has(patronId)) continue

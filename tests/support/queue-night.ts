@@ -1,6 +1,6 @@
 import { expect } from 'vitest'
 import { fetchSessionRequests } from '../../mobile/src/api/calls/queue'
-import { queueOf } from '../../mobile/src/api/queue-changes'
+import { queueOf } from '../../src/domain/turns'
 import { openApp } from './browser'
 import { queueOnScreen } from './queue'
 import { newGuest, openNight } from './scene'

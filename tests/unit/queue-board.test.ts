@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { foresee, moveTo, queueOf } from '../../mobile/src/api/queue-changes'
+import { foresee, moveTo } from '../../mobile/src/api/queue-changes'
 import { boardOf, shiftedKeys } from '../../mobile/src/ui/host/queue/board'
 import { edgeSpeed, landingPosition, stepAside } from '../../mobile/src/ui/host/queue/drag-geometry'
 import {
@@ -13,6 +13,7 @@ import {
 import { singerNames } from '../../mobile/src/ui/host/queue/singer-names'
 import { singerRows } from '../../mobile/src/ui/host/queue/singer-rows'
 import { callProgress } from '../../src/domain/call'
+import { queueOf } from '../../src/domain/turns'
 
 let made = 0
 const slip = (id, status, fields = {}) => ({

@@ -1,15 +1,11 @@
 import { canBecome, type RequestStatus, type SongRequest } from '@domain/request'
+import { queueOf } from '@domain/turns'
 
 /** A host's action whose outcome is known before the server answers. */
 export type QueueChange =
   | { kind: 'status'; requestId: string; status: RequestStatus; reason?: string }
   | { kind: 'order'; requestIds: string[] }
   | { kind: 'notify'; requestId: string; sungRequestId?: string }
-
-export const queueOf = (requests: SongRequest[]): SongRequest[] =>
-  requests
-    .filter(request => request.status === 'accepted')
-    .sort((first, second) => (first.position ?? Infinity) - (second.position ?? Infinity))
 
 /** Numbers the accepted requests 1..n: those in `firstIds` first, then the rest as they stood. */
 function renumbered(requests: SongRequest[], firstIds: string[] = []): SongRequest[] {

@@ -1,5 +1,6 @@
-import { isLive, type SongRequest } from '@domain/request'
+import type { SongRequest } from '@domain/request'
 import { MINUTE, SECOND } from '@domain/time'
+import { soonestFirst } from '@domain/turns'
 
 const REMIND_AHEAD = 2 * MINUTE
 const SOONEST_REMINDER = 10 * SECOND
@@ -14,11 +15,8 @@ export interface Wait {
 }
 
 /** The live request that will be called first. */
-export function soonestRequest(requests: SongRequest[]): SongRequest | undefined {
-  const rank = ({ status, position }: SongRequest): number =>
-    status === 'upnext' ? 0 : (position ?? Number.MAX_SAFE_INTEGER)
-  return requests.filter(({ status }) => isLive(status)).sort((a, b) => rank(a) - rank(b))[0]
-}
+export const soonestRequest = (requests: SongRequest[]): SongRequest | undefined =>
+  soonestFirst(requests)[0]
 
 export function describePlace({ status, position }: SongRequest): string {
   if (status === 'upnext') return "You're up next"

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto'
 import {
   MAX_WAITING_REQUESTS,
+  spokenName,
   WAITING_STATUSES,
   type RequestInput,
   type SongRequest,
@@ -128,7 +129,7 @@ export async function addWalkUp(
 ): Promise<SongRequest> {
   const night = await lockOwnNight(command, hostId, input.sessionId)
   // The same name is the same walk-up all night, so that they take turns like anyone else.
-  const name = input.singerName.normalize().toLowerCase()
+  const name = spokenName(input.singerName)
   const requester = { patronId: `walk-up-${hash('sha256', name).slice(0, 16)}`, accountId: null }
   const earlier = await earlierTry(command.db, requester, input)
   if (earlier) return presentRequest(command, night.venue, earlier)

@@ -1,5 +1,6 @@
 import type { SongRequest } from '@domain/request'
 import { STAGE_ROWS, type Stage, type StageTurn } from '@domain/stage'
+import { queueOf } from '@domain/turns'
 import type { Context } from '../context'
 import { notFound } from '../http/refusal'
 import { readSessionRequests } from '../requests/lists'
@@ -27,9 +28,7 @@ export async function readStage(context: Context, stageKey: string): Promise<Sta
   const { session } = await readTonight(context, venue.venueId)
   const requests = session ? await readSessionRequests(context, venue.hostId, session.id) : []
   const up = requests.find(({ status }) => status === 'upnext')
-  const queue = requests
-    .filter(({ status }) => status === 'accepted')
-    .sort((first, second) => first.position! - second.position!)
+  const queue = queueOf(requests)
   return {
     venueId: venue.venueId,
     venueName: venue.name,

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { isWaiting, type SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
+import { finishedOf, soonestFirst } from '@domain/turns'
 import { useMyRequests } from '../../api/hooks/my-requests'
 import { PullToRefresh } from '../../platform/PullToRefresh'
 import { useNow } from '../../state/clock'
@@ -18,7 +19,6 @@ import { Column } from '../kit/Stack'
 import { EmptyState, Loaded } from '../kit/States'
 import { ChangeRequestSheet } from '../requests/ChangeRequestSheet'
 import { MyRequestCard } from '../requests/MyRequestCard'
-import { sortMyRequests } from '../requests/wording'
 import type { ScreenProps } from '../shell/routes'
 import { useColors } from '../theme'
 
@@ -30,7 +30,8 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
   const [refreshing, setRefreshing] = useState(false)
 
   const requests = query.data ?? []
-  const { live, over } = sortMyRequests(requests)
+  const live = soonestFirst(requests)
+  const over = finishedOf(requests)
   const latest = requests.at(-1)
   const atOneVenue = requests.every(request => request.venueId === latest?.venueId)
 

@@ -1,6 +1,6 @@
 // What the request sheet and My Requests say, as plain functions of what they know.
 import { keyFigure } from '@domain/key-change'
-import { isLive, type PastSong, type RequestStatus, type SongRequest } from '@domain/request'
+import type { PastSong, RequestStatus, SongRequest } from '@domain/request'
 import { plainName } from '@domain/search/normalise'
 import { describeWait } from '@domain/wait'
 
@@ -56,18 +56,3 @@ export function progressOf(request: SongRequest, now: number): string | null {
       return null
   }
 }
-
-const turnOf = ({ status, position }: SongRequest): number =>
-  status === 'upnext' ? 0 : (position ?? Number.MAX_SAFE_INTEGER)
-
-/** What is still to come, soonest first, and what is over, latest first. */
-export const sortMyRequests = (
-  requests: SongRequest[],
-): { live: SongRequest[]; over: SongRequest[] } => ({
-  live: requests
-    .filter(request => isLive(request.status))
-    .sort((first, second) => turnOf(first) - turnOf(second)),
-  over: requests
-    .filter(request => !isLive(request.status))
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
-})

@@ -1,5 +1,5 @@
-import { isLive, type SongRequest } from '@domain/request'
-import { queueOf } from '../../../api/queue-changes'
+import type { SongRequest } from '@domain/request'
+import { finishedOf, queueOf } from '@domain/turns'
 import { singerNames } from './singer-names'
 
 /** A request, with the name that tells its singer from any namesake. */
@@ -70,10 +70,7 @@ export function boardOf(requests: SongRequest[], sideBySide: boolean): Board {
   return {
     upNext: upNext ? slipOf(upNext) : null,
     queue,
-    finished: requests
-      .filter(request => !isLive(request.status))
-      .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
-      .map(slipOf),
+    finished: finishedOf(requests).map(slipOf),
     panes: sideBySide ? sections : [sections.flat()],
   }
 }

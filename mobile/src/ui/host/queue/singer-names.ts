@@ -1,9 +1,7 @@
-import type { SongRequest } from '@domain/request'
+import { spokenName, type SongRequest } from '@domain/request'
 
 type Named = Pick<SongRequest, 'patronId' | 'singerName'>
 export type NameOf = (singer: Named) => string
-
-const spoken = (name: string): string => name.normalize('NFC').toLowerCase()
 
 /** Two people called John become "John (1)" and "John (2)", in the order that they first asked. */
 export function singerNames(requests: SongRequest[]): NameOf {
@@ -13,12 +11,12 @@ export function singerNames(requests: SongRequest[]): NameOf {
       Number(first.createdAt > second.createdAt) - Number(first.createdAt < second.createdAt),
   )
   for (const { patronId, singerName } of oldestFirst) {
-    const name = spoken(singerName)
+    const name = spokenName(singerName)
     const people = namesakes.get(name) ?? []
     if (!people.includes(patronId)) namesakes.set(name, [...people, patronId])
   }
   return ({ patronId, singerName }) => {
-    const people = namesakes.get(spoken(singerName)) ?? []
+    const people = namesakes.get(spokenName(singerName)) ?? []
     const number = people.indexOf(patronId) + 1
     return people.length > 1 && number > 0 ? `${singerName} (${number})` : singerName
   }

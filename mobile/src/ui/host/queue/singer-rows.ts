@@ -1,6 +1,6 @@
 import type { Singer, SongRequest } from '@domain/request'
+import { soonestFirst } from '@domain/turns'
 import { counted } from '@domain/wording'
-import { queueOf } from '../../../api/queue-changes'
 import { singerNames } from './singer-names'
 
 export interface SingerRow extends Singer {
@@ -23,12 +23,11 @@ function nextWords(request: SongRequest | undefined): string {
 
 export function singerRows(singers: Singer[], requests: SongRequest[]): SingerRow[] {
   const nameOf = singerNames(requests)
-  const soonestFirst = [
-    ...requests.filter(({ status }) => status === 'upnext'),
-    ...queueOf(requests),
-    ...requests.filter(({ status }) => status === 'pending'),
-  ]
-  const nextOf = new Map(soonestFirst.reverse().map(request => [request.patronId, request]))
+  const nextOf = new Map(
+    soonestFirst(requests)
+      .reverse()
+      .map(request => [request.patronId, request]),
+  )
   return singers.map(singer => {
     const next = nextOf.get(singer.patronId)
     return {
