@@ -3,6 +3,7 @@ import notifee, { AuthorizationStatus } from 'react-native-notify-kit'
 import { VIBRATIONS } from '../push/alert'
 import type { AlertDevice } from '../push/alert-device'
 import type { Permission } from '../push/push-service'
+import { takeTurns } from '../take-turns'
 import { afterPause, asHtml, CHANNELS, createChannels, ON_ANDROID } from './alert-channels'
 import { showWaitReminder } from './wait-reminder'
 import { registerWaitService, showWaitService } from './wait-service'
@@ -16,7 +17,7 @@ async function readPermission(): Promise<Permission> {
   return isAndroid && (await notifee.isChannelBlocked(CHANNELS.call)) ? 'denied' : 'granted'
 }
 
-let lastWaitChange: Promise<unknown> = Promise.resolve()
+const inTurn = takeTurns()
 
 export const alertDevice: AlertDevice = {
   limit: isAndroid
@@ -75,11 +76,5 @@ export const alertDevice: AlertDevice = {
   },
 
   /** Changes take turns, so that a stop cannot overtake the start before it. */
-  showWait(wait) {
-    const changed = lastWaitChange.then(() =>
-      (isAndroid ? showWaitService : showWaitReminder)(wait),
-    )
-    lastWaitChange = changed.catch(() => undefined)
-    return changed
-  },
+  showWait: wait => inTurn(() => (isAndroid ? showWaitService : showWaitReminder)(wait)),
 }

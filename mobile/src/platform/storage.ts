@@ -6,19 +6,14 @@ import {
   readdir,
   unlink,
 } from '@dr.pogodin/react-native-fs'
+import { takeTurns } from '../take-turns'
 import { decodeUtf8, readBytes, writeText } from './file-bytes'
 
 const FOLDER = `${DocumentDirectoryPath}/store`
 const pathOf = (key: string): string => `${FOLDER}/${encodeURIComponent(key)}`
 
-let lastTurn: Promise<unknown> = Promise.resolve()
-
 /** Calls take turns, so that writes land in order and a read never meets a file being replaced. */
-function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
-  const done = lastTurn.then(call)
-  lastTurn = done.catch(() => undefined)
-  return done
-}
+const inTurn = takeTurns()
 
 async function removeFile(path: string): Promise<void> {
   if (await exists(path)) await unlink(path)

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import type { Favourite } from '@domain/favourite'
 import { useAccount } from '../../state/account'
+import { takeTurns } from '../../take-turns'
 import { addFavourite, fetchFavourites, removeFavourite } from '../calls/browse'
 import { http } from '../client'
 import { queryClient } from '../query-client'
@@ -25,7 +26,7 @@ function apply({ add, remove }: FavouriteChange): void {
   ])
 }
 
-let lastChange: Promise<unknown> = Promise.resolve()
+const inTurn = takeTurns()
 
 /** The heart changes at once, and changes back if the server does not take it. */
 export const useChangeFavourites = (): Write<FavouriteChange, void> =>
@@ -35,13 +36,14 @@ export const useChangeFavourites = (): Write<FavouriteChange, void> =>
     await queryClient.cancelQueries({ queryKey: FAVOURITES })
     apply({ add, remove })
     // Two quick taps must reach the server in their order.
-    const sent = lastChange.then(async () => {
+    await inTurn(async () => {
       if (!isSameAccount()) return
       await Promise.all([
         ...add.map(song => addFavourite(http, song)),
         ...remove.map(song => removeFavourite(http, song.songId)),
-      ])
+      ]).catch((refusal: unknown) => {
+        if (isSameAccount()) apply({ add: remove, remove: add })
+        throw refusal
+      })
     })
-    lastChange = sent.catch(() => isSameAccount() && apply({ add: remove, remove: add }))
-    await sent
   })

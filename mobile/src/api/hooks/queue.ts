@@ -7,6 +7,7 @@ import type {
   SongRequest,
 } from '@domain/request'
 import { isOnline } from '../../state/connection'
+import { takeTurns } from '../../take-turns'
 import {
   addWalkUp,
   applyFairOrder,
@@ -69,17 +70,15 @@ function send(sessionId: string, change: QueueChange): Promise<unknown> {
   }
 }
 
-let previousChange: Promise<unknown> = Promise.resolve()
+const inTurn = takeTurns()
 
 /**
  * Sends changes one at a time, since each was made on a screen that showed the one before. It is
  * not a mutation, whose every state would draw the queue again in the middle of a drop.
  */
 export async function sendQueueChange(sessionId: string, change: QueueChange): Promise<void> {
-  const sending = previousChange.then(() => send(sessionId, change))
-  previousChange = sending.catch(() => undefined)
   try {
-    await sending
+    await inTurn(() => send(sessionId, change))
     // A read that began before the change would bring the old list back.
     const queryKey = sessionRequestsKey(sessionId)
     await queryClient.cancelQueries({ queryKey })

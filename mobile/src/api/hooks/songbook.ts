@@ -5,6 +5,7 @@ import type { Songbook } from '@domain/search/songbook'
 import type { WordIndex } from '@domain/search/word-index'
 import { MINUTE } from '@domain/time'
 import { useAccount } from '../../state/account'
+import { takeTurns, type InTurn } from '../../take-turns'
 import { indexBook } from '../book/index-book'
 import { syncBook } from '../book/sync-book'
 import type { BookSource } from '../calls/browse'
@@ -15,23 +16,20 @@ export type SongbookQuery = Pick<UseQueryResult<Songbook>, 'data' | 'error' | 'r
 
 const keyOf = (source: BookSource): string[] => [...keys.songs, 'book', source]
 
-const lastSync = new Map<string, Promise<unknown>>()
+const syncLines = new Map<string, InTurn>()
 
 /** A refresh waits for the one before it, so that a slow download is never started over. */
 function syncInTurn(source: BookSource): Promise<Songbook> {
   const userId = useAccount.getState().user?.id
-  const turn = `${userId} ${source}`
+  const line = `${userId} ${source}`
   const show = (book: Songbook): void => {
     if (useAccount.getState().user?.id !== userId) return
     queryClient.setQueryData(keyOf(source), book)
     void indexBook(source, book.pack)
   }
-  const synced = Promise.resolve(lastSync.get(turn)).then(() =>
-    syncBook(source, queryClient.getQueryData(keyOf(source)), show),
-  )
-  const forget = (): void => undefined
-  lastSync.set(turn, synced.then(forget, forget))
-  return synced
+  const inTurn = syncLines.get(line) ?? takeTurns()
+  syncLines.set(line, inTurn)
+  return inTurn(() => syncBook(source, queryClient.getQueryData(keyOf(source)), show))
 }
 
 const bookQuery = (source: BookSource): UseQueryOptions<Songbook> => ({
