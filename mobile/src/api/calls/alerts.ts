@@ -1,9 +1,9 @@
-import type { List } from '@domain/api'
 import type { Device, MessageInput, MessageReceipt, SingerReach } from '@domain/call'
 import type { CallAnswer } from '@domain/request'
 import type { Stage, StageLink } from '@domain/stage'
 import type { Instant } from '@domain/time'
 import type { Http } from '../http'
+import { itemsOf } from './items-of'
 
 export const registerDevice = (http: Http, device: Device): Promise<unknown> =>
   http.post('/devices', device)
@@ -20,8 +20,8 @@ export const answerCall = (http: Http, requestId: string, answer: CallAnswer): P
 export const callAgain = (http: Http, requestId: string): Promise<unknown> =>
   http.post(`/requests/${requestId}/call-again`)
 
-export const fetchReach = async (http: Http, sessionId: string): Promise<SingerReach[]> =>
-  (await http.get<List<SingerReach>>(`/sessions/${sessionId}/reach`)).items
+export const fetchReach = (http: Http, sessionId: string): Promise<SingerReach[]> =>
+  itemsOf(http.get(`/sessions/${sessionId}/reach`))
 
 export const sendMessage = (
   http: Http,

@@ -3,6 +3,7 @@ import type { Favourite } from '@domain/favourite'
 import type { BookEdits } from '@domain/search/pack'
 import type { Song } from '@domain/song'
 import type { Http } from '../http'
+import { itemsOf } from './items-of'
 
 /** A venue's id, or 'mine' for a host's own book. */
 export type BookSource = string
@@ -29,8 +30,8 @@ export const fetchBookEdits = async (
 ): Promise<BookEdits | null> =>
   (await http.get<{ edits: BookEdits | null }>(`${songsPath(source)}/edits`, { since })).edits
 
-export const fetchFavourites = async (http: Http): Promise<Favourite[]> =>
-  (await http.get<List<Favourite>>('/favourites')).items
+export const fetchFavourites = (http: Http): Promise<Favourite[]> =>
+  itemsOf(http.get('/favourites'))
 
 export const addFavourite = (http: Http, { songId, ...song }: Favourite): Promise<unknown> =>
   http.put(`/favourites/${songId}`, song)

@@ -1,17 +1,16 @@
-import type { List } from '@domain/api'
 import type { FoundPlace, Place, Timezone } from '@domain/place'
 import type { Coordinates } from '@domain/venue'
 import type { Http } from '../http'
+import { itemsOf } from './items-of'
 
-export const searchPlaces = async (http: Http, words: string): Promise<FoundPlace[]> =>
-  (await http.get<List<FoundPlace>>('/places', { q: words })).items
+export const searchPlaces = (http: Http, words: string): Promise<FoundPlace[]> =>
+  itemsOf(http.get('/places', { q: words }))
 
 /** The largest first. */
-export const fetchPlacesAround = async (
+export const fetchPlacesAround = (
   http: Http,
   { lat, lng }: Coordinates,
   radiusKm: number,
-): Promise<Place[]> => (await http.get<List<Place>>('/places/around', { lat, lng, radiusKm })).items
+): Promise<Place[]> => itemsOf(http.get('/places/around', { lat, lng, radiusKm }))
 
-export const fetchTimezones = async (http: Http): Promise<Timezone[]> =>
-  (await http.get<List<Timezone>>('/timezones')).items
+export const fetchTimezones = (http: Http): Promise<Timezone[]> => itemsOf(http.get('/timezones'))

@@ -1,4 +1,3 @@
-import type { List } from '@domain/api'
 import type {
   BlockedPatron,
   NotifyNextInput,
@@ -8,8 +7,7 @@ import type {
   SongRequest,
 } from '@domain/request'
 import type { Http } from '../http'
-
-const itemsOf = async <Item>(list: Promise<List<Item>>): Promise<Item[]> => (await list).items
+import { itemsOf } from './items-of'
 
 export const fetchSessionRequests = (http: Http, sessionId: string): Promise<SongRequest[]> =>
   itemsOf(http.get('/requests', { sessionId }))

@@ -1,4 +1,3 @@
-import type { List } from '@domain/api'
 import type {
   PastSong,
   RequestChange,
@@ -7,6 +6,7 @@ import type {
   SongRequest,
 } from '@domain/request'
 import { ApiError, type Http } from '../http'
+import { itemsOf } from './items-of'
 
 export const submitRequest = (http: Http, request: RequestInput): Promise<SongRequest> =>
   http.post('/requests', request)
@@ -17,15 +17,15 @@ export const changeRequest = (
   change: RequestChange,
 ): Promise<SongRequest> => http.patch(`/requests/${requestId}`, change)
 
-export const fetchMyRequests = async (http: Http): Promise<SongRequest[]> =>
-  (await http.get<List<SongRequest>>('/requests', { mine: 1 })).items
+export const fetchMyRequests = (http: Http): Promise<SongRequest[]> =>
+  itemsOf(http.get('/requests', { mine: 1 }))
 
 /** Latest first, one entry a song, from every venue. */
-export const fetchPastSongs = async (http: Http): Promise<PastSong[]> =>
-  (await http.get<List<PastSong>>('/requests/history')).items
+export const fetchPastSongs = (http: Http): Promise<PastSong[]> =>
+  itemsOf(http.get('/requests/history'))
 
-export const fetchRepeats = async (http: Http, sessionId: string): Promise<SongRepeat[]> =>
-  (await http.get<List<SongRepeat>>(`/sessions/${sessionId}/repeats`)).items
+export const fetchRepeats = (http: Http, sessionId: string): Promise<SongRepeat[]> =>
+  itemsOf(http.get(`/sessions/${sessionId}/repeats`))
 
 /**
  * A try that timed out may have got through. If the patron changed what they typed before

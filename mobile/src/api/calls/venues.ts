@@ -1,12 +1,13 @@
 import type { List } from '@domain/api'
 import type { Coordinates, Night, NightsQuery, Venue, VenueInput } from '@domain/venue'
 import type { Http } from '../http'
+import { itemsOf } from './items-of'
 
 export const fetchVenue = (http: Http, venueId: string): Promise<Venue> =>
   http.get(`/venues/${encodeURIComponent(venueId)}`)
 
-export const fetchMyVenues = async (http: Http): Promise<Venue[]> =>
-  (await http.get<List<Venue>>('/venues', { mine: 1 })).items
+export const fetchMyVenues = (http: Http): Promise<Venue[]> =>
+  itemsOf(http.get('/venues', { mine: 1 }))
 
 export async function fetchVenuesNear(
   http: Http,
@@ -42,5 +43,5 @@ export const unskipNight = (http: Http, venueId: string, date: string): Promise<
   http.delete(`/venues/${venueId}/skips/${date}`)
 
 /** The next nights that some hours would give, saved or not. */
-export const previewNights = async (http: Http, query: NightsQuery): Promise<Night[]> =>
-  (await http.post<List<Night>>('/nights', query)).items
+export const previewNights = (http: Http, query: NightsQuery): Promise<Night[]> =>
+  itemsOf(http.post('/nights', query))
