@@ -1,13 +1,12 @@
+import { signed } from './wording'
+
 const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five', 'six']
 
-/** "+2", "−3" or "0". */
-export function keyFigure(semitones: number): string {
-  if (semitones === 0) return '0'
-  return semitones > 0 ? `+${semitones}` : `−${-semitones}`
-}
+/** A key change as every screen writes it. */
+export const keyFigure = (semitones: number): string => signed(semitones)
 
 /** "two semitones higher", or "Original key". */
-export function keyWords(semitones: number): string {
+function keyWords(semitones: number): string {
   if (semitones === 0) return 'Original key'
   const size = Math.abs(semitones)
   const direction = semitones > 0 ? 'higher' : 'lower'

@@ -12,12 +12,16 @@ export const crossesMidnight = (slot: Slot): boolean => slot.end < slot.start
 export const slotMinutes = (slot: Slot): number =>
   (minuteOfDay(slot.end) - minuteOfDay(slot.start) + MINUTES_A_DAY) % MINUTES_A_DAY
 
-export const minuteOfWeek = (slot: Slot): number =>
+const minuteOfWeek = (slot: Slot): number =>
   (slot.weekday - 1) * MINUTES_A_DAY + minuteOfDay(slot.start)
+
+/** "20:00–01:00". */
+export const describeTimes = ({ start, end }: Pick<Slot, 'start' | 'end'>): string =>
+  `${start}–${end}`
 
 /** "Friday 20:00–01:00". */
 export const describeSlot = (slot: Slot): string =>
-  `${weekdayName(slot.weekday)} ${slot.start}–${slot.end}`
+  `${weekdayName(slot.weekday)} ${describeTimes(slot)}`
 
 export const inWeekOrder = <Item extends Slot>(slots: Item[]): Item[] =>
   [...slots].sort((first, second) => minuteOfWeek(first) - minuteOfWeek(second))

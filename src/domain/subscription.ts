@@ -43,9 +43,11 @@ export function subscriptionState(expiresAt: number, now: number): SubscriptionS
 export const findPlan = (productId: string): Plan | undefined =>
   PLANS.find(plan => plan.productId === productId)
 
+export const describeAllowance = (maxVenues: number): string => counted(maxVenues, 'active venue')
+
 /** Why a plan is too small to take now, or null if it fits. */
 export function whyPlanIsTooSmall(maxVenues: number, activeVenues: number): string | null {
   if (activeVenues <= maxVenues) return null
-  const allowed = counted(maxVenues, 'active venue')
+  const allowed = describeAllowance(maxVenues)
   return `This plan allows ${allowed}, and ${activeVenues} are active. Switch ${activeVenues - maxVenues} off first.`
 }

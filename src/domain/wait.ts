@@ -1,4 +1,5 @@
 import { MINUTE, type Instant } from './time'
+import { describeMinutes } from './wording'
 
 /** A song and the changeover, until tonight has shown its own pace. */
 export const USUAL_TURN = 4.5 * MINUTE
@@ -34,7 +35,5 @@ export function describeWait(expectedAt: Instant, now: number): string {
   const exact = (Date.parse(expectedAt) - now) / MINUTE
   if (exact < 1) return 'Any moment'
   const minutes = exact < 15 ? Math.round(exact) : Math.round(exact / 5) * 5
-  if (minutes < 60) return `About ${minutes} min`
-  const rest = minutes % 60
-  return `About ${(minutes - rest) / 60} h${rest === 0 ? '' : ` ${rest} min`}`
+  return `About ${describeMinutes(minutes)}`
 }

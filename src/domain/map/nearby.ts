@@ -1,4 +1,5 @@
 import { distanceKm } from '../geo'
+import { describeTimes } from '../slots'
 import { calendarDate, clockTime, weekdayOf } from '../time'
 import { NEARBY_RADIUS_KM, type Coordinates, type Venue } from '../venue'
 import { roundCoordinates } from './coordinates'
@@ -28,7 +29,7 @@ export function todaysHours(venue: Venue, now: number): string {
   const today = calendarDate(now, venue.utcOffsetMin)
   const spans = venue.hours
     .filter(slot => slot.weekday === weekdayOf(today) && !venue.skippedDates.includes(today))
-    .map(slot => `${slot.start}–${slot.end}`)
+    .map(describeTimes)
     .sort()
 
   const { session } = venue

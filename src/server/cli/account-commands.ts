@@ -1,8 +1,7 @@
 import { Argument, Command, Option } from 'commander'
 import Joi from 'joi'
-import { findPlan, PLANS } from '@domain/subscription'
+import { describeAllowance, findPlan, PLANS } from '@domain/subscription'
 import { calendarDate, HOUR, toInstant } from '@domain/time'
-import { counted } from '@domain/wording'
 import { issueResetCode, RESET_CODE_LIFETIME } from '../accounts/reset-codes'
 import type { UserRow } from '../accounts/tables'
 import { createContext, type Command as Transaction } from '../context'
@@ -53,7 +52,7 @@ async function grant(account: string, productId: string, options: GrantOptions):
     const granted = { productId, maxVenues: options.venues ?? plan.maxVenues }
     return setPlan(transaction, user.id, granted, options.until)
   })
-  const allowed = counted(maxVenues, 'active venue')
+  const allowed = describeAllowance(maxVenues)
   console.log(`${account} has ${plan.name}, with ${allowed}, until ${toInstant(expiresAt)}.`)
 }
 

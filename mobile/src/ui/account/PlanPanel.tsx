@@ -1,6 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { PLANS, whyPlanIsTooSmall, type SubscriptionStatus } from '@domain/subscription'
+import {
+  describeAllowance,
+  PLANS,
+  whyPlanIsTooSmall,
+  type SubscriptionStatus,
+} from '@domain/subscription'
 import { useRestorePlan, useSubscribe, useSubscription } from '../../api/hooks/subscription'
 import type { SubscriptionService } from '../../subscription/service'
 import { Button } from '../kit/Button'
@@ -13,7 +18,7 @@ import { Column, Row } from '../kit/Stack'
 import { Loaded } from '../kit/States'
 import { toast } from '../kit/Toast'
 import { ChoiceCard } from './ChoiceCard'
-import { allowance, paymentNote, planName, planStanding, suggestedPlan } from './plan-wording'
+import { paymentNote, planName, planStanding, suggestedPlan } from './plan-wording'
 
 interface Props {
   service: SubscriptionService
@@ -59,7 +64,7 @@ function CurrentPlan({ service, status }: Props): ReactElement {
       {warning && <Notice tone={tone} message={warning} />}
       <Column gap="sm">
         <Copy kind="strong">
-          Using {activeVenues} of {allowance(maxVenues)}
+          Using {activeVenues} of {describeAllowance(maxVenues)}
         </Copy>
         <ProgressRail label="Active venues" done={activeVenues / maxVenues} />
       </Column>
@@ -106,7 +111,7 @@ function PlanChoice({ service, status }: Props): ReactElement {
           <ChoiceCard
             key={plan.productId}
             title={plan.name}
-            detail={allowance(plan.maxVenues)}
+            detail={describeAllowance(plan.maxVenues)}
             chosen={plan === chosen}
             onPress={() => setChosen(plan)}
           />

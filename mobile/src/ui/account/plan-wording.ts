@@ -6,7 +6,6 @@ import {
   type Plan,
   type SubscriptionStatus,
 } from '@domain/subscription'
-import { counted } from '@domain/wording'
 
 export interface PlanStanding {
   label: string
@@ -19,8 +18,6 @@ export interface PlanStanding {
 const day = (epochMs: number): string => format(epochMs, 'd MMMM yyyy')
 
 export const planName = (productId: string): string => findPlan(productId)?.name ?? 'Trial'
-
-export const allowance = (maxVenues: number): string => counted(maxVenues, 'active venue')
 
 export function planStanding({ state, expiresAt }: SubscriptionStatus): PlanStanding {
   const expiry = Date.parse(expiresAt)

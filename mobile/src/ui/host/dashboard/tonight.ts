@@ -1,7 +1,7 @@
 import type { Subscription } from '@domain/subscription'
 import { calendarDate, clockTime, DAY, MINUTE, SECOND } from '@domain/time'
 import type { Session, Tonight, Venue } from '@domain/venue'
-import { counted } from '@domain/wording'
+import { counted, describeMinutes } from '@domain/wording'
 import { describeDate } from '../venue/nights'
 import { closingTime } from './closing'
 
@@ -17,12 +17,7 @@ export interface TonightCopy {
 export function countdown(milliseconds: number): string {
   if (milliseconds < MINUTE) return `${Math.ceil(milliseconds / SECOND)} s`
   if (milliseconds >= 2 * DAY) return counted(Math.round(milliseconds / DAY), 'day')
-  const minutes = Math.ceil(milliseconds / MINUTE)
-  const parts = [
-    minutes >= 60 && `${Math.floor(minutes / 60)} h`,
-    minutes % 60 > 0 && `${minutes % 60} min`,
-  ]
-  return parts.filter(Boolean).join(' ')
+  return describeMinutes(Math.ceil(milliseconds / MINUTE))
 }
 
 export interface Obstacle {

@@ -1,9 +1,9 @@
 import { keyFigure } from '@domain/key-change'
 import type { RequestStatus, SongRequest } from '@domain/request'
-import { clockTime } from '@domain/time'
 import type { Session } from '@domain/venue'
 import { counted } from '@domain/wording'
 import type { QueueChange } from '../../../api/queue-changes'
+import { closingTime } from '../dashboard/closing'
 import type { Board, Slip } from './board'
 
 export const REJECT_REASONS = [
@@ -62,7 +62,7 @@ export function outcomeOf({ status, cancelledBy, rejectReason }: SongRequest): s
 
 function stateWords(session: Session): string {
   if (session.state !== 'open') return 'Closed'
-  const end = clockTime(session.closesAt, session.closesUtcOffsetMin)
+  const end = closingTime(session)
   return session.lastCall ? `Last call, closes at ${end}` : `Open until ${end}`
 }
 

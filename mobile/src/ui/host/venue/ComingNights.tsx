@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react'
+import { describeTimes } from '@domain/slots'
 import { MINUTE } from '@domain/time'
 import type { Venue } from '@domain/venue'
 import { useNightOff } from '../../../api/hooks/manage-venues'
@@ -7,7 +8,7 @@ import { Button } from '../../kit/Button'
 import { Copy } from '../../kit/Copy'
 import { ErrorNotice } from '../../kit/Notice'
 import { Column, Row } from '../../kit/Stack'
-import { comingDates, describeDate, describeTimes, type ComingDate } from './nights'
+import { comingDates, describeDate, type ComingDate } from './nights'
 
 const SHOWN_AT_FIRST = 3
 const MORE_EACH_TIME = 10

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react'
+import { describeTimes } from '@domain/slots'
 import { weekdayName } from '@domain/time'
 import type { Slot } from '@domain/venue'
 import { counted } from '@domain/wording'
@@ -7,7 +8,6 @@ import { Notice } from '../../kit/Notice'
 import { TogglePill } from '../../kit/Pill'
 import { Sheet } from '../../kit/Sheet'
 import { Row } from '../../kit/Stack'
-import { describeTimes } from './nights'
 import { copyDay, WEEK } from './week'
 
 interface Props {

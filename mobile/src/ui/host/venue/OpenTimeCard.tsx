@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react'
+import { describeTimes } from '@domain/slots'
 import { MAX_OPEN_OFFSET, MIN_OPEN_OFFSET, type NightsQuery, type Slot } from '@domain/venue'
+import { signed } from '@domain/wording'
 import { useNightsPreview } from '../../../api/hooks/manage-venues'
 import { Card } from '../../kit/Card'
 import { Copy } from '../../kit/Copy'
@@ -9,7 +11,7 @@ import { Segments } from '../../kit/Segments'
 import { Column, Row } from '../../kit/Stack'
 import { themed } from '../../theme'
 import { SPACE } from '../../tokens'
-import { describeDate, describeTimes } from './nights'
+import { describeDate } from './nights'
 import { describeOffset } from './week'
 
 const STEP_MINUTES = 5
@@ -30,9 +32,6 @@ interface Props {
   skippedDates: string[]
   onChange(offsetMin: number): void
 }
-
-const signed = (minutes: number): string =>
-  minutes < 0 ? `−${-minutes}` : minutes > 0 ? `+${minutes}` : '0'
 
 function whyNoPreview({ hours, hoursAreValid, timezone }: Props): string | null {
   if (hours.length === 0) return 'Add hours to see the next nights. Without any, you open by hand.'

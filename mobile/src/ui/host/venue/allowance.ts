@@ -1,6 +1,5 @@
-import type { Subscription } from '@domain/subscription'
+import { describeAllowance, type Subscription } from '@domain/subscription'
 import type { Venue } from '@domain/venue'
-import { counted } from '@domain/wording'
 
 /** Why one more venue cannot be switched on, or null when it can. */
 export function whyNoRoom(
@@ -10,6 +9,6 @@ export function whyNoRoom(
   if (!subscription || venues.filter(venue => venue.active).length < subscription.maxVenues) {
     return null
   }
-  const allowance = counted(subscription.maxVenues, 'active venue')
+  const allowance = describeAllowance(subscription.maxVenues)
   return `Your plan allows ${allowance}. Switch another venue off, or choose a larger plan.`
 }

@@ -7,9 +7,6 @@ import type { Slot, Venue } from '@domain/venue'
 /** "Fri 8 Jan". */
 export const describeDate = (date: string): string => format(parseISO(date), 'EEE d MMM')
 
-export const describeTimes = ({ start, end }: Pick<Slot, 'start' | 'end'>): string =>
-  `${start}–${end}`
-
 export interface ComingDate {
   date: string
   slots: Slot[]
