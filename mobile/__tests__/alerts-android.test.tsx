@@ -11,7 +11,7 @@ import {
   signOut,
   startPhone,
 } from './support/waiting-phone'
-import { useRequestPollInterval } from '../src/ui/alerts/AlertBanner'
+import { useRequestPollInterval } from '../src/ui/alerts/use-alert-obstacle'
 
 jest.mock('react-native/Libraries/Utilities/Platform', () => ({
   __esModule: true,

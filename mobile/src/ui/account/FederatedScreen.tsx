@@ -8,11 +8,11 @@ import { Copy } from '../kit/Copy'
 import { useForm } from '../kit/forms'
 import { Screen } from '../kit/Screen'
 import { EmptyState, LoadingState } from '../kit/States'
+import { Submit } from '../kit/Submit'
 import type { ScreenProps } from '../shell/routes'
 import { NameField } from './fields'
 import { ProviderButton } from './ProviderButton'
 import { RoleChoice } from './RoleChoice'
-import { Submit } from './Submit'
 import { describeProblem, NAME_HINTS } from './wording'
 
 const schema = federatedSchema

@@ -8,11 +8,11 @@ import { Copy } from '../kit/Copy'
 import { Screen } from '../kit/Screen'
 import { Column } from '../kit/Stack'
 import { EmptyState } from '../kit/States'
+import { Submit } from '../kit/Submit'
 import type { ScreenProps } from '../shell/routes'
 import { SIZE } from '../tokens'
 import { NameField } from './fields'
 import { Spotlight } from './Spotlight'
-import { Submit } from './Submit'
 import { NAME_HINTS } from './wording'
 
 /** Past this many characters, large type would push the form off a small screen. */

@@ -5,8 +5,8 @@ import { Copy } from '../kit/Copy'
 import { Field } from '../kit/Field'
 import { useForm } from '../kit/forms'
 import { Screen } from '../kit/Screen'
+import { Submit } from '../kit/Submit'
 import { EmailField, PasswordField, VERBATIM } from './fields'
-import { Submit } from './Submit'
 
 export default function ResetPasswordScreen(): ReactElement {
   const reset = useResetPassword()

@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round'
 import Pencil from 'lucide-react-native/icons/pencil'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Trash from 'lucide-react-native/icons/trash'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useState, type ReactElement } from 'react'
 import type { User } from '@domain/account'
 import { useDeleteAccount, useFreshProfile } from '../../api/hooks/account'
 import { useAccount } from '../../state/account'
@@ -11,10 +11,11 @@ import { AlertSettings } from '../alerts/AlertSettings'
 import { Artwork } from '../kit/Artwork'
 import { Button } from '../kit/Button'
 import { Card } from '../kit/Card'
-import { Copy, SectionLabel } from '../kit/Copy'
+import { Copy } from '../kit/Copy'
 import { confirm } from '../kit/Dialog'
 import { ErrorNotice, Notice } from '../kit/Notice'
 import { Screen } from '../kit/Screen'
+import { Section } from '../kit/Section'
 import { Segments } from '../kit/Segments'
 import { Column, Row } from '../kit/Stack'
 import { toast } from '../kit/Toast'
@@ -38,11 +39,11 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
     <Screen title="Settings">
       {user && <Profile user={user} />}
       {user && (
-        <Section label="Alerts">
+        <Section title="Alerts">
           <AlertSettings />
         </Section>
       )}
-      <Section label="Theme">
+      <Section title="Theme">
         <Segments
           label="Theme"
           options={THEMES}
@@ -50,7 +51,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           onChange={chosen => usePreferences.setState({ theme: chosen })}
         />
       </Section>
-      <Section label="Your data">
+      <Section title="Your data">
         <Card>
           <SettingsRow
             label="Diagnostic log"
@@ -62,15 +63,6 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
         </Card>
       </Section>
     </Screen>
-  )
-}
-
-function Section({ label, children }: { label: string; children: ReactNode }): ReactElement {
-  return (
-    <Column gap="sm">
-      <SectionLabel>{label}</SectionLabel>
-      {children}
-    </Column>
   )
 }
 

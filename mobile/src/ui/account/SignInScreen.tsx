@@ -5,10 +5,10 @@ import { Button } from '../kit/Button'
 import { useForm } from '../kit/forms'
 import { Screen } from '../kit/Screen'
 import { Column } from '../kit/Stack'
+import { Submit } from '../kit/Submit'
 import type { ScreenProps } from '../shell/routes'
 import { EmailField, PasswordField } from './fields'
 import { ProviderButton } from './ProviderButton'
-import { Submit } from './Submit'
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const signIn = useSignIn()

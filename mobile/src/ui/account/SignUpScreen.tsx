@@ -5,10 +5,10 @@ import { useSignUp } from '../../api/hooks/sign-in'
 import { Button } from '../kit/Button'
 import { useForm } from '../kit/forms'
 import { Screen } from '../kit/Screen'
+import { Submit } from '../kit/Submit'
 import type { ScreenProps } from '../shell/routes'
 import { EmailField, NameField, PasswordField } from './fields'
 import { RoleChoice } from './RoleChoice'
-import { Submit } from './Submit'
 import { NAME_HINTS } from './wording'
 
 const schema = signUpSchema.keys({ displayName: displayName.required() })

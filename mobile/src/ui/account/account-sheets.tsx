@@ -4,9 +4,9 @@ import { credentialsSchema, passwordChangeSchema, profileSchema } from '@domain/
 import { useAddCredentials, useChangePassword, useUpdateProfile } from '../../api/hooks/account'
 import { useForm } from '../kit/forms'
 import { Sheet } from '../kit/Sheet'
+import { Submit } from '../kit/Submit'
 import { toast } from '../kit/Toast'
 import { EmailField, NameField, PasswordField } from './fields'
-import { Submit } from './Submit'
 import { NAME_HINTS } from './wording'
 
 export interface AccountSheetProps {

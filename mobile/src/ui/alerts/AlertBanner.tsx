@@ -10,8 +10,6 @@ import { ErrorNotice, Notice } from '../kit/Notice'
 import { OBSTACLES, type Obstacle } from './alert-wording'
 import { useAlertObstacle } from './use-alert-obstacle'
 
-export { useRequestPollInterval } from './use-alert-obstacle'
-
 /** What stands in the way of a call, with the one thing that removes it. */
 export function ObstacleNotice({ obstacle }: { obstacle: NonNullable<Obstacle> }): ReactElement {
   const updating = useUpdateProfile()

@@ -5,9 +5,10 @@ import { useSendMessage } from '../../api/hooks/alerts'
 import { newId } from '../../api/new-id'
 import { Button } from '../kit/Button'
 import { Field } from '../kit/Field'
-import { ErrorNotice, Notice } from '../kit/Notice'
+import { Notice } from '../kit/Notice'
 import { Sheet } from '../kit/Sheet'
 import { Row } from '../kit/Stack'
+import { Submit } from '../kit/Submit'
 import { toast } from '../kit/Toast'
 import { describeReceipt } from './alert-wording'
 
@@ -66,13 +67,11 @@ export function MessageSheet({ sessionId, singer, onClose }: Props): ReactElemen
               />
             ))}
           </Row>
-          <ErrorNotice error={sending.error} />
-          <Button
+          <Submit
             label="Send"
             icon={Send}
-            writes
             disabled={!hasText}
-            busy={sending.isPending}
+            write={sending}
             onPress={() =>
               sending.mutate(
                 { ...draft, patronId: singer?.patronId },

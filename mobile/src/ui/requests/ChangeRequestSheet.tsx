@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react'
 import type { SongRequest } from '@domain/request'
 import { useChangeMyRequest } from '../../api/hooks/my-requests'
 import { Artwork } from '../kit/Artwork'
-import { Button } from '../kit/Button'
-import { ErrorNotice } from '../kit/Notice'
 import { Sheet } from '../kit/Sheet'
+import { Submit } from '../kit/Submit'
 import { KeyStepper } from './KeyStepper'
 import { NoteField } from './NoteField'
 
@@ -28,11 +27,9 @@ export function ChangeRequestSheet({ request, onClose }: Props): ReactElement {
     >
       <KeyStepper value={keyChange} onChange={setKeyChange} remark="You keep your place" />
       <NoteField value={note} onChangeText={setNote} />
-      <ErrorNotice error={changing.error} />
-      <Button
+      <Submit
         label="Save changes"
-        writes
-        busy={changing.isPending}
+        write={changing}
         onPress={() => changing.mutate({ keyChange, note }, { onSuccess: onClose })}
       />
     </Sheet>

@@ -7,10 +7,11 @@ import { useNow } from '../../../state/clock'
 import { Button } from '../../kit/Button'
 import { Card } from '../../kit/Card'
 import { Copy } from '../../kit/Copy'
-import { ErrorNotice, Notice } from '../../kit/Notice'
+import { Notice } from '../../kit/Notice'
 import { Pill } from '../../kit/Pill'
 import { ProgressRail } from '../../kit/ProgressRail'
 import { Column, Row } from '../../kit/Stack'
+import { Submit } from '../../kit/Submit'
 import type { Tone } from '../../theme'
 import { TYPE } from '../../tokens'
 import { OpenNightControls } from './OpenNightControls'
@@ -85,13 +86,11 @@ export function TonightCard({ venue, tonight, obstacle, look, onOverdue }: Props
               />
             </Notice>
           )}
-          <ErrorNotice error={open.error} />
-          <Button
+          <Submit
             label="Open requests"
             look={look}
-            writes
             disabled={obstacle !== null}
-            busy={open.isPending}
+            write={open}
             onPress={() => open.mutate(session && canReopen ? session.id : null)}
           />
         </>

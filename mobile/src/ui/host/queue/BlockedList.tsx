@@ -3,8 +3,9 @@ import type { ReactElement } from 'react'
 import { useBlocked, useUnblock } from '../../../api/hooks/queue'
 import { Button } from '../../kit/Button'
 import { Card } from '../../kit/Card'
-import { Copy, SectionLabel } from '../../kit/Copy'
+import { Copy } from '../../kit/Copy'
 import { ErrorNotice } from '../../kit/Notice'
+import { Section } from '../../kit/Section'
 import { Column, Row } from '../../kit/Stack'
 import { toast } from '../../kit/Toast'
 
@@ -14,8 +15,7 @@ export function BlockedList(): ReactElement | null {
   const unblock = useUnblock()
   if (!blocked?.length) return null
   return (
-    <Column gap="sm">
-      <SectionLabel>Blocked at your venues</SectionLabel>
+    <Section title="Blocked at your venues">
       <Card>
         {blocked.map(({ patronId, singerName, blockedAt }) => (
           <Row key={patronId}>
@@ -42,6 +42,6 @@ export function BlockedList(): ReactElement | null {
         ))}
         <ErrorNotice error={unblock.error} />
       </Card>
-    </Column>
+    </Section>
   )
 }

@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react'
 import type { SongRequest } from '@domain/request'
 import { usePutBack } from '../../../api/hooks/queue'
 import { newId } from '../../../api/new-id'
-import { Button } from '../../kit/Button'
 import { Copy } from '../../kit/Copy'
 import { MinusPlus } from '../../kit/MinusPlus'
-import { ErrorNotice } from '../../kit/Notice'
 import { Segments } from '../../kit/Segments'
+import { Submit } from '../../kit/Submit'
 import { toast } from '../../kit/Toast'
 import type { Slip } from './board'
 import { placeWords } from './queue-copy'
@@ -59,11 +58,9 @@ export function PutBackSheet({ slip, queue, onClose }: Props): ReactElement {
           {placeWords(queue, position)}
         </Copy>
       </MinusPlus>
-      <ErrorNotice error={putBack.error} />
-      <Button
+      <Submit
         label="Put back in the queue"
-        writes
-        busy={putBack.isPending}
+        write={putBack}
         onPress={() => putBack.mutate({ id, position }, { onSuccess })}
       />
     </SlipSheet>

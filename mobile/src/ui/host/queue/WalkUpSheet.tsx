@@ -12,10 +12,10 @@ import { Artwork } from '../../kit/Artwork'
 import { Button } from '../../kit/Button'
 import { Field } from '../../kit/Field'
 import { useForm } from '../../kit/forms'
-import { ErrorNotice } from '../../kit/Notice'
 import { Sheet } from '../../kit/Sheet'
 import { Row } from '../../kit/Stack'
 import { EmptyState, Loaded } from '../../kit/States'
+import { Submit } from '../../kit/Submit'
 import { toast } from '../../kit/Toast'
 import { Touchable } from '../../kit/Touchable'
 import { KeyStepper } from '../../requests/KeyStepper'
@@ -83,8 +83,7 @@ export function WalkUpSheet({ session, onClose }: Props): ReactElement {
             onChange={keyChange => void form.setFieldValue('keyChange', keyChange)}
           />
           <NoteField {...form.field('note')} />
-          <ErrorNotice error={adding.error} />
-          <Button label="Add to the queue" writes busy={adding.isPending} onPress={form.submit} />
+          <Submit label="Add to the queue" write={adding} onPress={form.submit} />
         </>
       ) : (
         <SongPicker onPick={setSong} />

@@ -9,6 +9,7 @@ import { describeSlot, inWeekOrder } from '@domain/slots'
 import type { Venue } from '@domain/venue'
 import { useDeleteVenue, useSwitchVenue } from '../../../api/hooks/manage-venues'
 import { usePreferences } from '../../../state/preferences'
+import { ActionTile } from '../../kit/ActionTile'
 import { Artwork } from '../../kit/Artwork'
 import { Button } from '../../kit/Button'
 import { Card } from '../../kit/Card'
@@ -23,7 +24,6 @@ import type { ScreenProps } from '../../shell/routes'
 import { useColors } from '../../theme'
 import { SIZE } from '../../tokens'
 import { ComingNights } from './ComingNights'
-import { ActionTile } from './ActionTile'
 
 interface Props {
   venue: Venue

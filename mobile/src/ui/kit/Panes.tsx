@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { SectionLabel } from '../../kit/Copy'
-import { Column } from '../../kit/Stack'
-import { useIsWide } from '../../theme'
-import { SPACE } from '../../tokens'
+import { Column } from './Stack'
+import { useIsWide } from '../theme'
+import { SPACE } from '../tokens'
 
 /** Side by side in a large window, and one above the other in a small one. */
 export function Panes({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
@@ -17,15 +16,6 @@ export function Panes({ first, second }: { first: ReactNode; second: ReactNode }
         {second}
       </Column>
     </View>
-  )
-}
-
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  return (
-    <Column gap="sm">
-      <SectionLabel>{title}</SectionLabel>
-      {children}
-    </Column>
   )
 }
 

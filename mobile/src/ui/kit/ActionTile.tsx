@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
-import { Copy } from '../../kit/Copy'
-import { Touchable, type TouchableProps } from '../../kit/Touchable'
-import { themed, useColors } from '../../theme'
-import { RADIUS, SIZE, SPACE } from '../../tokens'
+import { Copy } from './Copy'
+import { Touchable, type TouchableProps } from './Touchable'
+import { themed, useColors } from '../theme'
+import { RADIUS, SIZE, SPACE } from '../tokens'
 
 interface Props extends TouchableProps {
   label: string

@@ -1,0 +1,17 @@
+import type { ComponentProps, ReactElement } from 'react'
+import { Button } from './Button'
+import { ErrorNotice } from './Notice'
+
+interface Props extends Omit<ComponentProps<typeof Button>, 'writes' | 'busy'> {
+  write: { error: Error | null; isPending: boolean }
+}
+
+/** A form's main button, under the reason that its last try failed. */
+export function Submit({ write, ...button }: Props): ReactElement {
+  return (
+    <>
+      <ErrorNotice error={write.error} />
+      <Button {...button} writes busy={write.isPending} />
+    </>
+  )
+}
