@@ -1,8 +1,9 @@
+import { MB } from './sizes'
 import type { Instant } from './time'
 
-export const MAX_IMPORT_BYTES = 32 * 2 ** 20
+export const MAX_IMPORT_BYTES = 32 * MB
 /** The app reads a file itself and sends it in parts, so it takes far larger ones. */
-export const MAX_FILE_BYTES = 150 * 2 ** 20
+export const MAX_FILE_BYTES = 150 * MB
 export const MAX_SONGS_A_DELETE = 10_000
 export const MAX_FILE_NAME_LENGTH = 255
 

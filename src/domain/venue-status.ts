@@ -10,7 +10,7 @@ export interface VenueStatus {
 }
 
 /** Whether requests are taken at `now`, even when the session was fetched before it opened. */
-export const takesRequests = (session: Session, now: number): boolean =>
+const takesRequests = (session: Session, now: number): boolean =>
   !session.lastCall &&
   now < Date.parse(session.closesAt) &&
   (session.state === 'open' ||

@@ -35,7 +35,7 @@ export const addVenue = (host, fields = {}) =>
     ...fields,
   })
 
-export const SONGS = [
+const SONGS = [
   { artist: 'Traditional', title: 'Scarborough Fair', code: 'PD-01' },
   { artist: 'Stephen Foster', title: 'Beautiful Dreamer', code: 'PD-02' },
   { artist: 'Robert Burns', title: 'Auld Lang Syne', code: 'PD-03' },

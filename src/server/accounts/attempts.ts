@@ -7,7 +7,7 @@ import { Refusal } from '../http/refusal'
 import { hashSecret } from './tokens'
 
 export const MAX_WRONG_PASSWORDS = 10
-export const ATTEMPT_WINDOW = 15 * MINUTE
+const ATTEMPT_WINDOW = 15 * MINUTE
 
 function tooManyAttempts(waitMs: number): Refusal {
   const wait = counted(Math.ceil(waitMs / MINUTE), 'minute')

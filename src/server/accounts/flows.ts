@@ -8,7 +8,7 @@ import type { SignInFlowRow } from './tables'
 import { hashSecret, newSecret } from './tokens'
 import { createUser, signIn } from './users'
 
-export const FLOW_LIFETIME = 10 * MINUTE
+const FLOW_LIFETIME = 10 * MINUTE
 
 /** Returns the flow's secret. */
 export async function beginFlow(

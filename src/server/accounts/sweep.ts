@@ -4,7 +4,7 @@ import type { Api } from '../http/api'
 import { IDLE_LIFETIME } from './tokens'
 
 /** Long enough for a host to look back at the night. */
-export const ABANDONED_GUEST_LIFETIME = 30 * DAY
+const ABANDONED_GUEST_LIFETIME = 30 * DAY
 
 /** Removes what can no longer be used. Every check also reads the expiry, so this only tidies. */
 export async function sweepAccounts({ db, now }: Command): Promise<void> {

@@ -7,12 +7,11 @@ import { negotiate } from '@fastify/accept-negotiator'
 import type { FastifyReply } from 'fastify'
 import { jsonPieces } from '@domain/search/json-pieces'
 import type { PackedBook } from '@domain/search/pack'
+import { MB } from '@domain/sizes'
 import type { Db } from '../db/store'
 import { BookCache } from './book-cache'
 import { editedSince } from './edits'
 import { readPack } from './read-book'
-
-const MEGABYTE = 2 ** 20
 
 /** Browsers offer Brotli only over HTTPS, and Android's client never does. */
 interface Download {
@@ -37,7 +36,7 @@ const compress = (pack: PackedBook, compressor: Transform): Promise<Buffer> =>
 
 export const createDownloads = (db: Db): BookCache<Download> =>
   new BookCache<Download>({
-    maxSize: 128 * MEGABYTE,
+    maxSize: 128 * MB,
     sizeOf: download => download.br.length + download.gzip.length,
     // A device asks for the edits next, so a download serves for as long as they reach back to it.
     catchUp: async (download, book) =>

@@ -4,6 +4,7 @@ import {
   type MessageReceipt,
   type SingerReach,
 } from '@domain/call'
+import { chunksOf } from '@domain/chunks'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
@@ -56,10 +57,10 @@ export async function sendMessage(
     .where('sentAt', '<', now - MESSAGE_LIFETIME)
     .execute()
   const rows = recipients.map(to => ({ accountId: to.patronId, id, sessionId, text, sentAt: now }))
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+  for (const chunk of chunksOf(rows, ROWS_PER_INSERT)) {
     const added = await db
       .insertInto('messages')
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .values(chunk)
       .onConflict(retry => retry.doNothing())
       .returning('accountId')
       .execute()

@@ -1,10 +1,8 @@
 import type { FastifyRequest } from 'fastify'
+import { KB, MB } from '@domain/sizes'
 import type { Api } from './api'
 import { networkOf } from './rate-limits'
 import { badInput, TooFast } from './refusal'
-
-const KB = 1024
-const MB = KB * KB
 
 /** Fits the order of a queue of 6,000. An import sets its own limit. */
 export const BODY_LIMIT = 256 * KB

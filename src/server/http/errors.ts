@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http'
 import type { Socket } from 'node:net'
 import type { FastifyError, FastifyReply, FastifyRequest, FastifyServerOptions } from 'fastify'
 import { SERVER_TIME_HEADER, type ErrorBody } from '@domain/api'
+import { describeSize } from '@domain/sizes'
 import { isMissingOwner, storageFaultOf, type StorageFault } from '../db/faults'
 import type { Api } from './api'
 import { badInput, conflict, notFound, Refusal, TooFast } from './refusal'
@@ -10,11 +11,6 @@ const STORAGE_MESSAGES: Record<StorageFault, string> = {
   disk_full: "The server's disk is full, so that was not saved. Tell whoever runs the server.",
   storage_failed: 'The server cannot write to its disk. Tell whoever runs the server.',
   database_unavailable: 'The server cannot reach its database. Try again in a moment.',
-}
-
-function describeSize(bytes: number): string {
-  const kilobytes = bytes / 1024
-  return kilobytes < 1024 ? `${Math.floor(kilobytes)} kB` : `${Math.floor(kilobytes / 1024)} MB`
 }
 
 function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {

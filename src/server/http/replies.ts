@@ -3,7 +3,7 @@ import { SERVER_TIME_HEADER } from '@domain/api'
 import type { Api } from './api'
 
 /** A busy night's list of requests is past this, and a search or a patron's own list is not. */
-export const COMPRESS_FROM = 32 * 1024
+const COMPRESS_FROM = 32 * 1024
 
 /** Adds our headers to every reply, and compresses the large ones for a bar's slow Wi-Fi. */
 export function finishReplies(api: Api, now: () => number): void {

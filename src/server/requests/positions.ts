@@ -1,5 +1,6 @@
 // Positions are unique within a session at every moment, so rows that move pass through negatives.
 import { sql } from 'kysely'
+import { chunksOf } from '@domain/chunks'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
 import { tellNight, tellPatrons, type LockedNight } from '../sessions/tell'
@@ -57,8 +58,7 @@ export async function renumber(
   const moves = queue.flatMap(({ id, position }, index) =>
     position === index + 1 ? [] : [{ id, to: index + 1 }],
   )
-  for (let start = 0; start < moves.length; start += MOVES_A_STATEMENT) {
-    const some = moves.slice(start, start + MOVES_A_STATEMENT)
+  for (const some of chunksOf(moves, MOVES_A_STATEMENT)) {
     const cases = some.map(({ id, to }) => sql`when ${id} then cast(${-to} as integer)`)
     const ids = some.map(({ id }) => id)
     await command.db

@@ -3,6 +3,7 @@ import Joi from 'joi'
 import { FileProblem } from '@domain/csv/file-text'
 import { idParams } from '@domain/schemas/common'
 import { importQuerySchema } from '@domain/schemas/song'
+import { describeSize } from '@domain/sizes'
 import { MAX_IMPORT_ROWS } from '@domain/song'
 import {
   MAX_IMPORT_BYTES,
@@ -52,7 +53,7 @@ function explain(error: Error & { code?: string }): Error {
     return new Refusal(error.code === 'too_many_rows' ? 413 : 400, error.code, error.message)
   }
   if (error.code !== 'FST_ERR_CTP_BODY_TOO_LARGE') return error
-  const limits = `${MAX_IMPORT_BYTES / 2 ** 20} MB and ${counted(MAX_IMPORT_ROWS, 'row')}`
+  const limits = `${describeSize(MAX_IMPORT_BYTES)} and ${counted(MAX_IMPORT_ROWS, 'row')}`
   return new Refusal(
     413,
     'too_large',

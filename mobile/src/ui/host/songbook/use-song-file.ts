@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { textOfFile } from '@domain/csv/file-text'
 import { suggestColumns, type Suggestion } from '@domain/csv/suggest'
 import { surveyFile, type Survey } from '@domain/csv/survey'
+import { describeSize } from '@domain/sizes'
 import { MAX_FILE_BYTES } from '@domain/song-import'
 import { newId } from '../../../api/new-id'
 import { pickFile } from '../../../platform/files'
@@ -17,7 +18,7 @@ export interface SongFile extends Suggestion {
 
 async function openSongFile({ name, size, read }: PickedFile): Promise<SongFile> {
   if (size > MAX_FILE_BYTES) {
-    const limit = `${MAX_FILE_BYTES / 2 ** 20} MB`
+    const limit = describeSize(MAX_FILE_BYTES)
     throw new Error(`This file is over ${limit}, which no songbook is. Check that it is your CSV.`)
   }
   const text = textOfFile(await read())
