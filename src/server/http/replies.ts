@@ -1,4 +1,5 @@
 import { constants, gzip } from 'node:zlib'
+import { negotiate } from '@fastify/accept-negotiator'
 import { SERVER_TIME_HEADER } from '@domain/api'
 import type { Api } from './api'
 
@@ -12,10 +13,7 @@ export function finishReplies(api: Api, now: () => number): void {
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store')
 
     const isLargeText = typeof payload === 'string' && payload.length >= COMPRESS_FROM
-    if (
-      !isLargeText ||
-      !/\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(request.headers['accept-encoding'] ?? '')
-    ) {
+    if (!isLargeText || !negotiate(request.headers['accept-encoding'] ?? '', ['gzip'])) {
       return done(null, payload)
     }
     reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding')
