@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs'
 import { expect, test } from 'vitest'
 import { expectAccessible } from '../support/accessibility'
-import { button, openApp } from '../support/browser'
+import { button, NARROW_PHONE, openApp } from '../support/browser'
 import { enlargeText, layoutFaults, settled, tabFaults } from '../support/layout'
 import { startTour, TOUR } from '../support/tour'
 
-const NARROW = { width: 320, height: 640 }
 const LARGEST_TEXT = 2
 
 test('the tour has every route', () => {
@@ -20,7 +19,7 @@ test.for(Object.keys(TOUR))(
   { timeout: 300_000 },
   async who => {
     const { server, options, visit } = await startTour(who)
-    const page = await openApp(server, { ...options, viewport: NARROW })
+    const page = await openApp(server, { ...options, viewport: NARROW_PHONE })
     for (const stop of TOUR[who]) {
       const [route, , , ...buttons] = stop
       const name = [route, ...buttons].join(' > ')

@@ -3,13 +3,11 @@ import { closeSession, openSession } from '../../mobile/src/api/calls/sessions'
 import { PALETTES } from '../../mobile/src/ui/tokens'
 import { DAY, MINUTE, SECOND } from '../../src/domain/time'
 import { expectAccessible } from '../support/accessibility'
-import { button, LAPTOP, openApp, see } from '../support/browser'
+import { button, LAPTOP, openApp, see, SMALL_PHONE } from '../support/browser'
 import { fingerOf, gripOf, pull, row, topOf } from '../support/queue'
 import { expectQueue, nightWith } from '../support/queue-night'
 import { addSongs, newGuest, openNight } from '../support/scene'
 import { FRIDAY_EVENING, startServer } from '../support/server'
-
-const SMALL_PHONE = { width: 320, height: 568 }
 
 const sheet = page => page.getByRole('dialog').last()
 const openMore = (page, singer) => row(page, singer).getByRole('button', { name: /^More/ }).click()

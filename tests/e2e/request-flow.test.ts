@@ -3,6 +3,7 @@ import { fetchSessionRequests, notifyNext } from '../../mobile/src/api/calls/que
 import { changeRequest, fetchMyRequests } from '../../mobile/src/api/calls/requests'
 import { expectAccessible } from '../support/accessibility'
 import { button, openApp, see, text } from '../support/browser'
+import { fingerOf, slide } from '../support/queue'
 import { newGuest, openNight } from '../support/scene'
 import { startServer } from '../support/server'
 
@@ -32,13 +33,9 @@ const card = (page, title) => page.getByRole('group', { name: title })
 
 /** Drags a finger across the screen. */
 async function swipe(page, from, by) {
-  const touch = await page.context().newCDPSession(page)
-  const send = (type, touchPoints) => touch.send('Input.dispatchTouchEvent', { type, touchPoints })
-  await send('touchStart', [from])
-  for (let step = 1; step <= 10; step++) {
-    await send('touchMove', [{ x: from.x + (by.x * step) / 10, y: from.y + (by.y * step) / 10 }])
-  }
-  await send('touchEnd', [])
+  const finger = await fingerOf(page)
+  await slide(finger, from, { x: from.x + by.x, y: from.y + by.y })
+  await finger.up()
 }
 
 test('acceptance check 5: a request at +2 shows in the inbox, and as Pending', async () => {

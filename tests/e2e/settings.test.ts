@@ -1,11 +1,9 @@
 import { expect, test } from 'vitest'
 import { signIn, signOut } from '../../mobile/src/api/calls/account'
 import { expectAccessible } from '../support/accessibility'
-import { button, openApp, openFromMenu, see } from '../support/browser'
+import { button, openApp, openFromMenu, see, SMALL_PHONE } from '../support/browser'
 import { clientFor, newGuest, newHost, openNight, PASSWORD } from '../support/scene'
 import { startServer } from '../support/server'
-
-const NARROW = { width: 320, height: 568 }
 
 /** All that the page has stored, as text. */
 const storedBy = async page =>
@@ -19,7 +17,7 @@ test("the side menu has each role's items", async () => {
     [await newGuest(server), forPatrons],
     [await newHost(server), ['Dashboard', 'Venues', 'Songbooks', 'Subscription', ...forPatrons]],
   ]) {
-    const page = await openApp(server, { as, path: 'settings', viewport: NARROW })
+    const page = await openApp(server, { as, path: 'settings', viewport: SMALL_PHONE })
     await see(page, 'Theme')
     await expectAccessible(page)
     await button(page, 'Menu').click()
@@ -69,7 +67,12 @@ test('the diagnostic log shows a failed call, holds no token, and can be shared'
   const guest = await newGuest(server)
   server.inject('error', /^GET \/me$/)
   const permissions = ['clipboard-read', 'clipboard-write']
-  const page = await openApp(server, { as: guest, path: 'settings', viewport: NARROW, permissions })
+  const page = await openApp(server, {
+    as: guest,
+    path: 'settings',
+    viewport: SMALL_PHONE,
+    permissions,
+  })
   await button(page, /^Diagnostic log/).click()
   await see(page, 'GET /me: 500')
   await expectAccessible(page)

@@ -1,12 +1,10 @@
 import { expect, test } from 'vitest'
 import { issueResetCode } from '../../src/server/accounts/reset-codes'
 import { expectAccessible } from '../support/accessibility'
-import { button, openApp, openFromMenu, see } from '../support/browser'
+import { button, openApp, openFromMenu, see, SMALL_PHONE } from '../support/browser'
 import { startProvider } from '../support/provider'
 import { newHost, openNight, PASSWORD, signUp } from '../support/scene'
 import { startServer } from '../support/server'
-
-const NARROW = { width: 320, height: 568 }
 
 async function fill(page, values) {
   for (const [label, value] of Object.entries(values)) {
@@ -18,7 +16,7 @@ const arriveAt = (page, path) => page.waitForURL(url => url.pathname === `/app/$
 test('a new host signs up from Welcome, is told what is wrong, and stays signed in', async () => {
   const server = await startServer()
   const taken = await newHost(server)
-  const page = await openApp(server, { viewport: NARROW })
+  const page = await openApp(server, { viewport: SMALL_PHONE })
   await see(page, 'Your song.')
   await expectAccessible(page)
   expect(await page.getByRole('button', { name: /Continue with/ }).count()).toBe(0)
@@ -44,7 +42,7 @@ test('a new host signs up from Welcome, is told what is wrong, and stays signed 
 test("a guest joins at a venue's link, keeps the account, and the link ends with sign-out", async () => {
   const server = await startServer()
   const { venue } = await openNight(server)
-  const page = await openApp(server, { path: `v/${venue.id}`, viewport: NARROW })
+  const page = await openApp(server, { path: `v/${venue.id}`, viewport: SMALL_PHONE })
   await see(page, 'Blue Mic')
   await button(page, 'Open the songbook').click()
   await see(page, 'Type a name')
@@ -75,7 +73,7 @@ test("someone with an account resets a password at a venue's link, and lands in 
   const server = await startServer()
   const { venue } = await openNight(server)
   const { user } = await signUp(server, 'patron', 'Alex')
-  const page = await openApp(server, { path: 'v/gone', viewport: NARROW })
+  const page = await openApp(server, { path: 'v/gone', viewport: SMALL_PHONE })
   await see(page, 'This venue is not taking requests')
 
   await page.goto(`${server.url}/app/v/${venue.id}`)
@@ -100,7 +98,7 @@ test('federated sign-in can be declined, asks for a role once, and keeps a venue
   const { venue } = await openNight(server)
   const federation = await startProvider(server.url)
   server.context.settings.federation = federation
-  const page = await openApp(server, { otherOrigins: [federation.issuer], viewport: NARROW })
+  const page = await openApp(server, { otherOrigins: [federation.issuer], viewport: SMALL_PHONE })
 
   await button(page, 'Continue with Club ID').click()
   await button(page, 'Deny').click()

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest'
+import { importCsv } from '../../mobile/src/api/calls/own-songs'
 import { expectAccessible } from '../support/accessibility'
 import { button, openApp, see } from '../support/browser'
 import { addSongs, addVenue, newGuest, newHost, openNight } from '../support/scene'
@@ -82,13 +83,7 @@ test('the rail jumps to a letter of a long book, which scrolls on both ways from
   const rows = [...'ABCDEF'].flatMap(letter =>
     Array.from({ length: 500 }, (_, at) => `${letter} Band,${letter} Song ${1000 + at}`),
   )
-  const data = ['artist,title', ...rows].join('\n')
-  await host.http.send({
-    method: 'POST',
-    url: '/songbook/import',
-    data,
-    headers: { 'Content-Type': 'text/csv' },
-  })
+  await importCsv(host.http, ['artist,title', ...rows].join('\n'))
   server.setTime('2027-01-29T20:30:00Z')
   await addSongs(host, [{ artist: 'F Band', title: 'Fresh' }])
   const page = await openApp(server, { as: await newGuest(server), path: `v/${venue.id}` })

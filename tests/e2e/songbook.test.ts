@@ -1,11 +1,9 @@
 import { readFile } from 'node:fs/promises'
 import { expect, test } from 'vitest'
 import { expectAccessible } from '../support/accessibility'
-import { button, LAPTOP, openApp, see } from '../support/browser'
+import { button, LAPTOP, NARROW_PHONE, openApp, see } from '../support/browser'
 import { addSongs, newHost } from '../support/scene'
 import { startServer } from '../support/server'
-
-const NARROW = { width: 320, height: 640 }
 
 async function chooseFile(page, contents, opener = 'Choose a file') {
   const choosing = page.waitForEvent('filechooser')
@@ -29,7 +27,7 @@ test('acceptance check 2: a CSV of 3 rows, one without a title, gives 2 imported
   const page = await openApp(server, {
     as: await newHost(server),
     path: 'host/songbook',
-    viewport: NARROW,
+    viewport: NARROW_PHONE,
   })
   await see(page, 'Your songbook is empty')
   await expectAccessible(page)

@@ -3,13 +3,12 @@ import { createStageLink, revokeStageLink } from '../../mobile/src/api/calls/ale
 import { changeRequest } from '../../mobile/src/api/calls/requests'
 import { CONFIRM_WITHIN } from '../../src/domain/call'
 import { expectAccessible } from '../support/accessibility'
-import { button, LAPTOP, openApp, see, text } from '../support/browser'
+import { button, LAPTOP, openApp, see, SMALL_PHONE, text } from '../support/browser'
 import { startFaultyProxy } from '../support/faulty-proxy'
 import { hostOf } from '../support/live'
 import { newGuest, openNight } from '../support/scene'
 import { startServer } from '../support/server'
 
-const NARROW = { width: 320, height: 568 }
 const TV = { width: 1920, height: 1080 }
 
 async function setUp() {
@@ -101,7 +100,7 @@ test('a singer out of reach is flagged, and Call again finds them once they are 
   const { server, singer, openQueue } = await setUp()
   const wifi = await startFaultyProxy(server)
   onTestFinished(wifi.close)
-  const phone = await openApp(wifi, { as: singer, path: 'settings', viewport: NARROW })
+  const phone = await openApp(wifi, { as: singer, path: 'settings', viewport: SMALL_PHONE })
   const desk = await openQueue()
   await see(desk, 'Reachable')
   await button(phone, 'Send a test alert').click()
@@ -126,7 +125,7 @@ test('a singer out of reach is flagged, and Call again finds them once they are 
 
 test('with permission denied, the banner shows and the waiting view still takes the call', async () => {
   const { server, singer, host } = await setUp()
-  const phone = await openApp(server, { as: singer, path: 'requests', viewport: NARROW })
+  const phone = await openApp(server, { as: singer, path: 'requests', viewport: SMALL_PHONE })
   const asked = await recordSystem(phone, 'denied')
   await button(phone, 'Allow alerts').click()
   await see(phone, 'The up-next alert will not arrive')

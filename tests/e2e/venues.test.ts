@@ -1,12 +1,11 @@
 import { expect, test } from 'vitest'
 import { fetchMyVenues } from '../../mobile/src/api/calls/venues'
 import { expectAccessible } from '../support/accessibility'
-import { button, LAPTOP, openApp, openFromMenu, see, text } from '../support/browser'
+import { button, LAPTOP, NARROW_PHONE, openApp, openFromMenu, see, text } from '../support/browser'
 import { addVenue, newGuest, newHost, openNight } from '../support/scene'
 import { startServer } from '../support/server'
 
 const WEDNESDAY = '2027-01-06T12:00:00Z'
-const SMALL_PHONE = { width: 320, height: 640 }
 
 const field = (page, label) => page.getByLabel(label, { exact: true })
 
@@ -18,7 +17,7 @@ async function placePin(page, coordinates) {
 test('acceptance check 1: a new host adds a venue with Friday hours and an offset', async () => {
   const server = await startServer({ time: WEDNESDAY })
   const host = await newHost(server)
-  const page = await openApp(server, { as: host, viewport: SMALL_PHONE, timezoneId: 'Asia/Tokyo' })
+  const page = await openApp(server, { as: host, viewport: NARROW_PHONE, timezoneId: 'Asia/Tokyo' })
   await see(page, 'Setting up · 0 of 3 done')
   await expectAccessible(page)
   await button(page, 'Add your venue').click()
@@ -186,7 +185,7 @@ test('a skipped night shows to a patron at once, and can be undone', async () =>
 test('the poster prints as one page and nothing else, with no sign-in', async () => {
   const server = await startServer()
   const venue = await addVenue(await newHost(server), { name: 'W'.repeat(60) })
-  const page = await openApp(server, { path: `host/poster/${venue.id}`, viewport: SMALL_PHONE })
+  const page = await openApp(server, { path: `host/poster/${venue.id}`, viewport: NARROW_PHONE })
   await button(page, 'Print').waitFor()
   await expectAccessible(page)
 

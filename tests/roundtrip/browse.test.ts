@@ -9,6 +9,7 @@ import {
   fetchFavourites,
   removeFavourite,
 } from '../../mobile/src/api/calls/browse'
+import { importCsv } from '../../mobile/src/api/calls/own-songs'
 import { TIMEOUT_MS } from '../../mobile/src/api/http'
 import { songsIn } from '../support/books'
 import { addSongs, addVenue, clientFor, newGuest, newHost } from '../support/scene'
@@ -20,14 +21,6 @@ async function setUp() {
   const venue = await addVenue(host)
   return { server, host, venue, songs: await addSongs(host), patron: await newGuest(server) }
 }
-
-const importCsv = (host, data) =>
-  host.http.send({
-    method: 'POST',
-    url: '/songbook/import',
-    data,
-    headers: { 'Content-Type': 'text/csv' },
-  })
 
 test('a search gives a page, the total and the way to the next page', async () => {
   const { host, venue, songs, patron } = await setUp()
@@ -55,7 +48,7 @@ test('a search sees every kind of change at once', async () => {
   expect(await find('da')).toEqual(['A Bicycle Built for Two'])
 
   const rows = Array.from({ length: 2500 }, (_, at) => `Band ${at},Dawn`)
-  await importCsv(host, ['artist,title', ...rows].join('\n'))
+  await importCsv(host.http, ['artist,title', ...rows].join('\n'))
   const pages = await Promise.all(
     [1, 2, 3].map(() => host.http.get('/songbook/songs', { q: 'da' })),
   )
@@ -80,7 +73,7 @@ test('a download catches up through edits, and is stale after an import', async 
 
   // As after a restore from a backup: the same version, reached at another time.
   expect(await editsSince(book.edition.replace(/\.\d+\./, '.1.'))).toBeNull()
-  await importCsv(host, 'artist,title\nTraditional,Shenandoah')
+  await importCsv(host.http, 'artist,title\nTraditional,Shenandoah')
   expect(await editsSince(book.edition)).toBeNull()
   expect(JSON.parse(await downloadBook(patron.http, venue.id)).titles).toContain('Shenandoah')
 })

@@ -3,6 +3,8 @@ import { afterAll, expect, onTestFinished } from 'vitest'
 import { findBrowser } from '../../scripts/find-browser.mjs'
 
 export const PHONE = { width: 390, height: 844 }
+export const SMALL_PHONE = { width: 320, height: 568 }
+export const NARROW_PHONE = { width: 320, height: 640 }
 export const LAPTOP = { width: 1280, height: 800 }
 
 let launching

@@ -1,8 +1,8 @@
+import { importCsv } from '../../mobile/src/api/calls/own-songs'
+
 /** Imports a made-up book of any size. */
 export const importHymns = (host, count, artist = 'Choir') =>
-  host.http.send({
-    method: 'POST',
-    url: '/songbook/import',
-    headers: { 'content-type': 'text/csv' },
-    data: Array.from({ length: count }, (_, row) => `${artist},Hymn ${row}`).join('\n'),
-  })
+  importCsv(
+    host.http,
+    Array.from({ length: count }, (_, row) => `${artist},Hymn ${row}`).join('\n'),
+  )

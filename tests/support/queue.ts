@@ -39,12 +39,17 @@ export async function fingerOf(page) {
   }
 }
 
-/** Presses at `from` and slides to the height `toY`, without letting go. */
-export async function pull(pointer, from, toY, steps = 10) {
+/** Presses at `from` and slides to `to`, without letting go. */
+export async function slide(pointer, from, to, steps = 10) {
   await pointer.down(from)
   for (let step = 1; step <= steps; step++) {
-    await pointer.move({ x: from.x, y: from.y + ((toY - from.y) * step) / steps })
+    const along = axis => from[axis] + ((to[axis] - from[axis]) * step) / steps
+    await pointer.move({ x: along('x'), y: along('y') })
   }
 }
+
+/** Slides straight up or down, to the height `toY`. */
+export const pull = (pointer, from, toY, steps = 10) =>
+  slide(pointer, from, { x: from.x, y: toY }, steps)
 
 export const topOf = async locator => (await locator.boundingBox()).y
