@@ -1,4 +1,4 @@
-import { runAtOnce } from '@domain/search/job'
+import { runAtOnce } from '@domain/job'
 import { packSongs } from '@domain/search/pack'
 import { selectSongs } from '@domain/search/search'
 import { Songbook } from '@domain/search/songbook'

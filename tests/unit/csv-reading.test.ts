@@ -7,7 +7,7 @@ import { isSong, readSongRows } from '@domain/csv/song-rows'
 import { suggestColumns } from '@domain/csv/suggest'
 import { surveyFile } from '@domain/csv/survey'
 import { songLines } from '@domain/csv/write'
-import { runAtOnce } from '@domain/search/job'
+import { runAtOnce } from '@domain/job'
 import { identityOf, tidy } from '@domain/song-text'
 
 const SEEDED = { seed: 20_000, numRuns: 300 }

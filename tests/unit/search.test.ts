@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { runAtOnce, runPaced, sortedOrder } from '@domain/search/job'
+import { runAtOnce, runPaced, sortedOrder } from '@domain/job'
 import { jsonPieces } from '@domain/search/json-pieces'
 import { searchKeyOf } from '@domain/search/normalise'
 import { selectSongs } from '@domain/search/search'

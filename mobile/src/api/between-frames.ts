@@ -1,4 +1,4 @@
-import type { Pacer } from '@domain/search/job'
+import type { Pacer } from '@domain/job'
 import { nextTask } from '../platform/next-task'
 
 /** Leaves room for touches and frames. */

@@ -1,5 +1,5 @@
 // What the app makes of a whole file before it sends any of it.
-import { inStretches, TEXT_STEPS, type Job } from '../search/job'
+import { inStretches, TEXT_STEPS, type Job } from '../job'
 import { MAX_IMPORT_ROWS, type SongInput } from '../song'
 import type { SkippedRow } from '../song-import'
 import { identityOf } from '../song-text'

@@ -1,4 +1,4 @@
-import { NUMBER_STEPS } from './job'
+import { NUMBER_STEPS } from '../job'
 
 /** `JSON.stringify` a piece at a time, for an object of strings and very long lists. */
 export function* jsonPieces(fields: object): Generator<string> {

@@ -1,5 +1,5 @@
 // The form in which a songbook travels and is kept. docs/SEARCH.md describes it.
-import { inStretches, NUMBER_STEPS, runAtOnce, sortedOrder, type Job } from './job'
+import { inStretches, NUMBER_STEPS, runAtOnce, sortedOrder, type Job } from '../job'
 import { plainName } from './normalise'
 
 export interface NumberedSong {

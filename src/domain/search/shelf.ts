@@ -1,4 +1,4 @@
-import { firstWhere } from './bisect'
+import { firstWhere } from '../bisect'
 import type { NumberedSong, PackedSongs } from './pack'
 
 /** Packed songs, read by their index in A–Z order without unpacking the rest. */

@@ -1,6 +1,6 @@
 import { isNewSong, songIdOf, splitSongId } from '../song'
-import { firstWhere } from './bisect'
-import { runAtOnce } from './job'
+import { firstWhere } from '../bisect'
+import { runAtOnce } from '../job'
 import {
   artistSortKey,
   OTHER_INITIALS,

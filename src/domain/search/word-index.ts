@@ -1,5 +1,5 @@
-import { firstWhere } from './bisect'
-import { inStretches, NUMBER_STEPS, sortedOrder, TEXT_STEPS, type Job } from './job'
+import { firstWhere } from '../bisect'
+import { inStretches, NUMBER_STEPS, sortedOrder, TEXT_STEPS, type Job } from '../job'
 import type { PackedSongs } from './pack'
 import { forEachWord, WEIGHT_BITS } from './words'
 

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { runPaced, type Job } from '@domain/search/job'
+import { runPaced, type Job } from '@domain/job'
 import { Packer, type PackedBook } from '@domain/search/pack'
 import type { Context } from '../context'
 import { prepared } from '../db/prepared'

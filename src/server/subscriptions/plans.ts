@@ -1,9 +1,9 @@
 import { PLAN_TERM, whyPlanIsTooSmall, type Plan } from '@domain/subscription'
 import type { SubscriptionRow } from '../accounts/tables'
 import type { Command } from '../context'
-import { conflict, signedOut } from '../http/refusal'
+import { conflict } from '../http/refusal'
 import { markHostVenuesDue } from '../sessions/due'
-import { countActiveVenues } from './subscriptions'
+import { countActiveVenues, lockSubscription } from './subscriptions'
 
 /** Without `expiresAt` it runs for a term from now, or as long as it already would have. */
 export async function setPlan(
@@ -13,12 +13,7 @@ export async function setPlan(
   expiresAt?: number,
 ): Promise<SubscriptionRow> {
   // Saving a venue takes the same lock, so none becomes active after the count.
-  const before = await db
-    .selectFrom('subscriptions')
-    .selectAll()
-    .where('hostId', '=', hostId)
-    .forUpdate()
-    .executeTakeFirstOrThrow(signedOut)
+  const before = await lockSubscription(db, hostId)
   const tooSmall = whyPlanIsTooSmall(maxVenues, await countActiveVenues(db, hostId))
   if (tooSmall) throw conflict('plan_too_small', tooSmall)
 

@@ -35,3 +35,12 @@ export async function countActiveVenues(db: Db, hostId: string): Promise<number>
     .executeTakeFirstOrThrow()
   return Number(count)
 }
+
+/** It is gone only if the host's account was deleted while this call was on its way. */
+export const lockSubscription = (db: Db, hostId: string): Promise<SubscriptionRow> =>
+  db
+    .selectFrom('subscriptions')
+    .selectAll()
+    .where('hostId', '=', hostId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(signedOut)

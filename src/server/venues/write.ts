@@ -11,6 +11,7 @@ import { followEditedHours } from '../sessions/by-hand'
 import { lockOwnVenue } from '../sessions/lock'
 import { sessionsOf } from '../sessions/rows'
 import { tellVenue } from '../sessions/tell'
+import { lockSubscription } from '../subscriptions/subscriptions'
 import { removeVenue } from './retire'
 import {
   checkSchedule,
@@ -30,12 +31,7 @@ async function lockAllowance(
   { db }: Command,
   hostId: string,
 ): Promise<{ venues: number; hasRoom: boolean }> {
-  const { maxVenues } = await db
-    .selectFrom('subscriptions')
-    .select('maxVenues')
-    .where('hostId', '=', hostId)
-    .forUpdate()
-    .executeTakeFirstOrThrow()
+  const { maxVenues } = await lockSubscription(db, hostId)
   const venues = await db
     .selectFrom('venues')
     .select('active')

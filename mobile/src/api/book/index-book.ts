@@ -1,4 +1,4 @@
-import { runPaced, type Job } from '@domain/search/job'
+import { runPaced, type Job } from '@domain/job'
 import { jsonPieces } from '@domain/search/json-pieces'
 import type { PackedBook } from '@domain/search/pack'
 import { buildWordIndex, INDEX_FORMAT, type WordIndex } from '@domain/search/word-index'

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
-import { inStretches, runPaced, TEXT_STEPS } from '@domain/search/job'
+import { inStretches, runPaced, TEXT_STEPS } from '@domain/job'
 import { MAX_QUERY_LENGTH } from '@domain/search/query'
 import { selectSongs, type Selection } from '@domain/search/search'
 import type { BookSong, Songbook } from '@domain/search/songbook'

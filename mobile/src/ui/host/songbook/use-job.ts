@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { runPaced, type Job } from '@domain/search/job'
+import { runPaced, type Job } from '@domain/job'
 import { BETWEEN_FRAMES } from '../../../api/between-frames'
 
 /**
