@@ -15,7 +15,9 @@ const BRIGHTON = { lat: 50.82, lng: -0.14 }
 
 test("draws the coast without Google's map, and its pin can be dragged", async () => {
   const onChange = jest.fn()
-  const client = new QueryClient({ defaultOptions: { queries: { enabled: false } } })
+  const client = new QueryClient({
+    defaultOptions: { queries: { enabled: false, gcTime: Infinity } },
+  })
   const { unmount } = render(
     <QueryClientProvider client={client}>
       <PinPicker value={BRIGHTON} onChange={onChange} />
