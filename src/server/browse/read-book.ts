@@ -5,10 +5,9 @@ import type { Context } from '../context'
 import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import { notFound } from '../http/refusal'
+import { songPages } from '../songbook/song-pages'
 import { isListed, readVenue } from '../venues/read'
 import { editionOf, type BookState } from './edits'
-
-const SONGS_A_READ = 1000
 
 export type StoredBook = BookState & { songCount: number }
 
@@ -43,19 +42,6 @@ export async function findVenueBook(
  */
 export async function readPack(db: Db, book: BookState): Promise<PackedBook> {
   const packer = new Packer()
-  for (let after = 0; ;) {
-    const page = await db
-      .selectFrom('songs')
-      .select(['number', 'artist', 'title', 'code', 'addedAt'])
-      .where('songbookId', '=', book.id)
-      .where('number', '>', after)
-      .orderBy('number')
-      .limit(SONGS_A_READ)
-      .execute()
-    packer.add(page)
-    if (page.length < SONGS_A_READ) break
-    after = page[SONGS_A_READ - 1].number
-    await nextTurn()
-  }
+  for await (const songs of songPages(db, book.id)) packer.add(songs)
   return { songbookId: book.id, edition: editionOf(book), ...(await inTurns(packer.finish())) }
 }

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto'
+import type { SelectQueryBuilder } from 'kysely'
 import { TRIAL } from '@domain/subscription'
 import { DAY } from '@domain/time'
 import type { SubscriptionRow } from '../accounts/tables'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
+import type { Tables } from '../db/tables'
 import { signedOut } from '../http/refusal'
 
 export async function startTrial({ db, now }: Command, hostId: string): Promise<void> {
@@ -19,12 +21,18 @@ export async function startTrial({ db, now }: Command, hostId: string): Promise<
     .execute()
 }
 
+const subscriptionOf = (
+  db: Db,
+  hostId: string,
+): SelectQueryBuilder<Tables, 'subscriptions', SubscriptionRow> =>
+  db.selectFrom('subscriptions').selectAll().where('hostId', '=', hostId)
+
+/** It is gone only if the host's account was deleted while this call was on its way. */
 export const readSubscription = (db: Db, hostId: string): Promise<SubscriptionRow> =>
-  db
-    .selectFrom('subscriptions')
-    .selectAll()
-    .where('hostId', '=', hostId)
-    .executeTakeFirstOrThrow(signedOut)
+  subscriptionOf(db, hostId).executeTakeFirstOrThrow(signedOut)
+
+export const lockSubscription = (db: Db, hostId: string): Promise<SubscriptionRow> =>
+  subscriptionOf(db, hostId).forUpdate().executeTakeFirstOrThrow(signedOut)
 
 export async function countActiveVenues(db: Db, hostId: string): Promise<number> {
   const { count } = await db
@@ -35,12 +43,3 @@ export async function countActiveVenues(db: Db, hostId: string): Promise<number>
     .executeTakeFirstOrThrow()
   return Number(count)
 }
-
-/** It is gone only if the host's account was deleted while this call was on its way. */
-export const lockSubscription = (db: Db, hostId: string): Promise<SubscriptionRow> =>
-  db
-    .selectFrom('subscriptions')
-    .selectAll()
-    .where('hostId', '=', hostId)
-    .forUpdate()
-    .executeTakeFirstOrThrow(signedOut)
