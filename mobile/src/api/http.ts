@@ -10,6 +10,8 @@ export class ApiError extends Error {
     readonly status: number | null,
     readonly code: string,
     message: string,
+    /** The refusal's other fields, such as the id of what stood in the way. */
+    readonly details: Record<string, unknown> = {},
   ) {
     super(message)
   }
@@ -17,6 +19,9 @@ export class ApiError extends Error {
 
 export const offlineError = (): ApiError =>
   new ApiError(null, 'offline', 'The server did not answer. Check your connection and try again.')
+
+export const gotNoAnswer = (error: unknown): boolean =>
+  error instanceof ApiError && error.status === null
 
 export interface Outcome {
   method: string
@@ -83,8 +88,13 @@ export function createHttp(
       throw new ApiError(401, 'signed_out', 'You have signed out.')
     }
     if (answer.status < 400) return answer
-    const { code, message } = answer.data as Partial<ErrorBody>
-    throw new ApiError(answer.status, code ?? 'error', message ?? 'The server refused that.')
+    const { code, message, ...details } = { ...(answer.data as Partial<ErrorBody>) }
+    throw new ApiError(
+      answer.status,
+      code ?? 'error',
+      message ?? 'The server refused that.',
+      details,
+    )
   }
 
   const body = async <Reply>(call: AxiosRequestConfig): Promise<Reply> =>

@@ -13,3 +13,13 @@ export const isOnline = (connection = useConnection.getState()): boolean =>
   connection.hasNetwork && connection.serverAnswers
 
 export const useOnline = (): boolean => useConnection(isOnline)
+
+export const whenOnline = (): Promise<void> =>
+  new Promise(resolve => {
+    if (isOnline()) return resolve()
+    const stop = useConnection.subscribe(connection => {
+      if (!isOnline(connection)) return
+      stop()
+      resolve()
+    })
+  })

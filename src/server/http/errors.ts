@@ -32,7 +32,7 @@ function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
     : new Refusal(500, 'server_error', 'The server could not do that. Please try again.')
 }
 
-const bodyOf = ({ code, message }: Refusal): ErrorBody => ({ code, message })
+const bodyOf = ({ code, message, details }: Refusal): ErrorBody => ({ ...details, code, message })
 
 /** Gives every error the shape `{code, message}`. */
 export function answerErrors(api: Api): void {

@@ -4,6 +4,8 @@ export class Refusal extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
+    /** Sent beside `code` and `message`, for a client to act on. */
+    readonly details: object = {},
   ) {
     super(message)
   }
@@ -21,7 +23,8 @@ export const forbidden = (message: string, code = 'forbidden'): Refusal =>
 export const notFound = (thing: string): Refusal =>
   new Refusal(404, 'not_found', `That ${thing} was not found.`)
 
-export const conflict = (code: string, message: string): Refusal => new Refusal(409, code, message)
+export const conflict = (code: string, message: string, details?: object): Refusal =>
+  new Refusal(409, code, message, details)
 
 export class TooFast extends Refusal {
   constructor(readonly retryAfterSeconds: number) {

@@ -6,7 +6,7 @@ import { VALIDATION_OPTIONS } from '@domain/schemas/common'
 import { version } from '../../../package.json'
 import { PUBLIC, replySchema, type Api } from './api'
 
-const errorReply = replySchema<ErrorBody>({ code: Joi.string(), message: Joi.string() })
+const errorReply = replySchema<ErrorBody>({ code: Joi.string(), message: Joi.string() }).unknown()
 
 const toJsonSchema = (schema: unknown): unknown =>
   Joi.isSchema(schema) ? schema['~standard'].jsonSchema.input({ target: 'draft-2020-12' }) : schema

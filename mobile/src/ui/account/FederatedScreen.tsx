@@ -67,7 +67,7 @@ function FirstSignIn({ code }: { code: string }): ReactElement {
     initialValues: { role: 'patron' as Role, displayName: '' },
     schema,
     toInput: values => ({ ...values, code }),
-    onSubmit: finish.mutate,
+    onSubmit: input => finish.mutate(input),
   })
   const { role } = form.values
   return (

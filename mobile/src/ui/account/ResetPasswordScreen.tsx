@@ -13,7 +13,7 @@ export default function ResetPasswordScreen(): ReactElement {
   const form = useForm({
     initialValues: { email: '', code: '', password: '' },
     schema: passwordResetSchema,
-    onSubmit: reset.mutate,
+    onSubmit: input => reset.mutate(input),
   })
   return (
     <Screen title="Reset password">

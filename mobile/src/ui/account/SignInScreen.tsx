@@ -15,7 +15,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
   const form = useForm({
     initialValues: { email: '', password: '' },
     schema: signInSchema,
-    onSubmit: signIn.mutate,
+    onSubmit: input => signIn.mutate(input),
   })
   return (
     <Screen title="Sign in">

@@ -18,7 +18,7 @@ export default function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): Rea
   const form = useForm({
     initialValues: { role: 'patron' as Role, displayName: '', email: '', password: '' },
     schema,
-    onSubmit: signUp.mutate,
+    onSubmit: input => signUp.mutate(input),
   })
   const { role } = form.values
   return (

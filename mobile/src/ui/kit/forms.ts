@@ -1,6 +1,8 @@
 import { useFormik, type FormikErrors, type FormikValues } from 'formik'
 import type { ObjectSchema } from 'joi'
+import { useEffect, useState } from 'react'
 import { VALIDATION_OPTIONS } from '@domain/schemas/common'
+import { changesFrom, isSame } from '../../changes'
 
 const EVERY_FIELD = { ...VALIDATION_OPTIONS, abortEarly: false }
 
@@ -14,12 +16,16 @@ export function errorsByField(schema: ObjectSchema, values: unknown): Record<str
 }
 
 interface FormOptions<Values, Input> {
+  /** What is saved now. When that changes, the fields that the user has left alone follow it. */
   initialValues: Values
   schema: ObjectSchema<Input>
   /** Turns what is typed into what the schema describes, where the two differ. */
   toInput?(values: Values): unknown
-  /** Gets the schema's result: trimmed, converted and valid. */
-  onSubmit(input: Input): void
+  /**
+   * Gets the schema's result: trimmed, converted and valid. An edit sends `changes`, the fields of
+   * it that the user changed, which may be none.
+   */
+  onSubmit(input: Input, changes: Partial<Input>): void
 }
 
 type Formik<Values extends FormikValues> = ReturnType<typeof useFormik<Values>>
@@ -43,17 +49,30 @@ export function useForm<Values extends FormikValues, Input>({
   toInput = values => values,
   onSubmit,
 }: FormOptions<Values, Input>): Form<Values> {
+  const [saved, setSaved] = useState(initialValues)
+  const inputOf = (values: Values): Input & object =>
+    schema.validate(toInput(values), EVERY_FIELD).value
   const formik = useFormik<Values>({
     initialValues,
     validate: values => errorsByField(schema, toInput(values)) as FormikErrors<Values>,
-    onSubmit: async values => onSubmit(schema.validate(toInput(values), EVERY_FIELD).value),
+    onSubmit: async values =>
+      onSubmit(inputOf(values), changesFrom(inputOf(saved), inputOf(values))),
   })
+
+  const { setValues } = formik
+  useEffect(() => {
+    if (isSame(saved, initialValues)) return
+    void setValues(values => ({ ...initialValues, ...changesFrom(saved, values) }))
+    setSaved(initialValues)
+  }, [saved, initialValues, setValues])
+
   // An error shown on blur would move the button that the finger is on its way to.
   const errorOf = (name: keyof Values): string | undefined =>
     formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined
 
   return {
     ...formik,
+    dirty: !isSame(saved, formik.values),
     errorOf,
     field: name => ({
       value: formik.values[name],
