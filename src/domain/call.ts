@@ -1,13 +1,22 @@
-import type { CallAnswer, SongRequest } from './request'
+import type { Call, CallAnswer, SongRequest } from './request'
 import { MINUTE, SECOND, type Instant } from './time'
 
 /** With no word from a device in this time, the host is told to use the microphone. */
 export const CONFIRM_WITHIN = 10 * SECOND
 
+/** Whoever is up next at the close may still sing, but soon after it they have gone home. */
+export const RINGS_AFTER_CLOSE_FOR = 10 * MINUTE
+
+export const stillRings = ({ ringsUntil }: Call, now: number): boolean =>
+  !ringsUntil || now < Date.parse(ringsUntil)
+
 export const MAX_MESSAGE_LENGTH = 140
 
 /** A singer who is out of reach still gets a message if they are back within this time. */
 export const MESSAGE_LIFETIME = 15 * MINUTE
+
+/** Far more than a host sends one singer in a message's lifetime. */
+export const MAX_MISSED_MESSAGES = 100
 
 /** One call to one singer, with all that the alert shows, so that it needs no further fetch. */
 export interface Summons {
@@ -23,6 +32,7 @@ export interface HostMessage {
   id: string
   venueName: string
   text: string
+  sentAt: Instant
 }
 
 export interface MessageInput {

@@ -43,6 +43,8 @@ export interface Call {
   /** When one of the singer's devices said that it had the call. */
   deliveredAt: Instant | null
   answer: CallAnswer | null
+  /** Once the night has closed: the time from which the call alerts no device. */
+  ringsUntil: Instant | null
 }
 
 export type CancelledBy = 'patron' | 'host' | 'close'

@@ -33,6 +33,7 @@ export async function startSingerDevice(server, person, { inFront = true, grante
   const desk = new AlertDesk({
     memory: { sounded: [], closed: [] },
     saveMemory: () => undefined,
+    now: () => server.context?.now() ?? Date.now(),
     isSwitchedOn: () => true,
     isInFront: () => device.inFront,
     async raise(alert) {

@@ -24,6 +24,7 @@ function openDesk(overrides) {
   const device = {
     memory: { sounded: [], closed: [] },
     saveMemory: memory => (device.memory = memory),
+    now: () => NOW,
     isSwitchedOn: () => true,
     isInFront: () => true,
     raise: vi.fn(async () => true),
@@ -94,13 +95,36 @@ test('with alerts switched off nothing shows, and the host is not told Delivered
   expect(device.acknowledge).not.toHaveBeenCalled()
 })
 
-test('a heads-up sounds once, and goes when the singer is moved down', () => {
+test('a heads-up sounds once each time that the singer reaches the top, even if dismissed', () => {
   const { desk, device } = openDesk()
-  for (const position of [2, 1, 2, 1, 3]) {
+  const seeAt = position => {
     desk.see([request({ position })])
-    expect(device.showing).toHaveLength(position === 1 ? 1 : 0)
+    return [device.showing.length, device.raise.mock.calls.length]
   }
-  expect(device.raise).toHaveBeenCalledTimes(1)
+  expect([2, 1, 1, 2, 1].map(seeAt).join(' ')).toBe('0,0 1,1 1,1 0,1 1,2')
+  desk.close(device.showing[0].key)
+  expect([1, 3, 1].map(seeAt).join(' ')).toBe('0,2 0,2 1,3')
+})
+
+test('a call stops by the clock after the close, and a list does not start it again', () => {
+  let now = NOW
+  const { desk, device, call } = openDesk({ now: () => now })
+  const closed = called()
+  closed.call.ringsUntil = toInstant(NOW + MINUTE)
+  desk.see([closed])
+  desk.followClock()
+  expect(device.showing).toHaveLength(1)
+
+  now += MINUTE
+  desk.followClock()
+  expect(device.showing).toEqual([])
+  desk.see([closed])
+  expect(device.showing).toEqual([])
+
+  // The night was opened again, and this list is from before that.
+  call(now)
+  desk.followClock()
+  expect(device.showing).toHaveLength(1)
 })
 
 test('the wait follows the request that will be called first', () => {

@@ -60,6 +60,7 @@ export class AccountListener {
     this.desk = new AlertDesk({
       memory,
       saveMemory: saveAlertMemory,
+      now: serverNow,
       isSwitchedOn,
       isInFront,
       raise: alert => alertDevice.raise(alert).catch(logFailure),
@@ -68,7 +69,10 @@ export class AccountListener {
       acknowledge: this.push.acknowledge,
     })
 
-    const asking = setInterval(() => this.askIfCutOff(), ASK_EVERY)
+    const asking = setInterval(() => {
+      this.desk.followClock()
+      this.askIfCutOff()
+    }, ASK_EVERY)
     const appState = AppState.addEventListener('change', () => this.noteAppState())
     this.stops = [
       () => clearInterval(asking),
@@ -78,9 +82,10 @@ export class AccountListener {
       usePush.subscribe(() => this.update()),
       useAccount.subscribe(({ user }, before) => {
         if (user?.pushEnabled === before.user?.pushEnabled || !user) return
-        if (user.pushEnabled) refresh(keys.myRequests)
-        else this.desk.clear()
         this.update()
+        // A new connection is sent the calls and messages that came while alerts were off.
+        if (user.pushEnabled) this.push.connection.connect()
+        else this.desk.clear()
       }),
       useConnection.subscribe((now, before) => {
         if (now.hasNetwork && !before.hasNetwork) this.push.connection.connect()
@@ -127,6 +132,7 @@ export class AccountListener {
     if (!isInFront()) return
     void readPermission()
     this.push.connection.check()
+    this.desk.followClock()
     this.desk.cameToFront()
   }
 

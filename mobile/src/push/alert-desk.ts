@@ -1,7 +1,15 @@
-import type { Summons } from '@domain/call'
+import { MAX_MISSED_MESSAGES, stillRings, type Summons } from '@domain/call'
 import type { LiveEvent } from '@domain/events'
 import { isLive, type SongRequest } from '@domain/request'
-import { ALERT_KINDS, alertFor, callAlert, messageAlert, type Alert, type AlertKind } from './alert'
+import {
+  ALERT_KINDS,
+  alertFor,
+  callAlert,
+  headsUpKey,
+  messageAlert,
+  type Alert,
+  type AlertKind,
+} from './alert'
 
 /** The keys of the latest alerts that this device has sounded, and that its user has closed. */
 export interface AlertMemory {
@@ -13,6 +21,8 @@ export interface DeskOptions {
   /** Kept across restarts, so that a replay does not sound again. */
   memory: AlertMemory
   saveMemory(memory: AlertMemory): void
+  /** By the server's clock. */
+  now(): number
   isSwitchedOn(): boolean
   isInFront(): boolean
   /** Sounds the alert. Resolves to whether the system is showing a notification for it. */
@@ -22,11 +32,13 @@ export interface DeskOptions {
   acknowledge(summons: Summons): void
 }
 
-const REMEMBERED = 40
+/** More than a replay can bring, or the oldest would sound at every reconnect. */
+const REMEMBERED = 2 * MAX_MISSED_MESSAGES
 
 /** Decides what this device shows, sounds and acknowledges, from events and from fetched requests. */
 export class AlertDesk {
   private alerts: Alert[] = []
+  private requests: SongRequest[] = []
   private memory: AlertMemory
   private readonly notified = new Set<string>()
   /** At first all of them: an earlier run of the app may have left a notification behind. */
@@ -43,7 +55,9 @@ export class AlertDesk {
 
   /** Ends what is no longer true, and finds a call that came while there was no connection. */
   see(requests: SongRequest[]): void {
-    const due = requests.flatMap(request => alertFor(request) ?? [])
+    this.requests = requests
+    const now = this.options.now()
+    const due = requests.flatMap(request => alertFor(request, now) ?? [])
     const isStillTrue = ({ key, kind, summons }: Alert): boolean => {
       if (!summons) return kind !== 'top' || due.some(alert => alert.key === key)
       const request = requests.find(({ id }) => id === summons.requestId)
@@ -51,8 +65,17 @@ export class AlertDesk {
       // The list may have been read just before the call was made.
       return !request.call?.answer || request.call.calledAt < summons.calledAt
     }
-    this.set(this.alerts.filter(isStillTrue))
+    this.set(this.alerts.filter(alert => isStillTrue(alert) && !this.hasRungOut(alert)))
+    // A singer who was moved down is told again when they are back at the top.
+    for (const { id, position } of requests)
+      if (position && position > 1) this.forget(headsUpKey(id))
     for (const alert of due) this.present(alert)
+  }
+
+  /** Ends a call that the night's close has outlasted. No event says so. */
+  followClock(): void {
+    const ringing = this.alerts.filter(alert => !this.hasRungOut(alert))
+    if (ringing.length < this.alerts.length) this.set(ringing)
   }
 
   present(alert: Alert): void {
@@ -91,6 +114,12 @@ export class AlertDesk {
     this.set([])
   }
 
+  private hasRungOut({ summons }: Alert): boolean {
+    const call = this.requests.find(({ id }) => id === summons?.requestId)?.call
+    if (!call || call.calledAt !== summons?.calledAt) return false
+    return !stillRings(call, this.options.now())
+  }
+
   private isUp(key: string): boolean {
     return this.alerts.some(alert => alert.key === key)
   }
@@ -104,6 +133,14 @@ export class AlertDesk {
 
   private remember(list: keyof AlertMemory, key: string): void {
     this.memory = { ...this.memory, [list]: [...this.memory[list], key].slice(-REMEMBERED) }
+    this.options.saveMemory(this.memory)
+  }
+
+  private forget(key: string): void {
+    const { sounded, closed } = this.memory
+    if (!sounded.includes(key)) return
+    const isOther = (other: string): boolean => other !== key
+    this.memory = { sounded: sounded.filter(isOther), closed: closed.filter(isOther) }
     this.options.saveMemory(this.memory)
   }
 

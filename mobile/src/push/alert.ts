@@ -1,6 +1,7 @@
-import type { HostMessage, Summons } from '@domain/call'
+import { stillRings, type HostMessage, type Summons } from '@domain/call'
 import { keyFigure } from '@domain/key-change'
 import type { SongRequest } from '@domain/request'
+import type { Instant } from '@domain/time'
 
 export const ALERT_KINDS = ['call', 'top', 'message'] as const
 export type AlertKind = (typeof ALERT_KINDS)[number]
@@ -13,6 +14,8 @@ export interface Alert {
   body: string
   /** On a real call, and not on a test. */
   summons?: Summons
+  /** On a message, which may be read long after it was sent. */
+  sentAt?: Instant
 }
 
 /** Milliseconds on and off. A call must be felt through a pocket, next to a loudspeaker. */
@@ -37,23 +40,26 @@ export const testAlert = (): Alert => ({
   body: 'Your real call will look, sound and feel like this.',
 })
 
-export const messageAlert = ({ id, venueName, text }: HostMessage): Alert => ({
+export const messageAlert = ({ id, venueName, text, sentAt }: HostMessage): Alert => ({
   key: `message ${id}`,
   kind: 'message',
   title: `From the host at ${venueName}`,
   body: text,
+  sentAt,
 })
 
+export const headsUpKey = (requestId: string): string => `top ${requestId}`
+
 /** What a request calls for as it stands, if anything. */
-export function alertFor(request: SongRequest): Alert | null {
+export function alertFor(request: SongRequest, now: number): Alert | null {
   const { id: requestId, singerName, keyChange, call } = request
   const { artist, title } = request.songSnapshot
-  if (request.status === 'upnext' && call && !call.answer) {
+  if (request.status === 'upnext' && call && !call.answer && stillRings(call, now)) {
     return callAlert({ requestId, calledAt: call.calledAt, singerName, artist, title, keyChange })
   }
   if (request.position !== 1) return null
   return {
-    key: `top ${requestId}`,
+    key: headsUpKey(requestId),
     kind: 'top',
     title: 'Nearly your turn',
     body: `${title} is at the top of the queue. Stay close.`,

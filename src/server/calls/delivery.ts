@@ -8,6 +8,7 @@ import { updateRequest } from '../requests/rows'
 import type { RequestRow } from '../requests/tables'
 import { tellNight, tellPatrons } from '../sessions/tell'
 import { announceCall } from './announce'
+import { hasRungOut } from './ringing'
 
 /** Records that a device showed this very call. One that has been repeated or ended is ignored. */
 export async function markDelivered(
@@ -69,6 +70,12 @@ export async function callAgain(
   if (locked.venue.hostId !== hostId) throw notFound('request')
   checkIsCalled(request)
   if (!request.accountId) throw conflict('walk_up', 'A walk-up has no phone. Call them aloud.')
+  if (hasRungOut(locked.session.closedAt, command.now)) {
+    throw conflict(
+      'night_over',
+      'The night has closed, so their phone will not ring. Call them aloud.',
+    )
+  }
   const called = await updateRequest(command, requestId, {
     // Devices tell calls apart by their time, so it moves on even if the clock was set back.
     calledAt: Math.max(command.now, request.calledAt! + 1),

@@ -1,11 +1,11 @@
-import { MESSAGE_LIFETIME } from '@domain/call'
+import { MAX_MISSED_MESSAGES, MESSAGE_LIFETIME } from '@domain/call'
 import type { LiveEvent } from '@domain/events'
+import { toInstant } from '@domain/time'
 import type { Context } from '../context'
 import { prepared } from '../db/prepared'
 import { readOnTime } from '../sessions/due'
 import { callEvent } from './announce'
-
-const MAX_REPLAYED_MESSAGES = 3
+import { hasRungOut } from './ringing'
 
 // After a restart, every phone asks these at once.
 const [unansweredCalls, undeliveredCalls] = (['answer', 'deliveredAt'] as const).map(missing =>
@@ -15,7 +15,7 @@ const [unansweredCalls, undeliveredCalls] = (['answer', 'deliveredAt'] as const)
       .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
       .innerJoin('venues', 'venues.id', 'sessions.venueId')
       .selectAll('requests')
-      .select(['sessions.venueId', 'dueAt', 'advancedAt'])
+      .select(['sessions.venueId', 'closedAt', 'dueAt', 'advancedAt'])
       .where('accountId', '=', accountId)
       .where('status', '=', 'upnext')
       .where(missing, 'is', null)
@@ -28,11 +28,11 @@ const messagesSince = prepared((db, { accountId, since }: { accountId: string; s
     .selectFrom('messages')
     .innerJoin('sessions', 'sessions.id', 'messages.sessionId')
     .innerJoin('venues', 'venues.id', 'sessions.venueId')
-    .select(['messages.id', 'venues.name as venueName', 'messages.text'])
+    .select(['messages.id', 'venues.name as venueName', 'messages.text', 'messages.sentAt'])
     .where('messages.accountId', '=', accountId)
     .where('messages.sentAt', '>', since)
     .orderBy('messages.sentAt', 'desc')
-    .limit(MAX_REPLAYED_MESSAGES),
+    .limit(MAX_MISSED_MESSAGES),
 )
 
 /**
@@ -47,12 +47,16 @@ export async function missedEvents(
   const { db, now } = context
   // After downtime, phones are back before the timer has ended every night that is over.
   const unheardCalls = isApp ? unansweredCalls : undeliveredCalls
-  const calls = await readOnTime(context, () => unheardCalls.all(db, { accountId }))
+  const unheard = await readOnTime(context, () => unheardCalls.all(db, { accountId }))
+  const calls = unheard.filter(({ closedAt }) => !hasRungOut(closedAt, now()))
   if (!isApp) return calls.map(callEvent)
 
   const messages = await messagesSince.all(db, { accountId, since: now() - MESSAGE_LIFETIME })
   return [
-    ...messages.reverse().map((message): LiveEvent => ({ type: 'message', message })),
+    ...messages.reverse().map(({ sentAt, ...message }): LiveEvent => ({
+      type: 'message',
+      message: { ...message, sentAt: toInstant(sentAt) },
+    })),
     ...calls.map(callEvent),
   ]
 }

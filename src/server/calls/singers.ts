@@ -5,6 +5,7 @@ import {
   type SingerReach,
 } from '@domain/call'
 import { chunksOf } from '@domain/chunks'
+import { toInstant } from '@domain/time'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
@@ -57,6 +58,7 @@ export async function sendMessage(
     .where('sentAt', '<', now - MESSAGE_LIFETIME)
     .execute()
   const rows = recipients.map(to => ({ accountId: to.patronId, id, sessionId, text, sentAt: now }))
+  const message = { id, venueName: venue.name, text, sentAt: toInstant(now) }
   for (const chunk of chunksOf(rows, ROWS_PER_INSERT)) {
     const added = await db
       .insertInto('messages')
@@ -65,7 +67,7 @@ export async function sendMessage(
       .returning('accountId')
       .execute()
     for (const { accountId } of added) {
-      tell(userTopic(accountId), { type: 'message', message: { id, venueName: venue.name, text } })
+      tell(userTopic(accountId), { type: 'message', message })
     }
   }
   return {

@@ -1,6 +1,7 @@
 import { isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
 import { toInstant, toInstantOrNull } from '@domain/time'
 import { expectedCall, paceOf, TURNS_TO_LEARN_FROM } from '@domain/wait'
+import { readRingsUntil } from '../calls/ringing'
 import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import type { VenueRow } from '../venues/tables'
@@ -90,6 +91,7 @@ const toRequest = (
   venue: VenueName,
   repeat: SongRequest['repeat'],
   expectedAt: number | null,
+  ringsUntil: number | null,
 ): SongRequest => ({
   id: row.id,
   sessionId: row.sessionId,
@@ -122,6 +124,7 @@ const toRequest = (
           calledAt: toInstant(row.calledAt),
           deliveredAt: toInstantOrNull(row.deliveredAt),
           answer: row.answer,
+          ringsUntil: toInstantOrNull(row.status === 'upnext' ? ringsUntil : null),
         },
 })
 
@@ -137,6 +140,9 @@ export async function presentRequests(
   const plays = await playsIn(reading.db, sessionId, new Set(waitingSongs))
   const forecast =
     rows.some(row => row.position !== null) && (await forecastFor(reading, sessionId))
+  const ringsUntil = rows.some(row => row.status === 'upnext')
+    ? await readRingsUntil(reading.db, sessionId)
+    : null
 
   function repeatOf({ status, songId }: RequestRow): SongRequest['repeat'] {
     const play = isWaiting(status) && plays.get(songId)
@@ -146,7 +152,13 @@ export async function presentRequests(
   }
 
   return rows.map(row =>
-    toRequest(row, venue, repeatOf(row), forecast && row.position ? forecast(row.position) : null),
+    toRequest(
+      row,
+      venue,
+      repeatOf(row),
+      forecast && row.position ? forecast(row.position) : null,
+      ringsUntil,
+    ),
   )
 }
 

@@ -47,6 +47,7 @@ export const requestReply = replySchema<SongRequest>({
     calledAt: instant,
     deliveredAt: instant.allow(null),
     answer: Joi.string().valid('coming', 'declined', null),
+    ringsUntil: instant.allow(null),
   }).allow(null),
 })
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely'
 import { WAITING_STATUSES } from '@domain/request'
 import { subscriptionState } from '@domain/subscription'
+import { tellCalledSinger } from '../calls/ringing'
 import type { Command } from '../context'
 import { conflict, type Refusal } from '../http/refusal'
 import { hasStatus } from '../requests/rows'
@@ -55,6 +56,7 @@ export async function beginSession(
   for (const left of await leftUpNext(command, earlier)) {
     await changeStatus(command, { venue, ...left }, 'cancelled', { cancelledBy: 'close' })
   }
+  if (session.closedAt !== null) await tellCalledSinger(command, session.id)
   return saveSession(command, {
     venue,
     session: {
@@ -89,6 +91,7 @@ export async function endSession(
     .returning('accountId')
     .execute()
   tellPatrons(command, cancelled)
+  await tellCalledSinger(command, session.id)
   return saveSession(command, {
     venue,
     session: { ...session, state: 'closed', closedAt, lastCall: 0 },

@@ -77,6 +77,21 @@ test('a message goes to one singer or to all, once, and says how many are in rea
   await soon(() => messagesTo(latecomer).sort()).toEqual(['Back in 10', 'Only Sam'])
 })
 
+test('every missed message arrives, in order and with the time that it was sent', async () => {
+  const { server, alex, send } = await setUp()
+  const texts = ['One', 'Two', 'Three', 'Four', 'Five', 'Six']
+  for (const text of texts) {
+    await send({ text })
+    server.setTime(server.context.now() + MINUTE)
+  }
+  const phone = await phoneOf(server, alex)
+  await soon(() => messagesTo(phone)).toEqual(texts)
+  const ages = phone.showing.flatMap(({ sentAt }) =>
+    sentAt ? Math.floor((server.context.now() - Date.parse(sentAt)) / MINUTE) : [],
+  )
+  expect(ages).toEqual([6, 5, 4, 3, 2, 1])
+})
+
 test('an old message is not replayed', async () => {
   const { server, alex, send } = await setUp()
   await send({ text: 'Old news' })
