@@ -9,9 +9,9 @@ import {
   type ProfileChange,
   type SignUpInput,
 } from '../account'
-import { identifier, typedText } from './common'
+import { identifier, typedLine, typedText } from './common'
 
-export const displayName = typedText(MAX_NAME_LENGTH).label('Name')
+export const displayName = typedLine(MAX_NAME_LENGTH).label('Name')
 
 const role = Joi.string().valid('patron', 'host').label('Role')
 const anyEmail = typedText(254).lowercase().required().label('Email')

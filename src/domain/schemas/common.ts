@@ -1,4 +1,5 @@
 import Joi from 'joi'
+import { asOneLine } from '../one-line'
 import { isLongerThan } from '../wording'
 
 /** Messages name the field without quotes, and fields that we do not know are dropped. */
@@ -16,11 +17,28 @@ export const VALIDATION_OPTIONS: Joi.ValidationOptions = {
   },
 }
 
-/** Joi's own `max` counts UTF-16 units, of which an emoji or a rare Chinese character has two. */
-const withCharacters: { string(): { characters(limit: number): Joi.StringSchema } } = Joi.extend({
+interface TextSchema extends Joi.StringSchema {
+  characters(limit: number): this
+  oneLine(): this
+}
+
+const withTextRules: { string(): TextSchema } = Joi.extend({
   type: 'string',
   base: Joi.string(),
+  // Before the rules, so that a name with nothing to show counts as empty.
+  coerce: {
+    from: 'string',
+    method: (text: string, { schema }: Joi.CustomHelpers) => ({
+      value: schema.$_getFlag('oneLine') ? asOneLine(text) : text,
+    }),
+  },
   rules: {
+    oneLine: {
+      method() {
+        return this.$_setFlag('oneLine', true)
+      },
+    },
+    // Joi's own `max` counts UTF-16 units, of which an emoji or a rare Chinese character has two.
     characters: {
       method(limit: number) {
         return this.$_addRule({ name: 'characters', args: { limit } })
@@ -36,12 +54,15 @@ const withCharacters: { string(): { characters(limit: number): Joi.StringSchema 
 } as Joi.Extension)
 
 /** Text that a person typed. PostgreSQL cannot store a NUL. */
-export const typedText = (maxLength: number): Joi.StringSchema =>
-  withCharacters
+export const typedText = (maxLength: number): TextSchema =>
+  withTextRules
     .string()
     .characters(maxLength)
     .trim()
     .pattern(/^[^\0]*$/)
+
+/** A name, or other text that others see on one line. */
+export const typedLine = (maxLength: number): Joi.StringSchema => typedText(maxLength).oneLine()
 
 export const identifier = (): Joi.StringSchema => typedText(100)
 

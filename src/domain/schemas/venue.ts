@@ -7,7 +7,7 @@ import {
   type Slot,
   type VenueInput,
 } from '../venue'
-import { typedText } from './common'
+import { typedLine, typedText } from './common'
 
 const MAX_SLOTS = 70
 
@@ -26,8 +26,8 @@ export const latitude = Joi.number().min(-90).max(90).unsafe().label('Latitude')
 export const longitude = Joi.number().min(-180).max(180).unsafe().label('Longitude')
 
 const fields = {
-  name: typedText(MAX_VENUE_NAME_LENGTH).label('Name'),
-  addressText: typedText(200).allow('').label('Address'),
+  name: typedLine(MAX_VENUE_NAME_LENGTH).label('Name'),
+  addressText: typedLine(200).allow('').label('Address'),
   lat: latitude,
   lng: longitude,
   timezone: typedText(64).empty(null).label('Time zone'),

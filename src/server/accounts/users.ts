@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { SignIn, SignInMethod, User } from '@domain/account'
+import { asOneLine } from '@domain/one-line'
 import { toInstant } from '@domain/time'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
@@ -14,10 +15,14 @@ export function signInMethodOf(row: UserRow): SignInMethod {
   return row.email === null ? 'guest' : 'password'
 }
 
+/** Never taken from the email address, since other people see the name. */
+const DEFAULT_NAMES = { host: 'Host', patron: 'Singer' }
+
 export const toUser = (row: UserRow): User => ({
   id: row.id,
   role: row.role,
-  displayName: row.displayName,
+  // A name that an earlier version stored can be blank, or break lines.
+  displayName: asOneLine(row.displayName) || DEFAULT_NAMES[row.role],
   email: row.email,
   signInMethod: signInMethodOf(row),
   pushEnabled: row.pushEnabled === 1,
@@ -61,8 +66,7 @@ type NewUser = Pick<UserRow, 'role'> &
 
 export async function createUser(command: Command, profile: NewUser): Promise<SignIn> {
   const { db, now } = command
-  // Never taken from the email address, since other people see the name.
-  const displayName = profile.displayName ?? (profile.role === 'host' ? 'Host' : 'Singer')
+  const displayName = profile.displayName ?? DEFAULT_NAMES[profile.role]
   const row = await db
     .insertInto('users')
     .values({ ...profile, displayName, id: randomUUID(), pushEnabled: 1, createdAt: now })
