@@ -39,6 +39,13 @@ const onlyWhatHermesHas = {
   ignores: ['**/*.web.*'],
   rules: {
     'no-restricted-globals': ['error', ...missingGlobals.map(name => ({ name, message }))],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: 'ImportDeclaration[source.value="react-native"] > [imported.name="StatusBar"]',
+        message: 'On iOS this one is an error. Use platform/status-bar.',
+      },
+    ],
     'no-restricted-properties': [
       'error',
       ...missingMembers.map(member => {

@@ -1,5 +1,5 @@
 // No phone build runs in CI, so this reads the files that one would.
-import { existsSync, readFileSync } from 'node:fs'
+import { existsSync, readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { XMLParser } from 'fast-xml-parser'
 import plist from 'plist'
@@ -34,6 +34,16 @@ describe('Android', () => {
     )
     expect(paths.length).toBeGreaterThan(5)
     expect(paths.filter(path => !existsSync(path))).toEqual([])
+  })
+
+  test('bundles again when the settings, the shared rules or a package change', () => {
+    const [task] = gradle.match(/createBundle\.\*JsAndAssets[^]+?\n}/)
+    const watched = [...task.matchAll(/"([^"]+)"/g)].map(([, path]) =>
+      join('mobile/android/app', path),
+    )
+    expect(watched).toEqual(
+      expect.arrayContaining(['mobile/app.json', 'mobile/src', 'src/domain', 'package-lock.json']),
+    )
   })
 
   test('has the name, the icon and the colours of the app', () => {
@@ -90,11 +100,12 @@ describe('Android', () => {
 
 describe('iOS', () => {
   const info = plist.parse(read(IOS, 'Info.plist'))
+  const sceneDelegate = read(IOS, 'SceneDelegate.swift')
   const asset = name => JSON.parse(read(IOS, 'Images.xcassets', name, 'Contents.json'))
 
   test('has the name, the icon and the launch screen of the app', () => {
     expect(info.CFBundleDisplayName).toBe(app.displayName)
-    expect(read(IOS, 'AppDelegate.swift')).toContain(`withModuleName: "${app.name}"`)
+    expect(sceneDelegate).toContain(`withModuleName: "${app.name}"`)
 
     for (const set of ['AppIcon.appiconset', `${info.UILaunchScreen.UIImageName}.imageset`]) {
       for (const { filename } of asset(set).images) {
@@ -122,7 +133,41 @@ describe('iOS', () => {
 
   test('hands links to the app', () => {
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual([SCHEME])
-    expect(read(IOS, 'AppDelegate.swift')).toContain('RCTLinkingManager.application(app, open: url')
+    expect(sceneDelegate).toContain('launchOptions[.url] = link')
+    expect(sceneDelegate).toMatch(/openURLContexts contexts[^}]+forEach\(forward\)/)
+    expect(sceneDelegate).toMatch(/func forward[^}]+RCTLinkingManager\.application\(/)
+  })
+
+  test('starts React Native in its one scene, whose window the app delegate also has', () => {
+    const { UIApplicationSupportsMultipleScenes, UISceneConfigurations } =
+      info.UIApplicationSceneManifest
+    expect(UIApplicationSupportsMultipleScenes).toBe(false)
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+    ])
+    expect(sceneDelegate).toMatch(
+      /UIWindow\(windowScene: windowScene\)\s+appDelegate\.window = window[^]+startReactNative/,
+    )
+    expect(read(IOS, 'AppDelegate.swift')).toContain('var window: UIWindow?')
+    expect(read(IOS, 'AppDelegate.swift')).not.toContain('startReactNative')
+  })
+
+  test('compiles every Swift file', () => {
+    const project = read(`${IOS}.xcodeproj/project.pbxproj`)
+    for (const file of readdirSync(IOS).filter(name => name.endsWith('.swift'))) {
+      const [, fileId] = project.match(`(\\w+) /\\* ${file} \\*/ = {isa = PBXFileReference`)
+      const [, buildId] = project.match(`(\\w+) .* = {isa = PBXBuildFile; fileRef = ${fileId}`)
+      expect(project).toMatch(new RegExp(`isa = PBXSourcesBuildPhase;[^}]+${buildId}`))
+    }
+  })
+
+  test('lets the native stack set the status bar', () => {
+    expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true)
+  })
+
+  test('is run by a CLI that knows the simulator of Xcode 27', () => {
+    const cli = 'node_modules/@react-native-community/cli-platform-apple/build'
+    expect(read(cli, 'commands/runCommand/runOnSimulator.js')).toContain('DeviceHub.app')
   })
 
   test('declares no tracking', () => {

@@ -1,18 +1,12 @@
 import MicVocal from 'lucide-react-native/icons/mic-vocal'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useState, type ReactElement } from 'react'
-import {
-  AccessibilityInfo,
-  Keyboard,
-  ScrollView,
-  StatusBar,
-  useWindowDimensions,
-  View,
-} from 'react-native'
+import { AccessibilityInfo, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Summons } from '@domain/call'
 import { describeKey } from '@domain/key-change'
 import { Overlay } from '../../platform/Overlay'
+import { StatusBar } from '../../platform/status-bar'
 import type { Alert } from '../../push/alert'
 import { closeAlert } from '../../push/listening'
 import { Button } from '../kit/Button'

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
+import { useStatusBarOptions } from '../../platform/status-bar'
 import { useAccount } from '../../state/account'
 // In the first download: a poster's link leads to Join and the book, and signing out to Welcome.
 import Join from '../account/JoinScreen'
@@ -17,10 +18,11 @@ const guarded = ({ children }: { children: ReactElement }): ReactElement => (
 
 export function Navigator(): ReactElement {
   const user = useAccount(account => account.user)
+  const statusBar = useStatusBarOptions()
   return (
     <Stack.Navigator
       initialRouteName={homeOf(user)}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, ...statusBar }}
       screenLayout={guarded}
     >
       {user ? (

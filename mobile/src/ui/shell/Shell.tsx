@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { useMemo, type ReactElement } from 'react'
-import { StatusBar, View } from 'react-native'
+import { View } from 'react-native'
+import { StatusBar } from '../../platform/status-bar'
 import { DialogHost } from '../kit/Dialog'
 import { ToastHost } from '../kit/Toast'
 import { useColors, useScheme } from '../theme'
