@@ -15,8 +15,15 @@ export const displayName = typedLine(MAX_NAME_LENGTH).label('Name')
 
 const role = Joi.string().valid('patron', 'host').label('Role')
 const anyEmail = typedText(254).lowercase().required().label('Email')
+
+/** joi checks other scripts in a domain through `URL`, whose punycode phones lack. */
+const withLatinDomain = (address: string): string =>
+  address.replace(/@.*/, domain => domain.replace(/。/g, '.').replace(/[^\s -~]/gu, 'x'))
+const latinEmail = Joi.string().email({ tlds: false })
 const email = anyEmail
-  .email({ tlds: false })
+  .custom((address: string, { error }) =>
+    latinEmail.validate(withLatinDomain(address)).error ? error('string.email') : address,
+  )
   .messages({ 'string.email': '{{#label}} should look like name@example.com.' })
 const anyPassword = Joi.string().max(200).required().label('Password')
 const password = anyPassword.min(MIN_PASSWORD_LENGTH)
