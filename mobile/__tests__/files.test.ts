@@ -1,11 +1,12 @@
-import { readFile, unlink, writeFile } from '@dr.pogodin/react-native-fs'
+import { read, stat, unlink, writeFile } from '@dr.pogodin/react-native-fs'
 import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker'
-import { textOfFile } from '@domain/csv/file-text'
+import { MB } from '@domain/sizes'
 import { pickFile, saveCsv } from '../src/platform/files'
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/app cache',
-  readFile: jest.fn(),
+  read: jest.fn(),
+  stat: jest.fn(),
   writeFile: jest.fn(),
   unlink: jest.fn(),
 }))
@@ -24,9 +25,39 @@ async function textOfPicked(bytes) {
   keepLocalCopy.mockResolvedValue([
     { status: 'success', localUri: 'file:///app%20cache/import.csv' },
   ])
-  readFile.mockResolvedValue(bytes.toString('base64'))
-  return textOfFile(await (await pickFile()).read())
+  stat.mockResolvedValue({ size: bytes.length })
+  read.mockReset().mockImplementation(async (_path, length, start) => {
+    if (start >= bytes.length) throw new Error('Android cannot read from the end of a file.')
+    return bytes.toString('base64', start, start + length)
+  })
+  return (await pickFile()).readText()
 }
+
+const lengthsRead = () => read.mock.calls.map(([, length]) => length)
+
+test('a video is refused by its first bytes, and any other binary file by its first part', async () => {
+  const file = Buffer.alloc(5 * MB, 0xf9)
+  await expect(textOfPicked(file)).rejects.toThrow('not UTF-8')
+  expect(lengthsRead()).toEqual([8, MB])
+
+  file.write('\0\0\0\x18ftypmp42', 'latin1')
+  await expect(textOfPicked(file)).rejects.toThrow('This is a video')
+  expect(lengthsRead()).toEqual([8])
+})
+
+test.each([0, 1, 2, 3, 4])(
+  'a character %i bytes before the end of a part stays whole',
+  async gap => {
+    const text = `${'a'.repeat(MB - gap)}😀歌ë`
+    expect((await textOfPicked(Buffer.from(text))) === text).toBe(true)
+    expect(Math.max(...lengthsRead())).toBe(MB)
+  },
+)
+
+test('an empty file is empty text, and one that is cut within a character is refused', async () => {
+  expect(await textOfPicked(Buffer.alloc(0))).toBe('')
+  await expect(textOfPicked(Buffer.from('Song 歌').subarray(0, -1))).rejects.toThrow('not UTF-8')
+})
 
 test('a picked file is read as strict UTF-8, and its copy is removed', async () => {
   expect(await textOfPicked(Buffer.from('\ufeffZoë,100% 歌 😀+'))).toBe('Zoë,100% 歌 😀+')

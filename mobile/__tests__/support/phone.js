@@ -14,7 +14,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   mkdir: async path => void mockDevice.files.set(path, null),
   exists: async path => mockDevice.files.has(path),
-  readFile: async (path, encoding) => Buffer.from(mockDevice.files.get(path)).toString(encoding),
+  stat: async path => ({ size: Buffer.byteLength(mockDevice.files.get(path)) }),
+  read: async (path, length, start, encoding) =>
+    Buffer.from(mockDevice.files.get(path)).toString(encoding, start, start + length),
   writeFile: async (path, data, encoding) =>
     void mockDevice.files.set(path, Buffer.from(data, encoding).toString()),
   unlink: async path => void mockDevice.files.delete(path),

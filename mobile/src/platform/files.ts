@@ -6,8 +6,8 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker'
-import { SIGNATURE_LENGTH, type FileContents } from '@domain/csv/file-text'
-import { decodeUtf8, readBytes, writeText } from './file-bytes'
+import { SIGNATURE_LENGTH, textOfFile } from '@domain/csv/file-text'
+import { readFirstBytes, readText, writeText } from './file-bytes'
 import type { PickedFile } from './picked-file'
 import { withSystemSheet } from './system-sheet'
 
@@ -16,17 +16,20 @@ function nullIfCancelled(error: unknown): null {
   throw error
 }
 
-async function readPicked(uri: string): Promise<FileContents> {
+async function readPicked(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import.csv' }],
     destination: 'cachesDirectory',
   })
   if (copy.status === 'error') throw new Error(`That file could not be read. ${copy.copyError}`)
   const path = decodeURIComponent(copy.localUri)
-  const bytes = await readBytes(path).finally(() => unlink(path))
-  return {
-    signature: bytes.slice(0, SIGNATURE_LENGTH),
-    decode: () => decodeUtf8(bytes).replace(/^\ufeff/, ''),
+  try {
+    return await textOfFile({
+      signature: await readFirstBytes(path, SIGNATURE_LENGTH),
+      decode: async () => (await readText(path)).replace(/^\ufeff/, ''),
+    })
+  } finally {
+    await unlink(path)
   }
 }
 
@@ -34,7 +37,11 @@ async function readPicked(uri: string): Promise<FileContents> {
 export async function pickFile(): Promise<PickedFile | null> {
   const [file] = (await withSystemSheet(() => pick()).catch(nullIfCancelled)) ?? []
   if (!file) return null
-  return { name: file.name ?? 'Your file', size: file.size ?? 0, read: () => readPicked(file.uri) }
+  return {
+    name: file.name ?? 'Your file',
+    size: file.size ?? 0,
+    readText: () => readPicked(file.uri),
+  }
 }
 
 /** Lets the user choose where it goes. False if they back out. */

@@ -1,13 +1,13 @@
-import { SIGNATURE_LENGTH, type FileContents } from '@domain/csv/file-text'
+import { SIGNATURE_LENGTH, textOfFile } from '@domain/csv/file-text'
 import { MINUTE } from '@domain/time'
 import type { PickedFile } from './picked-file'
 
-async function readPicked(file: File): Promise<FileContents> {
-  const bytes = new Uint8Array(await file.arrayBuffer())
-  return {
-    signature: String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH)),
-    decode: () => new TextDecoder('utf-8', { fatal: true }).decode(bytes),
-  }
+async function readPicked(file: File): Promise<string> {
+  const firstBytes = new Uint8Array(await file.slice(0, SIGNATURE_LENGTH).arrayBuffer())
+  return textOfFile({
+    signature: String.fromCharCode(...firstBytes),
+    decode: async () => new TextDecoder('utf-8', { fatal: true }).decode(await file.arrayBuffer()),
+  })
 }
 
 export function pickFile(): Promise<PickedFile | null> {
@@ -18,7 +18,7 @@ export function pickFile(): Promise<PickedFile | null> {
     input.onchange = input.oncancel = () => {
       const file = input.files?.[0]
       input.remove()
-      resolve(file ? { name: file.name, size: file.size, read: () => readPicked(file) } : null)
+      resolve(file ? { name: file.name, size: file.size, readText: () => readPicked(file) } : null)
     }
     input.click()
   })

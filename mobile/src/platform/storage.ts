@@ -7,7 +7,7 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs'
 import { takeTurns } from '../take-turns'
-import { decodeUtf8, readBytes, writeText } from './file-bytes'
+import { readText, writeText } from './file-bytes'
 
 const FOLDER = `${DocumentDirectoryPath}/store`
 const pathOf = (key: string): string => `${FOLDER}/${encodeURIComponent(key)}`
@@ -22,9 +22,7 @@ async function removeFile(path: string): Promise<void> {
 /** Text by key, kept across restarts. It is not for secrets. */
 export const storage = {
   getItem: (key: string): Promise<string | null> =>
-    inTurn(async () =>
-      (await exists(pathOf(key))) ? decodeUtf8(await readBytes(pathOf(key))) : null,
-    ),
+    inTurn(async () => ((await exists(pathOf(key))) ? readText(pathOf(key)) : null)),
 
   setItem: (key: string, value: string): Promise<void> =>
     inTurn(async () => {

@@ -13,15 +13,21 @@ const SAVE_AS_CSV = 'Open it in your spreadsheet, save it as "CSV UTF-8", and im
 const SAVE_AS_TEXT =
   'Copy the list into a spreadsheet, save it as "CSV UTF-8", and import that file.'
 
-const OTHER_FORMATS: [start: string, name: string, cure: string][] = [
-  ['PK\x03\x04', 'a spreadsheet or zip file (such as .xlsx, .ods or .numbers)', SAVE_AS_CSV],
-  ['\xd0\xcf\x11\xe0', 'an Excel or Word file (.xls or .doc)', SAVE_AS_CSV],
-  ['<?xml', 'an XML file', SAVE_AS_CSV],
-  ['<html', 'a web page', SAVE_AS_TEXT],
-  ['<!DOCTYP', 'a web page', SAVE_AS_TEXT],
-  ['{\\rtf', 'a rich text document', SAVE_AS_TEXT],
-  ['%PDF-', 'a PDF', 'Export the list as CSV from the program that made it.'],
+/* eslint-disable no-control-regex -- these match bytes */
+const OTHER_FORMATS: [start: RegExp, name: string, cure: string][] = [
+  [/^PK\x03\x04/, 'a spreadsheet or zip file (such as .xlsx, .ods or .numbers)', SAVE_AS_CSV],
+  [/^\xd0\xcf\x11\xe0/, 'an Excel or Word file (.xls or .doc)', SAVE_AS_CSV],
+  [/^<\?xml/i, 'an XML file', SAVE_AS_CSV],
+  [/^<(html|!DOCTYP)/i, 'a web page', SAVE_AS_TEXT],
+  [/^\{\\rtf/, 'a rich text document', SAVE_AS_TEXT],
+  [/^%PDF-/, 'a PDF', 'Export the list as CSV from the program that made it.'],
+  [
+    /^(\0[^]{3}ftyp|\x1aE\xdf\xa3|\xff\xd8\xff|\x89PNG|ID3[\x02-\x04])/,
+    'a video, picture or sound file',
+    'Choose the file that lists your songs.',
+  ],
 ]
+/* eslint-enable no-control-regex */
 
 const notUtf8 = (): FileProblem =>
   new FileProblem('not_utf8', `This file is not UTF-8 text. ${SAVE_AS_CSV}`)
@@ -37,21 +43,22 @@ export const SIGNATURE_LENGTH = 8
 export interface FileContents {
   /** The first bytes, one character each. */
   signature: string
-  /** As UTF-8, without a byte order mark. It throws on anything else. */
-  decode(): string
+  /** Reads it all as UTF-8, without a byte order mark. A TypeError or URIError means it is not. */
+  decode(): string | Promise<string>
 }
 
-export function textOfFile({ signature, decode }: FileContents): string {
+/** A file whose first bytes give it away is refused without being read. */
+export async function textOfFile({ signature, decode }: FileContents): Promise<string> {
   for (const [start, name, cure] of OTHER_FORMATS) {
-    if (signature.toLowerCase().startsWith(start.toLowerCase())) {
+    if (start.test(signature)) {
       throw new FileProblem('not_csv', `This is ${name}, not a CSV. ${cure}`)
     }
   }
   // UTF-16 without accents would pass for UTF-8, but for its zero bytes.
   if (signature.includes('\0')) throw notUtf8()
   try {
-    return decode()
-  } catch {
-    throw notUtf8()
+    return await decode()
+  } catch (error) {
+    throw ['TypeError', 'URIError'].includes((error as Error).name) ? notUtf8() : error
   }
 }

@@ -26,7 +26,7 @@ const utf8 = new TextDecoder('utf-8', { fatal: true })
 
 /** Does all the work that needs no transaction, letting other calls in as it goes. */
 export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upload> {
-  const text = textOfFile({
+  const text = await textOfFile({
     signature: bytes.toString('latin1', 0, SIGNATURE_LENGTH),
     decode: () => utf8.decode(bytes),
   })

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
-import { textOfFile } from '@domain/csv/file-text'
 import { suggestColumns, type Suggestion } from '@domain/csv/suggest'
 import { surveyFile, type Survey } from '@domain/csv/survey'
 import { describeSize } from '@domain/sizes'
@@ -16,12 +15,12 @@ export interface SongFile extends Suggestion {
   survey: Survey
 }
 
-async function openSongFile({ name, size, read }: PickedFile): Promise<SongFile> {
+async function openSongFile({ name, size, readText }: PickedFile): Promise<SongFile> {
   if (size > MAX_FILE_BYTES) {
     const limit = describeSize(MAX_FILE_BYTES)
     throw new Error(`This file is over ${limit}, which no songbook is. Check that it is your CSV.`)
   }
-  const text = textOfFile(await read())
+  const text = await readText()
   const survey = surveyFile(text)
   return { id: newId(), name, text, survey, ...suggestColumns(survey) }
 }
