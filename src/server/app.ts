@@ -4,12 +4,13 @@ import type { Context } from './context'
 import { FEATURES } from './features'
 import { guardRoutes } from './http/access'
 import { DONE, doneReply, UNMETERED, type Api, type JoiProvider } from './http/api'
-import { BODY_LIMIT, budgetUploads, parseBodies } from './http/bodies'
+import { BODY_LIMIT, parseBodies } from './http/bodies'
 import { serveBrowserApp } from './http/browser-app'
 import { answerErrors, answersBeforeRouting } from './http/errors'
 import { loggerOptions } from './http/logging'
 import { finishReplies } from './http/replies'
 import { applySchemas } from './http/schemas'
+import { budgetTransfers } from './http/transfers'
 
 export async function buildApp(context: Context): Promise<Api> {
   const { settings } = context
@@ -29,7 +30,7 @@ export async function buildApp(context: Context): Promise<Api> {
   finishReplies(api, context.now)
   answerErrors(api)
   guardRoutes(api, context)
-  budgetUploads(api)
+  budgetTransfers(api)
   parseBodies(api)
   await applySchemas(api)
   if (settings.appDir) await serveBrowserApp(api, settings.appDir)

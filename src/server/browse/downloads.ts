@@ -1,8 +1,7 @@
 import type { Transform } from 'node:stream'
 import { buffer } from 'node:stream/consumers'
 import { pipeline } from 'node:stream/promises'
-import { promisify } from 'node:util'
-import { constants, createBrotliCompress, createGzip, gunzip } from 'node:zlib'
+import { constants, createBrotliCompress, createGunzip, createGzip } from 'node:zlib'
 import { negotiate } from '@fastify/accept-negotiator'
 import type { FastifyReply } from 'fastify'
 import { jsonPieces } from '@domain/search/json-pieces'
@@ -51,11 +50,12 @@ export const createDownloads = (db: Db): BookCache<Download> =>
     },
   })
 
-export async function sendDownload(reply: FastifyReply, download: Download): Promise<FastifyReply> {
+/** Every reader shares the kept bytes, which are unzipped only as fast as they are read. */
+export function sendDownload(reply: FastifyReply, download: Download): FastifyReply {
   const encoding = negotiate(reply.request.headers['accept-encoding'] ?? '', ['br', 'gzip'])
   // The app keeps its own copy.
   reply.type('application/json; charset=utf-8').header('cache-control', 'no-store')
   return encoding
     ? reply.header('content-encoding', encoding).send(download[encoding])
-    : reply.send(await promisify(gunzip)(download.gzip))
+    : reply.send(createGunzip().end(download.gzip))
 }

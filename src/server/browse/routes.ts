@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify'
 import { idParams } from '@domain/schemas/common'
 import type { Context } from '../context'
 import { HOSTS, type Api } from '../http/api'
+import { asDownload } from '../http/transfers'
 import { readOwnBook } from '../songbook/songbooks'
 import { createDownloads, sendDownload } from './downloads'
 import { readEdits } from './edits'
@@ -9,6 +10,8 @@ import { favouriteRoutes } from './favourites'
 import { findVenueBook, type StoredBook } from './read-book'
 import { editsQuery, editsReply, packedBookReply, songPageReply, songQuery } from './schemas'
 import { createSearchableBooks, findSongs } from './song-search'
+
+const DOWNLOADS_AT_ONCE = 8
 
 export function browseRoutes(api: Api, context: Context): void {
   const { db } = context
@@ -52,6 +55,7 @@ export function browseRoutes(api: Api, context: Context): void {
     api.get(
       `${path}/packed`,
       {
+        ...asDownload(DOWNLOADS_AT_ONCE),
         config,
         schema: { ...schema, summary: `Download ${name}`, response: { 200: packedBookReply } },
       },

@@ -1,16 +1,10 @@
-import type { FastifyRequest } from 'fastify'
-import { KB, MB } from '@domain/sizes'
+import { KB } from '@domain/sizes'
 import type { Api } from './api'
-import { networkOf } from './rate-limits'
-import { badInput, TooFast } from './refusal'
+import { badInput } from './refusal'
 
 /** Fits the order of a queue of 6,000. An import sets its own limit. */
 export const BODY_LIMIT = 256 * KB
 export const MAX_NESTING = 16
-
-/** Bodies above the small size share a budget while they are arriving and being worked on. */
-const SMALL_BODY = 8 * KB
-export const UPLOAD_BUDGET = { perSender: 128 * MB, perServer: 256 * MB }
 
 const isNestedBeyond = (depth: number, value: unknown): boolean =>
   typeof value === 'object' &&
@@ -37,39 +31,5 @@ export function parseBodies(api: Api): void {
     if (bytes.length === 0 || request.is404) return done(null, undefined)
     const type = request.headers['content-type'] ?? 'no content type'
     done(badInput(`This call cannot read a body sent as ${type}.`))
-  })
-}
-
-function bytesToExpect({ headers, routeOptions }: FastifyRequest): number {
-  if (headers['transfer-encoding']) return routeOptions.bodyLimit
-  const declared = Number(headers['content-length'] ?? 0)
-  // A body that is declared too large is refused without being read.
-  return declared > routeOptions.bodyLimit ? 0 : declared
-}
-
-/** Caps the memory that many uploads at once can take, each of which is within its own limit. */
-export function budgetUploads(api: Api): void {
-  const heldBy = new Map<string, number>()
-  let heldInAll = 0
-
-  function hold(sender: string, bytes: number): void {
-    const held = (heldBy.get(sender) ?? 0) + bytes
-    if (held === 0) heldBy.delete(sender)
-    else heldBy.set(sender, held)
-    heldInAll += bytes
-  }
-
-  api.addHook('onRequest', (request, reply, done) => {
-    const bytes = bytesToExpect(request)
-    // A connection that closed while its token was checked would never give its share back.
-    if (bytes <= SMALL_BODY || reply.raw.destroyed) return done()
-    const sender = request.caller?.id ?? networkOf(request)
-    const isOverBudget =
-      (heldBy.get(sender) ?? 0) + bytes > UPLOAD_BUDGET.perSender ||
-      heldInAll + bytes > UPLOAD_BUDGET.perServer
-    if (isOverBudget) return done(new TooFast(5))
-    hold(sender, bytes)
-    reply.raw.once('close', () => hold(sender, -bytes))
-    done()
   })
 }

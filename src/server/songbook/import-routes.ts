@@ -16,11 +16,14 @@ import { counted } from '@domain/wording'
 import type { Context } from '../context'
 import { DONE, doneReply, HOSTS, instant, replySchema, type Api } from '../http/api'
 import { Refusal } from '../http/refusal'
+import { asDownload } from '../http/transfers'
 import { exportBook } from './export'
 import { importFile } from './import'
 import { readLastImport } from './import-log'
 import { readOwnBook } from './songbooks'
 import { undoImport } from './undo-import'
+
+const EXPORTS_AT_ONCE = 2
 
 const skippedRowReply = replySchema<SkippedRow>({
   row: Joi.number(),
@@ -115,6 +118,7 @@ export async function importRoutes(api: Api, context: Context): Promise<void> {
   api.get(
     '/songbook/export',
     {
+      ...asDownload(EXPORTS_AT_ONCE),
       config: HOSTS,
       schema: { summary: 'The whole songbook as text/csv', response: { 200: Joi.string() } },
     },
@@ -123,7 +127,7 @@ export async function importRoutes(api: Api, context: Context): Promise<void> {
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', 'attachment; filename="songbook.csv"')
-        .send(Readable.from(exportBook(context.db, book.id)))
+        .send(Readable.from(exportBook(context.db, book.id), { objectMode: false }))
     },
   )
 }
