@@ -8,6 +8,7 @@ import {
   type DatabaseConnection,
   type Dialect,
   type QueryResult,
+  type SelectModifierNode,
 } from 'kysely'
 import { LRUCache } from 'lru-cache'
 
@@ -59,7 +60,9 @@ class CachingConnection implements DatabaseConnection {
 
 /** SQLite has one writer, so the row locks that PostgreSQL needs are left out of its queries. */
 class LocklessCompiler extends SqliteQueryCompiler {
-  protected override visitSelectModifier(): void {}
+  protected override visitSelectModifier(node: SelectModifierNode): void {
+    if (node.modifier === 'Distinct' || node.rawModifier) super.visitSelectModifier(node)
+  }
 }
 
 /** Its transactions are the store's business, so kysely's do nothing. */
