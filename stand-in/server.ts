@@ -18,8 +18,10 @@ export interface StandIn {
   context: Context
   /** Every call so far, as "POST /requests". */
   calls: string[]
-  /** Sets the server's clock, which runs on from there. */
+  /** Sets the server's clock, as if that much time had passed. It runs on from there. */
   setTime(time: string | number): void
+  /** Moves the clock while no time passes, as when it is wrong or is put right. */
+  jumpClock(by: number): void
   /** Makes the next `times` calls that match, such as /^POST \/requests/, fail. */
   inject(fault: Fault, calls: RegExp, times?: number): void
   clearFaults(): void
@@ -48,13 +50,15 @@ function checkReplies(api: Api): void {
 
 export async function startStandIn(options: StandInOptions = {}): Promise<StandIn> {
   let skew = options.time ? Date.parse(options.time) - Date.now() : 0
+  let jumped = 0
   let faults: { fault: Fault; calls: RegExp; times: number }[] = []
   const calls: string[] = []
   const repliesToLose = new WeakSet<object>()
 
   const store = options.store ?? (await openSqliteStore(IN_MEMORY))
   const settings = { ...DEFAULT_SETTINGS, appDir: APP_DIR, ...options.settings }
-  const context = createContext(store, settings, () => Date.now() + skew)
+  const now = (): number => Date.now() + skew
+  const context = createContext(store, settings, { now, elapsed: () => now() - jumped })
   const api = await buildApp(context)
   checkReplies(api)
 
@@ -79,6 +83,10 @@ export async function startStandIn(options: StandInOptions = {}): Promise<StandI
     context,
     calls,
     setTime: time => void (skew = new Date(time).getTime() - Date.now()),
+    jumpClock(by) {
+      skew += by
+      jumped += by
+    },
     inject: (fault, matching, times = 1) => void faults.push({ fault, calls: matching, times }),
     clearFaults: () => void (faults = []),
     async close() {

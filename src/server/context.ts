@@ -1,4 +1,5 @@
 import type { LiveEvent } from '@domain/events'
+import { SYSTEM_CLOCK, trustedTime, type Clock } from './clock'
 import type { Db, Store } from './db/store'
 import type { Settings } from './settings'
 
@@ -6,6 +7,7 @@ import type { Settings } from './settings'
 export interface Command {
   db: Db
   now: number
+  expiredBefore: Context['expiredBefore']
   tell(topic: string, event: LiveEvent): void
 }
 
@@ -16,18 +18,28 @@ export interface Context {
   db: Db
   settings: Settings
   now(): number
+  /**
+   * What is dated before this has outlived `lifetime`, and may be deleted. Nothing has while the
+   * clock may be wrong, so whatever deletes by age asks here, and never counts from `now`.
+   */
+  expiredBefore(lifetime: number): number
   command<Result>(work: (command: Command) => Promise<Result>): Promise<Result>
 }
 
-/** The one place where the server reads the time. */
-const systemClock = (): number => Date.now()
-
-export function createContext(store: Store, settings: Settings, now = systemClock): Context {
+export function createContext(
+  store: Store,
+  settings: Settings,
+  clock: Clock = SYSTEM_CLOCK,
+): Context {
+  const { now } = clock
+  const readTrustedTime = trustedTime(clock)
+  const expiredBefore = (lifetime: number): number => (readTrustedTime() ?? 0) - lifetime
   return {
     store,
     db: store.db,
     settings,
     now,
+    expiredBefore,
     command: work =>
       store.transact((db, notices) => {
         const told = new Set<string>()
@@ -36,7 +48,7 @@ export function createContext(store: Store, settings: Settings, now = systemCloc
           if (!told.has(key)) notices.push({ topic, event })
           told.add(key)
         }
-        return work({ db, now: now(), tell })
+        return work({ db, now: now(), expiredBefore, tell })
       }),
   }
 }

@@ -5,15 +5,13 @@ import { IDLE_LIFETIME } from './tokens'
 
 /** Long enough for a host to look back at the night. */
 const ABANDONED_GUEST_LIFETIME = 30 * DAY
+const SWEEP_EVERY = HOUR / 4
 
 /** Removes what can no longer be used. Every check also reads the expiry, so this only tidies. */
-export async function sweepAccounts({ db, now }: Command): Promise<void> {
-  await db
-    .deleteFrom('tokens')
-    .where('lastUsedAt', '<=', now - IDLE_LIFETIME)
-    .execute()
+export async function sweepAccounts({ db, expiredBefore }: Command): Promise<void> {
+  await db.deleteFrom('tokens').where('lastUsedAt', '<=', expiredBefore(IDLE_LIFETIME)).execute()
   for (const table of ['signInFlows', 'resetCodes', 'wrongPasswords'] as const) {
-    await db.deleteFrom(table).where('expiresAt', '<=', now).execute()
+    await db.deleteFrom(table).where('expiresAt', '<=', expiredBefore(0)).execute()
   }
 
   // A guest without a token can never come back to delete the account.
@@ -21,7 +19,7 @@ export async function sweepAccounts({ db, now }: Command): Promise<void> {
   const recentRequests = db
     .selectFrom('requests')
     .select('id')
-    .where('updatedAt', '>', now - ABANDONED_GUEST_LIFETIME)
+    .where('updatedAt', '>', expiredBefore(ABANDONED_GUEST_LIFETIME))
   await db
     .deleteFrom('users')
     .where('email', 'is', null)
@@ -33,7 +31,6 @@ export async function sweepAccounts({ db, now }: Command): Promise<void> {
     .execute()
 }
 
-/** Sweeps at start and then every hour. */
 export function keepSweeping(api: Api, context: Context): void {
   let timer: NodeJS.Timeout | undefined
   const sweep = (): Promise<void> =>
@@ -42,8 +39,7 @@ export function keepSweeping(api: Api, context: Context): void {
       .catch((error: unknown) => api.log.error({ err: error }, 'Old sign-ins were not cleared'))
 
   api.addHook('onReady', async () => {
-    await sweep()
-    timer = setInterval(sweep, HOUR).unref()
+    timer = setInterval(sweep, SWEEP_EVERY).unref()
   })
   api.addHook('onClose', async () => clearInterval(timer))
 }

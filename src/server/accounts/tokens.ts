@@ -52,10 +52,9 @@ export async function findCaller(context: Context, token: string): Promise<Calle
   const found = await callerByToken.first(context.db, { tokenHash })
   if (!found) return undefined
 
-  const idleFor = context.now() - found.lastUsedAt
-  if (idleFor >= IDLE_LIFETIME) return undefined
+  if (found.lastUsedAt <= context.expiredBefore(IDLE_LIFETIME)) return undefined
   // Once an hour is close enough, and keeps reads from writing.
-  if (idleFor >= HOUR) {
+  if (context.now() - found.lastUsedAt >= HOUR) {
     await context.command(({ db, now }) =>
       db.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', tokenHash).execute(),
     )

@@ -22,7 +22,7 @@ interface ImportChange {
 
 /** Makes this the book's last import, and adds to what undoing it must take back. */
 export async function logImport(
-  { db, now }: Command,
+  { db, now, expiredBefore }: Command,
   book: SongbookRow,
   { importId, fileName, added = 0, removed = [], recoded = [] }: ImportChange,
 ): Promise<void> {
@@ -60,7 +60,7 @@ export async function logImport(
   await db
     .deleteFrom('imports')
     .where('songbookId', '=', book.id)
-    .where('changedAt', '<', now - KEEP_EARLIER_FOR)
+    .where('changedAt', '<', expiredBefore(KEEP_EARLIER_FOR))
     .execute()
 }
 
