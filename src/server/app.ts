@@ -11,6 +11,7 @@ import { loggerOptions } from './http/logging'
 import { finishReplies } from './http/replies'
 import { applySchemas } from './http/schemas'
 import { budgetTransfers } from './http/transfers'
+import { limitWritesAtOnce } from './http/writes-at-once'
 
 export async function buildApp(context: Context): Promise<Api> {
   const { settings } = context
@@ -20,6 +21,9 @@ export async function buildApp(context: Context): Promise<Api> {
     bodyLimit: BODY_LIMIT,
     // Long enough to upload a songbook on a poor connection.
     requestTimeout: 3 * MINUTE,
+    // A proxy must be the one to close an idle connection, or a call can cross our close and get
+    // a 502. Caddy keeps one for 2 minutes.
+    keepAliveTimeout: 2.5 * MINUTE,
     // The store stays open until the last call is answered, so there is no need to turn one away.
     return503OnClosing: false,
     logger: loggerOptions(settings.logLevel),
@@ -31,6 +35,7 @@ export async function buildApp(context: Context): Promise<Api> {
   answerErrors(api)
   guardRoutes(api, context)
   budgetTransfers(api)
+  limitWritesAtOnce(api)
   parseBodies(api)
   await applySchemas(api)
   if (settings.appDir) await serveBrowserApp(api, settings.appDir)

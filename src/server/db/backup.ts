@@ -9,7 +9,7 @@ import { copyRows, describeTables } from './copy'
 import { lockFolder } from './folder-lock'
 import { prepareFolder, sqliteFileIn, withStore, type DataLocation } from './location'
 import { pendingMigrations } from './migrate'
-import { postgresDialect } from './postgres-dialect'
+import { FOR_UPKEEP, openPool, postgresDialect } from './postgres-dialect'
 import type { Db } from './store'
 
 async function inScratchFolder<Result>(
@@ -48,7 +48,7 @@ function snapshotSqlite(database: Database, dataDir: string): void {
 }
 
 async function snapshotPostgres(url: string, dataDir: string): Promise<void> {
-  const source: Db = new Kysely({ dialect: postgresDialect(url) })
+  const source: Db = new Kysely({ dialect: postgresDialect(openPool(url, FOR_UPKEEP)) })
   try {
     if ((await pendingMigrations(source)).length > 0) {
       throw new OperatorError(

@@ -6,6 +6,13 @@ export class DatabaseUnreachable extends Error {
   }
 }
 
+/** Another command holds a row that this one needs. `row` is the same for all who wait for it. */
+export class RowLocked extends Error {
+  constructor(readonly row: string) {
+    super('another command kept a row locked')
+  }
+}
+
 const DISK_FULL = /^(SQLITE_FULL|53100)$/
 const CANNOT_WRITE = /^(SQLITE_IOERR|SQLITE_READONLY|25006$|58030$)/
 /** PostgreSQL's classes 08, 53 and 57 are a lost connection, no resources, and a shutdown. */
@@ -18,7 +25,8 @@ export function storageFaultOf(error: Error & { code?: string }): StorageFault |
   const code = String(error.code)
   if (DISK_FULL.test(code)) return 'disk_full'
   if (CANNOT_WRITE.test(code)) return 'storage_failed'
-  if (error instanceof DatabaseUnreachable || UNAVAILABLE.test(code)) return 'database_unavailable'
+  const isOutOfReach = error instanceof DatabaseUnreachable || error instanceof RowLocked
+  if (isOutOfReach || UNAVAILABLE.test(code)) return 'database_unavailable'
   return null
 }
 

@@ -20,9 +20,9 @@ export async function sendNotices(transaction: Db, notices: Notice[]): Promise<v
   const payloads = notices
     .map(notice => JSON.stringify(notice))
     .map(payload => (Buffer.byteLength(payload) < PAYLOAD_LIMIT ? payload : GAP))
-  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
-    transaction,
-  )
+  // Commits that notify take turns at one lock, which only the disk can hold up.
+  await sql`select pg_notify(${CHANNEL}, payload), set_config('lock_timeout', '0', true)
+    from unnest(${payloads}::text[]) as payload`.execute(transaction)
 }
 
 /** Keeps one connection listening. What is sent while it is down is lost, so it reports a gap. */

@@ -1,12 +1,16 @@
 import { Kysely, sql } from 'kysely'
 import pg from 'pg'
-import { DatabaseUnreachable } from './faults'
+import { SECOND } from '@domain/time'
+import { KeyedQueue } from '../keyed-queue'
+import { DatabaseUnreachable, RowLocked } from './faults'
 import { migrate } from './migrate'
-import { postgresDialect } from './postgres-dialect'
+import { FOR_SERVING, FOR_UPKEEP, openPool, postgresDialect } from './postgres-dialect'
 import { NoticeListener, sendNotices } from './postgres-notices'
 import { closeOnFailure, type Db, type Notice, type Store, type Work } from './store'
 
 const MAX_ATTEMPTS = 5
+/** Longer than PostgreSQL lets a frozen server keep a lock. */
+const LONGEST_WAIT = 25 * SECOND
 
 /**
  * A deadlock, a serialisation failure, and a key that another command has just added or removed.
@@ -14,34 +18,64 @@ const MAX_ATTEMPTS = 5
  */
 const LOST_RACE = ['40P01', '40001', '23505', '23503']
 
+async function commit<Result>(db: Db, work: Work<Result>, attempt = 1): Promise<Result> {
+  try {
+    return await db.transaction().execute(async transaction => {
+      const notices: Notice[] = []
+      const result = await work(transaction, notices)
+      await sendNotices(transaction, notices)
+      return result
+    })
+  } catch (error) {
+    const lostRace = error instanceof pg.DatabaseError && LOST_RACE.includes(error.code ?? '')
+    if (!lostRace || attempt === MAX_ATTEMPTS) throw error
+    return commit(db, work, attempt + 1)
+  }
+}
+
+/**
+ * A command that finds a row locked gives its connection back, and queues here with the others that
+ * want that row. So however busy or stuck a night is, it leaves the pool to the other nights.
+ */
 class PostgresStore implements Store {
   readonly db: Db
+  /** The same pool, for a first try, which does not pass those who are queueing. */
+  private readonly firstTryDb: Db
+  private readonly waitingForRow = new KeyedQueue(1)
+  private readonly pool: pg.Pool
   private readonly notices: NoticeListener
 
   constructor(private readonly url: string) {
-    this.db = new Kysely({ dialect: postgresDialect(url) })
+    this.pool = openPool(url, FOR_SERVING)
+    this.db = new Kysely({ dialect: postgresDialect(this.pool) })
+    this.firstTryDb = new Kysely({
+      dialect: postgresDialect(this.pool, row => this.waitingForRow.has(row)),
+    })
     this.notices = new NoticeListener(url)
   }
 
   async start(): Promise<void> {
-    // A migration, or the wait for another server's, may take longer than any query should.
-    const patient: Db = new Kysely({ dialect: postgresDialect(this.url, 0) })
-    await migrate(patient).finally(() => patient.destroy())
+    const db: Db = new Kysely({ dialect: postgresDialect(openPool(this.url, FOR_UPKEEP)) })
+    await migrate(db).finally(() => db.destroy())
     await this.notices.start()
   }
 
-  async transact<Result>(work: Work<Result>, attempt = 1): Promise<Result> {
+  async transact<Result>(work: Work<Result>): Promise<Result> {
     try {
-      return await this.db.transaction().execute(async transaction => {
-        const notices: Notice[] = []
-        const result = await work(transaction, notices)
-        await sendNotices(transaction, notices)
-        return result
+      return await commit(this.firstTryDb, work)
+    } catch (locked) {
+      if (!(locked instanceof RowLocked)) throw locked
+      const deadline = performance.now() + LONGEST_WAIT
+      return this.waitingForRow.run(locked.row, async () => {
+        while (performance.now() < deadline) {
+          try {
+            return await commit(this.db, work)
+          } catch (error) {
+            if (!(error instanceof RowLocked)) throw error
+          }
+        }
+        throw locked
       })
-    } catch (error) {
-      const lostRace = error instanceof pg.DatabaseError && LOST_RACE.includes(error.code ?? '')
-      if (!lostRace || attempt === MAX_ATTEMPTS) throw error
-      return this.transact(work, attempt + 1)
     }
   }
 
@@ -60,7 +94,7 @@ class PostgresStore implements Store {
 
   async close(): Promise<void> {
     await this.notices.stop()
-    await this.db.destroy()
+    await this.pool.end()
   }
 }
 

@@ -10,6 +10,8 @@ export const IN_MEMORY = ':memory:'
 
 const LOG_ERASE_INTERVAL = 30 * SECOND
 const BUSY_TIMEOUT = 5 * SECOND
+/** Then the batch is committed, so that its replies go out and other calls are read. */
+const BATCH_TIME_MS = 20
 /** The system caches the file too, and a reader's own cache is emptied by every write. */
 const CACHE_KB = { reader: 2000, writer: 6000 }
 
@@ -26,7 +28,7 @@ class SqliteStore implements Store {
   private readonly savepoint: Statement
   private readonly release: Statement
   private readonly listeners: ((notice: Notice) => void)[] = []
-  private waiting: Job[] = []
+  private readonly waiting: Job[] = []
   private draining: Promise<void> | null = null
   private readonly eraser = setInterval(() => this.eraseLog(), LOG_ERASE_INTERVAL).unref()
 
@@ -81,18 +83,22 @@ class SqliteStore implements Store {
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
       await nextTurn()
-      const batch = this.waiting
-      this.waiting = []
-      await this.commit(batch)
+      await this.commitBatch()
     }
     this.draining = null
   }
 
-  private async commit(batch: Job[]): Promise<void> {
+  private async commitBatch(): Promise<void> {
+    const batch = this.waiting.splice(0)
     const afterCommit: (() => void)[] = []
     try {
       this.writer.exec('begin immediate')
-      for (const job of batch) afterCommit.push(await this.run(job))
+      const deadline = performance.now() + BATCH_TIME_MS
+      for (const job of batch) {
+        afterCommit.push(await this.run(job))
+        if (performance.now() > deadline) break
+      }
+      this.waiting.unshift(...batch.splice(afterCommit.length))
       this.writer.exec('commit')
     } catch (error) {
       if (this.writer.inTransaction) this.writer.exec('rollback')
