@@ -82,24 +82,23 @@ test('unread replies fill their share, which comes back when the connection clos
   const page = person =>
     fetch(server.url + path, { headers: { ...bearer(person), 'accept-encoding': 'identity' } })
 
-  const unread = []
-  onTestFinished(() => unread.forEach(socket => socket.destroy()))
-  function askWithoutReading() {
-    const call = `GET ${path} HTTP/1.1\r\nhost: a\r\nauthorization: Bearer ${host.token}\r\n\r\n`
-    unread.push(connect(Number(new URL(server.url).port), '127.0.0.1').pause())
-    unread.at(-1).write(call.repeat(40))
-  }
+  const { size } = await (await page(host)).blob()
+
+  // Replies wait behind one that never comes, so no buffer of the system's takes any of them.
+  server.inject('hang', /^GET \/me/)
+  const unread = connect(Number(new URL(server.url).port), '127.0.0.1')
+  onTestFinished(() => unread.destroy())
+  const callFor = url =>
+    `GET ${url} HTTP/1.1\r\nhost: a\r\nauthorization: Bearer ${host.token}\r\n\r\n`
+  unread.write(callFor('/me') + callFor(path).repeat(TRANSFER_BUDGET.perAccount / size + 5))
   const status = async person => {
     const reply = await page(person)
     await reply.json()
     return reply.status
   }
-  await eventually(() => {
-    askWithoutReading()
-    return status(host)
-  }).toBe(429)
+  await eventually(() => status(host)).toBe(429)
   expect(await status(other)).toBe(200)
-  for (const socket of unread) socket.destroy()
+  unread.destroy()
   await eventually(() => status(host)).toBe(200)
 })
 
