@@ -1,7 +1,7 @@
 // Runs on the server alone: Hermes cannot resolve every zone, so the app gets instants and offsets.
 import { tzOffset } from '@date-fns/tz'
 import { crossesMidnight, inWeekOrder } from './slots'
-import { addDays, calendarDate, DAY, MINUTE, weekdayOf } from './time'
+import { addDays, calendarDate, clockTime, DAY, MINUTE, toInstant, weekdayOf } from './time'
 import type { NightsQuery } from './venue'
 
 export interface Occurrence {
@@ -37,6 +37,17 @@ export function zonedInstant(
   )
   if (shown.length === 0) return before
   return whenRepeated === 'earlier' ? Math.min(...shown) : Math.max(...shown)
+}
+
+/** The instant at which `toZone`'s clocks show what `fromZone`'s did. */
+export function sameWallClock(
+  epochMs: number,
+  fromZone: string,
+  toZone: string,
+  whenRepeated: 'earlier' | 'later',
+): number {
+  const time = clockTime(toInstant(epochMs), utcOffsetAt(fromZone, epochMs))
+  return zonedInstant(toZone, localDate(fromZone, epochMs), time, whenRepeated)
 }
 
 /** Every occurrence of the weekly hours that has not ended by `now`, in order, without end. */

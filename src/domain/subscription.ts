@@ -1,4 +1,4 @@
-import { DAY, type Instant } from './time'
+import { DAY, toInstant, type Instant } from './time'
 import { counted } from './wording'
 
 export type SubscriptionState = 'active' | 'grace' | 'expired'
@@ -17,12 +17,21 @@ export interface SubscriptionStatus extends Subscription {
   activeVenues: number
   /** False where the operator grants plans, and Subscribe is off. */
   selfService: boolean
+  offers: PlanOffer[]
 }
 
 export interface Plan {
   productId: string
   name: string
   maxVenues: number
+}
+
+/** What subscribing to a plan at this moment would give. */
+export interface PlanOffer extends Plan {
+  /** Null for a term from the moment of subscribing. */
+  expiresAt: Instant | null
+  /** Why it would be refused, or null. */
+  refusal: string | null
 }
 
 export const PLANS: readonly Plan[] = [
@@ -51,3 +60,23 @@ export function whyPlanIsTooSmall(maxVenues: number, activeVenues: number): stri
   const allowed = describeAllowance(maxVenues)
   return `This plan allows ${allowed}, and ${activeVenues} are active. Switch ${activeVenues - maxVenues} off first.`
 }
+
+type Held = Pick<Plan, 'productId' | 'maxVenues'> & { expiresAt: number }
+
+/** Renewing a plan before it has lapsed keeps any further venues that were granted with it. */
+export function allowanceOf(plan: Plan, held: Held, now: number): number {
+  const isRenewal =
+    held.productId === plan.productId && subscriptionState(held.expiresAt, now) !== 'expired'
+  return isRenewal ? Math.max(plan.maxVenues, held.maxVenues) : plan.maxVenues
+}
+
+export const planOffers = (held: Held, activeVenues: number, now: number): PlanOffer[] =>
+  PLANS.map(plan => {
+    const maxVenues = allowanceOf(plan, held, now)
+    return {
+      ...plan,
+      maxVenues,
+      expiresAt: held.expiresAt > now + PLAN_TERM ? toInstant(held.expiresAt) : null,
+      refusal: whyPlanIsTooSmall(maxVenues, activeVenues),
+    }
+  })

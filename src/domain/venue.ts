@@ -34,6 +34,11 @@ export interface VenueInput extends Coordinates {
   hours: Slot[]
 }
 
+export interface NewVenue extends VenueInput {
+  /** Any text. Sent again, it names the same venue, so that a retry cannot add a second. */
+  retryKey?: string
+}
+
 export interface Venue extends Required<VenueInput> {
   id: string
   hostId: string
@@ -46,9 +51,14 @@ export interface Venue extends Required<VenueInput> {
   skippedDates: string[]
   /** The open one, else the next, else null. */
   session: Session | null
+  /** Only for its host. A night that is running at a hidden venue still takes requests. */
+  hiddenBy?: Obstacle | null
   /** Only in a search by place. */
   distanceKm?: number
 }
+
+/** What keeps a venue off the map, and its nights from opening. */
+export type Obstacle = 'subscription_expired' | 'venue_inactive'
 
 export type SessionState = 'scheduled' | 'open' | 'closed'
 
@@ -71,6 +81,16 @@ export interface Session {
   lastCall: boolean
 }
 
+/** What opening requests at this moment would do. */
+export interface Opening {
+  /** Carry a closed session on, open a slot of the weekly hours, or start a night outside them. */
+  kind: 'reopen' | 'slot' | 'one-off'
+  /** How long it would stay open, where that is counted from the opening. */
+  lastsMin: number | null
+  /** Otherwise when it would close: "HH:mm" on the venue's clocks. */
+  closes: string | null
+}
+
 /** What a host's dashboard and queue show for a venue. */
 export interface Tonight {
   /** The open session, else the one that closed in the last six hours, else null. */
@@ -80,6 +100,15 @@ export interface Tonight {
   counts: { pending: number; accepted: number; upnext: number; sung: number }
   /** The session is closed, and opening it again is possible. */
   canReopen: boolean
+  obstacle: Obstacle | null
+  /** What opening by venue would do. Null while a session is open, or with an obstacle. */
+  opening: Opening | null
+  /** What opening `session` again would do. Null where that would be refused. */
+  reopening: Opening | null
+  /** While closing would only end a trial: when the clock would then open tonight after all. */
+  opensAgainAt: Instant | null
+  /** When the clock alone next changes this answer. */
+  changesAt: Instant
   /** How many requests a close cancelled that can still be put back. */
   restorable: number
 }

@@ -104,7 +104,10 @@ function plan({ kind, dice: [first, second, third] }, { model, sessionId, patron
       model.setLastCall(first % 3 === 0),
       host => sessions.setLastCall(host, sessionId, first % 3 === 0),
     ],
-    extend: () => [model.extend(), host => sessions.extendSession(host, sessionId)],
+    extend() {
+      const from = new Date(model.night.closesAt).toISOString()
+      return [model.extend(), host => sessions.extendSession(host, sessionId, from)]
+    },
     close: () => [model.close(), host => sessions.closeSession(host, sessionId)],
     reopen: () => [model.reopen(), host => sessions.openSession(host, sessionId)],
   }[kind]()
@@ -125,8 +128,8 @@ async function play(step, scene) {
   if (!planned) return
 
   const [allowed, call] = planned
-  // A second Extend is another half hour, and a second Notify next is refused.
-  const retry = step.kind === 'extend' ? 'none' : step.retry
+  // A second Notify next is refused.
+  const { retry } = step
   const expected = [allowed ? 200 : 409, allowed && step.kind !== 'notify' ? 200 : 409]
   if (retry === 'at once') {
     expect((await Promise.all(devices.map(device => outcomeOf(call(device))))).sort()).toEqual(

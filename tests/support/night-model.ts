@@ -115,7 +115,10 @@ export class NightModel {
   }
 
   reopen() {
-    this.night.open ||= this.now < this.night.closesAt
-    return this.night.open
+    const { night, now } = this
+    const cutOff = !night.open && night.closedAt >= night.closesAt
+    if (cutOff && now < night.closesAt + HOUR) night.closesAt = now + 30 * MINUTE
+    night.open ||= now < night.closesAt
+    return night.open
   }
 }

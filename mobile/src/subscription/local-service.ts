@@ -2,6 +2,7 @@ import {
   findPlan,
   GRACE_PERIOD,
   PLAN_TERM,
+  planOffers,
   TRIAL,
   type SubscriptionState,
   type SubscriptionStatus,
@@ -31,7 +32,7 @@ const standing = (state: SubscriptionState): Pick<SubscriptionStatus, 'state' | 
 export function createLocalSubscriptions(delayMs = 150): LocalSubscriptions {
   let interruption: 'cancelled' | Error | null = null
   let timesManaged = 0
-  let status: SubscriptionStatus = {
+  let status: Omit<SubscriptionStatus, 'offers'> = {
     hostId: 'local',
     originalTransactionId: 'local',
     productId: TRIAL.productId,
@@ -41,7 +42,11 @@ export function createLocalSubscriptions(delayMs = 150): LocalSubscriptions {
     ...standing('active'),
   }
   const pause = (): Promise<void> => new Promise(resolve => setTimeout(resolve, delayMs))
-  const getStatus = (): Promise<SubscriptionStatus> => pause().then(() => status)
+  async function getStatus(): Promise<SubscriptionStatus> {
+    await pause()
+    const held = { ...status, expiresAt: Date.parse(status.expiresAt) }
+    return { ...status, offers: planOffers(held, status.activeVenues, Date.now()) }
+  }
 
   return {
     getStatus,

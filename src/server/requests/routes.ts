@@ -4,9 +4,10 @@ import { requestChangeSchema, requestSchema } from '@domain/schemas/request'
 import type { Context } from '../context'
 import { listOf, mineFlag, type Api } from '../http/api'
 import { badInput, forbidden } from '../http/refusal'
+import { readVenueOfSession } from '../venues/read'
 import { blockRoutes } from './block-routes'
 import { changeRequest } from './change'
-import { readMyRequests, readPastSongs, readSessionRequests, venueOfSession } from './lists'
+import { readMyRequests, readPastSongs, readSessionRequests } from './lists'
 import { repeatsIn } from './present'
 import { queueRoutes } from './queue-routes'
 import { pastSongReply, repeatReply, requestReply } from './replies'
@@ -82,8 +83,8 @@ export function requestRoutes(api: Api, context: Context): void {
         response: { 200: listOf(repeatReply) },
       },
     },
-    async ({ params }) => {
-      await venueOfSession(context, params.id)
+    async ({ caller, params }) => {
+      await readVenueOfSession(context, caller.id, params.id)
       return { items: await repeatsIn(context.db, params.id) }
     },
   )

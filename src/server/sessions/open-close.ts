@@ -1,12 +1,12 @@
 import { sql } from 'kysely'
 import { WAITING_STATUSES } from '@domain/request'
-import { subscriptionState } from '@domain/subscription'
+import type { Obstacle } from '@domain/venue'
 import { tellCalledSinger } from '../calls/ringing'
 import type { Command } from '../context'
-import { conflict, type Refusal } from '../http/refusal'
 import { hasStatus } from '../requests/rows'
 import { changeStatus } from '../requests/status'
 import type { RequestRow } from '../requests/tables'
+import { obstacleAt } from '../venues/obstacle'
 import type { SessionRow, VenueRow } from '../venues/tables'
 import { saveSession } from './rows'
 import { tellPatrons, type LockedNight } from './tell'
@@ -15,19 +15,13 @@ import { tellPatrons, type LockedNight } from './tell'
 export async function obstacleToOpening(
   { db, now }: Command,
   venue: VenueRow,
-): Promise<Refusal | null> {
+): Promise<Obstacle | null> {
   const { expiresAt } = await db
     .selectFrom('subscriptions')
     .select('expiresAt')
     .where('hostId', '=', venue.hostId)
     .executeTakeFirstOrThrow()
-  if (subscriptionState(expiresAt, now) === 'expired') {
-    return conflict(
-      'subscription_expired',
-      'Your subscription has expired. Renew it to open requests.',
-    )
-  }
-  return venue.active ? null : conflict('venue_inactive', 'Switch this venue on to open requests.')
+  return obstacleAt({ ...venue, expiresAt }, now)
 }
 
 /** Singers who were up next when their session closed, and have not been marked sung. */

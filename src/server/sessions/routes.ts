@@ -1,7 +1,7 @@
 import Joi from 'joi'
 import { idParams } from '@domain/schemas/common'
 import type { Context } from '../context'
-import { HOSTS, type Api } from '../http/api'
+import { HOSTS, instant, type Api } from '../http/api'
 import { notFound } from '../http/refusal'
 import { readVenue } from '../venues/read'
 import { closeSession, extendSession, openNow, openSession, setLastCall } from './by-hand'
@@ -13,7 +13,6 @@ import { readTonight, tonightReply } from './tonight'
 const ACTIONS = [
   ['open', 'Open a session, or open it again', openSession],
   ['close', 'Close a session, cancelling its pending and accepted requests', closeSession],
-  ['extend', "Move an open session's end 30 minutes later", extendSession],
 ] as const
 
 export function sessionRoutes(api: Api, context: Context): void {
@@ -56,6 +55,24 @@ export function sessionRoutes(api: Api, context: Context): void {
         ),
     )
   }
+
+  api.post(
+    '/sessions/:id/extend',
+    {
+      config: HOSTS,
+      schema: {
+        summary: "Move an open session's end 30 minutes later, unless it has been since `from`",
+        params: idParams,
+        querystring: Joi.object<{ from?: string }, true>({ from: instant }),
+        response,
+      },
+    },
+    ({ caller, params, query: { from } }) =>
+      context.command(async command => {
+        const night = await lockOwnNight(command, caller.id, params.id)
+        return toSession(await extendSession(command, night, from ? Date.parse(from) : undefined))
+      }),
+  )
 
   api.patch(
     '/sessions/:id',

@@ -1,4 +1,4 @@
-import { PLAN_TERM, whyPlanIsTooSmall, type Plan } from '@domain/subscription'
+import { allowanceOf, PLAN_TERM, whyPlanIsTooSmall, type Plan } from '@domain/subscription'
 import type { SubscriptionRow } from '../accounts/tables'
 import type { Command } from '../context'
 import { conflict } from '../http/refusal'
@@ -25,4 +25,10 @@ export async function setPlan(
   await db.updateTable('subscriptions').set(change).where('hostId', '=', hostId).execute()
   await markHostVenuesDue(db, hostId)
   return { ...before, ...change }
+}
+
+/** Gives a host what `planOffers` promised. */
+export async function subscribe(command: Command, hostId: string, plan: Plan): Promise<void> {
+  const held = await lockSubscription(command.db, hostId)
+  await setPlan(command, hostId, { ...plan, maxVenues: allowanceOf(plan, held, command.now) })
 }

@@ -1,11 +1,26 @@
 import Joi from 'joi'
-import { findPlan, PLANS, subscriptionState, type SubscriptionStatus } from '@domain/subscription'
+import {
+  findPlan,
+  planOffers,
+  PLANS,
+  subscriptionState,
+  type PlanOffer,
+  type SubscriptionStatus,
+} from '@domain/subscription'
 import { toInstant } from '@domain/time'
 import type { Context } from '../context'
 import { HOSTS, instant, replySchema, type Api } from '../http/api'
 import { forbidden } from '../http/refusal'
-import { setPlan } from './plans'
+import { subscribe } from './plans'
 import { countActiveVenues, readSubscription } from './subscriptions'
+
+const offerReply = replySchema<PlanOffer>({
+  productId: Joi.string(),
+  name: Joi.string(),
+  maxVenues: Joi.number().integer(),
+  expiresAt: instant.allow(null),
+  refusal: Joi.string().allow(null),
+})
 
 const statusReply = replySchema<SubscriptionStatus>({
   hostId: Joi.string(),
@@ -16,6 +31,7 @@ const statusReply = replySchema<SubscriptionStatus>({
   originalTransactionId: Joi.string(),
   activeVenues: Joi.number().integer(),
   selfService: Joi.boolean(),
+  offers: Joi.array().items(offerReply.optional()),
 })
 
 const planChoice = Joi.object<{ productId: string }, true>({
@@ -28,11 +44,13 @@ const planChoice = Joi.object<{ productId: string }, true>({
 export function subscriptionRoutes(api: Api, context: Context): void {
   async function statusOf(hostId: string): Promise<SubscriptionStatus> {
     const row = await readSubscription(context.db, hostId)
+    const activeVenues = await countActiveVenues(context.db, hostId)
     return {
       ...row,
       expiresAt: toInstant(row.expiresAt),
       state: subscriptionState(row.expiresAt, context.now()),
-      activeVenues: await countActiveVenues(context.db, hostId),
+      activeVenues,
+      offers: planOffers(row, activeVenues, context.now()),
       selfService: context.settings.selfServicePlans,
     }
   }
@@ -53,7 +71,7 @@ export function subscriptionRoutes(api: Api, context: Context): void {
       if (!context.settings.selfServicePlans) {
         throw forbidden('Whoever runs this server grants plans. Please ask them.', 'plans_granted')
       }
-      await context.command(command => setPlan(command, caller.id, findPlan(body.productId)!))
+      await context.command(command => subscribe(command, caller.id, findPlan(body.productId)!))
       return statusOf(caller.id)
     },
   )

@@ -1,13 +1,14 @@
 import type { List } from '@domain/api'
 import { boundsAround, distanceKm } from '@domain/geo'
 import { utcOffsetAt } from '@domain/opening-hours'
-import { GRACE_PERIOD, subscriptionState } from '@domain/subscription'
+import { GRACE_PERIOD } from '@domain/subscription'
 import { calendarDate, toInstant } from '@domain/time'
-import type { Coordinates, Venue } from '@domain/venue'
+import type { Coordinates, Obstacle, Venue } from '@domain/venue'
 import type { Context } from '../context'
 import { notFound } from '../http/refusal'
 import { readOnTime } from '../sessions/due'
 import { toSession, unclosedSessions } from '../sessions/rows'
+import { obstacleAt } from './obstacle'
 import { hoursOf, skippedDatesOf } from './schedule'
 import type { SessionRow, VenueRow } from './tables'
 
@@ -44,13 +45,13 @@ function toVenue(
 export const isListed = (
   row: Pick<VenueRow, 'active'> & { expiresAt: number },
   now: number,
-): boolean => row.active === 1 && subscriptionState(row.expiresAt, now) !== 'expired'
+): boolean => obstacleAt(row, now) === null
 
 async function readVenues(
   context: Context,
   column: 'venues.id' | 'venues.hostId',
   values: string[],
-): Promise<{ venue: Venue; listed: boolean }[]> {
+): Promise<{ venue: Venue; hiddenBy: Obstacle | null }[]> {
   if (values.length === 0) return []
   const rows = await readOnTime(context, () =>
     context.db
@@ -73,7 +74,7 @@ async function readVenues(
   const now = context.now()
   return rows.map(row => ({
     venue: toVenue(row, shown.get(row.id), now),
-    listed: isListed(row, now),
+    hiddenBy: obstacleAt(row, now),
   }))
 }
 
@@ -85,13 +86,31 @@ export async function readVenue(
 ): Promise<Venue> {
   const [found] = await readVenues(context, 'venues.id', [venueId])
   if (!found) throw notFound('venue')
-  const { venue, listed } = found
-  if (listed || venue.hostId === viewerId || venue.session?.state === 'open') return venue
+  const { venue, hiddenBy } = found
+  if (venue.hostId === viewerId) return { ...venue, hiddenBy }
+  if (!hiddenBy || venue.session?.state === 'open') return venue
   throw notFound('venue')
 }
 
+/** A session is there for whoever may see its venue. */
+export async function readVenueOfSession(
+  context: Context,
+  viewerId: string,
+  sessionId: string,
+): Promise<Venue> {
+  const { venueId } = await context.db
+    .selectFrom('sessions')
+    .select('venueId')
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow(() => notFound('session'))
+  return readVenue(context, viewerId, venueId)
+}
+
 export const readHostVenues = async (context: Context, hostId: string): Promise<Venue[]> =>
-  (await readVenues(context, 'venues.hostId', [hostId])).map(({ venue }) => venue)
+  (await readVenues(context, 'venues.hostId', [hostId])).map(({ venue, hiddenBy }) => ({
+    ...venue,
+    hiddenBy,
+  }))
 
 /** Nearest first. */
 async function listedWithin(

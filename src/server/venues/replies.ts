@@ -2,6 +2,7 @@ import Joi from 'joi'
 import type { HoursSlot, Night, Venue } from '@domain/venue'
 import { instant, replySchema } from '../http/api'
 import { sessionReply } from '../sessions/rows'
+import { obstacleReply } from './obstacle'
 
 const slotReply = replySchema<HoursSlot>({
   id: Joi.string(),
@@ -27,6 +28,7 @@ export const venueReply = replySchema<Venue>({
   hours: Joi.array().items(slotReply.optional()),
   skippedDates: Joi.array().items(Joi.string()),
   session: sessionReply.allow(null),
+  hiddenBy: obstacleReply.optional(),
   distanceKm: Joi.number().unsafe().optional(),
 })
 

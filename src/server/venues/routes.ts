@@ -7,7 +7,7 @@ import {
   venueChangeSchema,
   venueSchema,
 } from '@domain/schemas/venue'
-import { NEARBY_RADIUS_KM } from '@domain/venue'
+import { NEARBY_RADIUS_KM, type NewVenue } from '@domain/venue'
 import type { Context } from '../context'
 import { DONE, doneReply, HOSTS, listOf, mineFlag, type Api } from '../http/api'
 import { badInput, forbidden } from '../http/refusal'
@@ -71,7 +71,7 @@ export function venueRoutes(api: Api, context: Context): void {
       config: HOSTS,
       schema: {
         summary: 'Add a venue. One beyond the allowance is saved inactive',
-        body: venueSchema,
+        body: venueSchema.append<NewVenue>({ retryKey: identifier() }),
         response,
       },
     },

@@ -1,14 +1,14 @@
-import { randomUUID } from 'node:crypto'
+import { hash, randomUUID } from 'node:crypto'
 import timezoneAt from '@photostructure/tz-lookup'
 import { addDays } from '@domain/time'
-import type { VenueInput } from '@domain/venue'
+import type { NewVenue, VenueInput } from '@domain/venue'
 import { formatCount } from '@domain/wording'
 import type { Command } from '../context'
 import { toFlag } from '../db/flag'
 import { badInput, conflict } from '../http/refusal'
 import { advanceVenue } from '../sessions/advance'
-import { followEditedHours } from '../sessions/by-hand'
-import { lockOwnVenue } from '../sessions/lock'
+import { followEditedHours } from '../sessions/edited-hours'
+import { lockOwnVenue, lockVenue } from '../sessions/lock'
 import { sessionsOf } from '../sessions/rows'
 import { tellVenue } from '../sessions/tell'
 import { lockSubscription } from '../subscriptions/subscriptions'
@@ -43,18 +43,32 @@ async function lockAllowance(
   }
 }
 
+/** A UUID that only this host's key gives, so nobody can claim the id on a deleted venue's poster. */
+const idFromKey = (hostId: string, key: string): string =>
+  hash('sha256', `${hostId} ${key}`).replace(
+    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
+    '$1-$2-4$3-8$4-$5',
+  )
+
+/** With the key of an earlier try that got through, it saves over that venue. */
 export async function createVenue(
   command: Command,
   hostId: string,
-  { hours, active = true, timezone, ...fields }: VenueInput,
+  { retryKey, ...input }: NewVenue,
 ): Promise<string> {
   const { venues, hasRoom } = await lockAllowance(command, hostId)
+  const id = retryKey ? idFromKey(hostId, retryKey) : randomUUID()
+  if (retryKey && (await lockVenue(command, id))) {
+    await changeVenue(command, hostId, id, input)
+    return id
+  }
+  const { hours, active = true, timezone, ...fields } = input
   if (venues >= MAX_VENUES_A_HOST) {
     throw conflict('too_many_venues', `A host can have ${formatCount(MAX_VENUES_A_HOST)} venues.`)
   }
   const venue: VenueRow = {
     ...fields,
-    id: randomUUID(),
+    id,
     hostId,
     timezone: timezone ?? timezoneAt(fields.lat, fields.lng),
     active: toFlag(active && hasRoom),
@@ -88,9 +102,7 @@ export async function changeVenue(
   checkSchedule(scheduleOf(venue))
 
   await command.db.updateTable('venues').set(change).where('id', '=', venueId).execute()
-  if (venue.hours !== before.hours || venue.timezone !== before.timezone) {
-    await followEditedHours(command, venue)
-  }
+  await followEditedHours(command, venue, before)
   await advanceVenue(command, venue)
   tellVenue(command, venueId)
 }

@@ -1,5 +1,5 @@
 import type { List } from '@domain/api'
-import type { Coordinates, Night, NightsQuery, Venue, VenueInput } from '@domain/venue'
+import type { Coordinates, NewVenue, Night, NightsQuery, Venue, VenueInput } from '@domain/venue'
 import type { Http } from '../http'
 import { itemsOf } from './items-of'
 
@@ -24,7 +24,7 @@ export async function fetchVenuesNear(
   return venues
 }
 
-export const createVenue = (http: Http, venue: VenueInput): Promise<Venue> =>
+export const createVenue = (http: Http, venue: NewVenue): Promise<Venue> =>
   http.post('/venues', venue)
 
 export const changeVenue = (
