@@ -1,4 +1,5 @@
 import type { Instant } from './time'
+import type { Forecast } from './wait'
 
 export const MAX_KEY_CHANGE = 6
 export const MAX_NOTE_LENGTH = 140
@@ -32,9 +33,6 @@ export const isWaiting = (status: RequestStatus): boolean => WAITING_STATUSES.in
 
 export const isLive = (status: RequestStatus): boolean => isWaiting(status) || status === 'upnext'
 
-export const canPutBack = (status: RequestStatus): boolean =>
-  status === 'rejected' || status === 'cancelled' || status === 'upnext'
-
 export type CallAnswer = 'coming' | 'declined'
 
 /** The latest time that a singer was called, and what came of it. */
@@ -49,7 +47,7 @@ export interface Call {
 
 export type CancelledBy = 'patron' | 'host' | 'close'
 
-export interface SongRequest {
+export interface SongRequest extends Forecast {
   id: string
   sessionId: string
   venueId: string
@@ -73,8 +71,6 @@ export interface SongRequest {
   changedFrom: { keyChange: number; note: string } | null
   /** For a waiting request: another one for this song is in the queue, or was sung, tonight. */
   repeat: 'queued' | 'sung' | null
-  /** For an accepted request: when the singer can expect the call, at tonight's pace. */
-  expectedAt: Instant | null
   call: Call | null
 }
 
@@ -103,6 +99,8 @@ export interface PutBackInput {
   id: string
   /** Left out, the end of the queue. */
   position?: number
+  /** The singer's waiting request to cancel, should they be at the limit. */
+  givesWayId?: string
 }
 
 export interface NotifyNextInput {

@@ -1,12 +1,11 @@
-import type { Instant } from './time'
+import type { Forecast } from './wait'
 
 export const STAGE_ROWS = 5
 
-export interface StageTurn {
+export interface StageTurn extends Forecast {
   singerName: string
   artist: string
   title: string
-  expectedAt: Instant | null
 }
 
 /** All that a stage link shows. It carries no ids of people or requests, and no notes. */

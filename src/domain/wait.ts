@@ -1,4 +1,4 @@
-import { MINUTE, type Instant } from './time'
+import { MINUTE, SECOND, toInstant, type Instant } from './time'
 import { describeMinutes } from './wording'
 
 /** A song and the changeover, until tonight has shown its own pace. */
@@ -18,21 +18,42 @@ export function paceOf(callTimes: number[]): number {
   return lengths.reduce((sum, length) => sum + length, USUAL_TURN) / (lengths.length + 1)
 }
 
-/** When the singer at `position` can expect their call. */
-export function expectedCall(
+/** When a singer can expect their call. Both are null for a request that is not in the queue. */
+export interface Forecast {
+  /** At tonight's pace, if the host calls the next singer when that is due. */
+  expectedAt: Instant | null
+  /** The turns of those ahead in the queue. They take as long however late the next call is. */
+  shortestWaitSec: number | null
+}
+
+export const NO_FORECAST: Forecast = { expectedAt: null, shortestWaitSec: null }
+
+export function forecastAt(
   position: number,
   pace: number,
   /** When whoever is up now was called; null when nobody is. */
   currentTurnAt: number | null,
   now: number,
-): number {
+): Forecast {
   const nextCall = currentTurnAt === null ? now : Math.max(now, Math.min(currentTurnAt, now) + pace)
-  return Math.round(nextCall + (position - 1) * pace)
+  const shortestWaitSec = Math.round(((position - 1) * pace) / SECOND)
+  return { expectedAt: toInstant(Math.round(nextCall) + shortestWaitSec * SECOND), shortestWaitSec }
 }
 
+/** The time of the call as the server would give it now, however long ago the forecast was read. */
+export const expectedCall = (
+  { expectedAt, shortestWaitSec }: Forecast,
+  now: number,
+): number | null =>
+  expectedAt === null
+    ? null
+    : Math.max(Date.parse(expectedAt), now + (shortestWaitSec ?? 0) * SECOND)
+
 /** "Any moment", "About 12 min" or "About 1 h 15 min". It is rounder the further off it is. */
-export function describeWait(expectedAt: Instant, now: number): string {
-  const exact = (Date.parse(expectedAt) - now) / MINUTE
+export function describeWait(forecast: Forecast, now: number): string | null {
+  const callAt = expectedCall(forecast, now)
+  if (callAt === null) return null
+  const exact = (callAt - now) / MINUTE
   if (exact < 1) return 'Any moment'
   const minutes = exact < 15 ? Math.round(exact) : Math.round(exact / 5) * 5
   return `About ${describeMinutes(minutes)}`

@@ -34,7 +34,9 @@ test.each([
   [59, 'About 1 h'],
   [76, 'About 1 h 15 min'],
 ])('a wait of %d minutes reads "%s"', (minutes, words) => {
-  expect(describeWait(toInstant(minutes * MINUTE), 0)).toBe(words)
+  expect(describeWait({ expectedAt: toInstant(minutes * MINUTE), shortestWaitSec: 0 }, 0)).toBe(
+    words,
+  )
 })
 
 test.each([

@@ -1,6 +1,7 @@
 import type { SongRequest } from '@domain/request'
 import { MINUTE, SECOND } from '@domain/time'
 import { soonestFirst } from '@domain/turns'
+import { expectedCall } from '@domain/wait'
 
 const REMIND_AHEAD = 2 * MINUTE
 const SOONEST_REMINDER = 10 * SECOND
@@ -25,7 +26,7 @@ export function describePlace({ status, position }: SongRequest): string {
 
 export function planWait(request: SongRequest, connected: boolean, now: number): Wait {
   const songTitle = request.songSnapshot.title
-  const expected = request.expectedAt ? Date.parse(request.expectedAt) : 0
+  const expected = expectedCall(request, now) ?? 0
   return {
     title: describePlace(request),
     body: connected

@@ -1,5 +1,6 @@
 import Joi from 'joi'
 import { MAX_NAME_LENGTH } from '../account'
+import type { Move } from '../queue'
 import {
   MAX_KEY_CHANGE,
   MAX_NOTE_LENGTH,
@@ -9,7 +10,7 @@ import {
   type RequestChange,
   type RequestInput,
 } from '../request'
-import { identifier, typedText } from './common'
+import { identifier, typedLine, typedText } from './common'
 
 const keyChange = Joi.number()
   .integer()
@@ -17,7 +18,7 @@ const keyChange = Joi.number()
   .max(MAX_KEY_CHANGE)
   .label('Key change')
 const note = typedText(MAX_NOTE_LENGTH).allow('').label('Note')
-const singerName = typedText(MAX_NAME_LENGTH).label('Singer name')
+const singerName = typedLine(MAX_NAME_LENGTH).label('Singer name')
 const position = Joi.number().integer().min(1).empty(null).label('Position')
 const clientId = Joi.string().uuid({ wrapper: false, separator: '-' }).required()
 
@@ -39,14 +40,24 @@ export const requestChangeSchema = Joi.object<RequestChange, true>({
     .valid(...REQUEST_STATUSES)
     .empty(null)
     .label('Status'),
-  reason: typedText(MAX_NOTE_LENGTH).allow('', null).label('Reason'),
+  reason: typedLine(MAX_NOTE_LENGTH).allow('', null).label('Reason'),
   position,
   keyChange,
   note,
   singerName,
 })
 
-export const putBackSchema = Joi.object<PutBackInput, true>({ id: clientId, position })
+export const putBackSchema = Joi.object<PutBackInput, true>({
+  id: clientId,
+  position,
+  givesWayId: identifier().empty(null),
+})
+
+export const moveSchema = Joi.object<Move, true>({
+  position: position.default(1),
+  aheadOf: identifier(),
+  behind: identifier(),
+}).oxor('aheadOf', 'behind')
 
 export const reorderSchema = Joi.object<{ sessionId: string; requestIds: string[] }, true>({
   sessionId: identifier().required(),

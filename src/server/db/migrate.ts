@@ -6,6 +6,7 @@ import * as songbook from './migrations/003-songbook'
 import * as requests from './migrations/004-requests'
 import * as favourites from './migrations/005-favourites'
 import * as calls from './migrations/006-calls'
+import * as queue from './migrations/007-queue'
 import type { Db } from './store'
 
 /** A released migration is never edited: add the next number. */
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-requests': requests,
   '005-favourites': favourites,
   '006-calls': calls,
+  '007-queue': queue,
 }
 
 /** The migrations that this database still lacks. Refuses one that a later version has changed. */

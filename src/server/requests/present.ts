@@ -1,6 +1,6 @@
 import { isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
 import { toInstant, toInstantOrNull } from '@domain/time'
-import { expectedCall, paceOf, TURNS_TO_LEARN_FROM } from '@domain/wait'
+import { forecastAt, NO_FORECAST, paceOf, TURNS_TO_LEARN_FROM, type Forecast } from '@domain/wait'
 import { readRingsUntil } from '../calls/ringing'
 import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
@@ -25,7 +25,8 @@ const playsOfNight = prepared((db, { sessionId }: { sessionId: string }) =>
     .selectFrom('requests')
     .select(['songId', 'status'])
     .where('sessionId', '=', sessionId)
-    .where(PLAYED),
+    .where(PLAYED)
+    .where('replacedBy', 'is', null),
 )
 
 const playsOfSong = prepared((db, song: { sessionId: string; songId: string }) =>
@@ -34,7 +35,8 @@ const playsOfSong = prepared((db, song: { sessionId: string; songId: string }) =
     .select(['songId', 'status'])
     .where('sessionId', '=', song.sessionId)
     .where('songId', '=', song.songId)
-    .where(PLAYED),
+    .where(PLAYED)
+    .where('replacedBy', 'is', null),
 )
 
 const latestTurns = prepared((db, { sessionId }: { sessionId: string }) =>
@@ -79,18 +81,18 @@ export const repeatsIn = async (db: Db, sessionId: string): Promise<SongRepeat[]
 async function forecastFor(
   { db, now }: Reading,
   sessionId: string,
-): Promise<(position: number) => number> {
+): Promise<(position: number) => Forecast> {
   const turns = await latestTurns.all(db, { sessionId })
   const pace = paceOf(turns.map(turn => turn.turnAt!))
   const currentTurnAt = turns.find(turn => turn.status === 'upnext')?.turnAt ?? null
-  return position => expectedCall(position, pace, currentTurnAt, now)
+  return position => forecastAt(position, pace, currentTurnAt, now)
 }
 
 const toRequest = (
   row: RequestRow,
   venue: VenueName,
   repeat: SongRequest['repeat'],
-  expectedAt: number | null,
+  forecast: Forecast,
   ringsUntil: number | null,
 ): SongRequest => ({
   id: row.id,
@@ -116,7 +118,7 @@ const toRequest = (
       ? null
       : { keyChange: row.firstKeyChange, note: row.firstNote },
   repeat,
-  expectedAt: toInstantOrNull(expectedAt),
+  ...forecast,
   call:
     row.calledAt === null
       ? null
@@ -156,7 +158,7 @@ export async function presentRequests(
       row,
       venue,
       repeatOf(row),
-      forecast && row.position ? forecast(row.position) : null,
+      forecast && row.position ? forecast(row.position) : NO_FORECAST,
       ringsUntil,
     ),
   )

@@ -1,7 +1,7 @@
 // A finished request never changes status again, so putting it back makes a new one like it.
 import { randomUUID } from 'node:crypto'
 import {
-  canPutBack,
+  isWaiting,
   MAX_WAITING_REQUESTS,
   type PutBackInput,
   type SongRequest,
@@ -37,7 +37,7 @@ export async function putBack(
   if (earlier) return presentRequest(command, venue, earlier)
 
   if (original.replacedBy) throw conflict('put_back', 'That request has already been put back.')
-  if (!canPutBack(original.status)) {
+  if (isWaiting(original.status) || original.status === 'sung') {
     throw conflict(
       'invalid_transition',
       `That request is ${original.status}, so it cannot be put back.`,

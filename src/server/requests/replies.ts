@@ -43,6 +43,7 @@ export const requestReply = replySchema<SongRequest>({
   }).allow(null),
   repeat: repeat.allow(null),
   expectedAt: instant.allow(null),
+  shortestWaitSec: integer.allow(null),
   call: replySchema<Call>({
     calledAt: instant,
     deliveredAt: instant.allow(null),

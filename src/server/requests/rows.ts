@@ -83,6 +83,7 @@ const insertPending = prepared((db, fields: NewRequest & { now: number }) =>
       firstNote: fields.note,
       firstSingerName: fields.singerName,
       status: 'pending',
+      lastCallAtClose: 0,
       createdAt: fields.now,
       updatedAt: fields.now,
     })

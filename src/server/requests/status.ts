@@ -3,7 +3,7 @@ import type { Command } from '../context'
 import { conflict } from '../http/refusal'
 import { tellNight, tellPatrons } from '../sessions/tell'
 import type { LockedRequest } from './lock'
-import { closeGap, endOfQueue } from './positions'
+import { closeGap, endOfQueue, queueIn } from './positions'
 import { updateRequest } from './rows'
 import type { RequestRow } from './tables'
 
@@ -27,6 +27,9 @@ export async function changeStatus(
   const changed = await updateRequest(command, request.id, { ...details, status, position })
   tellPatrons(command, [changed])
   if (request.position !== null) await closeGap(command, request.sessionId, request.position)
+  // Every wait was counted from the end of this turn.
+  if (request.status === 'upnext')
+    tellPatrons(command, await queueIn(command.db, request.sessionId))
   tellNight(command, locked)
   return changed
 }

@@ -25,6 +25,8 @@ export interface RequestRow {
   position: number | null
   /** Where it stood when a close cancelled it (0 in the inbox), so that it can be put back. */
   positionAtClose: number | null
+  /** Whether that close came during Last call. */
+  lastCallAtClose: Flag
   rejectReason: string | null
   cancelledBy: CancelledBy | null
   /** The request that Put back made from this one, which lists show in its place. */

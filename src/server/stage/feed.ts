@@ -7,11 +7,17 @@ import { readSessionRequests } from '../requests/lists'
 import { readOnTime } from '../sessions/due'
 import { readTonight } from '../sessions/tonight'
 
-const toTurn = ({ singerName, songSnapshot, expectedAt }: SongRequest): StageTurn => ({
+const toTurn = ({
+  singerName,
+  songSnapshot,
+  expectedAt,
+  shortestWaitSec,
+}: SongRequest): StageTurn => ({
   singerName,
   artist: songSnapshot.artist,
   title: songSnapshot.title,
   expectedAt,
+  shortestWaitSec,
 })
 
 export async function readStage(context: Context, stageKey: string): Promise<Stage> {

@@ -11,6 +11,7 @@ const turnReply = replySchema<StageTurn>({
   artist: Joi.string(),
   title: Joi.string(),
   expectedAt: instant.allow(null),
+  shortestWaitSec: Joi.number().integer().allow(null),
 })
 const stageReply = replySchema<Stage>({
   venueId: Joi.string(),

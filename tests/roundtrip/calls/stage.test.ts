@@ -28,13 +28,20 @@ test('the stage shows the names and songs of accepted requests, and nothing else
     venueId: night.venue.id,
     venueName: 'Blue Mic',
     takingRequests: true,
-    up: { singerName: 'Alex', artist: 'Traditional', title: 'Scarborough Fair', expectedAt: null },
+    up: {
+      singerName: 'Alex',
+      artist: 'Traditional',
+      title: 'Scarborough Fair',
+      expectedAt: null,
+      shortestWaitSec: null,
+    },
     next: [
       {
         singerName: 'Sam',
         artist: 'Harry Dacre',
         title: 'Daisy Bell',
         expectedAt: expect.stringMatching(/^2027-01-08T20:3[45]/),
+        shortestWaitSec: 0,
       },
     ],
     later: 0,

@@ -99,7 +99,7 @@ function Place({ request }: { request: SongRequest }): ReactElement {
         </NightCopy>
         {expectedAt !== null && (
           <NightCopy color="dim" centered>
-            {describeWait(expectedAt, now)}
+            {describeWait(request, now)}
           </NightCopy>
         )}
       </Column>

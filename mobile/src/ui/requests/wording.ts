@@ -43,7 +43,7 @@ export function progressOf(request: SongRequest, now: number): string | null {
     case 'pending':
       return 'Waiting for the host'
     case 'accepted':
-      return request.expectedAt && describeWait(request.expectedAt, now)
+      return describeWait(request, now)
     case 'upnext':
       return 'Head for the stage'
     case 'rejected':

@@ -1,6 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import { useState, type ReactElement } from 'react'
-import { canPutBack } from '@domain/request'
 import type { Session } from '@domain/venue'
 import { Button } from '../../kit/Button'
 import { Copy } from '../../kit/Copy'
@@ -44,7 +43,7 @@ export function FinishedSheet({ slips: latest, session, onClose }: Props): React
               {outcomeOf(slip.request)}
             </Copy>
           </Column>
-          {canPutBack(slip.request.status) && session.state === 'open' && (
+          {session.state === 'open' && (
             <Button
               label="Put back"
               look="secondary"

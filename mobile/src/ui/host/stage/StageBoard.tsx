@@ -69,7 +69,7 @@ function NowUp({ turn }: { turn: StageTurn }): ReactElement {
 }
 
 function ComingUp(props: { turn: StageTurn; position: number; now: number }): ReactElement {
-  const { singerName, title, expectedAt } = props.turn
+  const { singerName, title } = props.turn
   return (
     <Row gap="xl" style={styles.row}>
       <StageText size="body" kind="figure" color="accentText" style={styles.whole}>
@@ -82,7 +82,7 @@ function ComingUp(props: { turn: StageTurn; position: number; now: number }): Re
         {title}
       </StageText>
       <StageText size="small" kind="strong" color="accentText" style={styles.whole}>
-        {expectedAt && describeWait(expectedAt, props.now)}
+        {describeWait(props.turn, props.now)}
       </StageText>
     </Row>
   )
