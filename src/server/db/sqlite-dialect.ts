@@ -1,9 +1,12 @@
 import type { Database, Statement } from 'better-sqlite3'
 import {
   DummyDriver,
+  PrimitiveValueListNode,
+  sql as raw,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
+  type BinaryOperationNode,
   type CompiledQuery,
   type DatabaseConnection,
   type Dialect,
@@ -58,8 +61,23 @@ class CachingConnection implements DatabaseConnection {
   }
 }
 
-/** SQLite has one writer, so the row locks that PostgreSQL needs are left out of its queries. */
-class LocklessCompiler extends SqliteQueryCompiler {
+const LONGEST_SPELLED_OUT_LIST = 16
+
+class Compiler extends SqliteQueryCompiler {
+  /**
+   * A long list goes as one value. Spelled out, each length would be a statement of its own, whose
+   * memory the garbage collector cannot see, and so is in no hurry to free.
+   */
+  protected override visitBinaryOperation(node: BinaryOperationNode): void {
+    const list = node.rightOperand
+    if (!PrimitiveValueListNode.is(list) || list.values.length <= LONGEST_SPELLED_OUT_LIST) {
+      return super.visitBinaryOperation(node)
+    }
+    const rows = raw`(select value from json_each(${JSON.stringify(list.values)}))`
+    super.visitBinaryOperation({ ...node, rightOperand: rows.toOperationNode() })
+  }
+
+  /** SQLite has one writer, so the row locks that PostgreSQL needs are left out. */
   protected override visitSelectModifier(node: SelectModifierNode): void {
     if (node.modifier === 'Distinct' || node.rawModifier) super.visitSelectModifier(node)
   }
@@ -73,6 +91,6 @@ export function sqliteDialect(database: Database): Dialect {
     createDriver: () =>
       Object.assign(new DummyDriver(), { acquireConnection: async () => connection }),
     createIntrospector: db => new SqliteIntrospector(db),
-    createQueryCompiler: () => new LocklessCompiler(),
+    createQueryCompiler: () => new Compiler(),
   }
 }

@@ -55,6 +55,26 @@ test("every query of a night gives on SQLite what it would without our compiler'
   }
 })
 
+test('a long list finds its rows, with one statement for every length', async () => {
+  const store = await openStore({ dataDir: scratchFolder() })
+  const { db } = (await startServer({ store })).context
+  const servers = Array.from({ length: 100 }, (_, seenAt) => ({ id: `"é\\${seenAt}'`, seenAt }))
+  await store.transact(writer => writer.insertInto('servers').values(servers).execute())
+
+  const statements = new Set()
+  for (let length = 20; length < 100; length += 7) {
+    const some = servers.slice(0, length)
+    for (const column of ['id', 'seenAt']) {
+      const list = some.map(row => row[column])
+      const all = db.selectFrom('servers').selectAll().orderBy('seenAt')
+      expect(await all.where(column, 'in', list).execute()).toEqual(some)
+      expect(await all.where(column, 'not in', list).execute()).toEqual(servers.slice(length))
+      statements.add(all.where(column, 'in', list).compile().sql)
+    }
+  }
+  expect(statements.size).toBe(2)
+})
+
 test.runIf(POSTGRES_URL)('the same night reads the same from both databases', async () => {
   async function playOn(location) {
     const server = await startServer({ store: await openStore(location) })
