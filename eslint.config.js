@@ -56,6 +56,22 @@ const onlyWhatHermesHas = {
   },
 }
 
+/** A query that is declared says what refreshes it, and whether it is stored. */
+const onlyDeclaredQueries = {
+  files: ['mobile/App.tsx', 'mobile/src/**'],
+  ignores: ['mobile/src/api/declare-query.ts'],
+  rules: {
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'Property[key.name="queryFn"], ImportSpecifier[imported.name=/^use\\w*Quer(y|ies)$/]',
+        message: 'Read from the server with declareQuery and useDeclared.',
+      },
+    ],
+  },
+}
+
 export default [
   { ignores: ['dist', 'data', 'mobile/android', 'mobile/ios'] },
   ...base,
@@ -78,6 +94,7 @@ export default [
     },
   },
   onlyWhatHermesHas,
+  onlyDeclaredQueries,
   forbidImports(
     ['src/domain/**'],
     [server, app, { regex: '^(node:|react)', message: 'The domain is pure and runs anywhere.' }],

@@ -1,17 +1,33 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import { useEffect, useState, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
-import { persistOptionsFor, queryClient } from './src/api/query-client'
+import { queryClient } from './src/api/query-client'
+import { storedQueriesIn } from './src/api/stored-queries'
 import { watchConnection } from './src/api/watch-connection'
 import { keepOfflineCopy } from './src/platform/offline-copy'
-import { accountKey, followOtherTabs, restoreAccount, useAccount } from './src/state/account'
+import {
+  accountKey,
+  accountStorage,
+  followOtherTabs,
+  restoreAccount,
+  useAccount,
+} from './src/state/account'
 import { usePreferences } from './src/state/preferences'
 import { Shell } from './src/ui/shell/Shell'
 import { SchemeContext, useWantedScheme } from './src/ui/theme'
 
+/** Mounted afresh for each account. */
+function AccountQueries({ children }: { children: ReactElement }): ReactElement {
+  const [stored] = useState(() => storedQueriesIn(accountStorage()))
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={stored}>
+      {children}
+    </PersistQueryClientProvider>
+  )
+}
+
 export function App(): ReactElement | null {
   const [restored, setRestored] = useState(false)
-  const userId = useAccount(account => account.user?.id)
   const serverUrl = useAccount(account => account.serverUrl)
   const role = useAccount(account => account.user?.role)
   const key = useAccount(accountKey)
@@ -29,15 +45,11 @@ export function App(): ReactElement | null {
   if (!restored) return null
   return (
     <SafeAreaProvider>
-      <PersistQueryClientProvider
-        key={key}
-        client={queryClient}
-        persistOptions={persistOptionsFor(userId)}
-      >
+      <AccountQueries key={key}>
         <SchemeContext value={scheme}>
           <Shell />
         </SchemeContext>
-      </PersistQueryClientProvider>
+      </AccountQueries>
     </SafeAreaProvider>
   )
 }

@@ -12,6 +12,10 @@ export type LiveEvent =
   | { type: 'queue'; sessionId: string }
   /** To those who are looking at a venue, when it or its session changed. */
   | { type: 'venue'; venueId: string }
+  /** To the host, and with its `venueId` to those who are looking at a venue, when songs changed. */
+  | { type: 'songbook'; venueId?: string }
+  /** To an account's devices, when that part of it changed. */
+  | { type: 'profile' | 'favourites' | 'plan' | 'blocks' }
   /** To the host, when one of a session's singers came within reach or left it. */
   | { type: 'reach'; sessionId: string }
   | { type: 'message'; message: HostMessage }

@@ -1,5 +1,5 @@
 import { log } from '../log'
-import { endAccount, useAccount } from '../state/account'
+import { loseAccount, useAccount } from '../state/account'
 import { noteServerTime } from '../state/clock'
 import { useConnection } from '../state/connection'
 import { createHttp, type Http, type Outcome } from './http'
@@ -11,7 +11,7 @@ function learnFrom({ method, path, status, token, serverTime, tookMs }: Outcome)
   const loggedPath = path.replace(/^\/stage\/.*/, '/stage/…')
   if (status === null || status >= 400) log(`${method} ${loggedPath}: ${status ?? 'no answer'}`)
   // A late 401 for an earlier account must not sign out the present one.
-  if (status === 401 && token && token === useAccount.getState().token) void endAccount()
+  if (status === 401 && token && token === useAccount.getState().token) void loseAccount()
 }
 
 /** The app's client: it calls the account's server with the account's token. */

@@ -1,52 +1,44 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { QueryClient } from '@tanstack/react-query'
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client'
+import { QueryCache, QueryClient } from '@tanstack/react-query'
+import type { ErrorBody } from '@domain/api'
 import { DAY } from '@domain/time'
-import { storage } from '../platform/storage'
+import type { Refresh } from './declare-query'
 import type { ApiError } from './http'
+import { keys } from './keys'
 
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError
-    /** `persist: false` keeps a query out of the cache on disk. */
-    queryMeta: { persist?: boolean }
+    queryMeta: { refresh?: Refresh<unknown>; stored: boolean }
   }
 }
 
-const KEEP_FOR = 14 * DAY
+export const KEEP_FOR = 14 * DAY
 
-/** Storage keys with this prefix are removed when the account ends. */
-export const ACCOUNT_DATA = 'account-'
+/** The server's words for each query that is gone, by the hash of its key. */
+export type GoneQueries = Record<string, Pick<ErrorBody, 'code' | 'message'> | undefined>
+
+const GONE_KEPT = 50
+
+function noteGone(hash: string, refusal: GoneQueries[string]): void {
+  const gone = queryClient.getQueryData<GoneQueries>(keys.gone) ?? {}
+  if (!refusal && !gone[hash]) return
+  const entries = Object.entries({ ...gone, [hash]: refusal }).filter(([, words]) => words)
+  queryClient.setQueryData(keys.gone, Object.fromEntries(entries.slice(-GONE_KEPT)))
+}
 
 export const queryClient = new QueryClient({
+  // A query's own error is no record of a 404, since the next failure replaces it.
+  queryCache: new QueryCache({
+    onSuccess: (_data, query) => noteGone(query.queryHash, undefined),
+    onError({ status, code, message }, query) {
+      if (status !== 404) return
+      noteGone(query.queryHash, { code, message })
+      query.setState({ data: undefined })
+    },
+  }),
   defaultOptions: {
     queries: { networkMode: 'always', retry: false, gcTime: KEEP_FOR },
     // The default would hold an offline write and send it later, unasked.
     mutations: { networkMode: 'always', retry: false },
   },
 })
-
-const persister = createAsyncStoragePersister({
-  storage,
-  key: `${ACCOUNT_DATA}queries`,
-  throttleTime: 300,
-})
-
-export const persistOptionsFor = (
-  userId: string | undefined,
-): Omit<PersistQueryClientOptions, 'queryClient'> => ({
-  persister,
-  buster: userId,
-  maxAge: KEEP_FOR,
-  dehydrateOptions: {
-    shouldDehydrateMutation: () => false,
-    // A failed refresh keeps its last data, which is just what an offline restart needs.
-    shouldDehydrateQuery: query => query.state.data !== undefined && query.meta?.persist !== false,
-  },
-})
-
-export async function forgetAccountData(): Promise<void> {
-  queryClient.clear()
-  const stored = (await storage.keys()).filter(key => key.startsWith(ACCOUNT_DATA))
-  await Promise.all(stored.map(storage.removeItem))
-}

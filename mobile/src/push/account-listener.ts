@@ -3,8 +3,8 @@ import { AppState } from 'react-native'
 import { MAX_WATCHED_VENUES, type LiveEvent } from '@domain/events'
 import type { SongRequest } from '@domain/request'
 import { MINUTE, SECOND } from '@domain/time'
-import { fetchMyRequests } from '../api/calls/requests'
 import { http } from '../api/client'
+import { myRequestsQuery } from '../api/hooks/my-requests'
 import { keys } from '../api/keys'
 import { queryClient } from '../api/query-client'
 import { log } from '../log'
@@ -138,10 +138,7 @@ export class AccountListener {
 
   /** Only a list that was just fetched counts. One from the disk could bring back an old call. */
   private watchRequests(): () => void {
-    const observer = new QueryObserver(queryClient, {
-      queryKey: keys.myRequests,
-      queryFn: () => fetchMyRequests(http),
-    })
+    const observer = new QueryObserver(queryClient, myRequestsQuery)
     const stopObserving = observer.subscribe(() => undefined)
     const stopHearing = queryClient.getQueryCache().subscribe(change => {
       if (change.type !== 'updated' || change.query !== observer.getCurrentQuery()) return

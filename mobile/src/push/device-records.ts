@@ -1,12 +1,12 @@
 import { Platform } from 'react-native'
 import type { Device } from '@domain/call'
 import { newId } from '../api/new-id'
-import { ACCOUNT_DATA } from '../api/query-client'
 import { storage } from '../platform/storage'
+import { accountStorage } from '../state/account'
 import type { AlertMemory } from './alert-desk'
 
 const PUSH_ID = 'push-id'
-const MEMORY = `${ACCOUNT_DATA}alerts`
+const MEMORY = 'alerts'
 
 export async function describeDevice(): Promise<Device> {
   const pushId = (await storage.getItem(PUSH_ID)) ?? newId()
@@ -16,9 +16,13 @@ export async function describeDevice(): Promise<Device> {
 
 /** Storage that fails costs at most a second ring, so it must not stop the alerts. */
 export async function loadAlertMemory(): Promise<AlertMemory> {
-  const stored = await storage.getItem(MEMORY).catch(() => null)
+  const stored = await accountStorage()
+    .getItem(MEMORY)
+    .catch(() => null)
   return stored ? (JSON.parse(stored) as AlertMemory) : { sounded: [], closed: [] }
 }
 
 export const saveAlertMemory = (memory: AlertMemory): void =>
-  void storage.setItem(MEMORY, JSON.stringify(memory)).catch(() => undefined)
+  void accountStorage()
+    .setItem(MEMORY, JSON.stringify(memory))
+    .catch(() => undefined)

@@ -9,7 +9,7 @@ interface PushState {
   alerts: Alert[]
   /** The singer has a live request. */
   waiting: boolean
-  /** The venues that screens are showing, once for each screen. */
+  /** The venues that screens are showing. */
   watched: string[]
 }
 

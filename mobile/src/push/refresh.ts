@@ -1,27 +1,8 @@
-import type { QueryKey } from '@tanstack/react-query'
+import type { Query, QueryKey } from '@tanstack/react-query'
 import type { LiveEvent } from '@domain/events'
-import { keys } from '../api/keys'
+import type { EventPattern } from '../api/declare-query'
 import { queryClient } from '../api/query-client'
 import { createCoalescer } from './coalesce'
-
-export const reachKey = (sessionId: string): QueryKey => [...keys.session(sessionId), 'reach']
-
-const EVERY_TONIGHT = keys.tonight('').slice(0, -1)
-
-function staleAfter(event: LiveEvent): QueryKey[] {
-  switch (event.type) {
-    case 'ready':
-      return [keys.myRequests, keys.nights, keys.venues]
-    case 'queue':
-      return [keys.session(event.sessionId), EVERY_TONIGHT]
-    case 'reach':
-      return [reachKey(event.sessionId)]
-    case 'venue':
-      return [keys.venue(event.venueId), keys.tonight(event.venueId), keys.myVenues]
-    default:
-      return [keys.myRequests]
-  }
-}
 
 const coalesce = createCoalescer()
 
@@ -34,4 +15,17 @@ export function refresh(queryKey: QueryKey): void {
   })
 }
 
-export const refreshAfter = (event: LiveEvent): void => staleAfter(event).forEach(refresh)
+const matches = (event: LiveEvent, pattern: EventPattern): boolean =>
+  Object.entries(pattern).every(([field, value]) => event[field as keyof LiveEvent] === value)
+
+/** A new connection may have missed any event. */
+const isOutdatedBy = (event: LiveEvent, { meta }: Query): boolean =>
+  meta?.refresh?.on?.some(pattern => event.type === 'ready' || matches(event, pattern)) ?? false
+
+export function refreshAfter(event: LiveEvent): void {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    if (!isOutdatedBy(event, query)) continue
+    if (query.isActive()) refresh(query.queryKey)
+    else query.invalidate()
+  }
+}

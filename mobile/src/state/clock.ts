@@ -7,6 +7,8 @@ const useSkew = create<number>(() => 0)
 /** The server's time in epoch milliseconds, whatever this device's clock says. */
 export const serverNow = (): number => Date.now() + useSkew.getState()
 
+export const onClockCorrection = (listener: () => void): (() => void) => useSkew.subscribe(listener)
+
 export function noteServerTime(serverTime: number, roundTripMs: number): void {
   const skew = serverTime - Date.now()
   // A reply is up to a round trip old, so only a larger difference is the clock's fault.

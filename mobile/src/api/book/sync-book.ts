@@ -2,6 +2,8 @@ import type { BookEdits, PackedBook } from '@domain/search/pack'
 import { Songbook } from '@domain/search/songbook'
 import { downloadBook, fetchBookEdits, type BookSource } from '../calls/browse'
 import { http } from '../client'
+import { isGone } from '../declare-query'
+import type { ApiError } from '../http'
 import { keptBook, type KeptBook } from './kept-books'
 
 type KeptEdits = BookEdits & { since: string }
@@ -41,13 +43,18 @@ export async function syncBook(
   const kept = keptBook(source)
   const known = inMemory ?? (await restore(kept))
   if (known && !inMemory) show(known)
-  const current = known && (await catchUp(source, kept, known))
-  if (current) return current
+  try {
+    const current = known && (await catchUp(source, kept, known))
+    if (current) return current
 
-  const json = await downloadBook(http, source)
-  const downloaded = Songbook.of(JSON.parse(json) as PackedBook)
-  show(downloaded)
-  kept.write('pack', json)
-  kept.markUsed()
-  return (await catchUp(source, kept, downloaded)) ?? downloaded
+    const json = await downloadBook(http, source)
+    const downloaded = Songbook.of(JSON.parse(json) as PackedBook)
+    show(downloaded)
+    kept.write('pack', json)
+    kept.markUsed()
+    return (await catchUp(source, kept, downloaded)) ?? downloaded
+  } catch (error) {
+    if (isGone(error as ApiError)) await kept.forget()
+    throw error
+  }
 }

@@ -1,23 +1,30 @@
-import { useQuery } from '@tanstack/react-query'
 import type { MessageInput, MessageReceipt, Reach } from '@domain/call'
 import type { CallAnswer, SongRequest } from '@domain/request'
-import { reachKey } from '../../push/refresh'
 import { answerCall, callAgain, fetchReach, sendMessage } from '../calls/alerts'
 import { http } from '../client'
+import { declareQuery, useDeclared } from '../declare-query'
 import { keys } from '../keys'
 import { useWrite, type Write } from './use-write'
 import { HOST_REFRESH_EVERY } from './venues'
 
 /** Undefined while it is not known. It is never shown from the disk, or after a failed refresh. */
 export function useReach({ sessionId, patronId }: SongRequest): Reach | undefined {
-  const { data, isError } = useQuery({
-    queryKey: reachKey(sessionId),
-    queryFn: () => fetchReach(http, sessionId),
-    select: singers => singers.find(singer => singer.patronId === patronId)?.reach,
-    staleTime: HOST_REFRESH_EVERY,
-    refetchInterval: HOST_REFRESH_EVERY,
-    meta: { persist: false },
-  })
+  const { data, isError } = useDeclared(
+    declareQuery({
+      key: keys.reach(sessionId),
+      fetch: () => fetchReach(http, sessionId),
+      refresh: {
+        on: [
+          { type: 'reach', sessionId },
+          { type: 'queue', sessionId },
+        ],
+        everyMs: HOST_REFRESH_EVERY,
+      },
+      stored: false,
+      staleTime: HOST_REFRESH_EVERY,
+    }),
+    { select: singers => singers.find(singer => singer.patronId === patronId)?.reach },
+  )
   return isError ? undefined : data
 }
 

@@ -1,16 +1,22 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
 import type { Favourite } from '@domain/favourite'
 import { useAccount } from '../../state/account'
 import { takeTurns } from '../../take-turns'
 import { addFavourite, fetchFavourites, removeFavourite } from '../calls/browse'
 import { http } from '../client'
+import { declareQuery, useDeclared } from '../declare-query'
+import { keys } from '../keys'
 import { queryClient } from '../query-client'
 import { useWrite, type Write } from './use-write'
 
-const FAVOURITES = ['favourites']
+export const favouritesQuery = declareQuery({
+  key: keys.favourites,
+  fetch: () => fetchFavourites(http),
+  refresh: { on: [{ type: 'favourites' }] },
+  stored: true,
+})
 
-export const useFavourites = (): UseQueryResult<Favourite[]> =>
-  useQuery({ queryKey: FAVOURITES, queryFn: () => fetchFavourites(http) })
+export const useFavourites = (): UseQueryResult<Favourite[]> => useDeclared(favouritesQuery)
 
 export interface FavouriteChange {
   add: Favourite[]
@@ -20,7 +26,7 @@ export interface FavouriteChange {
 
 function apply({ add, remove }: FavouriteChange): void {
   const touched = new Set([...add, ...remove].map(song => song.songId))
-  queryClient.setQueryData<Favourite[]>(FAVOURITES, (songs = []) => [
+  queryClient.setQueryData<Favourite[]>(keys.favourites, (songs = []) => [
     ...add,
     ...songs.filter(song => !touched.has(song.songId)),
   ])
@@ -33,7 +39,7 @@ export const useChangeFavourites = (): Write<FavouriteChange, void> =>
   useWrite(async ({ add, remove }: FavouriteChange) => {
     const { token } = useAccount.getState()
     const isSameAccount = (): boolean => token === useAccount.getState().token
-    await queryClient.cancelQueries({ queryKey: FAVOURITES })
+    await queryClient.cancelQueries({ queryKey: keys.favourites })
     apply({ add, remove })
     // Two quick taps must reach the server in their order.
     await inTurn(async () => {

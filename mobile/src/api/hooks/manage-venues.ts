@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query'
 import { useRef } from 'react'
 import { MINUTE } from '@domain/time'
 import type { Night, NightsQuery, Venue, VenueInput } from '@domain/venue'
@@ -12,6 +12,7 @@ import {
   unskipNight,
 } from '../calls/venues'
 import { http } from '../client'
+import { declareQuery, useDeclared } from '../declare-query'
 import type { ApiError } from '../http'
 import { keys } from '../keys'
 import { queryClient } from '../query-client'
@@ -67,11 +68,14 @@ export const useNightOff = (venueId: string, date: string): Write<boolean, Venue
 
 /** The last answer stays on screen while the next one is fetched, so that nothing jumps. */
 export const useNightsPreview = (query: NightsQuery): UseQueryResult<Night[]> =>
-  useQuery({
-    queryKey: ['nights-preview', query],
-    queryFn: () => previewNights(http, query),
-    placeholderData: keepPreviousData,
-    staleTime: MINUTE,
-    gcTime: MINUTE,
-    meta: { persist: false },
-  })
+  useDeclared(
+    declareQuery({
+      key: keys.nightsPreview(query),
+      fetch: () => previewNights(http, query),
+      refresh: { instants: nights => nights.map(night => night.closesAt), everyMs: MINUTE },
+      stored: false,
+      staleTime: MINUTE,
+      gcTime: MINUTE,
+    }),
+    { placeholderData: keepPreviousData },
+  )

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
 import type {
   PastSong,
   RequestChange,
@@ -6,6 +6,7 @@ import type {
   SongRepeat,
   SongRequest,
 } from '@domain/request'
+import { SECOND } from '@domain/time'
 import {
   changeRequest,
   fetchMyRequests,
@@ -14,27 +15,41 @@ import {
   submitOrAmend,
 } from '../calls/requests'
 import { http } from '../client'
+import { declareQuery, useDeclared } from '../declare-query'
 import { keys } from '../keys'
 import { queryClient } from '../query-client'
 import { useWrite, type Write } from './use-write'
 
+export const myRequestsQuery = declareQuery({
+  key: keys.myRequests,
+  fetch: () => fetchMyRequests(http),
+  refresh: { on: [{ type: 'status' }, { type: 'message' }] },
+  stored: true,
+})
+
+export const pastSongsQuery = declareQuery({
+  key: keys.pastSongs,
+  fetch: () => fetchPastSongs(http),
+  refresh: { on: [{ type: 'status' }] },
+  stored: true,
+})
+
 export const useMyRequests = (pollEveryMs?: number): UseQueryResult<SongRequest[]> =>
-  useQuery({
-    queryKey: keys.myRequests,
-    queryFn: () => fetchMyRequests(http),
-    refetchInterval: pollEveryMs,
-  })
+  useDeclared(myRequestsQuery, { refetchInterval: pollEveryMs })
 
-export const usePastSongs = (): UseQueryResult<PastSong[]> =>
-  useQuery({ queryKey: keys.pastSongs, queryFn: () => fetchPastSongs(http) })
+export const usePastSongs = (): UseQueryResult<PastSong[]> => useDeclared(pastSongsQuery)
 
+/** Singers are not told of each other's requests, so an open request sheet asks. */
 export const useRepeats = (sessionId: string | undefined): UseQueryResult<SongRepeat[]> =>
-  useQuery({
-    queryKey: ['repeats', sessionId],
-    queryFn: () => fetchRepeats(http, sessionId!),
-    enabled: sessionId !== undefined,
-    meta: { persist: false },
-  })
+  useDeclared(
+    declareQuery({
+      key: keys.repeats(sessionId),
+      fetch: () => fetchRepeats(http, sessionId!),
+      refresh: { on: [{ type: 'queue', sessionId }], everyMs: 5 * SECOND },
+      stored: false,
+    }),
+    { enabled: sessionId !== undefined },
+  )
 
 /** Shows the server's answer at once, in case the refresh that follows is slow. */
 function showInList(request: SongRequest): SongRequest {

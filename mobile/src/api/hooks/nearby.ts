@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { blurPosition, BLURRED_RADIUS_KM, venuesNear, type NearbyVenue } from '@domain/map/nearby'
 import { MINUTE } from '@domain/time'
@@ -6,7 +6,10 @@ import type { Coordinates, Venue } from '@domain/venue'
 import { useOnline } from '../../state/connection'
 import { fetchVenuesNear } from '../calls/venues'
 import { http } from '../client'
+import { declareQuery, useDeclared, type DeclaredQuery } from '../declare-query'
 import { keys } from '../keys'
+import { queryClient } from '../query-client'
+import { venueChangesAt } from './venues'
 
 /** Where a search is made from: a town, or with no name, the device. */
 export interface Origin extends Coordinates {
@@ -18,7 +21,25 @@ interface Search {
   venues: Venue[]
 }
 
-const SEARCHES = [...keys.venues, 'near']
+export const nearbyQuery = (blurred: Origin | undefined): DeclaredQuery<Search> =>
+  declareQuery({
+    key: keys.venuesNear(blurred),
+    async fetch() {
+      const venues = await fetchVenuesNear(http, blurred!, BLURRED_RADIUS_KM)
+      queryClient.removeQueries({
+        queryKey: keys.venueSearches,
+        type: 'inactive',
+        fetchStatus: 'idle',
+      })
+      return { origin: blurred!, venues }
+    },
+    refresh: {
+      on: [{ type: 'venue' }],
+      instants: ({ venues }) => venues.flatMap(venueChangesAt),
+      everyMs: MINUTE,
+    },
+    stored: true,
+  })
 
 interface Nearby extends Pick<UseQueryResult, 'error' | 'refetch'> {
   origin: Origin | undefined
@@ -30,21 +51,15 @@ interface Nearby extends Pick<UseQueryResult, 'error' | 'refetch'> {
  * kept: it is what shows offline, and older ones would be a trail of where someone has been.
  */
 export function useNearbyVenues(wanted: Origin | undefined, isVisible: boolean): Nearby {
-  const client = useQueryClient()
   const online = useOnline()
-  const last = client.getQueriesData<Search>({ queryKey: SEARCHES }).find(([, data]) => data)?.[1]
+  const last = queryClient
+    .getQueriesData<Search>({ queryKey: keys.venueSearches })
+    .find(([, data]) => data)?.[1]
   const origin = wanted ?? last?.origin
   const blurred = origin && { ...blurPosition(origin), name: origin.name }
 
-  const { data, error, refetch } = useQuery({
-    queryKey: [...SEARCHES, blurred],
-    queryFn: async (): Promise<Search> => {
-      const venues = await fetchVenuesNear(http, blurred!, BLURRED_RADIUS_KM)
-      client.removeQueries({ queryKey: SEARCHES, type: 'inactive', fetchStatus: 'idle' })
-      return { origin: blurred!, venues }
-    },
+  const { data, error, refetch } = useDeclared(nearbyQuery(blurred), {
     enabled: blurred !== undefined && isVisible,
-    refetchInterval: MINUTE,
   })
 
   const venues = useMemo(() => {

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
 import type { Songbook } from '@domain/search/songbook'
 import type { Song, SongInput } from '@domain/song'
 import type { LastImport } from '@domain/song-import'
@@ -13,6 +13,7 @@ import {
   undoImport,
 } from '../calls/own-songs'
 import { http } from '../client'
+import { declareQuery, useDeclared } from '../declare-query'
 import { keys } from '../keys'
 import { useSongbook } from './songbook'
 import { useWrite, type Write } from './use-write'
@@ -30,17 +31,26 @@ export const useDeleteSongs = (): Write<string[], void> =>
 /** The book as the server has it now, never the device's older copy. */
 export function useCurrentSongbook(): UseQueryResult<Songbook | undefined> {
   const { refetch } = useSongbook('mine', { watching: false })
-  return useQuery({
-    queryKey: ['current-songbook'],
-    queryFn: async () => (await refetch({ throwOnError: true })).data,
-    gcTime: 0,
-    structuralSharing: false,
-    meta: { persist: false },
-  })
+  return useDeclared(
+    declareQuery({
+      key: keys.currentBook,
+      fetch: async () => (await refetch({ throwOnError: true })).data,
+      refresh: { on: [{ type: 'songbook' }] },
+      stored: false,
+      gcTime: 0,
+      structuralSharing: false,
+    }),
+  )
 }
 
-export const useLastImport = (): UseQueryResult<LastImport> =>
-  useQuery({ queryKey: [...keys.songs, 'last-import'], queryFn: () => fetchLastImport(http) })
+const lastImportQuery = declareQuery({
+  key: keys.lastImport,
+  fetch: () => fetchLastImport(http),
+  refresh: { on: [{ type: 'songbook' }] },
+  stored: true,
+})
+
+export const useLastImport = (): UseQueryResult<LastImport> => useDeclared(lastImportQuery)
 
 export const useUndoImport = (): Write<string, unknown> =>
   useWrite(importId => undoImport(http, importId), [keys.songs])

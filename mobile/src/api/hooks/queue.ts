@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
 import type {
   BlockedPatron,
   PutBackInput,
@@ -23,6 +23,7 @@ import {
 } from '../calls/queue'
 import { changeRequest } from '../calls/requests'
 import { http } from '../client'
+import { declareQuery, useDeclared, type DeclaredQuery } from '../declare-query'
 import { offlineError } from '../http'
 import { keys } from '../keys'
 import { queryClient } from '../query-client'
@@ -30,30 +31,40 @@ import { foresee, type QueueChange } from '../queue-changes'
 import { useWrite, type Write } from './use-write'
 import { HOST_REFRESH_EVERY } from './venues'
 
-const BLOCKED = [...keys.nights, 'blocked']
+export const sessionRequestsQuery = (sessionId: string): DeclaredQuery<SongRequest[]> =>
+  declareQuery({
+    key: keys.sessionRequests(sessionId),
+    fetch: () => fetchSessionRequests(http, sessionId),
+    refresh: { on: [{ type: 'queue', sessionId }] },
+    stored: true,
+  })
 
-const sessionRequestsKey = (sessionId: string): string[] => [...keys.session(sessionId), 'requests']
+export const singersQuery = (sessionId: string): DeclaredQuery<Singer[]> =>
+  declareQuery({
+    key: keys.singers(sessionId),
+    fetch: () => fetchSingers(http, sessionId),
+    refresh: { on: [{ type: 'queue', sessionId }, { type: 'blocks' }] },
+    stored: true,
+  })
+
+export const blockedQuery = declareQuery({
+  key: keys.blocked,
+  fetch: () => fetchBlocked(http),
+  refresh: { on: [{ type: 'blocks' }] },
+  stored: true,
+})
 
 /** `visible` is false while another screen covers this one, which stops the polling. */
 export const useSessionRequests = (
   sessionId: string,
   visible: boolean,
 ): UseQueryResult<SongRequest[]> =>
-  useQuery({
-    queryKey: sessionRequestsKey(sessionId),
-    queryFn: () => fetchSessionRequests(http, sessionId),
-    refetchInterval: visible && HOST_REFRESH_EVERY,
-  })
+  useDeclared(sessionRequestsQuery(sessionId), { refetchInterval: visible && HOST_REFRESH_EVERY })
 
 export const useSingers = (sessionId: string, visible: boolean): UseQueryResult<Singer[]> =>
-  useQuery({
-    queryKey: [...keys.session(sessionId), 'singers'],
-    queryFn: () => fetchSingers(http, sessionId),
-    refetchInterval: visible && HOST_REFRESH_EVERY,
-  })
+  useDeclared(singersQuery(sessionId), { refetchInterval: visible && HOST_REFRESH_EVERY })
 
-export const useBlocked = (): UseQueryResult<BlockedPatron[]> =>
-  useQuery({ queryKey: BLOCKED, queryFn: () => fetchBlocked(http) })
+export const useBlocked = (): UseQueryResult<BlockedPatron[]> => useDeclared(blockedQuery)
 
 function send(sessionId: string, change: QueueChange): Promise<unknown> {
   // The change before this one may have timed out while this one waited its turn.
@@ -80,7 +91,7 @@ export async function sendQueueChange(sessionId: string, change: QueueChange): P
   try {
     await inTurn(() => send(sessionId, change))
     // A read that began before the change would bring the old list back.
-    const queryKey = sessionRequestsKey(sessionId)
+    const queryKey = keys.sessionRequests(sessionId)
     await queryClient.cancelQueries({ queryKey })
     queryClient.setQueryData<SongRequest[]>(queryKey, cached => cached && foresee(cached, change))
   } finally {
@@ -107,4 +118,4 @@ export const useBlock = (): Write<string, unknown> =>
 
 /** Takes the patron's id. */
 export const useUnblock = (): Write<string, unknown> =>
-  useWrite(patronId => unblockPatron(http, patronId), [BLOCKED])
+  useWrite(patronId => unblockPatron(http, patronId), [keys.blocked])

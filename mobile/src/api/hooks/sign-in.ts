@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
 import type {
   Credentials,
   FederatedInput,
@@ -8,24 +8,36 @@ import type {
   SignInOptions,
   SignUpInput,
 } from '@domain/account'
+import { MINUTE, SECOND } from '@domain/time'
 import { openProviderPage, RETURN_TARGET } from '../../platform/provider-page'
-import { storage } from '../../platform/storage'
-import { startAccount, useAccount } from '../../state/account'
+import { accountStorage, startAccount, useAccount } from '../../state/account'
 import { useInvitedVenueId } from '../../state/invitation'
 import * as calls from '../calls/account'
 import { http } from '../client'
+import { declareQuery, useDeclared } from '../declare-query'
 import { ApiError, type Http } from '../http'
-import { ACCOUNT_DATA } from '../query-client'
+import { keys } from '../keys'
 import { useWrite, type Write } from './use-write'
 
-export const useSignInOptions = (): UseQueryResult<SignInOptions> =>
-  useQuery({ queryKey: ['sign-in', 'options'], queryFn: () => calls.fetchSignInOptions(http) })
+// Someone who is signed out has no live connection, so these two ask.
+const signInOptionsQuery = declareQuery({
+  key: keys.signInOptions,
+  fetch: () => calls.fetchSignInOptions(http),
+  refresh: { everyMs: 10 * MINUTE },
+  stored: true,
+})
+
+export const useSignInOptions = (): UseQueryResult<SignInOptions> => useDeclared(signInOptionsQuery)
 
 export const useInvitation = (venueId: string): UseQueryResult<Invitation> =>
-  useQuery({
-    queryKey: ['sign-in', 'invitation', venueId],
-    queryFn: () => calls.fetchInvitation(http, venueId),
-  })
+  useDeclared(
+    declareQuery({
+      key: keys.invitation(venueId),
+      fetch: () => calls.fetchInvitation(http, venueId),
+      refresh: { everyMs: 30 * SECOND },
+      stored: true,
+    }),
+  )
 
 function useEntry<Input>(
   call: (client: Http, input: Input) => Promise<SignIn>,
@@ -48,19 +60,19 @@ interface FlowInProgress {
 }
 
 // As account data, it is also forgotten on a move to another server.
-const FLOW_KEY = `${ACCOUNT_DATA}sign-in-flow`
+const FLOW_KEY = 'sign-in-flow'
 
 export const useStartFederated = (): Write<void, void> =>
   useWrite(async () => {
     const { url, flowSecret } = await calls.startFederated(http, RETURN_TARGET)
     const flow: FlowInProgress = { flowSecret, venueId: useInvitedVenueId.getState() }
-    await storage.setItem(FLOW_KEY, JSON.stringify(flow))
+    await accountStorage().setItem(FLOW_KEY, JSON.stringify(flow))
     await openProviderPage(url)
   })
 
 export const useFinishFederated = (): Write<Omit<FederatedInput, 'flowSecret'>, void> =>
   useEntry(async (client, input) => {
-    const stored = await storage.getItem(FLOW_KEY)
+    const stored = await accountStorage().getItem(FLOW_KEY)
     if (stored === null) {
       throw new ApiError(
         401,
@@ -71,6 +83,6 @@ export const useFinishFederated = (): Write<Omit<FederatedInput, 'flowSecret'>, 
     const { flowSecret, venueId } = JSON.parse(stored) as FlowInProgress
     useInvitedVenueId.setState(venueId)
     const signIn = await calls.finishFederated(client, { ...input, flowSecret })
-    await storage.removeItem(FLOW_KEY)
+    await accountStorage().removeItem(FLOW_KEY)
     return signIn
   })

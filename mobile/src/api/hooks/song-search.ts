@@ -1,9 +1,11 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { keepPreviousData } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { selectSongs, type Selection } from '@domain/search/search'
 import type { Songbook } from '@domain/search/songbook'
 import { searchSongs } from '../calls/browse'
 import { http } from '../client'
+import { declareQuery, useDeclared } from '../declare-query'
+import { keys } from '../keys'
 
 interface Found {
   selection: Selection
@@ -20,14 +22,16 @@ export function useSongSearch(
 ): Found | null {
   const onDevice = useMemo(() => selectSongs(book, query, among), [book, query, among])
   const asksServer = !onDevice && !among && venueId !== undefined
-  const { data: page } = useQuery({
-    queryKey: ['song-search', venueId, asksServer && query],
-    queryFn: () => searchSongs(http, venueId!, query),
-    enabled: asksServer,
-    placeholderData: asksServer ? keepPreviousData : undefined,
-    gcTime: 0,
-    meta: { persist: false },
-  })
+  const { data: page } = useDeclared(
+    declareQuery({
+      key: keys.songSearch(venueId, asksServer && query),
+      fetch: () => searchSongs(http, venueId!, query),
+      refresh: { on: [{ type: 'songbook' }] },
+      stored: false,
+      gcTime: 0,
+    }),
+    { enabled: asksServer, placeholderData: asksServer ? keepPreviousData : undefined },
+  )
 
   return useMemo(() => {
     if (onDevice) return { selection: onDevice, total: onDevice.length }

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
 import { useEffect, useMemo, useState } from 'react'
 import type { PackedBook } from '@domain/search/pack'
 import type { Songbook } from '@domain/search/songbook'
@@ -9,12 +9,11 @@ import { takeTurns, type InTurn } from '../../take-turns'
 import { indexBook } from '../book/index-book'
 import { syncBook } from '../book/sync-book'
 import type { BookSource } from '../calls/browse'
+import { declareQuery, useDeclared, type DeclaredQuery } from '../declare-query'
 import { keys } from '../keys'
 import { queryClient } from '../query-client'
 
 export type SongbookQuery = Pick<UseQueryResult<Songbook>, 'data' | 'error' | 'refetch'>
-
-const keyOf = (source: BookSource): string[] => [...keys.songs, 'book', source]
 
 const syncLines = new Map<string, InTurn>()
 
@@ -24,21 +23,33 @@ function syncInTurn(source: BookSource): Promise<Songbook> {
   const line = `${userId} ${source}`
   const show = (book: Songbook): void => {
     if (useAccount.getState().user?.id !== userId) return
-    queryClient.setQueryData(keyOf(source), book)
+    queryClient.setQueryData(keys.book(source), book)
     void indexBook(source, book.pack)
   }
   const inTurn = syncLines.get(line) ?? takeTurns()
   syncLines.set(line, inTurn)
-  return inTurn(() => syncBook(source, queryClient.getQueryData(keyOf(source)), show))
+  return inTurn(() => syncBook(source, queryClient.getQueryData(keys.book(source)), show))
 }
 
-const bookQuery = (source: BookSource): UseQueryOptions<Songbook> => ({
-  queryKey: keyOf(source),
-  queryFn: () => syncInTurn(source),
-  structuralSharing: false,
-  gcTime: 10 * MINUTE,
-  meta: { persist: false },
-})
+export const bookQuery = (source: BookSource): DeclaredQuery<Songbook> =>
+  declareQuery({
+    key: keys.book(source),
+    fetch: () => syncInTurn(source),
+    refresh: {
+      // A venue's book is hidden, and shown again, with the venue.
+      on:
+        source === 'mine'
+          ? [{ type: 'songbook' }]
+          : [
+              { type: 'songbook', venueId: source },
+              { type: 'venue', venueId: source },
+            ],
+    },
+    // It has files of its own.
+    stored: false,
+    structuralSharing: false,
+    gcTime: 10 * MINUTE,
+  })
 
 /** Starts the download while the screen that will show the book is still being put up. */
 export const prefetchSongbook = (source: BookSource): void =>
@@ -50,7 +61,7 @@ export const prefetchSongbook = (source: BookSource): void =>
  * an import does not start a download.
  */
 export function useSongbook(source: BookSource, { watching = true } = {}): SongbookQuery {
-  const { data, error, refetch } = useQuery({ ...bookQuery(source), enabled: watching })
+  const { data, error, refetch } = useDeclared(bookQuery(source), { enabled: watching })
 
   const pack = data?.pack
   const [indexed, setIndexed] = useState<{ pack: PackedBook; index: WordIndex }>()

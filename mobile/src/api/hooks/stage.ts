@@ -1,47 +1,58 @@
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import type { Stage, StageLink } from '@domain/stage'
 import { LiveConnection } from '../../push/connection'
 import { openSocket } from '../../push/open-socket'
-import { refresh } from '../../push/refresh'
+import { refresh, refreshAfter } from '../../push/refresh'
 import { useAccount } from '../../state/account'
 import { createStageLink, fetchStage, fetchStageLink, revokeStageLink } from '../calls/alerts'
 import { http } from '../client'
+import { declareQuery, isGone, useDeclared, type DeclaredQuery } from '../declare-query'
+import { keys } from '../keys'
 import { useWrite, type Write } from './use-write'
 import { HOST_REFRESH_EVERY } from './venues'
 
-const linkKey = (venueId: string): QueryKey => ['stage-link', venueId]
-const stageQueryKey = (stageKey: string): QueryKey => ['stage', stageKey]
+export const stageLinkQuery = (venueId: string): DeclaredQuery<StageLink> =>
+  declareQuery({
+    key: keys.stageLink(venueId),
+    fetch: () => fetchStageLink(http, venueId),
+    refresh: { on: [{ type: 'venue', venueId }] },
+    stored: true,
+  })
+
+export const stageQuery = (stageKey: string): DeclaredQuery<Stage> =>
+  declareQuery({
+    key: keys.stage(stageKey),
+    fetch: () => fetchStage(http, stageKey),
+    refresh: { on: [{ type: 'queue' }, { type: 'venue' }] },
+    stored: false,
+  })
 
 export const useStageLink = (venueId: string): UseQueryResult<StageLink> =>
-  useQuery({ queryKey: linkKey(venueId), queryFn: () => fetchStageLink(http, venueId) })
+  useDeclared(stageLinkQuery(venueId))
 
 export const useCreateStageLink = (venueId: string): Write<void, StageLink> =>
-  useWrite(() => createStageLink(http, venueId), [linkKey(venueId)])
+  useWrite(() => createStageLink(http, venueId), [keys.stageLink(venueId)])
 
 export const useRevokeStageLink = (venueId: string): Write<void, StageLink> =>
-  useWrite(() => revokeStageLink(http, venueId), [linkKey(venueId)])
+  useWrite(() => revokeStageLink(http, venueId), [keys.stageLink(venueId)])
 
 /** A stage screen has no account, so it has a connection of its own. */
 export function useStage(stageKey: string): UseQueryResult<Stage> {
   const serverUrl = useAccount(account => account.serverUrl)
-  const stage = useQuery({
-    queryKey: stageQueryKey(stageKey),
-    queryFn: () => fetchStage(http, stageKey),
-    refetchInterval: ({ state }) => state.error?.status !== 404 && HOST_REFRESH_EVERY,
-    meta: { persist: false },
+  const stage = useDeclared(stageQuery(stageKey), {
+    refetchInterval: ({ state }) => !isGone(state.error) && HOST_REFRESH_EVERY,
   })
-  const revoked = stage.error?.status === 404
+  const revoked = isGone(stage.error)
 
   useEffect(() => {
     if (revoked) return
-    const fetchAgain = (): void => refresh(stageQueryKey(stageKey))
     const connection = new LiveConnection({
       serverUrl,
       credential: { stageKey },
       openSocket,
-      onEvent: fetchAgain,
-      onDown: fetchAgain,
+      onEvent: refreshAfter,
+      onDown: () => refresh(keys.stage(stageKey)),
     })
     connection.listen({ urgent: true })
     connection.connect()

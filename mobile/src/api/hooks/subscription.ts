@@ -1,5 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
-import type { SubscriptionStatus } from '@domain/subscription'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { GRACE_PERIOD, type SubscriptionStatus } from '@domain/subscription'
+import { MINUTE } from '@domain/time'
 import {
   createServerSubscriptions,
   type SubscriptionPrompts,
@@ -7,6 +8,7 @@ import {
 import type { SubscribeOutcome, SubscriptionService } from '../../subscription/service'
 import { fetchSubscription } from '../calls/subscription'
 import { http } from '../client'
+import { declareQuery, useDeclared, type DeclaredQuery } from '../declare-query'
 import { keys } from '../keys'
 import { useWrite, type Write } from './use-write'
 
@@ -16,13 +18,24 @@ const AFFECTED = [keys.subscription, keys.venues, keys.nights]
 export const serverSubscriptions = (prompts: SubscriptionPrompts): SubscriptionService =>
   createServerSubscriptions(http, prompts)
 
+export const subscriptionQuery = (
+  service?: SubscriptionService,
+): DeclaredQuery<SubscriptionStatus> =>
+  declareQuery({
+    key: keys.subscription,
+    fetch: () => service?.getStatus() ?? fetchSubscription(http),
+    refresh: {
+      on: [{ type: 'plan' }, { type: 'venue' }],
+      instants: ({ expiresAt }) => [expiresAt, Date.parse(expiresAt) + GRACE_PERIOD],
+      // On SQLite, a plan that the operator grants from the command line sends no event.
+      everyMs: MINUTE,
+    },
+    stored: true,
+  })
+
 export const useSubscription = (
   service?: SubscriptionService,
-): UseQueryResult<SubscriptionStatus> =>
-  useQuery({
-    queryKey: keys.subscription,
-    queryFn: () => service?.getStatus() ?? fetchSubscription(http),
-  })
+): UseQueryResult<SubscriptionStatus> => useDeclared(subscriptionQuery(service))
 
 export const useSubscribe = (service: SubscriptionService): Write<string, SubscribeOutcome> =>
   useWrite(productId => service.subscribe(productId), AFFECTED)

@@ -4,7 +4,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement } from 'react'
 import type { User } from '@domain/account'
-import { useDeleteAccount, useFreshProfile } from '../../api/hooks/account'
+import { useDeleteAccount } from '../../api/hooks/account'
 import { useAccount } from '../../state/account'
 import { usePreferences, type ThemeChoice } from '../../state/preferences'
 import { AlertSettings } from '../alerts/AlertSettings'
@@ -67,7 +67,6 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
 }
 
 function Profile({ user }: { user: User }): ReactElement {
-  useFreshProfile()
   const [editing, setEditing] = useState<keyof typeof SHEETS | null>(null)
   const OpenSheet = editing && SHEETS[editing]
   return (

@@ -8,7 +8,6 @@ import { SECOND } from '@domain/time'
 import { venueStatus } from '@domain/venue-status'
 import { useSongbook } from '../../api/hooks/songbook'
 import { useVenue } from '../../api/hooks/venues'
-import { useWatchVenue } from '../../push/watch-venue'
 import { useNow } from '../../state/clock'
 import { Button, IconButton } from '../kit/Button'
 import { Notice } from '../kit/Notice'
@@ -31,7 +30,6 @@ export default function SongbookBrowserScreen({
   const { venueId } = route.params
   const { data: venue, error: venueError, refetch: refetchVenue } = useVenue(venueId)
   const songbook = useSongbook(venueId)
-  useWatchVenue(venueId)
   usePreload(NEEDED_NEXT, songbook.data?.canSearch ?? false)
 
   const now = useNow(SECOND)

@@ -9,7 +9,6 @@ import type { Venue } from '@domain/venue'
 import { venueStatus } from '@domain/venue-status'
 import { useVenue } from '../../api/hooks/venues'
 import { shareText } from '../../platform/share-text'
-import { useWatchVenue } from '../../push/watch-venue'
 import { useAccount } from '../../state/account'
 import { useNow } from '../../state/clock'
 import { describeDate } from '../host/venue/nights'
@@ -39,9 +38,8 @@ export default function VenueDetailScreen({
 }: ScreenProps<'VenueDetail'>): ReactElement {
   const { venueId } = route.params
   const query = useVenue(venueId)
-  useWatchVenue(venueId)
   const userId = useAccount(account => account.user?.id)
-  const venue = query.error?.status === 404 ? undefined : query.data
+  const venue = query.data
   return (
     <Screen
       title={venue?.name ?? 'Venue'}

@@ -1,0 +1,90 @@
+import {
+  hashKey,
+  skipToken,
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query'
+import { useMemo } from 'react'
+import type { LiveEvent } from '@domain/events'
+import type { Instant } from '@domain/time'
+import { ApiError } from './http'
+import { keys } from './keys'
+import type { GoneQueries } from './query-client'
+
+/**
+ * An event's type, and any of its fields that must match. Naming a `venueId` also asks the server
+ * for that venue's events, for as long as the query is on screen.
+ */
+export type EventPattern = Partial<LiveEvent> & Pick<LiveEvent, 'type'>
+
+/** What makes a query fetch again, besides its screen opening and the app or network returning. */
+export interface Refresh<Data> {
+  on?: readonly EventPattern[]
+  /** The instants at which the clock alone changes the server's answer. */
+  instants?(data: Data): (Instant | number | null | undefined)[]
+  /** For what no event announces, and for networks that let no events through. */
+  everyMs?: number
+}
+
+type SomeRefresh<Data> = Refresh<Data> &
+  ({ on: readonly [EventPattern, ...EventPattern[]] } | { everyMs: number })
+
+interface Declaration<Data> extends Pick<
+  UseQueryOptions<Data>,
+  'gcTime' | 'staleTime' | 'structuralSharing'
+> {
+  key: QueryKey
+  fetch(): Promise<Data>
+  refresh: SomeRefresh<Data> | 'never changes'
+  /** Whether it is kept on the device, to show after a restart with no network. */
+  stored: boolean
+}
+
+export type DeclaredQuery<Data> = Omit<UseQueryOptions<Data>, 'select' | 'queryKey'> & {
+  queryKey: QueryKey
+}
+
+/** The one way to read from the server, so that nothing is shown that nothing keeps true. */
+export function declareQuery<Data>(declaration: Declaration<Data>): DeclaredQuery<Data> {
+  const { key, fetch, refresh, stored, ...caching } = declaration
+  const rules: Refresh<Data> = refresh === 'never changes' ? {} : refresh
+  return {
+    ...(refresh === 'never changes' && { staleTime: Infinity }),
+    ...caching,
+    queryKey: key,
+    queryFn: () => fetch(),
+    refetchInterval: rules.everyMs,
+    meta: { refresh: rules, stored },
+  }
+}
+
+/** The server has said that it no longer exists, as opposed to not answering. */
+export const isGone = (error: ApiError | null): boolean => error?.status === 404
+
+type Use<Data, Shown> = Pick<
+  UseQueryOptions<Data, ApiError, Shown>,
+  'enabled' | 'select' | 'placeholderData' | 'refetchInterval'
+>
+
+/** After a 404 there is no data, and the error stays that 404 until the server has it again. */
+export function useDeclared<Data, Shown = Data>(
+  query: DeclaredQuery<Data>,
+  use?: Use<Data, Shown>,
+): UseQueryResult<Shown> {
+  const result = useQuery<Data, ApiError, Shown>({ ...query, ...use })
+  const { data: refusal } = useQuery({
+    queryKey: keys.gone,
+    queryFn: skipToken,
+    select: (gone: GoneQueries) => gone[hashKey(query.queryKey)],
+    meta: { stored: true },
+  })
+  const error = useMemo(
+    () => refusal && new ApiError(404, refusal.code, refusal.message),
+    [refusal],
+  )
+  if (!error) return result
+  const failed = { status: 'error', isError: true, isSuccess: false, isPending: false }
+  return { ...result, ...failed, data: undefined, error } as UseQueryResult<Shown>
+}
