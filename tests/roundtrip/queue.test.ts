@@ -1,42 +1,18 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { MINUTE } from '@domain/time'
-import { queueOf } from '@domain/turns'
+import { describeWait } from '@domain/wait'
 import {
   addWalkUp,
   applyFairOrder,
-  fetchSessionRequests,
   fetchSingers,
+  moveRequest,
   notifyNext,
-  putBack,
   reorderQueue,
-  restoreQueue,
 } from '../../mobile/src/api/calls/queue'
 import { changeRequest, fetchMyRequests } from '../../mobile/src/api/calls/requests'
-import { closeSession, fetchTonight, openRequests } from '../../mobile/src/api/calls/sessions'
+import { queueOfNames } from '../support/named-queue'
 import { refused } from '../support/refusal'
-import { newGuest, openNight } from '../support/scene'
-import { startServer } from '../support/server'
-
-/** Queues requests named like "A1": singer A's first song. The name is kept in the note. */
-async function queueOfNames(names) {
-  const server = await startServer()
-  const night = await openNight(server)
-  const singers = {}
-  const ids = {}
-  for (const name of names.split(' ')) {
-    singers[name[0]] ??= await newGuest(server, name[0])
-    ids[name] = (await night.queueUp(singers[name[0]], Number(name[1]), { note: name })).id
-  }
-  const { http } = night.host
-  const sessionId = night.session.id
-  async function order() {
-    const queue = queueOf(await fetchSessionRequests(http, sessionId))
-    expect(queue.map(request => request.position)).toEqual(queue.map((_request, at) => at + 1))
-    return queue.map(request => request.note).join(' ')
-  }
-  return { server, ...night, http, sessionId, singers, ids, order }
-}
 
 test('positions close up when a request leaves, and follow a move', async () => {
   const { http, singers, ids, order } = await queueOfNames('A1 B1 C1 D1')
@@ -55,6 +31,21 @@ test('a reorder drops what was cancelled, and refuses to leave anyone out', asyn
   expect(await order()).toBe('C1 A1')
   await refused(reorderQueue(http, sessionId, [ids.A1]), 409)
   expect(await order()).toBe('C1 A1')
+})
+
+test("a move from a stale screen keeps another device's reorder", async () => {
+  const { http, sessionId, ids, order } = await queueOfNames('A1 B1 C1 D1')
+  await reorderQueue(http, sessionId, [ids.D1, ids.A1, ids.B1, ids.C1])
+  const up = { position: 2, aheadOf: ids.B1 }
+  expect(await moveRequest(http, ids.C1, up)).toMatchObject({ position: 3 })
+  await moveRequest(http, ids.C1, up)
+  expect(await order()).toBe('D1 A1 C1 B1')
+
+  // Already ahead of C, so moving up must not send it down.
+  await moveRequest(http, ids.D1, { position: 3, aheadOf: ids.C1 })
+  expect(await order()).toBe('D1 A1 C1 B1')
+  await notifyNext(http, { sessionId })
+  await refused(moveRequest(http, ids.D1, { position: 2 }), 409, /D is no longer in the queue/)
 })
 
 test('fair order has singers take turns, and counts whoever is up as having sung', async () => {
@@ -82,49 +73,6 @@ test('a stale "mark sung and notify next" changes nothing', async () => {
   expect(await fetchMyRequests(singers.A.http)).toMatchObject([{ status: 'upnext' }])
 })
 
-test('a no-show is put back where the host picks, as one row, and has not sung', async () => {
-  const { http, sessionId, singers, ids, order } = await queueOfNames('A1 B1 C1')
-  await notifyNext(http, { sessionId })
-  const again = { id: randomUUID(), position: 2 }
-  await putBack(http, ids.A1, again)
-  await putBack(http, ids.A1, again)
-  await refused(putBack(http, ids.A1, { id: randomUUID() }), 409)
-
-  expect(await order()).toBe('B1 A1 C1')
-  expect(await fetchMyRequests(singers.A.http)).toMatchObject([{ id: again.id, position: 2 }])
-  expect(await fetchSingers(http, sessionId)).toMatchObject([
-    { singerName: 'B' },
-    { singerName: 'A', requestCount: 1, sungCount: 0 },
-    { singerName: 'C' },
-  ])
-})
-
-test('put back obeys the limit of three', async () => {
-  const { http, singers, ids, request } = await queueOfNames('A1 A2 A3')
-  await changeRequest(http, ids.A1, { status: 'rejected' })
-  await request(singers.A, 4)
-  await refused(putBack(http, ids.A1, { id: randomUUID() }), 409, /limit of 3/)
-})
-
-test('after a mistaken close, the same session reopens and the queue comes back', async () => {
-  const { http, venue, sessionId, singers, ids, order, request, queueUp } =
-    await queueOfNames('A1 B1 C1')
-  await reorderQueue(http, sessionId, [ids.C1, ids.A1, ids.B1])
-  await request(singers.A, 2)
-  await closeSession(http, sessionId)
-  expect(await fetchTonight(http, venue.id)).toMatchObject({ canReopen: true, restorable: 4 })
-
-  expect(await openRequests(http, venue.id)).toMatchObject({ id: sessionId, state: 'open' })
-  await queueUp(singers.B, 1, { note: 'B1-again' })
-  await restoreQueue(http, sessionId)
-  await restoreQueue(http, sessionId)
-  expect(await order()).toBe('C1 A1 B1-again')
-  expect(await fetchTonight(http, venue.id)).toMatchObject({
-    counts: { pending: 1, accepted: 3 },
-    restorable: 0,
-  })
-})
-
 test('a walk-up goes straight in, and the same name is the same singer', async () => {
   const { http, sessionId, songs, order } = await queueOfNames('A1')
   const walkUp = (singerName, song, note) =>
@@ -142,6 +90,39 @@ test('a walk-up goes straight in, and the same name is the same singer', async (
   await applyFairOrder(http, sessionId)
   expect(await order()).toBe('A1 J1 other-A J2')
   expect(await fetchSingers(http, sessionId)).toHaveLength(3)
+})
+
+test('a walk-up that is corrected after a lost reply is there once, in its place', async () => {
+  const { server, http, sessionId, songs, singers, order, queueUp } = await queueOfNames('A1')
+  const first = {
+    id: randomUUID(),
+    sessionId,
+    songId: songs[0].id,
+    keyChange: 0,
+    note: 'P1',
+    singerName: 'Pta',
+  }
+  server.inject('lose-reply', /^PUT /)
+  await expect(addWalkUp(http, first)).rejects.toMatchObject({ status: null })
+  await queueUp(singers.A, 2, { note: 'A2' })
+
+  const corrected = { ...first, singerName: 'Pat', songId: songs[1].id, keyChange: 2 }
+  expect(await addWalkUp(http, corrected)).toMatchObject({ ...corrected, position: 2 })
+  expect(await order()).toBe('A1 P1 A2')
+  await refused(http.post('/queue/walk-up', first), 409)
+})
+
+test('a wait read nine minutes ago says what a new reading says', async () => {
+  const { server, http, sessionId, singers } = await queueOfNames('A1 B1 C1 D1')
+  const read = async () => (await fetchMyRequests(singers.C.http))[0]
+  const waitsLater = async minutes => {
+    const old = await read()
+    server.setTime(server.context.now() + minutes * MINUTE)
+    return [old, await read()].map(request => describeWait(request, server.context.now()))
+  }
+  expect(await waitsLater(9)).toEqual(['About 9 min', 'About 9 min'])
+  await notifyNext(http, { sessionId })
+  expect(await waitsLater(2)).toEqual(['About 7 min', 'About 7 min'])
 })
 
 test("the wait is learnt from tonight's pace", async () => {

@@ -8,12 +8,14 @@ const ALLOWED = {
   upnext: ['sung', 'cancelled'],
 }
 const isWaiting = request => request.status === 'pending' || request.status === 'accepted'
+const isSameWish = (one, other) => one.patron === other.patron && one.song === other.song
 
 /** Each action changes the model and returns true, or returns false where the server must refuse. */
 export class NightModel {
   nights = new Map()
   /** The night that opened last. */
   night = null
+  blocked = new Set()
 
   constructor(public now) {
     this.setTime(now)
@@ -33,10 +35,12 @@ export class NightModel {
     const slot = this.slotInProgress()
     if (slot && !this.night?.open && !this.nights.has(slot.date)) {
       if (this.night) this.dropCall()
-      this.night = { ...slot, open: true, lastCall: false, requests: [], queue: [] }
+      this.night = { ...slot, open: true, lastCall: false, requests: [], queue: [], lost: [] }
       this.nights.set(slot.date, this.night)
     }
   }
+
+  hasBegun = () => this.now >= Date.parse(this.night.date) + 19.5 * HOUR
 
   upNext = () => this.night.requests.find(request => request.status === 'upnext')
 
@@ -60,6 +64,7 @@ export class NightModel {
       other => other.song === request.song && other.status === 'pending',
     )
     if (!this.night.open || this.night.lastCall || isRepeat || waiting.length >= 3) return false
+    if (this.blocked.has(request.patron)) return false
     this.night.requests.push({ ...request, status: 'pending' })
     return true
   }
@@ -82,18 +87,95 @@ export class NightModel {
     return true
   }
 
-  notifyNext(requestId) {
-    const [top] = this.night.queue
-    return !this.upNext() && top?.id === requestId && this.move(top, 'upnext')
+  /** Just ahead of `passed`, unless it is ahead already. */
+  moveAhead(request, passed) {
+    const { queue } = this.night
+    if (!queue.includes(request)) return false
+    if (queue.indexOf(request) > queue.indexOf(passed)) {
+      queue.splice(queue.indexOf(request), 1)
+      queue.splice(queue.indexOf(passed), 0, request)
+    }
+    return true
   }
 
-  putBack(request, id, position) {
+  notifyNext(requestId) {
     const { night } = this
-    const isOver = ['rejected', 'cancelled', 'upnext'].includes(request.status)
-    if (!night.open || !isOver || this.waitingOf(request.patron).length >= 3) return false
-    const copy = { ...request, id, status: 'accepted' }
-    night.requests = [...night.requests.filter(other => other !== request), copy]
-    night.queue.splice(position - 1, 0, copy)
+    const [top] = night.queue
+    if (this.upNext() || top?.id !== requestId) return false
+    night.lost = night.lost.filter(({ request }) => !isSameWish(request, top))
+    return this.move(top, 'upnext')
+  }
+
+  replace(original, successor) {
+    const { night } = this
+    night.requests = night.requests
+      .filter(other => other !== successor)
+      .map(other => (other === original ? successor : other))
+    return successor
+  }
+
+  putBack(request, id, position, givesWay) {
+    const { night } = this
+    if (!night.open || isWaiting(request) || this.blocked.has(request.patron)) return false
+    const waiting = this.waitingOf(request.patron)
+    if (waiting.length >= 3) {
+      if (!waiting.includes(givesWay)) return false
+      this.move(givesWay, 'cancelled')
+    }
+    night.queue.splice(
+      position - 1,
+      0,
+      this.replace(request, { ...request, id, status: 'accepted' }),
+    )
+    night.lost = night.lost.filter(lost => lost.request !== request)
+    return true
+  }
+
+  setBlocked(patron, isBlocked) {
+    if (!isBlocked) this.blocked.delete(patron)
+    else this.blocked.add(patron)
+    if (isBlocked) this.waitingOf(patron).forEach(request => this.move(request, 'rejected'))
+    return true
+  }
+
+  /** The queue, then the inbox. */
+  waiting = () => [
+    ...this.night.queue,
+    ...this.night.requests.filter(({ status }) => status === 'pending'),
+  ]
+
+  /** What closing cancelled, queue first, each with the request that its singer has made again. */
+  lostAndAskedAgain() {
+    const { lost, requests } = this.night
+    const inbox = requests.flatMap(request =>
+      lost.filter(each => each.request === request && !each.queued),
+    )
+    let unmatched = this.waiting()
+    return [...lost.filter(({ queued }) => queued), ...inbox].map(each => {
+      const again = unmatched.find(request => isSameWish(request, each.request))
+      unmatched = unmatched.filter(request => request !== again)
+      return [each, again]
+    })
+  }
+
+  /** The server picks the ids of the copies. */
+  restore() {
+    const { night } = this
+    if (!night.open) return false
+    const oldQueue = []
+    for (const [{ request, queued, lastCall }, again] of this.lostAndAskedAgain()) {
+      night.lastCall ||= lastCall
+      if (this.blocked.has(request.patron)) continue
+      if (!again && this.waitingOf(request.patron).length >= 3) continue
+      const back = this.replace(request, again ?? { ...request, id: null, status: 'pending' })
+      if (queued) oldQueue.push(Object.assign(back, { status: 'accepted' }))
+    }
+    night.queue = [...new Set([...oldQueue, ...night.queue])]
+    return this.startAfresh()
+  }
+
+  startAfresh() {
+    this.night.lost = []
     return true
   }
 
@@ -109,7 +191,19 @@ export class NightModel {
 
   close(closedAt = this.now) {
     if (!this.night.open) return true
-    for (const request of this.night.requests.filter(isWaiting)) this.move(request, 'cancelled')
+    const { night } = this
+    const askedAgain = this.lostAndAskedAgain().filter(([, again]) => again)
+    for (const request of this.waiting()) {
+      night.lost.push({ request, queued: request.status === 'accepted', lastCall: night.lastCall })
+      this.move(request, 'cancelled')
+    }
+    for (const [earlier, again] of askedAgain) {
+      const later = night.lost.find(({ request }) => request === again)
+      const [kept, dropped] = earlier.queued ? [earlier, later] : [later, earlier]
+      kept.lastCall ||= dropped.lastCall
+      kept.request = this.replace(earlier.request, again)
+      night.lost = night.lost.filter(each => each !== dropped)
+    }
     Object.assign(this.night, { open: false, lastCall: false, closedAt })
     return true
   }

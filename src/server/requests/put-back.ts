@@ -1,5 +1,5 @@
 // A finished request never changes status again, so putting it back makes a new one like it.
-import { randomUUID } from 'node:crypto'
+import { sql } from 'kysely'
 import {
   isWaiting,
   MAX_WAITING_REQUESTS,
@@ -9,26 +9,66 @@ import {
 import type { Command } from '../context'
 import { conflict, notFound } from '../http/refusal'
 import { requireOpen } from '../sessions/by-hand'
-import { tellNight, tellPatrons, type LockedNight } from '../sessions/tell'
-import { lockRequest } from './lock'
-import { moveTo, queueIn, renumber } from './positions'
+import { tellPatrons } from '../sessions/tell'
+import { isBlocked } from './blocks'
+import { lockRequest, type LockedRequest } from './lock'
+import { moveTo } from './positions'
 import { presentRequest } from './present'
-import { findRequest, insertRequest, requestsIn, updateRequest } from './rows'
+import { findRequest, insertRequest, updateRequest } from './rows'
 import { changeStatus } from './status'
-import { checkLimit, waitingFor } from './submit'
+import { waitingFor } from './submit'
 import type { RequestRow } from './tables'
 
-async function replace(command: Command, original: RequestRow, id: string): Promise<RequestRow> {
-  await updateRequest(command, original.id, { replacedBy: id })
+/** Lists show `successor` where `original` stood, so its singer keeps their number among namesakes. */
+export async function replace(
+  command: Command,
+  original: RequestRow,
+  successor: RequestRow,
+): Promise<RequestRow> {
+  const { id, sessionId, arrival, createdAt } = original
+  await command.db
+    .updateTable('requests')
+    .set({
+      replacedBy: successor.id,
+      positionAtClose: null,
+      arrival: sql`(select max("arrival") + 1 from "requests" where "sessionId" = ${sessionId})`,
+    })
+    .where('id', '=', id)
+    .execute()
   tellPatrons(command, [original])
-  return insertRequest(command, { ...original, id })
+  return updateRequest(command, successor.id, { arrival, createdAt })
+}
+
+/** A pending request like `original`. */
+export const copyOf = (command: Command, original: RequestRow, id: string): Promise<RequestRow> =>
+  insertRequest(command, { ...original, id })
+
+async function makeRoom(
+  command: Command,
+  locked: LockedRequest,
+  givesWayId: string | undefined,
+): Promise<void> {
+  const { session, request } = locked
+  const waiting = await waitingFor(command.db, session.id, request)
+  if (waiting.length < MAX_WAITING_REQUESTS) return
+  const picked = waiting.find(({ id }) => id === givesWayId)
+  const givesWay = picked && (await findRequest(command.db, picked.id))
+  if (!givesWay) {
+    throw conflict(
+      'request_limit',
+      `${request.singerName} has reached the limit of ${MAX_WAITING_REQUESTS} requests at a time. Pick one to give way.`,
+    )
+  }
+  await changeStatus(command, { ...locked, request: givesWay }, 'cancelled', {
+    cancelledBy: 'host',
+  })
 }
 
 export async function putBack(
   command: Command,
   hostId: string,
   requestId: string,
-  { id, position }: PutBackInput,
+  { id, position, givesWayId }: PutBackInput,
 ): Promise<SongRequest> {
   const locked = await lockRequest(command, requestId)
   const { venue, session, request: original } = locked
@@ -37,52 +77,21 @@ export async function putBack(
   if (earlier) return presentRequest(command, venue, earlier)
 
   if (original.replacedBy) throw conflict('put_back', 'That request has already been put back.')
-  if (isWaiting(original.status) || original.status === 'sung') {
-    throw conflict(
-      'invalid_transition',
-      `That request is ${original.status}, so it cannot be put back.`,
-    )
+  if (isWaiting(original.status)) {
+    throw conflict('invalid_transition', 'That request is still waiting, so it cannot be put back.')
   }
   requireOpen(session)
-  checkLimit(await waitingFor(command.db, session.id, original), `${original.singerName} has`)
+  if (await isBlocked(command.db, hostId, original.patronId)) {
+    throw conflict('blocked', `${original.singerName} is blocked. Unblock them first.`)
+  }
+  await makeRoom(command, locked, givesWayId)
 
   if (original.status === 'upnext') {
     await changeStatus(command, locked, 'cancelled', { cancelledBy: 'host' })
   }
-  const copy = await replace(command, original, id)
+  const copy = await replace(command, original, await copyOf(command, original, id))
   const accepted = await changeStatus(command, { ...locked, request: copy }, 'accepted')
   const placed =
     position === undefined ? accepted : await moveTo(command, locked, accepted, position)
   return presentRequest(command, venue, placed)
-}
-
-/** Undoes a close: the old queue goes in front, in its order, and the old inbox to the inbox. */
-export async function restoreQueue(command: Command, night: LockedNight): Promise<void> {
-  const { db } = command
-  const sessionId = night.session.id
-  requireOpen(night.session)
-  const queuedSince = await queueIn(db, sessionId)
-  const lost = (await requestsIn(db, sessionId)).filter(row => row.positionAtClose !== null)
-  const wasQueued = lost
-    .filter(row => row.positionAtClose! > 0)
-    .sort((first, second) => first.positionAtClose! - second.positionAtClose!)
-  const wasPending = lost.filter(row => row.positionAtClose === 0)
-
-  const restored: RequestRow[] = []
-  const copies = new Set<string>()
-  for (const original of [...wasQueued, ...wasPending]) {
-    await updateRequest(command, original.id, { positionAtClose: null })
-    const waiting = await waitingFor(db, sessionId, original)
-    const askedAgain = waiting.some(
-      ({ id, songId }) => songId === original.songId && !copies.has(id),
-    )
-    if (askedAgain || waiting.length >= MAX_WAITING_REQUESTS) continue
-
-    const request = await replace(command, original, randomUUID())
-    copies.add(request.id)
-    if (original.positionAtClose === 0) continue
-    restored.push(await changeStatus(command, { ...night, request }, 'accepted'))
-  }
-  await renumber(command, night, [...restored, ...queuedSince])
-  tellNight(command, night)
 }

@@ -1,27 +1,39 @@
+import Joi from 'joi'
 import type { List } from '@domain/api'
+import type { RestoreOffer } from '@domain/queue'
 import type { SongRequest } from '@domain/request'
 import { idParams, sessionIdInput } from '@domain/schemas/common'
 import {
+  moveSchema,
   notifyNextSchema,
   putBackSchema,
   reorderSchema,
   walkUpSchema,
 } from '@domain/schemas/request'
 import type { Command, Context } from '../context'
-import { HOSTS, listOf, type Api } from '../http/api'
+import { HOSTS, listOf, replySchema, type Api } from '../http/api'
 import { lockOwnNight } from '../sessions/lock'
 import type { LockedNight } from '../sessions/tell'
 import { readSingers } from './lists'
 import { queueIn } from './positions'
 import { presentRequests } from './present'
-import { putBack, restoreQueue } from './put-back'
-import { notifyNext, orderFairly, reorder } from './queue'
+import { putBack } from './put-back'
+import { moveRequest, notifyNext, orderFairly, reorder } from './queue'
 import { requestReply, singerReply } from './replies'
+import { readRestoreOffer, restoreQueue, startAfresh } from './restore'
 import { addWalkUp } from './submit'
+import { saveWalkUp } from './walk-up'
+
+const offerReply = replySchema<RestoreOffer>({
+  returning: Joi.number().integer(),
+  leftOut: Joi.number().integer(),
+  lastCall: Joi.boolean(),
+})
 
 const WHOLE_QUEUE_ACTIONS = [
   ['fair-order', 'Order the queue so that singers take turns', orderFairly],
-  ['restore', 'Put back what the last close cancelled', restoreQueue],
+  ['restore', 'Put back what closing cancelled', restoreQueue],
+  ['start-afresh', 'Turn down the offer to restore', startAfresh],
 ] as const
 
 export function queueRoutes(api: Api, context: Context): void {
@@ -60,6 +72,19 @@ export function queueRoutes(api: Api, context: Context): void {
     )
   }
 
+  api.get(
+    '/sessions/:id/restore-offer',
+    {
+      config: HOSTS,
+      schema: {
+        summary: 'What a restore would do now',
+        params: idParams,
+        response: { 200: offerReply },
+      },
+    },
+    ({ caller, params }) => readRestoreOffer(context, caller.id, params.id),
+  )
+
   api.post(
     '/queue/notify-next',
     {
@@ -85,12 +110,40 @@ export function queueRoutes(api: Api, context: Context): void {
     ({ caller, body }) => context.command(command => addWalkUp(command, caller.id, body)),
   )
 
+  api.put(
+    '/queue/walk-up',
+    {
+      config: HOSTS,
+      schema: {
+        summary: 'Queue a walk-up, or correct the queued one that has this id',
+        body: walkUpSchema,
+        response: oneRequest,
+      },
+    },
+    ({ caller, body }) => context.command(command => saveWalkUp(command, caller.id, body)),
+  )
+
+  api.post(
+    '/requests/:id/move',
+    {
+      config: HOSTS,
+      schema: {
+        summary: 'Move one request past another, leaving the rest of the order alone',
+        params: idParams,
+        body: moveSchema,
+        response: oneRequest,
+      },
+    },
+    ({ caller, params, body }) =>
+      context.command(command => moveRequest(command, caller.id, params.id, body)),
+  )
+
   api.post(
     '/requests/:id/put-back',
     {
       config: HOSTS,
       schema: {
-        summary: 'Make a new accepted request from a rejected, cancelled or up-next one',
+        summary: 'Make a new accepted request from a rejected, cancelled, sung or up-next one',
         params: idParams,
         body: putBackSchema,
         response: oneRequest,

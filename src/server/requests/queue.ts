@@ -1,11 +1,14 @@
+import { afterMove, type Move } from '@domain/queue'
 import type { NotifyNextInput, SongRequest } from '@domain/request'
 import { fairOrder } from '@domain/turns'
 import { announceCall } from '../calls/announce'
 import type { Command } from '../context'
-import { conflict } from '../http/refusal'
+import { conflict, notFound } from '../http/refusal'
 import type { LockedNight } from '../sessions/tell'
+import { lockRequest } from './lock'
 import { queueIn, renumber } from './positions'
 import { presentRequest } from './present'
+import { withdrawOffer } from './restore'
 import { requestsIn } from './rows'
 import { changeStatus } from './status'
 
@@ -21,6 +24,28 @@ export async function reorder(
   const queue = requestIds.flatMap(id => accepted.get(id) ?? [])
   if (queue.length < accepted.size) throw queueChanged()
   await renumber(command, night, queue)
+}
+
+export async function moveRequest(
+  command: Command,
+  hostId: string,
+  requestId: string,
+  move: Move,
+): Promise<SongRequest> {
+  const locked = await lockRequest(command, requestId)
+  const { venue, session, request } = locked
+  if (venue.hostId !== hostId) throw notFound('request')
+  if (request.position === null) {
+    throw conflict('not_queued', `${request.singerName} is no longer in the queue.`)
+  }
+  const queue = new Map((await queueIn(command.db, session.id)).map(row => [row.id, row]))
+  const order = afterMove([...queue.keys()], requestId, move)
+  await renumber(
+    command,
+    locked,
+    order.map(id => queue.get(id)!),
+  )
+  return presentRequest(command, venue, { ...request, position: order.indexOf(requestId) + 1 })
 }
 
 export async function orderFairly(command: Command, night: LockedNight): Promise<void> {
@@ -45,7 +70,7 @@ export async function notifyNext(
     if (latest.id !== sungRequestId) {
       throw conflict(
         'already_up_next',
-        `${latest.singerName} is still up next. Mark them sung first.`,
+        `${latest.singerName} has been called and is up next, so nobody else was called.`,
       )
     }
     await changeStatus(command, { ...night, request: latest }, 'sung')
@@ -60,6 +85,8 @@ export async function notifyNext(
     turnAt: Math.max(command.now, (latest?.turnAt ?? 0) + 1),
     calledAt: command.now,
   })
+  // A song that was asked for again after a close has now had its turn.
+  await withdrawOffer(command, night.session.id, { patronId: top.patronId, songId: top.songId })
   announceCall(command, called)
   return presentRequest(command, night.venue, called)
 }

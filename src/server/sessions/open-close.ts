@@ -1,15 +1,14 @@
-import { sql } from 'kysely'
-import { WAITING_STATUSES } from '@domain/request'
 import type { Obstacle } from '@domain/venue'
 import { tellCalledSinger } from '../calls/ringing'
 import type { Command } from '../context'
+import { cancelWaiting } from '../requests/restore'
 import { hasStatus } from '../requests/rows'
 import { changeStatus } from '../requests/status'
 import type { RequestRow } from '../requests/tables'
 import { obstacleAt } from '../venues/obstacle'
 import type { SessionRow, VenueRow } from '../venues/tables'
 import { saveSession } from './rows'
-import { tellPatrons, type LockedNight } from './tell'
+import type { LockedNight } from './tell'
 
 /** Why no session may open at this venue, by hand or by the clock; null when one may. */
 export async function obstacleToOpening(
@@ -70,21 +69,7 @@ export async function endSession(
   { venue, session }: LockedNight,
   closedAt: number,
 ): Promise<SessionRow> {
-  const inSession = command.db.updateTable('requests').where('sessionId', '=', session.id)
-  // Only the latest close is offered back.
-  await inSession.set({ positionAtClose: null }).where('positionAtClose', 'is not', null).execute()
-  const cancelled = await inSession
-    .set({
-      status: 'cancelled',
-      cancelledBy: 'close',
-      positionAtClose: sql`coalesce("position", 0)`,
-      position: null,
-      updatedAt: closedAt,
-    })
-    .where(hasStatus(...WAITING_STATUSES))
-    .returning('accountId')
-    .execute()
-  tellPatrons(command, cancelled)
+  await cancelWaiting(command, session, closedAt)
   await tellCalledSinger(command, session.id)
   return saveSession(command, {
     venue,

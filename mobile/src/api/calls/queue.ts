@@ -1,3 +1,4 @@
+import type { Move, RestoreOffer } from '@domain/queue'
 import type {
   BlockedPatron,
   NotifyNextInput,
@@ -21,6 +22,9 @@ export const reorderQueue = (
   requestIds: string[],
 ): Promise<SongRequest[]> => itemsOf(http.post('/queue/reorder', { sessionId, requestIds }))
 
+export const moveRequest = (http: Http, requestId: string, move: Move): Promise<SongRequest> =>
+  http.post(`/requests/${requestId}/move`, move)
+
 export const applyFairOrder = (http: Http, sessionId: string): Promise<SongRequest[]> =>
   itemsOf(http.post('/queue/fair-order', { sessionId }))
 
@@ -28,15 +32,21 @@ export const applyFairOrder = (http: Http, sessionId: string): Promise<SongReque
 export const restoreQueue = (http: Http, sessionId: string): Promise<SongRequest[]> =>
   itemsOf(http.post('/queue/restore', { sessionId }))
 
+export const fetchRestoreOffer = (http: Http, sessionId: string): Promise<RestoreOffer> =>
+  http.get(`/sessions/${sessionId}/restore-offer`)
+
+export const startAfresh = (http: Http, sessionId: string): Promise<SongRequest[]> =>
+  itemsOf(http.post('/queue/start-afresh', { sessionId }))
+
 export const notifyNext = (http: Http, input: NotifyNextInput): Promise<SongRequest> =>
   http.post('/queue/notify-next', input)
 
 export const putBack = (http: Http, requestId: string, input: PutBackInput): Promise<SongRequest> =>
   http.post(`/requests/${requestId}/put-back`, input)
 
-/** Goes straight into the queue. */
+/** Goes straight into the queue, in the place of any earlier try with the same id. */
 export const addWalkUp = (http: Http, request: Required<RequestInput>): Promise<SongRequest> =>
-  http.post('/queue/walk-up', request)
+  http.put('/queue/walk-up', request)
 
 export const fetchBlocked = (http: Http): Promise<BlockedPatron[]> => itemsOf(http.get('/blocks'))
 

@@ -1,0 +1,156 @@
+// What a close cancels is on offer until the host restores it or starts afresh.
+import { randomUUID } from 'node:crypto'
+import { sql } from 'kysely'
+import type { RestoreOffer } from '@domain/queue'
+import { isWaiting, MAX_WAITING_REQUESTS, WAITING_STATUSES } from '@domain/request'
+import { soonestFirst } from '@domain/turns'
+import type { Command, Context } from '../context'
+import type { Db } from '../db/store'
+import { requireOpen, setLastCall } from '../sessions/by-hand'
+import { tellNight, tellPatrons, type LockedNight } from '../sessions/tell'
+import type { SessionRow } from '../venues/tables'
+import { readBlocked } from './blocks'
+import { ownVenueOfSession } from './lists'
+import { queueIn, renumber } from './positions'
+import { copyOf, replace } from './put-back'
+import { hasStatus, requestsIn } from './rows'
+import { changeStatus } from './status'
+import type { RequestRow } from './tables'
+
+/** The `positionAtClose` of a request that was pending. */
+const INBOX = 0
+
+interface Lost {
+  original: RequestRow
+  /** Its singer's waiting request for the same song, made since. */
+  askedAgain: RequestRow | undefined
+}
+
+/** The old queue in its order, then the old inbox. */
+function lostIn(tonight: RequestRow[]): Lost[] {
+  const rank = (row: RequestRow): number => row.positionAtClose || Number.MAX_SAFE_INTEGER
+  const unmatched = new Set(soonestFirst(tonight).filter(row => isWaiting(row.status)))
+  return tonight
+    .filter(row => row.positionAtClose !== null)
+    .sort((first, second) => rank(first) - rank(second))
+    .map(original => {
+      const askedAgain = [...unmatched].find(
+        ({ patronId, songId }) => patronId === original.patronId && songId === original.songId,
+      )
+      if (askedAgain) unmatched.delete(askedAgain)
+      return { original, askedAgain }
+    })
+}
+
+/** Cancels what is waiting in a session that closes. It goes on offer behind what already is. */
+export async function cancelWaiting(
+  command: Command,
+  session: SessionRow,
+  closedAt: number,
+): Promise<void> {
+  const lost = lostIn(await requestsIn(command.db, session.id))
+  const lastPlace = Math.max(0, ...lost.map(({ original }) => original.positionAtClose!))
+  const inSession = command.db.updateTable('requests').where('sessionId', '=', session.id)
+  const cancelled = await inSession
+    .set({
+      status: 'cancelled',
+      cancelledBy: 'close',
+      positionAtClose: sql`coalesce("position" + ${lastPlace}, ${sql.lit(INBOX)})`,
+      lastCallAtClose: session.lastCall,
+      position: null,
+      updatedAt: closedAt,
+    })
+    .where(hasStatus(...WAITING_STATUSES))
+    .returning('accountId')
+    .execute()
+  tellPatrons(command, cancelled)
+
+  for (const { original, askedAgain } of lost) {
+    if (!askedAgain) continue
+    await replace(command, original, askedAgain)
+    const { positionAtClose, lastCallAtClose } = original
+    await inSession
+      .set({
+        positionAtClose: positionAtClose === INBOX ? undefined : positionAtClose,
+        lastCallAtClose: lastCallAtClose || session.lastCall,
+      })
+      .where('id', '=', askedAgain.id)
+      .execute()
+  }
+}
+
+/** Takes a session's lost requests off offer: all, or one singer's for one song. */
+export async function withdrawOffer(
+  { db }: Command,
+  sessionId: string,
+  only: Partial<Pick<RequestRow, 'patronId' | 'songId'>> = {},
+): Promise<void> {
+  await db
+    .updateTable('requests')
+    .set({ positionAtClose: null })
+    .where(where => where.and({ sessionId, ...only }))
+    .where('positionAtClose', 'is not', null)
+    .execute()
+}
+
+async function planRestore(
+  db: Db,
+  hostId: string,
+  sessionId: string,
+): Promise<Omit<RestoreOffer, 'returning'> & { returning: Lost[] }> {
+  const tonight = await requestsIn(db, sessionId)
+  const blocked = new Set((await readBlocked(db, hostId)).map(({ patronId }) => patronId))
+  const waiting = new Map<string, number>()
+  function takesSlot({ patronId }: RequestRow): boolean {
+    waiting.set(patronId, (waiting.get(patronId) ?? 0) + 1)
+    return waiting.get(patronId)! <= MAX_WAITING_REQUESTS
+  }
+  tonight.filter(row => isWaiting(row.status)).forEach(takesSlot)
+
+  const lost = lostIn(tonight)
+  const returning = lost.filter(
+    ({ original, askedAgain }) =>
+      !blocked.has(original.patronId) && (askedAgain || takesSlot(original)),
+  )
+  const lastCall = lost.some(({ original }) => original.lastCallAtClose)
+  return { returning, leftOut: lost.length - returning.length, lastCall }
+}
+
+export async function readRestoreOffer(
+  context: Context,
+  hostId: string,
+  sessionId: string,
+): Promise<RestoreOffer> {
+  await ownVenueOfSession(context, hostId, sessionId)
+  const plan = await planRestore(context.db, hostId, sessionId)
+  return { ...plan, returning: plan.returning.length }
+}
+
+/** Undoes a close: the old queue goes in front, in its order, and the old inbox to the inbox. */
+export async function restoreQueue(command: Command, night: LockedNight): Promise<void> {
+  const { venue, session } = night
+  requireOpen(session)
+  const { returning, lastCall } = await planRestore(command.db, venue.hostId, session.id)
+  await withdrawOffer(command, session.id)
+
+  const oldQueue = new Map<string, RequestRow>()
+  for (const { original, askedAgain } of returning) {
+    const successor = askedAgain ?? (await copyOf(command, original, randomUUID()))
+    const request = await replace(command, original, successor)
+    if (original.positionAtClose === INBOX) continue
+    oldQueue.set(
+      request.id,
+      request.status === 'accepted'
+        ? request
+        : await changeStatus(command, { ...night, request }, 'accepted'),
+    )
+  }
+  const queuedSince = (await queueIn(command.db, session.id)).filter(({ id }) => !oldQueue.has(id))
+  await renumber(command, night, [...oldQueue.values(), ...queuedSince])
+  if (lastCall) await setLastCall(command, night, true)
+}
+
+export async function startAfresh(command: Command, night: LockedNight): Promise<void> {
+  await withdrawOffer(command, night.session.id)
+  tellNight(command, night)
+}
