@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import { useColors } from '../theme'
 import { RADIUS, SIZE, SPACE, type Colors } from '../tokens'
 import { Copy } from './Copy'
+import { useJustChanged } from './tap-guard'
 import { Touchable, type TouchableProps } from './Touchable'
 
 const LOOKS = {
@@ -36,6 +37,7 @@ export function Button({
 }: Props): ReactElement {
   const colors = useColors()
   const { fill, ink } = LOOKS[look]
+  const justChanged = useJustChanged(touchable.writes ? label : null)
   return (
     <Touchable
       aria-label={label}
@@ -45,6 +47,7 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
+        justChanged && styles.untouchable,
         fill && { backgroundColor: colors[fill] },
         style,
       ]}
@@ -92,6 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.md },
+  untouchable: { pointerEvents: 'none' },
   icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
   round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },

@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 import { create } from 'zustand'
-import { Overlay } from '../../platform/Overlay'
 import { themed } from '../theme'
 import { RADIUS, SIZE, SPACE } from '../tokens'
 import { Button } from './Button'
 import { Copy } from './Copy'
+import { Overlay } from './Overlay'
 import { Scrim } from './Scrim'
 import { Column } from './Stack'
 

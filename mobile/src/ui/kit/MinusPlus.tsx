@@ -24,6 +24,7 @@ export function MinusPlus({ value, min, max, step = 1, onChange, ...props }: Pro
       <IconButton
         label={props.lowerLabel}
         icon={Minus}
+        repeats
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
         style={styles.button}
@@ -34,6 +35,7 @@ export function MinusPlus({ value, min, max, step = 1, onChange, ...props }: Pro
       <IconButton
         label={props.raiseLabel}
         icon={Plus}
+        repeats
         disabled={value >= max}
         onPress={() => onChange(Math.min(max, value + step))}
         style={styles.button}

@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Overlay } from '../../platform/Overlay'
 import { SHEET_CONTAINER_STYLE, SheetInput } from '../../platform/sheet-parts'
 import { themed } from '../theme'
 import { MOTION_MS, RADIUS, SIZE, SPACE } from '../tokens'
@@ -12,6 +11,8 @@ import { IconButton } from './Button'
 import { BarText, Copy } from './Copy'
 import { confirm } from './Dialog'
 import { InputComponent } from './Field'
+import { useLeaveGuard } from './leave-guard'
+import { Overlay } from './Overlay'
 import { Scrim } from './Scrim'
 import { Column, Row } from './Stack'
 
@@ -20,13 +21,20 @@ export interface SheetProps {
   subtitle?: string
   /** Drawn before the title, such as a song's artwork. */
   leading?: ReactNode
-  /** Something was typed, so closing asks first. */
+  /** Something was typed or chosen, so closing, or leaving the screen, asks first. */
   unsaved?: boolean
   onClose(): void
   children: ReactNode
 }
 
 const OPENING = { duration: MOTION_MS }
+
+const DISCARD = {
+  title: 'Discard what you typed?',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+}
 
 export default function SheetPanel({
   title,
@@ -40,17 +48,12 @@ export default function SheetPanel({
   const window = useWindowDimensions()
 
   async function askToClose(): Promise<void> {
-    const question = {
-      title: 'Discard what you typed?',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    }
-    if (!unsaved || (await confirm(question))) onClose()
+    if (!unsaved || (await confirm(DISCARD))) onClose()
   }
 
   return (
     <Overlay label={title} onClose={askToClose}>
+      {unsaved && <LeaveGuard />}
       <GestureHandlerRootView style={styles.fill}>
         <Scrim onPress={askToClose} />
         <BottomSheet
@@ -97,6 +100,12 @@ export default function SheetPanel({
       </GestureHandlerRootView>
     </Overlay>
   )
+}
+
+/** A browser's Back goes to the screen under the sheet, and would take the sheet with it. */
+function LeaveGuard(): null {
+  useLeaveGuard(true, DISCARD)
+  return null
 }
 
 function Handle(): ReactElement {

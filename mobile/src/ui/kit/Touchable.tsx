@@ -9,11 +9,14 @@ import {
 } from 'react-native'
 import { useOnline } from '../../state/connection'
 import { OPACITY, SIZE } from '../tokens'
+import { takeTap } from './tap-guard'
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
   /** It changes something on the server, so it is disabled while offline. */
   writes?: boolean
+  /** Each of several quick taps counts, as on a stepper. Otherwise a double tap is one tap. */
+  repeats?: boolean
 }
 
 interface KeyPress {
@@ -33,7 +36,14 @@ const PRESSED_BY_SPACE: object = {
 }
 
 /** The base of everything that is tapped: a role, a thumb-sized target and a pressed look. */
-export function Touchable({ writes, disabled, style, ...pressable }: TouchableProps): ReactElement {
+export function Touchable({
+  writes,
+  repeats,
+  disabled,
+  style,
+  onPress,
+  ...pressable
+}: TouchableProps): ReactElement {
   const online = useOnline()
   const off = Boolean(disabled || (writes && !online))
   return (
@@ -41,6 +51,7 @@ export function Touchable({ writes, disabled, style, ...pressable }: TouchablePr
       role="button"
       {...(pressable['aria-checked'] !== undefined && Platform.OS === 'web' && PRESSED_BY_SPACE)}
       {...pressable}
+      onPress={event => takeTap(event, repeats) && onPress?.(event)}
       disabled={off}
       aria-disabled={off}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, off && styles.off]}

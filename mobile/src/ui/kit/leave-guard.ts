@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { holdPage } from '../../platform/hold-page'
+import { nextTask } from '../../platform/next-task'
 import { confirm } from './Dialog'
 
 type Question = Omit<Parameters<typeof confirm>[0], 'destructive'>
@@ -25,6 +26,8 @@ export async function mayLeave(): Promise<boolean> {
 export function useLeaveGuard(unsaved: boolean, question = DISCARD): void {
   const navigation = useNavigation()
   usePreventRemove(unsaved, async ({ data }) => {
+    // A sheet that saves, closes and moves on in one go has not let go of its guard yet.
+    await nextTask()
     if (await mayLeave()) navigation.dispatch(data.action)
   })
   useEffect(() => {

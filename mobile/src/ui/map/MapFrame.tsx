@@ -55,12 +55,14 @@ export function MapFrame({ label, viewfinder, height, children, ...map }: Props)
           {children}
           <MapButton
             label="Zoom in"
+            repeats
             icon={Plus}
             disabled={camera.zoom >= MAX_ZOOM}
             onPress={() => moveTo(zoomCamera(camera, 1))}
           />
           <MapButton
             label="Zoom out"
+            repeats
             icon={Minus}
             disabled={camera.zoom <= MIN_ZOOM}
             onPress={() => moveTo(zoomCamera(camera, -1))}

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { StatusBar } from '../../platform/status-bar'
 import { DialogHost } from '../kit/Dialog'
+import { guardLastTap } from '../kit/tap-guard'
 import { ToastHost } from '../kit/Toast'
 import { useColors, useScheme } from '../theme'
 import { useOpening } from './linking'
@@ -31,6 +32,8 @@ export function Shell(): ReactElement {
         ref={navigationRef}
         theme={theme}
         {...opening}
+        onReady={guardLastTap}
+        onStateChange={guardLastTap}
         documentTitle={FIXED_TITLE}
       >
         <Navigator />

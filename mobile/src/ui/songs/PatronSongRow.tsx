@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import type { BookSong } from '@domain/search/songbook'
 import { Copy } from '../kit/Copy'
+import { takeTap } from '../kit/tap-guard'
 import { Touchable } from '../kit/Touchable'
 import { themed, useColors } from '../theme'
 import { LARGE_TEXT, OPACITY, RADIUS, SIZE, SPACE } from '../tokens'
@@ -42,7 +43,7 @@ export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Pro
         role="button"
         disabled={!requests.open}
         aria-disabled={!requests.open}
-        onPress={() => on.onRequest(song)}
+        onPress={event => takeTap(event) && on.onRequest(song)}
         style={({ pressed }) => (pressed ? [styles.song, styles.pressed] : styles.song)}
       >
         <SongText title={song.title} detail={song.artist} isNew={isNew} />
