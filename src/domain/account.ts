@@ -5,7 +5,7 @@ export type Role = 'patron' | 'host'
 export const MAX_NAME_LENGTH = 30
 export const MIN_PASSWORD_LENGTH = 8
 
-/** How an account gets back in. A guest cannot: its one token is all that it has. */
+/** How an account gets back in. A guest cannot: its one token, on one device, is all that it has. */
 export type SignInMethod = 'guest' | 'password' | 'federated'
 
 export interface User {
@@ -22,6 +22,14 @@ export interface User {
 export interface SignIn {
   token: string
   user: User
+}
+
+/** Carries the `deviceKey` of an earlier sign-in. A browser's cookie does the same. */
+export const DEVICE_KEY_HEADER = 'x-device-key'
+
+export interface DeviceSignIn extends SignIn {
+  /** By which the server knows this device again, after sign-out too. It opens no account. */
+  deviceKey: string
 }
 
 export interface Credentials {

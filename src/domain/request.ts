@@ -47,6 +47,14 @@ export interface Call {
 
 export type CancelledBy = 'patron' | 'host' | 'close'
 
+/** The latest change of a request's singer name. */
+export interface Renaming {
+  from: string
+  by: 'patron' | 'host'
+  /** Until the host approves, the room is shown `from`. */
+  awaitsApproval: boolean
+}
+
 export interface SongRequest extends Forecast {
   id: string
   sessionId: string
@@ -56,6 +64,7 @@ export interface SongRequest extends Forecast {
   patronId: string
   walkUp: boolean
   singerName: string
+  renamed: Renaming | null
   songId: string
   songSnapshot: { artist: string; title: string; code: string | null }
   keyChange: number
@@ -142,3 +151,7 @@ export interface SongRepeat {
 
 /** Equal for two names that the host would call out alike. */
 export const spokenName = (singerName: string): string => singerName.normalize('NFC').toLowerCase()
+
+/** The name for the stage screen, and wherever else the room can see it. */
+export const approvedName = ({ singerName, renamed }: SongRequest): string =>
+  renamed?.awaitsApproval ? renamed.from : singerName

@@ -23,13 +23,21 @@ async function interact(provider, request, response) {
   return finish({ login: { accountId }, consent: { grantId: await grant.save() } })
 }
 
-/** Returns the `federation` setting for the server at `serverUrl`. */
-export async function startProvider(serverUrl, clientSecret = 'a secret: with+odd/characters') {
+/**
+ * Returns the `federation` setting for the server at `serverUrl`. With `takesOnly`, the provider lists
+ * both ways to send the secret and refuses the other, as some real ones do.
+ */
+export async function startProvider(
+  serverUrl,
+  clientSecret = 'a secret: with+odd/characters',
+  takesOnly?: 'basic' | 'post',
+) {
   const listener = createServer().listen(0, '127.0.0.1')
   await once(listener, 'listening')
   onTestFinished(() => void listener.close().closeAllConnections())
 
   const issuer = `http://127.0.0.1:${listener.address().port}`
+  const secretsSentBy = []
   const redirectUri = serverUrl + CALLBACK_PATH
   // It warns that its memory store is for development, which is what a test wants.
   const warnings = vi.spyOn(console, 'warn').mockImplementation(() => undefined)
@@ -53,18 +61,32 @@ export async function startProvider(serverUrl, clientSecret = 'a secret: with+od
     findAccount: (_context, sub) => ({ accountId: sub, claims: () => ({ sub, email: sub }) }),
   })
   warnings.mockRestore()
+  provider.use(async (context, next) => {
+    if (context.path !== '/token') return next()
+    const way = context.headers.authorization ? 'basic' : 'post'
+    secretsSentBy.push(way)
+    if (way === (takesOnly ?? way)) return next()
+    context.status = 401
+    context.body = { error: 'invalid_client' }
+  })
   const answer = provider.callback()
   listener.on('request', (request, response) =>
     request.url.startsWith('/interaction/')
       ? interact(provider, request, response)
       : answer(request, response),
   )
-  return { providerName: 'Club ID', issuer, clientId: 'karaoke', clientSecret, redirectUri }
+  return {
+    providerName: 'Club ID',
+    issuer,
+    clientId: 'karaoke',
+    clientSecret,
+    redirectUri,
+    secretsSentBy,
+  }
 }
 
 /** Goes through the provider's pages as a browser would. Returns the URL of our callback. */
-export async function visitProvider(url, query) {
-  const cookies = new Map()
+export async function visitProvider(url, query, cookies = new Map()) {
   while (!url.includes(`${CALLBACK_PATH}?`)) {
     const reply = await fetch(url.includes('/interaction/') ? `${url}?${query}` : url, {
       redirect: 'manual',

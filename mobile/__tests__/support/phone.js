@@ -1,7 +1,9 @@
 // Stands in for the native halves of the libraries. All of the app's own code is real.
 export const device = {
   files: new Map(),
+  /** Who is signed in. The keychain's other entries are in `secrets`, by service. */
   secret: null,
+  secrets: new Map(),
   position: { latitude: 51.5, longitude: -0.12 },
   animateToRegion: jest.fn(),
 }
@@ -33,8 +35,15 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
-  getGenericPassword: async () => mockDevice.secret !== null && { password: mockDevice.secret },
-  setGenericPassword: async (_name, secret) => void (mockDevice.secret = secret),
+  async getGenericPassword({ service }) {
+    const password =
+      service === 'app.karaokerequest' ? mockDevice.secret : mockDevice.secrets.get(service)
+    return password ? { password } : false
+  },
+  async setGenericPassword(_name, secret, { service }) {
+    if (service === 'app.karaokerequest') mockDevice.secret = secret
+    else mockDevice.secrets.set(service, secret)
+  },
 }))
 
 jest.mock('@react-native-documents/picker', () => ({}))

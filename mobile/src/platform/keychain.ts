@@ -1,16 +1,18 @@
 import { ACCESSIBLE, getGenericPassword, setGenericPassword } from 'react-native-keychain'
 
-const service = 'app.karaokerequest'
+const SERVICE = 'app.karaokerequest'
 
-/** Holds the one secret that the app has: who is signed in, and where. */
+const serviceFor = (name?: string): string => (name ? `${SERVICE}.${name}` : SERVICE)
+
+/** Holds the app's secrets by name. The one without a name is who is signed in, and where. */
 export const keychain = {
-  async read(): Promise<string | null> {
-    const entry = await getGenericPassword({ service })
+  async read(name?: string): Promise<string | null> {
+    const entry = await getGenericPassword({ service: serviceFor(name) })
     return entry ? entry.password : null
   },
-  async write(secret: string): Promise<void> {
+  async write(secret: string, name?: string): Promise<void> {
     await setGenericPassword('account', secret, {
-      service,
+      service: serviceFor(name),
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     })
   },
@@ -20,3 +22,6 @@ export const keychain = {
     () =>
       undefined,
 }
+
+/** The keychain lasts, so the app takes no cookies. */
+export const USES_COOKIES: boolean = false

@@ -2,8 +2,8 @@ const KEY = 'account'
 
 /** A browser has no keychain; its storage is private to our origin. */
 export const keychain = {
-  read: async (): Promise<string | null> => localStorage.getItem(KEY),
-  write: async (secret: string): Promise<void> => localStorage.setItem(KEY, secret),
+  read: async (name = KEY): Promise<string | null> => localStorage.getItem(name),
+  write: async (secret: string, name = KEY): Promise<void> => localStorage.setItem(name, secret),
   /** Reports what other tabs write. Returns a function that stops it. */
   watch(onChange: () => void): () => void {
     const hear = ({ key }: StorageEvent): void => void (key === KEY && onChange())
@@ -11,3 +11,6 @@ export const keychain = {
     return () => removeEventListener('storage', hear)
   },
 }
+
+/** Safari clears that storage, so the server's cookies back it. */
+export const USES_COOKIES: boolean = true

@@ -1,32 +1,59 @@
-// Wrong passwords are counted by email address, whether or not it has an account.
+// Wrong passwords are counted by email address, whether or not it has an account. A device that the
+// account has used has a count of its own, so that a stranger's guesses cannot lock it out.
 import { MINUTE } from '@domain/time'
 import { counted } from '@domain/wording'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
 import { Refusal } from '../http/refusal'
+import { devicesOf } from './known-devices'
 import { hashSecret } from './tokens'
 
 export const MAX_WRONG_PASSWORDS = 10
 const ATTEMPT_WINDOW = 15 * MINUTE
+
+export interface Guesser {
+  email: string
+  /** Left out for every device that the account has not used. */
+  deviceHash?: string
+}
+
+const hashOf = ({ email, deviceHash }: Guesser): string =>
+  hashSecret(deviceHash ? `${email}\0${deviceHash}` : email)
 
 function tooManyAttempts(waitMs: number): Refusal {
   const wait = counted(Math.ceil(waitMs / MINUTE), 'minute')
   return new Refusal(429, 'too_many_attempts', `Too many wrong passwords. Try again in ${wait}.`)
 }
 
-export async function refuseIfOutOfAttempts(db: Db, now: number, email: string): Promise<void> {
+export async function guesserAt(
+  db: Db,
+  email: string,
+  deviceHash: string | null,
+): Promise<Guesser> {
+  if (deviceHash === null) return { email }
+  const known = await db
+    .selectFrom('knownDevices')
+    .innerJoin('users', 'users.id', 'knownDevices.userId')
+    .select('deviceHash')
+    .where('deviceHash', '=', deviceHash)
+    .where('email', '=', email)
+    .executeTakeFirst()
+  return { email, ...known }
+}
+
+export async function refuseIfOutOfAttempts(db: Db, now: number, guesser: Guesser): Promise<void> {
   const spent = await db
     .selectFrom('wrongPasswords')
     .select('expiresAt')
-    .where('emailHash', '=', hashSecret(email))
+    .where('emailHash', '=', hashOf(guesser))
     .where('count', '>=', MAX_WRONG_PASSWORDS)
     .where('expiresAt', '>', now)
     .executeTakeFirst()
   if (spent) throw tooManyAttempts(spent.expiresAt - now)
 }
 
-export async function countWrongPassword({ db, now }: Command, email: string): Promise<void> {
-  const emailHash = hashSecret(email)
+export async function countWrongPassword({ db, now }: Command, guesser: Guesser): Promise<void> {
+  const emailHash = hashOf(guesser)
   await db
     .deleteFrom('wrongPasswords')
     .where('emailHash', '=', emailHash)
@@ -46,6 +73,18 @@ export async function countWrongPassword({ db, now }: Command, email: string): P
   if (count > MAX_WRONG_PASSWORDS) throw tooManyAttempts(expiresAt - now)
 }
 
-export async function forgetWrongPasswords({ db }: Command, email: string): Promise<void> {
-  await db.deleteFrom('wrongPasswords').where('emailHash', '=', hashSecret(email)).execute()
+export async function forgetWrongPasswords({ db }: Command, guessers: Guesser[]): Promise<void> {
+  await db.deleteFrom('wrongPasswords').where('emailHash', 'in', guessers.map(hashOf)).execute()
+}
+
+export async function forgetAllWrongPasswords(
+  command: Command,
+  userId: string,
+  email: string,
+): Promise<void> {
+  const devices = await devicesOf(command.db, userId)
+  await forgetWrongPasswords(command, [
+    { email },
+    ...devices.map(deviceHash => ({ email, deviceHash })),
+  ])
 }

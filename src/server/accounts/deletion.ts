@@ -1,7 +1,7 @@
 import type { Command } from '../context'
 import { withdrawPatron } from '../requests/withdraw'
 import { retireHostVenues } from '../venues/retire'
-import { forgetWrongPasswords } from './attempts'
+import { forgetAllWrongPasswords } from './attempts'
 import type { UserRow } from './tables'
 import { revokeTokens } from './tokens'
 
@@ -10,6 +10,6 @@ export async function deleteUser(command: Command, { id, role, email }: UserRow)
   if (role === 'host') await retireHostVenues(command, id)
   await withdrawPatron(command, id)
   await revokeTokens(command, id)
+  if (email !== null) await forgetAllWrongPasswords(command, id, email)
   await command.db.deleteFrom('users').where('id', '=', id).execute()
-  if (email !== null) await forgetWrongPasswords(command, email)
 }

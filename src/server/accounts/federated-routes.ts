@@ -7,6 +7,7 @@ import { identifier } from '@domain/schemas/common'
 import type { Context } from '../context'
 import { PUBLIC, replySchema, type Api } from '../http/api'
 import { notFound, Refusal } from '../http/refusal'
+import { deviceKeyOf, keepOnDevice } from './cookies'
 import { beginFlow, claimFlow, finishFlow, vouchForFlow } from './flows'
 import { providerPage, readAnswer } from './provider'
 import { signInReply } from './replies'
@@ -41,7 +42,9 @@ export function federatedRoutes(api: Api, context: Context): void {
       const { federation } = context.settings
       if (!federation) throw notFound('way to sign in')
       const checks = { state: newSecret(), nonce: newSecret(), codeVerifier: newSecret() }
-      const url = await providerPage(federation, checks).catch((fault: unknown) => {
+      // Whoever signed out here is still signed in at the provider, which would not ask again.
+      const asksWho = deviceKeyOf(request) !== undefined
+      const url = await providerPage(federation, checks, asksWho).catch((fault: unknown) => {
         logProviderFault(request, fault)
         const message = `${federation.providerName} is not answering. Try again soon.`
         throw new Refusal(502, 'provider_failed', message)
@@ -100,6 +103,7 @@ export function federatedRoutes(api: Api, context: Context): void {
         response: { 200: signInReply },
       },
     },
-    ({ body }) => context.command(command => finishFlow(command, body)),
+    async ({ body }, reply) =>
+      keepOnDevice(context, reply, await context.command(command => finishFlow(command, body))),
   )
 }

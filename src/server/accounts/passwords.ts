@@ -2,9 +2,14 @@ import { hash, verify } from '@node-rs/argon2'
 import type { Credentials, PasswordChange, SignIn } from '@domain/account'
 import type { Command, Context } from '../context'
 import { conflict, forbidden, Refusal } from '../http/refusal'
-import { countWrongPassword, forgetWrongPasswords, refuseIfOutOfAttempts } from './attempts'
+import {
+  countWrongPassword,
+  forgetWrongPasswords,
+  guesserAt,
+  refuseIfOutOfAttempts,
+} from './attempts'
 import type { UserRow } from './tables'
-import { revokeTokens, type Caller } from './tokens'
+import { hashSecret, revokeTokens, type Caller } from './tokens'
 import { changeUser, emailTaken, findByEmail, lockUser, signIn, signInMethodOf } from './users'
 
 /** Keyboards compose accents differently, and the same password must work on all of them. */
@@ -15,33 +20,39 @@ export const hashPassword = (password: string): Promise<string> => hash(normalis
 /** Runs `work` if the password is right. An unknown email takes the same steps as a wrong password. */
 async function withPassword<Result>(
   context: Context,
-  { email, password }: Credentials,
+  { email, password, deviceHash }: Credentials & Pick<Caller, 'deviceHash'>,
   wrong: Refusal,
   work: (command: Command, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
-  await refuseIfOutOfAttempts(context.db, context.now(), email)
+  const guesser = await guesserAt(context.db, email, deviceHash)
+  await refuseIfOutOfAttempts(context.db, context.now(), guesser)
   const found = await findByEmail(context.db, email)
   // Hashing costs what verifying does, so the time taken does not tell which emails exist.
   const matches = found?.passwordHash
     ? await verify(found.passwordHash, normalised(password))
     : await hashPassword(password).then(() => false)
   if (!found || !matches) {
-    await context.command(command => countWrongPassword(command, email))
+    await context.command(command => countWrongPassword(command, guesser))
     throw wrong
   }
 
   return context.command(async command => {
     const user = await lockUser(command, found.id)
     if (user.passwordHash !== found.passwordHash) throw wrong
-    await refuseIfOutOfAttempts(command.db, command.now, email)
-    await forgetWrongPasswords(command, email)
+    await refuseIfOutOfAttempts(command.db, command.now, guesser)
+    await forgetWrongPasswords(command, [guesser])
     return work(command, user)
   })
 }
 
-export function signInWithPassword(context: Context, credentials: Credentials): Promise<SignIn> {
+export function signInWithPassword(
+  context: Context,
+  credentials: Credentials,
+  deviceKey?: string,
+): Promise<SignIn> {
+  const deviceHash = deviceKey ? hashSecret(deviceKey) : null
   const wrong = new Refusal(401, 'wrong_credentials', 'That email and password do not match.')
-  return withPassword(context, credentials, wrong, signIn)
+  return withPassword(context, { ...credentials, deviceHash }, wrong, signIn)
 }
 
 /** Ends every token but `keptTokenHash`, and any reset code. */
@@ -59,15 +70,18 @@ export async function replacePassword(
 
 export async function changePassword(
   context: Context,
-  { email, tokenHash }: Caller,
+  { email, tokenHash, deviceHash }: Caller,
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<UserRow> {
   if (email === null) throw conflict('no_password', 'This account has no password to change.')
   const passwordHash = await hashPassword(newPassword)
   // A 401 would sign the user out.
   const wrong = forbidden('That is not your current password.', 'wrong_password')
-  return withPassword(context, { email, password: currentPassword }, wrong, (command, user) =>
-    replacePassword(command, user.id, passwordHash, tokenHash),
+  return withPassword(
+    context,
+    { email, password: currentPassword, deviceHash },
+    wrong,
+    (command, user) => replacePassword(command, user.id, passwordHash, tokenHash),
   )
 }
 

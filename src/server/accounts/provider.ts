@@ -13,13 +13,19 @@ export interface Identity {
   subject: string
 }
 
-/** Basic is the standard's default, and a provider that lists no methods means it. */
+/** The providers that list the secret in the body as a way, and yet refused it from us. */
+const needsBasic = new WeakSet<Federation>()
+
+/**
+ * The secret goes in the body where that is listed, since Google refuses Basic's encoding of `-` and
+ * `.`. Basic is the standard's default, and a provider that lists no methods means it.
+ */
 const authenticateWith =
-  (secret: string): oidc.ClientAuth =>
+  (federation: Federation, secret: string): oidc.ClientAuth =>
   (provider, ...rest) => {
     const methods = provider.token_endpoint_auth_methods_supported
-    const takesBasic = methods?.includes('client_secret_basic') ?? true
-    return (takesBasic ? oidc.ClientSecretBasic : oidc.ClientSecretPost)(secret)(provider, ...rest)
+    const inBody = methods?.includes('client_secret_post') && !needsBasic.has(federation)
+    return (inBody ? oidc.ClientSecretPost : oidc.ClientSecretBasic)(secret)(provider, ...rest)
   }
 
 const discovered = new WeakMap<Federation, oidc.Configuration>()
@@ -35,15 +41,29 @@ async function discover(federation: Federation): Promise<oidc.Configuration> {
       issuer,
       clientId,
       undefined,
-      clientSecret === null ? oidc.None() : authenticateWith(clientSecret),
+      clientSecret === null ? oidc.None() : authenticateWith(federation, clientSecret),
       { timeout: TIMEOUT_SECONDS, execute: onLoopback ? [oidc.allowInsecureRequests] : [] },
     ))
   discovered.set(federation, configuration)
   return configuration
 }
 
-export async function providerPage(federation: Federation, checks: FlowChecks): Promise<string> {
-  return oidc.buildAuthorizationUrl(await discover(federation), {
+/** Every provider must take `login`, and many refuse `select_account`. Google documents only that. */
+function promptToChoose({ issuer, prompt_values_supported: prompts }: oidc.ServerMetadata): string {
+  const hasChooser = Array.isArray(prompts)
+    ? prompts.includes('select_account')
+    : issuer === 'https://accounts.google.com'
+  return hasChooser ? 'select_account' : 'login'
+}
+
+export async function providerPage(
+  federation: Federation,
+  checks: FlowChecks,
+  asksWho: boolean,
+): Promise<string> {
+  const provider = await discover(federation)
+  return oidc.buildAuthorizationUrl(provider, {
+    ...(asksWho && { prompt: promptToChoose(provider.serverMetadata()) }),
     redirect_uri: federation.redirectUri,
     scope: 'openid',
     state: checks.state,
@@ -64,10 +84,18 @@ export async function readAnswer(
   callback.search = new URL(answer, callback).search
   if (callback.searchParams.get('error') === 'access_denied') return null
 
-  const tokens = await oidc.authorizationCodeGrant(await discover(federation), callback, {
-    expectedState: checks.state,
-    expectedNonce: checks.nonce,
-    pkceCodeVerifier: checks.codeVerifier,
+  const provider = await discover(federation)
+  const trade = (): ReturnType<typeof oidc.authorizationCodeGrant> =>
+    oidc.authorizationCodeGrant(provider, callback, {
+      expectedState: checks.state,
+      expectedNonce: checks.nonce,
+      pkceCodeVerifier: checks.codeVerifier,
+    })
+  // A provider can hold a client to the one way that it was registered with.
+  const tokens = await trade().catch((fault: { status?: number; error?: string }) => {
+    if (fault.status !== 401 && fault.error !== 'invalid_client') throw fault
+    if (!needsBasic.delete(federation)) needsBasic.add(federation)
+    return trade()
   })
   // An expected nonce makes the ID token compulsory.
   const { iss, sub } = tokens.claims()!

@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import type { SignIn, User } from '@domain/account'
+import type { DeviceSignIn, User } from '@domain/account'
 import { instant, replySchema } from '../http/api'
 
 export const userReply = replySchema<User>({
@@ -12,4 +12,8 @@ export const userReply = replySchema<User>({
   createdAt: instant,
 })
 
-export const signInReply = replySchema<SignIn>({ token: Joi.string(), user: userReply })
+export const signInReply = replySchema<DeviceSignIn>({
+  token: Joi.string(),
+  user: userReply,
+  deviceKey: Joi.string(),
+})

@@ -3,7 +3,7 @@ import type { PasswordReset, SignIn } from '@domain/account'
 import { HOUR } from '@domain/time'
 import type { Command, Context } from '../context'
 import { forbidden } from '../http/refusal'
-import { forgetWrongPasswords } from './attempts'
+import { forgetAllWrongPasswords } from './attempts'
 import { hashPassword, replacePassword } from './passwords'
 import { hashSecret } from './tokens'
 import { signIn } from './users'
@@ -44,7 +44,7 @@ export async function resetPassword(
       .executeTakeFirstOrThrow(() =>
         forbidden('That code is wrong, used or too old for this email.', 'wrong_code'),
       )
-    await forgetWrongPasswords(command, email)
+    await forgetAllWrongPasswords(command, userId, email)
     return signIn(command, await replacePassword(command, userId, passwordHash))
   })
 }

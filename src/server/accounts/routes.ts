@@ -1,3 +1,4 @@
+import cookies from '@fastify/cookie'
 import type { Context } from '../context'
 import type { Api } from '../http/api'
 import { federatedRoutes } from './federated-routes'
@@ -5,7 +6,8 @@ import { profileRoutes } from './profile-routes'
 import { signInRoutes } from './sign-in-routes'
 import { keepSweeping } from './sweep'
 
-export function accountRoutes(api: Api, context: Context): void {
+export async function accountRoutes(api: Api, context: Context): Promise<void> {
+  await api.register(cookies)
   signInRoutes(api, context)
   federatedRoutes(api, context)
   profileRoutes(api, context)

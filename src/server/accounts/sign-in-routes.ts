@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import type { Invitation, SignInOptions } from '@domain/account'
+import type { DeviceSignIn, Invitation, SignInOptions } from '@domain/account'
 import {
   displayName,
   passwordResetSchema,
@@ -8,13 +8,15 @@ import {
 } from '@domain/schemas/account'
 import { idParams } from '@domain/schemas/common'
 import type { Context } from '../context'
+import { bearerTokenOf } from '../http/access'
 import { DONE, doneReply, PUBLIC, replySchema, type Api } from '../http/api'
 import { readVenue } from '../venues/read'
+import { deviceKeyOf, guestTokenOf, keepOnDevice } from './cookies'
 import { hashPassword, signInWithPassword } from './passwords'
 import { signInReply } from './replies'
 import { resetPassword } from './reset-codes'
-import { revokeTokens } from './tokens'
-import { createUser } from './users'
+import { findCaller, revokeTokens } from './tokens'
+import { createUser, toUser } from './users'
 
 export function signInRoutes(api: Api, context: Context): void {
   api.get(
@@ -53,9 +55,12 @@ export function signInRoutes(api: Api, context: Context): void {
       config: PUBLIC,
       schema: { summary: 'Create an account', body: signUpSchema, response: { 200: signInReply } },
     },
-    async ({ body: { password, ...profile } }) => {
+    async ({ body: { password, ...profile } }, reply) => {
       const passwordHash = await hashPassword(password)
-      return context.command(command => createUser(command, { ...profile, passwordHash }))
+      const signIn = await context.command(command =>
+        createUser(command, { ...profile, passwordHash }),
+      )
+      return keepOnDevice(context, reply, signIn)
     },
   )
 
@@ -69,7 +74,47 @@ export function signInRoutes(api: Api, context: Context): void {
         response: { 200: signInReply },
       },
     },
-    ({ body }) => context.command(command => createUser(command, { ...body, role: 'patron' })),
+    async ({ body }, reply) => {
+      const signIn = await context.command(command =>
+        createUser(command, { ...body, role: 'patron' }),
+      )
+      return keepOnDevice(context, reply, signIn)
+    },
+  )
+
+  api.post(
+    '/auth/resume',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: "The guest whom this browser's cookie holds, if any",
+        response: {
+          200: replySchema<{ guest: DeviceSignIn | null }>({ guest: signInReply.allow(null) }),
+        },
+      },
+    },
+    async (request, reply) => {
+      const token = guestTokenOf(request)
+      const caller = token && (await findCaller(context, token))
+      const user = caller && toUser(caller)
+      if (!user || user.signInMethod !== 'guest') return { guest: null }
+      return { guest: await keepOnDevice(context, reply, { token, user }) }
+    },
+  )
+
+  api.post(
+    '/auth/device',
+    {
+      schema: {
+        summary: 'Tie the token to this device, and renew its cookies',
+        response: { 200: signInReply },
+      },
+    },
+    (request, reply) =>
+      keepOnDevice(context, reply, {
+        token: bearerTokenOf(request)!,
+        user: toUser(request.caller),
+      }),
   )
 
   api.post(
@@ -78,7 +123,12 @@ export function signInRoutes(api: Api, context: Context): void {
       config: PUBLIC,
       schema: { summary: 'Sign in', body: signInSchema, response: { 200: signInReply } },
     },
-    ({ body }) => signInWithPassword(context, body),
+    async (request, reply) =>
+      keepOnDevice(
+        context,
+        reply,
+        await signInWithPassword(context, request.body, deviceKeyOf(request)),
+      ),
   )
 
   api.post(
@@ -91,7 +141,7 @@ export function signInRoutes(api: Api, context: Context): void {
         response: { 200: signInReply },
       },
     },
-    ({ body }) => resetPassword(context, body),
+    async ({ body }, reply) => keepOnDevice(context, reply, await resetPassword(context, body)),
   )
 
   api.post(

@@ -6,11 +6,18 @@ import { IDLE_LIFETIME } from './tokens'
 /** Long enough for a host to look back at the night. */
 const ABANDONED_GUEST_LIFETIME = 30 * DAY
 const SWEEP_EVERY = HOUR / 4
+const EXPIRING = [
+  'signInFlows',
+  'resetCodes',
+  'wrongPasswords',
+  'knownDevices',
+  'blockedDevices',
+] as const
 
 /** Removes what can no longer be used. Every check also reads the expiry, so this only tidies. */
 export async function sweepAccounts({ db, expiredBefore }: Command): Promise<void> {
   await db.deleteFrom('tokens').where('lastUsedAt', '<=', expiredBefore(IDLE_LIFETIME)).execute()
-  for (const table of ['signInFlows', 'resetCodes', 'wrongPasswords'] as const) {
+  for (const table of EXPIRING) {
     await db.deleteFrom(table).where('expiresAt', '<=', expiredBefore(0)).execute()
   }
 

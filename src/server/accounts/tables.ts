@@ -38,7 +38,8 @@ export interface SignInFlowRow {
 
 export interface AccountTables {
   users: UserRow
-  tokens: { hash: string; userId: string; lastUsedAt: number }
+  tokens: { hash: string; userId: string; lastUsedAt: number; deviceHash: string | null }
+  knownDevices: { userId: string; deviceHash: string; expiresAt: number }
   subscriptions: SubscriptionRow
   signInFlows: SignInFlowRow
   resetCodes: { userId: string; hash: string; expiresAt: number }

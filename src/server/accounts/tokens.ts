@@ -9,6 +9,8 @@ export const IDLE_LIFETIME = 90 * DAY
 
 export interface Caller extends UserRow {
   tokenHash: string
+  /** Of the device that holds the token, once that is known. */
+  deviceHash: string | null
 }
 
 export const newSecret = (): string => randomBytes(32).toString('base64url')
@@ -43,7 +45,7 @@ const callerByToken = prepared((db, { tokenHash }: { tokenHash: string }) =>
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .selectAll('users')
-    .select(['tokens.hash as tokenHash', 'tokens.lastUsedAt'])
+    .select(['tokens.hash as tokenHash', 'tokens.lastUsedAt', 'tokens.deviceHash'])
     .where('tokens.hash', '=', tokenHash),
 )
 

@@ -7,6 +7,7 @@ import * as requests from './migrations/004-requests'
 import * as favourites from './migrations/005-favourites'
 import * as calls from './migrations/006-calls'
 import * as queue from './migrations/007-queue'
+import * as pranks from './migrations/010-pranks'
 import type { Db } from './store'
 
 /** A released migration is never edited: add the next number. */
@@ -18,6 +19,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-favourites': favourites,
   '006-calls': calls,
   '007-queue': queue,
+  '010-pranks': pranks,
 }
 
 /** The migrations that this database still lacks. Refuses one that a later version has changed. */

@@ -1,4 +1,6 @@
 import type { FastifyRequest } from 'fastify'
+import { deviceKeyOf } from '../accounts/cookies'
+import { accountKnownOn } from '../accounts/known-devices'
 import { findCaller, type Caller } from '../accounts/tokens'
 import type { Context } from '../context'
 import type { Api } from './api'
@@ -6,6 +8,20 @@ import { createRateLimiter, networkOf, type RateLimit } from './rate-limits'
 import { forbidden, signedOut } from './refusal'
 
 const isRead = ({ method }: FastifyRequest): boolean => method === 'GET' || method === 'HEAD'
+
+export const bearerTokenOf = ({ headers }: FastifyRequest): string | undefined =>
+  /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1]
+
+const PUBLIC_LIMITS: Record<string, RateLimit> = {
+  '/auth/guest': 'joins',
+  '/auth/signup': 'joins',
+  '/auth/resume': 'strangerCalls',
+}
+
+const publicLimitFor = (request: FastifyRequest): RateLimit =>
+  isRead(request) || request.is404
+    ? 'strangerCalls'
+    : (PUBLIC_LIMITS[request.routeOptions.url!] ?? 'signIns')
 
 function limitFor(caller: Caller, request: FastifyRequest): RateLimit {
   if (request.routeOptions.url === '/songbook/import') return 'imports'
@@ -20,16 +36,27 @@ function limitFor(caller: Caller, request: FastifyRequest): RateLimit {
 export function guardRoutes(api: Api, context: Context): void {
   const spend = createRateLimiter(context.settings.rateLimitScale)
 
+  async function spendInPublic(request: FastifyRequest): Promise<void> {
+    const limit = publicLimitFor(request)
+    try {
+      spend(limit, networkOf(request))
+    } catch (tooFast) {
+      const deviceKey = limit === 'signIns' && deviceKeyOf(request)
+      const userId = deviceKey && (await accountKnownOn(context.db, deviceKey))
+      if (!userId) throw tooFast
+      spend('returningSignIns', userId)
+    }
+  }
+
   api.decorateRequest('caller')
   api.addHook('onRequest', async request => {
     const { access, unmetered } = request.routeOptions.config
     if (access === 'public' || request.is404) {
-      const isSignIn = !isRead(request) && !request.is404
-      if (!unmetered) spend(isSignIn ? 'signIns' : 'strangerCalls', networkOf(request))
+      if (!unmetered) await spendInPublic(request)
       return
     }
 
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
+    const token = bearerTokenOf(request)
     const caller = token && (await findCaller(context, token))
     if (!caller) {
       spend('strangerCalls', networkOf(request))

@@ -12,8 +12,12 @@ export const RATE_LIMITS = {
   hostReads: 6000,
   hostWrites: 3000,
   imports: 60,
-  /** By address: a whole bar shares one. */
+  /** New accounts, by address: a whole bar shares one. */
+  joins: 1200,
+  /** By address. */
   signIns: 1200,
+  /** By account, from its own devices, once their address has none left. */
+  returningSignIns: 30,
   /** By address: any other call without a valid token. */
   strangerCalls: 3000,
 } as const

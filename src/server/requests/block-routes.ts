@@ -2,6 +2,7 @@ import { idParams } from '@domain/schemas/common'
 import type { Context } from '../context'
 import { DONE, doneReply, HOSTS, listOf, type Api } from '../http/api'
 import { block, readBlocked, unblock } from './blocks'
+import { newcomerRoutes } from './newcomer-routes'
 import { blockedReply } from './replies'
 
 const ACTIONS = [
@@ -10,6 +11,8 @@ const ACTIONS = [
 ] as const
 
 export function blockRoutes(api: Api, context: Context): void {
+  newcomerRoutes(api, context)
+
   api.get(
     '/blocks',
     {
@@ -19,7 +22,7 @@ export function blockRoutes(api: Api, context: Context): void {
         response: { 200: listOf(blockedReply) },
       },
     },
-    async ({ caller }) => ({ items: await readBlocked(context.db, caller.id) }),
+    async ({ caller }) => ({ items: await readBlocked(context.db, context.now(), caller.id) }),
   )
 
   for (const [method, summary, change] of ACTIONS) {

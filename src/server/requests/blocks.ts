@@ -1,5 +1,8 @@
+import { DEVICE_BLOCK_DAYS } from '@domain/pranks'
 import { isWaiting, WAITING_STATUSES, type BlockedPatron } from '@domain/request'
-import { toInstant } from '@domain/time'
+import { DAY, toInstant } from '@domain/time'
+import { devicesOf } from '../accounts/known-devices'
+import type { Caller } from '../accounts/tokens'
 import type { Command } from '../context'
 import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
@@ -19,14 +22,60 @@ const blockOf = prepared((db, { hostId, patronId }: { hostId: string; patronId: 
 export const isBlocked = async (db: Db, hostId: string, patronId: string): Promise<boolean> =>
   (await blockOf.first(db, { hostId, patronId })) !== undefined
 
-export async function readBlocked(db: Db, hostId: string): Promise<BlockedPatron[]> {
-  const rows = await db
+const deviceBlockOf = prepared((db, on: { hostId: string; deviceHash: string; now: number }) =>
+  db
+    .selectFrom('blockedDevices')
+    .select('blockedAt')
+    .where('hostId', '=', on.hostId)
+    .where('deviceHash', '=', on.deviceHash)
+    .where('expiresAt', '>', on.now),
+)
+
+/** Refuses a blocked account, and any other that calls from a device which one has used. */
+export async function refuseBlocked(
+  { db, now }: Command,
+  hostId: string,
+  { id, deviceHash }: Caller,
+): Promise<void> {
+  if (id === hostId) return
+  const blocked =
+    (await isBlocked(db, hostId, id)) ||
+    (deviceHash !== null && (await deviceBlockOf.first(db, { hostId, deviceHash, now })))
+  if (blocked) {
+    throw conflict('blocked', 'This host is not taking requests from you. Have a word with them.')
+  }
+}
+
+/** The name goes with a deleted account, and its devices stay blocked. */
+export async function readBlocked(db: Db, now: number, hostId: string): Promise<BlockedPatron[]> {
+  const accounts = await db
     .selectFrom('blocks')
     .select(['patronId', 'singerName', 'blockedAt'])
     .where('hostId', '=', hostId)
-    .orderBy('blockedAt', 'desc')
     .execute()
-  return rows.map(row => ({ ...row, blockedAt: toInstant(row.blockedAt) }))
+  const devices = await db
+    .selectFrom('blockedDevices')
+    .select(['patronId', 'blockedAt'])
+    .where('hostId', '=', hostId)
+    .where('expiresAt', '>', now)
+    .execute()
+  const rows = [...devices.map(row => ({ ...row, singerName: 'A deleted account' })), ...accounts]
+  return [...new Map(rows.map(row => [row.patronId, row])).values()]
+    .sort((first, second) => second.blockedAt - first.blockedAt)
+    .map(row => ({ ...row, blockedAt: toInstant(row.blockedAt) }))
+}
+
+async function blockDevices({ db, now }: Command, hostId: string, patronId: string): Promise<void> {
+  const times = { blockedAt: now, expiresAt: now + DEVICE_BLOCK_DAYS * DAY }
+  for (const deviceHash of await devicesOf(db, patronId)) {
+    await db
+      .insertInto('blockedDevices')
+      .values({ hostId, deviceHash, patronId, ...times })
+      .onConflict(earlier =>
+        earlier.columns(['hostId', 'deviceHash', 'patronId']).doUpdateSet(times),
+      )
+      .execute()
+  }
 }
 
 /** Blocks someone who has made a request of this host, and rejects what they have waiting. */
@@ -47,6 +96,7 @@ export async function block(command: Command, hostId: string, patronId: string):
     .values({ hostId, patronId, singerName: latest.singerName, blockedAt: command.now })
     .onConflict(existing => existing.doNothing())
     .execute()
+  await blockDevices(command, hostId, patronId)
   const waiting = theirs.where(hasStatus(...WAITING_STATUSES)).orderBy('venueId')
   for (const { id } of await waiting.execute()) {
     const locked = await lockRequest(command, id)
@@ -55,9 +105,11 @@ export async function block(command: Command, hostId: string, patronId: string):
 }
 
 export async function unblock({ db }: Command, hostId: string, patronId: string): Promise<void> {
-  await db
-    .deleteFrom('blocks')
-    .where('hostId', '=', hostId)
-    .where('patronId', '=', patronId)
-    .execute()
+  for (const table of ['blocks', 'blockedDevices'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('hostId', '=', hostId)
+      .where('patronId', '=', patronId)
+      .execute()
+  }
 }

@@ -1,10 +1,11 @@
-import { isWaiting, type RequestChange, type SongRequest } from '@domain/request'
+import { isLive, isWaiting, type RequestChange, type SongRequest } from '@domain/request'
 import type { Command } from '../context'
 import { conflict, forbidden, notFound } from '../http/refusal'
 import { tellNight, tellPatrons } from '../sessions/tell'
 import { lockRequest, type LockedRequest } from './lock'
 import { moveTo } from './positions'
 import { presentRequest } from './present'
+import { renameSinger } from './rename'
 import { updateRequest } from './rows'
 import { changeStatus } from './status'
 import type { RequestRow } from './tables'
@@ -16,31 +17,35 @@ function authorise({ venue, request }: LockedRequest, userId: string, change: Re
 
   const runsQueue = (change.status ?? 'cancelled') !== 'cancelled' || change.position !== undefined
   if (runsQueue && !isHost) throw forbidden('Only the host can do that.')
-  const edits = (change.keyChange ?? change.note ?? change.singerName) !== undefined
+  const edits = (change.keyChange ?? change.note) !== undefined
   if (edits && !isSinger && request.accountId !== null) {
-    throw forbidden('Only the singer can change their key, note or name.')
+    throw forbidden('Only the singer can change their key or note.')
   }
 }
 
 async function editSlip(
   command: Command,
   locked: LockedRequest,
+  userId: string,
   change: RequestChange,
 ): Promise<RequestRow> {
   const { request } = locked
-  const {
-    keyChange = request.keyChange,
-    note = request.note,
-    singerName = request.singerName,
-  } = change
-  if (keyChange === request.keyChange && note === request.note && singerName === request.singerName)
-    return request
-  if (!isWaiting(request.status)) {
-    throw conflict('too_late', 'It is too late to change this request here. Tell the host.')
+  const { keyChange = request.keyChange, note = request.note, singerName } = change
+  const byHost = locked.venue.hostId === userId
+  const renaming = singerName !== undefined && renameSinger(request, singerName, byHost)
+  const editsSong = keyChange !== request.keyChange || note !== request.note
+  if (!editsSong && !renaming) return request
+  // The name of a singer who has been called is on the stage screen, so the host can still mend it.
+  const canChange = byHost && !editsSong ? isLive : isWaiting
+  if (!canChange(request.status)) {
+    const message = byHost
+      ? 'It is too late to change this request.'
+      : 'It is too late to change this request here. Tell the host.'
+    throw conflict('too_late', message)
   }
   tellNight(command, locked)
   tellPatrons(command, [request])
-  return updateRequest(command, request.id, { keyChange, note, singerName })
+  return updateRequest(command, request.id, { keyChange, note, ...renaming })
 }
 
 export async function changeRequest(
@@ -52,7 +57,7 @@ export async function changeRequest(
   const locked = await lockRequest(command, requestId)
   authorise(locked, userId, change)
   const { status, reason, position } = change
-  let request = await editSlip(command, locked, change)
+  let request = await editSlip(command, locked, userId, change)
 
   if (status && status !== request.status) {
     if (status === 'upnext')

@@ -5,6 +5,7 @@ import { readRingsUntil } from '../calls/ringing'
 import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import type { VenueRow } from '../venues/tables'
+import { presentName } from './rename'
 import { hasStatus } from './rows'
 import type { RequestRow } from './tables'
 
@@ -101,7 +102,7 @@ const toRequest = (
   venueName: venue.name,
   patronId: row.patronId,
   walkUp: row.accountId === null,
-  singerName: row.singerName,
+  ...presentName(row),
   songId: row.songId,
   songSnapshot: { artist: row.artist, title: row.title, code: row.code },
   keyChange: row.keyChange,

@@ -4,6 +4,7 @@ import {
   type BlockedPatron,
   type Call,
   type PastSong,
+  type Renaming,
   type Singer,
   type SongRepeat,
   type SongRequest,
@@ -22,6 +23,11 @@ export const requestReply = replySchema<SongRequest>({
   patronId: text,
   walkUp: Joi.boolean(),
   singerName: text,
+  renamed: replySchema<Renaming>({
+    from: text,
+    by: Joi.string().valid('patron', 'host'),
+    awaitsApproval: Joi.boolean(),
+  }).allow(null),
   songId: text,
   songSnapshot: replySchema<SongRequest['songSnapshot']>({
     artist: text,

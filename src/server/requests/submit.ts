@@ -8,6 +8,7 @@ import {
 } from '@domain/request'
 import { isNewSong } from '@domain/song'
 import type { Caller } from '../accounts/tokens'
+import { toUser } from '../accounts/users'
 import type { Command } from '../context'
 import { toFlag } from '../db/flag'
 import { prepared } from '../db/prepared'
@@ -17,7 +18,8 @@ import { requireOpen } from '../sessions/by-hand'
 import { lockNight, lockOwnNight } from '../sessions/lock'
 import { tellNight, tellPatrons, type LockedNight } from '../sessions/tell'
 import { findSong } from '../songbook/songbooks'
-import { isBlocked } from './blocks'
+import { refuseBlocked } from './blocks'
+import { refusePausedNewcomer } from './newcomers'
 import { presentRequest } from './present'
 import { findRequest, hasStatus, idTaken, insertRequest } from './rows'
 import { changeStatus } from './status'
@@ -113,10 +115,9 @@ export async function submitRequest(
   if (session.state !== 'open' || session.lastCall) {
     throw conflict('requests_closed', 'Requests are closed')
   }
-  if (await isBlocked(command.db, venue.hostId, caller.id)) {
-    throw conflict('blocked', 'This host is not taking requests from you. Have a word with them.')
-  }
-  const singerName = input.singerName ?? caller.displayName
+  await refuseBlocked(command, venue.hostId, caller)
+  await refusePausedNewcomer(command, night, caller.id)
+  const singerName = input.singerName ?? toUser(caller).displayName
   const request = await addRequest(command, night, requester, { ...input, singerName })
   return presentRequest(command, venue, request)
 }

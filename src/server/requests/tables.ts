@@ -1,4 +1,4 @@
-import type { CallAnswer, CancelledBy, RequestStatus } from '@domain/request'
+import type { CallAnswer, CancelledBy, Renaming, RequestStatus } from '@domain/request'
 import type { Flag } from '../db/flag'
 
 export interface RequestRow {
@@ -10,6 +10,10 @@ export interface RequestRow {
   /** Null for a walk-up. */
   accountId: string | null
   singerName: string
+  /** What the singer set after acceptance, until the host approves it. */
+  proposedName: string | null
+  renamedFrom: string | null
+  renamedBy: Renaming['by'] | null
   songId: string
   artist: string
   title: string
@@ -44,4 +48,12 @@ export interface RequestRow {
 export interface RequestTables {
   requests: RequestRow
   blocks: { hostId: string; patronId: string; singerName: string; blockedAt: number }
+  blockedDevices: {
+    hostId: string
+    deviceHash: string
+    patronId: string
+    blockedAt: number
+    expiresAt: number
+  }
+  newcomerPauses: { sessionId: string; endsAt: number }
 }

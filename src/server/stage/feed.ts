@@ -1,4 +1,4 @@
-import type { SongRequest } from '@domain/request'
+import { approvedName, type SongRequest } from '@domain/request'
 import { STAGE_ROWS, type Stage, type StageTurn } from '@domain/stage'
 import { queueOf } from '@domain/turns'
 import type { Context } from '../context'
@@ -7,17 +7,12 @@ import { readSessionRequests } from '../requests/lists'
 import { readOnTime } from '../sessions/due'
 import { readTonight } from '../sessions/tonight'
 
-const toTurn = ({
-  singerName,
-  songSnapshot,
-  expectedAt,
-  shortestWaitSec,
-}: SongRequest): StageTurn => ({
-  singerName,
-  artist: songSnapshot.artist,
-  title: songSnapshot.title,
-  expectedAt,
-  shortestWaitSec,
+const toTurn = (request: SongRequest): StageTurn => ({
+  singerName: approvedName(request),
+  artist: request.songSnapshot.artist,
+  title: request.songSnapshot.title,
+  expectedAt: request.expectedAt,
+  shortestWaitSec: request.shortestWaitSec,
 })
 
 export async function readStage(context: Context, stageKey: string): Promise<Stage> {

@@ -62,6 +62,7 @@ test('deleting a host ends their night, tells the patrons, and leaves only them'
   expect(await storedRows(server)).toEqual({
     users: [expect.objectContaining({ id: patron.user.id })],
     tokens: [expect.objectContaining({ userId: patron.user.id })],
+    knownDevices: [expect.objectContaining({ userId: patron.user.id })],
   })
 })
 

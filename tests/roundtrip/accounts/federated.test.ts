@@ -12,9 +12,9 @@ import { startServer } from '../../support/server'
 const landingOf = async callback =>
   (await fetch(callback, { redirect: 'manual' })).headers.get('location')
 
-async function setUp(clientSecret?) {
+async function setUp(clientSecret?, takesOnly?) {
   const server = await startServer({ settings: { logLevel: 'silent' } })
-  const federation = await startProvider(server.url, clientSecret)
+  const federation = await startProvider(server.url, clientSecret, takesOnly)
   server.context.settings.federation = federation
   const http = clientFor(server)
 
@@ -99,4 +99,31 @@ test('a provider that cannot be found is named in the error', async () => {
   const { server, federation, http } = await setUp()
   server.context.settings.federation = { ...federation, issuer: `${federation.issuer}/nothing` }
   await expect(startFederated(http, 'browser')).rejects.toThrow('Club ID is not answering.')
+})
+
+test.each([
+  ['post', ['post', 'post']],
+  ['basic', ['post', 'basic', 'basic']],
+])('the secret goes in the body first, at a provider that takes only %s', async (way, sent) => {
+  const { federation, http, getCode } = await setUp('a-secret.with-dots', way)
+  for (const member of ['m1', 'm2']) {
+    await finishFederated(http, { ...(await getCode(member)), role: 'patron' })
+  }
+  expect(federation.secretsSentBy).toEqual(sent)
+})
+
+test('a device that has signed in before is asked who is there', async () => {
+  const { http } = await setUp()
+  const providerCookies = new Map()
+  async function enter(member, deviceKey?) {
+    const { url, flowSecret } = await startFederated(http, 'browser', deviceKey)
+    const callback = await visitProvider(url, `member=${member}`, providerCookies)
+    const code = (await landingOf(callback)).split('code=')[1]
+    return finishFederated(http, { code, flowSecret, role: 'patron' }, deviceKey)
+  }
+  const first = await enter('m1')
+  // The provider remembers m1, and would not ask by itself.
+  expect((await enter('m2')).user).toEqual(first.user)
+  const { url } = await startFederated(http, 'browser', first.deviceKey)
+  expect(new URL(url).searchParams.get('prompt')).toBe('login')
 })

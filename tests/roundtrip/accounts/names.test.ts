@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
-import { addVenue, newGuest, newHost } from '../../support/scene'
+import { addVenue, newGuest, newHost, openNight } from '../../support/scene'
 import { startServer } from '../../support/server'
 
 const BLANK = ['\u200b', '\u3164', '\u2800', '\u200d\ufe0f', '\u202e', '\u0301', ' \u00ad\n']
@@ -30,6 +31,19 @@ const NAMINGS = {
   async "a guest's name"(server) {
     return async name => (await newGuest(server, name)).user.displayName
   },
+  async "a singer's name"(server) {
+    const night = await openNight(server)
+    return async singerName =>
+      (await night.request(await newGuest(server), 0, { singerName })).singerName
+  },
+  async "a walk-up's name"(server) {
+    const { host, session, songs } = await openNight(server)
+    return async singerName => {
+      const walkUp = { id: randomUUID(), sessionId: session.id, songId: songs[0].id, singerName }
+      const { id } = await host.http.post('/queue/walk-up', walkUp)
+      return (await host.http.patch(`/requests/${id}`, { status: 'cancelled' })).singerName
+    }
+  },
   async "a venue's name"(server) {
     const host = await newHost(server)
     const { id } = await addVenue(host)
@@ -46,9 +60,10 @@ test.each(Object.keys(NAMINGS))('%s must show, on one line, in any script', asyn
 
 test('an account stored with a blank name still works, under a name that shows', async () => {
   const server = await startServer()
-  const guest = await newGuest(server)
+  const [night, guest] = [await openNight(server), await newGuest(server)]
   await server.context.command(({ db }) =>
     db.updateTable('users').set({ displayName: '\u200b' }).execute(),
   )
   expect((await guest.http.patch('/me', { pushEnabled: false })).displayName).toBe('Singer')
+  expect((await night.request(guest)).singerName).toBe('Singer')
 })

@@ -13,6 +13,7 @@ const NEEDS_NO_TOKEN = [
   'GET /auth/invitations/{id}',
   'POST /auth/signup',
   'POST /auth/guest',
+  'POST /auth/resume',
   'POST /auth/login',
   'POST /auth/reset',
   'POST /auth/federated/start',
@@ -27,6 +28,7 @@ const UNDOCUMENTED = ['/', '/app', '/app/*', '/events', '/openapi.json']
 /** These name nothing of anyone else's, or only what every patron may see. */
 const OPEN_TO_ANY_ACCOUNT = [
   'POST /auth/logout',
+  'POST /auth/device',
   'GET /me',
   'PATCH /me',
   'DELETE /me',

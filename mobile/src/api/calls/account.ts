@@ -1,16 +1,17 @@
-import type {
-  Credentials,
-  FederatedInput,
-  FederatedStart,
-  Invitation,
-  PasswordChange,
-  PasswordReset,
-  ProfileChange,
-  ReturnTarget,
-  SignIn,
-  SignInOptions,
-  SignUpInput,
-  User,
+import {
+  DEVICE_KEY_HEADER,
+  type Credentials,
+  type DeviceSignIn,
+  type FederatedInput,
+  type FederatedStart,
+  type Invitation,
+  type PasswordChange,
+  type PasswordReset,
+  type ProfileChange,
+  type ReturnTarget,
+  type SignInOptions,
+  type SignUpInput,
+  type User,
 } from '@domain/account'
 import type { Http } from '../http'
 
@@ -19,23 +20,53 @@ export const fetchSignInOptions = (http: Http): Promise<SignInOptions> => http.g
 export const fetchInvitation = (http: Http, venueId: string): Promise<Invitation> =>
   http.get(`/auth/invitations/${encodeURIComponent(venueId)}`)
 
-export const signUp = (http: Http, account: SignUpInput): Promise<SignIn> =>
-  http.post('/auth/signup', account)
+type DeviceKey = string | null
 
-export const signIn = (http: Http, credentials: Credentials): Promise<SignIn> =>
-  http.post('/auth/login', credentials)
+async function postFromDevice<Reply>(
+  http: Http,
+  url: string,
+  data: object,
+  deviceKey?: DeviceKey,
+): Promise<Reply> {
+  const headers = deviceKey ? { [DEVICE_KEY_HEADER]: deviceKey } : {}
+  // It keeps a token out of a phone's cookie store. A page still has its own server's cookies.
+  const withCredentials = false
+  return (await http.send<Reply>({ method: 'POST', url, data, headers, withCredentials })).data
+}
 
-export const joinAsGuest = (http: Http, displayName: string): Promise<SignIn> =>
-  http.post('/auth/guest', { displayName })
+/** A call that signs in. */
+export type Entry<Input> = (
+  http: Http,
+  input: Input,
+  deviceKey?: DeviceKey,
+) => Promise<DeviceSignIn>
 
-export const resetPassword = (http: Http, reset: PasswordReset): Promise<SignIn> =>
-  http.post('/auth/reset', reset)
+export const signUp: Entry<SignUpInput> = (http, account, deviceKey) =>
+  postFromDevice(http, '/auth/signup', account, deviceKey)
 
-export const startFederated = (http: Http, returnTo: ReturnTarget): Promise<FederatedStart> =>
-  http.post('/auth/federated/start', { returnTo })
+export const signIn: Entry<Credentials> = (http, credentials, deviceKey) =>
+  postFromDevice(http, '/auth/login', credentials, deviceKey)
 
-export const finishFederated = (http: Http, input: FederatedInput): Promise<SignIn> =>
-  http.post('/auth/federated', input)
+export const joinAsGuest: Entry<string> = (http, displayName, deviceKey) =>
+  postFromDevice(http, '/auth/guest', { displayName }, deviceKey)
+
+export const resetPassword: Entry<PasswordReset> = (http, reset, deviceKey) =>
+  postFromDevice(http, '/auth/reset', reset, deviceKey)
+
+export const startFederated = (
+  http: Http,
+  returnTo: ReturnTarget,
+  deviceKey?: DeviceKey,
+): Promise<FederatedStart> => postFromDevice(http, '/auth/federated/start', { returnTo }, deviceKey)
+
+export const finishFederated: Entry<FederatedInput> = (http, input, deviceKey) =>
+  postFromDevice(http, '/auth/federated', input, deviceKey)
+
+export const resumeGuest = async (http: Http, deviceKey: DeviceKey): Promise<DeviceSignIn | null> =>
+  (await postFromDevice<{ guest: DeviceSignIn | null }>(http, '/auth/resume', {}, deviceKey)).guest
+
+export const renewDevice = (http: Http, deviceKey: DeviceKey): Promise<DeviceSignIn> =>
+  postFromDevice(http, '/auth/device', {}, deviceKey)
 
 export const signOut = (http: Http): Promise<unknown> => http.post('/auth/logout')
 

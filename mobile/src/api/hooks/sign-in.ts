@@ -4,7 +4,6 @@ import type {
   FederatedInput,
   Invitation,
   PasswordReset,
-  SignIn,
   SignInOptions,
   SignUpInput,
 } from '@domain/account'
@@ -15,8 +14,10 @@ import { useInvitedVenueId } from '../../state/invitation'
 import * as calls from '../calls/account'
 import { http } from '../client'
 import { declareQuery, useDeclared } from '../declare-query'
-import { ApiError, type Http } from '../http'
+import { ApiError } from '../http'
 import { keys } from '../keys'
+import { readDeviceKey, withDeviceKey } from '../this-device'
+import { unlessWrongPassword } from './account'
 import { useWrite, type Write } from './use-write'
 
 // Someone who is signed out has no live connection, so these two ask.
@@ -39,19 +40,30 @@ export const useInvitation = (venueId: string): UseQueryResult<Invitation> =>
     }),
   )
 
-function useEntry<Input>(
-  call: (client: Http, input: Input) => Promise<SignIn>,
-): Write<Input, void> {
-  return useWrite(async input => {
-    const { serverUrl } = useAccount.getState()
-    await startAccount(await call(http, input), serverUrl)
-  })
+async function enter<Input>(call: calls.Entry<Input>, input: Input): Promise<null> {
+  const { serverUrl } = useAccount.getState()
+  await startAccount(await withDeviceKey(deviceKey => call(http, input, deviceKey)), serverUrl)
+  return null
 }
 
-export const useSignUp = (): Write<SignUpInput, void> => useEntry(calls.signUp)
-export const useSignIn = (): Write<Credentials, void> => useEntry(calls.signIn)
-export const useJoinAsGuest = (): Write<string, void> => useEntry(calls.joinAsGuest)
-export const useResetPassword = (): Write<PasswordReset, void> => useEntry(calls.resetPassword)
+/** A sign-in whose reply is lost leaves nothing behind that the user could have. */
+const neverArrived = async (): Promise<undefined> => undefined
+
+/** Creating an account, or resetting its password, has gone through if the password now works. */
+const enterWithNewPassword = ({ email, password }: Credentials): Promise<null | undefined> =>
+  enter(calls.signIn, { email, password }).catch(unlessWrongPassword)
+
+const useEntry = <Input>(
+  call: calls.Entry<Input>,
+  findResult: (input: Input) => Promise<null | undefined> = neverArrived,
+): Write<Input, null> => useWrite(input => enter(call, input), [], findResult)
+
+export const useSignUp = (): Write<SignUpInput, null> =>
+  useEntry(calls.signUp, enterWithNewPassword)
+export const useSignIn = (): Write<Credentials, null> => useEntry(calls.signIn)
+export const useJoinAsGuest = (): Write<string, null> => useEntry(calls.joinAsGuest)
+export const useResetPassword = (): Write<PasswordReset, null> =>
+  useEntry(calls.resetPassword, enterWithNewPassword)
 
 /** The page or the app can be closed while the user is at the provider, so this is stored. */
 interface FlowInProgress {
@@ -63,15 +75,23 @@ interface FlowInProgress {
 const FLOW_KEY = 'sign-in-flow'
 
 export const useStartFederated = (): Write<void, void> =>
-  useWrite(async () => {
-    const { url, flowSecret } = await calls.startFederated(http, RETURN_TARGET)
-    const flow: FlowInProgress = { flowSecret, venueId: useInvitedVenueId.getState() }
-    await accountStorage().setItem(FLOW_KEY, JSON.stringify(flow))
-    await openProviderPage(url)
-  })
+  useWrite(
+    async () => {
+      const { url, flowSecret } = await calls.startFederated(
+        http,
+        RETURN_TARGET,
+        await readDeviceKey(),
+      )
+      const flow: FlowInProgress = { flowSecret, venueId: useInvitedVenueId.getState() }
+      await accountStorage().setItem(FLOW_KEY, JSON.stringify(flow))
+      await openProviderPage(url)
+    },
+    [],
+    neverArrived,
+  )
 
-export const useFinishFederated = (): Write<Omit<FederatedInput, 'flowSecret'>, void> =>
-  useEntry(async (client, input) => {
+export const useFinishFederated = (): Write<Omit<FederatedInput, 'flowSecret'>, null> =>
+  useEntry(async (client, input, deviceKey) => {
     const stored = await accountStorage().getItem(FLOW_KEY)
     if (stored === null) {
       throw new ApiError(
@@ -82,7 +102,7 @@ export const useFinishFederated = (): Write<Omit<FederatedInput, 'flowSecret'>, 
     }
     const { flowSecret, venueId } = JSON.parse(stored) as FlowInProgress
     useInvitedVenueId.setState(venueId)
-    const signIn = await calls.finishFederated(client, { ...input, flowSecret })
+    const signIn = await calls.finishFederated(client, { ...input, flowSecret }, deviceKey)
     await accountStorage().removeItem(FLOW_KEY)
     return signIn
   })
