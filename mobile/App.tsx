@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { queryClient } from './src/api/query-client'
 import { storedQueriesIn } from './src/api/stored-queries'
+import { keepDeviceKnown } from './src/api/this-device'
 import { watchConnection } from './src/api/watch-connection'
 import { keepOfflineCopy } from './src/platform/offline-copy'
 import {
@@ -41,6 +42,7 @@ export function App(): ReactElement | null {
   useEffect(followOtherTabs, [])
   useEffect(() => role && keepOfflineCopy(role), [role])
   useEffect(() => (restored ? watchConnection() : undefined), [restored, serverUrl])
+  useEffect(() => (restored ? keepDeviceKnown() : undefined), [restored])
 
   if (!restored) return null
   return (

@@ -5,6 +5,7 @@ import { toInstant } from '@domain/time'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
 import { conflict, signedOut, type Refusal } from '../http/refusal'
+import { userTopic } from '../live/topics'
 import { createSongbook } from '../songbook/songbooks'
 import { startTrial } from '../subscriptions/subscriptions'
 import type { UserRow } from './tables'
@@ -44,17 +45,19 @@ export const lockUser = ({ db }: Command, userId: string): Promise<UserRow> =>
     .forUpdate()
     .executeTakeFirstOrThrow(signedOut)
 
-export const changeUser = (
-  { db }: Command,
+export function changeUser(
+  { db, tell }: Command,
   userId: string,
   change: Partial<UserRow>,
-): Promise<UserRow> =>
-  db
+): Promise<UserRow> {
+  tell(userTopic(userId), { type: 'profile' })
+  return db
     .updateTable('users')
     .set(change)
     .where('id', '=', userId)
     .returningAll()
     .executeTakeFirstOrThrow(signedOut)
+}
 
 export const signIn = async (command: Command, row: UserRow): Promise<SignIn> => ({
   token: await issueToken(command, row.id),

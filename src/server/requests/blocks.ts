@@ -7,6 +7,7 @@ import type { Command } from '../context'
 import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
+import { userTopic } from '../live/topics'
 import { lockRequest } from './lock'
 import { hasStatus } from './rows'
 import { changeStatus } from './status'
@@ -97,6 +98,7 @@ export async function block(command: Command, hostId: string, patronId: string):
     .onConflict(existing => existing.doNothing())
     .execute()
   await blockDevices(command, hostId, patronId)
+  command.tell(userTopic(hostId), { type: 'blocks' })
   const waiting = theirs.where(hasStatus(...WAITING_STATUSES)).orderBy('venueId')
   for (const { id } of await waiting.execute()) {
     const locked = await lockRequest(command, id)
@@ -104,7 +106,12 @@ export async function block(command: Command, hostId: string, patronId: string):
   }
 }
 
-export async function unblock({ db }: Command, hostId: string, patronId: string): Promise<void> {
+export async function unblock(
+  { db, tell }: Command,
+  hostId: string,
+  patronId: string,
+): Promise<void> {
+  tell(userTopic(hostId), { type: 'blocks' })
   for (const table of ['blocks', 'blockedDevices'] as const) {
     await db
       .deleteFrom(table)
