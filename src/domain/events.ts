@@ -10,10 +10,12 @@ export type LiveEvent =
   | { type: 'status' }
   /** To the host and the stage screen, when anything changed in a session. */
   | { type: 'queue'; sessionId: string }
-  /** To those who are looking at a venue, when it or its session changed. */
+  /** To a venue's host and stage, and those looking at it, when it or its session changed. */
   | { type: 'venue'; venueId: string }
   /** To the host, and with its `venueId` to those who are looking at a venue, when songs changed. */
-  | { type: 'songbook'; venueId?: string }
+  | { type: 'songbook'; venueId?: string; songsToDownload?: number }
+  /** To those whose map is in an area, when a venue near it changed. */
+  | { type: 'map'; area: string }
   /** To an account's devices, when that part of it changed. */
   | { type: 'profile' | 'favourites' | 'plan' | 'blocks' }
   /** To the host, when one of a session's singers came within reach or left it. */
@@ -31,6 +33,8 @@ export interface Listening {
   /** A call would be seen or heard on this device now. */
   canAlert: boolean
   venueIds: string[]
+  /** From `areaOf`, while the map is on screen. */
+  mapArea?: string
 }
 
 export type Credential = { token: string } | { stageKey: string }

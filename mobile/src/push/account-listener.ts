@@ -1,6 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query'
 import { AppState } from 'react-native'
-import { MAX_WATCHED_VENUES, type LiveEvent } from '@domain/events'
+import type { LiveEvent } from '@domain/events'
 import type { SongRequest } from '@domain/request'
 import { MINUTE, SECOND } from '@domain/time'
 import { http } from '../api/client'
@@ -14,6 +14,7 @@ import { serverNow } from '../state/clock'
 import { isOnline, useConnection } from '../state/connection'
 import { AlertDesk, type AlertMemory } from './alert-desk'
 import { describeDevice, saveAlertMemory } from './device-records'
+import { useWatched } from './follow-queries'
 import { openSocket } from './open-socket'
 import { usePush } from './push-state'
 import { refresh, refreshAfter } from './refresh'
@@ -80,6 +81,7 @@ export class AccountListener {
       this.push.onMessage(event => this.hear(event)),
       this.watchRequests(),
       usePush.subscribe(() => this.update()),
+      useWatched.subscribe(() => this.update()),
       useAccount.subscribe(({ user }, before) => {
         if (user?.pushEnabled === before.user?.pushEnabled || !user) return
         this.update()
@@ -164,7 +166,7 @@ export class AccountListener {
   /** Brings the server and the system up to date with this device's state. */
   private update(): void {
     if (this.stopped) return
-    const { permission, connected, watched, waiting } = usePush.getState()
+    const { permission, connected, waiting } = usePush.getState()
     const hasGivenUp = !connected && Date.now() - this.heardAt > GIVE_UP_AFTER
     const request = hasGivenUp ? undefined : soonestRequest(this.requests)
     // This comes straight back here, through the subscription.
@@ -174,7 +176,7 @@ export class AccountListener {
     this.push.connection.listen({
       urgent: waiting || (useAccount.getState().user?.role === 'host' && isInFront()),
       canAlert: canNotify || (isSwitchedOn() && isInFront()),
-      venueIds: [...new Set(watched)].slice(-MAX_WATCHED_VENUES),
+      ...useWatched.getState(),
     })
 
     const wait = request && canNotify ? planWait(request, connected, serverNow()) : null

@@ -1,8 +1,10 @@
 import type { Query } from '@tanstack/react-query'
+import { create } from 'zustand'
+import { MAX_WATCHED_VENUES, type Listening } from '@domain/events'
 import { HOUR } from '@domain/time'
 import { queryClient } from '../api/query-client'
+import { isSame } from '../changes'
 import { onClockCorrection, serverNow } from '../state/clock'
-import { usePush } from './push-state'
 import { refresh } from './refresh'
 
 /** The app's idea of the server's time can be this far ahead of the truth. */
@@ -10,12 +12,19 @@ const CLOCK_SLACK_MS = 400
 
 const onScreen = (): Query[] => queryClient.getQueryCache().findAll({ type: 'active' })
 
+type Watched = Pick<Listening, 'venueIds' | 'mapArea'>
+
+/** Whose events the screens need, beyond the account's own. */
+export const useWatched = create<Watched>(() => ({ venueIds: [] }))
+
 function watchWhatIsShown(): void {
   const patterns = onScreen().flatMap(query => query.meta?.refresh?.on ?? [])
-  const watched = [
-    ...new Set(patterns.flatMap(pattern => ('venueId' in pattern && pattern.venueId) || [])),
-  ]
-  if (String(watched) !== String(usePush.getState().watched)) usePush.setState({ watched })
+  const venueIds = patterns.flatMap(pattern => ('venueId' in pattern && pattern.venueId) || [])
+  const watched = {
+    venueIds: [...new Set(venueIds)].slice(-MAX_WATCHED_VENUES),
+    mapArea: patterns.find(pattern => pattern.type === 'map')?.area,
+  }
+  if (!isSame(watched, useWatched.getState())) useWatched.setState(watched)
 }
 
 /** The server's time when each query last asked. What the clock changed before then, it has. */

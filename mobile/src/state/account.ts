@@ -1,6 +1,7 @@
 import { create } from 'zustand'
 import type { SignIn, User } from '@domain/account'
 import { queryClient } from '../api/query-client'
+import { isSame } from '../changes'
 import { log } from '../log'
 import { keychain } from '../platform/keychain'
 import { DEFAULT_SERVER_URL } from '../platform/server-address'
@@ -76,8 +77,7 @@ export async function startAccount(
 /** A reply that comes after signing out is dropped. */
 export async function updateUser(user: User): Promise<void> {
   const known = useAccount.getState().user
-  if (user.id === known?.id && JSON.stringify(user) !== JSON.stringify(known))
-    await change({ user })
+  if (user.id === known?.id && !isSame(user, known)) await change({ user })
 }
 
 /** Forgets the token and everything cached for it, and optionally moves to another server. */

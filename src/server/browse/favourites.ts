@@ -6,6 +6,7 @@ import { counted } from '@domain/wording'
 import type { Command, Context } from '../context'
 import { DONE, doneReply, listOf, replySchema, type Api } from '../http/api'
 import { conflict } from '../http/refusal'
+import { userTopic } from '../live/topics'
 
 const favouriteReply = replySchema<Favourite>({
   songId: Joi.string(),
@@ -18,7 +19,11 @@ const favouriteBody = Joi.object<Omit<Favourite, 'songId'>, true>({
   title: typedText(MAX_SONG_TEXT_LENGTH).label('Title').required(),
 })
 
-async function addFavourite({ db, now }: Command, userId: string, song: Favourite): Promise<void> {
+async function addFavourite(
+  { db, now, tell }: Command,
+  userId: string,
+  song: Favourite,
+): Promise<void> {
   await db.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute()
   const { others } = await db
     .selectFrom('favourites')
@@ -35,6 +40,20 @@ async function addFavourite({ db, now }: Command, userId: string, song: Favourit
     .values({ ...song, userId, createdAt: now })
     .onConflict(row => row.columns(['userId', 'songId']).doNothing())
     .execute()
+  tell(userTopic(userId), { type: 'favourites' })
+}
+
+async function removeFavourite(
+  { db, tell }: Command,
+  userId: string,
+  songId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('favourites')
+    .where('userId', '=', userId)
+    .where('songId', '=', songId)
+    .execute()
+  tell(userTopic(userId), { type: 'favourites' })
 }
 
 export function favouriteRoutes(api: Api, context: Context): void {
@@ -80,13 +99,7 @@ export function favouriteRoutes(api: Api, context: Context): void {
     '/favourites/:id',
     { schema: { summary: 'Remove a song from your favourites', params: idParams, response } },
     async ({ caller, params }) => {
-      await context.command(({ db }) =>
-        db
-          .deleteFrom('favourites')
-          .where('userId', '=', caller.id)
-          .where('songId', '=', params.id)
-          .execute(),
-      )
+      await context.command(command => removeFavourite(command, caller.id, params.id))
       return DONE
     },
   )

@@ -6,6 +6,7 @@ const listening = Joi.object<Listening, true>({
   urgent: Joi.boolean().required(),
   canAlert: Joi.boolean().required(),
   venueIds: Joi.array().items(identifier()).max(MAX_WATCHED_VENUES).required(),
+  mapArea: identifier(),
 })
 
 const hello = Joi.object({ token: identifier(), stageKey: identifier(), listening })

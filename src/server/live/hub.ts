@@ -10,13 +10,15 @@ import { identify, type Identity } from './identity'
 import { LIMITS } from './limits'
 import { Peer, PULSE_MS } from './peer'
 import { Presence } from './presence'
-import { venueTopic } from './topics'
+import { Spread } from './spread'
+import { isCrowd, watchedTopics } from './topics'
 
 /** This server's connections, and the way from a committed notice to each that should hear it. */
 export class Hub {
   private readonly peers = new Map<Peer, Identity | null>()
   private readonly topics = new Audience<Peer>()
   private readonly strangers = new Audience<Peer>()
+  private readonly spread = new Spread()
   private readonly presence: Presence
   private readonly pulsing: NodeJS.Timeout
 
@@ -79,6 +81,7 @@ export class Hub {
   }
 
   private forward({ topic, event }: Notice): void {
+    if (isCrowd(topic)) return this.spread.send(topic, event, this.topics.of(topic))
     for (const peer of this.topics.of(topic)) {
       if (event.type === 'revoked') void this.guard(peer, this.verify(peer))
       else peer.send(event)
@@ -136,9 +139,9 @@ export class Hub {
   }
 
   private listen(peer: Peer, { topic, accountId }: Identity, listening: Listening | null): void {
-    for (const id of peer.listening?.venueIds ?? []) this.topics.remove(venueTopic(id), peer)
+    for (const watched of watchedTopics(peer.listening)) this.topics.remove(watched, peer)
     peer.listening = listening
-    for (const id of listening?.venueIds ?? []) this.topics.add(venueTopic(id), peer)
+    for (const watched of watchedTopics(listening)) this.topics.add(watched, peer)
     if (!accountId) return
     const devices = [...this.topics.of(topic)]
     const canAlert = devices.some(device => device.listening?.canAlert ?? true)

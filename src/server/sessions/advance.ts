@@ -1,7 +1,9 @@
 import { firstOccurrence, type Occurrence } from '@domain/opening-hours'
+import { GRACE_PERIOD } from '@domain/subscription'
 import { HOUR } from '@domain/time'
 import type { Command } from '../context'
 import { changeStatus } from '../requests/status'
+import { readSubscription } from '../subscriptions/subscriptions'
 import { scheduleOf, skippedDatesOf } from '../venues/schedule'
 import type { SessionRow, VenueRow } from '../venues/tables'
 import { beginSession, endSession, leftUpNext, obstacleToOpening } from './open-close'
@@ -54,7 +56,7 @@ async function scheduleNext(
   if (!next) {
     if (scheduled) {
       await command.db.deleteFrom('sessions').where('id', '=', scheduled.id).execute()
-      tellVenue(command, venue.id)
+      tellVenue(command, venue)
     }
     return undefined
   }
@@ -95,7 +97,10 @@ export async function advanceVenue(command: Command, venue: VenueRow): Promise<V
     sessions.scheduled = await scheduleNext(command, venue, sessions, mayOpen)
   }
 
+  // A plan that lapses, or is granted from the command line, hides or shows the venue.
+  if (venue.dueAt !== null && venue.dueAt <= now) tellVenue(command, venue)
   const coming = [
+    (await readSubscription(db, venue.hostId)).expiresAt + GRACE_PERIOD,
     sessions.open?.closesAt,
     sessions.scheduled?.opensAt,
     sessions.scheduled?.closesAt,

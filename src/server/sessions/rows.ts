@@ -90,7 +90,7 @@ export async function saveSession(
     .onConflict(existing => existing.column('id').doUpdateSet(row))
     .execute()
   tellNight(command, { venue, session: row })
-  tellVenue(command, venue.id)
+  tellVenue(command, venue)
   return row
 }
 

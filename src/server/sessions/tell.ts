@@ -1,5 +1,6 @@
+import { areasNear } from '@domain/map/areas'
 import type { Command } from '../context'
-import { stageTopic, userTopic, venueTopic } from '../live/topics'
+import { mapTopic, stageTopic, userTopic, venueTopic } from '../live/topics'
 import type { SessionRow, VenueRow } from '../venues/tables'
 
 /** A session with its venue, whose row the command has locked. */
@@ -15,9 +16,18 @@ export function tellNight({ tell }: Command, { venue, session }: LockedNight): v
   }
 }
 
-/** Tells those who are looking at a venue that it, or the state of its session, changed. */
-export function tellVenue({ tell }: Command, venueId: string): void {
-  tell(venueTopic(venueId), { type: 'venue', venueId })
+/** Tells every screen that shows a venue that it, or the state of its session, changed. */
+export function tellVenue({ tell }: Command, venue: VenueRow): void {
+  for (const topic of [userTopic(venue.hostId), stageTopic(venue.id), venueTopic(venue.id)]) {
+    tell(topic, { type: 'venue', venueId: venue.id })
+  }
+  for (const area of areasNear(venue)) tell(mapTopic(area), { type: 'map', area })
+}
+
+/** For a change to the host, whose name and plan are part of each of their venues. */
+export async function tellHostVenues(command: Command, hostId: string): Promise<void> {
+  const venues = command.db.selectFrom('venues').selectAll().where('hostId', '=', hostId)
+  for (const venue of await venues.execute()) tellVenue(command, venue)
 }
 
 /** Tells the patrons of some requests that their status or position changed. */

@@ -3,7 +3,7 @@ import type { StageLink } from '@domain/stage'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
 import { notFound } from '../http/refusal'
-import { stageTopic } from '../live/topics'
+import { stageTopic, userTopic } from '../live/topics'
 import { lockOwnVenue } from '../sessions/lock'
 
 /** 96 bits cannot be guessed, and hex can still be typed with a TV's remote. */
@@ -41,6 +41,7 @@ export async function createStageLink(
     .values({ venueId, stageKey: newStageKey() })
     .onConflict(existing => existing.column('venueId').doNothing())
     .execute()
+  command.tell(userTopic(hostId), { type: 'venue', venueId })
   return readStageLink(command.db, hostId, venueId)
 }
 
@@ -52,5 +53,6 @@ export async function revokeStageLink(
   await lockOwnVenue(command, hostId, venueId)
   await command.db.deleteFrom('stageLinks').where('venueId', '=', venueId).execute()
   command.tell(stageTopic(venueId), { type: 'revoked' })
+  command.tell(userTopic(hostId), { type: 'venue', venueId })
   return { stageKey: null }
 }

@@ -2,12 +2,13 @@ import { allowanceOf, PLAN_TERM, whyPlanIsTooSmall, type Plan } from '@domain/su
 import type { SubscriptionRow } from '../accounts/tables'
 import type { Command } from '../context'
 import { conflict } from '../http/refusal'
+import { userTopic } from '../live/topics'
 import { markHostVenuesDue } from '../sessions/due'
 import { countActiveVenues, lockSubscription } from './subscriptions'
 
 /** Without `expiresAt` it runs for a term from now, or as long as it already would have. */
 export async function setPlan(
-  { db, now }: Command,
+  { db, now, tell }: Command,
   hostId: string,
   { productId, maxVenues }: Pick<Plan, 'productId' | 'maxVenues'>,
   expiresAt?: number,
@@ -24,6 +25,7 @@ export async function setPlan(
   }
   await db.updateTable('subscriptions').set(change).where('hostId', '=', hostId).execute()
   await markHostVenuesDue(db, hostId)
+  tell(userTopic(hostId), { type: 'plan' })
   return { ...before, ...change }
 }
 

@@ -12,7 +12,7 @@ import { lockOwnVenue, lockVenue } from '../sessions/lock'
 import { sessionsOf } from '../sessions/rows'
 import { tellVenue } from '../sessions/tell'
 import { lockSubscription } from '../subscriptions/subscriptions'
-import { removeVenue } from './retire'
+import { removeVenue, tellLatestPatrons } from './retire'
 import {
   checkSchedule,
   firstLiveDate,
@@ -81,6 +81,7 @@ export async function createVenue(
   checkSchedule(scheduleOf(venue))
   await command.db.insertInto('venues').values(venue).execute()
   await advanceVenue(command, venue)
+  tellVenue(command, venue)
   return venue.id
 }
 
@@ -104,7 +105,9 @@ export async function changeVenue(
   await command.db.updateTable('venues').set(change).where('id', '=', venueId).execute()
   await followEditedHours(command, venue, before)
   await advanceVenue(command, venue)
-  tellVenue(command, venueId)
+  // The pin may have moved from one map to another.
+  for (const row of [before, venue]) tellVenue(command, row)
+  if (venue.name !== before.name) await tellLatestPatrons(command, venueId)
 }
 
 export async function deleteVenue(command: Command, venue: VenueRow): Promise<void> {
@@ -133,5 +136,5 @@ export async function skipNight(
     }
   }
   await advanceVenue(command, await setSkipped(command, venue, date, skipped))
-  tellVenue(command, venue.id)
+  tellVenue(command, venue)
 }

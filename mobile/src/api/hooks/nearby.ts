@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useMemo } from 'react'
+import { areaOf } from '@domain/map/areas'
 import { blurPosition, BLURRED_RADIUS_KM, venuesNear, type NearbyVenue } from '@domain/map/nearby'
 import { MINUTE } from '@domain/time'
 import type { Coordinates, Venue } from '@domain/venue'
@@ -9,7 +10,6 @@ import { http } from '../client'
 import { declareQuery, useDeclared, type DeclaredQuery } from '../declare-query'
 import { keys } from '../keys'
 import { queryClient } from '../query-client'
-import { venueChangesAt } from './venues'
 
 /** Where a search is made from: a town, or with no name, the device. */
 export interface Origin extends Coordinates {
@@ -33,11 +33,7 @@ export const nearbyQuery = (blurred: Origin | undefined): DeclaredQuery<Search> 
       })
       return { origin: blurred!, venues }
     },
-    refresh: {
-      on: [{ type: 'venue' }],
-      instants: ({ venues }) => venues.flatMap(venueChangesAt),
-      everyMs: MINUTE,
-    },
+    refresh: { on: [{ type: 'map', area: blurred && areaOf(blurred) }], everyMs: MINUTE },
     stored: true,
   })
 

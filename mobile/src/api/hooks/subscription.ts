@@ -27,7 +27,6 @@ export const subscriptionQuery = (
     refresh: {
       on: [{ type: 'plan' }, { type: 'venue' }],
       instants: ({ expiresAt }) => [expiresAt, Date.parse(expiresAt) + GRACE_PERIOD],
-      // On SQLite, a plan that the operator grants from the command line sends no event.
       everyMs: MINUTE,
     },
     stored: true,

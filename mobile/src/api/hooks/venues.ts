@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import { MINUTE, SECOND, type Instant } from '@domain/time'
-import type { Session, Tonight, Venue } from '@domain/venue'
+import { MINUTE, SECOND } from '@domain/time'
+import type { Tonight, Venue } from '@domain/venue'
 import { fetchTonight } from '../calls/sessions'
 import { fetchMyVenues, fetchVenue } from '../calls/venues'
 import { http } from '../client'
@@ -9,27 +9,19 @@ import { keys } from '../keys'
 
 export const HOST_REFRESH_EVERY = 15 * SECOND
 
-const sessionChangesAt = (session: Session | null): Instant[] =>
-  session ? [session.opensAt, session.closesAt] : []
-
-export const venueChangesAt = ({ session }: Venue): Instant[] => sessionChangesAt(session)
-
+// The server announces what its clock does to a venue. The minute is for when events cannot get through.
 export const venueQuery = (venueId: string): DeclaredQuery<Venue> =>
   declareQuery({
     key: keys.venue(venueId),
     fetch: () => fetchVenue(http, venueId),
-    refresh: { on: [{ type: 'venue', venueId }], instants: venueChangesAt, everyMs: MINUTE },
+    refresh: { on: [{ type: 'venue', venueId }], everyMs: MINUTE },
     stored: true,
   })
 
 export const myVenuesQuery = declareQuery({
   key: keys.myVenues,
   fetch: () => fetchMyVenues(http),
-  refresh: {
-    on: [{ type: 'venue' }],
-    instants: venues => venues.flatMap(venueChangesAt),
-    everyMs: MINUTE,
-  },
+  refresh: { on: [{ type: 'venue' }], everyMs: MINUTE },
   stored: true,
 })
 
@@ -39,7 +31,7 @@ export const tonightQuery = (venueId: string): DeclaredQuery<Tonight> =>
     fetch: () => fetchTonight(http, venueId),
     refresh: {
       on: [{ type: 'queue' }, { type: 'venue', venueId }, { type: 'plan' }],
-      instants: ({ session, next }) => [session, next].flatMap(sessionChangesAt),
+      instants: tonight => [tonight.changesAt],
       everyMs: HOST_REFRESH_EVERY,
     },
     stored: true,
