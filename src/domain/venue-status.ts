@@ -16,6 +16,12 @@ const takesRequests = (session: Session, now: number): boolean =>
   (session.state === 'open' ||
     (session.state === 'scheduled' && now >= Date.parse(session.opensAt)))
 
+/** The date of the night that is running, which after midnight is yesterday's. Null between nights. */
+export function runningDate({ session }: Pick<Venue, 'session'>, now: number): string | null {
+  if (!session || now >= Date.parse(session.closesAt)) return null
+  return session.state === 'open' || now >= Date.parse(session.opensAt) ? session.date : null
+}
+
 const closed = (detail: string | null): VenueStatus => ({ kind: 'closed', label: 'Closed', detail })
 
 export function venueStatus(

@@ -1,8 +1,12 @@
 import { describe, expect, test } from 'vitest'
 import { readLink, serverOrigin } from '@domain/incoming-link'
 import { signUpSchema } from '@domain/schemas/account'
-import { GRACE_PERIOD, subscriptionState } from '@domain/subscription'
-import { planStanding, suggestedPlan } from '../../mobile/src/ui/account/plan-wording'
+import { GRACE_PERIOD, planOffers, subscriptionState } from '@domain/subscription'
+import {
+  describeOffer,
+  planStanding,
+  suggestedPlan,
+} from '../../mobile/src/ui/account/plan-wording'
 import { signOutWarning, switchServerWarning } from '../../mobile/src/ui/account/wording'
 import { errorsByField } from '../../mobile/src/ui/kit/forms'
 import { isSafeIssuer } from '../../src/server/accounts/settings'
@@ -94,14 +98,27 @@ describe('a subscription', () => {
   test('says when its grace ends', () => {
     const expiresAt = new Date(2027, 1, 7, 12).toISOString()
     expect(planStanding({ state: 'active', expiresAt })).toMatchObject({
-      expiry: 'Expires on 7 February 2027',
+      expiry: 'Expires on 7 February 2027 at 12:00',
       warning: null,
     })
-    expect(planStanding({ state: 'grace', expiresAt }).warning).toContain('until 14 February 2027')
+    expect(planStanding({ state: 'grace', expiresAt }).warning).toContain(
+      'until 14 February 2027 at 12:00',
+    )
   })
 
   test('suggests its own plan, or after a trial the smallest that fits', () => {
-    expect(suggestedPlan({ productId: 'company', activeVenues: 1 }).name).toBe('Company')
-    expect(suggestedPlan({ productId: 'trial', activeVenues: 1 }).name).toBe('Solo')
+    const suggested = (productId, activeVenues) => {
+      const held = { productId, maxVenues: 1, expiresAt: 0 }
+      return suggestedPlan({ ...held, offers: planOffers(held, activeVenues, 0) }).name
+    }
+    expect(suggested('company', 1)).toBe('Company')
+    expect(suggested('trial', 1)).toBe('Solo')
+    expect(suggested('trial', 2)).toBe('Circuit')
+  })
+
+  test('says when subscribing would take venues away', () => {
+    const offer = { maxVenues: 25, expiresAt: null }
+    expect(describeOffer(offer, { maxVenues: 40 })).toContain('fewer than the 40')
+    expect(describeOffer(offer, { maxVenues: 25 })).not.toContain('fewer')
   })
 })

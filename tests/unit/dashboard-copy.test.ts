@@ -1,11 +1,14 @@
 import { expect, test } from 'vitest'
-import { closingWarning, whatClosingCancels } from '../../mobile/src/ui/host/dashboard/closing'
+import {
+  closingQuestion,
+  closingWarning,
+  whatClosingCancels,
+} from '../../mobile/src/ui/host/dashboard/closing'
 import { stepsLeft } from '../../mobile/src/ui/host/dashboard/setup'
 import {
   countdown,
   describeTonight,
-  isOverdue,
-  whyCannotOpen,
+  whatOpeningDoes,
 } from '../../mobile/src/ui/host/dashboard/tonight'
 import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/time'
 
@@ -14,6 +17,7 @@ const VENUE = { utcOffsetMin: 60, skippedDates: [] }
 const SCHEDULED = {
   date: '2027-01-08',
   state: 'scheduled',
+  startsAt: '2027-01-08T19:00:00Z',
   opensAt: '2027-01-08T18:30:00Z',
   closesAt: '2027-01-09T00:00:00Z',
   opensUtcOffsetMin: 60,
@@ -23,9 +27,11 @@ const SCHEDULED = {
   lastCall: false,
 }
 const OPEN = { ...SCHEDULED, state: 'open', openedAt: SCHEDULED.opensAt }
-const NOTHING = { session: null, next: null, canReopen: false }
-const copy = (tonight, time, venue = VENUE, blocked = false) =>
-  describeTonight({ ...NOTHING, ...tonight }, venue, blocked, at(time))
+const ONE_OFF = { kind: 'one-off', lastsMin: 240, closes: null }
+const until = (kind, closes) => ({ kind, lastsMin: null, closes })
+const NOTHING = { session: null, next: null, obstacle: null, opening: ONE_OFF, reopening: null }
+const copy = (tonight, time, venue = VENUE) =>
+  describeTonight({ ...NOTHING, ...tonight }, venue, at(time))
 
 test.each([
   [40 * SECOND, '40 s'],
@@ -48,12 +54,10 @@ test("an open night counts down to its end on the venue's clock", () => {
 })
 
 test('before a night, it says what opening by hand would do', () => {
-  const sameDay = copy({ next: SCHEDULED }, '2027-01-08T18:00Z')
+  const sameDay = copy({ next: SCHEDULED, opening: until('slot', '01:00') }, '2027-01-08T18:00Z')
   expect(sameDay.headline).toBe('Opens in 30 min')
-  expect(sameDay.detail).toMatch(/Fri 8 Jan at 19:30\. You can open them early/)
-  expect(copy({ next: SCHEDULED }, '2027-01-06T18:00Z').detail).toMatch(
-    /one-off night of four hours/,
-  )
+  expect(sameDay.detail).toMatch(/Fri 8 Jan at 19:30\. Opening now takes requests until 01:00/)
+  expect(copy({ next: SCHEDULED }, '2027-01-06T18:00Z').detail).toMatch(/one-off night of 4 h/)
   expect(copy({}, '2027-01-06T18:00Z').headline).toBe('No night planned')
   const skipped = { ...VENUE, skippedDates: ['2027-01-06'] }
   expect(copy({ next: SCHEDULED }, '2027-01-06T18:00Z', skipped).headline).toBe('Night off')
@@ -61,29 +65,40 @@ test('before a night, it says what opening by hand would do', () => {
 
 test('a night closed too soon offers to carry on', () => {
   const session = { ...OPEN, state: 'closed', closedAt: '2027-01-08T21:00:00Z' }
-  const { headline, detail } = copy({ session, canReopen: true }, '2027-01-08T21:01Z')
+  const { headline, detail } = copy(
+    { session, reopening: until('reopen', '01:00') },
+    '2027-01-08T21:01Z',
+  )
   expect(headline).toBe('Closed at 22:00')
   expect(detail).toMatch(/carries on the same night/)
 })
 
-test('an expired plan or a venue that is off promises no opening, but a running night finishes', () => {
-  expect(whyCannotOpen({ active: true }, { state: 'grace' })).toBeNull()
-  expect(whyCannotOpen({ active: false }, { state: 'expired' }).cure.screen).toBe('Subscription')
-  expect(whyCannotOpen({ active: false }, undefined).cure.screen).toBe('Venues')
-  expect(copy({ next: SCHEDULED }, '2027-01-08T18:00Z', VENUE, true).status).toBe('Closed')
-  expect(copy({ session: OPEN }, '2027-01-08T21:00Z', VENUE, true).status).toBe('Requests open')
+test("after the clock's close, it promises the same night only while the server does", () => {
+  const reopening = { kind: 'reopen', lastsMin: 30, closes: null }
+  expect(whatOpeningDoes({ ...NOTHING, reopening })).toMatch(/same night.*for 30 min/)
+  expect(whatOpeningDoes(NOTHING)).toMatch(/one-off/)
+  expect(whatOpeningDoes({ ...NOTHING, obstacle: 'venue_inactive' })).toMatch(/switched off/)
+})
+
+test('closing a trial says that tonight still opens, and then shows it scheduled', () => {
+  const counts = { pending: 0, accepted: 0, upnext: 0 }
+  expect(closingQuestion({ counts, opensAgainAt: SCHEDULED.opensAt }, OPEN)).toMatch(
+    /itself at 19:30/,
+  )
+  const session = { ...OPEN, state: 'closed', closedAt: '2027-01-08T13:00:00Z' }
+  const tonight = { session, next: SCHEDULED, reopening: until('reopen', '01:00') }
+  expect(copy(tonight, '2027-01-08T13:30Z').headline).toBe('Opens in 5 h')
+})
+
+test('an obstacle promises no opening, but a running night finishes', () => {
+  const obstacle = 'subscription_expired'
+  expect(copy({ obstacle, next: SCHEDULED }, '2027-01-08T18:00Z').status).toBe('Closed')
+  expect(copy({ obstacle, session: OPEN }, '2027-01-08T21:00Z').status).toBe('Requests open')
 })
 
 test('with no fresh answer, the countdown does not run below zero', () => {
   expect(copy({ session: OPEN }, OPEN.closesAt).headline).toBe('Closed at 01:00')
   expect(copy({ next: SCHEDULED }, SCHEDULED.opensAt).headline).toBe('Due to open')
-})
-
-test('what was fetched goes stale at the opening and at the close', () => {
-  expect(isOverdue({ ...NOTHING, next: SCHEDULED }, at(SCHEDULED.opensAt) - 1)).toBe(false)
-  expect(isOverdue({ ...NOTHING, next: SCHEDULED }, at(SCHEDULED.opensAt))).toBe(true)
-  expect(isOverdue({ ...NOTHING, session: OPEN }, at(OPEN.closesAt))).toBe(true)
-  expect(isOverdue(NOTHING, at(OPEN.closesAt))).toBe(false)
 })
 
 test('the warning runs for the last 15 minutes of an open session', () => {

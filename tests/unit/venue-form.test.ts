@@ -115,6 +115,24 @@ describe('coming nights', () => {
     expect(dates({ ...venue, utcOffsetMin: -480 }, '2027-01-09T02:00Z', 1)).toEqual(['2027-01-08'])
   })
 
+  test('a night that has begun is running, and one that was closed early is left out', () => {
+    const tonight = {
+      state: 'scheduled',
+      date: '2027-01-08',
+      startsAt: '2027-01-08T20:00Z',
+      opensAt: '2027-01-08T19:30Z',
+      closesAt: '2027-01-09T01:00Z',
+      opensUtcOffsetMin: 0,
+    }
+    const first = (session, time) => comingDates({ ...venue, session }, Date.parse(time), 1)[0]
+    expect(first(tonight, '2027-01-08T19:29Z')).toMatchObject({
+      date: '2027-01-08',
+      running: false,
+    })
+    expect(first(tonight, '2027-01-08T19:30Z').running).toBe(true)
+    expect(first({ ...tonight, date: '2027-01-15' }, '2027-01-08T21:00Z').date).toBe('2027-01-15')
+  })
+
   test('a slot that is over is left out, and a far night off is kept in', () => {
     const lunch = { ...venue, hours: [slot(5, '12:00', '14:00')], skippedDates: ['2027-12-24'] }
     expect(dates(lunch, '2027-01-08T15:00Z', 2)).toEqual(['2027-01-15', '2027-01-22', '2027-12-24'])

@@ -28,3 +28,5 @@ export const geolocation: Pick<typeof Geolocation, 'getCurrentPosition'> = {
       )
   },
 }
+
+export const hasPositions = true

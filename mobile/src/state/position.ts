@@ -1,8 +1,8 @@
 import { MINUTE, SECOND } from '@domain/time'
 import type { Coordinates } from '@domain/venue'
-import { geolocation } from '../platform/geolocation'
+import { geolocation, hasPositions } from '../platform/geolocation'
 
-export type Fix = { position: Coordinates } | { failure: 'denied' | 'unavailable' }
+export type Fix = { position: Coordinates } | { failure: 'denied' | 'unavailable' | 'insecure' }
 
 const PERMISSION_DENIED = 1
 
@@ -14,6 +14,7 @@ const ACCURACY = {
 
 /** Asks for permission if need be. A position is never logged. */
 export async function locate(accuracy: keyof typeof ACCURACY): Promise<Fix> {
+  if (!hasPositions) return { failure: 'insecure' }
   const fix = await new Promise<Fix>(resolve =>
     geolocation.getCurrentPosition(
       ({ coords }) => resolve({ position: { lat: coords.latitude, lng: coords.longitude } }),

@@ -1,11 +1,11 @@
-import { findPlan, type Plan } from '@domain/subscription'
+import type { PlanOffer, SubscriptionStatus } from '@domain/subscription'
 import { fetchSubscription, takePlan } from '../api/calls/subscription'
 import type { Http } from '../api/http'
 import type { SubscriptionService } from './service'
 
 /** What a store would show by itself. With no store, the screen supplies it. */
 export interface SubscriptionPrompts {
-  confirmPlan(plan: Plan): Promise<boolean>
+  confirmPlan(offer: PlanOffer, held: SubscriptionStatus): Promise<boolean>
   showManagement(): Promise<void>
 }
 
@@ -20,8 +20,9 @@ export function createServerSubscriptions(
     restore: getStatus,
     openManagement: prompts.showManagement,
     async subscribe(productId) {
-      const plan = findPlan(productId)
-      if (plan && !(await prompts.confirmPlan(plan))) return 'cancelled'
+      const held = await getStatus()
+      const offer = held.offers.find(candidate => candidate.productId === productId)
+      if (offer && !(await prompts.confirmPlan(offer, held))) return 'cancelled'
       await takePlan(http, productId)
       return 'subscribed'
     },

@@ -58,6 +58,35 @@ const REGIONS: Record<string, Record<string, string>> = {
   },
 }
 
+/** Where GeoNames' code is a number: the name, and the short form that people write. */
+const NUMBERED_REGIONS: Record<string, Record<string, [name: string, short: string]>> = {
+  AU: {
+    '01': ['Australian Capital Territory', 'ACT'],
+    '02': ['New South Wales', 'NSW'],
+    '03': ['Northern Territory', 'NT'],
+    '04': ['Queensland', 'QLD'],
+    '05': ['South Australia', 'SA'],
+    '06': ['Tasmania', 'TAS'],
+    '07': ['Victoria', 'VIC'],
+    '08': ['Western Australia', 'WA'],
+  },
+  CA: {
+    '01': ['Alberta', 'AB'],
+    '02': ['British Columbia', 'BC'],
+    '03': ['Manitoba', 'MB'],
+    '04': ['New Brunswick', 'NB'],
+    '05': ['Newfoundland and Labrador', 'NL'],
+    '07': ['Nova Scotia', 'NS'],
+    '08': ['Ontario', 'ON'],
+    '09': ['Prince Edward Island', 'PE'],
+    '10': ['Quebec', 'QC'],
+    '11': ['Saskatchewan', 'SK'],
+    '12': ['Yukon', 'YT'],
+    '13': ['Northwest Territories', 'NT'],
+    '14': ['Nunavut', 'NU'],
+  },
+}
+
 const INITIALS: Record<string, string> = { GB: 'UK', US: 'USA', AE: 'UAE' }
 
 export interface Region {
@@ -70,10 +99,23 @@ let countries: Intl.DisplayNames | undefined
 /** Such as ["Ohio", "United States"]. */
 export function regionNames({ country, region }: Region): string[] {
   countries ??= new Intl.DisplayNames('en', { type: 'region' })
-  return [REGIONS[country]?.[region], countries.of(country)].filter(name => name !== undefined)
+  const regionName = REGIONS[country]?.[region] ?? NUMBERED_REGIONS[country]?.[region]?.[0]
+  return [regionName, countries.of(country)].filter(name => name !== undefined)
+}
+
+function codesOf({ country, region }: Region): (string | undefined)[] {
+  return [country, INITIALS[country], NUMBERED_REGIONS[country]?.[region]?.[1] ?? region]
 }
 
 /** Whether plain words are the start of a region's or its country's name, or one of their codes. */
-export const isCalled = (place: Region, words: string): boolean =>
-  [place.country, place.region, INITIALS[place.country]].includes(words.toUpperCase()) ||
+const isCalled = (place: Region, words: string): boolean =>
+  codesOf(place).includes(words.toUpperCase()) ||
   regionNames(place).some(name => plainName(name).startsWith(words))
+
+/** Whether the words name a place's region, its country, or one after the other. */
+export const isIn = (place: Region, words: string[]): boolean =>
+  words.some(
+    (_, split) =>
+      (split === 0 || isCalled(place, words.slice(0, split).join(' '))) &&
+      isCalled(place, words.slice(split).join(' ')),
+  )

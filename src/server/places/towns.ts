@@ -5,13 +5,13 @@ import { boundsAround, type Bounds } from '@domain/geo'
 import type { FoundPlace, Place } from '@domain/place'
 import { plainName } from '@domain/search/normalise'
 import type { Coordinates } from '@domain/venue'
-import { isCalled, regionNames, type Region } from './regions'
+import { isIn, regionNames, type Region } from './regions'
 
 const MOST_FOUND = 10
 const MOST_AROUND = 120
 /** More than share any one name, so that a country or a state can pick among them all. */
 const MOST_NARROWED = 300
-const MOST_REGION_WORDS = 3
+const MOST_REGION_WORDS = 4
 const LANDMARK_WITHIN_KM = 40
 const CACHE_KB = 1000
 
@@ -102,9 +102,9 @@ export class Towns {
     // "Leeds, Yorkshire" names a region that we do not know, but still a town that we do.
     let anywhere: Town[] = []
     for (let count = 1; count < words.length && count <= MOST_REGION_WORDS; count++) {
-      const [key, region] = [words.slice(0, -count).join(' '), words.slice(-count).join(' ')]
+      const [key, region] = [words.slice(0, -count).join(' '), words.slice(-count)]
       const towns = this.byName.all({ key, limit: MOST_NARROWED })
-      const there = towns.filter(town => isCalled(town, region))
+      const there = towns.filter(town => isIn(town, region))
       if (there.length > 0) return there.slice(0, MOST_FOUND)
       if (anywhere.length === 0) anywhere = towns.filter(town => plainName(town.name) === key)
     }

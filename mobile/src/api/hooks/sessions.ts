@@ -1,7 +1,9 @@
+import type { Instant } from '@domain/time'
 import type { Session, Tonight } from '@domain/venue'
 import {
   closeSession,
   extendSession,
+  fetchTonight,
   openRequests,
   openSession,
   setLastCall,
@@ -11,34 +13,59 @@ import { keys } from '../keys'
 import { queryClient } from '../query-client'
 import { useWrite, type Write } from './use-write'
 
-/** The reply is shown at once, so that a second tap cannot act on the state before it. */
+/**
+ * The reply is shown at once, so that a second tap cannot act on the state before it. After no
+ * reply, `isDone` judges by tonight's session whether the write arrived.
+ */
 function useSessionWrite<Input = void>(
+  venueId: string,
   write: (input: Input) => Promise<Session>,
+  isDone: (session: Session, input: Input) => boolean,
 ): Write<Input, Session> {
   return useWrite(
     async (input: Input) => {
       const session = await write(input)
       queryClient.setQueryData<Tonight>(
-        keys.tonight(session.venueId),
+        keys.tonight(venueId),
         tonight => tonight && { ...tonight, session },
       )
       return session
     },
     [keys.nights, keys.venues],
+    async input => {
+      const { session } = await fetchTonight(http, venueId)
+      return session && isDone(session, input) ? session : undefined
+    },
   )
 }
 
 /** Takes the id of a closed session to carry on, or null to open whichever is due. */
 export const useOpenRequests = (venueId: string): Write<string | null, Session> =>
-  useSessionWrite((closedSessionId: string | null) =>
-    closedSessionId ? openSession(http, closedSessionId) : openRequests(http, venueId),
+  useSessionWrite(
+    venueId,
+    (closedSessionId: string | null) =>
+      closedSessionId ? openSession(http, closedSessionId) : openRequests(http, venueId),
+    ({ state }) => state === 'open',
   )
 
-export const useCloseSession = (sessionId: string): Write<void, Session> =>
-  useSessionWrite(() => closeSession(http, sessionId))
+export const useCloseSession = ({ id, venueId }: Session): Write<void, Session> =>
+  useSessionWrite(
+    venueId,
+    () => closeSession(http, id),
+    found => found.id !== id || found.state === 'closed',
+  )
 
-export const useExtendSession = (sessionId: string): Write<void, Session> =>
-  useSessionWrite(() => extendSession(http, sessionId))
+/** Takes the end that the host saw. */
+export const useExtendSession = ({ id, venueId }: Session): Write<Instant, Session> =>
+  useSessionWrite(
+    venueId,
+    (from: Instant) => extendSession(http, id, from),
+    (found, from) => found.id === id && found.closesAt > from,
+  )
 
-export const useLastCall = (sessionId: string): Write<boolean, Session> =>
-  useSessionWrite((lastCall: boolean) => setLastCall(http, sessionId, lastCall))
+export const useLastCall = ({ id, venueId }: Session): Write<boolean, Session> =>
+  useSessionWrite(
+    venueId,
+    (lastCall: boolean) => setLastCall(http, id, lastCall),
+    (found, lastCall) => found.lastCall === lastCall,
+  )

@@ -1,11 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import {
-  describeAllowance,
-  PLANS,
-  whyPlanIsTooSmall,
-  type SubscriptionStatus,
-} from '@domain/subscription'
+import { describeAllowance, type SubscriptionStatus } from '@domain/subscription'
 import { useRestorePlan, useSubscribe, useSubscription } from '../../api/hooks/subscription'
 import type { SubscriptionService } from '../../subscription/service'
 import { Button } from '../kit/Button'
@@ -92,9 +87,10 @@ function CurrentPlan({ service, status }: Props): ReactElement {
 }
 
 function PlanChoice({ service, status }: Props): ReactElement {
-  const [chosen, setChosen] = useState(() => suggestedPlan(status))
+  const [chosenId, setChosenId] = useState<string>()
+  const chosen = status.offers.find(offer => offer.productId === chosenId) ?? suggestedPlan(status)
   const subscribe = useSubscribe(service)
-  const tooSmall = whyPlanIsTooSmall(chosen.maxVenues, status.activeVenues)
+  const tooSmall = chosen.refusal
   const take = (): void =>
     subscribe.mutate(chosen.productId, {
       onSuccess: outcome =>
@@ -107,13 +103,13 @@ function PlanChoice({ service, status }: Props): ReactElement {
     <Column>
       <SectionLabel>Plans</SectionLabel>
       <Column gap="sm" role="radiogroup" aria-label="Plans">
-        {PLANS.map(plan => (
+        {status.offers.map(plan => (
           <ChoiceCard
             key={plan.productId}
             title={plan.name}
             detail={describeAllowance(plan.maxVenues)}
             chosen={plan === chosen}
-            onPress={() => setChosen(plan)}
+            onPress={() => setChosenId(plan.productId)}
           />
         ))}
       </Column>

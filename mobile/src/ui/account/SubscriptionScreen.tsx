@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react'
-import { describeAllowance, type Plan } from '@domain/subscription'
+import type { PlanOffer, SubscriptionStatus } from '@domain/subscription'
 import { serverSubscriptions } from '../../api/hooks/subscription'
 import { useAccount } from '../../state/account'
 import { Button } from '../kit/Button'
@@ -9,12 +9,13 @@ import { Screen } from '../kit/Screen'
 import { Sheet } from '../kit/Sheet'
 import { Column } from '../kit/Stack'
 import type { ScreenProps } from '../shell/routes'
+import { describeOffer } from './plan-wording'
 import { PlanPanel } from './PlanPanel'
 
-const confirmPlan = ({ name, maxVenues }: Plan): Promise<boolean> =>
+const confirmPlan = (offer: PlanOffer, held: SubscriptionStatus): Promise<boolean> =>
   confirm({
-    title: `Subscribe to ${name}?`,
-    message: `It allows ${describeAllowance(maxVenues)} for a year from today. Nothing is charged.`,
+    title: `Subscribe to ${offer.name}?`,
+    message: describeOffer(offer, held),
     confirmLabel: 'Subscribe',
   })
 

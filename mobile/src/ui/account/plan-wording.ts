@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format'
 import {
+  describeAllowance,
   findPlan,
   GRACE_PERIOD,
-  PLANS,
-  type Plan,
+  type PlanOffer,
   type SubscriptionStatus,
 } from '@domain/subscription'
 
@@ -15,19 +15,30 @@ export interface PlanStanding {
   warning: string | null
 }
 
-const day = (epochMs: number): string => format(epochMs, 'd MMMM yyyy')
+/** By this device's clock. A plan ends at a moment, which may well be before that day's show. */
+const moment = (epochMs: number): string => format(epochMs, "d MMMM yyyy 'at' HH:mm")
+
+export function graceWarning({ expiresAt }: SubscriptionStatus): string {
+  const end = moment(Date.parse(expiresAt) + GRACE_PERIOD)
+  return `Everything works until ${end}. After that your venues leave the map and requests cannot open.`
+}
 
 export const planName = (productId: string): string => findPlan(productId)?.name ?? 'Trial'
 
-export function planStanding({ state, expiresAt }: SubscriptionStatus): PlanStanding {
+export function planStanding(status: SubscriptionStatus): PlanStanding {
+  const { state, expiresAt } = status
   const expiry = Date.parse(expiresAt)
   if (state === 'active') {
-    return { label: 'Active', tone: 'success', expiry: `Expires on ${day(expiry)}`, warning: null }
+    return {
+      label: 'Active',
+      tone: 'success',
+      expiry: `Expires on ${moment(expiry)}`,
+      warning: null,
+    }
   }
-  const expired = `Expired on ${day(expiry)}`
+  const expired = `Expired on ${moment(expiry)}`
   if (state === 'grace') {
-    const warning = `Everything works until ${day(expiry + GRACE_PERIOD)}. After that your venues leave the map and requests cannot open.`
-    return { label: 'Grace period', tone: 'accent', expiry: expired, warning }
+    return { label: 'Grace period', tone: 'accent', expiry: expired, warning: graceWarning(status) }
   }
   const warning =
     'Your venues are off the map and requests cannot open. Nothing is deleted, and you can still edit it all.'
@@ -35,10 +46,27 @@ export function planStanding({ state, expiresAt }: SubscriptionStatus): PlanStan
 }
 
 /** The present plan, else the smallest that holds the active venues. */
-export const suggestedPlan = ({ productId, activeVenues }: SubscriptionStatus): Plan =>
-  findPlan(productId) ??
-  PLANS.find(plan => plan.maxVenues >= activeVenues) ??
-  PLANS[PLANS.length - 1]
+export const suggestedPlan = ({ productId, offers }: SubscriptionStatus): PlanOffer =>
+  offers.find(offer => offer.productId === productId) ??
+  offers.find(offer => offer.refusal === null) ??
+  offers[offers.length - 1]
+
+/** What subscribing would do, for the question before it. */
+export function describeOffer(
+  { maxVenues, expiresAt }: PlanOffer,
+  held: SubscriptionStatus,
+): string {
+  const allowance = describeAllowance(maxVenues)
+  return [
+    expiresAt === null
+      ? `It allows ${allowance} for a year from today.`
+      : `It allows ${allowance} until ${moment(Date.parse(expiresAt))}.`,
+    maxVenues < held.maxVenues && `That is fewer than the ${held.maxVenues} that you have now.`,
+    'Nothing is charged.',
+  ]
+    .filter(Boolean)
+    .join(' ')
+}
 
 export const paymentNote = ({ selfService }: SubscriptionStatus): string =>
   selfService

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { Linking, useWindowDimensions, View } from 'react-native'
 import { isLoopback, posterLink, venueLink } from '@domain/links'
 import { useInvitation } from '../../api/hooks/sign-in'
+import { useMyVenues } from '../../api/hooks/venues'
 import { PrintedPage, printPage } from '../../platform/printing'
 import { shareText } from '../../platform/share-text'
 import { useAccount } from '../../state/account'
@@ -16,6 +17,7 @@ import { Loaded } from '../kit/States'
 import type { ScreenProps } from '../shell/routes'
 import { SIZE, SPACE } from '../tokens'
 import { Poster } from './venue/Poster'
+import { whyLinkIsDead } from './venue/visibility'
 
 /** In CSS pixels, of which US Letter is 816 by 1,056 and A4 is 794 by 1,123. */
 const PRINTED_WIDTH = 740
@@ -23,12 +25,30 @@ const PRINTED_WIDTH = 740
 /** Open to anyone, like the link on it, so that it prints from a browser that is not signed in. */
 export default function PosterScreen({ route }: ScreenProps<'Poster'>): ReactElement {
   const { venueId } = route.params
-  const invitation = useInvitation(venueId)
+  const isHost = useAccount(account => account.user?.role === 'host')
   useEffect(() => {
     usePreferences.setState(({ postersSeen }) => ({
       postersSeen: [...new Set([...postersSeen, venueId])],
     }))
   }, [venueId])
+  return isHost ? <HostsPoster venueId={venueId} /> : <PublicPoster venueId={venueId} />
+}
+
+/** A hidden venue has no invitation, but its host may print ahead. */
+function HostsPoster({ venueId }: { venueId: string }): ReactElement {
+  const venues = useMyVenues()
+  const own = venues.data?.find(({ id }) => id === venueId)
+  if (own) return <PosterPage venueId={venueId} name={own.name} whyDead={whyLinkIsDead(own)} />
+  if (venues.data) return <PublicPoster venueId={venueId} />
+  return (
+    <Screen title="Poster">
+      <Loaded query={venues}>{() => null}</Loaded>
+    </Screen>
+  )
+}
+
+function PublicPoster({ venueId }: { venueId: string }): ReactElement {
+  const invitation = useInvitation(venueId)
   if (invitation.data) return <PosterPage venueId={venueId} name={invitation.data.venueName} />
   return (
     <Screen title="Poster">
@@ -37,7 +57,13 @@ export default function PosterScreen({ route }: ScreenProps<'Poster'>): ReactEle
   )
 }
 
-function PosterPage({ venueId, name }: { venueId: string; name: string }): ReactElement {
+interface PageProps {
+  venueId: string
+  name: string
+  whyDead?: string | null
+}
+
+function PosterPage({ venueId, name, whyDead }: PageProps): ReactElement {
   const serverUrl = useAccount(account => account.serverUrl)
   const focused = useIsFocused()
   const width = Math.min(SIZE.dialog, useWindowDimensions().width - 2 * SPACE.gutter)
@@ -50,10 +76,11 @@ function PosterPage({ venueId, name }: { venueId: string; name: string }): React
         printPage ? (
           <Button label="Print" icon={Printer} onPress={printPage} />
         ) : (
-          <HandOver link={posterLink(serverUrl, venueId)} />
+          <HandOver link={posterLink(serverUrl, venueId)} disabled={Boolean(whyDead)} />
         )
       }
     >
+      {whyDead ? <Notice tone="accent" message={whyDead} /> : null}
       {isLoopback(serverUrl) && (
         <Notice
           tone="accent"
@@ -73,7 +100,7 @@ function PosterPage({ venueId, name }: { venueId: string; name: string }): React
   )
 }
 
-function HandOver({ link }: { link: string }): ReactElement {
+function HandOver({ link, disabled }: { link: string; disabled: boolean }): ReactElement {
   const [error, setError] = useState<Error | null>(null)
   return (
     <>
@@ -81,12 +108,14 @@ function HandOver({ link }: { link: string }): ReactElement {
       <Button
         label="Print from the browser"
         icon={Printer}
+        disabled={disabled}
         onPress={() => Linking.openURL(link).catch(setError)}
       />
       <Button
         label="Send the poster’s link"
         icon={Share2}
         look="secondary"
+        disabled={disabled}
         onPress={() => shareText(link).catch(setError)}
       />
     </>

@@ -23,6 +23,8 @@ const DECIMALS = 5
 const FAILURES = {
   denied: 'Location is switched off for this app. Search for the town, or paste coordinates.',
   unavailable: 'Your position could not be found. Search for the town, or paste coordinates.',
+  insecure:
+    'Browsers give no position to an address without HTTPS. Search for the town, or paste coordinates.',
 }
 const OUT_OF_RANGE = 'Latitude comes first, from −90 to 90, and then longitude, from −180 to 180.'
 

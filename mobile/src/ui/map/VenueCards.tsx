@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import X from 'lucide-react-native/icons/x'
 import { memo, type ReactElement } from 'react'
-import { formatDistance, todaysHours, type NearbyVenue } from '@domain/map/nearby'
+import { todaysHours, type NearbyVenue } from '@domain/map/nearby'
 import { venueStatus } from '@domain/venue-status'
 import { Artwork } from '../kit/Artwork'
 import { Button, IconButton } from '../kit/Button'
@@ -15,10 +15,16 @@ import { VenueStatusLine } from '../patron/VenueStatusLine'
 
 interface Props {
   venue: NearbyVenue
+  distance: string
   now: number
 }
 
-function Summary({ venue, now, children }: Props & { children: ReactElement }): ReactElement {
+function Summary({
+  venue,
+  distance,
+  now,
+  children,
+}: Props & { children: ReactElement }): ReactElement {
   const status = venueStatus(venue, now)
   return (
     <Row>
@@ -28,7 +34,7 @@ function Summary({ venue, now, children }: Props & { children: ReactElement }): 
           {venue.name}
         </Copy>
         <Copy kind="detail" color="dim">
-          {formatDistance(venue.distanceKm)} · {todaysHours(venue, now)}
+          {distance} · {todaysHours(venue, now)}
         </Copy>
         <VenueStatusLine status={status} />
       </Column>
@@ -38,12 +44,16 @@ function Summary({ venue, now, children }: Props & { children: ReactElement }): 
 }
 
 /** A venue in the list. */
-export const VenueRow = memo(function NearbyVenueRow({ venue, now }: Props): ReactElement {
+export const VenueRow = memo(function NearbyVenueRow({
+  venue,
+  distance,
+  now,
+}: Props): ReactElement {
   const navigation = useNavigation()
   const colors = useColors()
   return (
     <TouchableCard onPress={() => navigation.navigate('VenueDetail', { venueId: venue.id })}>
-      <Summary venue={venue} now={now}>
+      <Summary venue={venue} distance={distance} now={now}>
         <ChevronRight size={SIZE.icon} color={colors.dim} />
       </Summary>
     </TouchableCard>
@@ -51,12 +61,17 @@ export const VenueRow = memo(function NearbyVenueRow({ venue, now }: Props): Rea
 })
 
 /** What a tap on a pin opens. */
-export function PinCard({ venue, now, onClose }: Props & { onClose(): void }): ReactElement {
+export function PinCard({
+  venue,
+  distance,
+  now,
+  onClose,
+}: Props & { onClose(): void }): ReactElement {
   const navigation = useNavigation()
   const params = { venueId: venue.id }
   return (
     <Column role="region" aria-label={venue.name} aria-live="polite">
-      <Summary venue={venue} now={now}>
+      <Summary venue={venue} distance={distance} now={now}>
         <IconButton label="Close" icon={X} onPress={onClose} style={{ alignSelf: 'flex-start' }} />
       </Summary>
       <Row gap="sm" wrap>

@@ -19,7 +19,7 @@ import { TownSearch } from './TownSearch'
 import { usePosition } from './use-position'
 import { PinCard, VenueRow } from './VenueCards'
 import { VenueMap } from './VenueMap'
-import { describeSearch, LOCATION_BANNERS } from './wording'
+import { describeDistance, describeSearch, LOCATION_BANNERS } from './wording'
 
 const NO_VENUES: NearbyVenue[] = []
 /** The map's share of a phone's height leaves the first venues in sight below it. */
@@ -42,8 +42,10 @@ export default function VenueFinder(): ReactElement {
   const { origin, data: venues = NO_VENUES } = nearby
   const chosen = venues.filter(venue => chosenIds.includes(venue.id))
   const clearChoice = (): void => setChosenIds([])
+  const distanceTo = (venue: NearbyVenue): string =>
+    describeDistance(venue.distanceKm, origin?.name, position !== undefined)
   const pinCard = chosen.length === 1 && (
-    <PinCard venue={chosen[0]} now={now} onClose={clearChoice} />
+    <PinCard venue={chosen[0]} distance={distanceTo(chosen[0])} now={now} onClose={clearChoice} />
   )
 
   const map = (
@@ -93,7 +95,7 @@ export default function VenueFinder(): ReactElement {
   const list = (
     <FlatList
       data={chosen.length > 1 ? chosen : venues}
-      renderItem={({ item }) => <VenueRow venue={item} now={now} />}
+      renderItem={({ item }) => <VenueRow venue={item} distance={distanceTo(item)} now={now} />}
       ListHeaderComponent={header}
       ListEmptyComponent={<>{whyEmpty()}</>}
       keyboardShouldPersistTaps="handled"

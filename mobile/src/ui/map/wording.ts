@@ -1,3 +1,4 @@
+import { formatDistance } from '@domain/map/nearby'
 import { NEARBY_RADIUS_KM } from '@domain/venue'
 import { counted } from '@domain/wording'
 
@@ -10,6 +11,17 @@ export const LOCATION_BANNERS = {
     title: 'Your position could not be found',
     message: 'Search for a town to see the karaoke there.',
   },
+  insecure: {
+    title: 'Location does not work at this address',
+    message: 'Browsers give no position to an address without HTTPS. Search for a town instead.',
+  },
+}
+
+/** "3 km" from the user. From anywhere else, it says where. */
+export function describeDistance(km: number, town: string | undefined, isHere: boolean): string {
+  const distance = formatDistance(km)
+  if (town !== undefined) return `${distance} from the centre of ${town}`
+  return isHere ? distance : `${distance} from where you last were`
 }
 
 /** "3 venues within 25 km of Leeds". */

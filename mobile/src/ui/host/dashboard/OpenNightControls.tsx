@@ -10,7 +10,7 @@ import { choose } from '../../kit/Dialog'
 import { ErrorNotice, Notice } from '../../kit/Notice'
 import { Column, Row } from '../../kit/Stack'
 import { SwitchRow } from '../../kit/SwitchRow'
-import { closingWarning, whatClosingCancels } from './closing'
+import { closingQuestion, closingWarning } from './closing'
 import { ClosingSoonNotice } from './ClosingSoonNotice'
 import { ExtendButton } from './ExtendButton'
 
@@ -26,16 +26,15 @@ interface Props {
 
 export function OpenNightControls({ session, tonight, look, now }: Props): ReactElement {
   const navigation = useNavigation()
-  const lastCall = useLastCall(session.id)
-  const close = useCloseSession(session.id)
+  const lastCall = useLastCall(session)
+  const close = useCloseSession(session)
   const closingSoon = closingWarning(session, now) !== null
 
   async function askToClose(): Promise<void> {
-    const alternative = session.lastCall ? '' : ' Last call stops new requests and keeps the queue.'
     const choice = await choose(
       {
         title: 'Close requests?',
-        message: whatClosingCancels(tonight.counts) + alternative,
+        message: closingQuestion(tonight, session),
         cancelLabel: 'Stay open',
       },
       session.lastCall ? [CLOSE] : [LAST_CALL, CLOSE],

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { SECOND } from '@domain/time'
 import type { Tonight, Venue } from '@domain/venue'
 import { useOpenRequests } from '../../../api/hooks/sessions'
@@ -15,7 +15,7 @@ import { Submit } from '../../kit/Submit'
 import type { Tone } from '../../theme'
 import { TYPE } from '../../tokens'
 import { OpenNightControls } from './OpenNightControls'
-import { describeTonight, isOverdue, type Obstacle, type TonightCopy } from './tonight'
+import { describeTonight, OBSTACLES, type TonightCopy } from './tonight'
 
 const TONES: Record<TonightCopy['status'], Tone> = {
   'Requests open': 'success',
@@ -27,28 +27,17 @@ const TONES: Record<TonightCopy['status'], Tone> = {
 interface Props {
   venue: Venue
   tonight: Tonight
-  obstacle: Obstacle | null
   /** Of the main button, which gives way to an unfinished step of setting up. */
   look: 'primary' | 'secondary'
-  onOverdue(): void
 }
 
-export function TonightCard({ venue, tonight, obstacle, look, onOverdue }: Props): ReactElement {
+export function TonightCard({ venue, tonight, look }: Props): ReactElement {
   const navigation = useNavigation()
   const open = useOpenRequests(venue.id)
   const now = useNow(SECOND)
-  const overdue = isOverdue(tonight, now)
-  useEffect(() => {
-    if (overdue) onOverdue()
-  }, [overdue, onOverdue])
-
-  const { session, counts, canReopen } = tonight
-  const { status, headline, detail, elapsed } = describeTonight(
-    tonight,
-    venue,
-    obstacle !== null,
-    now,
-  )
+  const { session, counts, opening, reopening } = tonight
+  const obstacle = tonight.obstacle && OBSTACLES[tonight.obstacle]
+  const { status, headline, detail, elapsed } = describeTonight(tonight, venue, now)
   return (
     <Card role="group" aria-label="Tonight">
       <Row role="status">
@@ -91,8 +80,18 @@ export function TonightCard({ venue, tonight, obstacle, look, onOverdue }: Props
             look={look}
             disabled={obstacle !== null}
             write={open}
-            onPress={() => open.mutate(session && canReopen ? session.id : null)}
+            onPress={() => open.mutate(session && reopening ? session.id : null)}
           />
+          {reopening && opening?.kind === 'slot' && (
+            <Button
+              label={`Start a new night, until ${opening.closes}`}
+              look="quiet"
+              compact
+              writes
+              disabled={open.isPending}
+              onPress={() => open.mutate(null)}
+            />
+          )}
         </>
       )}
     </Card>

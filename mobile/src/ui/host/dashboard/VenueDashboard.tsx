@@ -8,6 +8,7 @@ import type { ReactElement, ReactNode } from 'react'
 import type { Venue } from '@domain/venue'
 import { useSubscription } from '../../../api/hooks/subscription'
 import { useTonight } from '../../../api/hooks/venues'
+import { graceWarning } from '../../account/plan-wording'
 import { StageLinkCard } from '../../alerts/StageLinkCard'
 import { ActionTile } from '../../kit/ActionTile'
 import { Button } from '../../kit/Button'
@@ -19,7 +20,6 @@ import { Row } from '../../kit/Stack'
 import { Loaded } from '../../kit/States'
 import { ComingNights } from '../venue/ComingNights'
 import { SetupCard, useStepsLeft } from './SetupCard'
-import { whyCannotOpen } from './tonight'
 import { TonightCard } from './TonightCard'
 
 export function VenueDashboard({
@@ -40,11 +40,7 @@ export function VenueDashboard({
   const night = (
     <>
       {subscription?.state === 'grace' && (
-        <Notice
-          tone="accent"
-          title="Your plan has run out"
-          message="Your venues stay live for up to 7 days. Renew to keep them on the map."
-        >
+        <Notice tone="accent" title="Your plan has run out" message={graceWarning(subscription)}>
           <Button
             label="Renew subscription"
             look="secondary"
@@ -56,13 +52,7 @@ export function VenueDashboard({
       {settingUp && <SetupCard left={left} venueId={venue.id} />}
       <Loaded query={query}>
         {tonight => (
-          <TonightCard
-            venue={venue}
-            tonight={tonight}
-            obstacle={whyCannotOpen(venue, subscription)}
-            look={settingUp ? 'secondary' : 'primary'}
-            onOverdue={query.refetch}
-          />
+          <TonightCard venue={venue} tonight={tonight} look={settingUp ? 'secondary' : 'primary'} />
         )}
       </Loaded>
       <Row gap="xs" wrap>

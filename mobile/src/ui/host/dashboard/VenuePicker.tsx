@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check'
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down'
 import { useState, type ReactElement, type ReactNode } from 'react'
+import { MINUTE } from '@domain/time'
 import type { Venue } from '@domain/venue'
-import { venueStatus } from '@domain/venue-status'
-import { serverNow } from '../../../state/clock'
+import { useNow } from '../../../state/clock'
 import { usePreferences } from '../../../state/preferences'
 import { Artwork } from '../../kit/Artwork'
 import { Copy } from '../../kit/Copy'
@@ -12,9 +12,11 @@ import { Column, Row } from '../../kit/Stack'
 import { Touchable } from '../../kit/Touchable'
 import { useColors } from '../../theme'
 import { SIZE } from '../../tokens'
+import { statusForHost } from '../venue/visibility'
 
 export function VenuePicker({ venues, picked }: { venues: Venue[]; picked: Venue }): ReactElement {
   const colors = useColors()
+  const now = useNow(MINUTE)
   const [choosing, setChoosing] = useState(false)
   if (venues.length === 1) return <VenueLine venue={picked} detail={picked.addressText} />
   return (
@@ -37,10 +39,7 @@ export function VenuePicker({ venues, picked }: { venues: Venue[]; picked: Venue
                   usePreferences.setState({ hostVenueId: venue.id })
                 }}
               >
-                <VenueLine
-                  venue={venue}
-                  detail={venue.active ? venueStatus(venue, serverNow()).label : 'Switched off'}
-                >
+                <VenueLine venue={venue} detail={statusForHost(venue, now)}>
                   {venue.id === picked.id && <Check size={SIZE.icon} color={colors.accentText} />}
                 </VenueLine>
               </Touchable>

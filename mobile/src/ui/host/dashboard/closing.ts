@@ -22,3 +22,15 @@ export function whatClosingCancels({ pending, accepted, upnext }: Tonight['count
       : `This cancels ${counted(pending + accepted, 'request')}: ${parts.filter(Boolean).join(' and ')}.`
   return upnext > 0 ? `${cancelled} Whoever is up next can still sing.` : cancelled
 }
+
+/** Everything that closing now would do, for the question before it. */
+export function closingQuestion({ counts, opensAgainAt }: Tonight, session: Session): string {
+  const reopens = opensAgainAt && clockTime(opensAgainAt, session.opensUtcOffsetMin)
+  return [
+    whatClosingCancels(counts),
+    reopens && `Tonight still opens by itself at ${reopens}, with an empty queue.`,
+    !session.lastCall && 'Last call stops new requests and keeps the queue.',
+  ]
+    .filter(Boolean)
+    .join(' ')
+}

@@ -1,6 +1,5 @@
-import type { Subscription } from '@domain/subscription'
 import { calendarDate, clockTime, DAY, MINUTE, SECOND } from '@domain/time'
-import type { Session, Tonight, Venue } from '@domain/venue'
+import type { Obstacle, Opening, Session, Tonight, Venue } from '@domain/venue'
 import { counted, describeMinutes } from '@domain/wording'
 import { describeDate } from '../venue/nights'
 import { closingTime } from './closing'
@@ -20,27 +19,39 @@ export function countdown(milliseconds: number): string {
   return describeMinutes(Math.ceil(milliseconds / MINUTE))
 }
 
-export interface Obstacle {
+interface ObstacleCopy {
   reason: string
   cure: { label: string; screen: 'Subscription' | 'Venues' }
 }
 
-/** Why requests cannot be opened, by hand or by the clock, or null when they can. */
-export function whyCannotOpen(
-  venue: Pick<Venue, 'active'>,
-  subscription: Pick<Subscription, 'state'> | undefined,
-): Obstacle | null {
-  if (subscription?.state === 'expired') {
-    return {
-      reason: 'Your subscription has expired, so requests cannot open and singers cannot find you.',
-      cure: { label: 'Renew subscription', screen: 'Subscription' },
-    }
-  }
-  if (venue.active) return null
-  return {
+export const OBSTACLES: Record<Obstacle, ObstacleCopy> = {
+  subscription_expired: {
+    reason: 'Your subscription has expired, so requests cannot open and singers cannot find you.',
+    cure: { label: 'Renew subscription', screen: 'Subscription' },
+  },
+  venue_inactive: {
     reason: 'This venue is switched off, so requests cannot open and singers cannot find it.',
     cure: { label: 'Go to Venues', screen: 'Venues' },
+  },
+}
+
+function describeOpening({ kind, closes, lastsMin }: Opening): string {
+  if (lastsMin === null) {
+    return kind === 'reopen'
+      ? `Opening again carries on the same night. It would close at ${closes}.`
+      : `Opening now takes requests until ${closes}.`
   }
+  const length = describeMinutes(lastsMin)
+  return kind === 'reopen'
+    ? `Opening again carries on the same night. It would stay open for ${length}.`
+    : `Opening now starts a one-off night of ${length}.`
+}
+
+/** What the Dashboard's Open requests does: a night that can be carried on comes first. */
+export function whatOpeningDoes({ obstacle, reopening, opening }: Tonight): string {
+  if (obstacle) return OBSTACLES[obstacle].reason
+  const offered = reopening ?? opening
+  return offered ? describeOpening(offered) : ''
 }
 
 function openingOf(next: Session): string {
@@ -49,11 +60,11 @@ function openingOf(next: Session): string {
 }
 
 export function describeTonight(
-  { session, next, canReopen }: Tonight,
+  tonight: Tonight,
   venue: Pick<Venue, 'utcOffsetMin' | 'skippedDates'>,
-  blocked: boolean,
   now: number,
 ): TonightCopy {
+  const { session, next, obstacle, reopening } = tonight
   if (session?.state === 'open') {
     // Offline, nothing says that it has closed but the clock.
     if (now >= Date.parse(session.closesAt)) {
@@ -67,36 +78,25 @@ export function describeTonight(
       detail: `Closes at ${closingTime(session)}.`,
     }
   }
-  if (blocked) return { status: 'Closed', headline: 'Not taking requests', detail: '' }
-  if (session && canReopen) {
-    const following = next ? ` The next night opens on ${openingOf(next)}.` : ''
-    return {
-      status: 'Closed',
-      headline: `Closed at ${clockTime(session.closedAt ?? session.closesAt, venue.utcOffsetMin)}`,
-      detail: `Too soon? Opening again carries on the same night.${following}`,
-    }
+  if (obstacle) return { status: 'Closed', headline: 'Not taking requests', detail: '' }
+
+  const byHand = whatOpeningDoes(tonight)
+  const following = next ? `The next night opens on ${openingOf(next)}.` : ''
+  const closed = (headline: string): TonightCopy => ({
+    status: 'Closed',
+    headline,
+    detail: `${byHand} ${following}`.trim(),
+  })
+  const wasTrial = next?.startsAt === session?.startsAt
+  if (session?.closedAt && reopening && !wasTrial) {
+    return closed(`Closed at ${clockTime(session.closedAt, venue.utcOffsetMin)}`)
   }
-  const today = calendarDate(now, venue.utcOffsetMin)
-  if (next && venue.skippedDates.includes(today)) {
-    return {
-      status: 'Closed',
-      headline: 'Night off',
-      detail: `The next night opens on ${openingOf(next)}. You can still open tonight by hand.`,
-    }
-  }
-  const oneOff = 'Opening now starts a one-off night of four hours.'
-  if (!next) return { status: 'Closed', headline: 'No night planned', detail: oneOff }
+  if (!next) return closed('No night planned')
+  if (venue.skippedDates.includes(calendarDate(now, venue.utcOffsetMin))) return closed('Night off')
   const wait = Date.parse(next.opensAt) - now
-  const isToday = next.date <= today
   return {
     status: 'Scheduled',
     headline: wait > 0 ? `Opens in ${countdown(wait)}` : 'Due to open',
-    detail: `Requests open by themselves on ${openingOf(next)}. ${isToday ? 'You can open them early.' : oneOff}`,
+    detail: `Requests open by themselves on ${openingOf(next)}. ${byHand}`,
   }
-}
-
-/** Whether the clock has passed the moment at which what was fetched stops being true. */
-export function isOverdue({ session, next }: Tonight, now: number): boolean {
-  const changesAt = session?.state === 'open' ? session.closesAt : next?.opensAt
-  return changesAt !== undefined && now >= Date.parse(changesAt)
 }

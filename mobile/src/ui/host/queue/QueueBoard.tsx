@@ -10,9 +10,9 @@ import { Sheet } from '../../kit/Sheet'
 import { toast } from '../../kit/Toast'
 import { useIsWide } from '../../theme'
 import { QueueActionsContext, type QueueActions, type Task } from './actions'
+import { ClosedNight } from './ClosedNight'
 import { Dock } from './Dock'
 import { FloatingButton } from './ListParts'
-import { NoRequests } from './NoRequests'
 import { Pane } from './Pane'
 import { useSteadyBoard } from './use-steady-board'
 
@@ -82,10 +82,7 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
               <Pane entries={board.panes[0]} shift={shift} pointsToInbox={!wide && news === null} />
             </View>
           ) : (
-            <NoRequests
-              title="Requests are closed"
-              message="You can open them again from the dashboard. Tonight's songs are under Finished."
-            />
+            <ClosedNight venueId={session.venueId} />
           )}
           <Dock
             board={board}

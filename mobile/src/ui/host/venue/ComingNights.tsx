@@ -19,6 +19,11 @@ export function ComingNights({ venue }: { venue: Venue }): ReactElement {
   const dates = comingDates(venue, useNow(MINUTE), count)
   return (
     <Column gap="sm">
+      {venue.hiddenBy && dates.length > 0 && (
+        <Copy kind="detail" color="danger">
+          No further night opens while this venue is hidden.
+        </Copy>
+      )}
       {dates.map(night => (
         <NightRow key={night.date} venue={venue} night={night} />
       ))}
@@ -42,7 +47,6 @@ function NightRow({ venue, night }: { venue: Venue; night: ComingDate }): ReactE
   const setOff = useNightOff(venue.id, night.date)
   const day = describeDate(night.date)
   const action = night.off ? 'Undo' : 'Skip'
-  const running = !night.off && venue.session?.state === 'open' && venue.session.date === night.date
   return (
     <Column gap="sm">
       <Row>
@@ -54,7 +58,7 @@ function NightRow({ venue, night }: { venue: Venue; night: ComingDate }): ReactE
             {night.off ? 'Night off' : night.slots.map(describeTimes).join(', ')}
           </Copy>
         </Column>
-        {running ? (
+        {night.running && !night.off ? (
           <Copy kind="strong" color="success">
             On now
           </Copy>

@@ -2,11 +2,12 @@ import Globe from 'lucide-react-native/icons/globe'
 import { useState, type ReactElement } from 'react'
 import type { Timezone } from '@domain/place'
 import { clockTime, MINUTE, toInstant } from '@domain/time'
-import { useTimezones } from '../../../api/hooks/places'
+import { usePlaceSearch, useTimezones } from '../../../api/hooks/places'
 import { useNow } from '../../../state/clock'
 import { Button } from '../../kit/Button'
 import { Card } from '../../kit/Card'
 import { Copy } from '../../kit/Copy'
+import { ErrorNotice } from '../../kit/Notice'
 import { SearchField } from '../../kit/SearchField'
 import { Sheet } from '../../kit/Sheet'
 import { Column, Row } from '../../kit/Stack'
@@ -14,7 +15,7 @@ import { Loaded } from '../../kit/States'
 import { Touchable } from '../../kit/Touchable'
 import { useColors } from '../../theme'
 import { SIZE } from '../../tokens'
-import { describeUtcOffset, findZones, zoneTitle } from './zones'
+import { describeUtcOffset, findZones, withTownZones, zoneTitle } from './zones'
 
 const MOST_SHOWN = 6
 
@@ -28,12 +29,14 @@ export function TimeZoneField({ value, onChange }: Props): ReactElement {
   const query = useTimezones()
   const now = toInstant(useNow(MINUTE))
   const [typed, setTyped] = useState<string | null>(null)
+  const towns = usePlaceSearch(typed?.trim() ?? '')
   const current = query.data?.find(({ name }) => name === value)
   const clockOf = ({ utcOffsetMin }: Timezone): string =>
     `${clockTime(now, utcOffsetMin)} there now · ${describeUtcOffset(utcOffsetMin)}`
 
   function choices(zones: Timezone[]): ReactElement {
-    const found = findZones(zones, typed ?? '', value).slice(0, MOST_SHOWN)
+    const named = findZones(zones, typed ?? '', value)
+    const found = withTownZones(named, towns.data ?? [], zones).slice(0, MOST_SHOWN)
     return (
       <Column gap="sm">
         {found.map(zone => (
@@ -47,14 +50,18 @@ export function TimeZoneField({ value, onChange }: Props): ReactElement {
             <Copy kind="strong" color={zone.name === value ? 'accentText' : 'text'}>
               {zoneTitle(zone.name)}
             </Copy>
+            {zone.town !== undefined && <Copy kind="detail">{zone.town}</Copy>}
             <Copy kind="detail" color="dim">
               {clockOf(zone)}
             </Copy>
           </Touchable>
         ))}
-        {found.length === 0 && (
+        <ErrorNotice error={towns.error} />
+        {found.length === 0 && !towns.error && (
           <Copy kind="detail" color="dim" role="status">
-            Zones are named after large cities. Try your capital.
+            {towns.isFetching
+              ? 'Searching…'
+              : 'No zone or town by that name. Try a larger town nearby.'}
           </Copy>
         )}
       </Column>

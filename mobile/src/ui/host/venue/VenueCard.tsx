@@ -24,6 +24,7 @@ import type { ScreenProps } from '../../shell/routes'
 import { useColors } from '../../theme'
 import { SIZE } from '../../tokens'
 import { ComingNights } from './ComingNights'
+import { describeVisibility } from './visibility'
 
 interface Props {
   venue: Venue
@@ -82,7 +83,7 @@ export function VenueCard({ venue, noRoom }: Props): ReactElement {
       </Copy>
       <SwitchRow
         label="Active"
-        detail={venue.active ? 'Shown on the map' : 'Hidden from singers'}
+        detail={describeVisibility(venue)}
         on={venue.active}
         writes
         disabled={keptOff || switchVenue.isPending}

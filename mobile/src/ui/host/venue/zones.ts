@@ -1,4 +1,4 @@
-import type { Timezone } from '@domain/place'
+import type { FoundPlace, Timezone } from '@domain/place'
 import { fold, runsOf } from '@domain/search/normalise'
 import { timeAt } from './week'
 
@@ -28,4 +28,24 @@ export function findZones(zones: Timezone[], typed: string, current: string): Ti
     const nameWords = wordsOf(zoneTitle(name))
     return words.every(word => nameWords.some(nameWord => nameWord.startsWith(word)))
   })
+}
+
+export interface ZoneChoice extends Timezone {
+  /** The town that it was found by, such as "Delhi, India". */
+  town?: string
+}
+
+/** Zones are named after few cities, so the zones of towns by the typed name follow, each once. */
+export function withTownZones(
+  named: Timezone[],
+  towns: FoundPlace[],
+  zones: Timezone[],
+): ZoneChoice[] {
+  const choices = new Map<string, ZoneChoice>(named.map(zone => [zone.name, zone]))
+  for (const { name, whereabouts, timezone } of towns) {
+    const zone = zones.find(candidate => candidate.name === timezone)
+    if (zone && !choices.has(timezone))
+      choices.set(timezone, { ...zone, town: `${name}, ${whereabouts}` })
+  }
+  return [...choices.values()]
 }
