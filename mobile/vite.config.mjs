@@ -8,6 +8,7 @@ import { defineConfig } from 'vite'
 
 const fromHere = path => fileURLToPath(new URL(path, import.meta.url))
 const OUT_DIR = fromHere('../dist/app')
+const OLDEST_BROWSERS = JSON.parse(readFileSync(fromHere('web/oldest-browsers.json'), 'utf8'))
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json']
 const USES_WORKLETS = /worklet|reanimated|gesture-handler|@gorhom/
 
@@ -93,6 +94,7 @@ export default defineConfig({
     ],
   },
   build: {
+    target: Object.entries(OLDEST_BROWSERS).map(([browser, version]) => browser + version),
     outDir: OUT_DIR,
     emptyOutDir: true,
     chunkSizeWarningLimit: 1000,

@@ -23,6 +23,36 @@ body {
   visibility: hidden;
 }
 
+.cannot-run {
+  position: fixed;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  overflow: auto;
+  padding: 48px 20px;
+  background: #12100d;
+  color: #f4efe6;
+  font: 17px/1.4 sans-serif;
+  text-align: center;
+}
+
+.cannot-run h1 {
+  color: #ffab42;
+}
+
+/* No script decides this, since an old browser may fail to read any of ours. */
+#too-old {
+  display: block;
+}
+
+/* The first came with Safari 15.4, and the second with Chrome 100. */
+@supports (contain: paint) and (mix-blend-mode: plus-lighter) {
+  #too-old {
+    display: none;
+  }
+}
+
 /* Fields draw their own focus ring. */
 input,
 textarea {
@@ -41,11 +71,11 @@ textarea {
 }
 
 @media print {
-  :root:has(#printed) {
+  :root.printing {
     color-scheme: light;
   }
 
-  body:has(#printed) > :not(#printed) {
+  .printing body > :not(#printed) {
     display: none;
   }
 

@@ -7,23 +7,31 @@ export const SMALL_PHONE = { width: 320, height: 568 }
 export const NARROW_PHONE = { width: 320, height: 640 }
 export const LAPTOP = { width: 1280, height: 800 }
 
+/** Chromium takes this name to loopback, and yet does not count it as secure, as it does localhost. */
+export const PLAIN_HOST = 'venue.test'
+
 let launching
 afterAll(async () => (await launching)?.close())
 
 const launch = () =>
   (launching ??= chromium.launch({
     executablePath: findBrowser(),
-    args: ['--disable-gpu', '--disable-quic', '--disable-background-networking'],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--disable-background-networking',
+      `--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1`,
+    ],
   }))
 
 /**
- * Opens the app in a browser profile of its own. `as` is a person from scene.ts, and any other
- * option is Playwright's. The test fails on a page error, on anything that the content security
- * policy blocks, and on a call to a host that is not ours.
+ * Opens the app in a browser profile of its own. `as` is a person from scene.ts, `prepare` is given
+ * the profile first, and any other option is Playwright's. The test fails on a page error, on anything
+ * that the content security policy blocks, and on a call to a host that is not ours.
  */
 export async function openApp(
   server,
-  { as = null, path = '', otherOrigins = [], ...options } = {},
+  { as = null, path = '', otherOrigins = [], prepare = null, ...options } = {},
 ) {
   const account = as && JSON.stringify({ serverUrl: server.url, token: as.token, user: as.user })
   const context = await (
@@ -57,6 +65,7 @@ export async function openApp(
     expect(problems).toEqual([])
   })
 
+  await prepare?.(context)
   const page = await context.newPage()
   await page.goto(`${server.url}/app/${path}`)
   return page

@@ -1,9 +1,14 @@
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { createPortal } from 'react-dom'
 
 export const printPage: (() => void) | null = () => print()
 
 /** While it is mounted, its children are all that the browser prints: see page.css. */
 export function PrintedPage({ children }: { children: ReactNode }): ReactNode {
+  useEffect(() => {
+    const { classList } = document.documentElement
+    classList.add('printing')
+    return () => classList.remove('printing')
+  }, [])
   return createPortal(<div id="printed">{children}</div>, document.body)
 }

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto'
+import type { IncomingMessage } from 'node:http'
 import helmet, { type FastifyHelmetOptions } from '@fastify/helmet'
 import fastifyStatic from '@fastify/static'
 import type { FastifyReply } from 'fastify'
@@ -9,6 +10,10 @@ const NONE = "'none'"
 /** react-native-web adds an empty style element and fills it through the CSSOM. */
 const EMPTY_STYLE = `'sha256-${hash('sha256', '', 'base64')}'`
 
+/** Safari 15 does not count a WebSocket to the page's own host as 'self'. */
+const ownSockets = ({ headers: { host = '' } }: IncomingMessage): string =>
+  /^[a-z\d.-]+(:\d+)?$/i.test(host) ? `${SELF} ws://${host} wss://${host}` : SELF
+
 /** Nothing here upgrades to HTTPS, which a venue's own network may lack. */
 const PAGE_HEADERS: FastifyHelmetOptions = {
   contentSecurityPolicy: {
@@ -16,10 +21,12 @@ const PAGE_HEADERS: FastifyHelmetOptions = {
     directives: {
       defaultSrc: [NONE],
       scriptSrc: [SELF],
-      workerSrc: [SELF],
+      // For the worker. Safari 15.4 does not know worker-src.
+      childSrc: [SELF],
+      frameSrc: [NONE],
       styleSrc: [SELF, EMPTY_STYLE],
       imgSrc: [SELF, 'data:'],
-      connectSrc: [SELF],
+      connectSrc: [ownSockets],
       manifestSrc: [SELF],
       mediaSrc: [SELF],
       baseUri: [NONE],
