@@ -49,6 +49,10 @@ export interface MessageReceipt {
   reachable: number
 }
 
+export interface SentMessage extends MessageReceipt {
+  id: string
+}
+
 /** `muted` is connected, but would show nothing until the singer looks. */
 export type Reach = 'reachable' | 'muted' | 'away'
 

@@ -37,7 +37,7 @@ async function recordSystem(page, answer) {
     OscillatorNode.prototype.stop = () => undefined
     navigator.wakeLock.request = async () => {
       asked.wakeLocks++
-      return { release: () => asked.wakeLocks-- }
+      return Object.assign(new EventTarget(), { released: false, release: () => asked.wakeLocks-- })
     }
   }, answer)
   await page.reload()

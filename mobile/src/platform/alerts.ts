@@ -40,7 +40,7 @@ export const alertDevice: AlertDevice = {
   openSettings: () =>
     void (isAndroid ? notifee.openNotificationSettings() : Linking.openSettings()),
 
-  async raise({ kind, title, body }) {
+  async raise({ kind, title, body, sentAt }) {
     const isInFront = AppState.currentState === 'active'
     if (isInFront) {
       // iOS buzzes for a fixed time, and reads the pattern as the pauses between buzzes.
@@ -54,7 +54,11 @@ export const alertDevice: AlertDevice = {
       id: kind,
       title: isAndroid ? asHtml(title) : title,
       body: isAndroid ? asHtml(body) : body,
-      android: { ...ON_ANDROID, channelId: kind === 'call' ? CHANNELS.call : CHANNELS.note },
+      android: {
+        ...ON_ANDROID,
+        channelId: kind === 'call' ? CHANNELS.call : CHANNELS.note,
+        ...(sentAt && { timestamp: Date.parse(sentAt), showTimestamp: true }),
+      },
       ios: {
         sound: 'default',
         // In front, the app draws the alert and the system only sounds it. iOS also applies these

@@ -1,7 +1,8 @@
 import { VIBRATIONS } from '../push/alert'
 import type { AlertDevice } from '../push/alert-device'
 import type { Permission } from '../push/push-service'
-import { chime, unlockChime } from './chime.web'
+import { usePush } from '../push/push-state'
+import { chime, IS_MUTED_ON_SILENT, unlockChime } from './chime.web'
 import { HAS_WORKER, readyWorker } from './service-worker.web'
 
 const PAGE_TITLE = document.title
@@ -13,9 +14,15 @@ function permission(): Permission {
 }
 
 export const alertDevice: AlertDevice = {
-  limit:
-    'A browser can alert you only while this page is open, and a locked phone may put it to sleep.',
-  install: unlockChime,
+  limit: IS_MUTED_ON_SILENT
+    ? 'This browser can alert you only while this page is on screen, and makes no sound on silent.'
+    : 'A browser can alert you only while this page is open, and a locked phone may put it to sleep.',
+
+  install() {
+    usePush.setState({ soundNeedsTap: true })
+    unlockChime(() => usePush.setState({ soundNeedsTap: false }))
+  },
+
   openSettings: null,
   readPermission: async () => permission(),
 
@@ -24,7 +31,7 @@ export const alertDevice: AlertDevice = {
     return permission()
   },
 
-  async raise({ kind, title, body }) {
+  async raise({ kind, title, body, sentAt }) {
     if (kind === 'call') document.title = `🎤 ${title}`
     navigator.vibrate?.(VIBRATIONS[kind])
     // Starting the audio can take a while, so the alert is drawn first.
@@ -33,6 +40,7 @@ export const alertDevice: AlertDevice = {
     const options = {
       body,
       tag: kind,
+      timestamp: sentAt ? Date.parse(sentAt) : undefined,
       icon: '/app/icon.svg',
       renotify: true,
       requireInteraction: kind === 'call',

@@ -1,4 +1,6 @@
+import { SECOND } from '@domain/time'
 import type { AlertKind } from '../push/alert'
+import { onTap } from './taps.web'
 
 const FANFARE = [784, 988, 1175, 1568, 0, 0]
 /** In hertz, with 0 for a rest. High notes carry over a crowd from a small speaker. */
@@ -10,22 +12,57 @@ const TUNES: Record<AlertKind, number[]> = {
 const NOTE_SECONDS = 0.18
 const TOO_LATE_MS = 2000
 
-let audio: AudioContext | undefined
+const IS_SAFARI = 'GestureEvent' in window
+/** Safari from 16.4. */
+const { audioSession } = navigator as { audioSession?: { type: 'auto' | 'playback' } }
+export const IS_MUTED_ON_SILENT: boolean = IS_SAFARI && !audioSession
 
-/** Safari lets a page make a sound later only if its audio was first started in a tap. */
-export function unlockChime(): void {
-  if (!('GestureEvent' in window)) return
-  const unlock = (): void =>
-    void (audio ??= new AudioContext()).resume().then(() => audio?.suspend())
-  addEventListener('click', unlock, { once: true, capture: true })
+let audio: AudioContext | undefined
+const playing = new Set<AlertKind>()
+
+/** Calls `onUnlocked` once the page has had the tap without which it may make no sound. */
+export function unlockChime(onUnlocked: () => void): void {
+  const locked = new AbortController()
+  async function unlock(): Promise<void> {
+    if (IS_SAFARI) {
+      // It makes a sound later only if the audio was first started in a tap.
+      await (audio ??= new AudioContext()).resume()
+      await rest()
+    } else if (navigator.userActivation?.hasBeenActive === false) return
+    locked.abort()
+    onUnlocked()
+  }
+  onTap(() => void unlock().catch(() => undefined), locked.signal)
 }
 
+/** Gives the speaker back to whatever else the phone was playing. */
+async function rest(): Promise<void> {
+  if (audioSession && !playing.has('call')) audioSession.type = 'auto'
+  if (playing.size === 0) await audio?.suspend()
+}
+
+/** Messages that arrive together sound once. */
 export async function chime(kind: AlertKind): Promise<void> {
-  const askedAt = Date.now()
-  const context = (audio ??= new AudioContext())
-  // On a page that was never touched, this waits for the first tap.
-  await context.resume()
-  if (Date.now() - askedAt > TOO_LATE_MS) return
+  if (playing.has(kind)) return
+  playing.add(kind)
+  // Only this type is heard on an iPhone that is on silent. It pauses other apps' sound.
+  if (audioSession && kind === 'call') audioSession.type = 'playback'
+  try {
+    const context = (audio ??= new AudioContext())
+    // On a page that was never touched, resuming waits for the first tap.
+    await Promise.race([context.resume(), pause(TOO_LATE_MS)])
+    if (context.state !== 'running') return
+    play(context, kind)
+    await pause((TUNES[kind].length + 2) * NOTE_SECONDS * SECOND)
+  } finally {
+    playing.delete(kind)
+    await rest()
+  }
+}
+
+const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done, ms))
+
+function play(context: AudioContext, kind: AlertKind): void {
   TUNES[kind].forEach((frequency, index) => {
     if (frequency === 0) return
     const start = context.currentTime + index * NOTE_SECONDS

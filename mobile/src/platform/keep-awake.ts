@@ -1,3 +1,8 @@
-export { useKeepAwake } from '@sayem314/react-native-keep-awake'
+import { useKeepAwake as useSystemKeepAwake } from '@sayem314/react-native-keep-awake'
+import type { ScreenState } from './screen-state'
 
-export const CAN_KEEP_AWAKE: boolean = true
+/** Keeps the screen on for as long as the caller is mounted. */
+export function useKeepAwake(): ScreenState {
+  useSystemKeepAwake()
+  return 'keptOn'
+}

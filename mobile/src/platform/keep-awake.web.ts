@@ -1,21 +1,39 @@
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
+import type { ScreenState } from './screen-state'
+import { onTap } from './taps.web'
 
-/** Browsers offer it only to pages that are served over HTTPS. */
-export const CAN_KEEP_AWAKE: boolean = 'wakeLock' in navigator
+/** Browsers offer it only to pages that are served over HTTPS, and Safari from 16.4. */
+const HAS_WAKE_LOCK = 'wakeLock' in navigator
 
-export function useKeepAwake(): void {
+export function useKeepAwake(): ScreenState {
+  const [state, setState] = useState<ScreenState>(HAS_WAKE_LOCK ? 'asking' : 'refused')
   useEffect(() => {
-    if (!CAN_KEEP_AWAKE) return
-    let lock: Promise<WakeLockSentinel | null> | undefined
-    // The browser drops the lock whenever the page is hidden, and may refuse it on a low battery.
-    const take = (): void => {
-      if (!document.hidden) lock = navigator.wakeLock.request('screen').catch(() => null)
+    if (!HAS_WAKE_LOCK) return
+    const mounted = new AbortController()
+    const { signal } = mounted
+    let held: WakeLockSentinel | undefined
+    const isHeld = (): boolean => held?.released === false
+
+    async function take(): Promise<void> {
+      if (document.hidden || isHeld()) return
+      // Safari wants a tap first. A refusal in spite of one has another cause, such as a low battery.
+      const wasTapped = navigator.userActivation?.isActive
+      const lock = await navigator.wakeLock.request('screen').catch(() => null)
+      if (signal.aborted || isHeld()) return lock?.release()
+      if (!lock) return setState(wasTapped ? 'refused' : 'needsTap')
+      held = lock
+      setState('keptOn')
+      // The browser drops the lock whenever the page is hidden, and may at any other time.
+      lock.addEventListener('release', () => setState('needsTap'), { signal })
     }
-    take()
-    document.addEventListener('visibilitychange', take)
+
+    void take()
+    document.addEventListener('visibilitychange', take, { signal })
+    onTap(take, signal)
     return () => {
-      document.removeEventListener('visibilitychange', take)
-      void lock?.then(sentinel => sentinel?.release())
+      mounted.abort()
+      void held?.release()
     }
   }, [])
+  return state
 }

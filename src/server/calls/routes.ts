@@ -4,17 +4,18 @@ import {
   type Device,
   type MessageInput,
   type MessageReceipt,
+  type SentMessage,
   type SingerReach,
 } from '@domain/call'
 import type { CallAnswer } from '@domain/request'
-import { identifier, idParams, typedText } from '@domain/schemas/common'
+import { identifier, idParams, typedLine, typedText } from '@domain/schemas/common'
 import type { Context } from '../context'
 import { DONE, doneReply, HOSTS, instant, listOf, replySchema, type Api } from '../http/api'
 import { notFound } from '../http/refusal'
 import { ownVenueOfSession } from '../requests/lists'
 import { findRequest } from '../requests/rows'
 import { answerCall, callAgain, markDelivered } from './delivery'
-import { readReach, sendMessage } from './singers'
+import { readReach, readSentMessages, sendMessage } from './singers'
 
 const deviceInput = Joi.object<Device, true>({
   pushId: typedText(1000).required(),
@@ -26,7 +27,7 @@ const answerInput = Joi.object<{ answer: CallAnswer }, true>({
 })
 const messageInput = Joi.object<MessageInput, true>({
   id: identifier().required(),
-  text: typedText(MAX_MESSAGE_LENGTH).label('The message').required(),
+  text: typedLine(MAX_MESSAGE_LENGTH).label('The message').required(),
   patronId: identifier(),
 })
 
@@ -34,10 +35,9 @@ const reachReply = replySchema<SingerReach>({
   patronId: Joi.string(),
   reach: Joi.string().valid('reachable', 'muted', 'away'),
 })
-const receiptReply = replySchema<MessageReceipt>({
-  recipients: Joi.number(),
-  reachable: Joi.number(),
-})
+const receipt = { recipients: Joi.number(), reachable: Joi.number() }
+const receiptReply = replySchema<MessageReceipt>(receipt)
+const sentMessageReply = replySchema<SentMessage>({ id: Joi.string(), ...receipt })
 const response = { 200: doneReply }
 
 export function callRoutes(api: Api, context: Context): void {
@@ -120,6 +120,22 @@ export function callRoutes(api: Api, context: Context): void {
       await ownVenueOfSession(context, caller.id, params.id)
       const reading = { db: context.db, now: context.now() }
       return { items: await readReach(reading, caller.id, params.id) }
+    },
+  )
+
+  api.get(
+    '/sessions/:id/messages',
+    {
+      config: HOSTS,
+      schema: {
+        summary: 'Which messages were sent in the last 15 minutes',
+        params: idParams,
+        response: { 200: listOf(sentMessageReply) },
+      },
+    },
+    async ({ caller, params }) => {
+      await ownVenueOfSession(context, caller.id, params.id)
+      return { items: await readSentMessages({ db: context.db, now: context.now() }, params.id) }
     },
   )
 

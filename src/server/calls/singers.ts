@@ -2,6 +2,8 @@ import {
   MESSAGE_LIFETIME,
   type MessageInput,
   type MessageReceipt,
+  type Reach,
+  type SentMessage,
   type SingerReach,
 } from '@domain/call'
 import { chunksOf } from '@domain/chunks'
@@ -38,6 +40,11 @@ export async function readReach(
   return accountIds.map(patronId => ({ patronId, reach: present.get(patronId) ?? 'away' }))
 }
 
+const receiptFor = (reaches: (Reach | undefined)[]): MessageReceipt => ({
+  recipients: reaches.length,
+  reachable: reaches.filter(reach => reach === 'reachable').length,
+})
+
 export async function sendMessage(
   command: Command,
   hostId: string,
@@ -55,7 +62,7 @@ export async function sendMessage(
   await db
     .deleteFrom('messages')
     .where('sessionId', '=', sessionId)
-    .where('sentAt', '<', now - MESSAGE_LIFETIME)
+    .where('sentAt', '<', command.expiredBefore(MESSAGE_LIFETIME))
     .execute()
   const rows = recipients.map(to => ({ accountId: to.patronId, id, sessionId, text, sentAt: now }))
   const message = { id, venueName: venue.name, text, sentAt: toInstant(now) }
@@ -70,8 +77,24 @@ export async function sendMessage(
       tell(userTopic(accountId), { type: 'message', message })
     }
   }
-  return {
-    recipients: recipients.length,
-    reachable: recipients.filter(({ reach }) => reach === 'reachable').length,
-  }
+  return receiptFor(recipients.map(({ reach }) => reach))
+}
+
+/** The messages that a singer could still be sent on coming back, and who is in reach now. */
+export async function readSentMessages(
+  { db, now }: { db: Db; now: number },
+  sessionId: string,
+): Promise<SentMessage[]> {
+  const rows = await db
+    .selectFrom('messages')
+    .select(['id', 'accountId'])
+    .where('sessionId', '=', sessionId)
+    .where('sentAt', '>', now - MESSAGE_LIFETIME)
+    .orderBy('sentAt')
+    .execute()
+  const present = await readPresence(db, now, [...new Set(rows.map(row => row.accountId))])
+  return [...new Set(rows.map(row => row.id))].map(id => ({
+    id,
+    ...receiptFor(rows.filter(row => row.id === id).map(row => present.get(row.accountId))),
+  }))
 }

@@ -1,4 +1,4 @@
-import type { Device, MessageInput, MessageReceipt, SingerReach } from '@domain/call'
+import type { Device, MessageInput, MessageReceipt, SentMessage, SingerReach } from '@domain/call'
 import type { CallAnswer } from '@domain/request'
 import type { Stage, StageLink } from '@domain/stage'
 import type { Instant } from '@domain/time'
@@ -28,6 +28,9 @@ export const sendMessage = (
   sessionId: string,
   message: MessageInput,
 ): Promise<MessageReceipt> => http.post(`/sessions/${sessionId}/messages`, message)
+
+export const fetchSentMessages = (http: Http, sessionId: string): Promise<SentMessage[]> =>
+  itemsOf(http.get(`/sessions/${sessionId}/messages`))
 
 export const fetchStageLink = (http: Http, venueId: string): Promise<StageLink> =>
   http.get(`/venues/${venueId}/stage-link`)

@@ -1,6 +1,8 @@
 import type { MessageInput, MessageReceipt, Reach } from '@domain/call'
 import type { CallAnswer, SongRequest } from '@domain/request'
-import { answerCall, callAgain, fetchReach, sendMessage } from '../calls/alerts'
+import { answerCall, callAgain, fetchReach, fetchSentMessages, sendMessage } from '../calls/alerts'
+import { fetchSessionRequests } from '../calls/queue'
+import { fetchMyRequests } from '../calls/requests'
 import { http } from '../client'
 import { declareQuery, useDeclared } from '../declare-query'
 import { keys } from '../keys'
@@ -29,10 +31,28 @@ export function useReach({ sessionId, patronId }: SongRequest): Reach | undefine
 }
 
 export const useAnswerCall = (requestId: string): Write<CallAnswer, unknown> =>
-  useWrite(answer => answerCall(http, requestId, answer), [keys.myRequests])
+  useWrite(
+    answer => answerCall(http, requestId, answer),
+    [keys.myRequests],
+    async answer =>
+      (await fetchMyRequests(http)).find(
+        ({ id, call }) => id === requestId && call?.answer === answer,
+      ),
+  )
 
-export const useCallAgain = ({ id, sessionId }: SongRequest): Write<void, unknown> =>
-  useWrite(() => callAgain(http, id), [keys.session(sessionId)])
+export const useCallAgain = ({ id, sessionId, call }: SongRequest): Write<void, unknown> =>
+  useWrite(
+    () => callAgain(http, id),
+    [keys.session(sessionId)],
+    async () =>
+      (await fetchSessionRequests(http, sessionId)).find(
+        request => request.id === id && request.call?.calledAt !== call?.calledAt,
+      ),
+  )
 
 export const useSendMessage = (sessionId: string): Write<MessageInput, MessageReceipt> =>
-  useWrite(message => sendMessage(http, sessionId, message))
+  useWrite(
+    message => sendMessage(http, sessionId, message),
+    [],
+    async message => (await fetchSentMessages(http, sessionId)).find(({ id }) => id === message.id),
+  )

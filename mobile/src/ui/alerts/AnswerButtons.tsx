@@ -1,55 +1,76 @@
 import type { ReactElement } from 'react'
-import type { CallAnswer } from '@domain/request'
+import { stillRings } from '@domain/call'
+import type { CallAnswer, SongRequest } from '@domain/request'
 import { useAnswerCall } from '../../api/hooks/alerts'
+import { usePush } from '../../push/push-state'
 import { useOnline } from '../../state/connection'
 import { Button } from '../kit/Button'
 import { ErrorNotice, Notice } from '../kit/Notice'
+import { Column } from '../kit/Stack'
 import { toast } from '../kit/Toast'
 
-const TOLD: Record<CallAnswer, string> = {
-  coming: 'The host knows you are coming',
-  declined: "The host knows you can't make it",
+const ANSWERS: Record<CallAnswer, { first: string; changed: string; told: string }> = {
+  coming: {
+    first: 'On my way',
+    changed: 'I can make it after all',
+    told: 'The host knows you are coming',
+  },
+  declined: {
+    first: "Can't make it",
+    changed: "I can't make it after all",
+    told: "The host knows you can't make it",
+  },
 }
 
 interface Props {
   requestId: string
+  /** The answer that the host has now. Only the other one is offered. */
+  given?: CallAnswer | null
   onAnswered?(): void
 }
 
-export function AnswerButtons({ requestId, onAnswered }: Props): ReactElement {
+export function AnswerButtons({ requestId, given, onAnswered }: Props): ReactElement {
   const online = useOnline()
   const answering = useAnswerCall(requestId)
-  const sending = answering.isPending ? answering.variables : null
   const send = (answer: CallAnswer): void =>
     void answering.mutateAsync(answer).then(
       () => {
-        toast(TOLD[answer])
+        toast(ANSWERS[answer].told)
         onAnswered?.()
       },
       () => undefined,
     )
+  const offered = (['coming', 'declined'] as const).filter(answer => answer !== given)
   return (
-    <>
+    <Column gap="sm">
       {online ? (
         <ErrorNotice error={answering.error} />
       ) : (
-        <Notice tone="danger" message="You are offline, so just head for the stage." />
+        !given && <Notice tone="danger" message="You are offline, so just head for the stage." />
       )}
-      <Button
-        label="On my way"
-        writes
-        busy={sending === 'coming'}
-        disabled={answering.isPending}
-        onPress={() => send('coming')}
-      />
-      <Button
-        label="Can't make it"
-        look="secondary"
-        writes
-        busy={sending === 'declined'}
-        disabled={answering.isPending}
-        onPress={() => send('declined')}
-      />
-    </>
+      {offered.map(answer => (
+        <Button
+          key={answer}
+          label={given ? ANSWERS[answer].changed : ANSWERS[answer].first}
+          look={answer === 'coming' && !given ? 'primary' : 'secondary'}
+          compact={Boolean(given)}
+          writes
+          busy={answering.isPending && answering.variables === answer}
+          disabled={answering.isPending}
+          onPress={() => send(answer)}
+        />
+      ))}
+    </Column>
   )
+}
+
+/** Wherever a called request is shown, its singer can answer, or change their answer. */
+export function CallAnswerButtons(props: {
+  request: SongRequest
+  now: number
+}): ReactElement | null {
+  const { id, status, call } = props.request
+  const isRinging = usePush(push => push.alerts.some(alert => alert.summons?.requestId === id))
+  if (status !== 'upnext' || !call || isRinging || !stillRings(call, props.now)) return null
+  return <AnswerButtons key={call.calledAt} requestId={id} given={call.answer} />
 }

@@ -6,7 +6,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone'
 import Send from 'lucide-react-native/icons/send'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { callProgress, type CallProgress } from '@domain/call'
+import { callProgress, stillRings, type CallProgress } from '@domain/call'
 import type { SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
 import { useCallAgain } from '../../api/hooks/alerts'
@@ -37,7 +37,9 @@ interface Props {
 
 /** What came of calling the singer who is up next. Its buttons stay put as the status changes. */
 export function CallStatus({ request, onPutBack }: Props): ReactElement {
-  const progress = callProgress(request, useNow(SECOND / 2))
+  const now = useNow(SECOND / 2)
+  const progress = callProgress(request, now)
+  const canRing = progress !== 'aloud' && (!request.call || stillRings(request.call, now))
   const { tone, icon: Icon } = LOOKS[progress]
   const { fill, ink } = useTone(tone)
   const calling = useCallAgain(request)
@@ -51,12 +53,13 @@ export function CallStatus({ request, onPutBack }: Props): ReactElement {
       </Row>
       <ErrorNotice error={calling.error} />
       <Row gap="sm">
-        {progress !== 'aloud' && (
+        {canRing && (
           <Button
             label="Call again"
             look="secondary"
             compact
             writes
+            disabled={progress === 'sending'}
             busy={calling.isPending}
             onPress={() => calling.mutate()}
             style={styles.grow}

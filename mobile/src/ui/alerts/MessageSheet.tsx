@@ -23,10 +23,17 @@ interface Props {
 }
 
 export function MessageSheet({ sessionId, singer, onClose }: Props): ReactElement {
-  const [draft, setDraft] = useState(() => ({ id: newId(), text: '' }))
+  const [draft, setDraft] = useState('')
+  /** The same words keep their id, so that the server sends them once however often it is asked. */
+  const [ids] = useState(() => new Map<string, string>())
   const sending = useSendMessage(sessionId)
-  const write = (text: string): void => setDraft({ id: newId(), text })
-  const hasText = draft.text.trim() !== ''
+  const text = draft.trim()
+
+  function send(): void {
+    const id = ids.get(text) ?? newId()
+    ids.set(text, id)
+    sending.mutate({ id, text, patronId: singer?.patronId }, { onSuccess: closeIfAllReached })
+  }
 
   function closeIfAllReached(receipt: MessageReceipt): void {
     if (receipt.reachable < receipt.recipients) return
@@ -38,7 +45,7 @@ export function MessageSheet({ sessionId, singer, onClose }: Props): ReactElemen
     <Sheet
       title={singer ? `Message ${singer.singerName}` : 'Message everyone'}
       subtitle={singer ? undefined : 'All who have asked for a song tonight'}
-      unsaved={hasText && !sending.data}
+      unsaved={text !== '' && !sending.data && !sending.isPending}
       onClose={onClose}
     >
       {sending.data ? (
@@ -50,35 +57,26 @@ export function MessageSheet({ sessionId, singer, onClose }: Props): ReactElemen
         <>
           <Field
             label="Message"
-            value={draft.text}
-            onChangeText={write}
+            value={draft}
+            onChangeText={setDraft}
+            editable={!sending.isPending}
             maxLength={MAX_MESSAGE_LENGTH}
             counted
             multiline
           />
           <Row wrap gap="sm">
-            {(singer ? FOR_ONE : FOR_ALL).map(text => (
+            {(singer ? FOR_ONE : FOR_ALL).map(phrase => (
               <Button
-                key={text}
-                label={text}
+                key={phrase}
+                label={phrase}
                 look="secondary"
                 compact
-                onPress={() => write(text)}
+                disabled={sending.isPending}
+                onPress={() => setDraft(phrase)}
               />
             ))}
           </Row>
-          <Submit
-            label="Send"
-            icon={Send}
-            disabled={!hasText}
-            write={sending}
-            onPress={() =>
-              sending.mutate(
-                { ...draft, patronId: singer?.patronId },
-                { onSuccess: closeIfAllReached },
-              )
-            }
-          />
+          <Submit label="Send" icon={Send} disabled={text === ''} write={sending} onPress={send} />
         </>
       )}
     </Sheet>

@@ -1,49 +1,100 @@
+import type { LucideIcon } from 'lucide-react-native'
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import Megaphone from 'lucide-react-native/icons/megaphone'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SECOND, type Instant } from '@domain/time'
 import type { Alert } from '../../push/alert'
 import { closeAlert } from '../../push/listening'
+import { useNow } from '../../state/clock'
 import { IconButton } from '../kit/Button'
-import { Copy } from '../kit/Copy'
+import { BarText, Copy } from '../kit/Copy'
 import { Column, Row } from '../kit/Stack'
 import { themed, useColors } from '../theme'
 import { SIZE, SPACE } from '../tokens'
+import { describeAge, describeUnread } from './alert-wording'
 
-/** A heads-up or a host's message. It docks under the screen, so it covers nothing. */
-export function NoteBar({ note }: { note: Alert }): ReactElement {
+/** A heads-up and the host's latest message. It docks under the screen, so it covers nothing. */
+export function NoteBar({ alerts }: { alerts: Alert[] }): ReactElement | null {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const headsUp = alerts.find(({ kind }) => kind === 'top')
+  const [message, ...earlier] = alerts
+    .filter(({ kind }) => kind === 'message')
+    .reverse()
+    .sort((first, second) => Date.parse(second.sentAt!) - Date.parse(first.sentAt!))
+  if (!headsUp && !message) return null
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <BarText>
+        {headsUp && <Note key={headsUp.key} note={headsUp} icon={BellRing} lines={2} />}
+        {message && (
+          <Note key={message.key} note={message} icon={Megaphone} lines={8}>
+            <MessageFooter sentAt={message.sentAt!} earlier={earlier.length} />
+          </Note>
+        )}
+      </BarText>
+    </View>
+  )
+}
+
+interface NoteProps {
+  note: Alert
+  icon: LucideIcon
+  lines: number
+  children?: ReactNode
+}
+
+function Note({ note, icon: Icon, lines, children }: NoteProps): ReactElement {
   const styles = useStyles()
   const colors = useColors()
-  const insets = useSafeAreaInsets()
-  const Icon = note.kind === 'top' ? BellRing : Megaphone
-  useEffect(() => AccessibilityInfo.announceForAccessibility(`${note.title}. ${note.body}`), [note])
+  const { key, title, body } = note
+  useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${body}`), [title, body])
   return (
-    <View role="status" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <Row style={styles.content}>
-        <Icon size={SIZE.icon} color={colors.accentText} />
-        <Column gap="hair" grow>
+    <Row style={styles.note}>
+      <Icon size={SIZE.icon} color={colors.accentText} />
+      <Column gap="hair" grow>
+        <Column role="status" gap="hair">
           <Copy kind="strong" numberOfLines={2}>
-            {note.title}
+            {title}
           </Copy>
-          <Copy kind="detail" numberOfLines={6}>
-            {note.body}
+          <Copy kind="detail" numberOfLines={lines}>
+            {body}
           </Copy>
         </Column>
-        <IconButton label="Dismiss" icon={X} look="bare" onPress={() => closeAlert(note.key)} />
-      </Row>
-    </View>
+        {children}
+      </Column>
+      <IconButton label="Dismiss" icon={X} look="bare" onPress={() => closeAlert(key)} />
+    </Row>
+  )
+}
+
+function MessageFooter({ sentAt, earlier }: { sentAt: Instant; earlier: number }): ReactElement {
+  const now = useNow(15 * SECOND)
+  return (
+    <Row gap="sm" wrap>
+      <Copy kind="tag" color="dim">
+        {describeAge(sentAt, now)}
+      </Copy>
+      {earlier > 0 && (
+        <Copy kind="tag" color="accentText">
+          {describeUnread(earlier)}
+        </Copy>
+      )}
+    </Row>
   )
 }
 
 const useStyles = themed(colors => ({
   bar: { borderTopWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTint },
-  content: {
+  note: {
     width: '100%',
     maxWidth: SIZE.column,
     alignSelf: 'center',
-    padding: SPACE.md,
+    paddingVertical: SPACE.sm,
     paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.md,
   },
 }))

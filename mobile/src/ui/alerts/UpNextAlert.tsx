@@ -42,7 +42,11 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
       <StatusBar barStyle="dark-content" />
       <View style={styles.page}>
         <View style={[styles.spotlight, { paddingTop: insets.top }]}>
-          <ScrollView style={styles.scroll} contentContainerStyle={styles.content} tabIndex={0}>
+          <ScrollView
+            style={styles.scroll}
+            contentContainerStyle={[styles.content, !hasRoom && styles.tight]}
+            tabIndex={0}
+          >
             {hasRoom && (
               <View style={styles.halo}>
                 <View style={styles.ring} />
@@ -53,7 +57,12 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
             )}
             <Column gap="xs">
               {summons && (
-                <Copy kind="title" color="onAccent" centered>
+                <Copy
+                  kind={hasRoom ? 'title' : 'heading'}
+                  color="onAccent"
+                  centered
+                  style={styles.singer}
+                >
                   {summons.singerName}
                 </Copy>
               )}
@@ -62,13 +71,21 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
               </Copy>
             </Column>
             {summons ? (
-              <CalledSong summons={summons} />
+              <CalledSong summons={summons} hasRoom={hasRoom} />
             ) : (
               <Copy kind="heading" color="onAccent" centered>
                 {body}
               </Copy>
             )}
           </ScrollView>
+          {/* Outside what scrolls, so that no title can push it out of sight. */}
+          {summons && (
+            <View style={styles.key}>
+              <Copy kind="heading" centered style={{ color: FIXED.cream }}>
+                {describeKey(summons.keyChange)}
+              </Copy>
+            </View>
+          )}
           <Touchable
             aria-label="Close"
             onPress={close}
@@ -77,7 +94,7 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
             <X size={SPACE.xl} color={colors.onAccent} />
           </Touchable>
         </View>
-        <Column gap="sm" style={[styles.actions, { marginBottom: insets.bottom }]}>
+        <Column style={[styles.actions, { marginBottom: insets.bottom }]}>
           {summons ? (
             <AnswerButtons requestId={summons.requestId} onAnswered={close} />
           ) : (
@@ -90,23 +107,16 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
   )
 }
 
-function CalledSong({ summons }: { summons: Summons }): ReactElement {
+function CalledSong({ summons, hasRoom }: { summons: Summons; hasRoom: boolean }): ReactElement {
   const styles = useStyles()
   return (
-    <Column style={styles.song}>
-      <Column gap="hair">
-        <Copy kind="title" color="onAccent" centered numberOfLines={3}>
-          {summons.title}
-        </Copy>
-        <Copy color="onAccent" centered numberOfLines={2}>
-          {summons.artist}
-        </Copy>
-      </Column>
-      <View style={styles.key}>
-        <Copy kind="heading" centered style={{ color: FIXED.cream }}>
-          {describeKey(summons.keyChange)}
-        </Copy>
-      </View>
+    <Column gap="hair" style={styles.song}>
+      <Copy kind="title" color="onAccent" centered numberOfLines={3}>
+        {summons.title}
+      </Copy>
+      <Copy color="onAccent" centered numberOfLines={hasRoom ? 2 : 1}>
+        {summons.artist}
+      </Copy>
     </Column>
   )
 }
@@ -118,20 +128,19 @@ const useStyles = themed(colors => ({
   shield: FILL,
   spotlight: {
     flex: 1,
+    justifyContent: 'center',
+    paddingBottom: SPACE.gutter,
     overflow: 'hidden',
     borderBottomLeftRadius: 2 * RADIUS.sheet,
     borderBottomRightRadius: 2 * RADIUS.sheet,
     backgroundColor: colors.accent,
   },
   // It takes the first focus, so that a key press meant for another screen answers nothing.
-  scroll: { outlineStyle: 'solid', outlineWidth: 0 },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: SPACE.xl,
-    paddingHorizontal: SPACE.gutter,
-    paddingVertical: SIZE.target,
-  },
+  scroll: { flexGrow: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  content: { gap: SPACE.xl, padding: SPACE.gutter },
+  tight: { gap: SPACE.md, paddingBottom: SPACE.md },
+  /** Clear of the Close button. */
+  singer: { paddingHorizontal: SIZE.target },
   close: {
     position: 'absolute',
     top: SPACE.sm,
@@ -150,6 +159,7 @@ const useStyles = themed(colors => ({
   song: { width: '100%', maxWidth: SIZE.column, alignSelf: 'center' },
   key: {
     alignSelf: 'center',
+    marginHorizontal: SPACE.gutter,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.round,

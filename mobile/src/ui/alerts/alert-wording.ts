@@ -1,6 +1,8 @@
-import { MESSAGE_LIFETIME, type CallProgress, type MessageReceipt } from '@domain/call'
-import { MINUTE } from '@domain/time'
-import { counted } from '@domain/wording'
+import { MESSAGE_LIFETIME, stillRings, type CallProgress, type MessageReceipt } from '@domain/call'
+import type { Call, SongRequest } from '@domain/request'
+import { MINUTE, type Instant } from '@domain/time'
+import { counted, describeMinutes } from '@domain/wording'
+import type { ScreenState } from '../../platform/screen-state'
 import type { Permission } from '../../push/push-service'
 
 /** Why the system would not show a call, or null when it would. */
@@ -44,11 +46,65 @@ export const CALL_WORDS: Record<CallProgress, string> = {
 }
 
 export function describeReceipt({ recipients, reachable }: MessageReceipt): string {
-  const sent = `Sent to ${counted(recipients, 'singer')}.`
-  if (reachable === recipients) return sent
-  const who = recipients === 1 ? 'They are' : counted(recipients - reachable, 'is', 'are')
   const minutes = MESSAGE_LIFETIME / MINUTE
-  return `${sent} ${who} out of reach, and will see it only if back in the app with alerts on within ${minutes} minutes.`
+  const missed = recipients - reachable
+  const sent = `Sent to ${counted(recipients, 'singer')}.`
+  if (missed === 0) return sent
+  const unreached =
+    recipients === 1
+      ? 'They are out of reach.'
+      : missed === 1
+        ? '1 is out of reach.'
+        : `${missed} are out of reach.`
+  return `${sent} ${unreached} They will see it only if back in the app with alerts on within ${minutes} minutes.`
+}
+
+export function describeAge(sentAt: Instant, now: number): string {
+  const minutes = Math.floor((now - Date.parse(sentAt)) / MINUTE)
+  return minutes < 1 ? 'Just now' : `${describeMinutes(minutes)} ago`
+}
+
+export const describeUnread = (earlier: number): string =>
+  earlier === 1
+    ? 'Dismiss to read 1 earlier message'
+    : `Dismiss to read ${earlier} earlier messages`
+
+/** What a singer who is up next should do. */
+export function describeCall(call: Call | null, now: number): string {
+  if (call && !stillRings(call, now))
+    return 'The night has closed. Ask the host if you can still sing.'
+  if (call?.answer === 'declined') return "You told the host that you can't make it"
+  if (call?.answer === 'coming') return 'Head for the stage. The host knows you are coming.'
+  return 'Head for the stage'
+}
+
+/** How a request that was being waited for came to its end. */
+export function describeEnding(request: SongRequest): { title: string; message: string } {
+  const { status, cancelledBy, rejectReason } = request
+  const song = request.songSnapshot.title
+  if (status === 'sung') return { title: 'Thanks for singing', message: `You sang ${song}.` }
+  if (status === 'rejected') {
+    return {
+      title: 'Your request was rejected',
+      message: rejectReason
+        ? `The host rejected ${song}: “${rejectReason}”`
+        : `The host rejected ${song}, and gave no reason.`,
+    }
+  }
+  if (cancelledBy === 'patron') {
+    return { title: 'Your request was cancelled', message: `You cancelled ${song}.` }
+  }
+  if (cancelledBy === 'host') {
+    return { title: 'Your request was removed', message: `The host removed ${song}.` }
+  }
+  return { title: 'The night has closed', message: `It closed before you could sing ${song}.` }
+}
+
+export const SCREEN_WORDS: Record<ScreenState, string | null> = {
+  asking: null,
+  keptOn: 'This view keeps the screen on.',
+  needsTap: 'Tap anywhere to keep the screen on.',
+  refused: 'This browser will not keep the screen on, so touch it now and then.',
 }
 
 /** For the waiting view: whether a call would show on it now. */
@@ -56,9 +112,12 @@ export function describeListening(state: {
   online: boolean
   connected: boolean
   switchedOn: boolean
+  soundNeedsTap: boolean
 }): { words: string; isSound: boolean } {
   if (!state.online) return { words: 'Offline. Listen for your name.', isSound: false }
   if (!state.connected) return { words: 'Reconnecting. Listen for your name.', isSound: false }
   if (!state.switchedOn) return { words: 'Alerts are switched off', isSound: false }
+  if (state.soundNeedsTap)
+    return { words: 'Tap anywhere, or your call may be silent', isSound: false }
   return { words: 'Ready for your call', isSound: true }
 }

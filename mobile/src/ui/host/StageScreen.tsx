@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStage } from '../../api/hooks/stage'
 import { useKeepAwake } from '../../platform/keep-awake'
 import { StatusBar } from '../../platform/status-bar'
-import { NIGHT } from '../alerts/NightCopy'
+import { NIGHT, NightCopy } from '../alerts/NightCopy'
 import { Glow } from '../kit/Glow'
 import type { ScreenProps } from '../shell/routes'
-import { STAGE } from '../tokens'
+import { SPACE, STAGE } from '../tokens'
 import { StageBoard } from './stage/StageBoard'
 import { StageMessage } from './stage/StageText'
 
@@ -14,7 +14,7 @@ export default function StageScreen({ route }: ScreenProps<'Stage'>): ReactEleme
   const { data, error } = useStage(route.params.stageKey)
   const { width, height } = useWindowDimensions()
   const scale = Math.min(width / STAGE.width, height / STAGE.height)
-  useKeepAwake()
+  const screen = useKeepAwake()
 
   function content(): ReactElement {
     if (error?.status === 404) {
@@ -34,6 +34,11 @@ export default function StageScreen({ route }: ScreenProps<'Stage'>): ReactEleme
       <StatusBar hidden />
       <Glow color={NIGHT.glow} />
       <View style={[styles.canvas, { transform: [{ scale }] }]}>{content()}</View>
+      {screen === 'needsTap' && (
+        <NightCopy kind="detail" color="dim" centered style={styles.hint}>
+          Tap or press a key to keep this screen on.
+        </NightCopy>
+      )}
     </View>
   )
 }
@@ -46,6 +51,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: NIGHT.ground,
   },
+  hint: { position: 'absolute', bottom: SPACE.xs },
   canvas: {
     position: 'absolute',
     width: STAGE.width,

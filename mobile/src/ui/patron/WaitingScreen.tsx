@@ -1,41 +1,75 @@
 import { useIsFocused } from '@react-navigation/native'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import Menu from 'lucide-react-native/icons/menu'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { describeKey } from '@domain/key-change'
 import type { SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
+import { finishedOf } from '@domain/turns'
 import { describeWait } from '@domain/wait'
 import { useMyRequests } from '../../api/hooks/my-requests'
 import { alertDevice } from '../../platform/alerts'
-import { CAN_KEEP_AWAKE, useKeepAwake } from '../../platform/keep-awake'
+import { useKeepAwake } from '../../platform/keep-awake'
 import { StatusBar } from '../../platform/status-bar'
 import { usePush } from '../../push/push-state'
 import { describePlace, soonestRequest } from '../../push/wait'
 import { useNow } from '../../state/clock'
 import { useOnline } from '../../state/connection'
-import { describeListening } from '../alerts/alert-wording'
-import { AnswerButtons } from '../alerts/AnswerButtons'
+import {
+  describeCall,
+  describeEnding,
+  describeListening,
+  SCREEN_WORDS,
+} from '../alerts/alert-wording'
+import { CallAnswerButtons } from '../alerts/AnswerButtons'
 import { NIGHT, NightCopy } from '../alerts/NightCopy'
 import { useAlertObstacle, useRequestPollInterval } from '../alerts/use-alert-obstacle'
+import { Button } from '../kit/Button'
 import { Column, Row } from '../kit/Stack'
 import { Touchable } from '../kit/Touchable'
 import type { ScreenProps } from '../shell/routes'
 import { openSideMenu } from '../shell/side-menu-state'
 import { FIXED, RADIUS, SIZE, SPACE } from '../tokens'
 
+const NOTHING_ASKED = {
+  title: 'Nothing to wait for',
+  message: 'When you have asked for a song, your place in the queue shows here.',
+}
+const NIGHT_GONE = {
+  title: 'This night has ended',
+  message: 'The host has removed it, and your request with it.',
+}
+
 /** Nearly all black, so that it can stay on through a long wait at little cost to the battery. */
 export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): ReactElement {
   const { data, error } = useMyRequests(useRequestPollInterval())
   const request = soonestRequest(data ?? [])
+  const [ended] = finishedOf(data ?? [])
   const isFocused = useIsFocused()
+
+  // With a second request waiting, the view would otherwise change songs without a word.
+  const [awaitedIds] = useState(() => new Set<string>())
+  if (request) awaitedIds.add(request.id)
+  const wasTakenAway =
+    ended && awaitedIds.has(ended.id) && ended.status !== 'sung' && ended.cancelledBy !== 'patron'
+
+  function whyNoWait(): { title: string; message: string } {
+    if (ended) return describeEnding(ended)
+    if (!data && error) {
+      return {
+        title: 'Your place could not be loaded',
+        message: `${error.message} Listen for your name.`,
+      }
+    }
+    if (!data) return { title: 'Loading…', message: '' }
+    return awaitedIds.size > 0 ? NIGHT_GONE : NOTHING_ASKED
+  }
 
   return (
     <SafeAreaView role="main" style={styles.page}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      {isFocused && request && <StayAwake />}
       <Row style={styles.header}>
         <Touchable
           aria-label="Back"
@@ -54,29 +88,36 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
       <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
         {request ? (
           <>
+            {wasTakenAway && (
+              <NightCopy role="alert" kind="strong" color="danger" centered>
+                {describeEnding(ended).message}
+              </NightCopy>
+            )}
             <Place request={request} />
-            <Listening />
+            {isFocused && <Listening />}
           </>
         ) : (
-          <Column style={styles.place}>
-            <NightCopy kind="title" centered>
-              {data ? 'Nothing to wait for' : error ? 'Your place could not be loaded' : 'Loading…'}
-            </NightCopy>
-            <NightCopy color="dim" centered>
-              {!data && error
-                ? `${error.message} Listen for your name.`
-                : 'When you have asked for a song, your place in the queue shows here.'}
-            </NightCopy>
-          </Column>
+          <NoWait {...whyNoWait()} onLeave={data && (() => navigation.popTo('MyRequests'))} />
         )}
       </ScrollView>
     </SafeAreaView>
   )
 }
 
-function StayAwake(): null {
-  useKeepAwake()
-  return null
+function NoWait(props: { title: string; message: string; onLeave?(): void }): ReactElement {
+  return (
+    <>
+      <Column role="status" style={styles.place}>
+        <NightCopy kind="title" centered>
+          {props.title}
+        </NightCopy>
+        <NightCopy color="dim" centered>
+          {props.message}
+        </NightCopy>
+      </Column>
+      {props.onLeave && <Button label="See my requests" onPress={props.onLeave} />}
+    </>
+  )
 }
 
 function Place({ request }: { request: SongRequest }): ReactElement {
@@ -97,6 +138,11 @@ function Place({ request }: { request: SongRequest }): ReactElement {
         >
           {describePlace(request)}
         </NightCopy>
+        {status === 'upnext' && (
+          <NightCopy color="dim" centered>
+            {describeCall(call, now)}
+          </NightCopy>
+        )}
         {expectedAt !== null && (
           <NightCopy color="dim" centered>
             {describeWait(request, now)}
@@ -111,20 +157,19 @@ function Place({ request }: { request: SongRequest }): ReactElement {
           {describeKey(request.keyChange)}
         </NightCopy>
       </Column>
-      {status === 'upnext' && !call?.answer && (
-        <Column gap="sm">
-          <AnswerButtons requestId={request.id} />
-        </Column>
-      )}
+      <CallAnswerButtons request={request} now={now} />
     </Column>
   )
 }
 
+/** Keeps the screen on, and says whether that and the call will work. */
 function Listening(): ReactElement {
+  const screen = useKeepAwake()
   const { words, isSound } = describeListening({
     online: useOnline(),
     connected: usePush(push => push.connected),
     switchedOn: useAlertObstacle() !== 'switchedOff',
+    soundNeedsTap: usePush(push => push.soundNeedsTap),
   })
   const color = isSound ? 'success' : 'danger'
   return (
@@ -135,10 +180,10 @@ function Listening(): ReactElement {
           {words}
         </NightCopy>
       </Row>
+      <NightCopy kind="detail" color={screen === 'keptOn' ? 'dim' : 'accentText'} centered>
+        {SCREEN_WORDS[screen]}
+      </NightCopy>
       <NightCopy kind="detail" color="dim" centered>
-        {CAN_KEEP_AWAKE
-          ? 'This view keeps the screen on.'
-          : 'This browser will not keep the screen on, so touch it now and then.'}{' '}
         {alertDevice.limit}
       </NightCopy>
     </Column>

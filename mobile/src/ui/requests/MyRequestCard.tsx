@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { isWaiting, type SongRequest } from '@domain/request'
 import { useChangeMyRequest } from '../../api/hooks/my-requests'
 import { useOnline } from '../../state/connection'
+import { CallAnswerButtons } from '../alerts/AnswerButtons'
 import { Artwork } from '../kit/Artwork'
 import { Button } from '../kit/Button'
 import { Card } from '../kit/Card'
@@ -81,6 +82,7 @@ export function MyRequestCard({ request, now, namesVenue, onChange }: Props): Re
             {REPEAT_WARNINGS[repeat]}
           </Copy>
         )}
+        <CallAnswerButtons request={request} now={now} />
         {isWaiting(status) && (
           <>
             <ErrorNotice error={cancelling.error} />

@@ -3,6 +3,7 @@ import { keyFigure } from '@domain/key-change'
 import type { PastSong, RequestStatus, SongRequest } from '@domain/request'
 import { plainName } from '@domain/search/normalise'
 import { describeWait } from '@domain/wait'
+import { describeCall } from '../alerts/alert-wording'
 
 export const STATUS_LABELS: Record<RequestStatus, string> = {
   pending: 'Pending',
@@ -45,7 +46,7 @@ export function progressOf(request: SongRequest, now: number): string | null {
     case 'accepted':
       return describeWait(request, now)
     case 'upnext':
-      return 'Head for the stage'
+      return describeCall(request.call, now)
     case 'rejected':
       return request.rejectReason ?? 'The host gave no reason'
     case 'cancelled':

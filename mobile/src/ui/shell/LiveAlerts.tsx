@@ -7,10 +7,9 @@ import { UpNextAlert } from '../alerts/UpNextAlert'
 export function LiveAlerts(): ReactElement {
   const alerts = usePush(push => push.alerts)
   const call = alerts.filter(({ kind }) => kind === 'call').pop()
-  const note = alerts.filter(({ kind }) => kind !== 'call').pop()
   return (
     <>
-      {note && <NoteBar note={note} />}
+      <NoteBar alerts={alerts} />
       {call && <UpNextAlert key={call.key} alert={call} />}
     </>
   )
