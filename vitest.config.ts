@@ -22,6 +22,15 @@ export default defineConfig({
       },
       {
         extends: true,
+        test: {
+          name: 'webkit',
+          include: ['tests/webkit/*.test.ts'],
+          testTimeout: 240_000,
+          expect: { poll: { timeout: 30_000 } },
+        },
+      },
+      {
+        extends: true,
         // Where npm finds no ready-made SQLite module, each install compiles one.
         test: { name: 'package', include: ['tests/package/*.test.ts'], testTimeout: 1_200_000 },
       },
