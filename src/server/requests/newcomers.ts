@@ -8,6 +8,7 @@ import type { Command, Context } from '../context'
 import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict } from '../http/refusal'
+import { userTopic } from '../live/topics'
 import { lockOwnNight } from '../sessions/lock'
 import { tellNight, tellPatrons, type LockedNight } from '../sessions/tell'
 import { ownVenueOfSession } from './lists'
@@ -66,11 +67,11 @@ export async function setPause(
   paused: boolean,
 ): Promise<NewcomerPause> {
   const { db, now } = command
-  const night = await lockOwnNight(command, hostId, sessionId)
+  await lockOwnNight(command, hostId, sessionId)
   const endsAt = paused ? now + NEWCOMER_PAUSE : null
   await db.deleteFrom('newcomerPauses').where('sessionId', '=', sessionId).execute()
   if (endsAt !== null) await db.insertInto('newcomerPauses').values({ sessionId, endsAt }).execute()
-  tellNight(command, night)
+  command.tell(userTopic(hostId), { type: 'blocks' })
   return { endsAt: toInstantOrNull(endsAt) }
 }
 

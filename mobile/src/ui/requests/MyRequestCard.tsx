@@ -12,6 +12,7 @@ import { ErrorNotice } from '../kit/Notice'
 import { Column, Row } from '../kit/Stack'
 import { themed } from '../theme'
 import { KeyBadge } from './KeyBadge'
+import { NameRemark } from './NameRemark'
 import { StatusPill } from './StatusPill'
 import { SwipeToCancel } from './SwipeToCancel'
 import { progressOf, REPEAT_WARNINGS } from './wording'
@@ -77,6 +78,7 @@ export function MyRequestCard({ request, now, namesVenue, onChange }: Props): Re
             “{note}”
           </Copy>
         )}
+        <NameRemark request={request} />
         {repeat && (
           <Copy kind="detail" color="accentText">
             {REPEAT_WARNINGS[repeat]}

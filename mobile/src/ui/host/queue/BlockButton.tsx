@@ -19,7 +19,7 @@ export function BlockButton({ patronId, name, onBlocked }: Props): ReactElement 
     const sure = await confirm({
       title: `Block ${name}?`,
       message:
-        'Their waiting requests are rejected, and they can make no more at your venues. You can unblock them from the singer list.',
+        'Their waiting requests are rejected. They can make no more at your venues, even under a new name, unless they change browser or clear it. You can unblock them from the singer list.',
       confirmLabel: 'Block',
       destructive: true,
     })

@@ -5,8 +5,9 @@ import { MOTION_MS, SPACE } from '../../tokens'
 import type { Entry } from './board'
 import { stepAside } from './drag-geometry'
 import { Grip } from './Grip'
+import { InboxHeading } from './InboxHeading'
 import { InboxRow } from './InboxRow'
-import { Heading, Hint, QueueHeading } from './ListParts'
+import { Hint, QueueHeading } from './ListParts'
 import { Motion } from './motion'
 import { QueueRow } from './QueueRow'
 import type { DragControls } from './use-row-drag'
@@ -93,7 +94,7 @@ const Frame = memo(function MovingFrame({
 function contentOf({ entry, controls, queueLength }: Props): ReactElement {
   switch (entry.kind) {
     case 'inboxHeading':
-      return <Heading title="Inbox" count={entry.count} />
+      return <InboxHeading count={entry.count} />
     case 'queueHeading':
       return <QueueHeading count={entry.count} />
     case 'hint':

@@ -29,14 +29,16 @@ export function Heading({
   )
 }
 
+export function HeadingTool(props: ComponentProps<typeof Button>): ReactElement {
+  return <Button look="quiet" compact writes {...props} style={useStyles().tool} />
+}
+
 export function QueueHeading({ count }: { count: number }): ReactElement {
   const { fairOrder, open } = useQueueActions()
-  const styles = useStyles()
-  const tool = { look: 'quiet', compact: true, writes: true, style: styles.tool } as const
   return (
     <Heading title="Queue" count={count}>
-      <Button {...tool} label="Fair order" icon={Scale} disabled={count < 2} onPress={fairOrder} />
-      <Button {...tool} label="Walk-up" icon={UserPlus} onPress={() => open({ kind: 'walkUp' })} />
+      <HeadingTool label="Fair order" icon={Scale} disabled={count < 2} onPress={fairOrder} />
+      <HeadingTool label="Walk-up" icon={UserPlus} onPress={() => open({ kind: 'walkUp' })} />
     </Heading>
   )
 }

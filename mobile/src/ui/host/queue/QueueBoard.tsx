@@ -39,9 +39,9 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
   const { mutate: askFairOrder } = useFairOrder(session.id)
 
   // The actions stay the same object, or every change would draw every row again.
-  const queue = useRef(board.queue)
+  const shown = useRef(board)
   useLayoutEffect(() => {
-    queue.current = board.queue
+    shown.current = board
   })
   const actions = useMemo<QueueActions>(() => {
     function perform(change: QueueChange): Promise<void> {
@@ -50,12 +50,16 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
       sent.catch(setError)
       return sent
     }
-    const order = (): string[] => queue.current.map(entry => entry.key)
+    const order = (): string[] => shown.current.queue.map(entry => entry.key)
     const move = (requestId: string, position: number): void =>
       void perform(moveTo(order(), requestId, position))
     return {
       perform,
       setDragging,
+      sessionId: session.id,
+      inboxIds: () =>
+        shown.current.panes[0].flatMap(({ kind, key }) => (kind === 'pending' ? key : [])),
+      showError: setError,
       open: onTask,
       move,
       moveBy: (requestId, places) => move(requestId, order().indexOf(requestId) + 1 + places),
@@ -70,7 +74,7 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
         })
       },
     }
-  }, [apply, setDragging, onTask, askFairOrder, hand])
+  }, [apply, setDragging, onTask, askFairOrder, hand, session.id])
 
   const open = session.state === 'open'
   return (

@@ -14,6 +14,10 @@ export interface QueueActions {
   move(requestId: string, position: number): void
   moveBy(requestId: string, places: number): void
   fairOrder(): void
+  sessionId: string
+  inboxIds(): string[]
+  /** Shows it beside the main button. */
+  showError(error: Error | null): void
   open(task: Task | null): void
   setDragging(dragging: boolean): void
 }
