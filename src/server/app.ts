@@ -46,7 +46,11 @@ export async function buildApp(context: Context): Promise<Api> {
       config: UNMETERED,
       schema: { summary: 'Is the server ready, and its database?', response: { 200: doneReply } },
     },
-    () => context.store.check().then(() => DONE),
+    async () => {
+      if (api.damage) throw api.damage
+      await context.store.check()
+      return DONE
+    },
   )
 
   for (const addRoutes of FEATURES) await addRoutes(api, context)

@@ -5,7 +5,9 @@ import { calendarDate, HOUR, toInstant } from '@domain/time'
 import { issueResetCode, RESET_CODE_LIFETIME } from '../accounts/reset-codes'
 import type { UserRow } from '../accounts/tables'
 import { createContext, type Command as Transaction } from '../context'
-import { withStore, type DataLocation } from '../db/location'
+import type { DataLocation } from '../db/folders'
+import { openStore } from '../db/location'
+import { usingStore } from '../db/store'
 import { OperatorError } from '../operator-error'
 import { DEFAULT_SETTINGS } from '../settings'
 import { setPlan } from '../subscriptions/plans'
@@ -22,7 +24,7 @@ function withAccount<Result>(
   work: (transaction: Transaction, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
   const named = emailOrId.trim().toLowerCase()
-  return withStore(location, store =>
+  return usingStore(openStore(location, 'manage'), store =>
     createContext(store, DEFAULT_SETTINGS).command(async transaction => {
       const user = await transaction.db
         .selectFrom('users')

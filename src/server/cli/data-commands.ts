@@ -1,10 +1,30 @@
 import { Command } from 'commander'
-import type { DataLocation } from '../db/location'
+import { DamagedFile } from '../db/faults'
+import { sqliteFileIn, type DataLocation } from '../db/folders'
+import { readSqliteFile, verify } from '../db/sqlite-file'
 import { OperatorError } from '../operator-error'
 import { withDataOptions } from './options'
+import { EXIT_DAMAGED } from './upkeep'
 
 /** Loaded on demand, so that `serve` does not carry it. */
 const loadBackup = (): Promise<typeof import('../db/backup')> => import('../db/backup')
+
+async function check(
+  backup: string | undefined,
+  location: DataLocation,
+  command: Command,
+): Promise<void> {
+  if (!backup && location.databaseUrl)
+    throw new OperatorError('On PostgreSQL, name a backup to check.')
+  const file = backup ?? sqliteFileIn(location.dataDir)
+  await readSqliteFile(file, async database => verify(database, 'thoroughly')).catch(
+    (error: Error) => {
+      if (error instanceof DamagedFile) command.error(error.message, { exitCode: EXIT_DAMAGED })
+      throw error
+    },
+  )
+  console.log(`No damage was found in ${file}.`)
+}
 
 export const dataCommands = (): Command[] => [
   withDataOptions(new Command('backup'))
@@ -22,6 +42,11 @@ export const dataCommands = (): Command[] => [
       const rows = await (await loadBackup()).restore(file, location)
       console.log(`Restored ${rows} rows.`)
     }),
+
+  withDataOptions(new Command('check'))
+    .description('look for damage in a backup, or in the SQLite database, also while serving')
+    .argument('[file]', 'the backup')
+    .action(check),
 
   withDataOptions(new Command('move-to-postgres'))
     .description("copy a stopped server's SQLite data into an empty PostgreSQL database")

@@ -14,6 +14,8 @@ process.umask(0o077)
 /** Null for a mistake in our code, which keeps its stack. */
 function plainMessage(error: Error): string | null {
   if (error instanceof OperatorError || error instanceof Refusal) return error.message
+  if (storageFaultOf(error) === 'disk_full')
+    return 'The disk is full. Free some space, and try again.'
   // Only PostgreSQL's own errors have a severity.
   const isDatabaseFault = storageFaultOf(error) !== null || 'severity' in error
   return isDatabaseFault ? `The database cannot be used: ${error.message}.` : null

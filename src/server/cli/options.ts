@@ -23,5 +23,11 @@ export const withDataOptions = (command: Command): Command =>
   command
     .addOption(setting('--data-dir <folder>', 'where the SQLite database is').default('data'))
     .addOption(
+      setting(
+        '--backup-dir <folder>',
+        'where its automatic backups go (default: backups, in there)',
+      ),
+    )
+    .addOption(
       setting('--database-url <url>', 'use PostgreSQL: postgres://user:password@host/name'),
     )

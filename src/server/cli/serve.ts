@@ -7,14 +7,16 @@ import { fileURLToPath } from 'node:url'
 import { Command } from 'commander'
 import Joi from 'joi'
 import { createContext } from '../context'
-import { lockFolder } from '../db/folder-lock'
-import { withStore, type DataLocation } from '../db/location'
+import type { DataLocation } from '../db/folders'
+import { openStore } from '../db/location'
+import { usingStore } from '../db/store'
 import type { Api } from '../http/api'
 import { OperatorError } from '../operator-error'
 import { DEFAULT_SETTINGS, LOG_LEVELS, type Settings } from '../settings'
 import { accountSettingsOf, withAccountOptions, type AccountOptions } from './account-options'
 import { parsedBy, setting, withDataOptions } from './options'
 import { askedToStop, prepareToStop } from './stopping'
+import { Upkeep } from './upkeep'
 
 const APP_DIR = fileURLToPath(new URL('../app', import.meta.url))
 
@@ -80,12 +82,14 @@ async function serve(options: ServeOptions): Promise<void> {
   }
   // Loaded here, so that the other commands start without it.
   const { buildApp } = await import('../app')
-  await withStore(options, async store => {
-    const api = await buildApp(createContext(store, settings))
+  await usingStore(openStore(options, 'serve'), async store => {
+    const context = createContext(store, settings)
+    const api = await buildApp(context)
+    const upkeep = new Upkeep(api, context, options, process.argv[1])
     const stop = prepareToStop(api)
     try {
       await listen(api, options)
-      if (!options.databaseUrl) process.once('exit', lockFolder(options.dataDir).release)
+      if (!options.databaseUrl) void upkeep.start()
       const stopping = askedToStop()
       if (settings.tls) reloadCertificateOnHangUp(api, options)
       const host = options.host.includes(':') ? `[${options.host}]` : options.host
@@ -95,6 +99,7 @@ async function serve(options: ServeOptions): Promise<void> {
       )
       await stopping
     } finally {
+      upkeep.stop()
       await stop()
     }
   })

@@ -1,3 +1,5 @@
+import { OperatorError } from '../operator-error'
+
 /** PostgreSQL could not be reached, or the connection to it broke. */
 export class DatabaseUnreachable extends Error {
   constructor(cause: Error & { code?: string }) {
@@ -13,10 +15,18 @@ export class RowLocked extends Error {
   }
 }
 
-const DISK_FULL = /^(SQLITE_FULL|53100)$/
-const CANNOT_WRITE = /^(SQLITE_IOERR|SQLITE_READONLY|25006$|58030$)/
+export class DamagedFile extends OperatorError {}
+
+export const damaged = (file: string, how: string): DamagedFile =>
+  new DamagedFile(`${file} is damaged (${how}).`)
+
+export const isDamage = (error: Error & { code?: string }): boolean =>
+  error instanceof DamagedFile || /^SQLITE_(CORRUPT|NOTADB)/.test(String(error.code))
+
+const DISK_FULL = /^(SQLITE_FULL|ENOSPC|EDQUOT|53100)$/
+const CANNOT_WRITE = /^(SQLITE_IOERR|SQLITE_READONLY|EROFS$|EFBIG$|EIO$|25006$|58030$)/
 /** PostgreSQL's classes 08, 53 and 57 are a lost connection, no resources, and a shutdown. */
-const UNAVAILABLE = /^(SQLITE_(BUSY|CANTOPEN|CORRUPT|NOTADB)|(08|53|57)\w{3}$|25P03$)/
+const UNAVAILABLE = /^(SQLITE_(BUSY|CANTOPEN)|(08|53|57)\w{3}$|25P03$)/
 
 export type StorageFault = 'disk_full' | 'storage_failed' | 'database_unavailable'
 
@@ -26,7 +36,7 @@ export function storageFaultOf(error: Error & { code?: string }): StorageFault |
   if (DISK_FULL.test(code)) return 'disk_full'
   if (CANNOT_WRITE.test(code)) return 'storage_failed'
   const isOutOfReach = error instanceof DatabaseUnreachable || error instanceof RowLocked
-  if (isOutOfReach || UNAVAILABLE.test(code)) return 'database_unavailable'
+  if (isOutOfReach || isDamage(error) || UNAVAILABLE.test(code)) return 'database_unavailable'
   return null
 }
 

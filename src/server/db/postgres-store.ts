@@ -2,11 +2,12 @@ import { Kysely, sql } from 'kysely'
 import pg from 'pg'
 import { SECOND } from '@domain/time'
 import { KeyedQueue } from '../keyed-queue'
+import { OperatorError } from '../operator-error'
 import { DatabaseUnreachable, RowLocked } from './faults'
-import { migrate } from './migrate'
-import { FOR_SERVING, FOR_UPKEEP, openPool, postgresDialect } from './postgres-dialect'
+import { migrate, pendingMigrations } from './migrate'
+import { FOR_SERVING, FOR_UPKEEP, openPool, postgresDialect, SERVER_NAME } from './postgres-dialect'
 import { NoticeListener, sendNotices } from './postgres-notices'
-import { closeOnFailure, type Db, type Notice, type Store, type Work } from './store'
+import { closeOnFailure, type Db, type Notice, type Purpose, type Store, type Work } from './store'
 
 const MAX_ATTEMPTS = 5
 /** Longer than PostgreSQL lets a frozen server keep a lock. */
@@ -17,6 +18,22 @@ const LONGEST_WAIT = 25 * SECOND
  * Run again, the loser sees the winner's rows and answers as it would have on SQLite.
  */
 const LOST_RACE = ['40P01', '40001', '23505', '23503']
+
+async function migrateUnlessInUse(db: Db, purpose: Purpose): Promise<void> {
+  if (
+    purpose === 'manage' &&
+    !(await db.introspection.getTables()).some(({ name }) => name === 'songbooks')
+  ) {
+    throw new OperatorError("That database does not hold Karaoke Request's data.")
+  }
+  // Asked first: a server of this version connects under that name only once it has migrated.
+  const servers = await sql`select 1 from pg_stat_activity
+    where datname = current_database() and application_name = ${SERVER_NAME}`.execute(db)
+  if (servers.rows.length > 0 && (await pendingMigrations(db)).length > 0) {
+    throw new OperatorError('An older version is serving that database. Stop it first.')
+  }
+  await migrate(db)
+}
 
 async function commit<Result>(db: Db, work: Work<Result>, attempt = 1): Promise<Result> {
   try {
@@ -54,9 +71,9 @@ class PostgresStore implements Store {
     this.notices = new NoticeListener(url)
   }
 
-  async start(): Promise<void> {
+  async start(purpose: Purpose): Promise<void> {
     const db: Db = new Kysely({ dialect: postgresDialect(openPool(this.url, FOR_UPKEEP)) })
-    await migrate(db).finally(() => db.destroy())
+    await migrateUnlessInUse(db, purpose).finally(() => db.destroy())
     await this.notices.start()
   }
 
@@ -98,8 +115,8 @@ class PostgresStore implements Store {
   }
 }
 
-export async function openPostgresStore(url: string): Promise<Store> {
+export async function openPostgresStore(url: string, purpose: Purpose = 'fill'): Promise<Store> {
   const store = new PostgresStore(url)
-  await closeOnFailure(store, store.start())
+  await closeOnFailure(store, store.start(purpose))
   return store
 }

@@ -4,11 +4,13 @@ import { Kysely } from 'kysely'
 import { SECOND } from '@domain/time'
 import { migrate } from './migrate'
 import { sqliteDialect } from './sqlite-dialect'
+import { refuseCutShort } from './sqlite-file'
 import { closeOnFailure, type Db, type Notice, type Store, type Work } from './store'
 
 export const IN_MEMORY = ':memory:'
 
 const LOG_ERASE_INTERVAL = 30 * SECOND
+const UNHEARD_CHECK_INTERVAL = SECOND
 const BUSY_TIMEOUT = 5 * SECOND
 /** Then the batch is committed, so that its replies go out and other calls are read. */
 const BATCH_TIME_MS = 20
@@ -21,6 +23,10 @@ interface Job {
   reject(error: unknown): void
 }
 
+/** The commands whose notices nobody heard, counted in a field of the file's header. */
+const countUnheard = (database: Database): number =>
+  database.pragma('user_version', { simple: true }) as number
+
 /** Commands that arrive together share one commit, and so one disk sync. Each has a savepoint. */
 class SqliteStore implements Store {
   readonly db: Db
@@ -30,7 +36,7 @@ class SqliteStore implements Store {
   private readonly listeners: ((notice: Notice) => void)[] = []
   private readonly waiting: Job[] = []
   private draining: Promise<void> | null = null
-  private readonly eraser = setInterval(() => this.eraseLog(), LOG_ERASE_INTERVAL).unref()
+  private readonly timers = [setInterval(() => this.eraseLog(), LOG_ERASE_INTERVAL).unref()]
 
   constructor(
     private readonly writer: Database,
@@ -53,15 +59,28 @@ class SqliteStore implements Store {
     this.listeners.push(listener)
   }
 
-  /** Notices never leave this process, so none is missed. */
-  onGap(): void {}
+  /** An operator's command runs in another process, and only counts the notices that it had. */
+  onGap(listener: () => void): void {
+    let seen = countUnheard(this.reader)
+    const look = (): void => {
+      try {
+        const unheard = countUnheard(this.reader)
+        if (unheard !== seen) listener()
+        seen = unheard
+      } catch {
+        // The next call reports the database's fault.
+      }
+    }
+    this.timers.push(setInterval(look, UNHEARD_CHECK_INTERVAL).unref())
+  }
 
   async check(): Promise<void> {
+    if (!this.reader.memory) refuseCutShort(this.reader)
     await this.db.selectFrom('users').select('id').limit(1).execute()
   }
 
   async close(): Promise<void> {
-    clearInterval(this.eraser)
+    for (const timer of this.timers) clearInterval(timer)
     await this.draining
     this.reader.close()
     this.writer.close()
@@ -113,6 +132,9 @@ class SqliteStore implements Store {
     this.savepoint.run()
     try {
       const result = await work(this.writeDb, notices)
+      if (notices.length > 0 && this.listeners.length === 0) {
+        this.writer.pragma(`user_version = ${countUnheard(this.writer) + 1}`)
+      }
       this.release.run()
       return () => {
         resolve(result)

@@ -16,6 +16,9 @@ export interface Notice {
  */
 export type Work<Result> = (db: Db, notices: Notice[]) => Promise<Result>
 
+/** To `serve` also checks a folder's file and keeps its lock. To `manage` creates no database. */
+export type Purpose = 'serve' | 'fill' | 'manage'
+
 export interface Store {
   /** For reading. It sees only what is committed. */
   db: Db
@@ -28,6 +31,18 @@ export interface Store {
   /** Throws unless the database answers and notices flow. */
   check(): Promise<void>
   close(): Promise<void>
+}
+
+export async function usingStore<Result>(
+  opening: Promise<Store>,
+  work: (store: Store) => Promise<Result>,
+): Promise<Result> {
+  const store = await opening
+  try {
+    return await work(store)
+  } finally {
+    await store.close()
+  }
 }
 
 /** An open store would keep the process alive after a start that failed. */

@@ -25,6 +25,10 @@ export type Api = FastifyInstance<
 >
 
 declare module 'fastify' {
+  interface FastifyInstance {
+    /** What showed that the database is damaged. `/health` fails from then on. */
+    damage: Error | null
+  }
   interface FastifyContextConfig {
     /** Left out, any signed-in user: a route is never public by accident. */
     access?: 'public' | 'host'

@@ -3,7 +3,7 @@ import type { Socket } from 'node:net'
 import type { FastifyError, FastifyReply, FastifyRequest, FastifyServerOptions } from 'fastify'
 import { SERVER_TIME_HEADER, type ErrorBody } from '@domain/api'
 import { describeSize } from '@domain/sizes'
-import { isMissingOwner, storageFaultOf, type StorageFault } from '../db/faults'
+import { isDamage, isMissingOwner, storageFaultOf, type StorageFault } from '../db/faults'
 import type { Api } from './api'
 import { badInput, conflict, notFound, Refusal, TooFast } from './refusal'
 
@@ -26,6 +26,11 @@ function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
   if (isMissingOwner(error)) return conflict('deleted', 'That has just been deleted.')
 
   request.log.error({ req: request, err: error }, 'A request failed')
+  if (isDamage(error)) {
+    request.server.damage = error
+    const message = "The server's database is damaged. Tell whoever runs the server."
+    return new Refusal(503, 'database_unavailable', message)
+  }
   const fault = storageFaultOf(error)
   return fault
     ? new Refusal(503, fault, STORAGE_MESSAGES[fault])
@@ -36,6 +41,7 @@ const bodyOf = ({ code, message, details }: Refusal): ErrorBody => ({ ...details
 
 /** Gives every error the shape `{code, message}`. */
 export function answerErrors(api: Api): void {
+  api.decorate('damage', null)
   api.setNotFoundHandler(() => {
     throw notFound('address')
   })

@@ -1,5 +1,6 @@
-import { readdirSync, statSync, writeFileSync } from 'node:fs'
+import { readdirSync, statSync } from 'node:fs'
 import { dirname, join } from 'node:path'
+import Sqlite from 'better-sqlite3'
 import { sql } from 'kysely'
 import { describe, expect, test } from 'vitest'
 import { describeTables } from '../../../src/server/db/copy'
@@ -60,7 +61,7 @@ test('a wrong folder or file is named, and makes no empty backup', async () => {
   )
   expect(readdirSync(dirname(file))).toEqual([])
 
-  writeFileSync(file, '')
+  new Sqlite(file).exec('create table recipes (name)').close()
   expect(await run(['restore', file], await newLocation())).toMatchObject(
     failedWith('does not hold'),
   )
