@@ -93,7 +93,7 @@ test("someone with an account resets a password at a venue's link, and lands in 
   await arriveAt(page, `v/${venue.id}`)
 })
 
-test('federated sign-in can be declined, asks for a role once, and keeps a venue link', async () => {
+test('federated sign-in can be declined, asks for a role once, keeps a venue link, and can change account', async () => {
   const server = await startServer()
   const { venue } = await openNight(server)
   const federation = await startProvider(server.url)
@@ -118,5 +118,14 @@ test('federated sign-in can be declined, asks for a role once, and keeps a venue
   await page.goto(`${server.url}/app/v/${venue.id}`)
   await button(page, 'I have an account').click()
   await button(page, 'Continue with Club ID').click()
+  await fill(page, { Member: 'm1' })
+  await button(page, 'Allow').click()
   await see(page, 'Amazing Grace')
+
+  await openFromMenu(page, 'Sign out')
+  await button(page.getByRole('dialog', { name: 'Sign out, Sam?' }), 'Sign out').click()
+  await button(page, 'Continue with Club ID').click()
+  await fill(page, { Member: 'm2' })
+  await button(page, 'Allow').click()
+  await see(page, 'This is your first time here.')
 })

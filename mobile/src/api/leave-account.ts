@@ -1,11 +1,11 @@
-import { endAccount, useAccount } from '../state/account'
+import { endAccount } from '../state/account'
 import { createHttp } from './http'
-import { endToken } from './this-device'
+import { sendSignOut } from './this-device'
 
 /** Signs out at once, offline too, and optionally moves to another server. */
 export async function leaveAccount(nextServerUrl?: string): Promise<void> {
-  const { serverUrl, token } = useAccount.getState()
-  await Promise.all([token && endToken({ serverUrl, token }), endAccount(nextServerUrl)])
+  void sendSignOut()
+  await endAccount(nextServerUrl)
 }
 
 /** Rejects unless one of our servers answers there. It is sent no token. */

@@ -1,10 +1,9 @@
-// What this device keeps beyond one sign-in: the key by which each server knows it, and the
-// sign-outs that a server has yet to hear of.
+// What this device keeps beyond one sign-in: the key by which each server knows it, and in a browser
+// the cookie that brings a guest back.
 import type { DeviceSignIn } from '@domain/account'
 import { keychain, USES_COOKIES } from '../platform/keychain'
 import { startAccount, useAccount } from '../state/account'
 import { isOnline, useConnection } from '../state/connection'
-import { takeTurns } from '../take-turns'
 import { renewDevice, resumeGuest, signOut } from './calls/account'
 import { http } from './client'
 import { createHttp, type ApiError } from './http'
@@ -29,39 +28,37 @@ export async function withDeviceKey<Reply extends DeviceSignIn | null>(
   return reply
 }
 
-interface SignOut {
-  serverUrl: string
-  token: string
-}
+/** The token of a guest who has signed out, until the server has heard. Their cookie works till then. */
+const LEAVING_GUEST = 'leaving-guest'
 
-const SIGN_OUTS = 'sign-outs'
-const inTurn = takeTurns()
-
-const readSignOuts = async (): Promise<SignOut[]> =>
-  JSON.parse((await keychain.read(SIGN_OUTS)) ?? '[]')
-
-const changeSignOuts = (change: (unsent: SignOut[]) => SignOut[]): Promise<void> =>
-  inTurn(async () => keychain.write(JSON.stringify(change(await readSignOuts())), SIGN_OUTS))
-
-async function send(leaving: SignOut): Promise<void> {
-  const isEnded = await signOut(createHttp(() => leaving)).then(
+/** Resolves to whether the token has ended. */
+export const endToken = (serverUrl: string, token: string): Promise<boolean> =>
+  signOut(createHttp(() => ({ serverUrl, token }))).then(
     () => true,
     (error: ApiError) => error.status === 401,
   )
-  if (isEnded) await changeSignOuts(unsent => unsent.filter(({ token }) => token !== leaving.token))
+
+async function endLeavingGuest(): Promise<void> {
+  const token = await keychain.read(LEAVING_GUEST)
+  if (token && (await endToken(useAccount.getState().serverUrl, token))) {
+    await keychain.write('', LEAVING_GUEST)
+  }
 }
 
-/** Ends a token at its server: now, or when that next answers. Until then its cookie still works. */
-export async function endToken(leaving: SignOut): Promise<void> {
-  await changeSignOuts(unsent => [...unsent, leaving])
-  void send(leaving)
+/** Any other token that the server never hears about is on no device, and lapses unused. */
+export async function sendSignOut(): Promise<void> {
+  const { serverUrl, token, user } = useAccount.getState()
+  if (!token) return
+  if (!USES_COOKIES || user?.signInMethod !== 'guest') return void endToken(serverUrl, token)
+  await keychain.write(token, LEAVING_GUEST)
+  await endLeavingGuest()
 }
 
 /** Renews the cookies of whoever is signed in, or brings back a guest whose storage was cleared. */
 async function greetServer(): Promise<void> {
   const { serverUrl, token } = useAccount.getState()
   if (token) return void (await withDeviceKey(deviceKey => renewDevice(http, deviceKey)))
-  if (!USES_COOKIES || (await readSignOuts()).length > 0) return
+  if (!USES_COOKIES || (await keychain.read(LEAVING_GUEST))) return
   const guest = await withDeviceKey(deviceKey => resumeGuest(http, deviceKey))
   if (guest && !useAccount.getState().token) await startAccount(guest, serverUrl)
 }
@@ -70,7 +67,7 @@ async function greetServer(): Promise<void> {
 export function keepDeviceKnown(): () => void {
   let greeted = false
   async function catchUp(): Promise<void> {
-    for (const leaving of await readSignOuts()) void send(leaving)
+    await endLeavingGuest()
     if (greeted) return
     await greetServer()
     greeted = true

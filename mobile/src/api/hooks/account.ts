@@ -45,7 +45,7 @@ async function passwordWorks({ email }: User, { newPassword }: PasswordChange): 
   const signIn = await calls
     .signIn(stranger, credentials, await readDeviceKey())
     .catch(unlessWrongPassword)
-  if (signIn) await endToken({ serverUrl, token: signIn.token })
+  if (signIn) void endToken(serverUrl, signIn.token)
   return signIn !== undefined
 }
 

@@ -29,7 +29,12 @@ export function NameSheet({ user, onClose }: AccountSheetProps): ReactElement {
     onSubmit: change => update.mutate(change, thenSay('Name saved', onClose)),
   })
   return (
-    <Sheet title="Display name" unsaved={form.dirty} onClose={onClose}>
+    <Sheet
+      title="Display name"
+      subtitle="Songs that you have already requested keep the old name."
+      unsaved={form.dirty}
+      onClose={onClose}
+    >
       <NameField
         {...form.field('displayName')}
         hint={NAME_HINTS[user.role]}

@@ -30,7 +30,7 @@ export function describeProblem(problem: FederatedProblem | undefined): string {
 }
 
 export const NAME_HINTS: Record<Role, string> = {
-  patron: 'What the host calls out for the songs you request.',
+  patron: 'What the host calls out when it is your turn.',
   host: 'Patrons see it on your venues.',
 }
 
