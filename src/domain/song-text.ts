@@ -1,13 +1,12 @@
+import { asOneLine } from './one-line'
 import type { SongInput } from './song'
 
-// eslint-disable-next-line no-control-regex
-const GAPS = /[\s\0-\x1f\x7f\u200b]+/g
-// eslint-disable-next-line no-control-regex
-const UNTIDY = /[^\S ]|[\0-\x1f\x7f\u200b]|^ | $| {2}/
+const GAPS = /[\0\u200b\ufeff]/g
+const MAY_BE_UNTIDY = /[^ -~]|^ | $| {2}/
 
 /** An artist, title or code as it is stored: on one line, with single spaces. */
 export const tidy = (text: string): string =>
-  UNTIDY.test(text) ? text.replace(GAPS, ' ').trim() : text
+  MAY_BE_UNTIDY.test(text) ? asOneLine(text.replace(GAPS, ' ')) : text
 
 const NOT_ASCII = /[^\n -~]/
 

@@ -1,8 +1,9 @@
 // Which column holds what: certain where the file says so, and otherwise only a suggestion.
 import type { ImportQuery } from '../song-import'
+import { areNames, countsRows } from './cell-kinds'
 import { FileProblem } from './file-text'
-import { namedColumns, ROLES } from './header-names'
-import type { CsvRecord } from './records'
+import { mayNameNumbers, namedColumns, ROLES } from './header-names'
+import { isFilled, type CsvRecord } from './records'
 import { filledCount, PLAIN_WIDTH, type Survey } from './survey'
 
 export interface Columns {
@@ -20,6 +21,13 @@ export const headerOf = (survey: Survey): CsvRecord =>
   survey.header ??
   survey.sample.find(record => filledCount(record) >= Math.min(2, survey.filledWidth)) ??
   survey.sample[0]
+
+/** A column's filled cells in the first rows. */
+export const valuesIn = (survey: Survey, column: number, header: CsvRecord | null): string[] =>
+  survey.sample
+    .filter(record => record.line > (header?.line ?? 0))
+    .map(record => record.cells[column]?.trim() ?? '')
+    .filter(isFilled)
 
 /** Whether the first row has a column's name in it. One that comes again below is just a name. */
 export function startsWithColumnName(survey: Survey): boolean {
@@ -50,6 +58,15 @@ export function certainColumns(survey: Survey, mayHaveHeader: boolean): Columns 
     if (above.filter(record => filledCount(record) >= filledCount(header)).length > 1) {
       throw unclear(`There are rows that may be songs above the header on line ${header.line}.`)
     }
+    const titleName = header.cells[title[0]].trim()
+    const hasOtherColumns = filledCount(header) > 2 + code.length
+    if (
+      hasOtherColumns &&
+      mayNameNumbers(titleName) &&
+      !areNames(valuesIn(survey, title[0], header))
+    ) {
+      throw unclear(`The column "${titleName}" holds numbers, which may not be the titles.`)
+    }
     return { artist: artist[0], title: title[0], code: code[0] ?? null, header: true }
   }
   const pairs = sample.filter(record => filledCount(record) >= 2).length
@@ -63,6 +80,9 @@ export function certainColumns(survey: Survey, mayHaveHeader: boolean): Columns 
   }
   if (filledWidth > PLAIN_WIDTH) {
     throw unclear(`This file has ${filledWidth} columns and no header that names them.`)
+  }
+  if (filledWidth === PLAIN_WIDTH && countsRows(valuesIn(survey, 0, null))) {
+    throw unclear('The first column of this file counts its rows.')
   }
   return { artist: 0, title: 1, code: 2, header: false }
 }

@@ -25,6 +25,9 @@ const nameIn = (cell: string): string =>
     .toLowerCase()
     .replace(/[\s\u0300-\u036f_.:*'"-]/g, '')
 
+/** A column that is called this may hold a song's number and not its name. */
+export const mayNameNumbers = (cell: string): boolean => ['track', 'song'].includes(nameIn(cell))
+
 /** For each role, the columns that carry its best name: none, one, or several that tie. */
 export function namedColumns(cells: readonly string[]): Record<Role, number[]> {
   const names = cells.map(nameIn)

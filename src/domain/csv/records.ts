@@ -2,6 +2,10 @@ import Papa from 'papaparse'
 
 const MAX_LINES_A_RECORD = 10
 const MAX_LINE_LENGTH = 50_000
+const LINES_SAMPLED = 100
+const LENGTH_SAMPLED = 200_000
+const LINE_END = /\r\n?|\n/
+const INCH_MARK = /\d"/
 
 /** A row of the file. A quoted cell may carry it over several lines. */
 export interface CsvRecord {
@@ -20,6 +24,18 @@ export const isFilled = (cell: string): boolean => cell.trim() !== ''
 
 export const isBlank = ({ cells, fault }: CsvRecord): boolean => !fault && !cells.some(isFilled)
 
+/** The commonest of some widths. A tie goes to the narrower, since a stray comma only widens. */
+export function commonest(widths: readonly number[]): number {
+  const times = (width: number): number => widths.filter(other => other === width).length
+  return [...new Set(widths)].sort((one, other) => times(other) - times(one) || one - other)[0] ?? 0
+}
+
+/** Leaves out lines of one cell, such as headings, unless they are most of the file. */
+export function typicalRows<Row extends Pick<CsvRecord, 'cells'>>(rows: Row[]): Row[] {
+  const split = rows.filter(({ cells }) => cells.length > 1)
+  return split.length * 2 >= rows.length ? split : rows
+}
+
 const BROKEN_QUOTE = 'A quote mark is out of place or never closed'
 
 /**
@@ -28,7 +44,7 @@ const BROKEN_QUOTE = 'A quote mark is out of place or never closed'
  */
 export function readRecords(text: string, delimiter: string): NextRecord {
   const parser = new Papa.Parser({ delimiter, newline: '\n' })
-  const lineEnd = /\r\n?|\n/g
+  const lineEnd = new RegExp(LINE_END, 'g')
   const spaceBeforeQuote = new RegExp(`(^|[${delimiter}]) +"`, 'g')
   let cursor = 0
   let line = 1
@@ -50,21 +66,72 @@ export function readRecords(text: string, delimiter: string): NextRecord {
     return closedUp.errors.length === 0 ? closedUp : parsed
   }
 
+  function cellsOf(source: string): string[] | null {
+    const { data, errors } = parse(source)
+    return errors.length === 0 ? (data[0] ?? []) : null
+  }
+
+  const firstRows = text
+    .slice(0, LENGTH_SAMPLED)
+    .split(LINE_END, LINES_SAMPLED)
+    .map(source => ({ cells: cellsOf(source) ?? [] }))
+    .filter(({ cells }) => cells.some(isFilled))
+  const width = commonest(typicalRows(firstRows).map(({ cells }) => cells.length))
+
+  /** Some programs quote every cell and leave the quotes inside one as they are. */
+  function quotedCells(source: string): string[] | null {
+    if (source.length < 2 || source[0] !== '"' || !source.endsWith('"')) return null
+    const cells = source.slice(1, -1).split(`"${delimiter}"`)
+    return cells.length === width ? cells.map(cell => cell.replace(/""/g, '"')) : null
+  }
+
+  /**
+   * Takes the lines over which a quoted cell runs. Null if the quote was just never closed, which a
+   * line that is a whole row by itself gives away.
+   */
+  function takeRestOf(first: string): Pick<CsvRecord, 'text' | 'cells'> | null {
+    // A row may leave out its later cells, and a name never runs over lines as a note can.
+    const fewestCells = parse(first).data[0].length <= 2 ? Math.min(2, width) : width
+    const isWholeRow = (cells: string[] | null): boolean =>
+      cells !== null && cells.length >= fewestCells && cells.some(isFilled)
+    const isUnclosed = (source: string): boolean =>
+      parse(source).errors.every(error => error.code === 'MissingQuotes')
+
+    let source = first
+    for (let taken = 0; taken < MAX_LINES_A_RECORD; taken++) {
+      if (cursor >= text.length || !isUnclosed(source)) return null
+      const next = takeLine()
+      source += `\n${next}`
+      if (source.length > MAX_LINE_LENGTH) return null
+      const cells = cellsOf(source)
+      if (!isWholeRow(cellsOf(next))) {
+        if (cells) return { text: source, cells }
+        continue
+      }
+      // The last line of a real cell can look like a row too, so it takes more to doubt that one.
+      const areTwoRows = INCH_MARK.test(next) && isWholeRow(first.split(delimiter))
+      return cells && cells.length >= width && !areTwoRows ? { text: source, cells } : null
+    }
+    return null
+  }
+
   return () => {
     if (cursor >= text.length) return null
     const first = { line, text: takeLine(), cells: [] }
-    const afterFirst = cursor
-    let source = first.text
-    while (source.length <= MAX_LINE_LENGTH) {
-      const { data, errors } = parse(source)
-      if (errors.length === 0) return { line: first.line, text: source, cells: data[0] ?? [] }
-      const isOnlyUnclosed = errors.every(error => error.code === 'MissingQuotes')
-      if (!isOnlyUnclosed || line - first.line > MAX_LINES_A_RECORD || cursor >= text.length) break
-      source += `\n${takeLine()}`
+    if (first.text.length > MAX_LINE_LENGTH) {
+      return { ...first, fault: 'The line is too long to be a song' }
     }
+    const cells = cellsOf(first.text)
+    if (cells) {
+      const asQuoted = cells.length > width ? quotedCells(first.text) : null
+      return { line: first.line, text: first.text, cells: asQuoted ?? cells }
+    }
+    const afterFirst = cursor
+    const longer = takeRestOf(first.text)
+    if (longer) return { line: first.line, ...longer }
     cursor = afterFirst
     line = first.line + 1
-    const isTooLong = first.text.length > MAX_LINE_LENGTH
-    return { ...first, fault: isTooLong ? 'The line is too long to be a song' : BROKEN_QUOTE }
+    const asQuoted = quotedCells(first.text)
+    return asQuoted ? { ...first, cells: asQuoted } : { ...first, fault: BROKEN_QUOTE }
   }
 }

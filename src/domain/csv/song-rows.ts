@@ -4,8 +4,8 @@ import { tidy } from '../song-text'
 import { isLongerThan } from '../wording'
 import { headerOf, type Columns } from './columns'
 import { withoutGuard } from './formula-guard'
-import { isBlank, readRecords, type CsvRecord } from './records'
-import { commonest, filledWidthOf, PLAIN_WIDTH, type Survey } from './survey'
+import { commonest, isBlank, readRecords, type CsvRecord } from './records'
+import { filledWidthOf, PLAIN_WIDTH, type Survey } from './survey'
 
 const MAX_QUOTED_TEXT = 1000
 const LENGTH_A_SLICE = 16_000
@@ -19,10 +19,12 @@ export type ReadRow = SongLine | SkippedRow
 
 export const isSong = (row: ReadRow): row is SongLine => !('reason' in row)
 
+const pickedWidth = ({ usualWidth }: Survey, { artist, title, code }: Columns): number =>
+  Math.max(usualWidth, artist + 1, title + 1, (code ?? 0) + 1)
+
 /** The most cells that a row may have. One more means that a comma has shifted its columns. */
 function allowedWidth(survey: Survey, columns: Columns, header: CsvRecord | null): number {
-  const picked = Math.max(columns.artist, columns.title, columns.code ?? 0) + 1
-  if (!header) return Math.max(survey.usualWidth, picked, PLAIN_WIDTH)
+  if (!header) return Math.max(pickedWidth(survey, columns), PLAIN_WIDTH)
   const rows = survey.sample.filter(record => record.line > header.line)
   // Some programs end every row but the header with a delimiter.
   const padded = rows.filter(record => filledWidthOf(record) <= header.cells.length)
@@ -61,7 +63,7 @@ export function* readSongRows(
 ): Generator<ReadRow[]> {
   const header = columns.header ? headerOf(survey) : null
   const width = allowedWidth(survey, columns, header)
-  const filledWidth = header?.cells.length ?? width
+  const filledWidth = header?.cells.length ?? pickedWidth(survey, columns)
   const tooManyCells = `It has more cells than ${header ? 'the header' : 'the other rows'}`
 
   function read(record: CsvRecord, row: number): ReadRow {

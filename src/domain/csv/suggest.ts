@@ -1,9 +1,10 @@
 // A first choice of columns for the preview, where the host sees its result and can change it.
-import { certainColumns, headerOf, startsWithColumnName, type Columns } from './columns'
+import { areNames, countsRows, isNumber, mostly } from './cell-kinds'
+import { certainColumns, headerOf, startsWithColumnName, valuesIn, type Columns } from './columns'
 import { FileProblem } from './file-text'
 import { namedColumns } from './header-names'
-import { isFilled } from './records'
 import { filledWidthOf, PLAIN_WIDTH, type Survey } from './survey'
+import { hasDoubtfulCode, mayHaveWiderRows } from './wider-rows'
 
 const MAX_CODE_LENGTH = 24
 const MAX_COLUMNS_OFFERED = 100
@@ -19,20 +20,14 @@ export interface FileColumn {
 /** The columns that hold anything. */
 export function columnsOf(survey: Survey, hasHeader: boolean): FileColumn[] {
   const header = hasHeader ? headerOf(survey) : null
-  const rows = survey.sample.filter(record => record.line > (header?.line ?? 0))
   const width = Math.min(MAX_COLUMNS_OFFERED, Math.max(...survey.sample.map(filledWidthOf)))
   return Array.from({ length: width }, (_unset, column) => ({
     column,
     name: header?.cells[column]?.trim() ?? '',
-    values: rows.map(record => record.cells[column]?.trim() ?? '').filter(isFilled),
+    values: valuesIn(survey, column, header),
   })).filter(({ name, values }) => name !== '' || values.length > 0)
 }
 
-const mostly = (values: string[], passes: (value: string) => boolean): boolean =>
-  values.filter(passes).length * 2 > values.length
-
-const isNumber = (value: string): boolean => /^\d+$/.test(value)
-const looksLikeCode = (value: string): boolean => /^[A-Za-z]{0,6}[\s-]?\d[\d-]{2,}$/.test(value)
 const variety = ({ values }: FileColumn): number => new Set(values).size / values.length
 
 /** A header in words that we do not know still stands out above a column of numbers. */
@@ -51,14 +46,13 @@ function guessColumns(survey: Survey): Columns {
   const all = columnsOf(survey, header)
   const fullest = Math.max(...all.map(({ values }) => values.length))
   const filled = all.filter(({ values }) => values.length * 2 > fullest)
-  const [first, second] = filled.filter(
-    ({ values }) => !mostly(values, looksLikeCode) && !mostly(values, isNumber),
-  )
+  const [first, second] = filled.filter(({ values }) => areNames(values))
   const codeBeside = (...taken: FileColumn[]): number | null =>
     filled.find(
       candidate =>
         !taken.includes(candidate) &&
         variety(candidate) > 0.8 &&
+        !countsRows(candidate.values) &&
         mostly(candidate.values, value => value.length <= MAX_CODE_LENGTH && !/[\\/]/.test(value)),
     )?.column ?? null
 
@@ -86,9 +80,11 @@ export function suggestColumns(survey: Survey): Suggestion {
     if (columns.header) return { columns, isCertain: true }
     const guess = guessColumns(survey)
     const isPlain = guess.artist === columns.artist && guess.title === columns.title
-    const hasThird = columnsOf(survey, false).some(({ column }) => column === columns.code)
+    const third = valuesIn(survey, columns.code!, null)
+    const isInDoubt = mayHaveWiderRows(survey) && survey.sample.some(hasDoubtfulCode)
+    const hasCodes = third.length > 0 && !countsRows(third) && !isInDoubt
     return {
-      columns: isPlain ? { ...guess, code: hasThird ? columns.code : null } : guess,
+      columns: isPlain ? { ...guess, code: hasCodes ? columns.code : null } : guess,
       isCertain: false,
     }
   } catch (error) {

@@ -1,7 +1,7 @@
 // Works a file's form out from its first rows.
 import { emptyFile } from './file-text'
 import { namedColumns } from './header-names'
-import { isBlank, isFilled, readRecords, type CsvRecord } from './records'
+import { commonest, isBlank, isFilled, readRecords, typicalRows, type CsvRecord } from './records'
 
 /** On a tie the earlier wins: names hold commas far more often than tabs. */
 const DELIMITERS = ['\t', ';', '|', ',']
@@ -29,12 +29,6 @@ export const filledCount = ({ cells }: CsvRecord): number => cells.filter(isFill
 export const filledWidthOf = ({ cells }: CsvRecord): number =>
   cells.map(isFilled).lastIndexOf(true) + 1
 
-/** The commonest of some widths. A tie goes to the narrower, since a stray comma only widens. */
-export function commonest(widths: readonly number[]): number {
-  const times = (width: number): number => widths.filter(other => other === width).length
-  return [...new Set(widths)].sort((one, other) => times(other) - times(one) || one - other)[0] ?? 0
-}
-
 function namesBoth({ cells }: CsvRecord): boolean {
   const { artist, title } = namedColumns(cells)
   return artist.length > 0 && title.length > 0
@@ -46,9 +40,7 @@ function surveyWith(text: string, delimiter: string): Survey {
   for (let record = next(); record && sample.length < SAMPLE_ROWS; record = next()) {
     if (!isBlank(record)) sample.push(record)
   }
-  const whole = sample.filter(record => !record.fault)
-  const split = whole.filter(record => record.cells.length > 1)
-  const typical = split.length * 2 >= whole.length ? split : whole
+  const typical = typicalRows(sample.filter(record => !record.fault))
   return {
     delimiter,
     sample,

@@ -2,11 +2,13 @@ import { setImmediate as nextTurn } from 'node:timers/promises'
 import { settleColumns } from '@domain/csv/columns'
 import { emptyFile, FileProblem, SIGNATURE_LENGTH, textOfFile } from '@domain/csv/file-text'
 import { isSong, readSongRows, type SongLine } from '@domain/csv/song-rows'
-import { surveyFile } from '@domain/csv/survey'
+import { surveyFile, type Survey } from '@domain/csv/survey'
+import { findWiderRows } from '@domain/csv/wider-rows'
 import { MAX_IMPORT_ROWS } from '@domain/song'
 import type { ImportQuery, SkippedRow } from '@domain/song-import'
 import { identityOf } from '@domain/song-text'
 import { counted } from '@domain/wording'
+import { inTurns } from '../browse/read-book'
 import { fingerprintOf } from './fingerprints'
 
 export interface UploadedSong {
@@ -24,6 +26,17 @@ export interface Upload {
 
 const utf8 = new TextDecoder('utf-8', { fatal: true })
 
+async function refuseDoubtfulCodes(text: string, survey: Survey): Promise<void> {
+  const [row] = (await inTurns(findWiderRows(text, survey))).doubtful
+  if (!row) return
+  throw new FileProblem(
+    'unclear_columns',
+    `Line ${row.line} has three cells where most have two, so the last may be a code or a name may ` +
+      'have a comma. Put quotes around such a name, or choose the columns: with no code column, ' +
+      'rows with three cells are rejected.',
+  )
+}
+
 /** Does all the work that needs no transaction, letting other calls in as it goes. */
 export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upload> {
   const text = await textOfFile({
@@ -31,11 +44,12 @@ export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upl
     decode: () => utf8.decode(bytes),
   })
   const survey = surveyFile(text)
+  const columns = settleColumns(survey, query)
   const upload: Upload = { songs: [], repeatedRows: [], rejected: [] }
   const seen = new Set<string>()
   let rowCount = 0
 
-  for (const slice of readSongRows(text, survey, settleColumns(survey, query))) {
+  for (const slice of readSongRows(text, survey, columns)) {
     rowCount += slice.length
     if (rowCount > MAX_IMPORT_ROWS) {
       throw new FileProblem(
@@ -57,5 +71,8 @@ export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upl
     await nextTurn()
   }
   if (rowCount === 0) throw emptyFile()
+  if (!columns.header && query.artist === undefined && query.code === undefined) {
+    await refuseDoubtfulCodes(text, survey)
+  }
   return upload
 }
