@@ -42,9 +42,17 @@ export interface ImportQuery extends ImportOptions {
   header?: 0 | 1
 }
 
-/** With an `importId`, undoing that import brings the songs back. */
+/** With an `importId`, it is undone with that import. Otherwise it is undone by itself. */
 export interface SongDeletion extends Pick<ImportOptions, 'importId' | 'fileName'> {
   ids: string[]
+  /** Calls that share one are undone together. */
+  deletionId?: string
+}
+
+export interface PastDeletion {
+  id: string
+  removed: number
+  changedAt: Instant
 }
 
 export interface PastImport {

@@ -11,6 +11,7 @@ const pathIds = night => ({
   songs: night.songs[1].id,
   favourites: night.songs[1].id,
   imports: night.importId,
+  deletions: night.importId,
   blocks: night.prankster.user.id,
   stage: 'a-guess',
 })

@@ -7,7 +7,7 @@ import {
   type SongDeletion,
 } from '../song-import'
 import { tidy } from '../song-text'
-import { identifier, typedText } from './common'
+import { identifier, typedLine, typedText } from './common'
 
 const songText = typedText(MAX_SONG_TEXT_LENGTH)
 
@@ -28,12 +28,15 @@ export const songSchema = Joi.object<SongInput>(fields).fork(['artist', 'title']
   field.required(),
 )
 
-const partOfImport = { importId: identifier(), fileName: typedText(MAX_FILE_NAME_LENGTH) }
+const partOfImport = { importId: identifier(), fileName: typedLine(MAX_FILE_NAME_LENGTH).empty('') }
 
 export const songDeletionSchema = Joi.object<SongDeletion>({
   ids: Joi.array().max(MAX_SONGS_A_DELETE).items(Joi.string()).required(),
+  deletionId: identifier(),
   ...partOfImport,
 })
+  .oxor('importId', 'deletionId')
+  .messages({ 'object.oxor': 'Give an importId or a deletionId, not both.' })
 
 const column = Joi.number().integer().min(0).max(10_000).empty('')
 const onOrOff = Joi.number().valid(0, 1).empty('')

@@ -57,6 +57,8 @@ export const sortKeyOf = ({ artist, title }: { artist: string; title: string }):
 
 /** Takes songs a page at a time, and keeps only their columns, so a large book's rows never pile up. */
 export class Packer {
+  /** Of all the text that it holds, sort keys included. */
+  characters = 0
   private readonly knownArtists = new Map<string, { name: string; key: string }>()
   private readonly artists: string[] = []
   private readonly titles: string[] = []
@@ -70,12 +72,17 @@ export class Packer {
   add(songs: readonly NumberedSong[]): this {
     for (const { number, artist: name, title, code, addedAt } of songs) {
       let artist = this.knownArtists.get(name)
-      if (!artist) this.knownArtists.set(name, (artist = { name, key: artistSortKey(name) }))
+      if (!artist) {
+        this.knownArtists.set(name, (artist = { name, key: artistSortKey(name) }))
+        this.characters += name.length + artist.key.length
+      }
+      const key = joinKeys(artist.key, title)
+      this.characters += title.length + (code?.length ?? 0) + key.length
       this.artists.push(artist.name)
       this.titles.push(title)
       this.codes.push(code ?? '')
       this.numbers.push(number)
-      this.keys.push(joinKeys(artist.key, title))
+      this.keys.push(key)
       if (addedAt === this.dates[this.dates.length - 1]) continue
       this.dateNumbers.push(number)
       this.dates.push(addedAt)

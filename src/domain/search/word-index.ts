@@ -1,5 +1,5 @@
 import { firstWhere } from '../bisect'
-import { inStretches, NUMBER_STEPS, sortedOrder, TEXT_STEPS, type Job } from '../job'
+import { inStretches, NUMBER_STEPS, sortedOrder, type Job } from '../job'
 import type { PackedSongs } from './pack'
 import { forEachWord, WEIGHT_BITS } from './words'
 
@@ -16,9 +16,14 @@ export interface WordIndex {
 export const INDEX_FORMAT = 1
 
 const TITLE_BONUS = 4
+/** Long names have many words, so a step is counted in those and not in songs. */
+const HITS_A_STEP = 2000
 
-export function* buildWordIndex(pack: PackedSongs): Job<WordIndex> {
-  const { spellings, batches } = yield* collectHits(pack)
+type CheckSize = (words: number, hits: number) => void
+
+/** `checkSize` is told how many words and hits there are so far, and may throw to give up. */
+export function* buildWordIndex(pack: PackedSongs, checkSize?: CheckSize): Job<WordIndex> {
+  const { spellings, batches } = yield* collectHits(pack, checkSize)
   const order = yield* sortedOrder(spellings)
 
   const nextSlot = new Int32Array(spellings.length)
@@ -47,7 +52,10 @@ export function* buildWordIndex(pack: PackedSongs): Job<WordIndex> {
 }
 
 /** Each batch holds pairs: a word's index in `spellings`, then a hit. */
-function* collectHits(pack: PackedSongs): Job<{ spellings: string[]; batches: Int32Array[] }> {
+function* collectHits(
+  pack: PackedSongs,
+  checkSize?: CheckSize,
+): Job<{ spellings: string[]; batches: Int32Array[] }> {
   const spellings: string[] = []
   const wordIds = new Map<string, number>()
   const batches: Int32Array[] = []
@@ -62,10 +70,11 @@ function* collectHits(pack: PackedSongs): Job<{ spellings: string[]; batches: In
     weighted[filled++] = weight
   }
 
-  let [run, runEnd, artistLength] = [0, 0, 0]
-  yield* inStretches(pack.titles.length, TEXT_STEPS, (from, to) => {
+  let [run, runEnd, artistLength, nextSong, hitCount] = [0, 0, 0, 0, 0]
+  function nextBatch(): Int32Array {
     const pairs: number[] = []
-    for (let song = from; song < to; song++) {
+    while (nextSong < pack.titles.length && pairs.length < 2 * HITS_A_STEP) {
+      const song = nextSong++
       if (song === runEnd) {
         filled = 0
         forEachWord(pack.artists[run], 0, note)
@@ -79,8 +88,15 @@ function* collectHits(pack: PackedSongs): Job<{ spellings: string[]; batches: In
         pairs.push(weighted[at], (song << WEIGHT_BITS) | weighted[at + 1])
       }
     }
-    batches.push(new Int32Array(pairs))
-  })
+    hitCount += pairs.length / 2
+    return new Int32Array(pairs)
+  }
+
+  while (nextSong < pack.titles.length) {
+    batches.push(nextBatch())
+    checkSize?.(spellings.length, hitCount)
+    yield
+  }
   return { spellings, batches }
 }
 

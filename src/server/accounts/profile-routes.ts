@@ -2,6 +2,7 @@ import { credentialsSchema, passwordChangeSchema, profileSchema } from '@domain/
 import type { Context } from '../context'
 import { toFlag } from '../db/flag'
 import { DONE, doneReply, type Api } from '../http/api'
+import { emptyBook } from '../songbook/empty-book'
 import { deleteUser } from './deletion'
 import { addCredentials, changePassword } from './passwords'
 import { userReply } from './replies'
@@ -33,6 +34,7 @@ export function profileRoutes(api: Api, context: Context): void {
     '/me',
     { schema: { summary: 'Delete the account and all its data', response: { 200: doneReply } } },
     async ({ caller }) => {
+      if (caller.role === 'host') await emptyBook(context, caller.id)
       await context.command(command => deleteUser(command, caller))
       return DONE
     },

@@ -1,17 +1,21 @@
 import fastq from 'fastq'
 import { LRUCache } from 'lru-cache'
+import { KB, MB } from '@domain/sizes'
+import { Refusal } from '../http/refusal'
 import { editionOf } from './edits'
 import type { StoredBook } from './read-book'
 
 interface Options<Copy> {
-  maxSize: number
-  sizeOf(copy: Copy): number
+  maxBytes: number
+  bytesOf(copy: Copy): number
   /** Gives null if only a new copy will do. */
   catchUp(copy: Copy, book: StoredBook): Promise<Copy | null>
   make(book: StoredBook): Promise<Copy>
 }
 
-const LARGE_BOOK = 30_000
+const LARGE_BOOK = 1.5 * MB
+/** What any entry takes, however small its book. */
+const ENTRY_BYTES = 8 * KB
 
 /** One copy is made at a time, which bounds memory. Small books do not wait behind large ones. */
 const [smallBooks, largeBooks] = [0, 1].map(() =>
@@ -20,18 +24,29 @@ const [smallBooks, largeBooks] = [0, 1].map(() =>
 
 /** Something made from each of the books in recent use, checked against the database on every use. */
 export class BookCache<Copy> {
-  private readonly kept: LRUCache<string, { version: number; edition: string; copy: Copy }>
+  private readonly kept: LRUCache<
+    string,
+    { version: number; edition: string; copy: Copy | Refusal }
+  >
   private readonly underWay = new Map<string, Promise<unknown>>()
 
   constructor(private readonly options: Options<Copy>) {
+    const { maxBytes, bytesOf } = options
     this.kept = new LRUCache({
-      maxSize: options.maxSize,
-      sizeCalculation: ({ copy }) => Math.min(options.maxSize, options.sizeOf(copy)),
+      maxSize: maxBytes,
+      sizeCalculation: ({ copy }) =>
+        Math.min(maxBytes, ENTRY_BYTES + (copy instanceof Refusal ? 0 : bytesOf(copy))),
     })
   }
 
   /** At least as new as `book`. */
   async get(book: StoredBook): Promise<Copy> {
+    const copy = await this.find(book)
+    if (copy instanceof Refusal) throw copy
+    return copy
+  }
+
+  private async find(book: StoredBook): Promise<Copy | Refusal> {
     const edition = editionOf(book)
     for (let waited = false; ; waited = true) {
       const entry = this.kept.get(book.id)
@@ -46,20 +61,26 @@ export class BookCache<Copy> {
     return refreshing
   }
 
-  private async refresh(book: StoredBook): Promise<Copy> {
+  private async refresh(book: StoredBook): Promise<Copy | Refusal> {
     const copy = (await this.catchUp(book)) ?? (await this.make(book))
     this.kept.set(book.id, { version: book.version, edition: editionOf(book), copy })
     return copy
   }
 
   private async catchUp(book: StoredBook): Promise<Copy | null> {
-    const stale = this.kept.peek(book.id)
-    return stale ? this.options.catchUp(stale.copy, book) : null
+    const stale = this.kept.peek(book.id)?.copy
+    return stale && !(stale instanceof Refusal) ? this.options.catchUp(stale, book) : null
   }
 
-  private make(book: StoredBook): Promise<Copy> {
+  /** A refusal is kept as a copy is, so that asking again costs nothing. */
+  private async make(book: StoredBook): Promise<Copy | Refusal> {
     this.kept.delete(book.id)
-    const lane = book.songCount > LARGE_BOOK ? largeBooks : smallBooks
-    return lane.push(() => this.options.make(book)) as Promise<Copy>
+    const lane = book.textBytes > LARGE_BOOK ? largeBooks : smallBooks
+    try {
+      return (await lane.push(() => this.options.make(book))) as Copy
+    } catch (error) {
+      if (error instanceof Refusal) return error
+      throw error
+    }
   }
 }

@@ -35,8 +35,8 @@ const compress = (pack: PackedBook, compressor: Transform): Promise<Buffer> =>
 
 export const createDownloads = (db: Db): BookCache<Download> =>
   new BookCache<Download>({
-    maxSize: 128 * MB,
-    sizeOf: download => download.br.length + download.gzip.length,
+    maxBytes: 128 * MB,
+    bytesOf: download => download.br.length + download.gzip.length,
     // A device asks for the edits next, so a download serves for as long as they reach back to it.
     catchUp: async (download, book) =>
       (await editedSince(db, book, download.edition)) ? download : null,

@@ -2,15 +2,33 @@ import type { List } from '@domain/api'
 import { selectSongs } from '@domain/search/search'
 import { Songbook } from '@domain/search/songbook'
 import { buildWordIndex } from '@domain/search/word-index'
-import { MAX_BOOK_SONGS, type Song } from '@domain/song'
+import { MB } from '@domain/sizes'
+import type { Song } from '@domain/song'
 import type { Db } from '../db/store'
 import { toSong } from '../songbook/song-reply'
 import { BookCache } from './book-cache'
 import { readEdits } from './edits'
-import { inTurns, readPack } from './read-book'
+import { inTurns, readPack, tooLargeToRead } from './read-book'
 
-/** What a book takes in memory besides its songs, counted in songs. */
-const BOOK_OVERHEAD = 100
+const KEPT_BYTES = 256 * MB
+const MAX_BYTES_INDEXING = 256 * MB
+
+/** Estimates of memory. While an index is built, each word is in a map too, and each hit in a pair. */
+const BYTES = { song: 24, text: 24, character: 2, word: 56, hit: 4, newWord: 112, newHit: 12 }
+
+function checkIndexSize(words: number, hits: number): void {
+  if (words * BYTES.newWord + hits * BYTES.newHit > MAX_BYTES_INDEXING) throw tooLargeToRead()
+}
+
+const bytesOfTexts = (texts: readonly string[]): number =>
+  texts.reduce((sum, text) => sum + (text ? BYTES.text + text.length * BYTES.character : 0), 0)
+
+function bytesOf({ pack, size, parts: [{ index }] }: Songbook): number {
+  const texts = bytesOfTexts(pack.artists) + bytesOfTexts(pack.titles) + bytesOfTexts(pack.codes)
+  return (
+    size * BYTES.song + texts + index!.words.length * BYTES.word + index!.hits.length * BYTES.hit
+  )
+}
 
 export interface SongQuery {
   q: string
@@ -22,15 +40,15 @@ export type SongPage = List<Song> & { total: number }
 
 export const createSearchableBooks = (db: Db): BookCache<Songbook> =>
   new BookCache<Songbook>({
-    maxSize: MAX_BOOK_SONGS * 1.2,
-    sizeOf: book => book.size + BOOK_OVERHEAD,
+    maxBytes: KEPT_BYTES,
+    bytesOf,
     async catchUp(copy, book) {
       const edits = await readEdits(db, book, copy.pack.edition)
       return edits && copy.withEdits(edits)
     },
     async make(book) {
       const pack = await readPack(db, book)
-      return Songbook.of(pack).withIndex(await inTurns(buildWordIndex(pack)))
+      return Songbook.of(pack).withIndex(await inTurns(buildWordIndex(pack, checkIndexSize)))
     },
   })
 

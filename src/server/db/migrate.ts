@@ -7,6 +7,7 @@ import * as requests from './migrations/004-requests'
 import * as favourites from './migrations/005-favourites'
 import * as calls from './migrations/006-calls'
 import * as queue from './migrations/007-queue'
+import * as songbookBytes from './migrations/009-songbook'
 import * as pranks from './migrations/010-pranks'
 import type { Db } from './store'
 
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-favourites': favourites,
   '006-calls': calls,
   '007-queue': queue,
+  '009-songbook': songbookBytes,
   '010-pranks': pranks,
 }
 

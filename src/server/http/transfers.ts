@@ -4,9 +4,9 @@ import { Transform, type Readable } from 'node:stream'
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify'
 import { KB, MB } from '@domain/sizes'
 import { MINUTE } from '@domain/time'
+import { KeyedQueue } from '../keyed-queue'
 import type { Api } from './api'
 import { ByteBudget, type Holding } from './byte-budget'
-import { createLanes } from './lanes'
 import { networkOf } from './rate-limits'
 import { TooFast } from './refusal'
 
@@ -113,13 +113,13 @@ interface DownloadOptions {
  * not by size: each account reads `atOnce` of them, and its others wait.
  */
 export function asDownload(atOnce: number): DownloadOptions {
-  const inLane = createLanes(atOnce)
+  const queue = new KeyedQueue(atOnce)
   return {
-    // Fastify would answer a HEAD by reading the whole stream, outside the lane.
+    // Fastify would answer a HEAD by reading the whole stream, outside the queue.
     exposeHeadRoute: false,
     preHandler(request, reply, done) {
       downloads.add(request)
-      void inLane(request.caller.id, async () => {
+      void queue.run(request.caller.id, async () => {
         if (request.raw.socket.destroyed) return
         dropIfUnread(reply)
         done()

@@ -8,8 +8,11 @@
 import { crc32 } from 'node:zlib'
 import { sql } from 'kysely'
 import type { Db } from '../db/store'
+import { conflict } from '../http/refusal'
 
 const BLOCK_SIZE = 1024
+/** Eight times a full book's. Only deleting nearly all of millions of songs leaves so many. */
+const MAX_BLOCKS = 4096
 
 /** Thirty bits, which the engine holds without allocating. */
 export const fingerprintOf = (identity: string): number => crc32(identity) >>> 2
@@ -40,6 +43,19 @@ export async function numbersMatching(
   return numbers
 }
 
+async function checkRoomForBlocks(db: Db, songbookId: string, adding: number): Promise<void> {
+  const { count } = await db
+    .selectFrom('fingerprintBlocks')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('songbookId', '=', songbookId)
+    .executeTakeFirstOrThrow()
+  if (Number(count) + adding <= MAX_BLOCKS) return
+  throw conflict(
+    'songbook_full',
+    'Millions of songs have passed through this songbook, and it takes no more. Export it, delete its songs and import them again.',
+  )
+}
+
 export async function saveFingerprints(
   db: Db,
   songbookId: string,
@@ -57,6 +73,8 @@ export async function saveFingerprints(
     .where('songbookId', '=', songbookId)
     .where('firstNumber', 'in', [...blocks.keys()])
     .execute()
+  if (blocks.size > stored.length)
+    await checkRoomForBlocks(db, songbookId, blocks.size - stored.length)
   for (const row of stored) blocks.set(row.firstNumber, decode(row.fingerprints))
   for (const { number, fingerprint } of songs) {
     blocks.get(blockOf(number))![number % BLOCK_SIZE] = fingerprint

@@ -19,9 +19,9 @@ import { Refusal } from '../http/refusal'
 import { asDownload } from '../http/transfers'
 import { exportBook } from './export'
 import { importFile } from './import'
-import { readLastImport } from './import-log'
 import { readOwnBook } from './songbooks'
-import { undoImport } from './undo-import'
+import { undoChange } from './undo'
+import { readLastImport } from './undo-log'
 
 const EXPORTS_AT_ONCE = 2
 
@@ -110,7 +110,7 @@ export async function importRoutes(api: Api, context: Context): Promise<void> {
       schema: { summary: 'Undo the last import', params: idParams, response: { 200: doneReply } },
     },
     async ({ caller, params }) => {
-      await undoImport(context, caller.id, params.id)
+      await undoChange(context, caller.id, { kind: 'import', id: params.id })
       return DONE
     },
   )

@@ -6,11 +6,11 @@ import type { ImportQuery, ImportSummary } from '@domain/song-import'
 import { DAY } from '@domain/time'
 import type { Command, Context } from '../context'
 import { conflict } from '../http/refusal'
-import { importKeyOf, logImport } from './import-log'
 import { readUpload, type Upload, type UploadedSong } from './read-upload'
 import { findAlike, insertSongs, setCodes } from './song-rows'
 import { checkRoom, lockBook, readOwnBook, saveBook } from './songbooks'
 import type { SongRow } from './tables'
+import { keyOf, logChange, type ChangeName } from './undo-log'
 
 interface Part extends ImportQuery {
   importId: string
@@ -34,7 +34,8 @@ async function storePart(
 ): Promise<number[]> {
   const { db, now } = command
   const book = await lockBook(command, hostId)
-  const importKey = importKeyOf(book, importId)
+  const name: ChangeName = { kind: 'import', id: importId }
+  const importKey = keyOf(book, name)
   const earlierTry = await db
     .selectFrom('importParts')
     .selectAll()
@@ -50,7 +51,7 @@ async function storePart(
   const inBook = seen.version === book.version ? seen.alike : await findAlike(db, book.id, songs)
   const fresh: UploadedSong[] = []
   const knownRows: number[] = []
-  const recoded: { before: SongRow; code: string | null }[] = []
+  const edited: { before: SongRow; after: SongRow }[] = []
   for (const uploaded of songs) {
     const known = inBook.get(uploaded.identity)
     const { row, code } = uploaded.song
@@ -59,11 +60,13 @@ async function storePart(
       continue
     }
     knownRows.push(row)
-    if (updateCodes && known.code !== code) recoded.push({ before: known, code })
+    if (updateCodes && known.code !== code)
+      edited.push({ before: known, after: { ...known, code } })
   }
-  if (earlierTry || fresh.length + recoded.length === 0) return knownRows
+  if (earlierTry || fresh.length + edited.length === 0) return knownRows
 
-  checkRoom(book, fresh.length)
+  const change = { added: fresh.map(({ song }) => song), edited }
+  checkRoom(book, change)
   const addedAt = notNew ? now - NEW_SONG_PERIOD - DAY : now
   await insertSongs(
     db,
@@ -80,14 +83,18 @@ async function storePart(
   await setCodes(
     db,
     book.id,
-    recoded.map(({ before, code }) => ({ number: before.number, code })),
+    edited.map(({ after }) => after),
   )
-  await saveBook(command, book, { added: fresh.length })
-  await logImport(command, book, {
-    importId,
+  await saveBook(command, book, change)
+  await logChange(command, book, {
+    ...name,
     fileName,
     added: fresh.length,
-    recoded: recoded.map(({ before }) => before),
+    recoded: edited.map(({ before: { number, code }, after }) => ({
+      number,
+      code,
+      givenCode: after.code,
+    })),
   })
   await db
     .insertInto('importParts')

@@ -1,6 +1,7 @@
 // Reads and writes of many songs of one book at once.
 import { sql, type RawBuilder } from 'kysely'
 import { chunksOf } from '@domain/chunks'
+import type { SongInput } from '@domain/song'
 import { identityOf } from '@domain/song-text'
 import type { Db } from '../db/store'
 import { fingerprintOf, numbersMatching, saveFingerprints } from './fingerprints'
@@ -38,6 +39,18 @@ async function runInChunks<Item>(
   return found
 }
 
+export const findByNumber = (
+  db: Db,
+  songbookId: string,
+  numbers: readonly number[],
+): Promise<SongRow[]> =>
+  runInChunks(db, songbookId, numbers, {
+    build: rows =>
+      sql`select ${SONG_COLUMNS} from "songs"
+        where "songbookId" = ${songbookId} and "number" in (${rows})`,
+    valuesOf: number => [number],
+  })
+
 /**
  * The book's songs that share a fingerprint with any of these, by identity. Outside a transaction,
  * `pause` lets other calls in between reads.
@@ -54,13 +67,8 @@ export async function findAlike(
     await numbersMatching(db, songbookId, fingerprints),
     ROWS_A_TURN,
   )) {
-    const songs = await runInChunks(db, songbookId, numbers, {
-      build: rows =>
-        sql`select ${SONG_COLUMNS} from "songs"
-          where "songbookId" = ${songbookId} and "number" in (${rows})`,
-      valuesOf: number => [number],
-    })
-    for (const song of songs) found.set(identityOf(song), song)
+    for (const song of await findByNumber(db, songbookId, numbers))
+      found.set(identityOf(song), song)
     await pause?.()
   }
   return found
@@ -68,7 +76,7 @@ export async function findAlike(
 
 export type PrintedSong = Omit<SongRow, 'songbookId'> & { fingerprint: number }
 
-export const withFingerprint = (song: SongRow): PrintedSong => ({
+export const withFingerprint = (song: Omit<SongRow, 'songbookId'>): PrintedSong => ({
   ...song,
   fingerprint: fingerprintOf(identityOf(song)),
 })
@@ -102,6 +110,20 @@ export async function setCodes(
     valuesOf: song => [song.number, song.code],
   })
 }
+
+export const deleteByRange = (
+  db: Db,
+  songbookId: string,
+  afterNumber: number,
+  lastNumber: number,
+): Promise<SongInput[]> =>
+  db
+    .deleteFrom('songs')
+    .where('songbookId', '=', songbookId)
+    .where('number', '>', afterNumber)
+    .where('number', '<=', lastNumber)
+    .returning(['artist', 'title', 'code'])
+    .execute()
 
 /** Gives the songs that were there to delete. */
 export const deleteByNumber = (

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import { MAX_BOOK_SONGS, songIdOf, splitSongId } from '@domain/song'
+import { describeSize } from '@domain/sizes'
+import { MAX_BOOK_BYTES, MAX_BOOK_SONGS, songIdOf, splitSongId, type SongInput } from '@domain/song'
 import { counted, formatCount } from '@domain/wording'
 import type { Command } from '../context'
 import { prepared } from '../db/prepared'
@@ -7,6 +8,7 @@ import type { Db } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
 import { dropEmptyBlocks } from './fingerprints'
 import type { SongbookRow, SongRow } from './tables'
+import { tellSongbook } from './tell'
 
 export async function createSongbook({ db, now }: Command, hostId: string): Promise<void> {
   await db
@@ -17,6 +19,7 @@ export async function createSongbook({ db, now }: Command, hostId: string): Prom
       version: 0,
       lastSongNumber: 0,
       songCount: 0,
+      textBytes: 0,
       lastImportId: null,
       updatedAt: now,
     })
@@ -45,40 +48,70 @@ export const readOwnBook = (db: Db, hostId: string): Promise<SongbookRow> =>
 export const lockBook = ({ db }: Command, hostId: string): Promise<SongbookRow> =>
   bookForUpdate.first(db, { hostId }).then(required)
 
-interface BookChange {
+export interface BookChange {
   /** Songs that took new numbers. */
-  added?: number
+  added?: readonly SongInput[]
   /** Songs that came back under their old numbers. */
-  restored?: number
-  removed?: number
+  restored?: readonly SongInput[]
+  removed?: readonly SongInput[]
+  edited?: readonly { before: SongInput; after: SongInput }[]
+}
+
+const bytesOf = (songs: readonly SongInput[]): number =>
+  songs.reduce(
+    (sum, song) => sum + Buffer.byteLength(song.artist + song.title + (song.code ?? '')),
+    0,
+  )
+
+function growthOf(change: BookChange): { songs: number; bytes: number } {
+  const { added = [], restored = [], removed = [], edited = [] } = change
+  const gained = [...added, ...restored, ...edited.map(({ after }) => after)]
+  const lost = [...removed, ...edited.map(({ before }) => before)]
+  return { songs: gained.length - lost.length, bytes: bytesOf(gained) - bytesOf(lost) }
 }
 
 /** Every change to a locked book ends here. */
 export async function saveBook(
-  { db, now }: Command,
+  command: Command,
   book: SongbookRow,
-  { added = 0, restored = 0, removed = 0 }: BookChange = {},
+  change: BookChange,
 ): Promise<void> {
+  const { db, now } = command
+  const growth = growthOf(change)
+  const songCount = book.songCount + growth.songs
   await db
     .updateTable('songbooks')
     .set({
       version: book.version + 1,
-      lastSongNumber: book.lastSongNumber + added,
-      songCount: book.songCount + added + restored - removed,
+      lastSongNumber: book.lastSongNumber + (change.added?.length ?? 0),
+      songCount,
+      textBytes: book.textBytes + growth.bytes,
       updatedAt: now,
     })
     .where('id', '=', book.id)
     .execute()
-  if (removed > 0) await dropEmptyBlocks(db, book.id)
+  if (change.removed?.length) await dropEmptyBlocks(db, book.id)
+  // Devices catch up on one song at a time, and after anything more download the book again.
+  const changed = Object.values(change).reduce((sum, songs) => sum + songs.length, 0)
+  await tellSongbook(command, book.hostId, changed > 1 ? songCount : 0)
 }
 
-export function checkRoom(book: SongbookRow, adding: number): void {
-  if (book.songCount + adding <= MAX_BOOK_SONGS) return
-  throw conflict(
-    'songbook_full',
-    `A songbook holds up to ${counted(MAX_BOOK_SONGS, 'song')}. Yours has ` +
-      `${formatCount(book.songCount)}, so there is no room for ${formatCount(adding)} more.`,
-  )
+export function checkRoom(book: SongbookRow, change: BookChange): void {
+  const { songs, bytes } = growthOf(change)
+  if (songs > 0 && book.songCount + songs > MAX_BOOK_SONGS) {
+    throw conflict(
+      'songbook_full',
+      `A songbook holds up to ${counted(MAX_BOOK_SONGS, 'song')}. Yours has ` +
+        `${formatCount(book.songCount)}, so there is no room for ${formatCount(songs)} more.`,
+    )
+  }
+  if (bytes > 0 && book.textBytes + bytes > MAX_BOOK_BYTES) {
+    throw conflict(
+      'songbook_full',
+      `A songbook holds up to ${describeSize(MAX_BOOK_BYTES)} of artists, titles and codes, and ` +
+        'yours has no room for that. Delete some songs first.',
+    )
+  }
 }
 
 /** The number in a song's id, or null if no song of this book could have that id. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import type { SongInput } from '@domain/song'
 import type { SongDeletion } from '@domain/song-import'
 import { identityOf } from '@domain/song-text'
@@ -5,7 +6,6 @@ import { logEdit } from '../browse/edits'
 import type { Command } from '../context'
 import { conflict, notFound } from '../http/refusal'
 import { saveFingerprints } from './fingerprints'
-import { logImport } from './import-log'
 import {
   deleteByNumber,
   findAlike,
@@ -15,6 +15,7 @@ import {
 } from './song-rows'
 import { checkRoom, findSong, lockBook, saveBook, songNumberIn } from './songbooks'
 import type { SongRow } from './tables'
+import { logChange } from './undo-log'
 
 /** Refuses a song that another in its book already is. */
 async function checkUnique({ db }: Command, song: SongRow): Promise<PrintedSong> {
@@ -48,9 +49,9 @@ export async function addSong(
     addedAt: command.now,
   }
   const printed = await checkUnique(command, song)
-  checkRoom(book, 1)
+  checkRoom(book, { added: [song] })
   await insertSongs(command.db, book.id, [printed])
-  await saveBook(command, book, { added: 1 })
+  await saveBook(command, book, { added: [song] })
   await logEdit(command, book, song.number)
   return song
 }
@@ -62,8 +63,11 @@ export async function changeSong(
   change: Partial<SongInput>,
 ): Promise<SongRow> {
   const book = await lockBook(command, hostId)
-  const song = { ...(await requireSong(command, hostId, songId)), ...change }
+  const before = await requireSong(command, hostId, songId)
+  const song = { ...before, ...change }
   const fields = { artist: song.artist, title: song.title, code: song.code || null }
+  const edited = [{ before, after: fields }]
+  checkRoom(book, { edited })
   await saveFingerprints(command.db, book.id, [await checkUnique(command, song)])
   await command.db
     .updateTable('songs')
@@ -71,7 +75,7 @@ export async function changeSong(
     .where('songbookId', '=', book.id)
     .where('number', '=', song.number)
     .execute()
-  await saveBook(command, book)
+  await saveBook(command, book, { edited })
   await logEdit(command, book, song.number)
   return { ...song, ...fields }
 }
@@ -84,7 +88,7 @@ export async function deleteSong(
   const book = await lockBook(command, hostId)
   const song = await requireSong(command, hostId, songId)
   await deleteByNumber(command.db, book.id, [song.number])
-  await saveBook(command, book, { removed: 1 })
+  await saveBook(command, book, { removed: [song] })
   await logEdit(command, book, song.number)
   return song
 }
@@ -93,13 +97,14 @@ export async function deleteSong(
 export async function deleteSongs(
   command: Command,
   hostId: string,
-  { ids, importId, fileName }: SongDeletion,
+  { ids, importId, fileName, deletionId = randomUUID() }: SongDeletion,
 ): Promise<number> {
   const book = await lockBook(command, hostId)
   const numbers = ids.flatMap(id => songNumberIn(book.id, id) ?? [])
   const removed = await deleteByNumber(command.db, book.id, numbers)
   if (removed.length === 0) return 0
-  await saveBook(command, book, { removed: removed.length })
-  if (importId) await logImport(command, book, { importId, fileName, removed })
+  await saveBook(command, book, { removed })
+  const kind = importId ? 'import' : 'deletion'
+  await logChange(command, book, { kind, id: importId ?? deletionId, fileName, removed })
   return removed.length
 }

@@ -6,6 +6,8 @@ export interface SongbookRow {
   /** Numbers are never used twice, so a song's id never comes to mean another song. */
   lastSongNumber: number
   songCount: number
+  /** Of its artists, titles and codes. */
+  textBytes: number
   /** The import that can be undone. */
   lastImportId: string | null
   updatedAt: number
@@ -27,15 +29,20 @@ export interface FingerprintBlockRow {
   fingerprints: string
 }
 
-/** An import that changed a book, however many parts it came in. */
+export type ChangeKind = 'import' | 'deletion'
+
+/** An import or a bulk deletion that changed a book, however many calls it came in. */
 export interface ImportRow {
-  /** The songbook's id and the import's, which a client may have chosen. */
+  /** The songbook's id and the change's, which a client may have chosen. */
   key: string
+  kind: ChangeKind
   songbookId: string
   fileName: string | null
   added: number
   removed: number
   recoded: number
+  /** What was stored so that it can be undone. */
+  undoBytes: number
   changedAt: number
 }
 
@@ -48,12 +55,20 @@ export interface ImportPartRow {
   lastNumber: number
 }
 
-/** Songs as they were before an import removed them or changed their codes. */
+export type RemovedSong = Omit<SongRow, 'songbookId'>
+
+/** `code` is the one that it had before. */
+export interface RecodedSong extends Pick<SongRow, 'number' | 'code'> {
+  /** Missing from what the first release stored. */
+  givenCode?: string | null
+}
+
+/** Songs as they were before they were removed or given other codes. */
 export interface ReplacedSongsRow {
   importKey: string
   batch: number
   change: 'removed' | 'recoded'
-  /** SongRows as JSON: they are only ever read back whole. */
+  /** RemovedSongs or RecodedSongs as JSON: they are only ever read back whole. */
   songs: string
 }
 

@@ -65,6 +65,8 @@ const OPEN_TO_ANY_HOST = [
   'POST /songbook/import',
   'GET /songbook/last-import',
   'POST /songbook/imports/{id}/undo',
+  'GET /songbook/deletions',
+  'POST /songbook/deletions/{id}/undo',
   'GET /songbook/export',
   'GET /blocks',
   'DELETE /blocks/{id}',

@@ -1,4 +1,5 @@
 // A host's changes to their own songbook.
+import type { List } from '@domain/api'
 import { chunksOf } from '@domain/chunks'
 import { BYTE_ORDER_MARK } from '@domain/csv/write'
 import type { Song, SongInput } from '@domain/song'
@@ -7,6 +8,7 @@ import {
   type ImportQuery,
   type ImportSummary,
   type LastImport,
+  type PastDeletion,
   type SongDeletion,
 } from '@domain/song-import'
 import { MINUTE } from '@domain/time'
@@ -44,13 +46,23 @@ export async function importCsv(
 export const fetchLastImport = (http: Http): Promise<LastImport> =>
   http.get('/songbook/last-import')
 
-export const undoImport = (http: Http, importId: string): Promise<unknown> =>
+const undo = (http: Http, kind: 'imports' | 'deletions', id: string): Promise<unknown> =>
   http.send({
     method: 'POST',
-    url: `/songbook/imports/${encodeURIComponent(importId)}/undo`,
+    url: `/songbook/${kind}/${encodeURIComponent(id)}/undo`,
     data: {},
     ...BULK,
   })
+
+export const undoImport = (http: Http, importId: string): Promise<unknown> =>
+  undo(http, 'imports', importId)
+
+/** Those that can be undone, latest first. */
+export const fetchDeletions = async (http: Http): Promise<PastDeletion[]> =>
+  (await http.get<List<PastDeletion>>('/songbook/deletions')).items
+
+export const undoDeletion = (http: Http, deletionId: string): Promise<unknown> =>
+  undo(http, 'deletions', deletionId)
 
 export async function exportSongbook(http: Http): Promise<string> {
   const call = { method: 'GET', url: '/songbook/export', ...BULK }

@@ -1,0 +1,150 @@
+// What each import and bulk deletion changed, kept to recognise a retry and to undo it.
+import { sql } from 'kysely'
+import { describeSize, MB } from '@domain/sizes'
+import type { PastDeletion, PastImport } from '@domain/song-import'
+import { DAY, toInstant } from '@domain/time'
+import type { Command } from '../context'
+import type { Db } from '../db/store'
+import { conflict } from '../http/refusal'
+import type { ChangeKind, RecodedSong, RemovedSong, SongbookRow, SongRow } from './tables'
+
+/** For each book. It fits the removal of every song of the largest. */
+export const MAX_UNDO_BYTES = 96 * MB
+export const CHANGES_KEPT = 20
+/** A change that is no longer the last may still be arriving in parts, from another device. */
+const KEEP_EARLIER_FOR = DAY
+/** What a batch takes on disk besides its songs. */
+const BATCH_BYTES = 256
+
+/** An import or a bulk deletion, however many calls it came in. A client may have chosen its id. */
+export interface ChangeName {
+  kind: ChangeKind
+  id: string
+}
+
+const SEPARATORS: Record<ChangeKind, string> = { import: '/', deletion: ':' }
+
+export const keyOf = (book: SongbookRow, { kind, id }: ChangeName): string =>
+  book.id + SEPARATORS[kind] + id
+
+interface Change extends ChangeName {
+  fileName?: string
+  added?: number
+  removed?: SongRow[]
+  recoded?: RecodedSong[]
+}
+
+/** Forgets earlier changes until this one fits. The last of each kind is the last to go. */
+async function makeRoom(
+  { db, expiredBefore }: Command,
+  book: SongbookRow,
+  change: ChangeName,
+  bytes: number,
+): Promise<void> {
+  const logged = await db
+    .selectFrom('imports')
+    .select(['key', 'kind', 'undoBytes', 'changedAt'])
+    .where('songbookId', '=', book.id)
+    .orderBy('changedAt', 'desc')
+    .execute()
+  const own = logged.find(({ key }) => key === keyOf(book, change))
+  let room = MAX_UNDO_BYTES - bytes - (own?.undoBytes ?? 0)
+  if (room < 0) {
+    throw conflict(
+      'undo_full',
+      `That would be over ${describeSize(MAX_UNDO_BYTES)} to undo. Carry on in a new import or deletion.`,
+    )
+  }
+
+  const stillOffered = logged.find(({ kind }) => kind !== change.kind)
+  const earlier = logged.filter(other => other !== own && other !== stillOffered)
+  let places = CHANGES_KEPT - 1
+  for (const other of stillOffered ? [stillOffered, ...earlier] : earlier) {
+    const isExpired = other !== stillOffered && other.changedAt < expiredBefore(KEEP_EARLIER_FOR)
+    if (isExpired || places === 0 || other.undoBytes > room) {
+      await db.deleteFrom('imports').where('key', '=', other.key).execute()
+    } else {
+      places -= 1
+      room -= other.undoBytes
+    }
+  }
+}
+
+const asRemoved = ({ number, artist, title, code, addedAt }: SongRow): RemovedSong => ({
+  number,
+  artist,
+  title,
+  code,
+  addedAt,
+})
+
+/** Makes this the book's last change of its kind, and adds to what undoing it must take back. */
+export async function logChange(
+  command: Command,
+  book: SongbookRow,
+  change: Change,
+): Promise<void> {
+  const { db, now } = command
+  const { kind, id, fileName = null, added = 0, removed = [], recoded = [] } = change
+  const key = keyOf(book, change)
+  const batch = removed.length > 0 ? removed.map(asRemoved) : recoded
+  const songs = JSON.stringify(batch)
+  const undoBytes = Buffer.byteLength(songs) + BATCH_BYTES
+  await makeRoom(command, book, change, undoBytes)
+
+  const counts = { added, removed: removed.length, recoded: recoded.length, undoBytes }
+  await db
+    .insertInto('imports')
+    .values({ key, kind, songbookId: book.id, fileName, ...counts, changedAt: now })
+    .onConflict(existing =>
+      existing.column('key').doUpdateSet({
+        added: sql`"imports"."added" + ${counts.added}`,
+        removed: sql`"imports"."removed" + ${counts.removed}`,
+        recoded: sql`"imports"."recoded" + ${counts.recoded}`,
+        undoBytes: sql`"imports"."undoBytes" + ${undoBytes}`,
+        changedAt: now,
+      }),
+    )
+    .execute()
+  if (batch.length > 0) {
+    await db
+      .insertInto('replacedSongs')
+      .values({
+        importKey: key,
+        batch: book.version,
+        change: removed.length > 0 ? 'removed' : 'recoded',
+        songs,
+      })
+      .execute()
+  }
+  if (kind !== 'import' || book.lastImportId === id) return
+  await db.updateTable('songbooks').set({ lastImportId: id }).where('id', '=', book.id).execute()
+}
+
+export async function readLastImport(db: Db, book: SongbookRow): Promise<PastImport | null> {
+  const id = book.lastImportId
+  if (id === null) return null
+  const last = await db
+    .selectFrom('imports')
+    .select(['fileName', 'added', 'removed', 'recoded', 'changedAt'])
+    .where('key', '=', keyOf(book, { kind: 'import', id }))
+    .executeTakeFirst()
+  return last ? { ...last, id, changedAt: toInstant(last.changedAt) } : null
+}
+
+/** Latest first. */
+export async function readDeletions(db: Db, book: SongbookRow): Promise<PastDeletion[]> {
+  const rows = await db
+    .selectFrom('imports')
+    .select(['key', 'removed', 'changedAt'])
+    .where('songbookId', '=', book.id)
+    .where('kind', '=', 'deletion')
+    .orderBy('changedAt', 'desc')
+    .execute()
+  const keyStart = keyOf(book, { kind: 'deletion', id: '' })
+  return rows.map(({ key, removed, changedAt }) => ({
+    id: key.slice(keyStart.length),
+    removed,
+    changedAt: toInstant(changedAt),
+  }))
+}

@@ -1,0 +1,134 @@
+import { identityOf } from '@domain/song-text'
+import type { Command, Context } from '../context'
+import { conflict } from '../http/refusal'
+import {
+  deleteByRange,
+  findAlike,
+  findByNumber,
+  insertSongs,
+  setCodes,
+  withFingerprint,
+} from './song-rows'
+import { checkRoom, lockBook, saveBook, type BookChange } from './songbooks'
+import type { RecodedSong, RemovedSong, SongbookRow } from './tables'
+import { keyOf, type ChangeName } from './undo-log'
+
+/** A step takes back one piece of a change, or answers false if none of its kind is left. */
+type Step = (command: Command, book: SongbookRow, key: string) => Promise<boolean>
+
+const removeAddedPart: Step = async (command, book, key) => {
+  const { db } = command
+  const part = await db
+    .selectFrom('importParts')
+    .selectAll()
+    .where('importKey', '=', key)
+    .limit(1)
+    .executeTakeFirst()
+  if (!part) return false
+  const removed = await deleteByRange(db, book.id, part.afterNumber, part.lastNumber)
+  await db
+    .deleteFrom('importParts')
+    .where('importKey', '=', key)
+    .where('part', '=', part.part)
+    .execute()
+  await saveBook(command, book, { removed })
+  return true
+}
+
+/** Leaves out a song that the host has since added again. */
+async function putBack(
+  { db }: Command,
+  book: SongbookRow,
+  songs: RemovedSong[],
+): Promise<BookChange> {
+  const rows = songs.map(withFingerprint)
+  const inBook = await findAlike(db, book.id, rows)
+  const change = { restored: rows.filter(row => !inBook.has(identityOf(row))) }
+  checkRoom(book, change)
+  await insertSongs(db, book.id, change.restored)
+  return change
+}
+
+/** Leaves alone a code that the host has since edited. */
+async function restoreCodes(
+  { db }: Command,
+  book: SongbookRow,
+  recoded: RecodedSong[],
+): Promise<BookChange> {
+  const byNumber = new Map(recoded.map(song => [song.number, song]))
+  const edited = (await findByNumber(db, book.id, [...byNumber.keys()])).flatMap(before => {
+    const { code, givenCode = before.code } = byNumber.get(before.number)!
+    return before.code === givenCode ? [{ before, after: { ...before, code } }] : []
+  })
+  await setCodes(
+    db,
+    book.id,
+    edited.map(({ after }) => after),
+  )
+  return { edited }
+}
+
+const restoreReplacedBatch: Step = async (command, book, key) => {
+  const { db } = command
+  const replaced = await db
+    .selectFrom('replacedSongs')
+    .selectAll()
+    .where('importKey', '=', key)
+    .orderBy('batch', 'desc')
+    .limit(1)
+    .executeTakeFirst()
+  if (!replaced) return false
+  const restore = replaced.change === 'removed' ? putBack : restoreCodes
+  const change = await restore(command, book, JSON.parse(replaced.songs))
+  await db
+    .deleteFrom('replacedSongs')
+    .where('importKey', '=', key)
+    .where('batch', '=', replaced.batch)
+    .execute()
+  await saveBook(command, book, change)
+  return true
+}
+
+async function undoNextPiece(
+  command: Command,
+  hostId: string,
+  change: ChangeName,
+): Promise<boolean> {
+  const { db } = command
+  const book = await lockBook(command, hostId)
+  const key = keyOf(book, change)
+  const logged = db.selectFrom('imports').select('key').where('key', '=', key)
+  if (!(await logged.executeTakeFirst())) return false
+  const isImport = change.kind === 'import'
+  if (isImport && book.lastImportId !== change.id) {
+    throw conflict(
+      'not_last_import',
+      'Only the last import can be undone, and there is a newer one.',
+    )
+  }
+  for (const step of [removeAddedPart, restoreReplacedBatch]) {
+    if (await step(command, book, key)) return true
+  }
+  await db.deleteFrom('imports').where('key', '=', key).execute()
+  if (isImport) {
+    await db
+      .updateTable('songbooks')
+      .set({ lastImportId: null })
+      .where('id', '=', book.id)
+      .execute()
+  }
+  return false
+}
+
+/**
+ * Each piece is a command of its own, so that undoing a huge change holds nobody up. An undo that
+ * is cut short is still on offer and carries on, and one that is repeated does nothing.
+ */
+export async function undoChange(
+  context: Context,
+  hostId: string,
+  change: ChangeName,
+): Promise<void> {
+  let isLeft = true
+  while (isLeft) isLeft = await context.command(command => undoNextPiece(command, hostId, change))
+}
