@@ -86,7 +86,7 @@ test('a host picks columns, reviews a replacement, retries it and undoes it', as
   ])
 
   await button(page, 'Undo this import').click()
-  await see(page, 'brings back the 5 songs')
+  await see(page, '5 songs that it removed come back')
   await button(page, 'Undo import').click()
   await see(page, 'Import undone')
   expect(await titlesOf(host)).toEqual(before)

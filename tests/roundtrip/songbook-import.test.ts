@@ -5,7 +5,7 @@ import { planImport, planReplacement } from '@domain/csv/plan'
 import { suggestColumns } from '@domain/csv/suggest'
 import { surveyFile } from '@domain/csv/survey'
 import { runAtOnce } from '@domain/job'
-import { isNewSong } from '@domain/song'
+import { isNewSong, MAX_BOOK_SONGS } from '@domain/song'
 import { MAX_IMPORT_BYTES } from '@domain/song-import'
 import { identityOf, tidy } from '@domain/song-text'
 import {
@@ -182,6 +182,33 @@ test('songs that stay through a replacement keep their id and date, and undo res
   expect(await songsOf(host)).toEqual([addedAgain, ...others])
   expect(await sizeOf(host)).toBe(6)
   await expect(addSong(host.http, others[0])).rejects.toMatchObject({ status: 409 })
+})
+
+test('a replacement that stops has removed nothing, and finishes when tried again', async () => {
+  const { server, host } = await start()
+  await addSongs(host)
+  const before = await songsOf(host)
+  const run = runOf('artist,title\nZed,Fresh', before)
+
+  server.inject('error', /^POST \/songbook\/import/)
+  await expect(sendImport(host.http, run)).rejects.toMatchObject({ status: 500 })
+  expect(await songsOf(host)).toEqual(before)
+  server.inject('lose-reply', /^POST \/songbook\/songs\/delete/)
+  await expect(sendImport(host.http, run)).rejects.toMatchObject({ status: null })
+  expect((await sendImport(host.http, run)).imported).toBe(1)
+  await undoImport(host.http, run.importId)
+  expect(await songsOf(host)).toEqual(before)
+})
+
+test('a full book can be replaced', async () => {
+  const { server, host } = await start()
+  await addSongs(host)
+  const run = runOf('artist,title\nZed,Fresh', await songsOf(host))
+  await server.context.command(({ db }) =>
+    db.updateTable('songbooks').set({ songCount: MAX_BOOK_SONGS }).execute(),
+  )
+  await sendImport(host.http, run)
+  expect(await songsOf(host)).toMatchObject([{ title: 'Fresh' }])
 })
 
 test('export then import changes nothing, and fills an empty book with the same songs', async () => {

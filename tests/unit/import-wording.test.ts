@@ -30,7 +30,7 @@ test('a change names only what changes', () => {
   expect(changeLine({ added: 0, removed: 0, recoded: 0 })).toBe('Nothing changes')
   expect(changeLine({ added: 2, removed: 0, recoded: 1 })).toBe('2 added, 1 new code')
   expect(undoMessage({ added: 1, removed: 0, recoded: 0 })).toMatch(
-    /^This removes the 1 song that it added\./,
+    /^The 1 song that it added is removed\./,
   )
 })
 

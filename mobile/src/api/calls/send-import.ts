@@ -1,6 +1,6 @@
 import { skipped, type ImportPlan, type Replacement } from '@domain/csv/plan'
 import { MAX_FILE_NAME_LENGTH, type ImportSummary, type SkippedRow } from '@domain/song-import'
-import type { Http } from '../http'
+import { ApiError, type Http } from '../http'
 import { deleteSongs, importCsv } from './own-songs'
 
 /** One import of one file, through however many tries. */
@@ -44,19 +44,28 @@ export async function sendImport(
   const names = { importId, fileName: run.fileName.slice(-MAX_FILE_NAME_LENGTH) }
   const replies = [...earlierReplies]
 
-  // Removing comes first, so that a book near its limit has room for what is added.
-  if (replacement && replies.length === 0) {
-    await deleteSongs(http, { ...names, ids: replacement.removed.map(song => song.id) })
-  }
-  for (const { csv } of plan.parts.slice(replies.length)) {
-    const reply = await importCsv(http, csv, {
+  const removeOthers = (): Promise<void> =>
+    deleteSongs(http, { ...names, ids: replacement?.removed.map(song => song.id) ?? [] })
+  const sendPart = (csv: string): Promise<ImportSummary> =>
+    importCsv(http, csv, {
       ...names,
       part: replies.length + 1,
       notNew: notNew ? 1 : 0,
       updateCodes: replacement && plan.hasCodes ? 1 : 0,
     })
+
+  // Removing comes last, so that a replacement that stops has cost no song. Only a book that has
+  // no room for both the old songs and the new is made to give up the old ones sooner.
+  for (const { csv } of plan.parts.slice(replies.length)) {
+    const reply = await sendPart(csv).catch(async error => {
+      const isFull = error instanceof ApiError && error.code === 'songbook_full'
+      if (!isFull || !replacement?.removed.length) throw error
+      await removeOthers()
+      return sendPart(csv)
+    })
     replies.push(reply)
     onReplies?.([...replies])
   }
+  await removeOthers()
   return outcomeOf(run, replies)
 }

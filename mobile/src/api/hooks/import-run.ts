@@ -1,10 +1,11 @@
+import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import type { ImportSummary } from '@domain/song-import'
 import { sendImport, type ImportOutcome, type ImportRun } from '../calls/send-import'
 import { http } from '../client'
 import { keys } from '../keys'
 import { newId } from '../new-id'
-import { useWrite } from './use-write'
+import { queryClient } from '../query-client'
 
 export type { ImportOutcome, ImportRun }
 
@@ -23,11 +24,12 @@ export interface Importing {
 export function useImporting(): Importing {
   const [run, setRun] = useState<ImportRun | null>(null)
   const [replies, setReplies] = useState<ImportSummary[]>([])
-  const sending = useWrite(
-    (attempt: { run: ImportRun; replies: ImportSummary[] }) =>
+  // Not `useWrite`, which would advise checking before another try: here one is always safe.
+  const sending = useMutation({
+    mutationFn: (attempt: { run: ImportRun; replies: ImportSummary[] }) =>
       sendImport(http, attempt.run, attempt.replies, setReplies),
-    [keys.songs],
-  )
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: keys.songs }),
+  })
   return {
     run,
     partsDone: replies.length,
@@ -41,7 +43,7 @@ export function useImporting(): Importing {
       sending.mutate({ run: started, replies: [] })
     },
     carryOn() {
-      if (run) sending.mutate({ run, replies })
+      if (run && !sending.isPending) sending.mutate({ run, replies })
     },
     reset() {
       setRun(null)

@@ -1,32 +1,104 @@
-import type { UseQueryResult } from '@tanstack/react-query'
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query'
+import { useRef } from 'react'
+import { numbersStillIn, songNamed, songWithId } from '@domain/search/find'
 import type { Songbook } from '@domain/search/songbook'
-import type { Song, SongInput } from '@domain/song'
-import type { LastImport } from '@domain/song-import'
+import { splitSongId, type SongInput } from '@domain/song'
+import type { LastImport, PastDeletion, SongDeletion } from '@domain/song-import'
+import { SECOND } from '@domain/time'
+import { includesChanges } from '../../changes'
 import { saveCsv } from '../../platform/files'
+import { serverNow } from '../../state/clock'
 import {
   addSong,
   changeSong,
   deleteSong,
   deleteSongs,
   exportSongbook,
+  fetchDeletions,
   fetchLastImport,
+  undoDeletion,
   undoImport,
 } from '../calls/own-songs'
 import { http } from '../client'
 import { declareQuery, useDeclared } from '../declare-query'
 import { keys } from '../keys'
-import { useSongbook } from './songbook'
+import { syncInTurn, useSongbook } from './songbook'
 import { useWrite, type Write } from './use-write'
 
-/** Changes the song with this id, or adds one. */
-export const useSaveSong = (songId?: string): Write<SongInput, Song> =>
-  useWrite(song => (songId ? changeSong(http, songId, song) : addSong(http, song)), [keys.songs])
+/** How far the device's idea of the server's time may be out. */
+const CLOCK_SLACK = 5 * SECOND
+
+const readBook = (): Promise<Songbook> => syncInTurn('mine')
+
+export function useAddSong(): Write<SongInput, SongInput> {
+  const sentAt = useRef(0)
+  return useWrite<SongInput, SongInput>(
+    song => {
+      sentAt.current = serverNow()
+      return addSong(http, song)
+    },
+    [keys.songs],
+    async song => {
+      const found = songNamed(await readBook(), song)
+      // An older one is why it would have been refused.
+      return found && found.addedAt >= sentAt.current - CLOCK_SLACK ? found : undefined
+    },
+  )
+}
+
+interface SongChange {
+  songId: string
+  changes: Partial<SongInput>
+}
+
+export const useChangeSong = (): Write<SongChange, SongInput> =>
+  useWrite<SongChange, SongInput>(
+    ({ songId, changes }) => changeSong(http, songId, changes),
+    [keys.songs],
+    async ({ songId, changes }) => {
+      const song = songWithId(await readBook(), songId)
+      const isSaved = song && includesChanges({ ...song, code: song.code ?? '' }, changes)
+      return isSaved ? song : undefined
+    },
+  )
+
+/** Null, the result of a deletion, once the book has none of them. */
+async function findDeleted(ids: string[]): Promise<null | undefined> {
+  const numbers = new Set(ids.map(id => splitSongId(id).songNumber))
+  return numbersStillIn(await readBook(), numbers).size === 0 ? null : undefined
+}
 
 export const useDeleteSong = (): Write<string, unknown> =>
-  useWrite(songId => deleteSong(http, songId), [keys.songs])
+  useWrite<string>(
+    songId => deleteSong(http, songId),
+    [keys.songs],
+    songId => findDeleted([songId]),
+  )
 
-export const useDeleteSongs = (): Write<string[], void> =>
-  useWrite(ids => deleteSongs(http, { ids }), [keys.songs])
+export const useDeleteSongs = (): Write<SongDeletion, unknown> =>
+  useWrite<SongDeletion>(
+    deletion => deleteSongs(http, deletion),
+    [keys.songs],
+    ({ ids }) => findDeleted(ids),
+  )
+
+const deletionsQuery = declareQuery({
+  key: [...keys.songs, 'deletions'],
+  fetch: () => fetchDeletions(http),
+  refresh: { on: [{ type: 'songbook' }] },
+  stored: false,
+})
+
+/** The bulk deletions that can be undone, latest first. */
+export const useDeletions = (): UseQueryResult<PastDeletion[]> => useDeclared(deletionsQuery)
+
+export const useUndoDeletion = (): Write<string, unknown> =>
+  useWrite<string>(
+    deletionId => undoDeletion(http, deletionId),
+    [keys.songs],
+    async deletionId =>
+      (await fetchDeletions(http)).some(({ id }) => id === deletionId) ? undefined : null,
+  )
 
 /** The book as the server has it now, never the device's older copy. */
 export function useCurrentSongbook(): UseQueryResult<Songbook | undefined> {
@@ -53,8 +125,12 @@ const lastImportQuery = declareQuery({
 export const useLastImport = (): UseQueryResult<LastImport> => useDeclared(lastImportQuery)
 
 export const useUndoImport = (): Write<string, unknown> =>
-  useWrite(importId => undoImport(http, importId), [keys.songs])
+  useWrite<string>(
+    importId => undoImport(http, importId),
+    [keys.songs],
+    async importId => ((await fetchLastImport(http)).import?.id === importId ? undefined : null),
+  )
 
-/** Gives false if the host backs out of saving. */
-export const useExportSongbook = (): Write<void, boolean> =>
-  useWrite(async () => saveCsv('songbook.csv', await exportSongbook(http)))
+/** Gives false if the host backs out of saving. It only reads, so it is not a write. */
+export const useExportSongbook = (): UseMutationResult<boolean, Error, void> =>
+  useMutation({ mutationFn: async () => saveCsv('songbook.csv', await exportSongbook(http)) })

@@ -18,7 +18,7 @@ export type SongbookQuery = Pick<UseQueryResult<Songbook>, 'data' | 'error' | 'r
 const syncLines = new Map<string, InTurn>()
 
 /** A refresh waits for the one before it, so that a slow download is never started over. */
-function syncInTurn(source: BookSource): Promise<Songbook> {
+export function syncInTurn(source: BookSource): Promise<Songbook> {
   const userId = useAccount.getState().user?.id
   const line = `${userId} ${source}`
   const show = (book: Songbook): void => {

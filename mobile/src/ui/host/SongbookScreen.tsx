@@ -3,8 +3,10 @@ import BookOpen from 'lucide-react-native/icons/book-open'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import FileUp from 'lucide-react-native/icons/file-up'
 import Plus from 'lucide-react-native/icons/plus'
-import { useCallback, useState, type ReactElement } from 'react'
-import type { BookSong } from '@domain/search/songbook'
+import { useCallback, useMemo, useState, type ReactElement } from 'react'
+import { songWithId } from '@domain/search/find'
+import type { BookSong, Songbook } from '@domain/search/songbook'
+import { useDeletions } from '../../api/hooks/own-songs'
 import { useSongbook } from '../../api/hooks/songbook'
 import { Button, IconButton } from '../kit/Button'
 import { Screen } from '../kit/Screen'
@@ -17,16 +19,33 @@ import { OwnSongRow } from './songbook/OwnSongRow'
 import { SelectSongs } from './songbook/SelectSongs'
 import { SongbookActionsSheet } from './songbook/SongbookActionsSheet'
 import { SongSheet } from './songbook/SongSheet'
+import { UndoDeletionButton } from './songbook/UndoDeletionButton'
 
 type Task = BookSong | 'add' | 'actions' | 'select' | null
 
 /** In proportion to its label, so that neither wraps on a small phone. */
 const SHARE_OF_ROW = { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm }
 
+interface EditProps {
+  book: Songbook | undefined
+  opened: BookSong
+  onClose(): void
+}
+
+/** Follows the song while its sheet is open, and keeps the last of it if it is deleted. */
+function EditSong({ book, opened, onClose }: EditProps): ReactElement {
+  const live = useMemo(() => book && songWithId(book, opened.id), [book, opened.id])
+  const [last, setLast] = useState(opened)
+  if (live && live !== last) setLast(live)
+  return <SongSheet song={last} isDeleted={book !== undefined && !live} onClose={onClose} />
+}
+
 export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>): ReactElement {
   const query = useSongbook('mine', { watching: useIsFocused() })
   const [task, setTask] = useState<Task>(null)
   const search = useState('')
+  const [deletionId, setDeletionId] = useState<string>()
+  const justDeleted = useDeletions().data?.find(({ id }) => id === deletionId)
   const finish = (): void => setTask(null)
   const renderSong = useCallback(
     (song: BookSong) => <OwnSongRow song={song} onPress={setTask} />,
@@ -34,7 +53,14 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
   )
 
   if (task === 'select' && query.data)
-    return <SelectSongs book={query.data} searched={search[0]} onDone={finish} />
+    return (
+      <SelectSongs
+        book={query.data}
+        searched={search[0]}
+        onDeleting={setDeletionId}
+        onDone={finish}
+      />
+    )
 
   return (
     <Screen
@@ -52,23 +78,32 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
         )
       }
       footer={
-        <Row gap="sm">
-          <Button
-            label="Add a song"
-            icon={Plus}
-            look="secondary"
-            writes
-            onPress={() => setTask('add')}
-            style={SHARE_OF_ROW}
-          />
-          <Button
-            label="Import"
-            icon={FileUp}
-            writes
-            onPress={() => navigation.navigate('Import')}
-            style={SHARE_OF_ROW}
-          />
-        </Row>
+        <>
+          {justDeleted && (
+            <UndoDeletionButton
+              deletion={justDeleted}
+              compact
+              onUndone={() => setDeletionId(undefined)}
+            />
+          )}
+          <Row gap="sm">
+            <Button
+              label="Add a song"
+              icon={Plus}
+              look="secondary"
+              writes
+              onPress={() => setTask('add')}
+              style={SHARE_OF_ROW}
+            />
+            <Button
+              label="Import"
+              icon={FileUp}
+              writes
+              onPress={() => navigation.navigate('Import')}
+              style={SHARE_OF_ROW}
+            />
+          </Row>
+        </>
       }
     >
       <Loaded query={query} loadingLabel="Loading your songbook">
@@ -88,7 +123,9 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
         <SongbookActionsSheet onSelect={() => setTask('select')} onClose={finish} />
       )}
       {task === 'add' && <SongSheet song={null} onClose={finish} />}
-      {task !== null && typeof task === 'object' && <SongSheet song={task} onClose={finish} />}
+      {task !== null && typeof task === 'object' && (
+        <EditSong key={task.id} book={query.data} opened={task} onClose={finish} />
+      )}
     </Screen>
   )
 }

@@ -19,6 +19,7 @@ import { SkippedItem, SongItem } from './LineItem'
 import { ReplaceReview } from './ReplaceReview'
 import { useJob } from './use-job'
 import type { SongFile } from './use-song-file'
+import { WiderRowsCard } from './WiderRowsCard'
 
 const ROWS_SHOWN = { narrow: 3, wide: 8 }
 
@@ -60,7 +61,7 @@ function ColumnsNotice({
     return <Notice tone="accent" title="One column holds both" message={message} />
   }
   if (file.isCertain) return null
-  const message = 'The file has no header that we know, so this is a guess.'
+  const message = 'The file does not make its columns clear, so this is a guess.'
   return <Notice tone="accent" title="Check the columns" message={message} />
 }
 
@@ -117,6 +118,7 @@ export function ImportPreview({ file, canReplace, onChooseAnother, onStart }: Pr
   const chooser = <ColumnChooser survey={file.survey} columns={columns} onChange={setColumns} />
   const choices = (
     <>
+      <WiderRowsCard file={file} columns={columns} onChange={setColumns} />
       {!file.isCertain && chooser}
       <Card>
         <SwitchRow

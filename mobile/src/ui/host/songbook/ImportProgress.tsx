@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
-import { counted } from '@domain/wording'
 import type { Importing, ImportRun } from '../../../api/hooks/import-run'
+import { useLastImport } from '../../../api/hooks/own-songs'
 import { Button } from '../../kit/Button'
 import { Card } from '../../kit/Card'
 import { Copy } from '../../kit/Copy'
 import { Notice } from '../../kit/Notice'
 import { ProgressRail } from '../../kit/ProgressRail'
 import { Screen } from '../../kit/Screen'
-import { progressLine } from './import-wording'
+import { progressLine, stoppedLine } from './import-wording'
 import { UndoImportButton } from './UndoImportButton'
 
 /** A part that is on its way shows as a little done, so the bar is never empty. */
@@ -21,7 +21,12 @@ interface Props {
 export function ImportProgress({ run, importing }: Props): ReactElement {
   const { partsDone, error, carryOn, reset } = importing
   const partCount = run.plan.parts.length
-  const kept = partsDone > 0 ? `${counted(partsDone, 'part is', 'parts are')} in your book. ` : ''
+  // The server's account, since a part whose reply was lost may have arrived.
+  const { data, isFetching, isError } = useLastImport()
+  const soFar = data?.import?.id === run.importId ? data.import : null
+  const isKnown =
+    data !== undefined && !isFetching && !isError && (soFar !== null || partsDone === 0)
+  const isUntouched = isKnown && !soFar
   return (
     <Screen
       title="Import songs"
@@ -30,10 +35,13 @@ export function ImportProgress({ run, importing }: Props): ReactElement {
     >
       <Card>
         <Copy kind="title">{error ? 'The import stopped' : 'Importing…'}</Copy>
-        <ProgressRail label="Import" done={(partsDone + (error ? 0 : UNDER_WAY)) / partCount} />
+        <ProgressRail
+          label="Import"
+          done={Math.min(1, (partsDone + (error ? 0 : UNDER_WAY)) / partCount)}
+        />
         <Copy kind="detail" color="dim" role="status">
           {error
-            ? `${kept}Trying again carries on from here, and adds nothing twice.`
+            ? `${stoppedLine(isKnown ? soFar : undefined)} Trying again carries on from here, and adds nothing twice.`
             : progressLine(partsDone, partCount)}
         </Copy>
       </Card>
@@ -41,7 +49,7 @@ export function ImportProgress({ run, importing }: Props): ReactElement {
         <>
           <Notice tone="danger" message={error.message} />
           <UndoImportButton importId={run.importId} onUndone={reset} />
-          {partsDone === 0 && !run.replacement && (
+          {isUntouched && (
             <Button label="Back to the preview" look="quiet" compact onPress={reset} />
           )}
         </>

@@ -1,13 +1,18 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { inStretches, runPaced, TEXT_STEPS } from '@domain/job'
+import { placesOnDisc } from '@domain/search/disc'
+import { numbersStillIn } from '@domain/search/find'
 import { MAX_QUERY_LENGTH } from '@domain/search/query'
 import { selectSongs, type Selection } from '@domain/search/search'
 import type { BookSong, Songbook } from '@domain/search/songbook'
 import { songIdOf } from '@domain/song'
 import { counted, formatCount } from '@domain/wording'
 import { BETWEEN_FRAMES } from '../../../api/between-frames'
-import { useDeleteSongs } from '../../../api/hooks/own-songs'
+import { useDeleteSongs, useDeletions } from '../../../api/hooks/own-songs'
+import { newId } from '../../../api/new-id'
 import { Button } from '../../kit/Button'
+import { Copy } from '../../kit/Copy'
+import { confirm } from '../../kit/Dialog'
 import { ErrorNotice } from '../../kit/Notice'
 import { Screen } from '../../kit/Screen'
 import { SearchField } from '../../kit/SearchField'
@@ -16,7 +21,6 @@ import { toast } from '../../kit/Toast'
 import { SongRows } from '../../songs/SongRows'
 import { SPACE } from '../../tokens'
 import { OwnSongRow } from './OwnSongRow'
-import { confirmDelete } from './SongSheet'
 
 const NOTHING: ReadonlySet<number> = new Set()
 
@@ -24,17 +28,26 @@ interface Props {
   book: Songbook
   /** What the host had typed before they began to select. */
   searched: string
+  /** Gives the id by which the deletion can be undone, whether or not all of it goes through. */
+  onDeleting(deletionId: string): void
   onDone(): void
 }
 
-/** Ticks songs one by one, or every match of a search, and deletes them together. */
-export function SelectSongs({ book, searched, onDone }: Props): ReactElement {
+/** Ticks songs one by one, or a disc or every match of a search, and deletes them together. */
+export function SelectSongs({ book, searched, onDeleting, onDone }: Props): ReactElement {
   const [typed, setTyped] = useState(searched)
-  const [selected, setSelected] = useState(NOTHING)
+  const [ticked, setSelected] = useState(NOTHING)
+  const selected = useMemo(() => numbersStillIn(book, ticked), [book, ticked])
+  const [deletionId] = useState(newId)
+  const [widenedFor, setWidenedFor] = useState('')
   const [isGathering, setGathering] = useState(false)
   const deleting = useDeleteSongs()
   const query = typed.trim()
-  const matches = useMemo(() => selectSongs(book, query), [book, query])
+  const deletedSoFar = useDeletions().data?.find(({ id }) => id === deletionId)?.removed
+  const found = useMemo(() => selectSongs(book, query), [book, query])
+  const onDisc = useMemo(() => placesOnDisc(book, query), [book, query])
+  const disc = widenedFor === query ? null : onDisc
+  const matches = useMemo(() => (disc ? selectSongs(book, '', disc) : found), [book, disc, found])
   const sections = useMemo(() => (query ? [] : book.sections()), [book, query])
   const songs = counted(selected.size, 'song')
 
@@ -62,14 +75,25 @@ export function SelectSongs({ book, searched, onDone }: Props): ReactElement {
   }
 
   async function deleteSelected(): Promise<void> {
-    if (!(await confirmDelete(songs))) return
-    const ids = Array.from(selected, number => songIdOf(book.pack.songbookId, number))
-    deleting.mutate(ids, {
-      onSuccess() {
-        toast(`Deleted ${songs}`)
-        onDone()
-      },
+    const isWanted = await confirm({
+      title: `Delete ${songs}?`,
+      message: 'Requests already made stay as they are. You can undo this afterwards.',
+      confirmLabel: 'Delete',
+      cancelLabel: 'Keep',
+      destructive: true,
     })
+    if (!isWanted) return
+    const ids = Array.from(selected, number => songIdOf(book.pack.songbookId, number))
+    onDeleting(deletionId)
+    deleting.mutate(
+      { ids, deletionId },
+      {
+        onSuccess() {
+          toast(`Deleted ${songs}`)
+          onDone()
+        },
+      },
+    )
   }
 
   return (
@@ -80,6 +104,11 @@ export function SelectSongs({ book, searched, onDone }: Props): ReactElement {
       footer={
         <>
           <ErrorNotice error={deleting.error} />
+          {deleting.isError && deletedSoFar !== undefined && (
+            <Copy kind="detail" role="status">
+              {counted(deletedSoFar, 'song was', 'songs were')} deleted before it stopped.
+            </Copy>
+          )}
           <Row gap="sm">
             <Button label="Cancel" look="secondary" onPress={onDone} />
             <Button
@@ -102,6 +131,13 @@ export function SelectSongs({ book, searched, onDone }: Props): ReactElement {
           onChangeText={setTyped}
           maxLength={MAX_QUERY_LENGTH}
         />
+        {disc && (
+          <Copy kind="detail" color="dim" role="status">
+            {disc.length > 0
+              ? `Only the songs on disc ${query} are shown.`
+              : `No song is on disc ${query}.`}
+          </Copy>
+        )}
         <Row wrap gap="hair" style={{ justifyContent: 'space-between' }}>
           <Button
             label={matches?.length ? `Select all ${formatCount(matches.length)}` : 'No matches'}
@@ -111,6 +147,14 @@ export function SelectSongs({ book, searched, onDone }: Props): ReactElement {
             busy={isGathering || !matches}
             onPress={() => matches && selectAll(matches)}
           />
+          {disc && found && found.length > disc.length && (
+            <Button
+              label={`Show ${counted(found.length, 'match', 'matches')}`}
+              look="quiet"
+              compact
+              onPress={() => setWidenedFor(query)}
+            />
+          )}
           {selected.size > 0 && (
             <Button label="Select none" look="quiet" compact onPress={() => setSelected(NOTHING)} />
           )}
@@ -121,7 +165,7 @@ export function SelectSongs({ book, searched, onDone }: Props): ReactElement {
           book={book}
           selection={matches}
           sections={sections}
-          subject={query}
+          subject={disc ? `disc ${query}` : query}
           gutter={SPACE.gutter}
           renderSong={renderSong}
         />

@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import type { ReactElement } from 'react'
-import { useExportSongbook, useLastImport } from '../../../api/hooks/own-songs'
+import { useDeletions, useExportSongbook, useLastImport } from '../../../api/hooks/own-songs'
 import { Button } from '../../kit/Button'
 import { Copy } from '../../kit/Copy'
 import { ErrorNotice } from '../../kit/Notice'
@@ -9,6 +9,7 @@ import { Sheet } from '../../kit/Sheet'
 import { Column } from '../../kit/Stack'
 import { toast } from '../../kit/Toast'
 import { changeLine } from './import-wording'
+import { UndoDeletionButton } from './UndoDeletionButton'
 import { UndoImportButton } from './UndoImportButton'
 
 interface Props {
@@ -19,6 +20,7 @@ interface Props {
 export function SongbookActionsSheet({ onSelect, onClose }: Props): ReactElement {
   const exporting = useExportSongbook()
   const last = useLastImport().data?.import
+  const lastDeletion = useDeletions().data?.[0]
 
   function onExported(isSaved: boolean): void {
     if (!isSaved) return
@@ -44,6 +46,7 @@ export function SongbookActionsSheet({ onSelect, onClose }: Props): ReactElement
           onPress={() => exporting.mutate(undefined, { onSuccess: onExported })}
         />
         <ErrorNotice error={exporting.error} />
+        {lastDeletion && <UndoDeletionButton deletion={lastDeletion} onUndone={onClose} />}
         <UndoImportButton onUndone={onClose} />
         {last && (
           <Copy kind="detail" color="dim" centered>

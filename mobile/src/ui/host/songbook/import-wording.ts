@@ -50,13 +50,23 @@ export const changeLine = ({ added, removed, recoded }: Counts): string =>
     recoded > 0 && counted(recoded, 'new code'),
   ) || 'Nothing changes'
 
-export function undoMessage({ added, removed, recoded }: Counts): string {
-  const effects = listed(
-    added > 0 && `removes the ${counted(added, 'song')} that it added`,
-    removed > 0 && `brings back the ${counted(removed, 'song')} that it removed`,
-    recoded > 0 && `restores ${counted(recoded, 'disc code')}`,
-  )
-  return `This ${effects}. Requests already made stay as they are.`
+export const undoMessage = ({ added, removed, recoded }: Counts): string =>
+  [
+    added > 0 &&
+      `The ${counted(added, 'song that it added is', 'songs that it added are')} removed.`,
+    removed > 0 &&
+      `The ${counted(removed, 'song that it removed comes', 'songs that it removed come')} back.`,
+    recoded > 0 &&
+      `The ${counted(recoded, 'disc code that it changed goes', 'disc codes that it changed go')} back, unless edited since.`,
+    'Requests already made stay as they are.',
+  ]
+    .filter(Boolean)
+    .join(' ')
+
+/** What an import that stopped has done: null if nothing, and undefined while that is not known. */
+export function stoppedLine(soFar: Counts | null | undefined): string {
+  if (soFar === undefined) return 'Some of the file may be in your book.'
+  return soFar ? `So far: ${changeLine(soFar)}.` : 'Your book has not changed.'
 }
 
 export const progressLine = (partsDone: number, partCount: number): string =>
