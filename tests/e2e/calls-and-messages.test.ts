@@ -42,11 +42,11 @@ test('messages sent while alerts were off arrive with their age, beside a heads-
   singer.user = await singer.http.patch('/me', { pushEnabled: false })
   for (const words of ['One', 'Two', 'Three', 'Back in 10 minutes']) await say(words)
   passTime(8 * MINUTE + 10 * SECOND)
-  const phone = await open('requests', { viewport: SMALL_PHONE, colorScheme: 'light' })
+  const phone = await open('requests', { viewport: SMALL_PHONE })
   await button(phone, 'Switch alerts on').click()
   await see(phone, 'Back in 10 minutes')
   await see(phone, '8 min ago')
-  await see(phone, 'Dismiss to read 3 earlier messages')
+  await see(phone, '3 more unread')
 
   const order = (...queue) =>
     reorderQueue(

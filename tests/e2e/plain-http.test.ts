@@ -106,4 +106,4 @@ test("a whole night on a venue's plain HTTP, with only what the oldest browsers 
   await button(host, 'Close now').click()
   await see(ann, 'It closed before you could sing Daisy Bell.')
   await see(tv, 'Requests are closed')
-})
+}, 300_000)

@@ -1,10 +1,17 @@
 // WebKitGTK, Safari's engine, through Debian's driver. `npm run test:webkit` gives it a display.
+import { isDeepStrictEqual } from 'node:util'
 import { Builder, By, error } from 'selenium-webdriver'
+import { findFreePort } from 'selenium-webdriver/net/portprober.js'
 import { DriverService } from 'selenium-webdriver/remote/index.js'
 import { expect, onTestFinished } from 'vitest'
-import { findFreePort } from 'selenium-webdriver/net/portprober.js'
 
 const PATIENCE_MS = 30_000
+/** The element was redrawn, is still sliding in, or is under the guard against a double tap. */
+const PASSING_FAILURES = [
+  error.StaleElementReferenceError,
+  error.ElementNotInteractableError,
+  error.ElementClickInterceptedError,
+]
 
 async function startWebKit() {
   const port = await findFreePort('127.0.0.1')
@@ -23,6 +30,14 @@ async function startWebKit() {
   return driver
 }
 
+async function isStill(element) {
+  const before = await element.getRect()
+  await element
+    .getDriver()
+    .executeAsyncScript('requestAnimationFrame(() => requestAnimationFrame(arguments[0]))')
+  return isDeepStrictEqual(before, await element.getRect())
+}
+
 /** Opens the app, and returns what a test can do with it. Each step waits until it can be done. */
 export async function openInWebKit(server, path) {
   const driver = await startWebKit()
@@ -33,11 +48,12 @@ export async function openInWebKit(server, path) {
     driver.wait(
       async () => {
         try {
-          for (const element of await driver.findElements(By.css(selector))) {
-            if (await element.isDisplayed()) return action(element).then(() => true)
+          for (const element of await driver.findElements(By.xpath(selector))) {
+            if ((await element.isDisplayed()) && (await isStill(element)))
+              return await action(element).then(() => true)
           }
         } catch (failure) {
-          if (!(failure instanceof error.StaleElementReferenceError)) throw failure
+          if (!PASSING_FAILURES.some(kind => failure instanceof kind)) throw failure
         }
       },
       PATIENCE_MS,
@@ -47,8 +63,12 @@ export async function openInWebKit(server, path) {
   return {
     driver,
     tap: label =>
-      act(`[aria-label^="${label}"]:not([aria-disabled=true])`, element => element.click()),
-    type: (label, words) => act(`input[aria-label^="${label}"]`, field => field.sendKeys(words)),
+      act(
+        `//*[@role="button"][starts-with(@aria-label, "${label}") or starts-with(., "${label}")][not(@aria-disabled="true")]`,
+        element => element.click(),
+      ),
+    type: (label, words) =>
+      act(`//input[starts-with(@aria-label, "${label}")]`, field => field.sendKeys(words)),
     see: words =>
       expect.poll(() => driver.executeScript('return document.body.innerText')).toContain(words),
   }

@@ -131,9 +131,13 @@ test('the wait follows the request that will be called first', () => {
   const [pending, third, sung] = [{ status: 'pending' }, { position: 3 }, { status: 'sung' }].map(
     request,
   )
-  expect(soonestRequest([sung, pending, third])).toBe(third)
-  expect(soonestRequest([third, called()]).status).toBe('upnext')
-  expect(soonestRequest([sung])).toBeUndefined()
+  expect(soonestRequest([sung, pending, third], NOW)).toBe(third)
+  expect(soonestRequest([third, called()], NOW).status).toBe('upnext')
+  expect(soonestRequest([sung], NOW)).toBeUndefined()
+
+  const atClosedVenue = called()
+  atClosedVenue.call.ringsUntil = toInstant(NOW)
+  expect(soonestRequest([atClosedVenue, third], NOW)).toBe(third)
 })
 
 test.each([

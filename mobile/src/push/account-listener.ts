@@ -70,10 +70,7 @@ export class AccountListener {
       acknowledge: this.push.acknowledge,
     })
 
-    const asking = setInterval(() => {
-      this.desk.followClock()
-      this.askIfCutOff()
-    }, ASK_EVERY)
+    const asking = setInterval(() => this.tick(), ASK_EVERY)
     const appState = AppState.addEventListener('change', () => this.noteAppState())
     this.stops = [
       () => clearInterval(asking),
@@ -156,10 +153,10 @@ export class AccountListener {
     }
   }
 
-  private askIfCutOff(): void {
+  private tick(): void {
     const { connected, waiting } = usePush.getState()
-    if (connected || !waiting) return
-    refresh(keys.myRequests)
+    if (waiting && !connected) refresh(keys.myRequests)
+    this.desk.followClock()
     this.update()
   }
 
@@ -168,7 +165,7 @@ export class AccountListener {
     if (this.stopped) return
     const { permission, connected, waiting } = usePush.getState()
     const hasGivenUp = !connected && Date.now() - this.heardAt > GIVE_UP_AFTER
-    const request = hasGivenUp ? undefined : soonestRequest(this.requests)
+    const request = hasGivenUp ? undefined : soonestRequest(this.requests, serverNow())
     // This comes straight back here, through the subscription.
     if (waiting !== Boolean(request)) return usePush.setState({ waiting: Boolean(request) })
 

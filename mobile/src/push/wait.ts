@@ -1,3 +1,4 @@
+import { stillRings } from '@domain/call'
 import type { SongRequest } from '@domain/request'
 import { MINUTE, SECOND } from '@domain/time'
 import { soonestFirst } from '@domain/turns'
@@ -15,9 +16,9 @@ export interface Wait {
   songTitle: string
 }
 
-/** The live request that will be called first. */
-export const soonestRequest = (requests: SongRequest[]): SongRequest | undefined =>
-  soonestFirst(requests)[0]
+/** The live request that will be called first. After the close, a call is not waited for long. */
+export const soonestRequest = (requests: SongRequest[], now: number): SongRequest | undefined =>
+  soonestFirst(requests).find(({ call }) => !call || stillRings(call, now))
 
 export function describePlace({ status, position }: SongRequest): string {
   if (status === 'upnext') return "You're up next"

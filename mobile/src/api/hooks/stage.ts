@@ -32,10 +32,18 @@ export const useStageLink = (venueId: string): UseQueryResult<StageLink> =>
   useDeclared(stageLinkQuery(venueId))
 
 export const useCreateStageLink = (venueId: string): Write<void, StageLink> =>
-  useWrite(() => createStageLink(http, venueId), [keys.stageLink(venueId)])
+  useWrite(
+    () => createStageLink(http, venueId),
+    [keys.stageLink(venueId)],
+    () => fetchStageLink(http, venueId).then(link => (link.stageKey ? link : undefined)),
+  )
 
 export const useRevokeStageLink = (venueId: string): Write<void, StageLink> =>
-  useWrite(() => revokeStageLink(http, venueId), [keys.stageLink(venueId)])
+  useWrite(
+    () => revokeStageLink(http, venueId),
+    [keys.stageLink(venueId)],
+    () => fetchStageLink(http, venueId).then(link => (link.stageKey ? undefined : link)),
+  )
 
 /** A stage screen has no account, so it has a connection of its own. */
 export function useStage(stageKey: string): UseQueryResult<Stage> {

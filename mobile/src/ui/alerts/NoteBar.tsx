@@ -12,9 +12,10 @@ import { useNow } from '../../state/clock'
 import { IconButton } from '../kit/Button'
 import { BarText, Copy } from '../kit/Copy'
 import { Column, Row } from '../kit/Stack'
+import { useJustChanged } from '../kit/tap-guard'
 import { themed, useColors } from '../theme'
 import { SIZE, SPACE } from '../tokens'
-import { describeAge, describeUnread } from './alert-wording'
+import { describeAge } from './alert-wording'
 
 /** A heads-up and the host's latest message. It docks under the screen, so it covers nothing. */
 export function NoteBar({ alerts }: { alerts: Alert[] }): ReactElement | null {
@@ -51,6 +52,7 @@ function Note({ note, icon: Icon, lines, children }: NoteProps): ReactElement {
   const styles = useStyles()
   const colors = useColors()
   const { key, title, body } = note
+  const justCame = useJustChanged(key)
   useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${body}`), [title, body])
   return (
     <Row style={styles.note}>
@@ -66,7 +68,13 @@ function Note({ note, icon: Icon, lines, children }: NoteProps): ReactElement {
         </Column>
         {children}
       </Column>
-      <IconButton label="Dismiss" icon={X} look="bare" onPress={() => closeAlert(key)} />
+      <IconButton
+        label="Dismiss"
+        icon={X}
+        look="bare"
+        disabled={justCame}
+        onPress={() => closeAlert(key)}
+      />
     </Row>
   )
 }
@@ -80,7 +88,7 @@ function MessageFooter({ sentAt, earlier }: { sentAt: Instant; earlier: number }
       </Copy>
       {earlier > 0 && (
         <Copy kind="tag" color="accentText">
-          {describeUnread(earlier)}
+          {`${earlier} more unread`}
         </Copy>
       )}
     </Row>

@@ -5,20 +5,19 @@ import { AccessibilityInfo, Keyboard, ScrollView, useWindowDimensions, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Summons } from '@domain/call'
 import { describeKey } from '@domain/key-change'
-import { Overlay } from '../../platform/Overlay'
 import { StatusBar } from '../../platform/status-bar'
 import type { Alert } from '../../push/alert'
 import { closeAlert } from '../../push/listening'
 import { Button } from '../kit/Button'
 import { Copy } from '../kit/Copy'
+import { Overlay } from '../kit/Overlay'
 import { Column } from '../kit/Stack'
+import { GUARD_MS } from '../kit/tap-guard'
 import { Touchable } from '../kit/Touchable'
 import { themed, useColors } from '../theme'
 import { FIXED, OPACITY, RADIUS, SIZE, SPACE } from '../tokens'
 import { AnswerButtons } from './AnswerButtons'
 
-/** A thumb that was already on its way down must not answer for the singer. */
-const DEAF_FOR_MS = 500
 const SHORT_SCREEN = 700
 
 export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
@@ -33,7 +32,7 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
   useEffect(() => {
     Keyboard.dismiss()
     AccessibilityInfo.announceForAccessibility(`${title}. ${body}`)
-    const timer = setTimeout(() => setListening(true), DEAF_FOR_MS)
+    const timer = setTimeout(() => setListening(true), GUARD_MS)
     return () => clearTimeout(timer)
   }, [title, body])
 
@@ -101,6 +100,7 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
             <Button label="Got it" onPress={close} />
           )}
         </Column>
+        {/* The kit guards only the last place tapped, and a busy thumb may land anywhere. */}
         {!listening && <View style={styles.shield} />}
       </View>
     </Overlay>

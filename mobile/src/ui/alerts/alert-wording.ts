@@ -18,8 +18,7 @@ const WILL_NOT_ARRIVE = 'The up-next alert will not arrive'
 export const OBSTACLES: Record<NonNullable<Obstacle>, { title: string; message: string }> = {
   unasked: {
     title: "Don't miss your turn",
-    message:
-      'Allow notifications, and we can tell you when the host calls you, even in another app.',
+    message: 'Allow notifications, so that you notice when the host calls you.',
   },
   denied: {
     title: 'Notifications are blocked',
@@ -63,11 +62,6 @@ export function describeAge(sentAt: Instant, now: number): string {
   const minutes = Math.floor((now - Date.parse(sentAt)) / MINUTE)
   return minutes < 1 ? 'Just now' : `${describeMinutes(minutes)} ago`
 }
-
-export const describeUnread = (earlier: number): string =>
-  earlier === 1
-    ? 'Dismiss to read 1 earlier message'
-    : `Dismiss to read ${earlier} earlier messages`
 
 /** What a singer who is up next should do. */
 export function describeCall(call: Call | null, now: number): string {

@@ -37,16 +37,22 @@ const NOTHING_ASKED = {
   title: 'Nothing to wait for',
   message: 'When you have asked for a song, your place in the queue shows here.',
 }
+const CALLED_AT_CLOSE = {
+  title: 'The night has closed',
+  message: 'You were up next. Ask the host if you can still sing.',
+}
 const NIGHT_GONE = {
   title: 'This night has ended',
-  message: 'The host has removed it, and your request with it.',
+  message: 'Your request is no longer in any queue.',
 }
 
 /** Nearly all black, so that it can stay on through a long wait at little cost to the battery. */
 export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): ReactElement {
   const { data, error } = useMyRequests(useRequestPollInterval())
-  const request = soonestRequest(data ?? [])
-  const [ended] = finishedOf(data ?? [])
+  const now = useNow(15 * SECOND)
+  const requests = data ?? []
+  const request = soonestRequest(requests, now)
+  const [ended] = finishedOf(requests)
   const isFocused = useIsFocused()
 
   // With a second request waiting, the view would otherwise change songs without a word.
@@ -56,6 +62,7 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
     ended && awaitedIds.has(ended.id) && ended.status !== 'sung' && ended.cancelledBy !== 'patron'
 
   function whyNoWait(): { title: string; message: string } {
+    if (requests.some(({ status }) => status === 'upnext')) return CALLED_AT_CLOSE
     if (ended) return describeEnding(ended)
     if (!data && error) {
       return {
@@ -93,7 +100,7 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
                 {describeEnding(ended).message}
               </NightCopy>
             )}
-            <Place request={request} />
+            <Place request={request} now={now} />
             {isFocused && <Listening />}
           </>
         ) : (
@@ -120,8 +127,7 @@ function NoWait(props: { title: string; message: string; onLeave?(): void }): Re
   )
 }
 
-function Place({ request }: { request: SongRequest }): ReactElement {
-  const now = useNow(15 * SECOND)
+function Place({ request, now }: { request: SongRequest; now: number }): ReactElement {
   const { position, expectedAt, songSnapshot, status, call } = request
   return (
     <Column gap="xl" style={styles.place}>
