@@ -26,6 +26,10 @@ export const describeSlot = (slot: Slot): string =>
 export const inWeekOrder = <Item extends Slot>(slots: Item[]): Item[] =>
   [...slots].sort((first, second) => minuteOfWeek(first) - minuteOfWeek(second))
 
+/** In week order and without their ids, so that two weeks can be compared. */
+export const weekOf = (slots: Slot[]): Slot[] =>
+  inWeekOrder(slots).map(({ weekday, start, end }) => ({ weekday, start, end }))
+
 const startsDuring = (slot: Slot, other: Slot): boolean =>
   (minuteOfWeek(slot) - minuteOfWeek(other) + MINUTES_A_WEEK) % MINUTES_A_WEEK < slotMinutes(other)
 

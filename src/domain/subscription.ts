@@ -1,4 +1,5 @@
 import { DAY, toInstant, type Instant } from './time'
+import type { Obstacle } from './venue'
 import { counted } from './wording'
 
 export type SubscriptionState = 'active' | 'grace' | 'expired'
@@ -47,6 +48,12 @@ export const TRIAL = { productId: 'trial', maxVenues: 1, days: 30 } as const
 export function subscriptionState(expiresAt: number, now: number): SubscriptionState {
   if (now < expiresAt) return 'active'
   return now < expiresAt + GRACE_PERIOD ? 'grace' : 'expired'
+}
+
+/** What hides a venue and keeps its nights from opening, by hand or by the clock; else null. */
+export function obstacleOf(active: boolean, plan: SubscriptionState | undefined): Obstacle | null {
+  if (plan === 'expired') return 'subscription_expired'
+  return active ? null : 'venue_inactive'
 }
 
 export const findPlan = (productId: string): Plan | undefined =>

@@ -25,11 +25,17 @@ export function runningDate({ session }: Pick<Venue, 'session'>, now: number): s
 const closed = (detail: string | null): VenueStatus => ({ kind: 'closed', label: 'Closed', detail })
 
 export function venueStatus(
-  { session, utcOffsetMin, skippedDates }: Pick<Venue, 'session' | 'utcOffsetMin' | 'skippedDates'>,
+  {
+    session,
+    utcOffsetMin,
+    skippedDates,
+    hiddenBy,
+  }: Pick<Venue, 'session' | 'utcOffsetMin' | 'skippedDates' | 'hiddenBy'>,
   now: number,
 ): VenueStatus {
   const today = calendarDate(now, utcOffsetMin)
   const nightOff = skippedDates.includes(today) ? 'No karaoke tonight' : null
+  if (hiddenBy && session?.state !== 'open') return closed('Hidden from singers')
   if (!session) return closed(nightOff)
   if (takesRequests(session, now)) return { kind: 'open', label: 'Requests open', detail: null }
   if (now >= Date.parse(session.closesAt)) return closed(null)

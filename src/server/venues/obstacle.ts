@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import { subscriptionState } from '@domain/subscription'
+import { obstacleOf, subscriptionState } from '@domain/subscription'
 import type { Obstacle } from '@domain/venue'
 import type { VenueRow } from './tables'
 
@@ -7,11 +7,7 @@ export const obstacleReply = Joi.string()
   .valid('subscription_expired', 'venue_inactive')
   .allow(null)
 
-/** What hides a venue and keeps its nights from opening, by hand or by the clock; else null. */
-export function obstacleAt(
+export const obstacleAt = (
   { active, expiresAt }: Pick<VenueRow, 'active'> & { expiresAt: number },
   now: number,
-): Obstacle | null {
-  if (subscriptionState(expiresAt, now) === 'expired') return 'subscription_expired'
-  return active ? null : 'venue_inactive'
-}
+): Obstacle | null => obstacleOf(active === 1, subscriptionState(expiresAt, now))

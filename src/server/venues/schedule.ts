@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { localDate } from '@domain/opening-hours'
-import { describeSlot, inWeekOrder, slotProblems } from '@domain/slots'
+import { describeSlot, slotProblems, weekOf } from '@domain/slots'
 import { addDays } from '@domain/time'
 import type { NightsQuery, Slot } from '@domain/venue'
 import type { Command } from '../context'
@@ -23,10 +23,7 @@ export const scheduleOf = (venue: VenueRow): NightsQuery => ({
 export function storedHours(slots: Slot[], before: StoredSlot[] = []): string {
   const ids = new Map(before.map(slot => [describeSlot(slot), slot.id]))
   return JSON.stringify(
-    inWeekOrder(slots).map(({ weekday, start, end }) => {
-      const slot = { weekday, start, end }
-      return { id: ids.get(describeSlot(slot)) ?? randomUUID(), ...slot }
-    }),
+    weekOf(slots).map(slot => ({ id: ids.get(describeSlot(slot)) ?? randomUUID(), ...slot })),
   )
 }
 

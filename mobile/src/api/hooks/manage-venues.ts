@@ -1,20 +1,23 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query'
-import { useRef } from 'react'
+import { useState } from 'react'
 import { MINUTE } from '@domain/time'
+import { weekOf } from '@domain/slots'
 import type { Night, NightsQuery, Venue, VenueInput } from '@domain/venue'
+import { includesChanges } from '../../changes'
 import {
   changeVenue,
   createVenue,
   deleteVenue,
   fetchMyVenues,
+  fetchVenue,
   previewNights,
   skipNight,
   unskipNight,
 } from '../calls/venues'
 import { http } from '../client'
 import { declareQuery, useDeclared } from '../declare-query'
-import type { ApiError } from '../http'
 import { keys } from '../keys'
+import { newId } from '../new-id'
 import { queryClient } from '../query-client'
 import { useWrite, type Write } from './use-write'
 
@@ -31,39 +34,61 @@ function remember(venue: Venue): Venue {
   return venue
 }
 
-async function findAdded({ name, lat, lng }: VenueInput): Promise<string | undefined> {
-  const venues = await fetchMyVenues(http)
-  return venues.find(venue => venue.name === name && venue.lat === lat && venue.lng === lng)?.id
+function isSaved(venue: Venue, { hours, ...fields }: Partial<VenueInput>): boolean {
+  const saved = { ...venue, hours: weekOf(venue.hours) }
+  return includesChanges(saved, hours ? { ...fields, hours: weekOf(hours) } : fields)
 }
 
-/** With no id, it adds a venue: only one, even when a first try arrived and its reply was lost. */
-export function useSaveVenue(venueId: string | undefined): Write<VenueInput, Venue> {
-  const unanswered = useRef<VenueInput>(null)
-  return useWrite(async (input: VenueInput) => {
-    const id = venueId ?? (unanswered.current && (await findAdded(unanswered.current)))
-    if (id) return remember(await changeVenue(http, id, input))
-    return createVenue(http, input).then(remember, (error: ApiError) => {
-      if (error.status === null) unanswered.current = input
-      throw error
-    })
-  }, REFRESHES)
+/** After a lost reply: the venue, if the change shows in it. */
+async function findChanged(
+  venueId: string,
+  isDone: (venue: Venue) => boolean,
+): Promise<Venue | undefined> {
+  const venue = await fetchVenue(http, venueId)
+  return isDone(venue) ? remember(venue) : undefined
 }
 
-export const useSwitchVenue = (venueId: string): Write<boolean, Venue> =>
-  useWrite((active: boolean) => changeVenue(http, venueId, { active }).then(remember), REFRESHES)
+/** One form adds one venue, however often it is sent. */
+export function useAddVenue(): Write<VenueInput, Venue> {
+  const [retryKey] = useState(newId)
+  return useWrite(
+    (input: VenueInput) => createVenue(http, { ...input, retryKey }).then(remember),
+    REFRESHES,
+    async input => {
+      // One beyond the allowance is saved switched off.
+      const added = (await fetchMyVenues(http)).find(venue =>
+        isSaved(venue, { ...input, active: venue.active }),
+      )
+      return added && remember(added)
+    },
+  )
+}
 
-export const useDeleteVenue = (venueId: string): Write<void, void> =>
-  useWrite(async () => {
-    await deleteVenue(http, venueId)
-    queryClient.setQueryData<Venue[]>(keys.myVenues, venues =>
-      venues?.filter(({ id }) => id !== venueId),
-    )
-  }, REFRESHES)
+export const useChangeVenue = (venueId: string): Write<Partial<VenueInput>, Venue> =>
+  useWrite(
+    (change: Partial<VenueInput>) => changeVenue(http, venueId, change).then(remember),
+    REFRESHES,
+    change => findChanged(venueId, venue => isSaved(venue, change)),
+  )
+
+export const useDeleteVenue = (venueId: string): Write<void, null> =>
+  useWrite(
+    async () => {
+      await deleteVenue(http, venueId)
+      queryClient.setQueryData<Venue[]>(keys.myVenues, venues =>
+        venues?.filter(({ id }) => id !== venueId),
+      )
+      return null
+    },
+    REFRESHES,
+    async () => ((await fetchMyVenues(http)).some(({ id }) => id === venueId) ? undefined : null),
+  )
 
 export const useNightOff = (venueId: string, date: string): Write<boolean, Venue> =>
   useWrite(
     (off: boolean) => (off ? skipNight : unskipNight)(http, venueId, date).then(remember),
     REFRESHES,
+    off => findChanged(venueId, venue => venue.skippedDates.includes(date) === off),
   )
 
 /** The last answer stays on screen while the next one is fetched, so that nothing jumps. */

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import { GRACE_PERIOD, type SubscriptionStatus } from '@domain/subscription'
-import { MINUTE } from '@domain/time'
+import { GRACE_PERIOD, PLAN_TERM, type SubscriptionStatus } from '@domain/subscription'
+import { DAY, MINUTE } from '@domain/time'
+import { serverNow } from '../../state/clock'
 import {
   createServerSubscriptions,
   type SubscriptionPrompts,
@@ -37,7 +38,19 @@ export const useSubscription = (
 ): UseQueryResult<SubscriptionStatus> => useDeclared(subscriptionQuery(service))
 
 export const useSubscribe = (service: SubscriptionService): Write<string, SubscribeOutcome> =>
-  useWrite(productId => service.subscribe(productId), AFFECTED)
+  useWrite(
+    productId => service.subscribe(productId),
+    AFFECTED,
+    async (productId): Promise<SubscribeOutcome | undefined> => {
+      const held = await service.getStatus()
+      const hasFullTerm = Date.parse(held.expiresAt) > serverNow() + PLAN_TERM - DAY
+      return held.productId === productId && hasFullTerm ? 'subscribed' : undefined
+    },
+  )
 
 export const useRestorePlan = (service: SubscriptionService): Write<void, SubscriptionStatus> =>
-  useWrite(() => service.restore(), AFFECTED)
+  useWrite(
+    () => service.restore(),
+    AFFECTED,
+    () => service.restore(),
+  )

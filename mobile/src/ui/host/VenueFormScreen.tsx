@@ -1,6 +1,6 @@
 import Store from 'lucide-react-native/icons/store'
-import { useState, type ReactElement } from 'react'
-import type { Venue } from '@domain/venue'
+import type { ReactElement } from 'react'
+import { useAddVenue, useChangeVenue } from '../../api/hooks/manage-venues'
 import { useMyVenues } from '../../api/hooks/venues'
 import { Screen } from '../kit/Screen'
 import { EmptyState, Loaded } from '../kit/States'
@@ -9,16 +9,20 @@ import { VenueForm } from './venue/VenueForm'
 
 export default function VenueFormScreen({ route }: ScreenProps<'VenueForm'>): ReactElement {
   const venueId = route.params?.venueId
-  return venueId ? <EditVenue key={venueId} venueId={venueId} /> : <VenueForm />
+  return venueId ? <EditVenue key={venueId} venueId={venueId} /> : <AddVenue />
 }
 
-/** Starts from the server's copy, or a save would undo what another device had changed. */
+function AddVenue(): ReactElement {
+  const add = useAddVenue()
+  return <VenueForm save={add} onSave={input => add.mutate(input)} />
+}
+
 function EditVenue({ venueId }: { venueId: string }): ReactElement {
   const venues = useMyVenues()
-  const [start, setStart] = useState<Venue>()
-  const found = venues.data?.find(({ id }) => id === venueId)
-  if (!start && found && !venues.isFetching) setStart(found)
-  if (start) return <VenueForm venue={start} />
+  const change = useChangeVenue(venueId)
+  const venue = venues.data?.find(({ id }) => id === venueId)
+  if (venue)
+    return <VenueForm venue={venue} save={change} onSave={(_, changes) => change.mutate(changes)} />
   return (
     <Screen title="Edit venue">
       <Loaded query={venues.isFetching ? { ...venues, data: undefined } : venues}>

@@ -6,12 +6,13 @@ import { venueLink } from '@domain/links'
 import { describeSlot, inWeekOrder } from '@domain/slots'
 import { calendarDate, clockTime, SECOND, toInstant, weekdayOf } from '@domain/time'
 import type { Venue } from '@domain/venue'
-import { venueStatus } from '@domain/venue-status'
+import { runningDate, venueStatus } from '@domain/venue-status'
 import { useVenue } from '../../api/hooks/venues'
 import { shareText } from '../../platform/share-text'
 import { useAccount } from '../../state/account'
 import { useNow } from '../../state/clock'
 import { describeDate } from '../host/venue/nights'
+import { whyLinkIsDead } from '../host/venue/visibility'
 import { describeOffset } from '../host/venue/week'
 import { zoneTitle } from '../host/venue/zones'
 import { Artwork } from '../kit/Artwork'
@@ -99,17 +100,18 @@ function Summary({ venue }: { venue: Venue }): ReactElement {
 function WeeklyHours({ venue }: { venue: Venue }): ReactElement {
   const now = useNow(SECOND)
   const today = calendarDate(now, venue.utcOffsetMin)
+  const marked = runningDate(venue, now) ?? today
   return (
     <Section title="Karaoke hours">
       <Card>
         {inWeekOrder(venue.hours).map(slot => (
           <Row key={slot.id} gap="sm" wrap style={{ justifyContent: 'space-between' }}>
             <Copy kind="heading">{describeSlot(slot)}</Copy>
-            {slot.weekday === weekdayOf(today) &&
-              (venue.skippedDates.includes(today) ? (
+            {slot.weekday === weekdayOf(marked) &&
+              (venue.skippedDates.includes(marked) ? (
                 <Pill label="Off today" tone="danger" />
               ) : (
-                <Pill label="Today" />
+                <Pill label={marked === today ? 'Today' : 'Tonight'} />
               ))}
           </Row>
         ))}
@@ -146,7 +148,7 @@ function Invite({ venue }: { venue: Venue }): ReactElement {
       <Card style={{ alignItems: 'center' }}>
         <QrCode text={link} label={`QR code for ${venue.name}`} size={QR_SIZE} />
         <Copy kind="detail" centered>
-          Scanning this opens the songbook. There is nothing to install.
+          {whyLinkIsDead(venue) ?? 'Scanning this opens the songbook. There is nothing to install.'}
         </Copy>
         <Copy kind="detail" color="dim" centered selectable style={{ alignSelf: 'stretch' }}>
           {link}

@@ -7,7 +7,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement } from 'react'
 import { describeSlot, inWeekOrder } from '@domain/slots'
 import type { Venue } from '@domain/venue'
-import { useDeleteVenue, useSwitchVenue } from '../../../api/hooks/manage-venues'
+import { useChangeVenue, useDeleteVenue } from '../../../api/hooks/manage-venues'
 import { usePreferences } from '../../../state/preferences'
 import { ActionTile } from '../../kit/ActionTile'
 import { Artwork } from '../../kit/Artwork'
@@ -35,7 +35,7 @@ interface Props {
 export function VenueCard({ venue, noRoom }: Props): ReactElement {
   const navigation = useNavigation<ScreenProps<'Venues'>['navigation']>()
   const colors = useColors()
-  const switchVenue = useSwitchVenue(venue.id)
+  const switchVenue = useChangeVenue(venue.id)
   const remove = useDeleteVenue(venue.id)
   const [showsNights, setShowsNights] = useState(false)
   const params = { venueId: venue.id }
@@ -87,7 +87,7 @@ export function VenueCard({ venue, noRoom }: Props): ReactElement {
         on={venue.active}
         writes
         disabled={keptOff || switchVenue.isPending}
-        onChange={switchVenue.mutate}
+        onChange={active => switchVenue.mutate({ active })}
       />
       {keptOff && (
         <Notice tone="accent" title="Switched off" message={noRoom}>

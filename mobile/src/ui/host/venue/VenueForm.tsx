@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
-import { useCallback, useEffect, useMemo, type ReactElement } from 'react'
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react'
 import { venueSchema } from '@domain/schemas/venue'
-import { MAX_VENUE_NAME_LENGTH, type Venue } from '@domain/venue'
-import { useSaveVenue } from '../../../api/hooks/manage-venues'
+import { obstacleOf } from '@domain/subscription'
+import { MAX_VENUE_NAME_LENGTH, type Venue, type VenueInput } from '@domain/venue'
+import type { Write } from '../../../api/hooks/use-write'
 import { useSubscription } from '../../../api/hooks/subscription'
 import { useMyVenues } from '../../../api/hooks/venues'
 import { usePreferences } from '../../../state/preferences'
@@ -25,7 +26,8 @@ import { whyNoRoom } from './allowance'
 import { BLANK_DRAFT, draftOf, whatToFix, withPin } from './draft'
 import { Schedule } from './Schedule'
 import { TimeZoneField } from './TimeZoneField'
-import { hoursProblems } from './week'
+import { describeVisibility } from './visibility'
+import { hoursProblems, withSavedDays } from './week'
 
 /** On a phone, Save is in reach before the hours have scrolled into view. */
 const NO_HOURS = {
@@ -36,23 +38,39 @@ const NO_HOURS = {
   cancelLabel: 'Keep editing',
 }
 
-/** With no venue, it adds one. */
-export function VenueForm({ venue }: { venue?: Venue }): ReactElement {
-  const save = useSaveVenue(venue?.id)
+interface Props {
+  /** As it is saved now. With none, the form adds one. */
+  venue?: Venue
+  save: Pick<
+    Write<Partial<VenueInput>, Venue>,
+    'data' | 'variables' | 'error' | 'isPending' | 'isSuccess'
+  >
+  onSave(input: VenueInput, changes: Partial<VenueInput>): void
+}
+
+export function VenueForm({ venue, save, onSave }: Props): ReactElement {
+  const saved = useMemo(() => (venue ? draftOf(venue) : BLANK_DRAFT), [venue])
+  const [hoursAtEdit, setHoursAtEdit] = useState(saved.hours)
   const form = useForm({
-    initialValues: venue ? draftOf(venue) : BLANK_DRAFT,
+    initialValues: saved,
     schema: venueSchema,
-    onSubmit: async input => {
-      if (hoursProblems(input.hours, input.requestOpenOffsetMin).some(Boolean)) return
-      if (venue || input.hours.length > 0 || (await confirm(NO_HOURS))) save.mutate(input)
+    onSubmit: async (input, changes) => {
+      const week = withSavedDays(input.hours, hoursAtEdit, saved.hours)
+      if (hoursProblems(week, input.requestOpenOffsetMin).some(Boolean)) return
+      if (!venue && week.length === 0 && !(await confirm(NO_HOURS))) return
+      onSave(input, { ...changes, ...(changes.hours && { hours: week }) })
     },
   })
-  const { lat, lng, timezone, hours, requestOpenOffsetMin, active } = form.values
+  const { lat, lng, timezone, requestOpenOffsetMin, active } = form.values
+  const hours = withSavedDays(form.values.hours, hoursAtEdit, saved.hours)
   // These stay the same, so that typing a name draws neither the map nor the week again.
   const { setValues } = form
   const change = useCallback(
-    (changed: Partial<typeof BLANK_DRAFT>) => void setValues(values => ({ ...values, ...changed })),
-    [setValues],
+    (changed: Partial<typeof BLANK_DRAFT>) => {
+      if (changed.hours) setHoursAtEdit(saved.hours)
+      void setValues(values => ({ ...values, ...changed }))
+    },
+    [setValues, saved.hours],
   )
   const pinPicker = useMemo(
     () => (
@@ -68,7 +86,13 @@ export function VenueForm({ venue }: { venue?: Venue }): ReactElement {
   useLeaveOnceSaved(save.data, save.variables?.active, venue === undefined)
 
   const others = useMyVenues().data?.filter(({ id }) => id !== venue?.id) ?? []
-  const noRoom = whyNoRoom(others, useSubscription().data)
+  const subscription = useSubscription().data
+  const noRoom = whyNoRoom(others, subscription)
+  const keptOff = active && !venue?.active && noRoom !== null && !save.isPending && !save.isSuccess
+  const visibility = describeVisibility({
+    hiddenBy: obstacleOf(active && !keptOff, subscription?.state),
+    session: venue?.session ?? null,
+  })
   const hoursError = hoursProblems(hours, requestOpenOffsetMin).find(Boolean) ?? form.errors.hours
   const toFix = form.submitCount > 0 && whatToFix({ ...form.errors, hours: hoursError })
 
@@ -113,13 +137,11 @@ export function VenueForm({ venue }: { venue?: Venue }): ReactElement {
       <Card>
         <SwitchRow
           label="Active"
-          detail="Shown on the map, and able to take requests."
+          detail={visibility}
           on={active}
           onChange={on => change({ active: on })}
         />
-        {active && !venue?.active && noRoom && !save.isSuccess && (
-          <Notice tone="accent" title="It will be saved switched off" message={noRoom} />
-        )}
+        {keptOff && <Notice tone="accent" title="It will be saved switched off" message={noRoom} />}
       </Card>
     </>
   )

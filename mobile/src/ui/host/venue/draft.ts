@@ -1,5 +1,5 @@
 import timezoneAt from '@photostructure/tz-lookup'
-import { inWeekOrder } from '@domain/slots'
+import { weekOf } from '@domain/slots'
 import type { Coordinates, Slot, Venue } from '@domain/venue'
 
 /** What the form holds. A new venue has no pin and no zone yet. */
@@ -31,7 +31,7 @@ export const draftOf = (venue: Venue): VenueDraft => ({
   timezone: venue.timezone,
   requestOpenOffsetMin: venue.requestOpenOffsetMin,
   active: venue.active,
-  hours: inWeekOrder(venue.hours).map(({ weekday, start, end }) => ({ weekday, start, end })),
+  hours: weekOf(venue.hours),
 })
 
 /** The zone follows the pin only into another zone, so a nudge keeps one that was set by hand. */

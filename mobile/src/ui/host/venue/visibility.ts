@@ -18,7 +18,10 @@ const HIDDEN: Record<Obstacle, { label: string; detail: string; link: string }> 
 
 const isRunning = ({ session }: Venue): boolean => session?.state === 'open'
 
-export function describeVisibility({ hiddenBy, session }: Venue): string {
+export function describeVisibility({
+  hiddenBy,
+  session,
+}: Pick<Venue, 'hiddenBy' | 'session'>): string {
   if (!hiddenBy) return 'Shown on the map'
   if (session?.state !== 'open') return HIDDEN[hiddenBy].detail
   const end = closingTime(session)

@@ -8,6 +8,7 @@ import {
 import { MINUTE, toInstant, weekdayName } from '@domain/time'
 import type { Slot } from '@domain/venue'
 import { counted } from '@domain/wording'
+import { isSame } from '../../../changes'
 
 export const WEEK = [1, 2, 3, 4, 5, 6, 7]
 
@@ -53,6 +54,15 @@ export function copyDay(hours: Slot[], source: number, targets: number[]): Slot[
     ...hours.filter(slot => !targets.includes(slot.weekday)),
     ...targets.flatMap(weekday => copied.map(slot => ({ ...slot, weekday }))),
   ]
+}
+
+/** Brings another device's edit, from `before` to `saved`, into the days that were not edited here. */
+export function withSavedDays(hours: Slot[], before: Slot[], saved: Slot[]): Slot[] {
+  if (isSame(before, saved)) return hours
+  return WEEK.flatMap(weekday => {
+    const dayOf = (week: Slot[]): Slot[] => week.filter(slot => slot.weekday === weekday)
+    return dayOf(isSame(dayOf(hours), dayOf(before)) ? saved : hours)
+  })
 }
 
 /** "Ends on Saturday" for a slot that runs past midnight, and otherwise null. */
