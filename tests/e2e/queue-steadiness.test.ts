@@ -67,7 +67,7 @@ describe('when a change does not go through', () => {
     await expectQueue(page, ['Ann'])
   })
 
-  test("a reorder that missed another device's accept fetches again", async () => {
+  test("a drop that missed another device's accept keeps both", async () => {
     const night = await nightWith(['Ann', 'Bo'])
     const page = await night.openQueue({ viewport: LAPTOP })
     const mouse = mouseOf(page)
@@ -75,8 +75,8 @@ describe('when a change does not go through', () => {
     await night.queueUp(await newGuest(night.server, 'Cy'), 2)
     await mouse.up()
 
-    await page.getByRole('alert').waitFor()
-    await expectQueue(page, ['Ann', 'Bo', 'Cy'])
+    await expect.poll(night.storedQueue).toEqual(['Bo', 'Ann', 'Cy'])
+    await expectQueue(page, ['Bo', 'Ann', 'Cy'])
   })
 
   test('offline, the queue stays and nothing can be sent', async () => {

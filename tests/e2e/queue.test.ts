@@ -12,6 +12,12 @@ import { FRIDAY_EVENING, startServer } from '../support/server'
 const sheet = page => page.getByRole('dialog').last()
 const openMore = (page, singer) => row(page, singer).getByRole('button', { name: /^More/ }).click()
 
+async function letThemSing({ server }, page) {
+  server.setTime(server.context.now() + 4 * MINUTE)
+  await page.reload()
+  await page.waitForLoadState('networkidle')
+}
+
 test('acceptance check 7: the host drags the third request to the top, and its patron sees position 1', async () => {
   const night = await nightWith(['Ann', 'Bo', 'Cy'])
   const host = await night.openQueue({ hasTouch: true })
@@ -82,7 +88,10 @@ test('a host works the inbox and calls singers in turn, on the smallest phone', 
   await button(page, 'Notify next: Ann').dblclick()
   await button(page, 'Mark sung and notify Bo').waitFor()
   await expectAccessible(page)
+  await letThemSing(night, page)
   await button(page, 'Mark sung and notify Bo').click()
+  await expect.poll(night.storedQueue).toEqual([])
+  await letThemSing(night, page)
   await button(page, 'Mark sung').last().click()
 
   const outcomes = async () =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { foresee, moveTo } from '../../mobile/src/api/queue-changes'
+import { foresee, hasHappened, moveTo } from '../../mobile/src/api/queue-changes'
 import { boardOf, shiftedKeys } from '../../mobile/src/ui/host/queue/board'
 import { edgeSpeed, landingPosition, stepAside } from '../../mobile/src/ui/host/queue/drag-geometry'
 import {
@@ -74,7 +74,9 @@ describe('a change shown before the server answers', () => {
     const status = fc.constantFrom('accepted', 'rejected', 'cancelled', 'sung')
     const change = fc.oneof(
       fc.record({ kind: fc.constant('status'), requestId, status }),
-      fc.record({ kind: fc.constant('order'), requestIds: fc.shuffledSubarray(ids) }),
+      fc
+        .tuple(requestId, fc.integer({ min: 1, max: 3 }))
+        .map(move => moveTo(['a', 'b', 'c'], ...move)),
       fc.record({ kind: fc.constant('notify'), requestId }),
     )
     const holds = changes => {
@@ -87,8 +89,28 @@ describe('a change shown before the server answers', () => {
   })
 
   test('a move takes one request to its position', () => {
-    expect(moveTo(['a', 'b', 'c'], 'c', 1).requestIds).toEqual(['c', 'a', 'b'])
-    expect(moveTo(['a', 'b', 'c'], 'a', 2).requestIds).toEqual(['b', 'a', 'c'])
+    const after = (...move) => order(foresee(night, moveTo(['a', 'b', 'c'], ...move))).join('')
+    expect([after('c', 1), after('c', 2), after('a', 2), after('a', 3)]).toEqual([
+      'cab',
+      'acb',
+      'bac',
+      'bca',
+    ])
+  })
+
+  test('a move made on an older order lets no other request pass another', () => {
+    const ids = ['a', 'b', 'c', 'd', 'e']
+    const holds = (stored, requestId, position) => {
+      const change = moveTo(ids, requestId, position)
+      const after = foresee(queued(...stored), change)
+      const others = list => list.filter(id => id !== requestId)
+      expect(others(order(after))).toEqual(others(stored))
+      expect(hasHappened(after, change)).toBe(true)
+    }
+    const stored = fc.shuffledSubarray(ids, { minLength: 5 })
+    fc.assert(fc.property(stored, fc.constantFrom(...ids), fc.integer({ min: 1, max: 5 }), holds), {
+      seed: 7,
+    })
   })
 })
 

@@ -21,6 +21,7 @@ export const keys = {
   session: (sessionId: string) => ['night', 'session', sessionId],
   sessionRequests: (sessionId: string) => ['night', 'session', sessionId, 'requests'],
   singers: (sessionId: string) => ['night', 'session', sessionId, 'singers'],
+  restoreOffer: (sessionId: string) => ['night', 'session', sessionId, 'restore-offer'],
   reach: (sessionId: string) => ['night', 'session', sessionId, 'reach'],
   stageLink: (venueId: string) => ['stage-link', venueId],
   stage: (stageKey: string) => ['stage', stageKey],

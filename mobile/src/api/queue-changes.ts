@@ -1,17 +1,18 @@
+import { afterMove, type Move } from '@domain/queue'
 import { canBecome, type RequestStatus, type SongRequest } from '@domain/request'
 import { queueOf } from '@domain/turns'
 
 /** A host's action whose outcome is known before the server answers. */
 export type QueueChange =
   | { kind: 'status'; requestId: string; status: RequestStatus; reason?: string }
-  | { kind: 'order'; requestIds: string[] }
+  | { kind: 'move'; requestId: string; move: Move }
   | { kind: 'notify'; requestId: string; sungRequestId?: string }
 
-/** Numbers the accepted requests 1..n: those in `firstIds` first, then the rest as they stood. */
-function renumbered(requests: SongRequest[], firstIds: string[] = []): SongRequest[] {
-  const accepted = new Set(queueOf(requests).map(request => request.id))
-  const order = new Set([...firstIds.filter(id => accepted.has(id)), ...accepted])
-  const positions = new Map([...order].map((id, index) => [id, index + 1]))
+const orderOf = (requests: SongRequest[]): string[] => queueOf(requests).map(({ id }) => id)
+
+/** Numbers the accepted requests 1..n. */
+function renumbered(requests: SongRequest[], order = orderOf(requests)): SongRequest[] {
+  const positions = new Map(order.map((id, index) => [id, index + 1]))
   return requests.map(request => {
     const position = positions.get(request.id) ?? null
     return position === request.position ? request : { ...request, position }
@@ -35,8 +36,8 @@ export function foresee(requests: SongRequest[], change: QueueChange): SongReque
   switch (change.kind) {
     case 'status':
       return renumbered(withStatus(requests, change.requestId, change.status, change.reason))
-    case 'order':
-      return renumbered(requests, change.requestIds)
+    case 'move':
+      return renumbered(requests, afterMove(orderOf(requests), change.requestId, change.move))
     case 'notify':
       return renumbered(
         withStatus(withStatus(requests, change.sungRequestId, 'sung'), change.requestId, 'upnext'),
@@ -44,9 +45,29 @@ export function foresee(requests: SongRequest[], change: QueueChange): SongReque
   }
 }
 
+/** Whether the server's list shows `change` as made, by this device or another. */
+export function hasHappened(requests: SongRequest[], change: QueueChange): boolean {
+  const request = requests.find(({ id }) => id === change.requestId)
+  if (!request) return false
+  const wasCalled = request.call !== null
+  switch (change.kind) {
+    case 'status':
+      return request.status === change.status || (change.status === 'accepted' && wasCalled)
+    case 'move':
+      return (
+        afterMove(orderOf(requests), request.id, change.move).indexOf(request.id) + 1 ===
+        request.position
+      )
+    case 'notify':
+      return wasCalled
+  }
+}
+
 /** The change that puts one request of `order` at `position`, counted from 1. */
 export function moveTo(order: string[], requestId: string, position: number): QueueChange {
-  const requestIds = order.filter(id => id !== requestId)
-  requestIds.splice(position - 1, 0, requestId)
-  return { kind: 'order', requestIds }
+  const passed = order[position - 1]
+  const goesUp = position <= order.indexOf(requestId)
+  // The top is the top, whoever is there by now.
+  const anchor = position === 1 ? {} : goesUp ? { aheadOf: passed } : { behind: passed }
+  return { kind: 'move', requestId, move: { position, ...anchor } }
 }

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
+import type { RestoreOffer } from '@domain/queue'
 import type {
   BlockedPatron,
   PutBackInput,
@@ -13,21 +14,24 @@ import {
   applyFairOrder,
   blockPatron,
   fetchBlocked,
+  fetchRestoreOffer,
   fetchSessionRequests,
   fetchSingers,
+  moveRequest,
   notifyNext,
   putBack,
-  reorderQueue,
   restoreQueue,
+  startAfresh,
   unblockPatron,
 } from '../calls/queue'
 import { changeRequest } from '../calls/requests'
 import { http } from '../client'
 import { declareQuery, useDeclared, type DeclaredQuery } from '../declare-query'
-import { offlineError } from '../http'
+import { ApiError, offlineError } from '../http'
 import { keys } from '../keys'
 import { queryClient } from '../query-client'
-import { foresee, type QueueChange } from '../queue-changes'
+import { foresee, hasHappened, type QueueChange } from '../queue-changes'
+import { sendWrite } from '../send-write'
 import { useWrite, type Write } from './use-write'
 import { HOST_REFRESH_EVERY } from './venues'
 
@@ -54,6 +58,14 @@ export const blockedQuery = declareQuery({
   stored: true,
 })
 
+export const restoreOfferQuery = (sessionId: string): DeclaredQuery<RestoreOffer> =>
+  declareQuery({
+    key: keys.restoreOffer(sessionId),
+    fetch: () => fetchRestoreOffer(http, sessionId),
+    refresh: { on: [{ type: 'queue', sessionId }, { type: 'blocks' }] },
+    stored: false,
+  })
+
 /** `visible` is false while another screen covers this one, which stops the polling. */
 export const useSessionRequests = (
   sessionId: string,
@@ -66,14 +78,17 @@ export const useSingers = (sessionId: string, visible: boolean): UseQueryResult<
 
 export const useBlocked = (): UseQueryResult<BlockedPatron[]> => useDeclared(blockedQuery)
 
+export const useRestoreOffer = (sessionId: string): UseQueryResult<RestoreOffer> =>
+  useDeclared(restoreOfferQuery(sessionId))
+
 function send(sessionId: string, change: QueueChange): Promise<unknown> {
   // The change before this one may have timed out while this one waited its turn.
   if (!isOnline()) return Promise.reject(offlineError())
   switch (change.kind) {
     case 'status':
       return changeRequest(http, change.requestId, { status: change.status, reason: change.reason })
-    case 'order':
-      return reorderQueue(http, sessionId, change.requestIds)
+    case 'move':
+      return moveRequest(http, change.requestId, change.move)
     case 'notify': {
       const { requestId, sungRequestId } = change
       return notifyNext(http, { sessionId, requestId, sungRequestId })
@@ -83,17 +98,48 @@ function send(sessionId: string, change: QueueChange): Promise<unknown> {
 
 const inTurn = takeTurns()
 
+/** A read that began earlier would bring the old list back, so it is dropped. */
+async function showList(
+  sessionId: string,
+  update: (cached: SongRequest[]) => SongRequest[],
+): Promise<void> {
+  const queryKey = keys.sessionRequests(sessionId)
+  await queryClient.cancelQueries({ queryKey })
+  queryClient.setQueryData<SongRequest[]>(queryKey, cached => cached && update(cached))
+}
+
+async function isOnServer(sessionId: string, change: QueueChange): Promise<boolean> {
+  const requests = await fetchSessionRequests(http, sessionId)
+  await showList(sessionId, () => requests)
+  return hasHappened(requests, change)
+}
+
+/** 'already' is a change that was refused only because another device had just made it. */
+export type Made = 'now' | 'already'
+
 /**
  * Sends changes one at a time, since each was made on a screen that showed the one before. It is
  * not a mutation, whose every state would draw the queue again in the middle of a drop.
  */
-export async function sendQueueChange(sessionId: string, change: QueueChange): Promise<void> {
-  try {
+export async function sendQueueChange(
+  sessionId: string,
+  change: QueueChange,
+  onDoubt?: (doubt: ApiError) => void,
+): Promise<Made> {
+  async function write(): Promise<Made> {
     await inTurn(() => send(sessionId, change))
-    // A read that began before the change would bring the old list back.
-    const queryKey = keys.sessionRequests(sessionId)
-    await queryClient.cancelQueries({ queryKey })
-    queryClient.setQueryData<SongRequest[]>(queryKey, cached => cached && foresee(cached, change))
+    await showList(sessionId, cached => foresee(cached, change))
+    return 'now'
+  }
+  const findResult = async (): Promise<Made | undefined> =>
+    (await isOnServer(sessionId, change)) ? 'now' : undefined
+
+  try {
+    return await sendWrite(write, findResult, onDoubt)
+  } catch (error) {
+    const isConflict = error instanceof ApiError && error.status === 409
+    if (isConflict && (await isOnServer(sessionId, change).catch(() => false))) return 'already'
+    throw error
   } finally {
     void queryClient.invalidateQueries({ queryKey: keys.nights })
   }
@@ -102,12 +148,27 @@ export async function sendQueueChange(sessionId: string, change: QueueChange): P
 export const useFairOrder = (sessionId: string): Write<void, SongRequest[]> =>
   useWrite(() => applyFairOrder(http, sessionId), [keys.nights])
 
-/** Takes the session's id. */
-export const useRestoreQueue = (): Write<string, SongRequest[]> =>
-  useWrite(sessionId => restoreQueue(http, sessionId), [keys.nights])
+function useOfferAnswer(sessionId: string, answer: typeof restoreQueue): Write<void, unknown> {
+  return useWrite<void, unknown>(
+    () => answer(http, sessionId),
+    [keys.nights, keys.venues],
+    async () => ((await fetchRestoreOffer(http, sessionId)).returning === 0 ? null : undefined),
+  )
+}
 
-export const usePutBack = (requestId: string): Write<PutBackInput, SongRequest> =>
-  useWrite(input => putBack(http, requestId, input), [keys.nights])
+export const useRestoreQueue = (sessionId: string): Write<void, unknown> =>
+  useOfferAnswer(sessionId, restoreQueue)
+
+export const useStartAfresh = (sessionId: string): Write<void, unknown> =>
+  useOfferAnswer(sessionId, startAfresh)
+
+export const usePutBack = ({ id, sessionId }: SongRequest): Write<PutBackInput, SongRequest> =>
+  useWrite(
+    (input: PutBackInput) => putBack(http, id, input),
+    [keys.nights],
+    async input =>
+      (await fetchSessionRequests(http, sessionId)).find(request => request.id === input.id),
+  )
 
 export const useAddWalkUp = (): Write<Required<RequestInput>, SongRequest> =>
   useWrite(request => addWalkUp(http, request), [keys.nights])

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
-import Undo from 'lucide-react-native/icons/undo-2'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import type { Session, Tonight } from '@domain/venue'
-import { counted } from '@domain/wording'
-import { useRestoreQueue } from '../../../api/hooks/queue'
 import { useCloseSession, useLastCall } from '../../../api/hooks/sessions'
 import { Button } from '../../kit/Button'
 import { choose } from '../../kit/Dialog'
-import { ErrorNotice, Notice } from '../../kit/Notice'
+import { ErrorNotice } from '../../kit/Notice'
 import { Column, Row } from '../../kit/Stack'
 import { SwitchRow } from '../../kit/SwitchRow'
+import { RestoreOffer } from '../queue/RestoreOffer'
 import { closingQuestion, closingWarning } from './closing'
 import { ClosingSoonNotice } from './ClosingSoonNotice'
 import { ExtendButton } from './ExtendButton'
@@ -46,7 +44,7 @@ export function OpenNightControls({ session, tonight, look, now }: Props): React
   return (
     <>
       <ClosingSoonNotice session={session} />
-      {tonight.restorable > 0 && <RestoreOffer session={session} count={tonight.restorable} />}
+      {tonight.restorable > 0 && <RestoreOffer session={session} />}
       <Button
         label="Go to the queue"
         look={closingSoon ? 'secondary' : look}
@@ -78,37 +76,5 @@ export function OpenNightControls({ session, tonight, look, now }: Props): React
         />
       </Row>
     </>
-  )
-}
-
-export function RestoreOffer({
-  session,
-  count,
-}: {
-  session: Session
-  count: number
-}): ReactElement | null {
-  const restore = useRestoreQueue()
-  const [declined, setDeclined] = useState(false)
-  if (declined || restore.isSuccess) return null
-  return (
-    <Notice
-      tone="accent"
-      icon={Undo}
-      title="Put the old queue back?"
-      message={`Closing cancelled ${counted(count, 'request')}. The order is kept.`}
-    >
-      <Row gap="sm" wrap>
-        <Button
-          label="Put it back"
-          compact
-          writes
-          busy={restore.isPending}
-          onPress={() => restore.mutate(session.id)}
-        />
-        <Button label="Start afresh" look="bare" compact onPress={() => setDeclined(true)} />
-      </Row>
-      <ErrorNotice error={restore.error} />
-    </Notice>
   )
 }

@@ -9,18 +9,19 @@ import { StyleSheet } from 'react-native'
 import { describeKey } from '@domain/key-change'
 import { Button } from '../../kit/Button'
 import { Copy } from '../../kit/Copy'
+import { Notice } from '../../kit/Notice'
 import { Column, Row } from '../../kit/Stack'
 import { toast } from '../../kit/Toast'
 import { useQueueActions } from './actions'
 import { BlockButton } from './BlockButton'
-import type { Slip } from './board'
-import { become } from './queue-copy'
+import type { FollowedSlip, Slip } from './board'
+import { become, whyOver } from './queue-copy'
 import { SlipSheet } from './SlipSheet'
 
 const ACTION = { look: 'secondary', compact: true, writes: true } as const
 
 interface Props {
-  slip: Slip
+  slip: FollowedSlip
   queue: Slip[]
   onClose(): void
 }
@@ -31,13 +32,21 @@ export function ActionsSheet({ slip, queue, onClose }: Props): ReactElement {
   const { id, status, walkUp, patronId, keyChange, changedFrom, note } = slip.request
 
   function remove(): void {
-    perform(become(slip, 'cancelled'))
-    toast('Removed. You can put it back from Finished.')
+    perform(become(slip, 'cancelled')).then(
+      () => toast('Removed. You can put it back from Finished.'),
+      () => undefined,
+    )
     onClose()
   }
 
+  const over = whyOver(slip)
+
   return (
     <SlipSheet title={slip.singer} slip={slip} onClose={onClose}>
+      {over && <Notice tone="accent" {...over} />}
+      {!over && status === 'upnext' && (
+        <Notice tone="accent" message={`${slip.singer} is up next.`} />
+      )}
       <Column gap="hair">
         <Copy kind="strong">{describeKey(keyChange)}</Copy>
         {note !== '' && <Copy kind="detail">“{note}”</Copy>}
@@ -47,7 +56,7 @@ export function ActionsSheet({ slip, queue, onClose }: Props): ReactElement {
           </Copy>
         ) : null}
       </Column>
-      {status === 'accepted' && <Mover requestId={id} queue={queue} />}
+      {!over && status === 'accepted' && <Mover requestId={id} queue={queue} />}
       <Column gap="sm">
         {!walkUp && (
           <Button
@@ -57,7 +66,7 @@ export function ActionsSheet({ slip, queue, onClose }: Props): ReactElement {
             onPress={() => open({ kind: 'message', slip })}
           />
         )}
-        {status === 'accepted' && !walkUp && (
+        {!over && status === 'accepted' && !walkUp && (
           <Button
             {...ACTION}
             label="Reject with a reason"
@@ -65,7 +74,7 @@ export function ActionsSheet({ slip, queue, onClose }: Props): ReactElement {
             onPress={() => open({ kind: 'reject', slip })}
           />
         )}
-        {status !== 'pending' && (
+        {!over && status !== 'pending' && (
           <Button {...ACTION} label="Remove" icon={Trash} onPress={remove} />
         )}
         {!walkUp && <BlockButton patronId={patronId} name={slip.singer} onBlocked={onClose} />}
@@ -85,7 +94,7 @@ function Mover({ requestId, queue }: { requestId: string; queue: Slip[] }): Reac
   return (
     <Column gap="sm">
       <Copy kind="section" color="dim" aria-live="polite">
-        {position > 0 ? `Position ${position} of ${queue.length}` : 'No longer in the queue'}
+        {`Position ${position} of ${queue.length}`}
       </Copy>
       <Row gap="sm" wrap>
         {moves.map(({ label, spoken, icon, to }) => (
@@ -95,7 +104,8 @@ function Mover({ requestId, queue }: { requestId: string; queue: Slip[] }): Reac
             label={label}
             aria-label={spoken}
             icon={icon}
-            disabled={position === 0 || to === position || to < 1 || to > queue.length}
+            repeats
+            disabled={to === position || to < 1 || to > queue.length}
             onPress={() => move(requestId, to)}
             style={styles.move}
           />

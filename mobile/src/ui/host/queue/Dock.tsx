@@ -9,9 +9,9 @@ import { Column, Row } from '../../kit/Stack'
 import { themed, useIsWide } from '../../theme'
 import { SIZE, SPACE } from '../../tokens'
 import { ClosingSoonNotice } from '../dashboard/ClosingSoonNotice'
-import { RestoreOffer } from '../dashboard/OpenNightControls'
 import type { Board } from './board'
 import { MainButton } from './MainButton'
+import { RestoreOffer } from './RestoreOffer'
 import { UpNextCard } from './UpNextCard'
 
 /** On a phone or in a lower window, the up-next card is folded until the host says otherwise. */
@@ -60,9 +60,7 @@ export const Dock = memo(function QueueDock({
             </Row>
           )}
           <ClosingSoonNotice session={session} />
-          {session.state === 'open' && restorable > 0 && (
-            <RestoreOffer session={session} count={restorable} />
-          )}
+          {session.state === 'open' && restorable > 0 && <RestoreOffer session={session} />}
           {board.upNext && (
             <UpNextCard
               slip={board.upNext}

@@ -18,10 +18,8 @@ interface Props {
   onClose(): void
 }
 
-export function FinishedSheet({ slips: latest, session, onClose }: Props): ReactElement {
+export function FinishedSheet({ slips, session, onClose }: Props): ReactElement {
   const { open } = useQueueActions()
-  // As it stood on opening: a new row would push the others from under the host's finger.
-  const [slips] = useState(latest)
   const [count, setCount] = useState(PAGE)
   return (
     <Sheet title="Finished" subtitle="Sung, rejected and cancelled, latest first" onClose={onClose}>
@@ -29,7 +27,7 @@ export function FinishedSheet({ slips: latest, session, onClose }: Props): React
         <EmptyState
           icon={ListChecks}
           title="Nothing yet"
-          message="A request that you reject or remove can be put back from here."
+          message="A request that is sung, rejected or removed can be put back from here."
         />
       )}
       {slips.slice(0, count).map(slip => (

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { Button } from '../../kit/Button'
 import { useQueueActions } from './actions'
 import type { Board } from './board'
+import { unlessTooSoon } from './end-turn'
 import { mainAction } from './queue-copy'
 import { SETTLES_IN_MS } from './use-steady-board'
 
@@ -24,7 +25,7 @@ export function MainButton({ board }: { board: Board }): ReactElement {
       icon={change?.kind === 'status' ? Check : BellRing}
       writes
       disabled={!change || settledOn !== target}
-      onPress={() => change && perform(change)}
+      onPress={() => change && unlessTooSoon(board.upNext, () => perform(change))}
     />
   )
 }

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import type { SongRequest } from '@domain/request'
 import type { Session } from '@domain/venue'
 import { useFairOrder } from '../../../api/hooks/queue'
-import { moveTo, type QueueChange } from '../../../api/queue-changes'
+import { moveTo } from '../../../api/queue-changes'
 import { onDemand, usePreload } from '../../kit/on-demand'
 import { Sheet } from '../../kit/Sheet'
 import { toast } from '../../kit/Toast'
@@ -34,6 +34,7 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
     session.id,
     requests,
     wide,
+    task !== null,
   )
   const [error, setError] = useState<Error | null>(null)
   const { mutate: askFairOrder } = useFairOrder(session.id)
@@ -44,10 +45,26 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
     shown.current = board
   })
   const actions = useMemo<QueueActions>(() => {
-    function perform(change: QueueChange): Promise<void> {
+    const perform: QueueActions['perform'] = (change, onDoubt) => {
+      const singer = shown.current.queue.find(({ key }) => key === change.requestId)?.singer
+      let shownDoubt: Error | undefined
       setError(null)
-      const sent = apply(change)
-      sent.catch(setError)
+      const sent = apply(change, doubt => {
+        shownDoubt =
+          change.kind === 'notify'
+            ? new Error(
+                `The server did not answer, so ${singer} may not have the call. Call them on the mic.`,
+              )
+            : doubt
+        setError(shownDoubt)
+        onDoubt?.(doubt)
+      })
+      sent.then(made => {
+        if (shownDoubt) setError(latest => (latest === shownDoubt ? null : latest))
+        if (change.kind !== 'notify') return
+        if (made === 'already') toast(`${singer} had already been called`)
+        else if (shownDoubt) toast(`The call to ${singer} went through`)
+      }, setError)
       return sent
     }
     const order = (): string[] => shown.current.queue.map(entry => entry.key)
@@ -57,8 +74,7 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
       perform,
       setDragging,
       sessionId: session.id,
-      inboxIds: () =>
-        shown.current.panes[0].flatMap(({ kind, key }) => (kind === 'pending' ? key : [])),
+      inboxIds: () => shown.current.inbox.map(({ key }) => key),
       showError: setError,
       open: onTask,
       move,

@@ -1,16 +1,22 @@
 import { useState, type ReactElement } from 'react'
-import { MAX_NOTE_LENGTH } from '@domain/request'
+import { isWaiting, MAX_NOTE_LENGTH } from '@domain/request'
 import { Button } from '../../kit/Button'
 import { Field } from '../../kit/Field'
-import { ErrorNotice } from '../../kit/Notice'
+import { ErrorNotice, Notice } from '../../kit/Notice'
 import { TogglePill } from '../../kit/Pill'
 import { Row } from '../../kit/Stack'
 import { useQueueActions } from './actions'
-import type { Slip } from './board'
-import { become, REJECT_REASONS } from './queue-copy'
+import type { FollowedSlip } from './board'
+import { become, REJECT_REASONS, whyOver } from './queue-copy'
 import { SlipSheet } from './SlipSheet'
 
-export function RejectSheet({ slip, onClose }: { slip: Slip; onClose(): void }): ReactElement {
+export function RejectSheet({
+  slip,
+  onClose,
+}: {
+  slip: FollowedSlip
+  onClose(): void
+}): ReactElement {
   const { perform } = useQueueActions()
   const [reason, setReason] = useState('')
   const [sending, setSending] = useState(false)
@@ -20,14 +26,27 @@ export function RejectSheet({ slip, onClose }: { slip: Slip; onClose(): void }):
   function reject(): void {
     if (sending) return
     setSending(true)
-    perform(become(slip, 'rejected', reason.trim() || undefined))
+    perform(become(slip, 'rejected', reason.trim() || undefined), setError)
       .then(onClose, setError)
       .finally(() => setSending(false))
   }
 
+  const title = `Reject ${slip.singer}’s request`
+  if (!sending && (slip.isGone || !isWaiting(slip.request.status))) {
+    const called = {
+      title: 'Up next',
+      message: 'They have been called, so it is too late to reject this.',
+    }
+    return (
+      <SlipSheet title={title} slip={slip} onClose={onClose}>
+        <Notice tone="accent" {...(whyOver(slip) ?? called)} />
+        <Button label="Done" look="secondary" onPress={onClose} />
+      </SlipSheet>
+    )
+  }
   return (
     <SlipSheet
-      title={`Reject ${slip.singer}’s request`}
+      title={title}
       slip={slip}
       unsaved={reason.trim() !== '' && !REJECT_REASONS.includes(reason)}
       onClose={onClose}

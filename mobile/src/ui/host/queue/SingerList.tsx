@@ -25,11 +25,12 @@ export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
   const focused = useIsFocused()
   const singers = useSingers(sessionId, focused)
   const { data: requests } = useSessionRequests(sessionId, focused)
-  const [chosen, setChosen] = useState<SingerRow | null>(null)
+  const [chosenId, setChosenId] = useState<string | null>(null)
   const rows = useMemo(
     () => singerRows(singers.data ?? [], requests ?? []),
     [singers.data, requests],
   )
+  const chosen = rows.find(({ patronId }) => patronId === chosenId)
 
   return (
     <Loaded query={singers} loadingLabel="Loading the singers">
@@ -38,7 +39,9 @@ export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
           <FlashList
             data={rows}
             keyExtractor={row => row.patronId}
-            renderItem={({ item }) => <SingerCard row={item} onPress={() => setChosen(item)} />}
+            renderItem={({ item }) => (
+              <SingerCard row={item} onPress={() => setChosenId(item.patronId)} />
+            )}
             ListEmptyComponent={
               <EmptyState
                 icon={Users}
@@ -52,7 +55,7 @@ export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
             contentContainerStyle={styles.content}
           />
           {chosen && (
-            <SingerSheet sessionId={sessionId} row={chosen} onClose={() => setChosen(null)} />
+            <SingerSheet sessionId={sessionId} row={chosen} onClose={() => setChosenId(null)} />
           )}
         </>
       )}

@@ -3,7 +3,7 @@ import type { Session } from '@domain/venue'
 import { MessageSheet } from '../../alerts/MessageSheet'
 import { useQueueActions, type Task } from './actions'
 import { ActionsSheet } from './ActionsSheet'
-import type { Board } from './board'
+import { follow, type Board } from './board'
 import { FinishedSheet } from './FinishedSheet'
 import { PutBackSheet } from './PutBackSheet'
 import { RejectSheet } from './RejectSheet'
@@ -25,17 +25,25 @@ export default function TaskSheet({ task, session, board, onDone }: Props): Reac
   }
   switch (task.kind) {
     case 'actions':
-      return <ActionsSheet slip={task.slip} queue={board.queue} onClose={onClose} />
+      return <ActionsSheet slip={follow(board, task.slip)} queue={board.queue} onClose={onClose} />
     case 'reject':
-      return <RejectSheet slip={task.slip} onClose={onClose} />
+      return <RejectSheet slip={follow(board, task.slip)} onClose={onClose} />
     case 'putBack':
-      return <PutBackSheet slip={task.slip} queue={board.queue} onClose={onClose} />
+      return (
+        <PutBackSheet
+          slip={follow(board, task.slip)}
+          board={board}
+          session={session}
+          onClose={onClose}
+        />
+      )
     case 'finished':
       return <FinishedSheet slips={board.finished} session={session} onClose={onClose} />
     case 'walkUp':
-      return <WalkUpSheet session={session} onClose={onClose} />
+      return <WalkUpSheet session={session} queue={board.queue} onClose={onClose} />
     case 'message': {
-      const singer = { patronId: task.slip.request.patronId, singerName: task.slip.singer }
+      const slip = follow(board, task.slip)
+      const singer = { patronId: slip.request.patronId, singerName: slip.singer }
       return <MessageSheet sessionId={session.id} singer={singer} onClose={onClose} />
     }
     case 'messageAll':

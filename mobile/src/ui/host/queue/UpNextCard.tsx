@@ -14,6 +14,7 @@ import { themed } from '../../theme'
 import { SPACE } from '../../tokens'
 import { useQueueActions } from './actions'
 import type { Slip } from './board'
+import { unlessTooSoon } from './end-turn'
 import { MoreButton } from './MoreButton'
 import { become } from './queue-copy'
 import { SlipCard, SlipSummary } from './SlipSummary'
@@ -62,7 +63,7 @@ export function UpNextCard({ slip, isLast, canPutBack, folded, onFold }: Props):
             look="quiet"
             compact
             writes
-            onPress={() => perform(become(slip, 'sung'))}
+            onPress={() => unlessTooSoon(slip, () => perform(become(slip, 'sung')))}
           />
         )}
         <MoreButton slip={slip} />

@@ -12,6 +12,7 @@ import { Artwork } from '../../kit/Artwork'
 import { Button } from '../../kit/Button'
 import { Field } from '../../kit/Field'
 import { useForm } from '../../kit/forms'
+import { Notice } from '../../kit/Notice'
 import { Sheet } from '../../kit/Sheet'
 import { Row } from '../../kit/Stack'
 import { EmptyState, Loaded } from '../../kit/States'
@@ -23,16 +24,18 @@ import { NoteField } from '../../requests/NoteField'
 import { SongList } from '../../songs/SongList'
 import { SongText } from '../../songs/SongText'
 import { SPACE } from '../../tokens'
+import type { Slip } from './board'
 
 /** Of the window's height. It leaves the sheet's title on screen. */
 const PICKER_SHARE = 0.62
 
 interface Props {
   session: Session
+  queue: Slip[]
   onClose(): void
 }
 
-export function WalkUpSheet({ session, onClose }: Props): ReactElement {
+export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
   const [id] = useState(newId)
   const [song, setSong] = useState<BookSong | null>(null)
   const adding = useAddWalkUp()
@@ -48,6 +51,9 @@ export function WalkUpSheet({ session, onClose }: Props): ReactElement {
         },
       }),
   })
+
+  // Its reply was lost. The sheet stays open, since the host may have corrected it meanwhile.
+  const added = adding.isError && queue.find(({ request }) => request.id === id)?.request
 
   return (
     <Sheet
@@ -83,7 +89,20 @@ export function WalkUpSheet({ session, onClose }: Props): ReactElement {
             onChange={keyChange => void form.setFieldValue('keyChange', keyChange)}
           />
           <NoteField {...form.field('note')} />
-          <Submit label="Add to the queue" write={adding} onPress={form.submit} />
+          {added && (
+            <Notice
+              tone="success"
+              message={`That went through: ${added.singerName} is at position ${added.position}.`}
+            />
+          )}
+          <Submit
+            label={added ? 'Save and close' : 'Add to the queue'}
+            write={{
+              ...adding,
+              error: added && adding.error?.status === null ? null : adding.error,
+            }}
+            onPress={form.submit}
+          />
         </>
       ) : (
         <SongPicker onPick={setSong} />

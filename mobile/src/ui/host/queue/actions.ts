@@ -8,8 +8,8 @@ export type Task =
   | { kind: 'walkUp' | 'finished' | 'messageAll' }
 
 export interface QueueActions {
-  /** A refusal is shown beside the main button, so a caller need not wait for the answer. */
-  perform(change: QueueChange): Promise<void>
+  /** Doubt and refusal are shown beside the main button, so a caller need not wait for the answer. */
+  perform(change: QueueChange, onDoubt?: (doubt: Error) => void): Promise<unknown>
   /** `position` counts from 1. */
   move(requestId: string, position: number): void
   moveBy(requestId: string, places: number): void

@@ -23,6 +23,7 @@ export type Entry =
 /** A session's requests, sorted into what the queue screen shows. */
 export interface Board {
   upNext: Slip | null
+  inbox: SlipEntry[]
   queue: SlipEntry[]
   /** Latest first. */
   finished: Slip[]
@@ -60,20 +61,39 @@ export function boardOf(requests: SongRequest[], sideBySide: boolean): Board {
   const pending = requests
     .filter(request => request.status === 'pending')
     .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
+  const inbox = entries('pending', pending)
   const queue = entries('queued', queueOf(requests))
   const upNext = requests.find(request => request.status === 'upnext')
   const sections = [
-    section('inboxHeading', entries('pending', pending), 'New requests arrive here.'),
+    section('inboxHeading', inbox, 'New requests arrive here.'),
     section('queueHeading', queue, 'Accept a request, or add a walk-up singer.'),
   ]
 
   return {
     upNext: upNext ? slipOf(upNext) : null,
+    inbox,
     queue,
     finished: finishedOf(requests).map(slipOf),
     panes: sideBySide ? sections : [sections.flat()],
   }
 }
+
+/** A request as a sheet that was opened for it shows it now. */
+export interface FollowedSlip extends Slip {
+  /** It has left the night's list, so this is how it stood when the sheet opened. */
+  isGone: boolean
+}
+
+export function follow({ upNext, inbox, queue, finished }: Board, opened: Slip): FollowedSlip {
+  const slip = [upNext, ...inbox, ...queue, ...finished].find(
+    each => each?.request.id === opened.request.id,
+  )
+  return { ...(slip ?? opened), isGone: !slip }
+}
+
+/** What a singer has in the queue, then in the inbox. */
+export const waitingOf = ({ queue, inbox }: Board, patronId: string): Slip[] =>
+  [...queue, ...inbox].filter(({ request }) => request.patronId === patronId)
 
 /**
  * The keys of the entries that would not stay where they are, or would take another's place.

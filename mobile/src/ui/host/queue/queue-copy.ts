@@ -1,10 +1,12 @@
 import { keyFigure } from '@domain/key-change'
-import type { RequestStatus, SongRequest } from '@domain/request'
+import type { RestoreOffer } from '@domain/queue'
+import { isLive, type RequestStatus, type SongRequest } from '@domain/request'
+import { SECOND } from '@domain/time'
 import type { Session } from '@domain/venue'
 import { counted } from '@domain/wording'
 import type { QueueChange } from '../../../api/queue-changes'
 import { closingTime } from '../dashboard/closing'
-import type { Board, Slip } from './board'
+import type { Board, FollowedSlip, Slip } from './board'
 
 export const REJECT_REASONS = [
   "Not in tonight's set",
@@ -37,6 +39,12 @@ export function mainAction({ upNext, queue }: Board): { label: string; change?: 
   }
 }
 
+/** Nobody sings a song in less, so the tap was probably meant for the turn before. */
+const SHORTEST_TURN = 20 * SECOND
+
+export const wasJustCalled = ({ call }: SongRequest, now: number): boolean =>
+  call === null || now - Date.parse(call.calledAt) < SHORTEST_TURN
+
 /** What the host should know of a request beyond its song, key and note. */
 export function remarksOn({ changedFrom, keyChange, note, repeat }: SongRequest): {
   changes: string[]
@@ -58,6 +66,32 @@ export function outcomeOf({ status, cancelledBy, rejectReason }: SongRequest): s
   if (status === 'rejected') return rejectReason ? `Rejected: ${rejectReason}` : 'Rejected'
   if (cancelledBy === 'patron') return 'Cancelled by the singer'
   return cancelledBy === 'close' ? 'Cancelled at closing' : 'Removed'
+}
+
+/** Why nothing more can be done with a request. Null while it is live. */
+export function whyOver({
+  request,
+  isGone,
+}: FollowedSlip): { title: string; message: string } | null {
+  if (isGone) {
+    return {
+      title: 'No longer listed',
+      message: 'It was put back as a new request, or its singer deleted their account.',
+    }
+  }
+  if (isLive(request.status)) return null
+  return { title: outcomeOf(request), message: 'This request is now under Finished.' }
+}
+
+export function describeOffer({ returning, leftOut, lastCall }: RestoreOffer): string {
+  return [
+    `That brings back ${counted(returning, 'request')}, in the same order.`,
+    leftOut > 0 &&
+      `It leaves ${counted(leftOut, 'request')} under Finished, from singers who are blocked or at their limit.`,
+    lastCall && 'Last call goes back on.',
+  ]
+    .filter(Boolean)
+    .join(' ')
 }
 
 function stateWords(session: Session): string {

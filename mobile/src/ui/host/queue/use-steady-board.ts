@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react'
 import type { SongRequest } from '@domain/request'
-import { sendQueueChange } from '../../../api/hooks/queue'
+import { sendQueueChange, type Made } from '../../../api/hooks/queue'
 import { foresee, type QueueChange } from '../../../api/queue-changes'
 import { boardOf, shiftedKeys, type Board } from './board'
 import { heldNews } from './queue-copy'
@@ -25,7 +25,7 @@ export interface SteadyBoard {
   hand: HandWatch
   setDragging(dragging: boolean): void
   /** Shows the change at once, and takes it back if the server refuses. */
-  apply(change: QueueChange): Promise<void>
+  apply(change: QueueChange, onDoubt: (doubt: Error) => void): Promise<Made>
 }
 
 /** Follows the server's list, but never moves a row that is under the host's hand. */
@@ -33,6 +33,8 @@ export function useSteadyBoard(
   sessionId: string,
   fresh: SongRequest[],
   sideBySide: boolean,
+  /** A sheet is over the list, so no hand is on it. */
+  covered: boolean,
 ): SteadyBoard {
   const [{ shown, shift }, setView] = useState({ shown: fresh, shift: STILL })
   const [unanswered, setUnanswered] = useState(0)
@@ -45,7 +47,7 @@ export function useSteadyBoard(
     () => (due ? shiftedKeys(board, boardOf(fresh, sideBySide)) : null),
     [due, board, fresh, sideBySide],
   )
-  const held = coming !== null && coming.size > 0 && handPresent
+  const held = coming !== null && coming.size > 0 && handPresent && !covered
 
   useEffect(() => {
     if (!coming || held) return
@@ -64,17 +66,17 @@ export function useSteadyBoard(
     return () => clearTimeout(timer)
   }, [shift])
 
-  const apply = useCallback(
-    (change: QueueChange): Promise<void> => {
+  const apply = useCallback<SteadyBoard['apply']>(
+    (change, onDoubt) => {
       setUnanswered(count => count + 1)
       setView(view => {
         const next = foresee(view.shown, change)
         // A reorder leaves every row where the host has just put it.
-        if (change.kind === 'order') return { shown: next, shift: { ...STILL, byHost: true } }
+        if (change.kind === 'move') return { shown: next, shift: { ...STILL, byHost: true } }
         const keys = shiftedKeys(boardOf(view.shown, sideBySide), boardOf(next, sideBySide))
         return { shown: next, shift: { keys, byHost: true } }
       })
-      return sendQueueChange(sessionId, change)
+      return sendQueueChange(sessionId, change, onDoubt)
         .catch((refusal: Error) => {
           hand.excuse()
           throw refusal
