@@ -15,6 +15,9 @@ const statuses = async night => (await night.stored()).map(({ status }) => statu
 const callElsewhere = (night, sungRequestId?) =>
   notifyNext(night.host.http, { sessionId: night.session.id, sungRequestId })
 
+/** Keeps the latest call fresh, however slowly the test runs. */
+const setClockBack = ({ server }) => server.setTime(server.context.now() - 5 * MINUTE)
+
 /** Does `elsewhere` after the page has sent its write, and before the server has it. */
 const raceWith = (page, url, elsewhere) =>
   page.route(
@@ -42,6 +45,7 @@ test('a turn that has just begun ends only if the host says so, and can be put b
   const page = await night.openQueue()
   await expectQueue(page, ['Ann', 'Bo', 'Cy'])
   await callElsewhere(night)
+  setClockBack(night)
   await button(page, 'Mark sung and notify Bo').click()
   await see(page, 'Has Ann sung already?')
   await button(page, 'Not yet').click()
@@ -64,6 +68,7 @@ test('a call that another device made first, or whose reply is lost, is no error
   await see(page, 'Ann had already been called')
   expect(await page.getByRole('alert').count()).toBe(0)
 
+  setClockBack(night)
   await loseReply(page, /notify-next/)
   await button(page, 'Mark sung and notify Bo').click()
   await button(page, 'Yes, they have sung').click()

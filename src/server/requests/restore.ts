@@ -95,11 +95,12 @@ export async function withdrawOffer(
 
 async function planRestore(
   db: Db,
+  now: number,
   hostId: string,
   sessionId: string,
 ): Promise<Omit<RestoreOffer, 'returning'> & { returning: Lost[] }> {
   const tonight = await requestsIn(db, sessionId)
-  const blocked = new Set((await readBlocked(db, hostId)).map(({ patronId }) => patronId))
+  const blocked = new Set((await readBlocked(db, now, hostId)).map(({ patronId }) => patronId))
   const waiting = new Map<string, number>()
   function takesSlot({ patronId }: RequestRow): boolean {
     waiting.set(patronId, (waiting.get(patronId) ?? 0) + 1)
@@ -122,7 +123,7 @@ export async function readRestoreOffer(
   sessionId: string,
 ): Promise<RestoreOffer> {
   await ownVenueOfSession(context, hostId, sessionId)
-  const plan = await planRestore(context.db, hostId, sessionId)
+  const plan = await planRestore(context.db, context.now(), hostId, sessionId)
   return { ...plan, returning: plan.returning.length }
 }
 
@@ -130,7 +131,12 @@ export async function readRestoreOffer(
 export async function restoreQueue(command: Command, night: LockedNight): Promise<void> {
   const { venue, session } = night
   requireOpen(session)
-  const { returning, lastCall } = await planRestore(command.db, venue.hostId, session.id)
+  const { returning, lastCall } = await planRestore(
+    command.db,
+    command.now,
+    venue.hostId,
+    session.id,
+  )
   await withdrawOffer(command, session.id)
 
   const oldQueue = new Map<string, RequestRow>()

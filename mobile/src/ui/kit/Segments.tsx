@@ -9,14 +9,22 @@ interface Props<Value> {
   label: string
   options: readonly { value: Value; label: string }[]
   value: Value
+  /** One under another, for labels that may be long. */
+  stacked?: boolean
   onChange(value: Value): void
 }
 
 /** One choice among a few, the chosen one filled with the accent. */
-export function Segments<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  stacked,
+  onChange,
+}: Props<Value>): ReactElement {
   const styles = useStyles()
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, stacked && styles.stacked]}>
       {options.map(option => (
         <Touchable
           key={String(option.value)}
@@ -45,6 +53,7 @@ const useStyles = themed(colors => ({
     borderColor: colors.hairline,
     backgroundColor: colors.panel,
   },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

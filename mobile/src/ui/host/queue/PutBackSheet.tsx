@@ -131,6 +131,7 @@ function GiveWay({ singer, waiting, pickedId, onPick }: GiveWayProps): ReactElem
       </Copy>
       <Segments
         label="Song that gives way"
+        stacked
         options={waiting.map(({ request }) => ({
           value: request.id,
           label: request.songSnapshot.title,
