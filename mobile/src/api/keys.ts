@@ -22,6 +22,7 @@ export const keys = {
   sessionRequests: (sessionId: string) => ['night', 'session', sessionId, 'requests'],
   singers: (sessionId: string) => ['night', 'session', sessionId, 'singers'],
   restoreOffer: (sessionId: string) => ['night', 'session', sessionId, 'restore-offer'],
+  newcomerPause: (sessionId: string) => ['night', 'session', sessionId, 'newcomer-pause'],
   reach: (sessionId: string) => ['night', 'session', sessionId, 'reach'],
   stageLink: (venueId: string) => ['stage-link', venueId],
   stage: (stageKey: string) => ['stage', stageKey],

@@ -12,7 +12,7 @@ import { useWrite, type Write } from './use-write'
 export const useNewcomerPause = (sessionId: string): UseQueryResult<NewcomerPause> =>
   useDeclared(
     declareQuery({
-      key: [...keys.session(sessionId), 'newcomer-pause'],
+      key: keys.newcomerPause(sessionId),
       fetch: () => fetchNewcomerPause(http, sessionId),
       refresh: { on: [{ type: 'blocks' }], instants: ({ endsAt }) => [endsAt] },
       stored: false,

@@ -16,6 +16,7 @@ import { useQueueActions } from './actions'
 import { BlockButton } from './BlockButton'
 import type { FollowedSlip, Slip } from './board'
 import { become, whyOver } from './queue-copy'
+import { EditName, NameApproval } from './SingerName'
 import { SlipSheet } from './SlipSheet'
 
 const ACTION = { look: 'secondary', compact: true, writes: true } as const
@@ -47,6 +48,7 @@ export function ActionsSheet({ slip, queue, onClose }: Props): ReactElement {
       {!over && status === 'upnext' && (
         <Notice tone="accent" message={`${slip.singer} is up next.`} />
       )}
+      <NameApproval request={slip.request} />
       <Column gap="hair">
         <Copy kind="strong">{describeKey(keyChange)}</Copy>
         {note !== '' && <Copy kind="detail">“{note}”</Copy>}
@@ -58,6 +60,7 @@ export function ActionsSheet({ slip, queue, onClose }: Props): ReactElement {
       </Column>
       {!over && status === 'accepted' && <Mover requestId={id} queue={queue} />}
       <Column gap="sm">
+        <EditName request={slip.request} />
         {!walkUp && (
           <Button
             {...ACTION}

@@ -49,8 +49,8 @@ export function InboxHeading({ count }: { count: number }): ReactElement {
     <Heading title="Inbox" count={count}>
       {(paused || count >= CROWDED) && (
         <HeadingTool
-          label={paused ? 'Let new in' : 'Pause new'}
-          aria-label={paused ? 'Let new singers in' : 'Pause new singers'}
+          label={paused ? 'Allow new' : 'Pause new'}
+          aria-label={paused ? 'Allow new singers' : 'Pause new singers'}
           disabled={pausing.isPending}
           onPress={togglePause}
         />

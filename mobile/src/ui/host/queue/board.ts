@@ -40,6 +40,7 @@ const shapeOf = ({ request, singer }: Slip): string =>
     request.keyChange,
     request.note,
     request.changedFrom,
+    request.renamed,
     request.repeat,
   ])
 

@@ -46,11 +46,14 @@ export const wasJustCalled = ({ call }: SongRequest, now: number): boolean =>
   call === null || now - Date.parse(call.calledAt) < SHORTEST_TURN
 
 /** What the host should know of a request beyond its song, key and note. */
-export function remarksOn({ changedFrom, keyChange, note, repeat }: SongRequest): {
+export function remarksOn({ changedFrom, keyChange, note, renamed, repeat }: SongRequest): {
   changes: string[]
   repeat: string | null
 } {
   const changes = []
+  if (renamed?.by === 'patron') {
+    changes.push(renamed.awaitsApproval ? 'Name to approve' : `Name was ${renamed.from}`)
+  }
   if (changedFrom && changedFrom.keyChange !== keyChange) {
     changes.push(`Key changed from ${keyFigure(changedFrom.keyChange)}`)
   }
