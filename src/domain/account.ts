@@ -56,6 +56,8 @@ export interface PasswordReset extends Credentials {
 export interface SignInOptions {
   /** What to call the operator's OpenID Connect provider; null without one. */
   providerName: string | null
+  /** While `closed`, only the operator can make someone a host. */
+  newHosts: 'open' | 'closed'
 }
 
 /** What a venue's link shows to someone who has no account yet. */

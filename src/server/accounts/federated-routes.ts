@@ -104,6 +104,10 @@ export function federatedRoutes(api: Api, context: Context): void {
       },
     },
     async ({ body }, reply) =>
-      keepOnDevice(context, reply, await context.command(command => finishFlow(command, body))),
+      keepOnDevice(
+        context,
+        reply,
+        await context.command(command => finishFlow(command, context.settings, body)),
+      ),
   )
 }

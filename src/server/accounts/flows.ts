@@ -4,9 +4,10 @@ import { MINUTE } from '@domain/time'
 import type { Command } from '../context'
 import { conflict, Refusal } from '../http/refusal'
 import type { FlowChecks, Identity } from './provider'
+import type { AccountSettings } from './settings'
 import type { SignInFlowRow } from './tables'
 import { hashSecret, newSecret } from './tokens'
-import { createUser, signIn } from './users'
+import { createUser, refuseClosedRole, signIn } from './users'
 
 const FLOW_LIFETIME = 10 * MINUTE
 
@@ -54,7 +55,11 @@ export async function vouchForFlow(
   return code
 }
 
-export async function finishFlow(command: Command, input: FederatedInput): Promise<SignIn> {
+export async function finishFlow(
+  command: Command,
+  settings: AccountSettings,
+  input: FederatedInput,
+): Promise<SignIn> {
   const { db, now } = command
   const { issuer, subject } = await db
     .deleteFrom('signInFlows')
@@ -77,5 +82,6 @@ export async function finishFlow(command: Command, input: FederatedInput): Promi
   const { role, displayName } = input
   // Refusing rolls the command back, so the code still works once a role is chosen.
   if (!role) throw conflict('role_needed', 'Choose whether you sing or host.')
+  refuseClosedRole(settings, role)
   return createUser(command, { role, displayName, issuer, subject })
 }

@@ -1,3 +1,5 @@
+import type { SignInOptions } from '@domain/account'
+
 export const CALLBACK_PATH = '/auth/federated/callback'
 
 /** The operator's OpenID Connect provider. */
@@ -15,11 +17,13 @@ export interface Federation {
 export interface AccountSettings {
   /** False where the operator grants plans from the command line. */
   selfServicePlans: boolean
+  newHosts: SignInOptions['newHosts']
   federation: Federation | null
 }
 
 export const DEFAULT_ACCOUNT_SETTINGS: AccountSettings = {
   selfServicePlans: true,
+  newHosts: 'open',
   federation: null,
 }
 

@@ -16,7 +16,7 @@ import { hashPassword, signInWithPassword } from './passwords'
 import { signInReply } from './replies'
 import { resetPassword } from './reset-codes'
 import { findCaller, revokeTokens } from './tokens'
-import { createUser, toUser } from './users'
+import { createUser, refuseClosedRole, toUser } from './users'
 
 export function signInRoutes(api: Api, context: Context): void {
   api.get(
@@ -24,11 +24,19 @@ export function signInRoutes(api: Api, context: Context): void {
     {
       config: PUBLIC,
       schema: {
-        summary: 'The ways to sign in beside a password',
-        response: { 200: replySchema<SignInOptions>({ providerName: Joi.string().allow(null) }) },
+        summary: 'The ways to sign in beside a password, and whether a host can sign up',
+        response: {
+          200: replySchema<SignInOptions>({
+            providerName: Joi.string().allow(null),
+            newHosts: Joi.string().valid('open', 'closed'),
+          }),
+        },
       },
     },
-    async () => ({ providerName: context.settings.federation?.providerName ?? null }),
+    async () => ({
+      providerName: context.settings.federation?.providerName ?? null,
+      newHosts: context.settings.newHosts,
+    }),
   )
 
   api.get(
@@ -56,6 +64,7 @@ export function signInRoutes(api: Api, context: Context): void {
       schema: { summary: 'Create an account', body: signUpSchema, response: { 200: signInReply } },
     },
     async ({ body: { password, ...profile } }, reply) => {
+      refuseClosedRole(context.settings, profile.role)
       const passwordHash = await hashPassword(password)
       const signIn = await context.command(command =>
         createUser(command, { ...profile, passwordHash }),

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto'
-import type { SignIn, SignInMethod, User } from '@domain/account'
+import type { Role, SignIn, SignInMethod, User } from '@domain/account'
 import { asOneLine } from '@domain/one-line'
 import { toInstant } from '@domain/time'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
-import { conflict, signedOut, type Refusal } from '../http/refusal'
+import { conflict, forbidden, signedOut, type Refusal } from '../http/refusal'
 import { userTopic } from '../live/topics'
 import { createSongbook } from '../songbook/songbooks'
 import { startTrial } from '../subscriptions/subscriptions'
+import type { AccountSettings } from './settings'
 import type { UserRow } from './tables'
 import { issueToken } from './tokens'
 
@@ -67,6 +68,11 @@ export const signIn = async (command: Command, row: UserRow): Promise<SignIn> =>
 type NewUser = Pick<UserRow, 'role'> &
   Partial<Pick<UserRow, 'displayName' | 'email' | 'passwordHash' | 'issuer' | 'subject'>>
 
+async function setUpHost(command: Command, userId: string): Promise<void> {
+  await createSongbook(command, userId)
+  await startTrial(command, userId)
+}
+
 export async function createUser(command: Command, profile: NewUser): Promise<SignIn> {
   const { db, now } = command
   const displayName = profile.displayName ?? DEFAULT_NAMES[profile.role]
@@ -77,9 +83,20 @@ export async function createUser(command: Command, profile: NewUser): Promise<Si
     .returningAll()
     .executeTakeFirstOrThrow(() => emailTaken('Sign in instead.'))
 
-  if (row.role === 'host') {
-    await createSongbook(command, row.id)
-    await startTrial(command, row.id)
-  }
+  if (row.role === 'host') await setUpHost(command, row.id)
   return signIn(command, row)
+}
+
+export async function makeHost(command: Command, userId: string): Promise<void> {
+  await changeUser(command, userId, { role: 'host' })
+  await setUpHost(command, userId)
+}
+
+export function refuseClosedRole({ newHosts }: AccountSettings, role: Role): void {
+  if (role === 'host' && newHosts === 'closed') {
+    throw forbidden(
+      'This server is not taking new hosts. Join as a patron, then ask whoever runs it to make you a host.',
+      'new_hosts_closed',
+    )
+  }
 }

@@ -1,42 +1,60 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { Argument, Command, Option } from 'commander'
 import Joi from 'joi'
-import { describeAllowance, findPlan, PLANS } from '@domain/subscription'
+import { KB } from '@domain/sizes'
+import { describeAllowance, findPlan, PLANS, TRIAL } from '@domain/subscription'
 import { calendarDate, HOUR, toInstant } from '@domain/time'
+import { deleteUser } from '../accounts/deletion'
 import { issueResetCode, RESET_CODE_LIFETIME } from '../accounts/reset-codes'
 import type { UserRow } from '../accounts/tables'
-import { createContext, type Command as Transaction } from '../context'
+import { readUsage, type Usage } from '../accounts/usage'
+import { makeHost, signInMethodOf } from '../accounts/users'
+import { createContext, type Command as Transaction, type Context } from '../context'
 import type { DataLocation } from '../db/folders'
 import { openStore } from '../db/location'
-import { usingStore } from '../db/store'
+import { usingStore, type Db } from '../db/store'
 import { OperatorError } from '../operator-error'
 import { DEFAULT_SETTINGS } from '../settings'
+import { emptyBook } from '../songbook/empty-book'
 import { setPlan } from '../subscriptions/plans'
 import { parsedBy, withDataOptions } from './options'
+
+/** SQLite's write lock has no queue, so a running server gets it only while it is left free. */
+const SERVERS_TURN_MS = 50
 
 interface GrantOptions extends DataLocation {
   until?: number
   venues?: number
 }
 
-function withAccount<Result>(
+async function findAccount(db: Db, location: DataLocation, emailOrId: string): Promise<UserRow> {
+  const named = emailOrId.trim().toLowerCase()
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where(where => where('email', '=', named).or('id', '=', named))
+    .executeTakeFirst()
+  if (user) return user
+  const place = location.databaseUrl ? 'that database' : `the folder ${location.dataDir}`
+  throw new OperatorError(`There is no account ${emailOrId} in ${place}.`)
+}
+
+const withContext = <Result>(
+  location: DataLocation,
+  work: (context: Context) => Promise<Result>,
+): Promise<Result> =>
+  usingStore(openStore(location, 'manage'), store => work(createContext(store, DEFAULT_SETTINGS)))
+
+const withAccount = <Result>(
   location: DataLocation,
   emailOrId: string,
   work: (transaction: Transaction, user: UserRow) => Promise<Result>,
-): Promise<Result> {
-  const named = emailOrId.trim().toLowerCase()
-  return usingStore(openStore(location, 'manage'), store =>
-    createContext(store, DEFAULT_SETTINGS).command(async transaction => {
-      const user = await transaction.db
-        .selectFrom('users')
-        .selectAll()
-        .where(where => where('email', '=', named).or('id', '=', named))
-        .executeTakeFirst()
-      if (user) return work(transaction, user)
-      const place = location.databaseUrl ? 'that database' : `the folder ${location.dataDir}`
-      throw new OperatorError(`There is no account ${emailOrId} in ${place}.`)
-    }),
+): Promise<Result> =>
+  withContext(location, ({ command }) =>
+    command(async transaction =>
+      work(transaction, await findAccount(transaction.db, location, emailOrId)),
+    ),
   )
-}
 
 const parseDay = parsedBy(
   Joi.any<number>().custom((day: string, { message }) => {
@@ -69,7 +87,81 @@ async function printResetCode(email: string, location: DataLocation): Promise<vo
   )
 }
 
+/** The table quotes and escapes what users typed, so a name cannot command the terminal. */
+function printUsage(accounts: Usage[]): void {
+  const rows = accounts.map(({ id, role, email, displayName, bytes, lastUsedAt, ...counts }) => [
+    id,
+    {
+      role,
+      email,
+      name: displayName,
+      ...counts,
+      kB: Math.ceil(bytes / KB),
+      'last used': lastUsedAt === null ? null : calendarDate(lastUsedAt, 0),
+    },
+  ])
+  console.table(Object.fromEntries(rows))
+}
+
+async function listAccounts(
+  matching: string | undefined,
+  options: DataLocation & { limit: number },
+): Promise<void> {
+  const { limit } = options
+  const accounts = await withContext(options, ({ db }) => readUsage(db, limit + 1, matching))
+  if (accounts.length === 0) return console.log('No account was found.')
+  printUsage(accounts.slice(0, limit))
+  if (accounts.length > limit) console.error('There are more. Raise --limit to see them.')
+}
+
+const removeAccount = (account: string, options: DataLocation & { yes?: true }): Promise<void> =>
+  withContext(options, async context => {
+    const user = await findAccount(context.db, options, account)
+    printUsage(await readUsage(context.db, 1, user.id))
+    if (!options.yes)
+      throw new OperatorError('Nothing was removed. Add --yes to remove it for good.')
+    const inTurns: Context['command'] = work =>
+      context.command(work).finally(() => sleep(SERVERS_TURN_MS))
+    if (user.role === 'host') await emptyBook({ ...context, command: inTurns }, user.id)
+    await context.command(transaction => deleteUser(transaction, user))
+    console.log(`Removed ${account}.`)
+  })
+
+async function letHostIn(account: string, location: DataLocation): Promise<void> {
+  await withAccount(location, account, (transaction, user) => {
+    if (user.role === 'host') throw new OperatorError(`${account} is already a host.`)
+    if (signInMethodOf(user) === 'guest') {
+      throw new OperatorError(`${account} is a guest. They must first add an email in Settings.`)
+    }
+    return makeHost(transaction, user.id)
+  })
+  console.log(`${account} is now a host, with the ${TRIAL.days}-day trial.`)
+}
+
+const ACCOUNT = 'its email, or the id that the accounts command shows'
+
 export const accountCommands = (): Command[] => [
+  withDataOptions(new Command('accounts'))
+    .description('list accounts and what they store, the largest first')
+    .argument('[text]', 'only those with this in their email or name')
+    .addOption(
+      new Option('--limit <number>', 'how many to list')
+        .argParser(parsedBy(Joi.number().integer().positive()))
+        .default(50),
+    )
+    .action(listAccounts),
+
+  withDataOptions(new Command('remove-account'))
+    .description('delete an account and all its data, also while serving')
+    .argument('<account>', ACCOUNT)
+    .option('--yes', 'do it; without this it only shows the account')
+    .action(removeAccount),
+
+  withDataOptions(new Command('make-host'))
+    .description("turn a patron's account into a host's")
+    .argument('<account>', ACCOUNT)
+    .action(letHostIn),
+
   withDataOptions(new Command('grant'))
     .description('give a host a plan')
     .argument('<account>', "the host's email, or the id under Subscription, Manage")

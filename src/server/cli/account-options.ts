@@ -11,6 +11,7 @@ import { parsedBy, setting } from './options'
 
 export interface AccountOptions {
   plans: 'self-service' | 'granted'
+  newHosts: AccountSettings['newHosts']
   publicUrl?: string
   oidcIssuer?: string
   oidcClientId?: string
@@ -31,6 +32,14 @@ export const withAccountOptions = (command: Command): Command =>
       setting('--plans <how>', '"granted" switches Subscribe off, and leaves the grant command')
         .choices(['self-service', 'granted'])
         .default('self-service'),
+    )
+    .addOption(
+      setting(
+        '--new-hosts <state>',
+        '"closed" stops hosts signing up, and leaves the make-host command',
+      )
+        .choices(['open', 'closed'])
+        .default('open'),
     )
     .addOption(
       setting(
@@ -73,5 +82,6 @@ function federationOf(options: AccountOptions): Federation | null {
 
 export const accountSettingsOf = (options: AccountOptions): AccountSettings => ({
   selfServicePlans: options.plans === 'self-service',
+  newHosts: options.newHosts,
   federation: federationOf(options),
 })

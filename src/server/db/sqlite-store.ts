@@ -23,7 +23,7 @@ interface Job {
   reject(error: unknown): void
 }
 
-/** The commands whose notices nobody heard, counted in a field of the file's header. */
+/** The processes that had notices and nobody to tell, counted in a field of the file's header. */
 const countUnheard = (database: Database): number =>
   database.pragma('user_version', { simple: true }) as number
 
@@ -35,6 +35,7 @@ class SqliteStore implements Store {
   private readonly release: Statement
   private readonly listeners: ((notice: Notice) => void)[] = []
   private readonly waiting: Job[] = []
+  private wentUnheard = false
   private draining: Promise<void> | null = null
   private readonly timers = [setInterval(() => this.eraseLog(), LOG_ERASE_INTERVAL).unref()]
 
@@ -59,7 +60,7 @@ class SqliteStore implements Store {
     this.listeners.push(listener)
   }
 
-  /** An operator's command runs in another process, and only counts the notices that it had. */
+  /** An operator's command runs in another process, and can only say that it had notices. */
   onGap(listener: () => void): void {
     let seen = countUnheard(this.reader)
     const look = (): void => {
@@ -82,6 +83,7 @@ class SqliteStore implements Store {
   async close(): Promise<void> {
     for (const timer of this.timers) clearInterval(timer)
     await this.draining
+    if (this.wentUnheard) this.writer.pragma(`user_version = ${countUnheard(this.writer) + 1}`)
     this.reader.close()
     this.writer.close()
   }
@@ -132,12 +134,10 @@ class SqliteStore implements Store {
     this.savepoint.run()
     try {
       const result = await work(this.writeDb, notices)
-      if (notices.length > 0 && this.listeners.length === 0) {
-        this.writer.pragma(`user_version = ${countUnheard(this.writer) + 1}`)
-      }
       this.release.run()
       return () => {
         resolve(result)
+        this.wentUnheard ||= notices.length > 0 && this.listeners.length === 0
         for (const notice of notices) for (const listener of this.listeners) listener(notice)
       }
     } catch (error) {

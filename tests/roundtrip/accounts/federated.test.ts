@@ -31,7 +31,7 @@ async function setUp(clientSecret?, takesOnly?) {
 
 test('without a provider there is no federated sign-in', async () => {
   const http = clientFor(await startServer())
-  expect(await fetchSignInOptions(http)).toEqual({ providerName: null })
+  expect(await fetchSignInOptions(http)).toEqual({ providerName: null, newHosts: 'open' })
   await expect(startFederated(http, 'browser')).rejects.toMatchObject({ status: 404 })
 })
 
@@ -126,4 +126,17 @@ test('a device that has signed in before is asked who is there', async () => {
   expect((await enter('m2')).user).toEqual(first.user)
   const { url } = await startFederated(http, 'browser', first.deviceKey)
   expect(new URL(url).searchParams.get('prompt')).toBe('login')
+})
+
+test('while new hosts are closed, the provider lets in only patrons and known hosts', async () => {
+  const { server, http, getCode } = await setUp()
+  const asHost = { role: 'host', displayName: 'Sam' }
+  await finishFederated(http, { ...(await getCode('m1')), ...asHost })
+  server.context.settings.newHosts = 'closed'
+
+  const known = await finishFederated(http, { ...(await getCode('m1')), ...asHost })
+  expect(known.user.role).toBe('host')
+  const newcomer = { ...(await getCode('m2')), ...asHost }
+  await expect(finishFederated(http, newcomer)).rejects.toMatchObject({ code: 'new_hosts_closed' })
+  expect((await finishFederated(http, { ...newcomer, role: 'patron' })).user.role).toBe('patron')
 })

@@ -169,7 +169,8 @@ test('a disk that refuses a start or a backup is named, and keeps no half-made f
 
 test.each([
   ['reset-code', 'someone@example.com'],
-  ['grant', 'someone@example.com', 'solo'],
+  ['remove-account', 'someone@example.com', '--yes'],
+  ['accounts'],
 ])('%s with a mistyped place creates nothing there', async (...args) => {
   const location = await newLocation()
   const dataDir = join(location.dataDir, 'mistyped')

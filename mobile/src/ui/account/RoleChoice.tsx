@@ -1,8 +1,10 @@
 import ListMusic from 'lucide-react-native/icons/list-music'
 import MicVocal from 'lucide-react-native/icons/mic-vocal'
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import type { Role } from '@domain/account'
 import { TRIAL } from '@domain/subscription'
+import { useSignInOptions } from '../../api/hooks/sign-in'
+import { Notice } from '../kit/Notice'
 import { Column } from '../kit/Stack'
 import { useColors } from '../theme'
 import { SPACE } from '../tokens'
@@ -26,6 +28,19 @@ export function RoleChoice({
   onChange(role: Role): void
 }): ReactElement {
   const colors = useColors()
+  const isClosed = useSignInOptions().data?.newHosts === 'closed'
+  useEffect(() => {
+    if (isClosed && value === 'host') onChange('patron')
+  }, [isClosed, value, onChange])
+
+  if (isClosed) {
+    return (
+      <Notice
+        title="This server is not taking new hosts"
+        message="You are joining as a patron. To run a night, ask whoever runs the server to make you a host afterwards."
+      />
+    )
+  }
   return (
     <Column gap="sm" role="radiogroup" aria-label="Role">
       {ROLES.map(({ role, icon: Icon, ...words }) => (
