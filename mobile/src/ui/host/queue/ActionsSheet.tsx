@@ -48,7 +48,7 @@ export function ActionsSheet({ slip, queue, onClose }: Props): ReactElement {
       {!over && status === 'upnext' && (
         <Notice tone="accent" message={`${slip.singer} is up next.`} />
       )}
-      <NameApproval request={slip.request} />
+      {!over && <NameApproval request={slip.request} />}
       <Column gap="hair">
         <Copy kind="strong">{describeKey(keyChange)}</Copy>
         {note !== '' && <Copy kind="detail">“{note}”</Copy>}
@@ -60,7 +60,7 @@ export function ActionsSheet({ slip, queue, onClose }: Props): ReactElement {
       </Column>
       {!over && status === 'accepted' && <Mover requestId={id} queue={queue} />}
       <Column gap="sm">
-        <EditName request={slip.request} />
+        {!over && <EditName request={slip.request} />}
         {!walkUp && (
           <Button
             {...ACTION}
