@@ -94,6 +94,14 @@ export interface RequestInput {
   singerName?: string
 }
 
+/** A request that is refused if what the singer saw when they sent it is no longer so. */
+export interface CheckedRequest extends RequestInput {
+  /** Refused as `song_changed` if the host has made the song into another. */
+  shownSong?: { artist: string; title: string }
+  /** Refused as `duplicate_song` if the singer has the song accepted, as well as if pending. */
+  unlessAsked?: boolean
+}
+
 export interface RequestChange {
   status?: RequestStatus
   reason?: string | null
@@ -128,7 +136,7 @@ export interface Singer {
   sungCount: number
 }
 
-/** A song that a patron has asked for before, with the key of the latest time. */
+/** A song that a patron has asked for before, with the latest key. Cancelled requests do not count. */
 export interface PastSong {
   songId: string
   artist: string

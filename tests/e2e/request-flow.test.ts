@@ -114,7 +114,7 @@ test('a request that times out is never sent later, unasked', async () => {
   expect(await fetchMyRequests(patron.http)).toEqual([])
 })
 
-test('after a lost reply, sending again in another key leaves one request, in that key', async () => {
+test('after a lost reply, the sheet finds the request, and another key changes it', async () => {
   const { server, patron, openBook } = await setUp()
   const page = await openBook()
   const sheet = await pickSong(page, 'Danny Boy')
@@ -124,15 +124,18 @@ test('after a lost reply, sending again in another key leaves one request, in th
   await see(sheet, /did not answer/)
   server.clearFaults()
 
+  await see(sheet, 'You have already asked for this')
   await button(sheet, 'Lower the key').click()
-  await button(sheet, 'Send request').click()
+  await button(sheet, 'Change my request').click()
   await see(card(page, 'Danny Boy'), '−1')
   expect(await fetchMyRequests(patron.http)).toMatchObject([{ keyChange: -1 }])
 })
 
-test('the sheet opens on the key of last time, and stops at six', async () => {
-  const { patron, request, openBook } = await setUp()
-  const { id } = await request(patron, 5, { keyChange: -5 })
+test('the sheet opens on the last key that was not cancelled, and stops at six', async () => {
+  const { host, patron, request, openBook } = await setUp()
+  const rejected = await request(patron, 5, { keyChange: -5 })
+  await changeRequest(host.http, rejected.id, { status: 'rejected' })
+  const { id } = await request(patron, 5, { keyChange: 3 })
   await changeRequest(patron.http, id, { status: 'cancelled' })
   const sheet = await pickSong(await openBook(), 'Danny Boy')
   await see(sheet, '−5, five semitones lower')

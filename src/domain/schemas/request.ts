@@ -5,6 +5,7 @@ import {
   MAX_KEY_CHANGE,
   MAX_NOTE_LENGTH,
   REQUEST_STATUSES,
+  type CheckedRequest,
   type NotifyNextInput,
   type PutBackInput,
   type RequestChange,
@@ -22,13 +23,15 @@ const singerName = typedLine(MAX_NAME_LENGTH).label('Singer name')
 const position = Joi.number().integer().min(1).empty(null).label('Position')
 const clientId = Joi.string().uuid({ wrapper: false, separator: '-' }).required()
 
-export const requestSchema = Joi.object<RequestInput, true>({
+export const requestSchema = Joi.object<CheckedRequest, true>({
   id: clientId,
   sessionId: identifier().required(),
   songId: identifier().required(),
   keyChange: keyChange.default(0),
   note: note.empty(null).default(''),
   singerName,
+  shownSong: Joi.object({ artist: Joi.string().required(), title: Joi.string().required() }),
+  unlessAsked: Joi.boolean(),
 })
 
 export const walkUpSchema = requestSchema.keys({

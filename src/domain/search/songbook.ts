@@ -9,6 +9,7 @@ import {
   type NumberedSong,
   type PackedBook,
 } from './pack'
+import { spellingsOf } from './same-song'
 import { Shelf } from './shelf'
 import { buildWordIndex, type WordIndex } from './word-index'
 
@@ -141,9 +142,11 @@ export class Songbook {
         if (place >= 0) return place
       }
     }
-    const key = sortKeyOf(wanted)
-    const place = firstWhere(0, this.size, at => sortKeyOf(this.songAt(at)) >= key)
-    return place < this.size && sortKeyOf(this.songAt(place)) === key ? place : null
+    for (const key of new Set([wanted, ...spellingsOf(wanted)].map(sortKeyOf))) {
+      const place = firstWhere(0, this.size, at => sortKeyOf(this.songAt(at)) >= key)
+      if (place < this.size && sortKeyOf(this.songAt(place)) === key) return place
+    }
+    return null
   }
 }
 

@@ -95,6 +95,7 @@ export async function readPastSongs({ db }: Context, userId: string): Promise<Pa
     .selectFrom('requests')
     .select(['songId', 'artist', 'title', 'keyChange', 'createdAt'])
     .where('accountId', '=', userId)
+    .where('status', '!=', 'cancelled')
     .orderBy('createdAt', 'desc')
     .orderBy('arrival', 'desc')
     .limit(HISTORY_LENGTH)

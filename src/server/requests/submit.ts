@@ -3,9 +3,11 @@ import {
   MAX_WAITING_REQUESTS,
   spokenName,
   WAITING_STATUSES,
+  type CheckedRequest,
   type RequestInput,
   type SongRequest,
 } from '@domain/request'
+import { isSameSong } from '@domain/search/same-song'
 import { isNewSong } from '@domain/song'
 import type { Caller } from '../accounts/tokens'
 import { toUser } from '../accounts/users'
@@ -76,14 +78,21 @@ async function addRequest(
   command: Command,
   night: LockedNight,
   requester: Requester,
-  input: Required<RequestInput>,
+  { shownSong, unlessAsked, ...input }: CheckedRequest & Required<RequestInput>,
 ): Promise<RequestRow> {
   const song = await findSong(command.db, night.venue.hostId, input.songId)
   if (!song) throw notFound('song')
+  if (shownSong && !isSameSong(shownSong, song)) {
+    throw conflict(
+      'song_changed',
+      `The host has changed this song to ${song.title} by ${song.artist}, so nothing was sent.`,
+    )
+  }
 
   const waiting = await waitingFor(command.db, input.sessionId, requester)
   const whoHas = requester.accountId ? 'You have' : `${input.singerName} has`
-  if (waiting.some(other => other.songId === input.songId && other.status === 'pending')) {
+  const sameSong = waiting.filter(other => other.songId === input.songId)
+  if (sameSong.some(other => unlessAsked || other.status === 'pending')) {
     throw conflict('duplicate_song', `${whoHas} already asked for this song.`)
   }
   checkLimit(waiting, whoHas)
@@ -104,7 +113,7 @@ async function addRequest(
 export async function submitRequest(
   command: Command,
   caller: Caller,
-  input: RequestInput,
+  input: CheckedRequest,
 ): Promise<SongRequest> {
   const night = await lockNight(command, input.sessionId)
   const { venue, session } = night

@@ -1,14 +1,14 @@
 import type {
+  CheckedRequest,
   PastSong,
   RequestChange,
-  RequestInput,
   SongRepeat,
   SongRequest,
 } from '@domain/request'
 import { ApiError, type Http } from '../http'
 import { itemsOf } from './items-of'
 
-export const submitRequest = (http: Http, request: RequestInput): Promise<SongRequest> =>
+export const submitRequest = (http: Http, request: CheckedRequest): Promise<SongRequest> =>
   http.post('/requests', request)
 
 export const changeRequest = (
@@ -31,7 +31,7 @@ export const fetchRepeats = (http: Http, sessionId: string): Promise<SongRepeat[
  * A try that timed out may have got through. If the patron changed what they typed before
  * trying again, the request that it made is changed to match.
  */
-export async function submitOrAmend(http: Http, request: RequestInput): Promise<SongRequest> {
+export async function submitOrAmend(http: Http, request: CheckedRequest): Promise<SongRequest> {
   try {
     return await submitRequest(http, request)
   } catch (error) {

@@ -1,12 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type {
+  CheckedRequest,
   PastSong,
   RequestChange,
-  RequestInput,
   SongRepeat,
   SongRequest,
 } from '@domain/request'
 import { SECOND } from '@domain/time'
+import { includesChanges } from '../../changes'
 import {
   changeRequest,
   fetchMyRequests,
@@ -61,14 +62,25 @@ function showInList(request: SongRequest): SongRequest {
   return request
 }
 
-export const useSubmitRequest = (venueId: string): Write<RequestInput, SongRequest> =>
-  useWrite(
-    async (input: RequestInput) => showInList(await submitOrAmend(http, input)),
-    [keys.myRequests, keys.pastSongs, keys.venue(venueId)],
+async function findMine(requestId: string): Promise<SongRequest | undefined> {
+  const request = (await fetchMyRequests(http)).find(({ id }) => id === requestId)
+  return request && showInList(request)
+}
+
+/** Gives null for a request that was found later, after its reply was lost. */
+export const useSubmitRequest = (venueId: string): Write<CheckedRequest, SongRequest | null> =>
+  useWrite<CheckedRequest, SongRequest | null>(
+    async input => showInList(await submitOrAmend(http, input)),
+    [keys.myRequests, keys.pastSongs, keys.venue(venueId), keys.book(venueId)],
+    async ({ id }) => (await findMine(id)) && null,
   )
 
 export const useChangeMyRequest = (requestId: string): Write<RequestChange, SongRequest> =>
   useWrite(
     async (change: RequestChange) => showInList(await changeRequest(http, requestId, change)),
     [keys.myRequests, keys.pastSongs],
+    async change => {
+      const request = await findMine(requestId)
+      return request && includesChanges(request, change) ? request : undefined
+    },
   )

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, useRef, type ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 import { create } from 'zustand'
 import { themed } from '../theme'
@@ -40,11 +40,39 @@ export function choose<Value>(question: Question, choices: Choice<Value>[]): Pro
   })
 }
 
-export async function confirm(
-  question: Question & { confirmLabel: string; destructive?: boolean },
-): Promise<boolean> {
+type YesOrNo = Question & { confirmLabel: string; destructive?: boolean }
+
+export async function confirm(question: YesOrNo): Promise<boolean> {
   const look = question.destructive ? 'danger' : 'primary'
   return (await choose(question, [{ label: question.confirmLabel, value: true, look }])) ?? false
+}
+
+/**
+ * `confirm`, for a question about something that can change while it is open. Its words follow
+ * `question`, and it is answered no once that is false or the asker is gone.
+ */
+export function useConfirm(question: YesOrNo | false): () => Promise<boolean> {
+  const ownAnswer = useRef<Asking['answer']>(null)
+  const { title, message } = question || {}
+  useEffect(() => {
+    const asking = useAsking.getState()
+    if (asking?.answer !== ownAnswer.current) return
+    if (title === undefined) asking.answer(null)
+    else useAsking.setState({ ...asking, title, message }, true)
+  }, [title, message])
+  useEffect(
+    () => () => {
+      if (useAsking.getState()?.answer === ownAnswer.current) ownAnswer.current(null)
+    },
+    [],
+  )
+
+  return async () => {
+    if (!question) return false
+    const answered = confirm(question)
+    ownAnswer.current = useAsking.getState()!.answer
+    return answered
+  }
 }
 
 export function DialogHost(): ReactElement | null {

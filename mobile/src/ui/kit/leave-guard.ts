@@ -16,9 +16,11 @@ const DISCARD: Question = {
 /** One for each screen that has something unsaved. */
 const questions: Question[] = []
 
+export const hasUnsaved = (): boolean => questions.length > 0
+
 /** True at once when nothing is unsaved. Ask it before anything that ends every screen. */
 export async function mayLeave(): Promise<boolean> {
-  if (questions.length === 0) return true
+  if (!hasUnsaved()) return true
   return confirm({ ...questions[questions.length - 1], destructive: true })
 }
 

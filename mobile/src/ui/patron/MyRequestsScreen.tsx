@@ -1,4 +1,3 @@
-import ListMusic from 'lucide-react-native/icons/list-music'
 import Moon from 'lucide-react-native/icons/moon'
 import Plus from 'lucide-react-native/icons/plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
@@ -10,6 +9,7 @@ import { finishedOf, soonestFirst } from '@domain/turns'
 import { useMyRequests } from '../../api/hooks/my-requests'
 import { PullToRefresh } from '../../platform/PullToRefresh'
 import { useNow } from '../../state/clock'
+import { useNoteVenue } from '../../state/last-venue'
 import { AlertBanner } from '../alerts/AlertBanner'
 import { useRequestPollInterval } from '../alerts/use-alert-obstacle'
 import { Button, IconButton } from '../kit/Button'
@@ -17,9 +17,10 @@ import { SectionLabel } from '../kit/Copy'
 import { ErrorNotice } from '../kit/Notice'
 import { Screen } from '../kit/Screen'
 import { Column } from '../kit/Stack'
-import { EmptyState, Loaded } from '../kit/States'
+import { Loaded } from '../kit/States'
 import { ChangeRequestSheet } from '../requests/ChangeRequestSheet'
 import { MyRequestCard } from '../requests/MyRequestCard'
+import { NoRequests } from '../requests/NoRequests'
 import type { ScreenProps } from '../shell/routes'
 import { useColors } from '../theme'
 
@@ -27,7 +28,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
   const colors = useColors()
   const query = useMyRequests(useRequestPollInterval())
   const now = useNow(15 * SECOND)
-  const [changing, setChanging] = useState<SongRequest | null>(null)
+  const [changingId, setChangingId] = useState<string | null>(null)
   const [refreshing, setRefreshing] = useState(false)
 
   const requests = query.data ?? []
@@ -35,6 +36,8 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
   const over = finishedOf(requests)
   const latest = requests.at(-1)
   const atOneVenue = requests.every(request => request.venueId === latest?.venueId)
+  const changing = requests.find(({ id }) => id === changingId)
+  useNoteVenue(latest?.venueId, latest?.venueName)
 
   function refresh(): void {
     setRefreshing(true)
@@ -48,7 +51,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
         request={request}
         now={now}
         namesVenue={!atOneVenue}
-        onChange={() => setChanging(request)}
+        onChange={() => setChangingId(request.id)}
       />
     ))
 
@@ -104,20 +107,12 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
                   {cards(over)}
                 </Column>
               )}
-              {!latest && (
-                <EmptyState
-                  icon={ListMusic}
-                  title="No requests tonight"
-                  message="Pick a venue, or scan its QR code, and choose a song. It will show up here."
-                >
-                  <Button label="Find a venue" onPress={() => navigation.popTo('Map')} />
-                </EmptyState>
-              )}
+              {!latest && <NoRequests />}
             </>
           )}
         </Loaded>
       </Screen>
-      {changing && <ChangeRequestSheet request={changing} onClose={() => setChanging(null)} />}
+      {changing && <ChangeRequestSheet request={changing} onClose={() => setChangingId(null)} />}
     </GestureHandlerRootView>
   )
 }

@@ -3,12 +3,12 @@ import ListMusic from 'lucide-react-native/icons/list-music'
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import type { BookSong } from '@domain/search/songbook'
-import { isNewSong } from '@domain/song'
 import { SECOND } from '@domain/time'
 import { venueStatus } from '@domain/venue-status'
 import { useSongbook } from '../../api/hooks/songbook'
 import { useVenue } from '../../api/hooks/venues'
 import { useNow } from '../../state/clock'
+import { useNoteVenue } from '../../state/last-venue'
 import { Button, IconButton } from '../kit/Button'
 import { Notice } from '../kit/Notice'
 import { onDemand, usePreload } from '../kit/on-demand'
@@ -30,6 +30,7 @@ export default function SongbookBrowserScreen({
   const { venueId } = route.params
   const { data: venue, error: venueError, refetch: refetchVenue } = useVenue(venueId)
   const songbook = useSongbook(venueId)
+  useNoteVenue(venue?.id, venue?.name)
   usePreload(NEEDED_NEXT, songbook.data?.canSearch ?? false)
 
   const now = useNow(SECOND)
@@ -90,10 +91,11 @@ export default function SongbookBrowserScreen({
           </>
         )}
       </Loaded>
-      {venue && chosen && (
+      {venue && songbook.data && chosen && (
         <RequestSheet
           venue={venue}
-          song={{ ...chosen, isNew: isNewSong(chosen.addedAt, now) }}
+          book={songbook.data}
+          tapped={chosen}
           onClose={() => setChosen(null)}
         />
       )}

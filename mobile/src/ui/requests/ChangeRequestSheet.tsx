@@ -1,37 +1,59 @@
 import { useState, type ReactElement } from 'react'
-import type { SongRequest } from '@domain/request'
+import { isWaiting, type SongRequest } from '@domain/request'
 import { useChangeMyRequest } from '../../api/hooks/my-requests'
 import { Artwork } from '../kit/Artwork'
+import { Button } from '../kit/Button'
+import { Notice } from '../kit/Notice'
 import { Sheet } from '../kit/Sheet'
 import { Submit } from '../kit/Submit'
-import { KeyStepper } from './KeyStepper'
-import { NoteField } from './NoteField'
+import { changesOf, type Draft } from './draft'
+import { DraftFields } from './DraftFields'
+import { TOO_LATE_TO_CHANGE } from './wording'
 
 interface Props {
+  /** As it now stands, not as it was when the sheet opened. */
   request: SongRequest
   onClose(): void
 }
 
+const NAME_HINT = 'The host approves a new name before the stage screen shows it.'
+
 export function ChangeRequestSheet({ request, onClose }: Props): ReactElement {
   const changing = useChangeMyRequest(request.id)
-  const [keyChange, setKeyChange] = useState(request.keyChange)
-  const [note, setNote] = useState(request.note)
+  const [draft, setDraft] = useState<Draft>({})
+  const values = { ...request, ...draft }
+  const changes = changesOf(request, draft)
+  const canChange = isWaiting(request.status)
   const { title, artist } = request.songSnapshot
   return (
     <Sheet
       title={title}
       subtitle={artist}
       leading={<Artwork seed={title} />}
-      unsaved={note !== request.note}
+      unsaved={canChange && changes !== null}
       onClose={onClose}
     >
-      <KeyStepper value={keyChange} onChange={setKeyChange} remark="You keep your place" />
-      <NoteField value={note} onChangeText={setNote} />
-      <Submit
-        label="Save changes"
-        write={changing}
-        onPress={() => changing.mutate({ keyChange, note }, { onSuccess: onClose })}
-      />
+      {canChange ? (
+        <>
+          <DraftFields
+            values={values}
+            keyRemark="You keep your place"
+            nameHint={request.status === 'accepted' ? NAME_HINT : undefined}
+            onChange={change => setDraft(earlier => ({ ...earlier, ...change }))}
+          />
+          <Submit
+            label="Save changes"
+            write={changing}
+            disabled={values.singerName.trim() === ''}
+            onPress={() => (changes ? changing.mutate(changes, { onSuccess: onClose }) : onClose())}
+          />
+        </>
+      ) : (
+        <>
+          <Notice message={TOO_LATE_TO_CHANGE[request.status]!} />
+          <Button label="Back to My Requests" look="secondary" onPress={onClose} />
+        </>
+      )}
     </Sheet>
   )
 }

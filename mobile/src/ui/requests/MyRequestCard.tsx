@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react'
 import { isWaiting, type SongRequest } from '@domain/request'
-import { useChangeMyRequest } from '../../api/hooks/my-requests'
 import { useOnline } from '../../state/connection'
 import { CallAnswerButtons } from '../alerts/AnswerButtons'
 import { Artwork } from '../kit/Artwork'
 import { Button } from '../kit/Button'
 import { Card } from '../kit/Card'
 import { Copy } from '../kit/Copy'
-import { confirm } from '../kit/Dialog'
 import { ErrorNotice } from '../kit/Notice'
 import { Column, Row } from '../kit/Stack'
 import { themed } from '../theme'
@@ -15,6 +13,7 @@ import { KeyBadge } from './KeyBadge'
 import { NameRemark } from './NameRemark'
 import { StatusPill } from './StatusPill'
 import { SwipeToCancel } from './SwipeToCancel'
+import { useCancel } from './use-cancel'
 import { progressOf, REPEAT_WARNINGS } from './wording'
 
 interface Props {
@@ -28,22 +27,10 @@ interface Props {
 export function MyRequestCard({ request, now, namesVenue, onChange }: Props): ReactElement {
   const styles = useStyles()
   const online = useOnline()
-  const cancelling = useChangeMyRequest(request.id)
+  const [askToCancel, cancelling] = useCancel(request)
   const { status, position, note, repeat } = request
   const { title, artist } = request.songSnapshot
   const progress = progressOf(request, now)
-
-  async function askToCancel(): Promise<void> {
-    const confirmed = await confirm({
-      title: `Cancel ${title}?`,
-      message:
-        position === null ? undefined : `You are number ${position}, and would lose that place.`,
-      confirmLabel: 'Cancel request',
-      cancelLabel: 'Keep it',
-      destructive: true,
-    })
-    if (confirmed) cancelling.mutate({ status: 'cancelled' })
-  }
 
   return (
     <SwipeToCancel enabled={online && isWaiting(status)} onSwiped={askToCancel}>

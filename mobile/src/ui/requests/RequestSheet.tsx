@@ -1,115 +1,169 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMemo, useState, type ReactElement } from 'react'
-import { MAX_NAME_LENGTH } from '@domain/account'
+import { isLive, isWaiting, MAX_WAITING_REQUESTS } from '@domain/request'
+import { isSameSong } from '@domain/search/same-song'
+import type { BookSong, Songbook } from '@domain/search/songbook'
+import { isNewSong } from '@domain/song'
 import { SECOND } from '@domain/time'
 import type { Venue } from '@domain/venue'
 import { venueStatus } from '@domain/venue-status'
-import { usePastSongs, useRepeats, useSubmitRequest } from '../../api/hooks/my-requests'
+import {
+  useMyRequests,
+  usePastSongs,
+  useRepeats,
+  useSubmitRequest,
+} from '../../api/hooks/my-requests'
 import { newId } from '../../api/new-id'
 import { useAccount } from '../../state/account'
 import { useNow } from '../../state/clock'
 import { useOnline } from '../../state/connection'
 import { Artwork } from '../kit/Artwork'
 import { Button } from '../kit/Button'
-import { Field } from '../kit/Field'
 import { ErrorNotice, Notice } from '../kit/Notice'
 import { usePreload } from '../kit/on-demand'
 import { NewTag } from '../kit/Pill'
 import { Sheet } from '../kit/Sheet'
 import { Row } from '../kit/Stack'
 import { MyRequests } from '../shell/screens'
-import { KeyStepper } from './KeyStepper'
-import { NoteField } from './NoteField'
+import { AlreadyAsked } from './AlreadyAsked'
+import { changesOf, type Draft } from './draft'
+import { DraftFields } from './DraftFields'
+import { MakeRoom } from './MakeRoom'
 import { keyRemark, rememberedKey, REPEAT_WARNINGS } from './wording'
 
 interface Props {
   venue: Venue
-  song: { id: string; artist: string; title: string; code?: string | null; isNew: boolean }
+  book: Songbook
+  /** The song as it was when tapped. The sheet follows what the host does to it. */
+  tapped: BookSong
   onClose(): void
 }
 
 const NEEDED_NEXT = [MyRequests]
 
-export default function RequestSheet({ venue, song, onClose }: Props): ReactElement {
+export default function RequestSheet({ venue, book, tapped, onClose }: Props): ReactElement {
   const navigation = useNavigation()
-  const online = useOnline()
   usePreload(NEEDED_NEXT)
-  const status = venueStatus(venue, useNow(SECOND))
+  const now = useNow(SECOND)
+  const status = venueStatus(venue, now)
   const isOpen = status.kind === 'open'
   const submitting = useSubmitRequest(venue.id)
+
+  const place = useMemo(() => book.placeOf({ ...tapped, songId: tapped.id }), [book, tapped])
+  const song = useMemo(() => (place === null ? tapped : book.songAt(place)), [book, place, tapped])
+  const isAnotherSong = !isSameSong(song, tapped)
   const repeat = useRepeats(isOpen ? venue.session?.id : undefined).data?.find(
     ({ songId }) => songId === song.id,
   )?.repeat
   const pastSongs = usePastSongs().data
   const remembered = useMemo(() => rememberedKey(pastSongs ?? [], song), [pastSongs, song])
 
-  // One id for the sheet's life, so that a double tap or a retry makes one request.
+  // One id for the sheet's life, so that a retry makes one request.
   const [id] = useState(newId)
-  const [chosenKey, setChosenKey] = useState<number>()
-  const [note, setNote] = useState('')
-  const [singerName, setSingerName] = useState(useAccount.getState().user?.displayName ?? '')
-  const keyChange = chosenKey ?? remembered ?? 0
-  const hasName = singerName.trim() !== ''
+  const mine = (useMyRequests().data ?? []).filter(own => own.sessionId === venue.session?.id)
+  const waiting = mine.filter(own => isWaiting(own.status))
+  const isSending = submitting.isPending || Boolean(submitting.data)
+  const asked = isSending
+    ? undefined
+    : (mine.find(own => own.id === id) ??
+      mine.find(
+        own => own.songId === song.id && isSameSong(own.songSnapshot, song) && isLive(own.status),
+      ))
 
-  function submit(): void {
-    setChosenKey(keyChange)
+  const displayName = useAccount(account => account.user?.displayName ?? '')
+  const [draft, setDraft] = useState<Draft>({})
+  const untouched = asked ?? { keyChange: remembered ?? 0, note: '', singerName: displayName }
+  const { keyChange, note, singerName } = { ...untouched, ...draft }
+
+  function showMyRequests(): void {
+    onClose()
+    navigation.navigate('MyRequests', undefined, { pop: true })
+  }
+
+  function submit(unlessAsked: boolean): void {
+    setDraft({ ...draft, keyChange })
+    const shownSong = { artist: song.artist, title: song.title }
+    const request = { id, sessionId: venue.session!.id, songId: song.id }
     submitting.mutate(
-      { id, sessionId: venue.session!.id, songId: song.id, keyChange, note, singerName },
-      {
-        onSuccess() {
-          onClose()
-          navigation.navigate('MyRequests', undefined, { pop: true })
-        },
-      },
+      { ...request, keyChange, note, singerName, shownSong, unlessAsked },
+      { onSuccess: answered => answered && showMyRequests() },
     )
   }
+
+  const canSend = isOpen && place !== null && singerName.trim() !== ''
+  const canAskAgain = canSend && asked && asked.id !== id && asked.status !== 'pending'
+  const metLimit = submitting.error?.code === 'request_limit'
+  const isAtLimit = waiting.length >= MAX_WAITING_REQUESTS
+  const sendLabel = isAnotherSong ? `Request ${song.title} instead` : 'Send request'
 
   return (
     <Sheet
       title={song.title}
       subtitle={song.artist}
       leading={<Artwork seed={song.title} />}
-      unsaved={note !== ''}
+      unsaved={place !== null && changesOf(untouched, draft) !== null}
       onClose={onClose}
     >
-      {song.isNew && (
+      {isNewSong(song.addedAt, now) && (
         <Row>
           <NewTag />
         </Row>
       )}
-      <KeyStepper
-        value={keyChange}
-        onChange={setChosenKey}
-        remark={keyRemark(remembered, keyChange)}
+      <DraftFields
+        values={{ keyChange, note, singerName }}
+        keyRemark={asked ? null : keyRemark(remembered, keyChange)}
+        onChange={change => setDraft(earlier => ({ ...earlier, ...change }))}
       />
-      <NoteField value={note} onChangeText={setNote} />
-      <Field
-        label="Singer name"
-        value={singerName}
-        onChangeText={setSingerName}
-        maxLength={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        enterKeyHint="done"
-        error={!hasName && 'The host needs a name to call.'}
-      />
-      {repeat && <Notice message={`${REPEAT_WARNINGS[repeat]} You can still ask for it.`} />}
-      {!isOpen && status.detail !== null && <Notice message={status.detail} />}
-      {online ? (
-        <ErrorNotice error={submitting.error} />
-      ) : (
+      {place === null && (
+        <Notice tone="danger" message="The host has taken this song out of the songbook." />
+      )}
+      {isAnotherSong && (
         <Notice
-          tone="danger"
-          title="Offline"
-          message="What you typed is kept here. Send it when you are back online."
+          tone="accent"
+          title="The host has changed this song"
+          message={`You picked ${tapped.title} by ${tapped.artist}. It is now ${song.title} by ${song.artist}.`}
         />
       )}
-      <Button
-        label={isOpen ? 'Send request' : status.label}
-        writes
-        disabled={!isOpen || !hasName}
-        busy={submitting.isPending}
-        onPress={submit}
+      {repeat && !asked && !isSending && (
+        <Notice message={`${REPEAT_WARNINGS[repeat]} You can still ask for it.`} />
+      )}
+      {!isOpen && status.detail !== null && <Notice message={status.detail} />}
+      <SendProblem
+        error={submitting.error}
+        isOver={(metLimit && !isAtLimit) || (!metLimit && (Boolean(asked) || isAnotherSong))}
+        isPending={submitting.isPending}
       />
+      {metLimit && isAtLimit && <MakeRoom waiting={waiting} />}
+      {asked ? (
+        <AlreadyAsked
+          request={asked}
+          draft={draft}
+          onDone={showMyRequests}
+          onAskAgain={canAskAgain ? () => submit(false) : undefined}
+        />
+      ) : (
+        <Button
+          label={isOpen ? sendLabel : status.label}
+          writes
+          disabled={!canSend}
+          busy={submitting.isPending}
+          onPress={() => submit(true)}
+        />
+      )}
     </Sheet>
   )
+}
+
+function SendProblem(props: {
+  error: Error | null
+  /** The error's cause has gone, or the sheet now says it better. */
+  isOver: boolean
+  isPending: boolean
+}): ReactElement | null {
+  if (useOnline()) return props.isOver ? null : <ErrorNotice error={props.error} />
+  const message =
+    props.isPending && props.error
+      ? props.error.message
+      : 'What you typed is kept here. Send it when you are back online.'
+  return <Notice tone="danger" title="Offline" message={message} />
 }

@@ -1,7 +1,7 @@
 // What the request sheet and My Requests say, as plain functions of what they know.
-import { keyFigure } from '@domain/key-change'
+import { describeKey, keyFigure } from '@domain/key-change'
 import type { PastSong, RequestStatus, SongRequest } from '@domain/request'
-import { plainName } from '@domain/search/normalise'
+import { isSameSong } from '@domain/search/same-song'
 import { describeWait } from '@domain/wait'
 import { describeCall } from '../alerts/alert-wording'
 
@@ -19,17 +19,25 @@ export const REPEAT_WARNINGS = {
   sung: 'This song has already been sung tonight.',
 }
 
+export const TOO_LATE_TO_CHANGE: Partial<Record<RequestStatus, string>> = {
+  upnext: 'You have been called, so this can no longer be changed. Tell the host at the stage.',
+  sung: 'This song has been sung, so it can no longer be changed.',
+  rejected: 'The host has rejected this request, so it can no longer be changed.',
+  cancelled: 'This request has been cancelled, so it can no longer be changed.',
+}
+
+/** Where a request stands, on one line. */
+export const describeAsked = ({ status, position, keyChange }: SongRequest): string =>
+  [position === null ? STATUS_LABELS[status] : `Position ${position}`, describeKey(keyChange)].join(
+    ' · ',
+  )
+
 /** The key in which this song was last asked for, in this host's book or another's. */
 export function rememberedKey(
   latestFirst: PastSong[],
   song: { id: string; artist: string; title: string },
 ): number | undefined {
-  const [artist, title] = [plainName(song.artist), plainName(song.title)]
-  return latestFirst.find(
-    past =>
-      past.songId === song.id ||
-      (title !== '' && plainName(past.title) === title && plainName(past.artist) === artist),
-  )?.keyChange
+  return latestFirst.find(past => past.songId === song.id || isSameSong(past, song))?.keyChange
 }
 
 export function keyRemark(remembered: number | undefined, chosen: number): string | null {

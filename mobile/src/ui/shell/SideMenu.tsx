@@ -6,6 +6,7 @@ import ListMusic from 'lucide-react-native/icons/list-music'
 import LogIn from 'lucide-react-native/icons/log-in'
 import LogOut from 'lucide-react-native/icons/log-out'
 import MapIcon from 'lucide-react-native/icons/map'
+import MicVocal from 'lucide-react-native/icons/mic-vocal'
 import Settings from 'lucide-react-native/icons/settings'
 import Store from 'lucide-react-native/icons/store'
 import X from 'lucide-react-native/icons/x'
@@ -13,7 +14,9 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { Animated, Platform, ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { User } from '@domain/account'
+import { isSame } from '../../changes'
 import { useAccount } from '../../state/account'
+import { useLastVenue } from '../../state/last-venue'
 import { askToSignOut } from '../account/sign-out'
 import { describeAccount } from '../account/wording'
 import { IconButton } from '../kit/Button'
@@ -43,16 +46,25 @@ const FOR_HOSTS: Destination[] = [
   ['Subscription', CreditCard, 'Subscription'],
 ]
 
-function destinationsFor(user: User | null): Destination[] {
+const TONIGHTS_BOOK: Destination = ['Choose a song', MicVocal, 'SongbookBrowser']
+
+function destinationsFor(user: User | null, isAtVenue: boolean): Destination[] {
   if (!user) return [['Sign in', LogIn, 'Welcome'], SETTINGS]
-  return [...(user.role === 'host' ? FOR_HOSTS : []), ...FOR_PATRONS, SETTINGS]
+  return [
+    ...(user.role === 'host' ? FOR_HOSTS : []),
+    ...(isAtVenue ? [TONIGHTS_BOOK] : []),
+    ...FOR_PATRONS,
+    SETTINGS,
+  ]
 }
 
 export function SideMenu(): ReactElement | null {
-  return useSideMenuOpen() ? <OpenMenu /> : null
+  // Read while the menu is closed, so that no item arrives under a finger.
+  const venueId = useLastVenue()?.id
+  return useSideMenuOpen() ? <OpenMenu venueId={venueId} /> : null
 }
 
-function OpenMenu(): ReactElement {
+function OpenMenu({ venueId }: { venueId?: string }): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const user = useAccount(account => account.user)
@@ -73,7 +85,9 @@ function OpenMenu(): ReactElement {
     const scanned = home === 'Map' && stack[0]?.name === 'SongbookBrowser' ? stack[0] : undefined
     const kept = scanned ?? stack.find(route => route.name === home)
     const under = { name: kept?.name ?? home, key: kept?.key, params: kept?.params }
-    navigationRef.reset({ routes: name === under.name ? [under] : [under, { name }] })
+    const params = name === 'SongbookBrowser' ? { venueId } : undefined
+    const isUnder = name === under.name && (!params || isSame(params, under.params))
+    navigationRef.reset({ routes: isUnder ? [under] : [under, { name, params }] })
   }
 
   return (
@@ -99,7 +113,7 @@ function OpenMenu(): ReactElement {
             </Column>
             <IconButton label="Close menu" icon={X} look="bare" onPress={closeSideMenu} />
           </Row>
-          {destinationsFor(user).map(([label, icon, route]) => (
+          {destinationsFor(user, venueId !== undefined).map(([label, icon, route]) => (
             <MenuItem
               key={route}
               label={label}

@@ -1,6 +1,7 @@
 import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native'
 import { useEffect, useMemo } from 'react'
 import { Linking } from 'react-native'
+import type { User } from '@domain/account'
 import { PHONE_LINK_ROOT, readLink } from '@domain/incoming-link'
 import { prefetchSongbook } from '../../api/hooks/songbook'
 import { leaveAccount } from '../../api/leave-account'
@@ -40,23 +41,48 @@ const config = { path: 'app', screens: PATHS }
 /** Where the next shell opens. Unset at launch, when the link that started the app decides. */
 let nextOpening: InitialState | undefined
 
+/** The screen of a link that was followed while signed out, which signing in leads to. */
+let wanted: InitialState['routes'][number] | undefined
+
+/** These need an account. A songbook's link has a way in of its own, and is the invitation. */
+const REMEMBERED: Partial<Record<string, 'anyone' | 'host'>> = {
+  VenueDetail: 'anyone',
+  MyRequests: 'anyone',
+  Queue: 'host',
+  Singers: 'host',
+}
+
+function readPath(path: string): ReturnType<typeof getStateFromPath> {
+  const state = getStateFromPath(path, config)
+  const route = state?.routes[0]
+  if (route && REMEMBERED[route.name] && !useAccount.getState().user) {
+    wanted = route
+    useInvitedVenueId.setState(null)
+  }
+  return state
+}
+
+function firstRoutes(user: User | null, venueId: string | null): InitialState['routes'] {
+  if (user && venueId) return [{ name: 'SongbookBrowser', params: { venueId } }]
+  const home = { name: homeOf(user) }
+  const isTheirs = user && wanted && ['anyone', user.role].includes(REMEMBERED[wanted.name]!)
+  return isTheirs ? [home, wanted!] : [home]
+}
+
 function planNextOpening(): void {
   const { user } = useAccount.getState()
   const venueId = useInvitedVenueId.getState()
   useInvitedVenueId.setState(null)
   closeSideMenu()
   if (user && venueId) prefetchSongbook(venueId)
-  nextOpening = {
-    routes: [
-      user && venueId ? { name: 'SongbookBrowser', params: { venueId } } : { name: homeOf(user) },
-    ],
-  }
+  nextOpening = { routes: firstRoutes(user, venueId) }
+  wanted = undefined
 }
 
 async function followToOtherServer(serverUrl: string, path: string): Promise<void> {
   if (!(await askToSwitchServer(serverUrl))) return
   const leaving = leaveAccount(serverUrl)
-  nextOpening = getStateFromPath(path, config) ?? nextOpening
+  nextOpening = readPath(path) ?? nextOpening
   await leaving
 }
 
@@ -74,6 +100,7 @@ function admit(url: string | null): string | null {
 const linking: LinkingOptions<Routes> = {
   prefixes: [PHONE_LINK_ROOT],
   config,
+  getStateFromPath: readPath,
   getInitialURL: async () => admit(await Linking.getInitialURL()),
   subscribe(open) {
     const listening = Linking.addEventListener('url', ({ url }) => {

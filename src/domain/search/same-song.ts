@@ -1,0 +1,23 @@
+// One book has "The Beatles", the next "Beatles, The", and a third "Beatles".
+import { plainName } from './normalise'
+
+export interface SongName {
+  artist: string
+  title: string
+}
+
+const withoutThe = (name: string): string =>
+  plainName(name.replace(/,\s*the$/i, '')).replace(/^the /, '')
+
+/** Whether a singer would take two entries for one song. */
+export const isSameSong = (one: SongName, other: SongName): boolean =>
+  withoutThe(one.title) === withoutThe(other.title) &&
+  withoutThe(one.artist) === withoutThe(other.artist)
+
+/** The names under which A–Z order could have this song. It ignores an artist's leading "The". */
+export function spellingsOf(song: SongName): SongName[] {
+  const [artist, title] = [withoutThe(song.artist), withoutThe(song.title)]
+  return [artist, `${artist}, the`].flatMap(by =>
+    [title, `the ${title}`, `${title}, the`].map(called => ({ artist: by, title: called })),
+  )
+}
