@@ -51,10 +51,10 @@ test('a song that is already accepted is asked for again only on purpose', async
 })
 
 test('a draft outlives a tap outside, Back and the limit of 3', async () => {
-  const { patron, request, open } = await setUp()
+  const { venue, patron, request, open } = await setUp()
   for (const song of [0, 1, 2]) await request(patron, song)
-  const page = await open('requests')
-  await openFromMenu(page, 'Choose a song')
+  const page = await open(`venue/${venue.id}`)
+  await button(page, 'Browse songbook').click()
   await pickSong(page, 'Danny Boy')
   await button(page, 'Raise the key').click()
   await page.mouse.click(20, 20)
@@ -105,6 +105,8 @@ test('a guest finds the way back to the book, and is told when the venue is gone
   await button(page, 'Choose a song').click()
   await see(page, 'Daisy Bell')
 
+  await openFromMenu(page, 'Settings')
+  await openFromMenu(page, 'Choose a song')
   await request(patron, 5)
   await button(page, 'My Requests').click()
   await see(page, 'Pending')
