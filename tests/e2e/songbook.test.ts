@@ -2,16 +2,9 @@ import { readFile } from 'node:fs/promises'
 import { expect, test } from 'vitest'
 import { expectAccessible } from '../support/accessibility'
 import { button, LAPTOP, NARROW_PHONE, openApp, see } from '../support/browser'
+import { chooseFile } from '../support/choose-file'
 import { addSongs, newHost } from '../support/scene'
 import { startServer } from '../support/server'
-
-async function chooseFile(page, contents, opener = 'Choose a file') {
-  const choosing = page.waitForEvent('filechooser')
-  await button(page, opener).click()
-  await (
-    await choosing
-  ).setFiles({ name: 'book.csv', mimeType: 'text/csv', buffer: Buffer.from(contents) })
-}
 
 async function download(page, label) {
   const downloading = page.waitForEvent('download')
