@@ -3,7 +3,7 @@ import { DAY, type Instant } from './time'
 
 export const MAX_SONG_TEXT_LENGTH = 300
 export const MAX_BOOK_SONGS = 500_000
-/** Of artists, titles and codes, as UTF-8. A full book of ordinary songs has half of it. */
+/** Of artists, titles and codes, as UTF-8. A full book of ordinary songs has under half of it. */
 export const MAX_BOOK_BYTES = 48 * MB
 export const MAX_IMPORT_ROWS = 20_000
 export const NEW_SONG_PERIOD = 14 * DAY

@@ -11,7 +11,7 @@ import { readEdits } from './edits'
 import { inTurns, readPack, tooLargeToRead } from './read-book'
 
 const KEPT_BYTES = 256 * MB
-const MAX_BYTES_INDEXING = 256 * MB
+const MAX_BYTES_INDEXING = 320 * MB
 
 /** Estimates of memory. While an index is built, each word is in a map too, and each hit in a pair. */
 const BYTES = { song: 24, text: 24, character: 2, word: 56, hit: 4, newWord: 112, newHit: 12 }

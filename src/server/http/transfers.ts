@@ -37,8 +37,11 @@ function dropIfUnread({ raw }: FastifyReply): void {
   raw.setTimeout(UNREAD_REPLY_TIMEOUT, () => raw.destroy())
 }
 
+export const senderOf = (request: FastifyRequest): string =>
+  request.caller?.id ?? networkOf(request)
+
 const holdingFor = (request: FastifyRequest): Holding => ({
-  account: request.caller?.id ?? networkOf(request),
+  account: senderOf(request),
   bytes: 0,
   cutOff: () => request.raw.socket.destroy(),
 })
@@ -77,8 +80,7 @@ export function budgetTransfers(api: Api): void {
     // A body that is declared too large is refused without being read.
     const isCounted = declared > SMALL.body && declared <= request.routeOptions.bodyLimit
     if (!isCounted && !request.headers['transfer-encoding']) return done(null, body)
-    if (budget.isWithinShare(holdingFor(request).account, declared))
-      done(null, metered(reply, body))
+    if (budget.isWithinShare(senderOf(request), declared)) done(null, metered(reply, body))
     else done(new TooFast(RETRY_SECONDS))
   })
 
