@@ -18,7 +18,10 @@ async function start(path = 'host/songbook') {
 
 test('a disc is selected exactly, and its deletion survives a lost reply and is undone', async () => {
   const { server, host, page } = await start()
-  await importCsv(host.http, 'A,One,MK-100-01\nB,Two,MK-100-02\nC,Three,MK-1001-01\nD,Four,MK-7-100')
+  await importCsv(
+    host.http,
+    'A,One,MK-100-01\nB,Two,MK-100-02\nC,Three,MK-1001-01\nD,Four,MK-7-100',
+  )
   const before = await songsOf(host)
   await see(page, '10 songs · by artist')
 
@@ -45,7 +48,9 @@ test("a song's sheet follows another device, and saves only its own change", asy
   await page.getByRole('button', { name: /^Danny Boy/ }).click()
   await field(page, 'Title').fill('Londonderry Air')
   await changeSong(host.http, id, { code: 'ELSEWHERE' })
-  await expect.poll(() => field(page, 'Disc code').inputValue(), { timeout: 30_000 }).toBe('ELSEWHERE')
+  await expect
+    .poll(() => field(page, 'Disc code').inputValue(), { timeout: 30_000 })
+    .toBe('ELSEWHERE')
   const sent = page.waitForRequest(request => request.method() === 'PATCH')
   await button(page, 'Save song').click()
   expect((await sent).postDataJSON()).toEqual({ title: 'Londonderry Air' })

@@ -39,6 +39,7 @@ export const keys = {
   book: (source: string) => ['songs', 'book', source],
   songCount: ['songs', 'count'],
   lastImport: ['songs', 'last-import'],
+  deletions: ['songs', 'deletions'],
   currentBook: ['current-songbook'],
   songSearch: (venueId: string | undefined, words: string | false) => [
     'song-search',

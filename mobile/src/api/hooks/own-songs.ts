@@ -83,7 +83,7 @@ export const useDeleteSongs = (): Write<SongDeletion, unknown> =>
   )
 
 const deletionsQuery = declareQuery({
-  key: [...keys.songs, 'deletions'],
+  key: keys.deletions,
   fetch: () => fetchDeletions(http),
   refresh: { on: [{ type: 'songbook' }] },
   stored: false,

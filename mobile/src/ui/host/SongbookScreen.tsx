@@ -10,7 +10,7 @@ import { useDeletions } from '../../api/hooks/own-songs'
 import { useSongbook } from '../../api/hooks/songbook'
 import { Button, IconButton } from '../kit/Button'
 import { Screen } from '../kit/Screen'
-import { Row } from '../kit/Stack'
+import { Column, Row } from '../kit/Stack'
 import { EmptyState, Loaded } from '../kit/States'
 import type { ScreenProps } from '../shell/routes'
 import { SongList } from '../songs/SongList'
@@ -25,6 +25,7 @@ type Task = BookSong | 'add' | 'actions' | 'select' | null
 
 /** In proportion to its label, so that neither wraps on a small phone. */
 const SHARE_OF_ROW = { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm }
+const ABOVE_LIST = { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm }
 
 interface EditProps {
   book: Songbook | undefined
@@ -78,34 +79,34 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
         )
       }
       footer={
-        <>
-          {justDeleted && (
-            <UndoDeletionButton
-              deletion={justDeleted}
-              compact
-              onUndone={() => setDeletionId(undefined)}
-            />
-          )}
-          <Row gap="sm">
-            <Button
-              label="Add a song"
-              icon={Plus}
-              look="secondary"
-              writes
-              onPress={() => setTask('add')}
-              style={SHARE_OF_ROW}
-            />
-            <Button
-              label="Import"
-              icon={FileUp}
-              writes
-              onPress={() => navigation.navigate('Import')}
-              style={SHARE_OF_ROW}
-            />
-          </Row>
-        </>
+        <Row gap="sm">
+          <Button
+            label="Add a song"
+            icon={Plus}
+            look="secondary"
+            writes
+            onPress={() => setTask('add')}
+            style={SHARE_OF_ROW}
+          />
+          <Button
+            label="Import"
+            icon={FileUp}
+            writes
+            onPress={() => navigation.navigate('Import')}
+            style={SHARE_OF_ROW}
+          />
+        </Row>
       }
     >
+      {justDeleted && (
+        <Column gap="sm" style={ABOVE_LIST}>
+          <UndoDeletionButton
+            deletion={justDeleted}
+            compact
+            onUndone={() => setDeletionId(undefined)}
+          />
+        </Column>
+      )}
       <Loaded query={query} loadingLabel="Loading your songbook">
         {book =>
           book.size > 0 ? (

@@ -132,11 +132,21 @@ export function SelectSongs({ book, searched, onDeleting, onDone }: Props): Reac
           maxLength={MAX_QUERY_LENGTH}
         />
         {disc && (
-          <Copy kind="detail" color="dim" role="status">
-            {disc.length > 0
-              ? `Only the songs on disc ${query} are shown.`
-              : `No song is on disc ${query}.`}
-          </Copy>
+          <Row gap="hair">
+            <Copy kind="detail" color="dim" role="status" style={{ flex: 1 }}>
+              {disc.length > 0
+                ? `Only the songs on disc ${query} are shown.`
+                : `No song is on disc ${query}.`}
+            </Copy>
+            {found && found.length > disc.length && (
+              <Button
+                label={`Show ${counted(found.length, 'match', 'matches')}`}
+                look="quiet"
+                compact
+                onPress={() => setWidenedFor(query)}
+              />
+            )}
+          </Row>
         )}
         <Row wrap gap="hair" style={{ justifyContent: 'space-between' }}>
           <Button
@@ -147,14 +157,6 @@ export function SelectSongs({ book, searched, onDeleting, onDone }: Props): Reac
             busy={isGathering || !matches}
             onPress={() => matches && selectAll(matches)}
           />
-          {disc && found && found.length > disc.length && (
-            <Button
-              label={`Show ${counted(found.length, 'match', 'matches')}`}
-              look="quiet"
-              compact
-              onPress={() => setWidenedFor(query)}
-            />
-          )}
           {selected.size > 0 && (
             <Button label="Select none" look="quiet" compact onPress={() => setSelected(NOTHING)} />
           )}
