@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
 import * as queue from '../../mobile/src/api/calls/queue'
-import { changeRequest, fetchMyRequests, fetchRepeats } from '../../mobile/src/api/calls/requests'
+import {
+  changeRequest,
+  fetchMyRequests,
+  fetchPastSongs,
+  fetchRepeats,
+} from '../../mobile/src/api/calls/requests'
 import * as sessions from '../../mobile/src/api/calls/sessions'
 import { singerNames } from '../../mobile/src/ui/host/queue/singer-names'
 import { queueOfNames } from '../support/named-queue'
@@ -58,6 +63,14 @@ describe('put back', () => {
     await changeRequest(http, ids.A1, { status: 'rejected' })
     await putBack(http, ids.A1, { givesWayId: ids.A2 })
     expect(await order()).toBe('A2 A3 A1')
+  })
+
+  test('leaves the new request to say which key is remembered', async () => {
+    const { http, singers, ids } = await queueOfNames('A1')
+    await changeRequest(http, ids.A1, { status: 'rejected' })
+    const { id } = await putBack(http, ids.A1)
+    await changeRequest(singers.A.http, id, { keyChange: 3 })
+    expect(await fetchPastSongs(singers.A.http)).toMatchObject([{ keyChange: 3 }])
   })
 
   test('refuses a blocked patron', async () => {

@@ -96,6 +96,7 @@ export async function readPastSongs({ db }: Context, userId: string): Promise<Pa
     .select(['songId', 'artist', 'title', 'keyChange', 'createdAt'])
     .where('accountId', '=', userId)
     .where('status', '!=', 'cancelled')
+    .where('replacedBy', 'is', null)
     .orderBy('createdAt', 'desc')
     .orderBy('arrival', 'desc')
     .limit(HISTORY_LENGTH)
