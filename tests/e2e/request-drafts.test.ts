@@ -74,6 +74,18 @@ test('a draft outlives a tap outside, Back and the limit of 3', async () => {
   expect((await fetchMyRequests(patron.http)).at(-1)).toMatchObject({ keyChange: 1 })
 })
 
+test('Back from a scanned book, which would leave the app, asks first', async () => {
+  const { open, book } = await setUp()
+  const page = await open(book)
+  await pickSong(page, 'Danny Boy')
+  await button(page, 'Raise the key').click()
+  await see(page, 'one semitone higher')
+  const asked = page.waitForEvent('dialog').then(dialog => dialog.dismiss())
+  await page.evaluate(() => void setTimeout(() => history.back()))
+  await asked
+  await see(page, 'one semitone higher')
+})
+
 test("the change sheet and the Cancel dialog follow their request, and keep another device's key", async () => {
   const { server, host, session, patron, queueUp, open } = await setUp()
   await queueUp(await newGuest(server, 'Sam'), 0)

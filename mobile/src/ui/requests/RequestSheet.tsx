@@ -60,13 +60,14 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
 
   // One id for the sheet's life, so that a retry makes one request.
   const [id] = useState(newId)
-  const mine = (useMyRequests().data ?? []).filter(own => own.sessionId === venue.session?.id)
-  const waiting = mine.filter(own => isWaiting(own.status))
+  const mine = useMyRequests().data ?? []
+  const tonights = mine.filter(own => own.sessionId === venue.session?.id)
+  const waiting = tonights.filter(own => isWaiting(own.status))
   const isSending = submitting.isPending || Boolean(submitting.data)
   const asked = isSending
     ? undefined
     : (mine.find(own => own.id === id) ??
-      mine.find(
+      tonights.find(
         own => own.songId === song.id && isSameSong(own.songSnapshot, song) && isLive(own.status),
       ))
 

@@ -42,7 +42,13 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
   const form = useForm({
     initialValues: { singerName: '', keyChange: 0, note: '' },
     schema: walkUpSchema,
-    toInput: values => ({ ...values, id, sessionId: session.id, songId: song?.id }),
+    toInput: values => ({
+      ...values,
+      id,
+      sessionId: session.id,
+      songId: song?.id,
+      shownSong: song ? { artist: song.artist, title: song.title } : undefined,
+    }),
     onSubmit: request =>
       adding.mutate(request, {
         onSuccess({ singerName, position }) {
