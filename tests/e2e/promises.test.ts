@@ -1,6 +1,6 @@
 // What the screens promise of a night, a venue or a plan is what then happens.
 import { expect, test } from 'vitest'
-import { fetchTonight } from '../../mobile/src/api/calls/sessions'
+import { closeSession, fetchTonight } from '../../mobile/src/api/calls/sessions'
 import { changeVenue, fetchVenue } from '../../mobile/src/api/calls/venues'
 import { setPlan } from '../../src/server/subscriptions/plans'
 import { button, openApp, see, text } from '../support/browser'
@@ -62,6 +62,18 @@ test("after the clock's close the Queue promises the same night, and the Dashboa
   await see(page, /Closes at 01:4\d\./)
   await button(page, 'Put it back').waitFor()
   expect((await fetchTonight(host.http, venue.id)).session.id).toBe(session.id)
+})
+
+test('the question before closing follows the queue, and goes when another device closes', async () => {
+  const server = await startServer()
+  const { host, session, request } = await openNight(server)
+  const page = await openApp(server, { as: host })
+  await button(page, 'Close requests').click()
+  await see(page, 'Nobody is waiting')
+  await request(await newGuest(server))
+  await see(page, 'This cancels 1 request')
+  await closeSession(host.http, session.id)
+  await button(page, 'Close now').waitFor({ state: 'detached' })
 })
 
 test('Extend whose reply is lost adds half an hour once, and says so', async () => {

@@ -42,16 +42,22 @@ export function choose<Value>(question: Question, choices: Choice<Value>[]): Pro
 
 type YesOrNo = Question & { confirmLabel: string; destructive?: boolean }
 
+const yes = ({ confirmLabel, destructive }: YesOrNo): Choice<boolean>[] => [
+  { label: confirmLabel, value: true, look: destructive ? 'danger' : 'primary' },
+]
+
 export async function confirm(question: YesOrNo): Promise<boolean> {
-  const look = question.destructive ? 'danger' : 'primary'
-  return (await choose(question, [{ label: question.confirmLabel, value: true, look }])) ?? false
+  return (await choose(question, yes(question))) ?? false
 }
 
 /**
- * `confirm`, for a question about something that can change while it is open. Its words follow
- * `question`, and it is answered no once that is false or the asker is gone.
+ * `choose`, for a question about something that can change while it is open. Its words follow
+ * `question`, and it backs out once that is false or the asker is gone.
  */
-export function useConfirm(question: YesOrNo | false): () => Promise<boolean> {
+export function useChoose<Value>(
+  question: Question | false,
+  choices: Choice<Value>[],
+): () => Promise<Value | null> {
   const ownAnswer = useRef<Asking['answer']>(null)
   const { title, message } = question || {}
   useEffect(() => {
@@ -68,11 +74,16 @@ export function useConfirm(question: YesOrNo | false): () => Promise<boolean> {
   )
 
   return async () => {
-    if (!question) return false
-    const answered = confirm(question)
+    if (!question) return null
+    const answered = choose(question, choices)
     ownAnswer.current = useAsking.getState()!.answer
     return answered
   }
+}
+
+export function useConfirm(question: YesOrNo | false): () => Promise<boolean> {
+  const ask = useChoose(question, question ? yes(question) : [])
+  return async () => (await ask()) ?? false
 }
 
 export function DialogHost(): ReactElement | null {

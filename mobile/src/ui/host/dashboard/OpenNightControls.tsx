@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import type { Session, Tonight } from '@domain/venue'
 import { useCloseSession, useLastCall } from '../../../api/hooks/sessions'
 import { Button } from '../../kit/Button'
-import { choose } from '../../kit/Dialog'
+import { useChoose } from '../../kit/Dialog'
 import { ErrorNotice } from '../../kit/Notice'
 import { Column, Row } from '../../kit/Stack'
 import { SwitchRow } from '../../kit/SwitchRow'
@@ -28,15 +28,17 @@ export function OpenNightControls({ session, tonight, look, now }: Props): React
   const close = useCloseSession(session)
   const closingSoon = closingWarning(session, now) !== null
 
+  const ask = useChoose(
+    {
+      title: 'Close requests?',
+      message: closingQuestion(tonight, session),
+      cancelLabel: 'Stay open',
+    },
+    session.lastCall ? [CLOSE] : [LAST_CALL, CLOSE],
+  )
+
   async function askToClose(): Promise<void> {
-    const choice = await choose(
-      {
-        title: 'Close requests?',
-        message: closingQuestion(tonight, session),
-        cancelLabel: 'Stay open',
-      },
-      session.lastCall ? [CLOSE] : [LAST_CALL, CLOSE],
-    )
+    const choice = await ask()
     if (choice === 'close') close.mutate()
     if (choice === 'lastCall') lastCall.mutate(true)
   }
