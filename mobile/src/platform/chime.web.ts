@@ -1,4 +1,5 @@
 import { SECOND } from '@domain/time'
+import { pause } from '../pause'
 import type { AlertKind } from '../push/alert'
 import { onTap } from './taps.web'
 
@@ -59,8 +60,6 @@ export async function chime(kind: AlertKind): Promise<void> {
     await rest()
   }
 }
-
-const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done, ms))
 
 function play(context: AudioContext, kind: AlertKind): void {
   TUNES[kind].forEach((frequency, index) => {

@@ -1,10 +1,9 @@
 import { SECOND } from '@domain/time'
+import { pause } from '../pause'
 
 const REST_MS = 150
 /** A fetch on a dead link must not hold up the next for its whole time-out. */
 const PATIENCE = 3 * SECOND
-
-const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done, ms))
 
 /** Runs a job at once, and once more afterwards for any number of askings that came meanwhile. */
 export function createCoalescer(): (name: string, job: () => Promise<unknown>) => void {
