@@ -1,5 +1,5 @@
 import { create } from 'zustand'
-import type { SignIn, User } from '@domain/account'
+import type { SignIn, SignInMethod, User } from '@domain/account'
 import { queryClient } from '../api/query-client'
 import { isSame } from '../changes'
 import { log } from '../log'
@@ -13,8 +13,8 @@ interface Account {
   serverUrl: string
   token: string | null
   user: User | null
-  /** Whom the server signed out of this device, until someone signs in again. */
-  signedOut?: Pick<User, 'email'>
+  /** The kind of account that the server signed out, until someone signs in again. */
+  signedOut?: SignInMethod
 }
 
 export const useAccount = create<Account>(() => ({
@@ -89,5 +89,5 @@ export const loseAccount = (): Promise<void> =>
   change({
     token: null,
     user: null,
-    signedOut: { email: useAccount.getState().user?.email ?? null },
+    signedOut: useAccount.getState().user?.signInMethod,
   })

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type { SignInMethod } from '@domain/account'
 import { CAN_CHANGE_SERVER } from '../../platform/server-address'
 import { useAccount } from '../../state/account'
 import { Button } from '../kit/Button'
 import { Copy } from '../kit/Copy'
+import { Notice } from '../kit/Notice'
 import { onDemand } from '../kit/on-demand'
 import { Screen } from '../kit/Screen'
 import { Column, Row } from '../kit/Stack'
@@ -19,6 +21,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
   const wide = useIsWide()
   return (
     <Screen title="Karaoke Request" wide={wide}>
+      <WhySignedOut />
       <View style={wide ? styles.beside : styles.stacked}>
         <View style={wide ? styles.pictureBeside : styles.picture}>
           <Spotlight />
@@ -56,6 +59,20 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
       </View>
     </Screen>
   )
+}
+
+/** The server keeps no record of a token that has ended, so these can only list the causes. */
+const WHY_SIGNED_OUT: Record<SignInMethod, string> = {
+  password:
+    'Your password was changed, the account was deleted, or this device went unused for a long time.',
+  federated: 'The account was deleted, or this device went unused for a long time.',
+  guest:
+    "Your guest account was deleted, or went unused for a long time. Scan the venue's QR code to join again.",
+}
+
+function WhySignedOut(): ReactElement | null {
+  const method = useAccount(account => account.signedOut)
+  return method ? <Notice title="You were signed out" message={WHY_SIGNED_OUT[method]} /> : null
 }
 
 function ServerChoice(): ReactElement {
