@@ -11,8 +11,6 @@ interface PushState {
   alerts: Alert[]
   /** The singer has a live request. */
   waiting: boolean
-  /** The venues that screens are showing. */
-  watched: string[]
 }
 
 export const usePush = create<PushState>(() => ({
@@ -21,5 +19,4 @@ export const usePush = create<PushState>(() => ({
   soundNeedsTap: false,
   alerts: [],
   waiting: false,
-  watched: [],
 }))

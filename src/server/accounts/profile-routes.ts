@@ -3,6 +3,7 @@ import type { Context } from '../context'
 import { toFlag } from '../db/flag'
 import { DONE, doneReply, type Api } from '../http/api'
 import { emptyBook } from '../songbook/empty-book'
+import { tellHostVenues } from '../sessions/tell'
 import { deleteUser } from './deletion'
 import { addCredentials, changePassword } from './passwords'
 import { userReply } from './replies'
@@ -24,6 +25,7 @@ export function profileRoutes(api: Api, context: Context): void {
           ...toUser(await lockUser(command, caller.id)),
           ...body,
         }
+        if (caller.role === 'host') await tellHostVenues(command, caller.id)
         return toUser(
           await changeUser(command, caller.id, { displayName, pushEnabled: toFlag(pushEnabled) }),
         )

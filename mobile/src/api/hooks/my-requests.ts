@@ -6,7 +6,7 @@ import type {
   SongRepeat,
   SongRequest,
 } from '@domain/request'
-import { SECOND } from '@domain/time'
+import { MINUTE, SECOND } from '@domain/time'
 import { includesChanges } from '../../changes'
 import {
   changeRequest,
@@ -35,8 +35,9 @@ export const pastSongsQuery = declareQuery({
   stored: true,
 })
 
+/** No event says that a night closed six hours ago, which is when its requests leave the list. */
 export const useMyRequests = (pollEveryMs?: number): UseQueryResult<SongRequest[]> =>
-  useDeclared(myRequestsQuery, { refetchInterval: pollEveryMs })
+  useDeclared(myRequestsQuery, { refetchInterval: pollEveryMs ?? MINUTE })
 
 export const usePastSongs = (): UseQueryResult<PastSong[]> => useDeclared(pastSongsQuery)
 

@@ -39,7 +39,7 @@ export const sessionRequestsQuery = (sessionId: string): DeclaredQuery<SongReque
   declareQuery({
     key: keys.sessionRequests(sessionId),
     fetch: () => fetchSessionRequests(http, sessionId),
-    refresh: { on: [{ type: 'queue', sessionId }] },
+    refresh: { on: [{ type: 'queue', sessionId }, { type: 'venue' }] },
     stored: true,
   })
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { isGone } from '../../api/declare-query'
 import { useStage } from '../../api/hooks/stage'
 import { useKeepAwake } from '../../platform/keep-awake'
 import { StatusBar } from '../../platform/status-bar'
@@ -17,7 +18,7 @@ export default function StageScreen({ route }: ScreenProps<'Stage'>): ReactEleme
   const screen = useKeepAwake()
 
   function content(): ReactElement {
-    if (error?.status === 404) {
+    if (isGone(error)) {
       return (
         <StageMessage
           title="This stage link is no longer valid"

@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement, ReactNode } from 'react'
 import { ActivityIndicator, View } from 'react-native'
+import { isGone } from '../../api/declare-query'
 import { themed, useColors } from '../theme'
 import { RADIUS, SIZE, SPACE } from '../tokens'
 import { Button } from './Button'
@@ -52,14 +53,24 @@ export function LoadingState({ label = 'Loading' }: { label?: string }): ReactEl
 interface LoadedProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch(): unknown }
   loadingLabel?: string
+  /** What to show once the server has said that it no longer exists. */
+  gone?: ReactNode
   children(data: Data): ReactNode
 }
 
 /** Shows a query's data, even stale data after a failed refresh, or else why there is none. */
-export function Loaded<Data>({ query, loadingLabel, children }: LoadedProps<Data>): ReactNode {
+export function Loaded<Data>({
+  query,
+  loadingLabel,
+  gone,
+  children,
+}: LoadedProps<Data>): ReactNode {
   const { data, error, refetch } = query
-  if (data !== undefined && error?.status !== 404) return children(data)
+  if (data !== undefined) return children(data)
   if (!error) return <LoadingState label={loadingLabel} />
+  if (isGone(error)) {
+    return gone ?? <EmptyState icon={CircleAlert} title="No longer here" message={error.message} />
+  }
   return (
     <EmptyState
       icon={error.status === null ? WifiOff : CircleAlert}

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 import type { BookSong } from '@domain/search/songbook'
 import { SECOND } from '@domain/time'
 import { venueStatus } from '@domain/venue-status'
+import { isGone } from '../../api/declare-query'
 import { useSongbook } from '../../api/hooks/songbook'
 import { useVenue } from '../../api/hooks/venues'
 import { useNow } from '../../state/clock'
@@ -19,6 +20,7 @@ import type { ScreenProps } from '../shell/routes'
 import { browserStatus } from '../songs/browser-status'
 import { PatronSongList } from '../songs/PatronSongList'
 import { SPACE } from '../tokens'
+import { VenueGone } from './VenueGone'
 
 const RequestSheet = onDemand(() => import('../requests/RequestSheet'))
 const NEEDED_NEXT = [RequestSheet, Sheet]
@@ -43,6 +45,13 @@ export default function SongbookBrowserScreen({
     setChosen(song)
   }, [])
 
+  if (isGone(venueError) || isGone(songbook.error)) {
+    return (
+      <Screen title="Songbook">
+        <VenueGone />
+      </Screen>
+    )
+  }
   return (
     <Screen
       title={venue?.name ?? 'Songbook'}
@@ -84,9 +93,7 @@ export default function SongbookBrowserScreen({
                 icon={BookOpen}
                 title="No songs yet"
                 message="The host has not filled this songbook. Ask them what they have tonight."
-              >
-                <Button label="Check again" look="secondary" onPress={() => songbook.refetch()} />
-              </EmptyState>
+              />
             )}
           </>
         )}

@@ -28,6 +28,7 @@ import { Column, Row } from '../kit/Stack'
 import { Loaded } from '../kit/States'
 import { toast } from '../kit/Toast'
 import type { ScreenProps } from '../shell/routes'
+import { VenueGone } from './VenueGone'
 import { VenueStatusLine } from './VenueStatusLine'
 
 const ARTWORK_SIZE = 64
@@ -64,7 +65,7 @@ export default function VenueDetailScreen({
         )
       }
     >
-      <Loaded query={query}>
+      <Loaded query={query} gone={<VenueGone />}>
         {loaded => (
           <>
             <Summary venue={loaded} />
