@@ -105,6 +105,8 @@ export interface CheckedRequest extends RequestInput {
 export interface RequestChange {
   status?: RequestStatus
   reason?: string | null
+  /** With an accept: the name on the host's screen. One that the singer set since awaits approval. */
+  shownName?: string
   position?: number
   keyChange?: number
   note?: string

@@ -95,6 +95,14 @@ describe("a singer's name", () => {
     expect(await onStage()).toBe('Lex')
   })
 
+  test('swapped just before the accept waits for approval', async () => {
+    const { host, singer, id, rename, onStage } = await withSinger(false)
+    await rename(singer, 'Rude')
+    const accepted = await changeRequest(host.http, id, { status: 'accepted', shownName: 'Alex' })
+    expect(accepted.renamed).toEqual({ from: 'Alex', by: 'patron', awaitsApproval: true })
+    expect(await onStage()).toBe('Alex')
+  })
+
   test('changed back needs no approval', async () => {
     const { singer, rename } = await withSinger()
     await rename(singer, 'Lex')

@@ -4,7 +4,13 @@ import { queueOf } from '@domain/turns'
 
 /** A host's action whose outcome is known before the server answers. */
 export type QueueChange =
-  | { kind: 'status'; requestId: string; status: RequestStatus; reason?: string }
+  | {
+      kind: 'status'
+      requestId: string
+      status: RequestStatus
+      reason?: string
+      shownName?: string
+    }
   | { kind: 'move'; requestId: string; move: Move }
   | { kind: 'notify'; requestId: string; sungRequestId?: string }
 

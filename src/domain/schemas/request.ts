@@ -44,6 +44,7 @@ export const requestChangeSchema = Joi.object<RequestChange, true>({
     .empty(null)
     .label('Status'),
   reason: typedLine(MAX_NOTE_LENGTH).allow('', null).label('Reason'),
+  shownName: typedText(MAX_NAME_LENGTH),
   position,
   keyChange,
   note,

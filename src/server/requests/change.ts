@@ -5,7 +5,7 @@ import { tellNight, tellPatrons } from '../sessions/tell'
 import { lockRequest, type LockedRequest } from './lock'
 import { moveTo } from './positions'
 import { presentRequest } from './present'
-import { renameSinger } from './rename'
+import { holdUnseenName, renameSinger } from './rename'
 import { updateRequest } from './rows'
 import { changeStatus } from './status'
 import type { RequestRow } from './tables'
@@ -62,6 +62,8 @@ export async function changeRequest(
   if (status && status !== request.status) {
     if (status === 'upnext')
       throw conflict('invalid_transition', 'Use Notify next to call a singer.')
+    const held = status === 'accepted' && holdUnseenName(request, change.shownName)
+    if (held) request = await updateRequest(command, request.id, held)
     const canceller = request.accountId === userId ? 'patron' : 'host'
     request = await changeStatus(command, { ...locked, request }, status, {
       rejectReason: (status === 'rejected' && reason) || null,

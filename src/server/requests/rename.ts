@@ -28,6 +28,15 @@ export function renameSinger(
   return { ...UNMARKED, singerName: name, ...mark }
 }
 
+/** What to change in a row that the host accepts while their screen shows an earlier name. */
+export function holdUnseenName(
+  row: RequestRow,
+  shownName = row.singerName,
+): Partial<Naming> | null {
+  if (shownName === row.singerName || row.renamedBy === 'host') return null
+  return { ...UNMARKED, singerName: shownName, proposedName: row.singerName }
+}
+
 /** The name as the singer and the host see it. */
 export function presentName(row: Naming): Pick<SongRequest, 'singerName' | 'renamed'> {
   const { singerName, proposedName, renamedFrom, renamedBy } = row

@@ -85,8 +85,10 @@ function send(sessionId: string, change: QueueChange): Promise<unknown> {
   // The change before this one may have timed out while this one waited its turn.
   if (!isOnline()) return Promise.reject(offlineError())
   switch (change.kind) {
-    case 'status':
-      return changeRequest(http, change.requestId, { status: change.status, reason: change.reason })
+    case 'status': {
+      const { status, reason, shownName } = change
+      return changeRequest(http, change.requestId, { status, reason, shownName })
+    }
     case 'move':
       return moveRequest(http, change.requestId, change.move)
     case 'notify': {

@@ -24,6 +24,7 @@ export const become = ({ request }: Slip, status: RequestStatus, reason?: string
   requestId: request.id,
   status,
   reason,
+  ...(status === 'accepted' && { shownName: request.singerName }),
 })
 
 /** The screen's one main button. With no `change` it is disabled. */
