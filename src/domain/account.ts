@@ -61,7 +61,7 @@ export interface SignInOptions {
 }
 
 /** What a venue's link shows to someone who has no account yet. */
-export interface Invitation {
+export interface VenuePreview {
   venueName: string
   hostName: string
 }

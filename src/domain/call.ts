@@ -19,7 +19,7 @@ export const MESSAGE_LIFETIME = 15 * MINUTE
 export const MAX_MISSED_MESSAGES = 100
 
 /** One call to one singer, with all that the alert shows, so that it needs no further fetch. */
-export interface Summons {
+export interface CallDetails {
   requestId: string
   calledAt: Instant
   singerName: string

@@ -1,11 +1,11 @@
-import type { HostMessage, Summons } from './call'
+import type { HostMessage, CallDetails } from './call'
 import { SECOND } from './time'
 
 /** What the server sends over `/events`. */
 export type LiveEvent =
   | { type: 'ready' }
   /** To the singer who is called. Only the app is sent `summons`. */
-  | { type: 'upnext'; requestId: string; summons?: Summons }
+  | { type: 'upnext'; requestId: string; summons?: CallDetails }
   /** To a patron, when one of their requests changed status or position. */
   | { type: 'status' }
   /** To the host and the stage screen, when anything changed in a session. */

@@ -1,7 +1,7 @@
 /** Long work that yields often, so that whoever runs it can let other things happen. */
 export type Job<Result> = Generator<void, Result, void>
 
-export interface Pacer {
+export interface Scheduler {
   /** Milliseconds, from any starting point. */
   now(): number
   pause(): Promise<unknown>
@@ -9,14 +9,14 @@ export interface Pacer {
 
 const SLICE_MS = 12
 
-export async function runPaced<Result>(job: Job<Result>, pacer: Pacer): Promise<Result> {
-  let pauseAt = pacer.now() + SLICE_MS
+export async function runInSlices<Result>(job: Job<Result>, scheduler: Scheduler): Promise<Result> {
+  let pauseAt = scheduler.now() + SLICE_MS
   for (;;) {
     const step = job.next()
     if (step.done) return step.value
-    if (pacer.now() < pauseAt) continue
-    await pacer.pause()
-    pauseAt = pacer.now() + SLICE_MS
+    if (scheduler.now() < pauseAt) continue
+    await scheduler.pause()
+    pauseAt = scheduler.now() + SLICE_MS
   }
 }
 
@@ -32,14 +32,14 @@ export function runAtOnce<Result>(job: Job<Result>): Result {
 export const TEXT_STEPS = 250
 export const NUMBER_STEPS = 8000
 
-/** Calls `work` on 0 up to `count`, a stretch at a time. */
-export function* inStretches(
+/** Calls `work` on 0 up to `count`, a chunk at a time. */
+export function* inChunks(
   count: number,
-  stretch: number,
+  chunkSize: number,
   work: (from: number, to: number) => void,
 ): Job<void> {
-  for (let from = 0; from < count; from += stretch) {
-    work(from, Math.min(count, from + stretch))
+  for (let from = 0; from < count; from += chunkSize) {
+    work(from, Math.min(count, from + chunkSize))
     yield
   }
 }
@@ -53,7 +53,7 @@ export function* sortedOrder(keys: readonly string[]): Job<Int32Array> {
 
   for (let width = 1; width < count; width *= 2) {
     let [left, middle, right, end] = [0, 0, 0, 0]
-    yield* inStretches(count, NUMBER_STEPS, (from, to) => {
+    yield* inChunks(count, NUMBER_STEPS, (from, to) => {
       for (let index = from; index < to; index++) {
         if (index === end) {
           left = index

@@ -3,7 +3,7 @@ import { signed } from './wording'
 const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five', 'six']
 
 /** A key change as every screen writes it. */
-export const keyFigure = (semitones: number): string => signed(semitones)
+export const formatKey = (semitones: number): string => signed(semitones)
 
 /** "two semitones higher", or "Original key". */
 function keyWords(semitones: number): string {
@@ -15,4 +15,4 @@ function keyWords(semitones: number): string {
 
 /** "+2, two semitones higher", or "Original key". */
 export const describeKey = (semitones: number): string =>
-  semitones === 0 ? keyWords(0) : `${keyFigure(semitones)}, ${keyWords(semitones)}`
+  semitones === 0 ? keyWords(0) : `${formatKey(semitones)}, ${keyWords(semitones)}`

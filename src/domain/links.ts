@@ -12,3 +12,48 @@ export const posterLink = (serverUrl: string, venueId: string): string =>
 /** Whether an address means "this device", so that no other phone can follow a link to it. */
 export const isLoopback = (serverUrl: string): boolean =>
   /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\]|0\.0\.0\.0)(:|\/|$)/i.test(serverUrl)
+
+// React Native's URL class is a loose stand-in for the standard one, so these use patterns.
+
+export const PHONE_LINK_ROOT = 'karaokerequest://'
+
+const ADDRESS = /^(?:(https?):\/\/)?([a-z\d][a-z\d.-]*|\[[a-f\d:]+\])(?::(\d{1,5}))?(?:[/?#].*)?$/
+const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' }
+
+/** A server's origin from an address or a link, in one spelling. HTTPS unless it says otherwise. */
+export function serverOrigin(address: string): string | null {
+  const parts = ADDRESS.exec(address.trim().toLowerCase())
+  if (!parts) return null
+  const [, scheme = 'https', host, port = DEFAULT_PORTS[scheme]] = parts
+  return `${scheme}://${host}${port === DEFAULT_PORTS[scheme] ? '' : `:${port}`}`
+}
+
+export interface IncomingLink {
+  /** Null when the link names no server, and so means the present one. */
+  serverUrl: string | null
+  /** From "app/" on, with its query. */
+  path: string
+}
+
+/** On a phone, a broken escape such as "%E0" makes URLSearchParams throw. */
+function canDecode(link: string): boolean {
+  try {
+    decodeURIComponent(link)
+    return true
+  } catch {
+    return false
+  }
+}
+
+/** Reads `https://SERVER/app/…` or `karaokerequest://app/…?server=SERVER`; null for anything else. */
+export function readLink(link: string): IncomingLink | null {
+  const parts = /^(?:karaokerequest:\/\/|(https?:\/\/[^/]+)\/)(app(?:[/?][^#]*)?)(?:#.*)?$/i.exec(
+    link,
+  )
+  if (!parts || !canDecode(link)) return null
+  const [, site, path] = parts
+  const named = site ?? new URLSearchParams(path.split('?')[1]).get('server')
+  if (named === null) return { serverUrl: null, path }
+  const serverUrl = serverOrigin(named)
+  return serverUrl === null ? null : { serverUrl, path }
+}

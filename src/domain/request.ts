@@ -1,5 +1,5 @@
 import type { Instant } from './time'
-import type { Forecast } from './wait'
+import type { WaitEstimate } from './wait'
 
 export const MAX_KEY_CHANGE = 6
 export const MAX_NOTE_LENGTH = 140
@@ -55,7 +55,7 @@ export interface Renaming {
   awaitsApproval: boolean
 }
 
-export interface SongRequest extends Forecast {
+export interface SongRequest extends WaitEstimate {
   id: string
   sessionId: string
   venueId: string
@@ -160,7 +160,8 @@ export interface SongRepeat {
 }
 
 /** Equal for two names that the host would call out alike. */
-export const spokenName = (singerName: string): string => singerName.normalize('NFC').toLowerCase()
+export const singerNameKey = (singerName: string): string =>
+  singerName.normalize('NFC').toLowerCase()
 
 /** The name for the stage screen, and wherever else the room can see it. */
 export const approvedName = ({ singerName, renamed }: SongRequest): string =>

@@ -1,5 +1,6 @@
 import { MB } from './sizes'
 import { DAY, type Instant } from './time'
+import { asOneLine } from './one-line'
 
 export const MAX_SONG_TEXT_LENGTH = 300
 export const MAX_BOOK_SONGS = 500_000
@@ -36,3 +37,29 @@ export const splitSongId = (songId: string): { songbookId: string; songNumber: n
   songbookId: songIdOf(songId, 0),
   songNumber: parseInt(songId.slice(-NUMBER_DIGITS), 16),
 })
+
+const GAPS = /[\0\u200b\ufeff]/g
+const MAY_BE_UNTIDY = /[^ -~]|^ | $| {2}/
+
+/** An artist, title or code as it is stored: on one line, with single spaces. */
+export const cleanSongText = (text: string): string =>
+  MAY_BE_UNTIDY.test(text) ? asOneLine(text.replace(GAPS, ' ')) : text
+
+const NOT_ASCII = /[^\n -~]/
+
+/** Equal for two tidy songs that are duplicates. Accents and punctuation count; case does not. */
+export function duplicateKeyOf({ artist, title }: SongInput): string {
+  const lower = `${artist}\n${title}`.toLowerCase()
+  return NOT_ASCII.test(lower)
+    ? lower.replace(/ß/g, 'ss').replace(/ς/g, 'σ').normalize('NFC')
+    : lower
+}
+
+export const MAX_FAVOURITES = 500
+
+/** It keeps the artist and title, by which it is found in other hosts' books too. */
+export interface Favourite {
+  songId: string
+  artist: string
+  title: string
+}

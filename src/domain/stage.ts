@@ -1,8 +1,8 @@
-import type { Forecast } from './wait'
+import type { WaitEstimate } from './wait'
 
 export const STAGE_ROWS = 5
 
-export interface StageTurn extends Forecast {
+export interface StageTurn extends WaitEstimate {
   singerName: string
   artist: string
   title: string

@@ -68,22 +68,22 @@ export function whyPlanIsTooSmall(maxVenues: number, activeVenues: number): stri
   return `This plan allows ${allowed}, and ${activeVenues} are active. Switch ${activeVenues - maxVenues} off first.`
 }
 
-type Held = Pick<Plan, 'productId' | 'maxVenues'> & { expiresAt: number }
+type CurrentPlan = Pick<Plan, 'productId' | 'maxVenues'> & { expiresAt: number }
 
 /** Renewing a plan before it has lapsed keeps any further venues that were granted with it. */
-export function allowanceOf(plan: Plan, held: Held, now: number): number {
+export function allowanceOf(plan: Plan, current: CurrentPlan, now: number): number {
   const isRenewal =
-    held.productId === plan.productId && subscriptionState(held.expiresAt, now) !== 'expired'
-  return isRenewal ? Math.max(plan.maxVenues, held.maxVenues) : plan.maxVenues
+    current.productId === plan.productId && subscriptionState(current.expiresAt, now) !== 'expired'
+  return isRenewal ? Math.max(plan.maxVenues, current.maxVenues) : plan.maxVenues
 }
 
-export const planOffers = (held: Held, activeVenues: number, now: number): PlanOffer[] =>
+export const planOffers = (current: CurrentPlan, activeVenues: number, now: number): PlanOffer[] =>
   PLANS.map(plan => {
-    const maxVenues = allowanceOf(plan, held, now)
+    const maxVenues = allowanceOf(plan, current, now)
     return {
       ...plan,
       maxVenues,
-      expiresAt: held.expiresAt > now + PLAN_TERM ? toInstant(held.expiresAt) : null,
+      expiresAt: current.expiresAt > now + PLAN_TERM ? toInstant(current.expiresAt) : null,
       refusal: whyPlanIsTooSmall(maxVenues, activeVenues),
     }
   })

@@ -114,7 +114,7 @@ export interface Tonight {
 }
 
 /** A coming night, as the weekly hours give it. */
-export interface Night {
+export interface ComingNight {
   date: string
   /** "HH:mm" on the venue's clocks. */
   opens: string

@@ -9,7 +9,7 @@ export const TURNS_TO_LEARN_FROM = 9
 const isRealTurn = (length: number): boolean => length >= MINUTE && length <= 15 * MINUTE
 
 /** How long a turn takes tonight, from when the latest singers were called, latest first. */
-export function paceOf(callTimes: number[]): number {
+export function averageTurn(callTimes: number[]): number {
   const lengths = callTimes
     .slice(1)
     .map((calledAt, index) => callTimes[index] - calledAt)
@@ -19,30 +19,31 @@ export function paceOf(callTimes: number[]): number {
 }
 
 /** When a singer can expect their call. Both are null for a request that is not in the queue. */
-export interface Forecast {
+export interface WaitEstimate {
   /** At tonight's pace, if the host calls the next singer when that is due. */
   expectedAt: Instant | null
   /** The turns of those ahead in the queue. They take as long however late the next call is. */
   shortestWaitSec: number | null
 }
 
-export const NO_FORECAST: Forecast = { expectedAt: null, shortestWaitSec: null }
+export const NO_ESTIMATE: WaitEstimate = { expectedAt: null, shortestWaitSec: null }
 
-export function forecastAt(
+export function estimateWait(
   position: number,
-  pace: number,
+  turnLength: number,
   /** When whoever is up now was called; null when nobody is. */
   currentTurnAt: number | null,
   now: number,
-): Forecast {
-  const nextCall = currentTurnAt === null ? now : Math.max(now, Math.min(currentTurnAt, now) + pace)
-  const shortestWaitSec = Math.round(((position - 1) * pace) / SECOND)
+): WaitEstimate {
+  const nextCall =
+    currentTurnAt === null ? now : Math.max(now, Math.min(currentTurnAt, now) + turnLength)
+  const shortestWaitSec = Math.round(((position - 1) * turnLength) / SECOND)
   return { expectedAt: toInstant(Math.round(nextCall) + shortestWaitSec * SECOND), shortestWaitSec }
 }
 
-/** The time of the call as the server would give it now, however long ago the forecast was read. */
+/** The time of the call as the server would give it now, however long ago the estimate was read. */
 export const expectedCall = (
-  { expectedAt, shortestWaitSec }: Forecast,
+  { expectedAt, shortestWaitSec }: WaitEstimate,
   now: number,
 ): number | null =>
   expectedAt === null
@@ -50,8 +51,8 @@ export const expectedCall = (
     : Math.max(Date.parse(expectedAt), now + (shortestWaitSec ?? 0) * SECOND)
 
 /** "Any moment", "About 12 min" or "About 1 h 15 min". It is rounder the further off it is. */
-export function describeWait(forecast: Forecast, now: number): string | null {
-  const callAt = expectedCall(forecast, now)
+export function describeWait(estimate: WaitEstimate, now: number): string | null {
+  const callAt = expectedCall(estimate, now)
   if (callAt === null) return null
   const exact = (callAt - now) / MINUTE
   if (exact < 1) return 'Any moment'

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
-import { DEVICE_BLOCK_DAYS, NEWCOMER_PAUSE } from '@domain/pranks'
+import { DEVICE_BLOCK_DAYS, NEWCOMER_PAUSE } from '@domain/moderation'
 import { DAY } from '@domain/time'
 import { deleteAccount, joinAsGuest, signIn, signOut } from '../../mobile/src/api/calls/account'
 import { fetchNewcomerPause, pauseNewcomers, rejectMany } from '../../mobile/src/api/calls/pranks'

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto'
 import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
-import { queueOf } from '@domain/turns'
+import { queueOf } from '@domain/queue'
 import { searchSongs } from '../../mobile/src/api/calls/browse'
 import { moveTo } from '../../mobile/src/api/queue-changes'
 import { newPhone, startApp } from '../support/app-device'

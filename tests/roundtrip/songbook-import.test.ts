@@ -3,11 +3,10 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { planImport, planReplacement } from '@domain/csv/plan'
 import { suggestColumns } from '@domain/csv/suggest'
-import { surveyFile } from '@domain/csv/survey'
+import { detectLayout } from '@domain/csv/layout'
 import { runAtOnce } from '@domain/job'
-import { isNewSong, MAX_BOOK_SONGS } from '@domain/song'
+import { cleanSongText, duplicateKeyOf, isNewSong, MAX_BOOK_SONGS } from '@domain/song'
 import { MAX_IMPORT_BYTES } from '@domain/song-import'
-import { identityOf, tidy } from '@domain/song-text'
 import {
   addSong,
   exportSongbook,
@@ -26,8 +25,8 @@ const songsOf = async ({ http }) => (await http.get('/songbook/songs')).items
 const sizeOf = async ({ http }) => (await fetchLastImport(http)).songCount
 
 function runOf(text, book = null) {
-  const survey = surveyFile(text)
-  const plan = runAtOnce(planImport(text, survey, suggestColumns(survey).columns))
+  const layout = detectLayout(text)
+  const plan = runAtOnce(planImport(text, layout, suggestColumns(layout).columns))
   const replacement =
     book && runAtOnce(planReplacement(plan, { size: book.length, songAt: at => book[at] }))
   return { importId: randomUUID(), fileName: 'book.csv', plan, notNew: false, replacement }
@@ -216,11 +215,11 @@ test('export then import changes nothing, and fills an empty book with the same 
   const [source, copy] = [await newHost(server), await newHost(server)]
   const name = fc
     .string({ unit: fc.constantFrom(...'aAé歌😀 ,;\t\n"\'=+-@'), maxLength: 8 })
-    .filter(text => tidy(text) !== '')
+    .filter(text => cleanSongText(text) !== '')
   const song = fc.record({ artist: name, title: name, code: fc.option(name) })
   const sampled = fc.sample(song, { seed: 4, numRuns: 120 })
   const byIdentity = sampled.map(input => [
-    identityOf({ artist: tidy(input.artist), title: tidy(input.title) }),
+    duplicateKeyOf({ artist: cleanSongText(input.artist), title: cleanSongText(input.title) }),
     input,
   ])
   const songs = [

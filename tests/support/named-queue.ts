@@ -1,5 +1,5 @@
 import { expect } from 'vitest'
-import { queueOf } from '@domain/turns'
+import { queueOf } from '@domain/queue'
 import { fetchSessionRequests } from '../../mobile/src/api/calls/queue'
 import { newGuest, openNight } from './scene'
 import { startServer } from './server'

@@ -1,6 +1,6 @@
 import { expect } from 'vitest'
 import { fetchSessionRequests } from '../../mobile/src/api/calls/queue'
-import { queueOf } from '../../src/domain/turns'
+import { queueOf } from '../../src/domain/queue'
 import { openApp } from './browser'
 import { queueOnScreen } from './queue'
 import { newGuest, openNight } from './scene'

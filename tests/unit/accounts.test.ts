@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { readLink, serverOrigin } from '@domain/incoming-link'
+import { readLink, serverOrigin } from '@domain/links'
 import { signUpSchema } from '@domain/schemas/account'
 import { GRACE_PERIOD, planOffers, subscriptionState } from '@domain/subscription'
 import {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest'
 import { planImport } from '@domain/csv/plan'
 import { suggestColumns } from '@domain/csv/suggest'
-import { surveyFile } from '@domain/csv/survey'
+import { detectLayout } from '@domain/csv/layout'
 import { runAtOnce } from '@domain/job'
 import { readUpload } from '../../src/server/songbook/read-upload'
 
@@ -20,8 +20,8 @@ async function byApi(lines, query = {}) {
 
 function byApp(lines) {
   const text = lines.join('\n')
-  const survey = surveyFile(text)
-  const { songs, rejected } = runAtOnce(planImport(text, survey, suggestColumns(survey).columns))
+  const layout = detectLayout(text)
+  const { songs, rejected } = runAtOnce(planImport(text, layout, suggestColumns(layout).columns))
   return brief([...songs.values()], rejected)
 }
 

@@ -1,20 +1,20 @@
 import fc from 'fast-check'
 import Papa from 'papaparse'
 import { describe, expect, test } from 'vitest'
-import { settleColumns } from '@domain/csv/columns'
+import { resolveColumns } from '@domain/csv/columns'
 import { planImport, planReplacement } from '@domain/csv/plan'
 import { isSong, readSongRows } from '@domain/csv/song-rows'
 import { suggestColumns } from '@domain/csv/suggest'
-import { surveyFile } from '@domain/csv/survey'
+import { detectLayout } from '@domain/csv/layout'
 import { songLines } from '@domain/csv/write'
 import { runAtOnce } from '@domain/job'
-import { identityOf, tidy } from '@domain/song-text'
+import { duplicateKeyOf, cleanSongText } from '@domain/song'
 
 const SEEDED = { seed: 20_000, numRuns: 300 }
 
 function read(text, asked = {}) {
-  const survey = surveyFile(text)
-  return [...readSongRows(text, survey, settleColumns(survey, asked))].flat()
+  const layout = detectLayout(text)
+  return [...readSongRows(text, layout, resolveColumns(layout, asked))].flat()
 }
 
 const brief = row =>
@@ -22,11 +22,11 @@ const brief = row =>
     ? [row.artist, row.title, row.code]
     : `row ${row.row}, line ${row.line}: ${row.reason}`
 
-const suggest = text => suggestColumns(surveyFile(text))
+const suggest = text => suggestColumns(detectLayout(text))
 
 function plan(text) {
-  const survey = surveyFile(text)
-  return runAtOnce(planImport(text, survey, suggestColumns(survey).columns))
+  const layout = detectLayout(text)
+  return runAtOnce(planImport(text, layout, suggestColumns(layout).columns))
 }
 
 describe('the same two songs, however the file was saved', () => {
@@ -224,10 +224,10 @@ test('any text at all is read without a line going missing', () => {
 })
 
 test('what is written is read back unchanged, with no cell that starts a formula', () => {
-  const name = awkward.map(tidy).filter(Boolean)
+  const name = awkward.map(cleanSongText).filter(Boolean)
   const song = fc.record({ artist: name, title: name, code: fc.option(name) })
   fc.assert(
-    fc.property(fc.uniqueArray(song, { selector: identityOf, minLength: 1 }), songs => {
+    fc.property(fc.uniqueArray(song, { selector: duplicateKeyOf, minLength: 1 }), songs => {
       const lines = songLines(songs)
       expect(read(`artist,title,code\r\n${lines}`)).toMatchObject(songs)
       expect(Papa.parse(lines, { delimiter: ',' }).data.flat()).not.toContainEqual(

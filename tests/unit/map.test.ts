@@ -5,9 +5,9 @@ import {
   cameraAround,
   moveCamera,
   offsetOf,
-  placeAt,
+  coordinatesAt,
   snapCamera,
-  snappedReach,
+  snappedRadius,
 } from '@domain/map/camera'
 import { cameraToOpen, clustersAt, MARKER_SPACING, PIN_ZOOM } from '@domain/map/clusters'
 import { readCoordinates } from '@domain/map/coordinates'
@@ -47,20 +47,20 @@ describe('the camera', () => {
     check(
       fc.property(cameras, offsets, offsets, between(-1, 1), (camera, from, to, levels) => {
         const moved = moveCamera(camera, from, to, levels)
-        expect(gap(offsetOf(placeAt(from, camera), moved), to)).toBeLessThan(0.01)
+        expect(gap(offsetOf(coordinatesAt(from, camera), moved), to)).toBeLessThan(0.01)
       }),
     ))
 
   test('frames a circle to the edge of the map', () => {
     const camera = cameraAround({ lat: 60, lng: 10 }, 25, PHONE)
-    expect(distanceKm(camera, placeAt({ x: 175, y: 0 }, camera))).toBeCloseTo(25, 1)
+    expect(distanceKm(camera, coordinatesAt({ x: 175, y: 0 }, camera))).toBeCloseTo(25, 1)
   })
 
   test('has a snapped one whose reach covers all that it shows', () =>
     check(
       fc.property(cameras, offsets, (camera, offset) => {
-        const { x, y } = offsetOf(placeAt(offset, camera), snapCamera(camera))
-        expect(Math.max(Math.abs(x), Math.abs(y))).toBeLessThan(snappedReach(PHONE) + 0.01)
+        const { x, y } = offsetOf(coordinatesAt(offset, camera), snapCamera(camera))
+        expect(Math.max(Math.abs(x), Math.abs(y))).toBeLessThan(snappedRadius(PHONE) + 0.01)
       }),
     ))
 })

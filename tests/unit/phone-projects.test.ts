@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import { XMLParser } from 'fast-xml-parser'
 import plist from 'plist'
 import { describe, expect, test } from 'vitest'
-import { PHONE_LINK_ROOT } from '@domain/incoming-link'
+import { PHONE_LINK_ROOT } from '@domain/links'
 import app from '../../mobile/app.json'
 import { PALETTES } from '../../mobile/src/ui/tokens'
 

@@ -13,7 +13,7 @@ import {
 import { singerNames } from '../../mobile/src/ui/host/queue/singer-names'
 import { singerRows } from '../../mobile/src/ui/host/queue/singer-rows'
 import { callProgress } from '../../src/domain/call'
-import { queueOf } from '../../src/domain/turns'
+import { queueOf } from '../../src/domain/queue'
 
 let made = 0
 const slip = (id, status, fields = {}) => ({

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { runAtOnce, runPaced, sortedOrder } from '@domain/job'
+import { runAtOnce, runInSlices, sortedOrder } from '@domain/job'
 import { jsonPieces } from '@domain/search/json-pieces'
 import { searchKeyOf } from '@domain/search/normalise'
 import { selectSongs } from '@domain/search/search'
@@ -165,7 +165,7 @@ test('a search key is bare words', () => {
 test('long work pauses, and gives what it would have given at once', async () => {
   const keys = Array.from({ length: 9001 }, (_, at) => String((at * 7919) % 5000))
   let [clock, pauses] = [0, 0]
-  const order = await runPaced(sortedOrder(keys), {
+  const order = await runInSlices(sortedOrder(keys), {
     now: () => (clock += 5),
     pause: async () => pauses++,
   })

@@ -1,6 +1,5 @@
-import { afterMove, type Move } from '@domain/queue'
+import { afterMove, queueOf, type Move } from '@domain/queue'
 import { canBecome, type RequestStatus, type SongRequest } from '@domain/request'
-import { queueOf } from '@domain/turns'
 
 /** A host's action whose outcome is known before the server answers. */
 export type QueueChange =

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import MapView, { Marker, type LatLng, type Region } from 'react-native-maps'
-import { placeAt, worldWidth, type Camera, type Size } from '@domain/map/camera'
+import { coordinatesAt, worldWidth, type Camera, type Size } from '@domain/map/camera'
 import type { Coordinates } from '@domain/venue'
 import type { MapProps } from './map-types'
 
@@ -15,7 +15,7 @@ const fromLatLng = ({ latitude, longitude }: LatLng): Coordinates => ({
 })
 
 function toRegion(camera: Camera, { width, height }: Size): Region {
-  const [north, south] = [-height / 2, height / 2].map(y => placeAt({ x: 0, y }, camera).lat)
+  const [north, south] = [-height / 2, height / 2].map(y => coordinatesAt({ x: 0, y }, camera).lat)
   return {
     ...toLatLng(camera),
     latitudeDelta: Math.min(north - south, 2 * (89 - Math.abs(camera.lat))),

@@ -1,4 +1,4 @@
-import { MAX_MISSED_MESSAGES, stillRings, type Summons } from '@domain/call'
+import { MAX_MISSED_MESSAGES, stillRings, type CallDetails } from '@domain/call'
 import type { LiveEvent } from '@domain/events'
 import { isLive, type SongRequest } from '@domain/request'
 import {
@@ -29,7 +29,7 @@ export interface DeskOptions {
   raise(alert: Alert): Promise<boolean>
   withdraw(kind: AlertKind): void
   show(alerts: Alert[]): void
-  acknowledge(summons: Summons): void
+  acknowledge(summons: CallDetails): void
 }
 
 /** More than a replay can bring, or the oldest would sound at every reconnect. */

@@ -1,5 +1,5 @@
-import { stillRings, type HostMessage, type Summons } from '@domain/call'
-import { keyFigure } from '@domain/key-change'
+import { stillRings, type HostMessage, type CallDetails } from '@domain/call'
+import { formatKey } from '@domain/key-change'
 import type { SongRequest } from '@domain/request'
 import type { Instant } from '@domain/time'
 
@@ -13,7 +13,7 @@ export interface Alert {
   title: string
   body: string
   /** On a real call, and not on a test. */
-  summons?: Summons
+  summons?: CallDetails
   /** On a message, which may be read long after it was sent. */
   sentAt?: Instant
 }
@@ -25,11 +25,11 @@ export const VIBRATIONS: Record<AlertKind, number[]> = {
   message: [200, 120, 200],
 }
 
-export const callAlert = (summons: Summons): Alert => ({
+export const callAlert = (summons: CallDetails): Alert => ({
   key: `call ${summons.requestId} ${summons.calledAt}`,
   kind: 'call',
   title: "You're up next",
-  body: `${summons.title}, ${summons.keyChange === 0 ? 'original key' : `key ${keyFigure(summons.keyChange)}`}`,
+  body: `${summons.title}, ${summons.keyChange === 0 ? 'original key' : `key ${formatKey(summons.keyChange)}`}`,
   summons,
 })
 

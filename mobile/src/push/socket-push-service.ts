@@ -1,4 +1,4 @@
-import type { Device, Summons } from '@domain/call'
+import type { Device, CallDetails } from '@domain/call'
 import { confirmDelivery, registerDevice } from '../api/calls/alerts'
 import type { Http } from '../api/http'
 import { LiveConnection, type ConnectionOptions } from './connection'
@@ -13,7 +13,7 @@ interface Options
 export interface SocketPushService extends PushService {
   connection: LiveConnection
   /** Tells the host that this device showed the call. */
-  acknowledge(summons: Summons): void
+  acknowledge(summons: CallDetails): void
 }
 
 /** Push over our own server's WebSocket. */

@@ -1,7 +1,7 @@
 import { stillRings } from '@domain/call'
 import type { SongRequest } from '@domain/request'
 import { MINUTE, SECOND } from '@domain/time'
-import { soonestFirst } from '@domain/turns'
+import { soonestFirst } from '@domain/queue'
 import { expectedCall } from '@domain/wait'
 
 const REMIND_AHEAD = 2 * MINUTE

@@ -2,9 +2,9 @@
 import type { ImportQuery } from '../song-import'
 import { areNames, countsRows } from './cell-kinds'
 import { FileProblem } from './file-text'
-import { mayNameNumbers, namedColumns, ROLES } from './header-names'
+import { mayNameNumbers, namedColumns, COLUMN_ROLES } from './header-names'
 import { isFilled, type CsvRecord } from './records'
-import { filledCount, PLAIN_WIDTH, type Survey } from './survey'
+import { filledCount, PLAIN_WIDTH, type CsvLayout } from './layout'
 
 export interface Columns {
   artist: number
@@ -17,25 +17,25 @@ export interface Columns {
 }
 
 /** The row to skip when there is said to be a header, even one whose names we do not know. */
-export const headerOf = (survey: Survey): CsvRecord =>
-  survey.header ??
-  survey.sample.find(record => filledCount(record) >= Math.min(2, survey.filledWidth)) ??
-  survey.sample[0]
+export const headerOf = (layout: CsvLayout): CsvRecord =>
+  layout.header ??
+  layout.sample.find(record => filledCount(record) >= Math.min(2, layout.filledWidth)) ??
+  layout.sample[0]
 
 /** A column's filled cells in the first rows. */
-export const valuesIn = (survey: Survey, column: number, header: CsvRecord | null): string[] =>
-  survey.sample
+export const valuesIn = (layout: CsvLayout, column: number, header: CsvRecord | null): string[] =>
+  layout.sample
     .filter(record => record.line > (header?.line ?? 0))
     .map(record => record.cells[column]?.trim() ?? '')
     .filter(isFilled)
 
 /** Whether the first row has a column's name in it. One that comes again below is just a name. */
-export function startsWithColumnName(survey: Survey): boolean {
-  const first = headerOf(survey)
+export function startsWithColumnName(layout: CsvLayout): boolean {
+  const first = headerOf(layout)
   const named = namedColumns(first.cells)
   const isAlone = (column: number): boolean =>
-    survey.sample.every(record => record === first || record.cells[column] !== first.cells[column])
-  return ROLES.some(role => named[role].some(isAlone))
+    layout.sample.every(record => record === first || record.cells[column] !== first.cells[column])
+  return COLUMN_ROLES.some(role => named[role].some(isAlone))
 }
 
 const unclear = (cause: string): FileProblem =>
@@ -46,8 +46,8 @@ const unclear = (cause: string): FileProblem =>
   )
 
 /** Throws unless the file leaves no doubt. */
-export function certainColumns(survey: Survey, mayHaveHeader: boolean): Columns {
-  const { header, sample, filledWidth } = survey
+export function certainColumns(layout: CsvLayout, mayHaveHeader: boolean): Columns {
+  const { header, sample, filledWidth } = layout
   if (header && mayHaveHeader) {
     const { artist, title, code } = namedColumns(header.cells)
     if (artist.length > 1 || title.length > 1) {
@@ -63,7 +63,7 @@ export function certainColumns(survey: Survey, mayHaveHeader: boolean): Columns 
     if (
       hasOtherColumns &&
       mayNameNumbers(titleName) &&
-      !areNames(valuesIn(survey, title[0], header))
+      !areNames(valuesIn(layout, title[0], header))
     ) {
       throw unclear(`The column "${titleName}" holds numbers, which may not be the titles.`)
     }
@@ -73,29 +73,29 @@ export function certainColumns(survey: Survey, mayHaveHeader: boolean): Columns 
   const isOneColumn = filledWidth < 2 && pairs * 2 < sample.length
   if (isOneColumn || sample.every(record => !record.cells[0]?.trim()))
     throw unclear('This file has no separate artist and title columns at its start.')
-  if (mayHaveHeader && startsWithColumnName(survey)) {
-    const { line, cells } = headerOf(survey)
+  if (mayHaveHeader && startsWithColumnName(layout)) {
+    const { line, cells } = headerOf(layout)
     const missing = namedColumns(cells).artist.length > 0 ? 'title' : 'artist'
     throw unclear(`Line ${line} looks like a header with no ${missing} column.`)
   }
   if (filledWidth > PLAIN_WIDTH) {
     throw unclear(`This file has ${filledWidth} columns and no header that names them.`)
   }
-  if (filledWidth === PLAIN_WIDTH && countsRows(valuesIn(survey, 0, null))) {
+  if (filledWidth === PLAIN_WIDTH && countsRows(valuesIn(layout, 0, null))) {
     throw unclear('The first column of this file counts its rows.')
   }
   return { artist: 0, title: 1, code: 2, header: false }
 }
 
 /** The columns that a caller asked for, with what it left out taken from the file. */
-export function settleColumns(survey: Survey, asked: ImportQuery): Columns {
+export function resolveColumns(layout: CsvLayout, asked: ImportQuery): Columns {
   const { artist, title, code } = asked
-  const header = asked.header === undefined ? survey.header !== undefined : asked.header === 1
+  const header = asked.header === undefined ? layout.header !== undefined : asked.header === 1
   if (artist === undefined || title === undefined) {
-    const found = certainColumns(survey, asked.header !== 0)
+    const found = certainColumns(layout, asked.header !== 0)
     return { ...found, code: code ?? found.code, header }
   }
-  const width = Math.max(...survey.sample.map(record => record.cells.length))
+  const width = Math.max(...layout.sample.map(record => record.cells.length))
   const outside = [artist, title].find(column => column >= width)
   if (outside !== undefined) {
     throw new FileProblem(

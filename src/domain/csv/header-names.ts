@@ -10,11 +10,11 @@ const NAMES = {
     songnumber, songno, codigo, id, number, no`,
 }
 
-export type Role = keyof typeof NAMES
+export type ColumnRole = keyof typeof NAMES
 
-export const ROLES: Role[] = ['artist', 'title', 'code']
+export const COLUMN_ROLES: ColumnRole[] = ['artist', 'title', 'code']
 
-const RANKED = ROLES.map(role => NAMES[role].split(/,\s+/))
+const RANKED = COLUMN_ROLES.map(role => NAMES[role].split(/,\s+/))
 
 /** "Artist / Band" and "Title (required)" are known by their first part. */
 const nameIn = (cell: string): string =>
@@ -29,7 +29,7 @@ const nameIn = (cell: string): string =>
 export const mayNameNumbers = (cell: string): boolean => ['track', 'song'].includes(nameIn(cell))
 
 /** For each role, the columns that carry its best name: none, one, or several that tie. */
-export function namedColumns(cells: readonly string[]): Record<Role, number[]> {
+export function namedColumns(cells: readonly string[]): Record<ColumnRole, number[]> {
   const names = cells.map(nameIn)
   const [artist, title, code] = RANKED.map(known => {
     const best = known.find(name => names.includes(name))

@@ -1,11 +1,10 @@
 // What the app makes of a whole file before it sends any of it.
-import { inStretches, TEXT_STEPS, type Job } from '../job'
-import { MAX_IMPORT_ROWS, type SongInput } from '../song'
+import { inChunks, TEXT_STEPS, type Job } from '../job'
+import { duplicateKeyOf, MAX_IMPORT_ROWS, type SongInput } from '../song'
 import type { SkippedRow } from '../song-import'
-import { identityOf } from '../song-text'
 import type { Columns } from './columns'
 import { isSong, readSongRows, type SongLine } from './song-rows'
-import type { Survey } from './survey'
+import type { CsvLayout } from './layout'
 import { songLines, SONGS_HEADER } from './write'
 
 export interface ImportPart {
@@ -32,37 +31,37 @@ export const skipped = ({ row, line, text }: SongLine, reason: string): SkippedR
   reason,
 })
 
-export function* planImport(text: string, survey: Survey, columns: Columns): Job<ImportPlan> {
+export function* planImport(text: string, layout: CsvLayout, columns: Columns): Job<ImportPlan> {
   const songs = new Map<string, SongLine>()
   const rejected: SkippedRow[] = []
   const repeated: SkippedRow[] = []
-  const stretches: SongLine[][] = []
+  const songsByPart: SongLine[][] = []
   let rowCount = 0
 
-  for (const slice of readSongRows(text, survey, columns)) {
+  for (const slice of readSongRows(text, layout, columns)) {
     for (const row of slice) {
-      if (rowCount++ % MAX_IMPORT_ROWS === 0) stretches.push([])
+      if (rowCount++ % MAX_IMPORT_ROWS === 0) songsByPart.push([])
       if (!isSong(row)) {
         rejected.push(row)
         continue
       }
-      const identity = identityOf(row)
+      const identity = duplicateKeyOf(row)
       const first = songs.get(identity)
       if (first) {
         repeated.push(skipped(row, `The same song as row ${first.row}`))
       } else {
         songs.set(identity, row)
-        stretches[stretches.length - 1].push(row)
+        songsByPart[songsByPart.length - 1].push(row)
       }
     }
     yield
   }
 
-  const parts = stretches
-    .filter(stretch => stretch.length > 0)
-    .map(stretch => ({ songs: stretch, csv: SONGS_HEADER }))
+  const parts = songsByPart
+    .filter(songsOfPart => songsOfPart.length > 0)
+    .map(songsOfPart => ({ songs: songsOfPart, csv: SONGS_HEADER }))
   for (const part of parts) {
-    yield* inStretches(part.songs.length, TEXT_STEPS, (from, to) => {
+    yield* inChunks(part.songs.length, TEXT_STEPS, (from, to) => {
       part.csv += songLines(part.songs.slice(from, to))
     })
   }
@@ -88,10 +87,10 @@ export function* planReplacement(
 ): Job<Replacement> {
   const change: Replacement = { added: [], removed: [], recoded: [], keptCount: 0 }
   const isKept = new Uint8Array(plan.rowCount + 1)
-  yield* inStretches(book.size, TEXT_STEPS, (from, to) => {
+  yield* inChunks(book.size, TEXT_STEPS, (from, to) => {
     for (let place = from; place < to; place++) {
       const song = book.songAt(place)
-      const inFile = plan.songs.get(identityOf(song))
+      const inFile = plan.songs.get(duplicateKeyOf(song))
       if (!inFile) change.removed.push(song)
       else isKept[inFile.row] = 1
       if (inFile && plan.hasCodes && inFile.code !== song.code) {

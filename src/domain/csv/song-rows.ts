@@ -1,11 +1,10 @@
-import { MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
+import { cleanSongText, MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
 import type { SkippedRow } from '../song-import'
-import { tidy } from '../song-text'
 import { isLongerThan } from '../wording'
 import { headerOf, type Columns } from './columns'
-import { withoutGuard } from './formula-guard'
+import { unescapeFormula } from './write'
 import { commonest, isBlank, readRecords, type CsvRecord } from './records'
-import { filledWidthOf, PLAIN_WIDTH, type Survey } from './survey'
+import { filledWidthOf, PLAIN_WIDTH, type CsvLayout } from './layout'
 
 const MAX_QUOTED_TEXT = 1000
 const LENGTH_A_SLICE = 16_000
@@ -19,13 +18,13 @@ export type ReadRow = SongLine | SkippedRow
 
 export const isSong = (row: ReadRow): row is SongLine => !('reason' in row)
 
-const pickedWidth = ({ usualWidth }: Survey, { artist, title, code }: Columns): number =>
+const pickedWidth = ({ usualWidth }: CsvLayout, { artist, title, code }: Columns): number =>
   Math.max(usualWidth, artist + 1, title + 1, (code ?? 0) + 1)
 
 /** The most cells that a row may have. One more means that a comma has shifted its columns. */
-function allowedWidth(survey: Survey, columns: Columns, header: CsvRecord | null): number {
-  if (!header) return Math.max(pickedWidth(survey, columns), PLAIN_WIDTH)
-  const rows = survey.sample.filter(record => record.line > header.line)
+function allowedWidth(layout: CsvLayout, columns: Columns, header: CsvRecord | null): number {
+  if (!header) return Math.max(pickedWidth(layout, columns), PLAIN_WIDTH)
+  const rows = layout.sample.filter(record => record.line > header.line)
   // Some programs end every row but the header with a delimiter.
   const padded = rows.filter(record => filledWidthOf(record) <= header.cells.length)
   const paddedWidth = commonest(padded.map(record => record.cells.length))
@@ -33,7 +32,8 @@ function allowedWidth(survey: Survey, columns: Columns, header: CsvRecord | null
   return Math.max(header.cells.length, times * 2 > rows.length ? paddedWidth : 0)
 }
 
-const cellText = (cell: string | undefined): string => (cell ? withoutGuard(tidy(cell)) : '')
+const cellText = (cell: string | undefined): string =>
+  cell ? unescapeFormula(cleanSongText(cell)) : ''
 
 function splitAtDash(cell: string, titleFirst = false): [artist: string, title: string] | null {
   const at = cell.search(DASH)
@@ -42,7 +42,7 @@ function splitAtDash(cell: string, titleFirst = false): [artist: string, title: 
   return titleFirst ? [after, before] : [before, after]
 }
 
-function faultIn(artist: string, title: string, code: string): string | null {
+function problemIn(artist: string, title: string, code: string): string | null {
   if (!artist) return title ? 'The artist is empty' : 'The artist and the title are empty'
   if (!title) return 'The title is empty'
   if (Math.max(artist.length, title.length, code.length) <= MAX_SONG_TEXT_LENGTH) return null
@@ -58,12 +58,12 @@ function faultIn(artist: string, title: string, code: string): string | null {
  */
 export function* readSongRows(
   text: string,
-  survey: Survey,
+  layout: CsvLayout,
   columns: Columns,
 ): Generator<ReadRow[]> {
-  const header = columns.header ? headerOf(survey) : null
-  const width = allowedWidth(survey, columns, header)
-  const filledWidth = header?.cells.length ?? pickedWidth(survey, columns)
+  const header = columns.header ? headerOf(layout) : null
+  const width = allowedWidth(layout, columns, header)
+  const filledWidth = header?.cells.length ?? pickedWidth(layout, columns)
   const tooManyCells = `It has more cells than ${header ? 'the header' : 'the other rows'}`
 
   function read(record: CsvRecord, row: number): ReadRow {
@@ -85,13 +85,13 @@ export function* readSongRows(
       else reason ??= 'It has no " - " between the artist and the title'
     }
     const code = columns.code === null ? '' : cellText(cells[columns.code])
-    reason ??= faultIn(artist, title, code)
+    reason ??= problemIn(artist, title, code)
     return reason
       ? { row, line, text: quoted, reason }
       : { row, line, text: quoted, artist, title, code: code || null }
   }
 
-  const next = readRecords(text, survey.delimiter)
+  const next = readRecords(text, layout.delimiter)
   let slice: ReadRow[] = []
   let length = 0
   let row = 0

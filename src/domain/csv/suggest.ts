@@ -3,7 +3,7 @@ import { areNames, countsRows, isNumber, mostly } from './cell-kinds'
 import { certainColumns, headerOf, startsWithColumnName, valuesIn, type Columns } from './columns'
 import { FileProblem } from './file-text'
 import { namedColumns } from './header-names'
-import { filledWidthOf, PLAIN_WIDTH, type Survey } from './survey'
+import { filledWidthOf, PLAIN_WIDTH, type CsvLayout } from './layout'
 import { hasDoubtfulCode, mayHaveWiderRows } from './wider-rows'
 
 const MAX_CODE_LENGTH = 24
@@ -18,32 +18,32 @@ export interface FileColumn {
 }
 
 /** The columns that hold anything. */
-export function columnsOf(survey: Survey, hasHeader: boolean): FileColumn[] {
-  const header = hasHeader ? headerOf(survey) : null
-  const width = Math.min(MAX_COLUMNS_OFFERED, Math.max(...survey.sample.map(filledWidthOf)))
+export function columnsOf(layout: CsvLayout, hasHeader: boolean): FileColumn[] {
+  const header = hasHeader ? headerOf(layout) : null
+  const width = Math.min(MAX_COLUMNS_OFFERED, Math.max(...layout.sample.map(filledWidthOf)))
   return Array.from({ length: width }, (_unset, column) => ({
     column,
     name: header?.cells[column]?.trim() ?? '',
-    values: valuesIn(survey, column, header),
+    values: valuesIn(layout, column, header),
   })).filter(({ name, values }) => name !== '' || values.length > 0)
 }
 
 const variety = ({ values }: FileColumn): number => new Set(values).size / values.length
 
 /** A header in words that we do not know still stands out above a column of numbers. */
-function seemsToHaveHeader(survey: Survey): boolean {
+function seemsToHaveHeader(layout: CsvLayout): boolean {
   return (
-    survey.header !== undefined ||
-    startsWithColumnName(survey) ||
-    columnsOf(survey, true).some(
+    layout.header !== undefined ||
+    startsWithColumnName(layout) ||
+    columnsOf(layout, true).some(
       ({ name, values }) => /^\D+$/.test(name) && values.length > 2 && values.every(isNumber),
     )
   )
 }
 
-function guessColumns(survey: Survey): Columns {
-  const header = seemsToHaveHeader(survey)
-  const all = columnsOf(survey, header)
+function guessColumns(layout: CsvLayout): Columns {
+  const header = seemsToHaveHeader(layout)
+  const all = columnsOf(layout, header)
   const fullest = Math.max(...all.map(({ values }) => values.length))
   const filled = all.filter(({ values }) => values.length * 2 > fullest)
   const [first, second] = filled.filter(({ values }) => areNames(values))
@@ -58,12 +58,12 @@ function guessColumns(survey: Survey): Columns {
 
   if (!first) return { artist: 0, title: 1, code: null, header }
   if (!second) return { artist: first.column, title: first.column, code: codeBeside(first), header }
-  const named = namedColumns(header ? headerOf(survey).cells : [])
+  const named = namedColumns(header ? headerOf(layout).cells : [])
   // Artists repeat more than titles do.
   const isTitleFirst =
     named.title.includes(first.column) ||
     named.artist.includes(second.column) ||
-    (survey.filledWidth > PLAIN_WIDTH && variety(second) < variety(first))
+    (layout.filledWidth > PLAIN_WIDTH && variety(second) < variety(first))
   const [artist, title] = isTitleFirst ? [second, first] : [first, second]
   return { artist: artist.column, title: title.column, code: codeBeside(first, second), header }
 }
@@ -74,14 +74,14 @@ export interface Suggestion {
   isCertain: boolean
 }
 
-export function suggestColumns(survey: Survey): Suggestion {
+export function suggestColumns(layout: CsvLayout): Suggestion {
   try {
-    const columns = certainColumns(survey, true)
+    const columns = certainColumns(layout, true)
     if (columns.header) return { columns, isCertain: true }
-    const guess = guessColumns(survey)
+    const guess = guessColumns(layout)
     const isPlain = guess.artist === columns.artist && guess.title === columns.title
-    const third = valuesIn(survey, columns.code!, null)
-    const isInDoubt = mayHaveWiderRows(survey) && survey.sample.some(hasDoubtfulCode)
+    const third = valuesIn(layout, columns.code!, null)
+    const isInDoubt = mayHaveWiderRows(layout) && layout.sample.some(hasDoubtfulCode)
     const hasCodes = third.length > 0 && !countsRows(third) && !isInDoubt
     return {
       columns: isPlain ? { ...guess, code: hasCodes ? columns.code : null } : guess,
@@ -89,6 +89,6 @@ export function suggestColumns(survey: Survey): Suggestion {
     }
   } catch (error) {
     if (!(error instanceof FileProblem)) throw error
-    return { columns: guessColumns(survey), isCertain: false }
+    return { columns: guessColumns(layout), isCertain: false }
   }
 }

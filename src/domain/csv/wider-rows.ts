@@ -1,6 +1,6 @@
 // In a file of two columns and no header, a third cell is either a code or a stray comma's doing.
 import { TEXT_STEPS, type Job } from '../job'
-import { PLAIN_WIDTH, filledWidthOf, type Survey } from './survey'
+import { PLAIN_WIDTH, filledWidthOf, type CsvLayout } from './layout'
 import { readRecords, type CsvRecord } from './records'
 
 const ROWS_KEPT = 3
@@ -16,7 +16,7 @@ export interface WiderRows {
   doubtful: CsvRecord[]
 }
 
-export const mayHaveWiderRows = ({ usualWidth }: Survey): boolean => usualWidth === CODE_COLUMN
+export const mayHaveWiderRows = ({ usualWidth }: CsvLayout): boolean => usualWidth === CODE_COLUMN
 
 const isWider = (record: CsvRecord): boolean =>
   record.cells.length === PLAIN_WIDTH && filledWidthOf(record) === PLAIN_WIDTH
@@ -24,10 +24,10 @@ const isWider = (record: CsvRecord): boolean =>
 export const hasDoubtfulCode = (record: CsvRecord): boolean =>
   isWider(record) && !PLAIN_CODE.test(record.cells[CODE_COLUMN].trim())
 
-export function* findWiderRows(text: string, survey: Survey): Job<WiderRows> {
+export function* findWiderRows(text: string, layout: CsvLayout): Job<WiderRows> {
   const found: WiderRows = { count: 0, withCodes: [], doubtful: [] }
-  if (!mayHaveWiderRows(survey)) return found
-  const next = readRecords(text, survey.delimiter)
+  if (!mayHaveWiderRows(layout)) return found
+  const next = readRecords(text, layout.delimiter)
   for (let read = 1, record = next(); record; read++, record = next()) {
     if (read % TEXT_STEPS === 0) yield
     if (!isWider(record)) continue

@@ -1,6 +1,19 @@
 import Papa from 'papaparse'
 import type { SongInput } from '../song'
-import { NEEDS_GUARD } from './formula-guard'
+
+/**
+ * A spreadsheet would run a cell that starts like this, so export puts an apostrophe before it and
+ * import takes that off. Text that has such apostrophes of its own gets one more.
+ */
+export const FORMULA_START = /^'*[=+\-@＝＋－＠\t\r]/
+
+/** Some programs write ="007", so that a spreadsheet keeps the zeros. */
+const TEXT_AS_FORMULA = /^="([^"]*)"$/
+
+export function unescapeFormula(cell: string): string {
+  if (cell[0] === '=') return cell.replace(TEXT_AS_FORMULA, '$1').trim()
+  return cell[0] === "'" && FORMULA_START.test(cell) ? cell.slice(1) : cell
+}
 
 /** Excel reads a file as UTF-8 only if it starts with this. */
 export const BYTE_ORDER_MARK = '\ufeff'
@@ -11,7 +24,7 @@ export const SONGS_HEADER = `${BYTE_ORDER_MARK}artist,title,code\r\n`
 export const csvLines = (rows: (string | number)[][]): string =>
   rows.length === 0
     ? ''
-    : `${Papa.unparse(rows, { quotes: true, escapeFormulae: NEEDS_GUARD })}\r\n`
+    : `${Papa.unparse(rows, { quotes: true, escapeFormulae: FORMULA_START })}\r\n`
 
 export const songLines = (songs: readonly SongInput[]): string =>
   csvLines(songs.map(({ artist, title, code }) => [artist, title, code ?? '']))

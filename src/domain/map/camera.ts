@@ -41,7 +41,7 @@ export function offsetOf(place: Coordinates, camera: Camera): Offset {
   }
 }
 
-export function placeAt({ x, y }: Offset, camera: Camera): Coordinates {
+export function coordinatesAt({ x, y }: Offset, camera: Camera): Coordinates {
   const world = worldWidth(camera.zoom)
   const lat = Math.atan(Math.sinh((northing(camera.lat) - y / world) * 2 * Math.PI)) / radians(1)
   return {
@@ -58,7 +58,10 @@ export const pointsPerKm = ({ lat, zoom }: Camera): number =>
 export function moveCamera(camera: Camera, from: Offset, to: Offset, levels: number): Camera {
   const zoom = clamp(camera.zoom + levels, MIN_ZOOM, MAX_ZOOM)
   const growth = 2 ** (zoom - camera.zoom)
-  return { ...placeAt({ x: from.x - to.x / growth, y: from.y - to.y / growth }, camera), zoom }
+  return {
+    ...coordinatesAt({ x: from.x - to.x / growth, y: from.y - to.y / growth }, camera),
+    zoom,
+  }
 }
 
 const MIDDLE = { x: 0, y: 0 }
@@ -83,8 +86,8 @@ export function snapCamera(camera: Camera, maxZoom = MAX_ZOOM): Camera {
   const corner = { lat: 0, lng: 0, zoom: Math.min(maxZoom, Math.floor(camera.zoom)) }
   const { x, y } = offsetOf(camera, corner)
   const snap = (points: number): number => Math.round(points / CELL) * CELL
-  return { ...placeAt({ x: snap(x), y: snap(y) }, corner), zoom: corner.zoom }
+  return { ...coordinatesAt({ x: snap(x), y: snap(y) }, corner), zoom: corner.zoom }
 }
 
 /** How far from its middle, in its own points, a snapped camera must reach to fill a map. */
-export const snappedReach = (size: Size): number => (Math.max(size.width, size.height) + CELL) / 2
+export const snappedRadius = (size: Size): number => (Math.max(size.width, size.height) + CELL) / 2

@@ -1,5 +1,5 @@
 import type { Coordinates } from '../venue'
-import { MAX_ZOOM, offsetOf, placeAt, type Camera } from './camera'
+import { MAX_ZOOM, offsetOf, coordinatesAt, type Camera } from './camera'
 
 /** Below this zoom a phone shows a country or a large region, and even one venue is a count. */
 export const PIN_ZOOM = 8
@@ -53,7 +53,7 @@ export function cameraToOpen({ items }: Cluster<Coordinates>, fromZoom: number):
     const middle = (values: number[]): number => (Math.min(...values) + Math.max(...values)) / 2
     const centre = { x: middle(offsets.map(({ x }) => x)), y: middle(offsets.map(({ y }) => y)) }
     // A little closer than is needed, since a phone's own map lands only near the zoom asked for.
-    return { ...placeAt(centre, first), zoom: zoom + 0.5 }
+    return { ...coordinatesAt(centre, first), zoom: zoom + 0.5 }
   }
   return null
 }

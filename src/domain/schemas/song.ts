@@ -1,24 +1,25 @@
 import Joi from 'joi'
-import { MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
+import { cleanSongText, MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
 import {
   MAX_FILE_NAME_LENGTH,
   MAX_SONGS_A_DELETE,
   type ImportQuery,
   type SongDeletion,
 } from '../song-import'
-import { tidy } from '../song-text'
 import { identifier, typedLine, typedText } from './common'
 
 const songText = typedText(MAX_SONG_TEXT_LENGTH)
 
-const name = songText.custom((text: string, { error }) => tidy(text) || error('string.empty'))
+const name = songText.custom(
+  (text: string, { error }) => cleanSongText(text) || error('string.empty'),
+)
 
 const fields = {
   artist: name.label('Artist'),
   title: name.label('Title'),
   code: songText
     .allow('', null)
-    .custom((text: string) => tidy(text))
+    .custom((text: string) => cleanSongText(text))
     .label('Disc code'),
 }
 

@@ -19,8 +19,8 @@ function patternOf(pieces: string[]): RegExp {
 
 function placesMatching(book: Songbook, pattern: RegExp): number[] {
   const found: number[] = []
-  for (const { shelf, places } of book.parts) {
-    shelf.pack.codes.forEach((code, song) => {
+  for (const { reader, places } of book.parts) {
+    reader.pack.codes.forEach((code, song) => {
       const place = places ? places[song] : song
       if (place >= 0 && pattern.test(code)) found.push(place)
     })

@@ -1,6 +1,5 @@
 // One exact song of a book, where `placeOf` would settle for a like one.
-import type { SongInput } from '../song'
-import { identityOf } from '../song-text'
+import { duplicateKeyOf, type SongInput } from '../song'
 import { sortKeyOf } from './pack'
 import type { BookSong, Songbook } from './songbook'
 
@@ -16,7 +15,7 @@ export function songNamed(book: Songbook, wanted: SongInput): BookSong | undefin
   for (let place = first; place < book.size; place++) {
     const song = book.songAt(place)
     if (sortKeyOf(song) !== sortKeyOf(wanted)) break
-    if (identityOf(song) === identityOf(wanted)) return song
+    if (duplicateKeyOf(song) === duplicateKeyOf(wanted)) return song
   }
   return undefined
 }
@@ -25,8 +24,8 @@ export function songNamed(book: Songbook, wanted: SongInput): BookSong | undefin
 export function numbersStillIn(book: Songbook, numbers: ReadonlySet<number>): Set<number> {
   const found = new Set<number>()
   if (numbers.size === 0) return found
-  for (const { shelf, places } of book.parts) {
-    shelf.numbers.forEach((number, song) => {
+  for (const { reader, places } of book.parts) {
+    reader.numbers.forEach((number, song) => {
       if (numbers.has(number) && places?.[song] !== -1) found.add(number)
     })
   }

@@ -1,5 +1,5 @@
-// Finds and scores the songs of one shelf.
-import { mayHaveTypo, missedSpaces, nearSpellings, type Reading } from './query'
+// Finds and scores the songs of one pack.
+import { mayHaveTypo, missedSpaces, nearSpellings, type QueryWords } from './query'
 import { wordsStartingWith, type WordIndex } from './word-index'
 import { POINT_BITS, WEIGHT_BITS } from './words'
 
@@ -48,7 +48,7 @@ function termOf(index: WordIndex, spellings: readonly string[], timesTyped: numb
   return { spans, hitCount, timesTyped }
 }
 
-function termsOf(index: WordIndex, reading: Reading): Term[] {
+function termsOf(index: WordIndex, reading: QueryWords): Term[] {
   return [...new Set(reading)].map(word =>
     termOf(index, [word], reading.filter(other => other === word).length),
   )
@@ -104,7 +104,12 @@ function matchTerms(hits: Int32Array, size: number, terms: Term[], collect: Coll
   collect({ songs, count, sums, words })
 }
 
-export type Matcher = (index: WordIndex, size: number, reading: Reading, collect: Collector) => void
+export type Matcher = (
+  index: WordIndex,
+  size: number,
+  reading: QueryWords,
+  collect: Collector,
+) => void
 
 export const matchExactly: Matcher = (index, size, reading, collect) =>
   matchTerms(index.hits, size, termsOf(index, reading), collect)

@@ -23,7 +23,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g')
 
 /** Text without case or accents. Punctuation stays. */
-export function fold(text: string): string {
+export function foldText(text: string): string {
   if (!BEYOND_ASCII.test(text)) return text.toLowerCase()
   return text
     .replace(APOSTROPHES, "'")
@@ -38,7 +38,7 @@ const ASCII_RUNS = /[a-z0-9]+/g
 const LETTER_RUNS = /[\p{L}\p{N}\p{M}]+/gu
 
 /** The runs of letters and digits in folded text: "ac/dc" has "ac" and "dc". */
-export const runsOf = (folded: string): string[] =>
+export const letterRunsOf = (folded: string): string[] =>
   folded.match(BEYOND_ASCII.test(folded) ? LETTER_RUNS : ASCII_RUNS) ?? []
 
 const ASCII_GAPS = /[^a-z0-9]{2,}|[^a-z0-9 ]/g
@@ -46,7 +46,7 @@ const GAPS = /[^\p{L}\p{N}\p{M}]+/gu
 
 /** A name's bare words. One with no letters at all, such as "!!!", stays as it is. */
 export function plainName(name: string): string {
-  const folded = fold(name)
+  const folded = foldText(name)
   const spelt = /['&]/.test(folded) ? folded.replace(/'/g, '').replace(/&/g, ' and ') : folded
   return spelt.replace(BEYOND_ASCII.test(spelt) ? GAPS : ASCII_GAPS, ' ').trim() || folded.trim()
 }

@@ -1,6 +1,7 @@
 // The form in which a songbook travels and is kept. docs/SEARCH.md describes it.
-import { inStretches, NUMBER_STEPS, runAtOnce, sortedOrder, type Job } from '../job'
+import { inChunks, NUMBER_STEPS, runAtOnce, sortedOrder, type Job } from '../job'
 import { plainName } from './normalise'
+import { firstWhere } from '../arrays'
 
 export interface NumberedSong {
   number: number
@@ -97,7 +98,7 @@ export class Packer {
     const titles = this.titles.slice()
     const codes = this.codes.slice()
     const numberSteps = this.numbers.slice()
-    yield* inStretches(order.length, NUMBER_STEPS, (from, to) => {
+    yield* inChunks(order.length, NUMBER_STEPS, (from, to) => {
       for (let index = from; index < to; index++) {
         const song = order[index]
         if (this.artists[song] !== artists[artists.length - 1]) {
@@ -118,3 +119,49 @@ export class Packer {
 /** For a few songs, in the order of their numbers. */
 export const packSongs = (songs: readonly NumberedSong[]): PackedSongs =>
   runAtOnce(new Packer().add(songs).finish())
+
+/** Packed songs, read by their index in A–Z order without unpacking the rest. */
+export class PackReader {
+  readonly size: number
+  readonly numbers: Int32Array
+  private readonly artistEnds: Int32Array
+
+  constructor(readonly pack: PackedSongs) {
+    this.size = pack.titles.length
+    this.numbers = runningTotals(pack.numberSteps)
+    this.artistEnds = runningTotals(pack.artistRuns)
+  }
+
+  songAt(index: number): NumberedSong {
+    const { artists, titles, codes, dateNumbers, dates } = this.pack
+    const number = this.numbers[index]
+    return {
+      number,
+      artist: artists[firstWhere(0, artists.length, run => this.artistEnds[run] > index)],
+      title: titles[index],
+      code: codes[index] || null,
+      addedAt: dates[firstWhere(0, dates.length, run => dateNumbers[run] > number) - 1],
+    }
+  }
+
+  /** 1 for each song whose date passes the test. */
+  markByDate(passes: (addedAt: number) => boolean): Uint8Array {
+    const { dateNumbers, dates } = this.pack
+    // Neighbouring dates mostly agree, which leaves a boundary or two to compare each song with.
+    const flips = dateNumbers.filter(
+      (_number, run) => passes(dates[run]) !== (run > 0 && passes(dates[run - 1])),
+    )
+    const { numbers, size } = this
+    const marks = new Uint8Array(size)
+    for (const flip of flips) {
+      for (let song = 0; song < size; song++) if (numbers[song] >= flip) marks[song] ^= 1
+    }
+    return marks
+  }
+}
+
+function runningTotals(steps: readonly number[]): Int32Array {
+  const totals = new Int32Array(steps)
+  for (let index = 1; index < totals.length; index++) totals[index] += totals[index - 1]
+  return totals
+}

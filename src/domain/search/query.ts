@@ -1,22 +1,22 @@
 // What typed text may mean.
-import { fold, runsOf } from './normalise'
+import { foldText, letterRunsOf } from './normalise'
 import { wordsStartingWith, type WordIndex, type WordRange } from './word-index'
-import { chunksOfText, MAX_WORD_LENGTH } from './words'
+import { splitAtSpaces, MAX_WORD_LENGTH } from './words'
 
 export const MAX_QUERY_LENGTH = 300
 
 /** Words that must all match. A song matches a query if it matches one of its readings. */
-export type Reading = string[]
+export type QueryWords = string[]
 
 const MAX_READINGS = 8
 const FIRST_IDEOGRAPH = '\u3005'
 const CONTRACTION = /'(?=(?:[dmst]|ll|re|ve)\b)/g
 
 /** Typed "jay-z" is "jayz", or "jay" and "z". None if nothing but space was typed. */
-export function readingsOf(query: string): Reading[] {
-  const chunks = chunksOfText(fold(query))
-  const runs = chunks.map(chunk => runsOf(chunk.replace(CONTRACTION, '')))
-  let readings: Reading[] = [[]]
+export function parseQuery(query: string): QueryWords[] {
+  const chunks = splitAtSpaces(foldText(query))
+  const runs = chunks.map(chunk => letterRunsOf(chunk.replace(CONTRACTION, '')))
+  let readings: QueryWords[] = [[]]
   for (const parts of runs.filter(found => found.length > 0)) {
     const split = readings.map(reading => [...reading, ...parts])
     const joined = readings.map(reading => [...reading, parts.join('')])
@@ -28,7 +28,7 @@ export function readingsOf(query: string): Reading[] {
 }
 
 /** One wrong letter in a shorter word, or in a number, would match nearly anything. */
-export const mayHaveTypo = (word: string, reading: Reading): boolean =>
+export const mayHaveTypo = (word: string, reading: QueryWords): boolean =>
   word.length >= (reading.length > 1 ? 3 : 4) && !/\d/.test(word)
 
 /** Beginnings of the book's words that are one letter added, dropped, changed or swapped away. */
@@ -64,8 +64,8 @@ export function nearSpellings(index: WordIndex, typed: string): string[] {
 }
 
 /** The two words that `typed` would be if a space had been missed after a whole word. */
-export function missedSpaces(index: WordIndex, typed: string): Reading[] {
-  const readings: Reading[] = []
+export function missedSpaces(index: WordIndex, typed: string): QueryWords[] {
+  const readings: QueryWords[] = []
   for (let at = 2; at < typed.length - 1; at++) {
     const head = typed.slice(0, at)
     if (index.words[wordsStartingWith(index, head)[0]] === head) {

@@ -1,5 +1,6 @@
+import { MAX_BOOK_SONGS } from '../song'
 import { matchExactly, matchWithTypo, type Matcher, type Matches } from './match'
-import { readingsOf, type Reading } from './query'
+import { parseQuery, type QueryWords } from './query'
 import type { Songbook } from './songbook'
 
 /** Some of a book's songs, in an order. */
@@ -10,9 +11,11 @@ export interface Selection {
 }
 
 /** A rank is one number that sorts best first: points short of the best score, then the place. */
-const PLACE_BITS = 19
+const PLACE_BITS = Math.ceil(Math.log2(MAX_BOOK_SONGS))
 const PLACE_MASK = 2 ** PLACE_BITS - 1
-const BEST_SCORE = 2047
+const SCORE_BITS = 11
+const BEST_SCORE = 2 ** SCORE_BITS - 1
+if (PLACE_BITS + SCORE_BITS > 31) throw new Error('MAX_BOOK_SONGS is too large for a 32-bit rank.')
 /** Scores are averages over the typed words, kept in quarters. */
 const SCORE_SCALE = 4
 /** Few people read past this many results, so the rest are sorted only when someone does. */
@@ -27,7 +30,7 @@ export function selectSongs(
   query: string,
   among?: readonly number[],
 ): Selection | null {
-  const readings = readingsOf(query)
+  const readings = parseQuery(query)
   if (readings.length > 0) return book.canSearch ? search(book, readings, among) : null
   return { length: among?.length ?? book.size, placeAt: index => among?.[index] ?? index }
 }
@@ -38,13 +41,13 @@ function marksOf(places: readonly number[], size: number): Uint8Array {
   return marks
 }
 
-function search(book: Songbook, readings: Reading[], among?: readonly number[]): Selection {
+function search(book: Songbook, readings: QueryWords[], among?: readonly number[]): Selection {
   const wanted = among && marksOf(among, book.size)
   const batches: Int32Array[] = []
   const run = (match: Matcher): void => {
-    for (const { shelf, index, places } of book.parts) {
+    for (const { reader, index, places } of book.parts) {
       for (const reading of readings) {
-        match(index!, shelf.size, reading, matches => {
+        match(index!, reader.size, reading, matches => {
           const ranks = ranksOf(matches, places, wanted)
           if (ranks.length > 0) batches.push(ranks)
         })

@@ -1,16 +1,16 @@
 import { isNewSong, songIdOf, splitSongId } from '../song'
-import { firstWhere } from '../bisect'
+import { firstWhere } from '../arrays'
 import { runAtOnce } from '../job'
 import {
   artistSortKey,
   OTHER_INITIALS,
+  PackReader,
   sortKeyOf,
   type BookEdits,
   type NumberedSong,
   type PackedBook,
 } from './pack'
 import { spellingsOf } from './same-song'
-import { Shelf } from './shelf'
 import { buildWordIndex, type WordIndex } from './word-index'
 
 export interface BookSong extends NumberedSong {
@@ -27,17 +27,17 @@ export interface Section {
 }
 
 interface Part {
-  shelf: Shelf
+  reader: PackReader
   index: WordIndex | null
-  /** The place of each song on the shelf, or -1 if it is gone. Null if each is at its index. */
+  /** The place of each song in the pack, or -1 if it is gone. Null if each is at its index. */
   places: Int32Array | null
 }
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz', OTHER_INITIALS]
 
 /**
- * A host's whole book: the pack as it was downloaded, with the few songs edited since on a second
- * shelf. So an edit shows without packing or indexing the book again.
+ * A host's whole book: the pack as it was downloaded, with the few songs edited since in a second
+ * pack. So an edit shows without packing or indexing the book again.
  */
 export class Songbook {
   readonly size: number
@@ -46,14 +46,14 @@ export class Songbook {
     readonly pack: PackedBook,
     readonly edition: string,
     readonly parts: readonly Part[],
-    /** For each place, an index on the first shelf, or the complement of one on the second. */
+    /** For each place, an index in the first pack, or the complement of one in the second. */
     private readonly sources: Int32Array | null,
   ) {
-    this.size = sources?.length ?? parts[0].shelf.size
+    this.size = sources?.length ?? parts[0].reader.size
   }
 
   static of(pack: PackedBook): Songbook {
-    const part = { shelf: new Shelf(pack), index: null, places: null }
+    const part = { reader: new PackReader(pack), index: null, places: null }
     return new Songbook(pack, pack.edition, [part], null)
   }
 
@@ -69,23 +69,23 @@ export class Songbook {
   /** `edits` are all those since the pack, so they take the place of any that it had. */
   withEdits(edits: BookEdits): Songbook {
     if (edits.edition === this.edition) return this
-    const packed = { ...this.parts[0], places: new Int32Array(this.parts[0].shelf.size) }
-    const shelf = new Shelf(edits.songs)
+    const packed = { ...this.parts[0], places: new Int32Array(this.parts[0].reader.size) }
+    const reader = new PackReader(edits.songs)
     const index = runAtOnce(buildWordIndex(edits.songs))
-    const edited = { shelf, index, places: new Int32Array(shelf.size) }
+    const edited = { reader, index, places: new Int32Array(reader.size) }
 
-    const { numbers, size } = packed.shelf
+    const { numbers, size } = packed.reader
     const { places } = packed
     const replaced = new Set(edits.numbers)
-    const sources = new Int32Array(size + shelf.size)
+    const sources = new Int32Array(size + reader.size)
     let [place, song] = [0, 0]
-    for (let edit = 0; edit <= shelf.size; edit++) {
-      const upTo = edit < shelf.size ? insertionPoint(packed.shelf, shelf.songAt(edit)) : size
+    for (let edit = 0; edit <= reader.size; edit++) {
+      const upTo = edit < reader.size ? insertionPoint(packed.reader, reader.songAt(edit)) : size
       for (; song < upTo; song++) {
         if (replaced.has(numbers[song])) places[song] = -1
         else sources[(places[song] = place++)] = song
       }
-      if (edit < shelf.size) sources[(edited.places[edit] = place++)] = ~edit
+      if (edit < reader.size) sources[(edited.places[edit] = place++)] = ~edit
     }
     return new Songbook(this.pack, edits.edition, [packed, edited], sources.subarray(0, place))
   }
@@ -93,7 +93,7 @@ export class Songbook {
   songAt(place: number): BookSong {
     const source = this.sources ? this.sources[place] : place
     const { number, artist, title, code, addedAt } =
-      source < 0 ? this.parts[1].shelf.songAt(~source) : this.parts[0].shelf.songAt(source)
+      source < 0 ? this.parts[1].reader.songAt(~source) : this.parts[0].reader.songAt(source)
     const { songbookId } = this.pack
     return {
       id: songIdOf(songbookId, number),
@@ -120,8 +120,8 @@ export class Songbook {
 
   /** In A–Z order. */
   newPlaces(now: number): number[] {
-    const [packed, edited] = this.parts.map(({ shelf }) =>
-      shelf.markByDate(addedAt => isNewSong(addedAt, now)),
+    const [packed, edited] = this.parts.map(({ reader }) =>
+      reader.markByDate(addedAt => isNewSong(addedAt, now)),
     )
     const { sources, size } = this
     const found: number[] = []
@@ -136,8 +136,8 @@ export class Songbook {
   placeOf(wanted: { songId: string; artist: string; title: string }): number | null {
     const { songbookId, songNumber } = splitSongId(wanted.songId)
     if (songbookId === this.pack.songbookId) {
-      for (const { shelf, places } of this.parts) {
-        const song = shelf.numbers.indexOf(songNumber)
+      for (const { reader, places } of this.parts) {
+        const song = reader.numbers.indexOf(songNumber)
         const place = places && song >= 0 ? places[song] : song
         if (place >= 0) return place
       }
@@ -150,10 +150,10 @@ export class Songbook {
   }
 }
 
-function insertionPoint(shelf: Shelf, song: NumberedSong): number {
+function insertionPoint(reader: PackReader, song: NumberedSong): number {
   const key = sortKeyOf(song)
-  return firstWhere(0, shelf.size, index => {
-    const other = shelf.songAt(index)
+  return firstWhere(0, reader.size, index => {
+    const other = reader.songAt(index)
     const otherKey = sortKeyOf(other)
     return otherKey === key ? other.number > song.number : otherKey > key
   })

@@ -1,5 +1,5 @@
-import { firstWhere } from '../bisect'
-import { inStretches, NUMBER_STEPS, sortedOrder, type Job } from '../job'
+import { firstWhere } from '../arrays'
+import { inChunks, NUMBER_STEPS, sortedOrder, type Job } from '../job'
 import type { PackedSongs } from './pack'
 import { forEachWord, WEIGHT_BITS } from './words'
 
@@ -8,7 +8,7 @@ export interface WordIndex {
   words: string[]
   /** The hits of `words[n]` run from `starts[n]` up to `starts[n + 1]`. */
   starts: Int32Array
-  /** A song's index on its shelf, above the word's weight in that song. */
+  /** A song's index in its pack, above the word's weight in that song. */
   hits: Int32Array
 }
 
@@ -34,7 +34,7 @@ export function* buildWordIndex(pack: PackedSongs, checkSize?: CheckSize): Job<W
 
   const words: string[] = []
   const starts = new Int32Array(spellings.length + 1)
-  yield* inStretches(order.length, NUMBER_STEPS, (from, to) => {
+  yield* inChunks(order.length, NUMBER_STEPS, (from, to) => {
     for (let rank = from; rank < to; rank++) {
       const wordId = order[rank]
       words.push(spellings[wordId])

@@ -1,5 +1,5 @@
 // The words under which a song is found, and how much each says about it.
-import { fold, runsOf } from './normalise'
+import { foldText, letterRunsOf } from './normalise'
 
 /** Longer words are compared by this much of them. */
 export const MAX_WORD_LENGTH = 32
@@ -20,10 +20,10 @@ const HAS_UNSPACED = new RegExp(`[${UNSPACED}]`, 'u')
 const UNSPACED_PIECES = new RegExp(`[${UNSPACED}]|[^${UNSPACED}]+`, 'gu')
 const ONLY_PLAIN_WORDS = /^[a-z0-9]+(?: [a-z0-9]+)*$/
 
-export const chunksOfText = (folded: string): string[] => folded.match(/\S+/g) ?? []
+export const splitAtSpaces = (folded: string): string[] => folded.match(/\S+/g) ?? []
 
 function piecesOf(chunk: string): string[] {
-  const runs = runsOf(chunk)
+  const runs = letterRunsOf(chunk)
   return HAS_UNSPACED.test(chunk) ? runs.flatMap(run => run.match(UNSPACED_PIECES) ?? []) : runs
 }
 
@@ -32,7 +32,7 @@ function splitName(folded: string): { whole: string[]; inner: string[] } {
   if (ONLY_PLAIN_WORDS.test(folded)) return { whole: folded.split(' '), inner: [] }
   const whole: string[] = []
   const inner: string[] = []
-  const chunks = chunksOfText(folded)
+  const chunks = splitAtSpaces(folded)
   for (const chunk of chunks) {
     if (ONLY_PLAIN_WORDS.test(chunk)) {
       whole.push(chunk)
@@ -55,7 +55,7 @@ export function forEachWord(
   bonus: number,
   visit: (word: string, weight: number) => void,
 ): void {
-  const { whole, inner } = splitName(fold(name))
+  const { whole, inner } = splitName(foldText(name))
   // Few people type a leading "The", so it takes no share.
   const first = whole.length > 1 && whole[0] === 'the' ? 1 : 0
   const share = Math.round(WHOLE_NAME / (whole.length - first))

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify'
 import Joi from 'joi'
 import type { FederatedAnswer, FederatedStart, ReturnTarget } from '@domain/account'
-import { PHONE_LINK_ROOT } from '@domain/incoming-link'
+import { PHONE_LINK_ROOT } from '@domain/links'
 import { federatedSchema } from '@domain/schemas/account'
 import { identifier } from '@domain/schemas/common'
 import type { Context } from '../context'

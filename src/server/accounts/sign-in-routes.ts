@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import type { DeviceSignIn, Invitation, SignInOptions } from '@domain/account'
+import type { DeviceSignIn, VenuePreview, SignInOptions } from '@domain/account'
 import {
   displayName,
   passwordResetSchema,
@@ -47,7 +47,7 @@ export function signInRoutes(api: Api, context: Context): void {
         summary: "What a venue's link shows before joining",
         params: idParams,
         response: {
-          200: replySchema<Invitation>({ venueName: Joi.string(), hostName: Joi.string() }),
+          200: replySchema<VenuePreview>({ venueName: Joi.string(), hostName: Joi.string() }),
         },
       },
     },

@@ -1,7 +1,6 @@
 import Joi from 'joi'
-import { MAX_FAVOURITES, type Favourite } from '@domain/favourite'
+import { MAX_FAVOURITES, MAX_SONG_TEXT_LENGTH, type Favourite } from '@domain/song'
 import { idParams, typedText } from '@domain/schemas/common'
-import { MAX_SONG_TEXT_LENGTH } from '@domain/song'
 import { counted } from '@domain/wording'
 import type { Command, Context } from '../context'
 import { DONE, doneReply, listOf, replySchema, type Api } from '../http/api'

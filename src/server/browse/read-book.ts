@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { runPaced, type Job } from '@domain/job'
+import { runInSlices, type Job } from '@domain/job'
 import { Packer, type PackedBook } from '@domain/search/pack'
 import { MAX_BOOK_BYTES } from '@domain/song'
 import type { Context } from '../context'
@@ -22,8 +22,8 @@ export const tooLargeToRead = (): Refusal =>
   )
 
 /** Lets other requests be answered while a long job runs. */
-export const inTurns = <Result>(job: Job<Result>): Promise<Result> =>
-  runPaced(job, { now: () => performance.now(), pause: nextTurn })
+export const runInBackground = <Result>(job: Job<Result>): Promise<Result> =>
+  runInSlices(job, { now: () => performance.now(), pause: nextTurn })
 
 const bookOfVenue = prepared((db, { venueId }: { venueId: string }) =>
   db
@@ -55,5 +55,9 @@ export async function readPack(db: Db, book: BookState): Promise<PackedBook> {
   for await (const songs of songPages(db, book.id)) {
     if (packer.add(songs).characters > MAX_PACKER_CHARACTERS) throw tooLargeToRead()
   }
-  return { songbookId: book.id, edition: editionOf(book), ...(await inTurns(packer.finish())) }
+  return {
+    songbookId: book.id,
+    edition: editionOf(book),
+    ...(await runInBackground(packer.finish())),
+  }
 }

@@ -8,7 +8,7 @@ import type { Db } from '../db/store'
 import { toSong } from '../songbook/song-reply'
 import { BookCache } from './book-cache'
 import { readEdits } from './edits'
-import { inTurns, readPack, tooLargeToRead } from './read-book'
+import { runInBackground, readPack, tooLargeToRead } from './read-book'
 
 const KEPT_BYTES = 256 * MB
 const MAX_BYTES_INDEXING = 320 * MB
@@ -48,7 +48,9 @@ export const createSearchableBooks = (db: Db): BookCache<Songbook> =>
     },
     async make(book) {
       const pack = await readPack(db, book)
-      return Songbook.of(pack).withIndex(await inTurns(buildWordIndex(pack, checkIndexSize)))
+      return Songbook.of(pack).withIndex(
+        await runInBackground(buildWordIndex(pack, checkIndexSize)),
+      )
     },
   })
 

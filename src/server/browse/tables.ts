@@ -1,4 +1,4 @@
-import type { Favourite } from '@domain/favourite'
+import type { Favourite } from '@domain/song'
 
 export interface FavouriteRow extends Favourite {
   userId: string

@@ -6,7 +6,7 @@ import {
   type SentMessage,
   type SingerReach,
 } from '@domain/call'
-import { chunksOf } from '@domain/chunks'
+import { chunksOf } from '@domain/arrays'
 import { toInstant } from '@domain/time'
 import type { Command } from '../context'
 import type { Db } from '../db/store'

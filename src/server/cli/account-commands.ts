@@ -120,9 +120,9 @@ const removeAccount = (account: string, options: DataLocation & { yes?: true }):
     printUsage(await readUsage(context.db, 1, user.id))
     if (!options.yes)
       throw new OperatorError('Nothing was removed. Add --yes to remove it for good.')
-    const inTurns: Context['command'] = work =>
+    const withPauses: Context['command'] = work =>
       context.command(work).finally(() => sleep(SERVERS_TURN_MS))
-    if (user.role === 'host') await emptyBook({ ...context, command: inTurns }, user.id)
+    if (user.role === 'host') await emptyBook({ ...context, command: withPauses }, user.id)
     await context.command(transaction => deleteUser(transaction, user))
     console.log(`Removed ${account}.`)
   })

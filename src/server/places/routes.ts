@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
 import { tzOffset } from '@date-fns/tz'
 import Joi from 'joi'
-import { MAX_PLACE_QUERY_LENGTH, type FoundPlace, type Place, type Timezone } from '@domain/place'
+import { MAX_TOWN_QUERY_LENGTH, type FoundTown, type Town, type Timezone } from '@domain/town'
 import { typedText } from '@domain/schemas/common'
 import { latitude, longitude } from '@domain/schemas/venue'
 import type { Coordinates } from '@domain/venue'
@@ -9,19 +9,19 @@ import type { Context } from '../context'
 import { listOf, replySchema, type Api } from '../http/api'
 import { Towns } from './towns'
 
-const placeFields = {
+const townFields = {
   name: Joi.string(),
   country: Joi.string(),
   lat: latitude,
   lng: longitude,
   timezone: Joi.string(),
 }
-const placeReply = replySchema<Place>(placeFields)
-const foundReply = replySchema<FoundPlace>({ ...placeFields, whereabouts: Joi.string() })
+const townReply = replySchema<Town>(townFields)
+const foundReply = replySchema<FoundTown>({ ...townFields, whereabouts: Joi.string() })
 const timezoneReply = replySchema<Timezone>({ name: Joi.string(), utcOffsetMin: Joi.number() })
 
 const searchQuery = Joi.object<{ q: string }, true>({
-  q: typedText(MAX_PLACE_QUERY_LENGTH).allow('').required().label('The town'),
+  q: typedText(MAX_TOWN_QUERY_LENGTH).allow('').required().label('The town'),
 })
 const aroundQuery = Joi.object<Coordinates & { radiusKm: number }, true>({
   lat: latitude.required(),
@@ -52,7 +52,7 @@ export function placeRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'The largest towns around a point, to label a map (GeoNames, CC BY 4.0)',
         querystring: aroundQuery,
-        response: { 200: listOf(placeReply) },
+        response: { 200: listOf(townReply) },
       },
     },
     async ({ query }) => ({ items: towns().around(query, query.radiusKm) }),

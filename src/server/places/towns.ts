@@ -2,7 +2,7 @@ import { createRequire } from 'node:module'
 import Sqlite from 'better-sqlite3'
 import { LRUCache } from 'lru-cache'
 import { boundsAround, type Bounds } from '@domain/geo'
-import type { FoundPlace, Place } from '@domain/place'
+import type { FoundTown, Town } from '@domain/town'
 import { plainName } from '@domain/search/normalise'
 import type { Coordinates } from '@domain/venue'
 import { isIn, regionNames, type Region } from './regions'
@@ -15,7 +15,7 @@ const MOST_REGION_WORDS = 4
 const LANDMARK_WITHIN_KM = 40
 const CACHE_KB = 1000
 
-interface Town extends Place, Region {
+interface TownRow extends Town, Region {
   id: number
 }
 
@@ -44,7 +44,7 @@ const inBounds = (index: string): string => `
 /** In a box this many degrees tall, going down the towns by size fills a page sooner. */
 const TALL_BOX = 12
 
-const toPlace = ({ name, country, lat, lng, timezone }: Town): Place => ({
+const toTown = ({ name, country, lat, lng, timezone }: TownRow): Town => ({
   name,
   country,
   lat,
@@ -57,28 +57,28 @@ export class Towns {
   private readonly db = new Sqlite(createRequire(import.meta.url).resolve('#towns'), {
     readonly: true,
   }).exec(`pragma cache_size = -${CACHE_KB}`)
-  private readonly byName = this.db.prepare<{ key: string; limit: number }, Town>(BY_NAME)
-  private readonly inSmallBox = this.db.prepare<Bounds & { limit: number }, Town>(
+  private readonly byName = this.db.prepare<{ key: string; limit: number }, TownRow>(BY_NAME)
+  private readonly inSmallBox = this.db.prepare<Bounds & { limit: number }, TownRow>(
     inBounds('indexed by towns_by_place'),
   )
-  private readonly inLargeBox = this.db.prepare<Bounds & { limit: number }, Town>(
+  private readonly inLargeBox = this.db.prepare<Bounds & { limit: number }, TownRow>(
     inBounds('not indexed'),
   )
   /** Everyone's first letters are the same few, and they match the most towns. */
-  private readonly recent = new LRUCache<string, FoundPlace[]>({
+  private readonly recent = new LRUCache<string, FoundTown[]>({
     max: 500,
     memoMethod: name => this.find(name.split(' ')).map(town => this.describe(town)),
   })
 
   /** Best first. A country or a state may follow the name: "Paris, TX", "Perth Australia". */
-  search(typed: string): FoundPlace[] {
+  search(typed: string): FoundTown[] {
     const name = plainName(typed)
     return name === '' ? [] : this.recent.memo(name)
   }
 
   /** The largest towns in the box around a circle. */
-  around(centre: Coordinates, radiusKm: number): Place[] {
-    return this.largest(centre, radiusKm, MOST_AROUND).map(toPlace)
+  around(centre: Coordinates, radiusKm: number): Town[] {
+    return this.largest(centre, radiusKm, MOST_AROUND).map(toTown)
   }
 
   timezones(): string[] {
@@ -89,18 +89,18 @@ export class Towns {
     this.db.close()
   }
 
-  private largest(centre: Coordinates, radiusKm: number, limit: number): Town[] {
+  private largest(centre: Coordinates, radiusKm: number, limit: number): TownRow[] {
     const bounds = boundsAround(centre, radiusKm)
     const query = bounds.north - bounds.south < TALL_BOX ? this.inSmallBox : this.inLargeBox
     return query.all({ ...bounds, limit })
   }
 
-  private find(words: string[]): Town[] {
+  private find(words: string[]): TownRow[] {
     const whole = this.byName.all({ key: words.join(' '), limit: MOST_FOUND })
     if (whole.length > 0) return whole
 
     // "Leeds, Yorkshire" names a region that we do not know, but still a town that we do.
-    let anywhere: Town[] = []
+    let anywhere: TownRow[] = []
     for (let count = 1; count < words.length && count <= MOST_REGION_WORDS; count++) {
       const [key, region] = [words.slice(0, -count).join(' '), words.slice(-count)]
       const towns = this.byName.all({ key, limit: MOST_NARROWED })
@@ -111,10 +111,10 @@ export class Towns {
     return anywhere.slice(0, MOST_FOUND)
   }
 
-  private describe(town: Town): FoundPlace {
+  private describe(town: TownRow): FoundTown {
     const [landmark] = this.largest(town, LANDMARK_WITHIN_KM, 1)
     const isLandmark = landmark.id !== town.id && landmark.country === town.country
     const land = regionNames(town).join(', ')
-    return { ...toPlace(town), whereabouts: isLandmark ? `${land}, near ${landmark.name}` : land }
+    return { ...toTown(town), whereabouts: isLandmark ? `${land}, near ${landmark.name}` : land }
   }
 }

@@ -1,4 +1,4 @@
-import { DEVICE_BLOCK_DAYS } from '@domain/pranks'
+import { DEVICE_BLOCK_DAYS } from '@domain/moderation'
 import { isWaiting, WAITING_STATUSES, type BlockedPatron } from '@domain/request'
 import { DAY, toInstant } from '@domain/time'
 import { devicesOf } from '../accounts/known-devices'

@@ -1,6 +1,6 @@
 import type { PastSong, Singer, SongRequest } from '@domain/request'
 import { toInstant } from '@domain/time'
-import { singersInTurnOrder } from '@domain/turns'
+import { singersInTurnOrder } from '@domain/queue'
 import type { Context } from '../context'
 import { prepared } from '../db/prepared'
 import { notFound } from '../http/refusal'

@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import { MAX_REJECTED_AT_ONCE, type BulkRejection, type NewcomerPause } from '@domain/pranks'
+import { MAX_REJECTED_AT_ONCE, type BulkRejection, type NewcomerPause } from '@domain/moderation'
 import { identifier, idParams } from '@domain/schemas/common'
 import type { Context } from '../context'
 import { HOSTS, instant, replySchema, type Api } from '../http/api'

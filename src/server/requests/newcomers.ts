@@ -1,7 +1,7 @@
 // What a host does about a flood of requests. A newcomer is an account with nothing in this host's
 // queue that has never sung for them: a prankster can make any number of those.
-import { chunksOf } from '@domain/chunks'
-import { NEWCOMER_PAUSE, type BulkRejection, type NewcomerPause } from '@domain/pranks'
+import { chunksOf } from '@domain/arrays'
+import { NEWCOMER_PAUSE, type BulkRejection, type NewcomerPause } from '@domain/moderation'
 import { MINUTE, toInstantOrNull } from '@domain/time'
 import { counted } from '@domain/wording'
 import type { Command, Context } from '../context'

@@ -1,6 +1,6 @@
 // Positions are unique within a session at every moment, so rows that move pass through negatives.
 import { sql } from 'kysely'
-import { chunksOf } from '@domain/chunks'
+import { chunksOf } from '@domain/arrays'
 import type { Command } from '../context'
 import type { Db } from '../db/store'
 import { tellNight, tellPatrons, type LockedNight } from '../sessions/tell'

@@ -1,6 +1,12 @@
 import { isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
 import { toInstant, toInstantOrNull } from '@domain/time'
-import { forecastAt, NO_FORECAST, paceOf, TURNS_TO_LEARN_FROM, type Forecast } from '@domain/wait'
+import {
+  estimateWait,
+  NO_ESTIMATE,
+  averageTurn,
+  TURNS_TO_LEARN_FROM,
+  type WaitEstimate,
+} from '@domain/wait'
 import { readRingsUntil } from '../calls/ringing'
 import { prepared } from '../db/prepared'
 import type { Db } from '../db/store'
@@ -82,18 +88,18 @@ export const repeatsIn = async (db: Db, sessionId: string): Promise<SongRepeat[]
 async function forecastFor(
   { db, now }: Reading,
   sessionId: string,
-): Promise<(position: number) => Forecast> {
+): Promise<(position: number) => WaitEstimate> {
   const turns = await latestTurns.all(db, { sessionId })
-  const pace = paceOf(turns.map(turn => turn.turnAt!))
+  const pace = averageTurn(turns.map(turn => turn.turnAt!))
   const currentTurnAt = turns.find(turn => turn.status === 'upnext')?.turnAt ?? null
-  return position => forecastAt(position, pace, currentTurnAt, now)
+  return position => estimateWait(position, pace, currentTurnAt, now)
 }
 
 const toRequest = (
   row: RequestRow,
   venue: VenueName,
   repeat: SongRequest['repeat'],
-  forecast: Forecast,
+  forecast: WaitEstimate,
   ringsUntil: number | null,
 ): SongRequest => ({
   id: row.id,
@@ -159,7 +165,7 @@ export async function presentRequests(
       row,
       venue,
       repeatOf(row),
-      forecast && row.position ? forecast(row.position) : NO_FORECAST,
+      forecast && row.position ? forecast(row.position) : NO_ESTIMATE,
       ringsUntil,
     ),
   )

@@ -1,6 +1,5 @@
-import { afterMove, type Move } from '@domain/queue'
+import { afterMove, fairOrder, type Move } from '@domain/queue'
 import type { NotifyNextInput, SongRequest } from '@domain/request'
-import { fairOrder } from '@domain/turns'
 import { announceCall } from '../calls/announce'
 import type { Command } from '../context'
 import { conflict, notFound } from '../http/refusal'

@@ -1,9 +1,8 @@
 // What a close cancels is on offer until the host restores it or starts afresh.
 import { randomUUID } from 'node:crypto'
 import { sql } from 'kysely'
-import type { RestoreOffer } from '@domain/queue'
+import { soonestFirst, type RestoreOffer } from '@domain/queue'
 import { isWaiting, MAX_WAITING_REQUESTS, WAITING_STATUSES } from '@domain/request'
-import { soonestFirst } from '@domain/turns'
 import type { Command, Context } from '../context'
 import type { Db } from '../db/store'
 import { requireOpen, setLastCall } from '../sessions/by-hand'

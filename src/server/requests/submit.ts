@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto'
 import {
   MAX_WAITING_REQUESTS,
-  spokenName,
+  singerNameKey,
   WAITING_STATUSES,
   type CheckedRequest,
   type RequestInput,
@@ -139,7 +139,7 @@ export async function addWalkUp(
 ): Promise<SongRequest> {
   const night = await lockOwnNight(command, hostId, input.sessionId)
   // The same name is the same walk-up all night, so that they take turns like anyone else.
-  const name = spokenName(input.singerName)
+  const name = singerNameKey(input.singerName)
   const requester = { patronId: `walk-up-${hash('sha256', name).slice(0, 16)}`, accountId: null }
   const earlier = await earlierTry(command.db, requester, input)
   if (earlier) return presentRequest(command, night.venue, earlier)

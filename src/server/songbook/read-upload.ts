@@ -1,14 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises'
-import { settleColumns } from '@domain/csv/columns'
+import { resolveColumns } from '@domain/csv/columns'
 import { emptyFile, FileProblem, SIGNATURE_LENGTH, textOfFile } from '@domain/csv/file-text'
 import { isSong, readSongRows, type SongLine } from '@domain/csv/song-rows'
-import { surveyFile, type Survey } from '@domain/csv/survey'
+import { detectLayout, type CsvLayout } from '@domain/csv/layout'
 import { findWiderRows } from '@domain/csv/wider-rows'
-import { MAX_IMPORT_ROWS } from '@domain/song'
+import { duplicateKeyOf, MAX_IMPORT_ROWS } from '@domain/song'
 import type { ImportQuery, SkippedRow } from '@domain/song-import'
-import { identityOf } from '@domain/song-text'
 import { counted } from '@domain/wording'
-import { inTurns } from '../browse/read-book'
+import { runInBackground } from '../browse/read-book'
 import { fingerprintOf } from './fingerprints'
 
 export interface UploadedSong {
@@ -26,8 +25,8 @@ export interface Upload {
 
 const utf8 = new TextDecoder('utf-8', { fatal: true })
 
-async function refuseDoubtfulCodes(text: string, survey: Survey): Promise<void> {
-  const [row] = (await inTurns(findWiderRows(text, survey))).doubtful
+async function refuseDoubtfulCodes(text: string, layout: CsvLayout): Promise<void> {
+  const [row] = (await runInBackground(findWiderRows(text, layout))).doubtful
   if (!row) return
   throw new FileProblem(
     'unclear_columns',
@@ -43,13 +42,13 @@ export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upl
     signature: bytes.toString('latin1', 0, SIGNATURE_LENGTH),
     decode: () => utf8.decode(bytes),
   })
-  const survey = surveyFile(text)
-  const columns = settleColumns(survey, query)
+  const layout = detectLayout(text)
+  const columns = resolveColumns(layout, query)
   const upload: Upload = { songs: [], repeatedRows: [], rejected: [] }
   const seen = new Set<string>()
   let rowCount = 0
 
-  for (const slice of readSongRows(text, survey, columns)) {
+  for (const slice of readSongRows(text, layout, columns)) {
     rowCount += slice.length
     if (rowCount > MAX_IMPORT_ROWS) {
       throw new FileProblem(
@@ -63,7 +62,7 @@ export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upl
         upload.rejected.push(row)
         continue
       }
-      const identity = identityOf(row)
+      const identity = duplicateKeyOf(row)
       if (seen.has(identity)) upload.repeatedRows.push(row.row)
       else upload.songs.push({ song: row, identity, fingerprint: fingerprintOf(identity) })
       seen.add(identity)
@@ -72,7 +71,7 @@ export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upl
   }
   if (rowCount === 0) throw emptyFile()
   if (!columns.header && query.artist === undefined && query.code === undefined) {
-    await refuseDoubtfulCodes(text, survey)
+    await refuseDoubtfulCodes(text, layout)
   }
   return upload
 }

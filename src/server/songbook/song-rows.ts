@@ -1,8 +1,7 @@
 // Reads and writes of many songs of one book at once.
 import { sql, type RawBuilder } from 'kysely'
-import { chunksOf } from '@domain/chunks'
-import type { SongInput } from '@domain/song'
-import { identityOf } from '@domain/song-text'
+import { chunksOf } from '@domain/arrays'
+import { duplicateKeyOf, type SongInput } from '@domain/song'
 import type { Db } from '../db/store'
 import { fingerprintOf, numbersMatching, saveFingerprints } from './fingerprints'
 import type { SongRow } from './tables'
@@ -68,23 +67,23 @@ export async function findAlike(
     ROWS_A_TURN,
   )) {
     for (const song of await findByNumber(db, songbookId, numbers))
-      found.set(identityOf(song), song)
+      found.set(duplicateKeyOf(song), song)
     await pause?.()
   }
   return found
 }
 
-export type PrintedSong = Omit<SongRow, 'songbookId'> & { fingerprint: number }
+export type FingerprintedSong = Omit<SongRow, 'songbookId'> & { fingerprint: number }
 
-export const withFingerprint = (song: Omit<SongRow, 'songbookId'>): PrintedSong => ({
+export const withFingerprint = (song: Omit<SongRow, 'songbookId'>): FingerprintedSong => ({
   ...song,
-  fingerprint: fingerprintOf(identityOf(song)),
+  fingerprint: fingerprintOf(duplicateKeyOf(song)),
 })
 
 export async function insertSongs(
   db: Db,
   songbookId: string,
-  songs: readonly PrintedSong[],
+  songs: readonly FingerprintedSong[],
 ): Promise<void> {
   await runInChunks(db, songbookId, songs, {
     build: rows =>

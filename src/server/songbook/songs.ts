@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
-import type { SongInput } from '@domain/song'
+import { duplicateKeyOf, type SongInput } from '@domain/song'
 import type { SongDeletion } from '@domain/song-import'
-import { identityOf } from '@domain/song-text'
 import { logEdit } from '../browse/edits'
 import type { Command } from '../context'
 import { conflict, notFound } from '../http/refusal'
@@ -11,17 +10,17 @@ import {
   findAlike,
   insertSongs,
   withFingerprint,
-  type PrintedSong,
+  type FingerprintedSong,
 } from './song-rows'
 import { checkRoom, findSong, lockBook, saveBook, songNumberIn } from './songbooks'
 import type { SongRow } from './tables'
 import { logChange } from './undo-log'
 
 /** Refuses a song that another in its book already is. */
-async function checkUnique({ db }: Command, song: SongRow): Promise<PrintedSong> {
+async function checkUnique({ db }: Command, song: SongRow): Promise<FingerprintedSong> {
   const printed = withFingerprint(song)
   const alike = await findAlike(db, song.songbookId, [printed])
-  const twin = alike.get(identityOf(song))
+  const twin = alike.get(duplicateKeyOf(song))
   if (twin && twin.number !== song.number) {
     throw conflict('duplicate_song', `${twin.title} by ${twin.artist} is already in your songbook.`)
   }

@@ -1,4 +1,4 @@
-import { identityOf } from '@domain/song-text'
+import { duplicateKeyOf } from '@domain/song'
 import type { Command, Context } from '../context'
 import { conflict } from '../http/refusal'
 import {
@@ -43,7 +43,7 @@ async function putBack(
 ): Promise<BookChange> {
   const rows = songs.map(withFingerprint)
   const inBook = await findAlike(db, book.id, rows)
-  const change = { restored: rows.filter(row => !inBook.has(identityOf(row))) }
+  const change = { restored: rows.filter(row => !inBook.has(duplicateKeyOf(row))) }
   checkRoom(book, change)
   await insertSongs(db, book.id, change.restored)
   return change

@@ -1,6 +1,6 @@
 import { approvedName, type SongRequest } from '@domain/request'
 import { STAGE_ROWS, type Stage, type StageTurn } from '@domain/stage'
-import { queueOf } from '@domain/turns'
+import { queueOf } from '@domain/queue'
 import type { Context } from '../context'
 import { notFound } from '../http/refusal'
 import { readSessionRequests } from '../requests/lists'

@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import type { HoursSlot, Night, Venue } from '@domain/venue'
+import type { HoursSlot, ComingNight, Venue } from '@domain/venue'
 import { instant, replySchema } from '../http/api'
 import { sessionReply } from '../sessions/rows'
 import { obstacleReply } from './obstacle'
@@ -32,7 +32,7 @@ export const venueReply = replySchema<Venue>({
   distanceKm: Joi.number().unsafe().optional(),
 })
 
-export const nightReply = replySchema<Night>({
+export const nightReply = replySchema<ComingNight>({
   date: Joi.string(),
   opens: Joi.string(),
   start: Joi.string(),

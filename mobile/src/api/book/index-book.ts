@@ -1,4 +1,4 @@
-import { runPaced, type Job } from '@domain/job'
+import { runInSlices, type Job } from '@domain/job'
 import { jsonPieces } from '@domain/search/json-pieces'
 import type { PackedBook } from '@domain/search/pack'
 import { buildWordIndex, INDEX_FORMAT, type WordIndex } from '@domain/search/word-index'
@@ -27,8 +27,8 @@ async function restoreOrBuild(source: BookSource, pack: PackedBook): Promise<Wor
     const { words, starts, hits } = stored
     return { words, starts: new Int32Array(starts), hits: new Int32Array(hits) }
   }
-  const index = await runPaced(buildWordIndex(pack), BETWEEN_FRAMES)
-  void runPaced(toJsonText({ madeFrom, ...index }), BETWEEN_FRAMES).then(json =>
+  const index = await runInSlices(buildWordIndex(pack), BETWEEN_FRAMES)
+  void runInSlices(toJsonText({ madeFrom, ...index }), BETWEEN_FRAMES).then(json =>
     kept.write('index', json),
   )
   return index

@@ -4,7 +4,7 @@ import {
   type DeviceSignIn,
   type FederatedInput,
   type FederatedStart,
-  type Invitation,
+  type VenuePreview,
   type PasswordChange,
   type PasswordReset,
   type ProfileChange,
@@ -17,7 +17,7 @@ import type { Http } from '../http'
 
 export const fetchSignInOptions = (http: Http): Promise<SignInOptions> => http.get('/auth/options')
 
-export const fetchInvitation = (http: Http, venueId: string): Promise<Invitation> =>
+export const fetchInvitation = (http: Http, venueId: string): Promise<VenuePreview> =>
   http.get(`/auth/invitations/${encodeURIComponent(venueId)}`)
 
 type DeviceKey = string | null

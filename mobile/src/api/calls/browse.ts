@@ -1,7 +1,6 @@
 import type { List } from '@domain/api'
-import type { Favourite } from '@domain/favourite'
+import type { Favourite, Song } from '@domain/song'
 import type { BookEdits } from '@domain/search/pack'
-import type { Song } from '@domain/song'
 import type { Http } from '../http'
 import { itemsOf } from './items-of'
 

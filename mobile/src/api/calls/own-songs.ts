@@ -1,6 +1,6 @@
 // A host's changes to their own songbook.
 import type { List } from '@domain/api'
-import { chunksOf } from '@domain/chunks'
+import { chunksOf } from '@domain/arrays'
 import { BYTE_ORDER_MARK } from '@domain/csv/write'
 import type { Song, SongInput } from '@domain/song'
 import {

@@ -1,9 +1,9 @@
-import type { FoundPlace, Place, Timezone } from '@domain/place'
+import type { FoundTown, Town, Timezone } from '@domain/town'
 import type { Coordinates } from '@domain/venue'
 import type { Http } from '../http'
 import { itemsOf } from './items-of'
 
-export const searchPlaces = (http: Http, words: string): Promise<FoundPlace[]> =>
+export const searchPlaces = (http: Http, words: string): Promise<FoundTown[]> =>
   itemsOf(http.get('/places', { q: words }))
 
 /** The largest first. */
@@ -11,6 +11,6 @@ export const fetchPlacesAround = (
   http: Http,
   { lat, lng }: Coordinates,
   radiusKm: number,
-): Promise<Place[]> => itemsOf(http.get('/places/around', { lat, lng, radiusKm }))
+): Promise<Town[]> => itemsOf(http.get('/places/around', { lat, lng, radiusKm }))
 
 export const fetchTimezones = (http: Http): Promise<Timezone[]> => itemsOf(http.get('/timezones'))

@@ -1,4 +1,4 @@
-import type { BulkRejection, NewcomerPause } from '@domain/pranks'
+import type { BulkRejection, NewcomerPause } from '@domain/moderation'
 import type { Http } from '../http'
 
 const pausePath = (sessionId: string): string => `/sessions/${sessionId}/newcomer-pause`

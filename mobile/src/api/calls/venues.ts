@@ -1,5 +1,12 @@
 import type { List } from '@domain/api'
-import type { Coordinates, NewVenue, Night, NightsQuery, Venue, VenueInput } from '@domain/venue'
+import type {
+  Coordinates,
+  NewVenue,
+  ComingNight,
+  NightsQuery,
+  Venue,
+  VenueInput,
+} from '@domain/venue'
 import type { Http } from '../http'
 import { itemsOf } from './items-of'
 
@@ -43,5 +50,5 @@ export const unskipNight = (http: Http, venueId: string, date: string): Promise<
   http.delete(`/venues/${venueId}/skips/${date}`)
 
 /** The next nights that some hours would give, saved or not. */
-export const previewNights = (http: Http, query: NightsQuery): Promise<Night[]> =>
+export const previewNights = (http: Http, query: NightsQuery): Promise<ComingNight[]> =>
   itemsOf(http.post('/nights', query))

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import type { Favourite } from '@domain/favourite'
+import type { Favourite } from '@domain/song'
 import { useAccount } from '../../state/account'
 import { takeTurns } from '../../take-turns'
 import { addFavourite, fetchFavourites, removeFavourite } from '../calls/browse'

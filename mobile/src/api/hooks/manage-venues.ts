@@ -2,7 +2,7 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query'
 import { useState } from 'react'
 import { MINUTE } from '@domain/time'
 import { weekOf } from '@domain/slots'
-import type { Night, NightsQuery, Venue, VenueInput } from '@domain/venue'
+import type { ComingNight, NightsQuery, Venue, VenueInput } from '@domain/venue'
 import { includesChanges } from '../../changes'
 import {
   changeVenue,
@@ -92,7 +92,7 @@ export const useNightOff = (venueId: string, date: string): Write<boolean, Venue
   )
 
 /** The last answer stays on screen while the next one is fetched, so that nothing jumps. */
-export const useNightsPreview = (query: NightsQuery): UseQueryResult<Night[]> =>
+export const useNightsPreview = (query: NightsQuery): UseQueryResult<ComingNight[]> =>
   useDeclared(
     declareQuery({
       key: keys.nightsPreview(query),

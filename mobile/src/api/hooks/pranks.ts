@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import type { BulkRejection, NewcomerPause } from '@domain/pranks'
+import type { BulkRejection, NewcomerPause } from '@domain/moderation'
 import type { SongRequest } from '@domain/request'
 import { fetchNewcomerPause, pauseNewcomers, rejectMany } from '../calls/pranks'
 import { fetchSessionRequests } from '../calls/queue'

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import type {
   Credentials,
   FederatedInput,
-  Invitation,
+  VenuePreview,
   PasswordReset,
   SignInOptions,
   SignUpInput,
@@ -30,7 +30,7 @@ const signInOptionsQuery = declareQuery({
 
 export const useSignInOptions = (): UseQueryResult<SignInOptions> => useDeclared(signInOptionsQuery)
 
-export const useInvitation = (venueId: string): UseQueryResult<Invitation> =>
+export const useInvitation = (venueId: string): UseQueryResult<VenuePreview> =>
   useDeclared(
     declareQuery({
       key: keys.invitation(venueId),

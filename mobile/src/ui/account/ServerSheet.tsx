@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
-import { serverOrigin } from '@domain/incoming-link'
+import { serverOrigin } from '@domain/links'
 import { checkServer, leaveAccount } from '../../api/leave-account'
 import { useAccount } from '../../state/account'
 import { Button } from '../kit/Button'

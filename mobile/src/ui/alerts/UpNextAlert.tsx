@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x'
 import { useEffect, useState, type ReactElement } from 'react'
 import { AccessibilityInfo, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import type { Summons } from '@domain/call'
+import type { CallDetails } from '@domain/call'
 import { describeKey } from '@domain/key-change'
 import { StatusBar } from '../../platform/status-bar'
 import type { Alert } from '../../push/alert'
@@ -107,7 +107,13 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
   )
 }
 
-function CalledSong({ summons, hasRoom }: { summons: Summons; hasRoom: boolean }): ReactElement {
+function CalledSong({
+  summons,
+  hasRoom,
+}: {
+  summons: CallDetails
+  hasRoom: boolean
+}): ReactElement {
   const styles = useStyles()
   return (
     <Column gap="hair" style={styles.song}>

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
-import { offsetOf, snapCamera, snappedReach } from '@domain/map/camera'
+import { offsetOf, snapCamera, snappedRadius } from '@domain/map/camera'
 import { NEARBY_RADIUS_KM } from '@domain/venue'
 import type { MapProps } from '../../platform/map-types'
 import { useColors } from '../theme'
@@ -29,7 +29,7 @@ export function Ground({
   const colors = useColors()
   const outlines = useOutlines(camera.zoom)
   const { lat, lng, zoom } = snapCamera(camera)
-  const reach = snappedReach(size) + 1
+  const reach = snappedRadius(size) + 1
   const land = useMemo(
     () => outlines && landPath(outlines, { lat, lng, zoom }, reach),
     [outlines, lat, lng, zoom, reach],

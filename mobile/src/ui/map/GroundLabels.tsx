@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { offsetOf, pointsPerKm, snapCamera, snappedReach, type Offset } from '@domain/map/camera'
+import { offsetOf, pointsPerKm, snapCamera, snappedRadius, type Offset } from '@domain/map/camera'
 import { formatDistance } from '@domain/map/nearby'
 import { usePlacesAround } from '../../api/hooks/places'
 import type { MapProps } from '../../platform/map-types'
@@ -60,7 +60,7 @@ export function GroundLabels({
   rings,
 }: Pick<MapProps, 'size' | 'camera' | 'markers'> & { rings: Ring[] }): ReactElement[] {
   const snapped = snapCamera(camera, TOWN_ZOOM)
-  const towns = usePlacesAround(snapped, snappedReach(size) / pointsPerKm(snapped)).data ?? []
+  const towns = usePlacesAround(snapped, snappedRadius(size) / pointsPerKm(snapped)).data ?? []
 
   const labels = [
     ...rings.map(({ km, x, y, radius }) =>

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native'
-import { offsetOf, placeAt, type Offset } from '@domain/map/camera'
+import { offsetOf, coordinatesAt, type Offset } from '@domain/map/camera'
 import { MAP_SURFACE_STYLE } from '../../platform/map-pointer'
 import type { MapMarker, MapProps } from '../../platform/map-types'
 import { Touchable } from '../kit/Touchable'
@@ -69,7 +69,7 @@ export function PlainMap(props: MapProps): ReactElement {
       Math.abs(at.y) < size.height / 2 + marker.size.height
     if (!isInView) return null
     if (onDragEnd) {
-      const onDrop = (to: Offset): void => onDragEnd(placeAt(to, camera))
+      const onDrop = (to: Offset): void => onDragEnd(coordinatesAt(to, camera))
       return <DraggableMarker key={key} marker={marker} at={at} onDrop={onDrop} />
     }
     return onPress ? (

@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin'
 import type { ReactElement } from 'react'
 import { Keyboard } from 'react-native'
-import type { FoundPlace } from '@domain/place'
+import type { FoundTown } from '@domain/town'
 import { usePlaceSearch } from '../../api/hooks/places'
 import { Card } from '../kit/Card'
 import { Copy } from '../kit/Copy'
@@ -41,7 +41,7 @@ interface Props {
   label: string
   text: string
   onChangeText(text: string): void
-  onPick(town: FoundPlace): void
+  onPick(town: FoundTown): void
   /** The text is something other than a town's name: this is offered in place of towns. */
   instead?: { offer: ReactElement; onSubmit?(): void }
 }
@@ -51,7 +51,7 @@ export function TownSearch({ label, text, onChangeText, onPick, instead }: Props
   const words = instead ? '' : text.trim()
   const search = usePlaceSearch(words)
 
-  function pick(town: FoundPlace): void {
+  function pick(town: FoundTown): void {
     Keyboard.dismiss()
     onChangeText('')
     onPick(town)

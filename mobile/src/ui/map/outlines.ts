@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react'
 import { feature } from 'topojson-client'
 import type { GeometryCollection, Topology } from 'topojson-specification'
 import { wrapLongitude, type Bounds } from '@domain/geo'
-import { placeAt, worldWidth, type Camera } from '@domain/map/camera'
+import { coordinatesAt, worldWidth, type Camera } from '@domain/map/camera'
 import { log } from '../../log'
 
 /** One island or one country's mainland. */
@@ -62,7 +62,7 @@ export function useOutlines(zoom: number): Outline[] | null {
 
 /** An SVG path of the land within `reach` points of a camera's middle, which is at 0,0. */
 export function landPath(outlines: Outline[], camera: Camera, reach: number): string {
-  const [north, south] = [-reach, reach].map(y => placeAt({ x: 0, y }, camera).lat)
+  const [north, south] = [-reach, reach].map(y => coordinatesAt({ x: 0, y }, camera).lat)
   const degreesAcross = (360 * reach) / worldWidth(camera.zoom)
   const inView = outlines.filter(
     outline =>

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type RefObject } from 'react'
 import type { GestureResponderEvent, View, ViewProps } from 'react-native'
-import { moveCamera, placeAt, zoomCamera, type Camera, type Offset } from '@domain/map/camera'
+import { moveCamera, coordinatesAt, zoomCamera, type Camera, type Offset } from '@domain/map/camera'
 import { watchWheel } from '../../platform/map-pointer'
 import type { MapProps } from '../../platform/map-types'
 
@@ -86,7 +86,7 @@ export function useMapGestures(props: MapProps): Gestures {
       show(moveCamera(latest.current.camera, onMap(from), onMap(to), levels))
     },
     onResponderRelease({ nativeEvent: { locationX, locationY } }) {
-      if (!touch.moved) props.onPress(placeAt(fromMiddle(locationX, locationY), props.camera))
+      if (!touch.moved) props.onPress(coordinatesAt(fromMiddle(locationX, locationY), props.camera))
       setTimeout(() => (touch.moved = false))
     },
     onResponderTerminate: () => (touch.moved = false),

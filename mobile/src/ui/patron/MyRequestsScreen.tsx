@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { isWaiting, type SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
-import { finishedOf, soonestFirst } from '@domain/turns'
+import { finishedRequests, soonestFirst } from '@domain/queue'
 import { useMyRequests } from '../../api/hooks/my-requests'
 import { PullToRefresh } from '../../platform/PullToRefresh'
 import { useNow } from '../../state/clock'
@@ -33,7 +33,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
 
   const requests = query.data ?? []
   const live = soonestFirst(requests)
-  const over = finishedOf(requests)
+  const over = finishedRequests(requests)
   const latest = requests.at(-1)
   const atOneVenue = requests.every(request => request.venueId === latest?.venueId)
   const changing = requests.find(({ id }) => id === changingId)

@@ -7,7 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { describeKey } from '@domain/key-change'
 import type { SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
-import { finishedOf } from '@domain/turns'
+import { finishedRequests } from '@domain/queue'
 import { describeWait } from '@domain/wait'
 import { useMyRequests } from '../../api/hooks/my-requests'
 import { alertDevice } from '../../platform/alerts'
@@ -52,7 +52,7 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
   const now = useNow(15 * SECOND)
   const requests = data ?? []
   const request = soonestRequest(requests, now)
-  const [ended] = finishedOf(requests)
+  const [ended] = finishedRequests(requests)
   const isFocused = useIsFocused()
 
   // With a second request waiting, the view would otherwise change songs without a word.

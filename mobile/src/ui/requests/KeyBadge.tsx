@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { describeKey, keyFigure } from '@domain/key-change'
+import { describeKey, formatKey } from '@domain/key-change'
 import { Copy } from '../kit/Copy'
 import { themed } from '../theme'
 import { RADIUS, SIZE, SPACE } from '../tokens'
@@ -21,7 +21,7 @@ export function KeyBadge({ keyChange }: { keyChange: number }): ReactElement {
         Key
       </Copy>
       <Copy kind="figure" color={color} style={styles.figure}>
-        {keyFigure(keyChange)}
+        {formatKey(keyChange)}
       </Copy>
     </View>
   )

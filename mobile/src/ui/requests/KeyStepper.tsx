@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { AccessibilityInfo, Platform, View } from 'react-native'
-import { describeKey, keyFigure } from '@domain/key-change'
+import { describeKey, formatKey } from '@domain/key-change'
 import { MAX_KEY_CHANGE } from '@domain/request'
 import { Copy } from '../kit/Copy'
 import { MinusPlus } from '../kit/MinusPlus'
@@ -38,7 +38,7 @@ export function KeyStepper({ value, onChange, remark }: Props): ReactElement {
         onChange={change}
       >
         <Copy kind="display" color={value === 0 ? 'text' : 'accentText'} style={styles.figure}>
-          {keyFigure(value)}
+          {formatKey(value)}
         </Copy>
         <View aria-hidden style={styles.scale}>
           {STEPS.map(step => (

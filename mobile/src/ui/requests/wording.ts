@@ -1,5 +1,5 @@
 // What the request sheet and My Requests say, as plain functions of what they know.
-import { describeKey, keyFigure } from '@domain/key-change'
+import { describeKey, formatKey } from '@domain/key-change'
 import type { PastSong, RequestStatus, SongRequest } from '@domain/request'
 import { isSameSong } from '@domain/search/same-song'
 import { describeWait } from '@domain/wait'
@@ -43,7 +43,7 @@ export function rememberedKey(
 export function keyRemark(remembered: number | undefined, chosen: number): string | null {
   if (remembered === undefined) return null
   if (remembered === chosen) return 'The key that you asked for last time'
-  return `Last time: ${remembered === 0 ? 'the original key' : keyFigure(remembered)}`
+  return `Last time: ${remembered === 0 ? 'the original key' : formatKey(remembered)}`
 }
 
 /** The line under a request's status. */

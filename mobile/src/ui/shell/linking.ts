@@ -2,7 +2,7 @@ import { getStateFromPath, type InitialState, type LinkingOptions } from '@react
 import { useEffect, useMemo } from 'react'
 import { Linking } from 'react-native'
 import type { User } from '@domain/account'
-import { PHONE_LINK_ROOT, readLink } from '@domain/incoming-link'
+import { PHONE_LINK_ROOT, readLink } from '@domain/links'
 import { prefetchSongbook } from '../../api/hooks/songbook'
 import { leaveAccount } from '../../api/leave-account'
 import { accountKey, useAccount } from '../../state/account'

@@ -9,7 +9,7 @@ import {
   type ReactElement,
 } from 'react'
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native'
-import { firstWhere } from '@domain/bisect'
+import { firstWhere } from '@domain/arrays'
 import type { Selection } from '@domain/search/search'
 import type { BookSong, Section, Songbook } from '@domain/search/songbook'
 import { ListCell, type ListCellProps } from '../../platform/ListCell'

@@ -1,4 +1,4 @@
-import type { Favourite } from '@domain/favourite'
+import type { Favourite } from '@domain/song'
 import type { Songbook } from '@domain/search/songbook'
 
 type Remembered = Pick<Favourite, 'songId' | 'artist' | 'title'>

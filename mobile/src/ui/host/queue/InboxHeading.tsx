@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { MAX_REJECTED_AT_ONCE, NEWCOMER_PAUSE } from '@domain/pranks'
+import { MAX_REJECTED_AT_ONCE, NEWCOMER_PAUSE } from '@domain/moderation'
 import { MINUTE } from '@domain/time'
 import { counted } from '@domain/wording'
 import { useNewcomerPause, usePauseNewcomers, useRejectMany } from '../../../api/hooks/pranks'

@@ -1,5 +1,5 @@
 import type { SongRequest } from '@domain/request'
-import { finishedOf, queueOf } from '@domain/turns'
+import { finishedRequests, queueOf } from '@domain/queue'
 import { singerNames } from './singer-names'
 
 /** A request, with the name that tells its singer from any namesake. */
@@ -74,7 +74,7 @@ export function boardOf(requests: SongRequest[], sideBySide: boolean): Board {
     upNext: upNext ? slipOf(upNext) : null,
     inbox,
     queue,
-    finished: finishedOf(requests).map(slipOf),
+    finished: finishedRequests(requests).map(slipOf),
     panes: sideBySide ? sections : [sections.flat()],
   }
 }

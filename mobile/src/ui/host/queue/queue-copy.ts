@@ -1,4 +1,4 @@
-import { keyFigure } from '@domain/key-change'
+import { formatKey } from '@domain/key-change'
 import type { RestoreOffer } from '@domain/queue'
 import { isLive, type RequestStatus, type SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
@@ -56,7 +56,7 @@ export function remarksOn({ changedFrom, keyChange, note, renamed, repeat }: Son
     changes.push(renamed.awaitsApproval ? 'Name to approve' : `Name was ${renamed.from}`)
   }
   if (changedFrom && changedFrom.keyChange !== keyChange) {
-    changes.push(`Key changed from ${keyFigure(changedFrom.keyChange)}`)
+    changes.push(`Key changed from ${formatKey(changedFrom.keyChange)}`)
   }
   if (changedFrom && changedFrom.note !== note) changes.push(note ? 'Note changed' : 'Note removed')
   return {

@@ -1,4 +1,4 @@
-import { spokenName, type SongRequest } from '@domain/request'
+import { singerNameKey, type SongRequest } from '@domain/request'
 
 type Named = Pick<SongRequest, 'patronId' | 'singerName'>
 export type NameOf = (singer: Named) => string
@@ -11,12 +11,12 @@ export function singerNames(requests: SongRequest[]): NameOf {
       Number(first.createdAt > second.createdAt) - Number(first.createdAt < second.createdAt),
   )
   for (const { patronId, singerName } of oldestFirst) {
-    const name = spokenName(singerName)
+    const name = singerNameKey(singerName)
     const people = namesakes.get(name) ?? []
     if (!people.includes(patronId)) namesakes.set(name, [...people, patronId])
   }
   return ({ patronId, singerName }) => {
-    const people = namesakes.get(spokenName(singerName)) ?? []
+    const people = namesakes.get(singerNameKey(singerName)) ?? []
     const number = people.indexOf(patronId) + 1
     return people.length > 1 && number > 0 ? `${singerName} (${number})` : singerName
   }

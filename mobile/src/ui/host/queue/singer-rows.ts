@@ -1,5 +1,5 @@
 import type { Singer, SongRequest } from '@domain/request'
-import { soonestFirst } from '@domain/turns'
+import { soonestFirst } from '@domain/queue'
 import { counted } from '@domain/wording'
 import { singerNames } from './singer-names'
 

@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useState, type ReactElement } from 'react'
 import type { Columns } from '@domain/csv/columns'
-import { ROLES, type Role } from '@domain/csv/header-names'
+import { COLUMN_ROLES, type ColumnRole } from '@domain/csv/header-names'
 import { columnsOf, type FileColumn } from '@domain/csv/suggest'
-import type { Survey } from '@domain/csv/survey'
+import type { CsvLayout } from '@domain/csv/layout'
 import { Button } from '../../kit/Button'
 import { Card } from '../../kit/Card'
 import { Copy, SectionLabel } from '../../kit/Copy'
@@ -17,24 +17,28 @@ import { themed, useColors } from '../../theme'
 import { RADIUS, SIZE, SPACE } from '../../tokens'
 import { columnLabel, titleRowsNote } from './import-wording'
 
-const ROLE_NAMES: Record<Role, string> = { artist: 'Artist', title: 'Title', code: 'Disc code' }
+const ROLE_NAMES: Record<ColumnRole, string> = {
+  artist: 'Artist',
+  title: 'Title',
+  code: 'Disc code',
+}
 const EXAMPLES_SHOWN = 3
 const NO_COLUMN = 'None'
 
 interface Props {
-  survey: Survey
+  layout: CsvLayout
   columns: Columns
   onChange(columns: Columns): void
 }
 
-export function ColumnChooser({ survey, columns, onChange }: Props): ReactElement {
+export function ColumnChooser({ layout, columns, onChange }: Props): ReactElement {
   const styles = useStyles()
   const colors = useColors()
-  const [choosing, setChoosing] = useState<Role | null>(null)
-  const offered = columnsOf(survey, columns.header)
+  const [choosing, setChoosing] = useState<ColumnRole | null>(null)
+  const offered = columnsOf(layout, columns.header)
   const { artist, title, titleFirst } = columns
 
-  function labelOf(role: Role): string {
+  function labelOf(role: ColumnRole): string {
     const chosen = offered.find(({ column }) => column === columns[role])
     return chosen ? columnLabel(chosen) : NO_COLUMN
   }
@@ -45,7 +49,7 @@ export function ColumnChooser({ survey, columns, onChange }: Props): ReactElemen
     <Card>
       <SectionLabel>Columns</SectionLabel>
       <Column gap="sm">
-        {ROLES.map(role => (
+        {COLUMN_ROLES.map(role => (
           <Touchable
             key={role}
             aria-label={`${ROLE_NAMES[role]}: ${labelOf(role)}`}
@@ -69,7 +73,7 @@ export function ColumnChooser({ survey, columns, onChange }: Props): ReactElemen
       </Column>
       <SwitchRow
         label="The file has a header row"
-        detail={titleRowsNote(survey, columns)}
+        detail={titleRowsNote(layout, columns)}
         on={columns.header}
         onChange={header => onChange({ ...columns, header })}
       />

@@ -23,9 +23,9 @@ import { WiderRowsCard } from './WiderRowsCard'
 
 const ROWS_SHOWN = { narrow: 3, wide: 8 }
 
-function firstRows({ text, survey }: SongFile, columns: Columns): ReadRow[] {
+function firstRows({ text, layout }: SongFile, columns: Columns): ReadRow[] {
   const rows: ReadRow[] = []
-  for (const slice of readSongRows(text, survey, columns)) {
+  for (const slice of readSongRows(text, layout, columns)) {
     if (rows.push(...slice.slice(0, ROWS_SHOWN.wide)) >= ROWS_SHOWN.wide) break
   }
   return rows
@@ -80,7 +80,7 @@ export function ImportPreview({ file, canReplace, onChooseAnother, onStart }: Pr
   const [isReviewing, setReviewing] = useState(false)
   const rows = useMemo(() => firstRows(file, columns), [file, columns])
   const plan = useJob(
-    useCallback(() => planImport(file.text, file.survey, columns), [file, columns]),
+    useCallback(() => planImport(file.text, file.layout, columns), [file, columns]),
   )
   const run = plan && { fileName: file.name, plan, notNew, replacement: null }
   const isReady = run && plan.songs.size > 0 && plan.songs.size <= MAX_BOOK_SONGS
@@ -115,7 +115,7 @@ export function ImportPreview({ file, canReplace, onChooseAnother, onStart }: Pr
     </Card>
   )
   // Columns that need no checking give their place to the switches.
-  const chooser = <ColumnChooser survey={file.survey} columns={columns} onChange={setColumns} />
+  const chooser = <ColumnChooser layout={file.layout} columns={columns} onChange={setColumns} />
   const choices = (
     <>
       <WiderRowsCard file={file} columns={columns} onChange={setColumns} />

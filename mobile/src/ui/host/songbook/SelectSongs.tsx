@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
-import { inStretches, runPaced, TEXT_STEPS } from '@domain/job'
+import { inChunks, runInSlices, TEXT_STEPS } from '@domain/job'
 import { placesOnDisc } from '@domain/search/disc'
 import { numbersStillIn } from '@domain/search/find'
 import { MAX_QUERY_LENGTH } from '@domain/search/query'
@@ -65,11 +65,11 @@ export function SelectSongs({ book, searched, onDeleting, onDone }: Props): Reac
 
   async function selectAll({ length, placeAt }: Selection): Promise<void> {
     const next = new Set(selected)
-    const gather = inStretches(length, TEXT_STEPS, (from, to) => {
+    const gather = inChunks(length, TEXT_STEPS, (from, to) => {
       for (let index = from; index < to; index++) next.add(book.songAt(placeAt(index)).number)
     })
     setGathering(true)
-    await runPaced(gather, BETWEEN_FRAMES)
+    await runInSlices(gather, BETWEEN_FRAMES)
     setGathering(false)
     setSelected(next)
   }

@@ -19,7 +19,7 @@ interface Props {
 
 /** Asks about the rows of three cells in a file of two columns and no header, if there are any. */
 export function WiderRowsCard({ file, columns, onChange }: Props): ReactElement | null {
-  const wider = useJob(useCallback(() => findWiderRows(file.text, file.survey), [file]))
+  const wider = useJob(useCallback(() => findWiderRows(file.text, file.layout), [file]))
   if (columns.header || !wider?.count) return null
   const areCodes = columns.code === CODE_COLUMN
   return (

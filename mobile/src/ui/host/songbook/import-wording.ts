@@ -2,7 +2,7 @@
 import { headerOf, type Columns } from '@domain/csv/columns'
 import type { ImportPlan, Replacement } from '@domain/csv/plan'
 import type { FileColumn } from '@domain/csv/suggest'
-import type { Survey } from '@domain/csv/survey'
+import type { CsvLayout } from '@domain/csv/layout'
 import { BYTE_ORDER_MARK, csvLines } from '@domain/csv/write'
 import type { PastImport, SkippedRow } from '@domain/song-import'
 import { counted, formatCount } from '@domain/wording'
@@ -83,10 +83,10 @@ export const columnLabel = ({ column, name }: FileColumn): string =>
   `Column ${columnLetter(column)}${name && `: ${name}`}`
 
 /** Says so when rows above the header are passed over, since they are in no count. */
-export function titleRowsNote(survey: Survey, { header }: Columns): string | undefined {
-  const above = header ? survey.sample.indexOf(headerOf(survey)) : 0
+export function titleRowsNote(layout: CsvLayout, { header }: Columns): string | undefined {
+  const above = header ? layout.sample.indexOf(headerOf(layout)) : 0
   if (above === 0) return undefined
-  return `It is on line ${headerOf(survey).line}. ${counted(above, 'row')} above it will be left out.`
+  return `It is on line ${headerOf(layout).line}. ${counted(above, 'row')} above it will be left out.`
 }
 
 /** The rows that were left out, as a file to work through. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { runPaced, type Job } from '@domain/job'
+import { runInSlices, type Job } from '@domain/job'
 import { BETWEEN_FRAMES } from '../../../api/between-frames'
 
 /**
@@ -13,7 +13,7 @@ export function useJob<Result>(start: (() => Job<Result>) | null): Result | null
     let isWanted = true
     const pause = (): Promise<unknown> =>
       isWanted ? BETWEEN_FRAMES.pause() : new Promise(() => undefined)
-    void runPaced(start(), { ...BETWEEN_FRAMES, pause }).then(result => {
+    void runInSlices(start(), { ...BETWEEN_FRAMES, pause }).then(result => {
       if (isWanted) setDone({ start, result })
     })
     return () => void (isWanted = false)

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { suggestColumns, type Suggestion } from '@domain/csv/suggest'
-import { surveyFile, type Survey } from '@domain/csv/survey'
+import { detectLayout, type CsvLayout } from '@domain/csv/layout'
 import { describeSize } from '@domain/sizes'
 import { MAX_FILE_BYTES } from '@domain/song-import'
 import { newId } from '../../../api/new-id'
@@ -12,7 +12,7 @@ export interface SongFile extends Suggestion {
   id: string
   name: string
   text: string
-  survey: Survey
+  layout: CsvLayout
 }
 
 async function openSongFile({ name, size, readText }: PickedFile): Promise<SongFile> {
@@ -21,8 +21,8 @@ async function openSongFile({ name, size, readText }: PickedFile): Promise<SongF
     throw new Error(`This file is over ${limit}, which no songbook is. Check that it is your CSV.`)
   }
   const text = await readText()
-  const survey = surveyFile(text)
-  return { id: newId(), name, text, survey, ...suggestColumns(survey) }
+  const layout = detectLayout(text)
+  return { id: newId(), name, text, layout, ...suggestColumns(layout) }
 }
 
 interface Choosing {

@@ -43,7 +43,7 @@ export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean 
           <StageMessage title="Requests are closed" message="Pick a song for next time." />
         )}
       </Column>
-      <Invitation stage={stage} isStale={isStale} />
+      <VenuePreview stage={stage} isStale={isStale} />
     </Row>
   )
 }
@@ -88,7 +88,7 @@ function ComingUp(props: { turn: StageTurn; position: number; now: number }): Re
   )
 }
 
-function Invitation({ stage, isStale }: { stage: Stage; isStale: boolean }): ReactElement {
+function VenuePreview({ stage, isStale }: { stage: Stage; isStale: boolean }): ReactElement {
   const serverUrl = useAccount(account => account.serverUrl)
   return (
     <Column gap="xl" style={styles.invitation}>

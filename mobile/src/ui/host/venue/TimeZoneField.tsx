@@ -1,6 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe'
 import { useState, type ReactElement } from 'react'
-import type { Timezone } from '@domain/place'
+import type { Timezone } from '@domain/town'
 import { clockTime, MINUTE, toInstant } from '@domain/time'
 import { usePlaceSearch, useTimezones } from '../../../api/hooks/places'
 import { useNow } from '../../../state/clock'

@@ -1,5 +1,5 @@
-import type { FoundPlace, Timezone } from '@domain/place'
-import { fold, runsOf } from '@domain/search/normalise'
+import type { FoundTown, Timezone } from '@domain/town'
+import { foldText, letterRunsOf } from '@domain/search/normalise'
 import { timeAt } from './week'
 
 /** "America/New York". */
@@ -9,7 +9,7 @@ export const zoneTitle = (name: string): string => name.replace(/_/g, ' ')
 export const describeUtcOffset = (minutes: number): string =>
   `UTC${minutes < 0 ? '−' : '+'}${timeAt(Math.abs(minutes))}`
 
-const wordsOf = (text: string): string[] => runsOf(fold(text))
+const wordsOf = (text: string): string[] => letterRunsOf(foldText(text))
 
 /** The zones whose names hold every typed word. With none typed, those on `current`'s clock. */
 export function findZones(zones: Timezone[], typed: string, current: string): Timezone[] {
@@ -38,7 +38,7 @@ export interface ZoneChoice extends Timezone {
 /** Zones are named after few cities, so the zones of towns by the typed name follow, each once. */
 export function withTownZones(
   named: Timezone[],
-  towns: FoundPlace[],
+  towns: FoundTown[],
   zones: Timezone[],
 ): ZoneChoice[] {
   const choices = new Map<string, ZoneChoice>(named.map(zone => [zone.name, zone]))

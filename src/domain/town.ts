@@ -1,15 +1,15 @@
 import type { Coordinates } from './venue'
 
-export const MAX_PLACE_QUERY_LENGTH = 100
+export const MAX_TOWN_QUERY_LENGTH = 100
 
-export interface Place extends Coordinates {
+export interface Town extends Coordinates {
   name: string
   /** ISO 3166, such as "GB". */
   country: string
   timezone: string
 }
 
-export interface FoundPlace extends Place {
+export interface FoundTown extends Town {
   /** Tells towns of one name apart: "Ohio, United States, near Dayton". */
   whereabouts: string
 }

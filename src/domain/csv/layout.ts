@@ -12,7 +12,7 @@ const MAX_TITLE_ROWS = 20
 /** Without a header, up to this many columns are artist, title and code. */
 export const PLAIN_WIDTH = 3
 
-export interface Survey {
+export interface CsvLayout {
   delimiter: string
   /** The first rows that are not empty. */
   sample: CsvRecord[]
@@ -34,7 +34,7 @@ function namesBoth({ cells }: CsvRecord): boolean {
   return artist.length > 0 && title.length > 0
 }
 
-function surveyWith(text: string, delimiter: string): Survey {
+function layoutWith(text: string, delimiter: string): CsvLayout {
   const next = readRecords(text, delimiter)
   const sample: CsvRecord[] = []
   for (let record = next(); record && sample.length < SAMPLE_ROWS; record = next()) {
@@ -51,16 +51,16 @@ function surveyWith(text: string, delimiter: string): Survey {
 }
 
 /** A known header settles the delimiter. Failing that, it is the one that splits rows evenly. */
-function merit({ header, sample, usualWidth }: Survey): number {
+function scoreOf({ header, sample, usualWidth }: CsvLayout): number {
   if (header) return Infinity
   const even = sample.filter(record => record.cells.length === usualWidth).length
   const split = sample.filter(record => record.cells.length > 1).length
   return usualWidth > 1 ? even + split : 0
 }
 
-export function surveyFile(text: string): Survey {
+export function detectLayout(text: string): CsvLayout {
   const start = text.slice(0, SAMPLE_LENGTH)
-  const surveys = DELIMITERS.map(delimiter => surveyWith(start, delimiter))
-  if (surveys.some(survey => survey.sample.length === 0)) throw emptyFile()
-  return surveys.reduce((best, survey) => (merit(survey) > merit(best) ? survey : best))
+  const layouts = DELIMITERS.map(delimiter => layoutWith(start, delimiter))
+  if (layouts.some(layout => layout.sample.length === 0)) throw emptyFile()
+  return layouts.reduce((best, layout) => (scoreOf(layout) > scoreOf(best) ? layout : best))
 }

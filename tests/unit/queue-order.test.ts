@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
 import { describeKey } from '@domain/key-change'
 import { MINUTE, toInstant } from '@domain/time'
-import { fairOrder } from '@domain/turns'
-import { describeWait, paceOf, USUAL_TURN } from '@domain/wait'
+import { fairOrder } from '@domain/queue'
+import { describeWait, averageTurn, USUAL_TURN } from '@domain/wait'
 
 const entries = (names, entry) =>
   names
@@ -24,7 +24,7 @@ test.each([
 })
 
 test('a break, or a host catching up on taps, does not count towards the pace', () => {
-  expect(paceOf([60 * MINUTE, 20 * MINUTE, 20 * MINUTE - 5000])).toBe(USUAL_TURN)
+  expect(averageTurn([60 * MINUTE, 20 * MINUTE, 20 * MINUTE - 5000])).toBe(USUAL_TURN)
 })
 
 test.each([
