@@ -4,10 +4,29 @@ export interface List<Item> {
   next?: string
 }
 
+export interface Done {
+  ok: boolean
+}
+
+/** What a `not_found` is about. */
+export type MissingThing =
+  | 'address'
+  | 'signInMethod'
+  | 'venue'
+  | 'session'
+  | 'request'
+  | 'patron'
+  | 'singer'
+  | 'song'
+  | 'songbook'
+  | 'stageLink'
+
 export interface ErrorBody {
   code: string
   /** Fit to show a user. */
   message: string
+  /** With `not_found`. */
+  thing?: MissingThing
 }
 
 /** On every reply, in epoch milliseconds, so that the app can correct its own clock. */

@@ -1,3 +1,4 @@
+import type { List } from './api'
 import { MB } from './sizes'
 import { DAY, type Instant } from './time'
 import { asOneLine } from './one-line'
@@ -21,6 +22,14 @@ export interface Song extends Required<SongInput> {
   addedAt: Instant
   searchKey: string
 }
+
+export interface SongQuery {
+  q: string
+  limit: number
+  next: number
+}
+
+export type SongPage = List<Song> & { total: number }
 
 export const isNewSong = (addedAt: number, now: number): boolean => now - addedAt <= NEW_SONG_PERIOD
 

@@ -10,6 +10,11 @@ export interface Coordinates {
   lng: number
 }
 
+export interface NearbyQuery extends Partial<Coordinates> {
+  radiusKm: number
+  next: number
+}
+
 export interface Slot {
   /** 1 is Monday. */
   weekday: number

@@ -7,7 +7,11 @@ import { counted } from '@domain/wording'
 import { version } from '../../../package.json'
 import { PUBLIC, replySchema, type Api } from './api'
 
-const errorReply = replySchema<ErrorBody>({ code: Joi.string(), message: Joi.string() }).unknown()
+const errorReply = replySchema<ErrorBody>({
+  code: Joi.string(),
+  message: Joi.string(),
+  thing: Joi.string().optional(),
+}).unknown()
 
 const toJsonSchema = (schema: unknown): unknown =>
   Joi.isSchema(schema) ? schema['~standard'].jsonSchema.input({ target: 'draft-2020-12' }) : schema

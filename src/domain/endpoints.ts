@@ -1,0 +1,152 @@
+// The HTTP API as types. The server's routes and the app's client are both checked against it.
+import type * as account from './account'
+import type { Done, List } from './api'
+import type * as call from './call'
+import type { BulkRejection, NewcomerPause } from './moderation'
+import type { Move, RestoreOffer } from './queue'
+import type * as request from './request'
+import type { BookEdits, PackedBook } from './search/pack'
+import type { Favourite, Song, SongInput, SongPage, SongQuery } from './song'
+import type * as imports from './song-import'
+import type { Stage, StageLink } from './stage'
+import type { SubscriptionStatus } from './subscription'
+import type { Instant } from './time'
+import type { FoundTown, Timezone, Town } from './town'
+import type * as venue from './venue'
+
+type SignedIn = account.DeviceSignIn
+type SongRequest = request.SongRequest
+type SessionId = { sessionId: string }
+type Mine = { mine?: boolean | 1 }
+
+/** A book is read in the same ways by its host and through a venue. */
+export type BookPath = '/songbook/songs' | '/venues/:id/songs'
+type BookReads = Record<
+  `GET ${BookPath}`,
+  { query: SongQuery; defaults: keyof SongQuery; reply: SongPage }
+> &
+  Record<`GET ${BookPath}/packed`, { reply: PackedBook }> &
+  Record<`GET ${BookPath}/edits`, { query: { since: string }; reply: { edits: BookEdits | null } }>
+
+/** `defaults` names the fields that a client may leave out, and the server then fills in. */
+// prettier-ignore
+export interface Endpoints extends BookReads {
+  'GET /health': {}
+
+  'GET /auth/options': { reply: account.SignInOptions }
+  'POST /auth/signup': { body: account.SignUpInput; reply: SignedIn }
+  'POST /auth/guest': { body: { displayName: string }; reply: SignedIn }
+  'POST /auth/resume': { reply: { guest: SignedIn | null } }
+  'POST /auth/device': { reply: SignedIn }
+  'POST /auth/login': { body: account.Credentials; reply: SignedIn }
+  'POST /auth/reset': { body: account.PasswordReset; reply: SignedIn }
+  'POST /auth/logout': {}
+  'POST /auth/federated/start': { body: { returnTo: account.ReturnTarget }; reply: account.FederatedStart }
+  'GET /auth/federated/callback': { query: { state: string }; reply: never }
+  'POST /auth/federated': { body: account.FederatedInput; reply: SignedIn }
+  'GET /me': { reply: account.User }
+  'PATCH /me': { body: account.ProfileChange; reply: account.User }
+  'DELETE /me': {}
+  'POST /me/password': { body: account.PasswordChange; reply: account.User }
+  'POST /me/credentials': { body: account.Credentials; reply: account.User }
+  'POST /devices': { body: call.Device }
+  'GET /subscription': { reply: SubscriptionStatus }
+  'POST /subscription': { body: { productId: string }; reply: SubscriptionStatus }
+
+  'GET /auth/invitations/:id': { reply: account.VenuePreview }
+  'GET /venues': { query: Mine & venue.NearbyQuery; defaults: 'radiusKm' | 'next'; reply: List<venue.Venue> }
+  'POST /venues': { body: venue.NewVenue; reply: venue.Venue }
+  'GET /venues/:id': { reply: venue.Venue }
+  'PATCH /venues/:id': { body: Partial<venue.VenueInput>; reply: venue.Venue }
+  'DELETE /venues/:id': {}
+  'PUT /venues/:id/skips/:date': { reply: venue.Venue }
+  'DELETE /venues/:id/skips/:date': { reply: venue.Venue }
+  'POST /nights': { body: venue.NightsQuery; reply: List<venue.ComingNight> }
+  'GET /places': { query: { q: string }; reply: List<FoundTown> }
+  'GET /places/around': { query: venue.Coordinates & { radiusKm: number }; reply: List<Town> }
+  'GET /timezones': { reply: List<Timezone> }
+
+  'POST /songbook/songs': { body: SongInput; reply: Song }
+  'PATCH /songbook/songs/:id': { body: Partial<SongInput>; reply: Song }
+  'DELETE /songbook/songs/:id': { reply: Song }
+  'POST /songbook/songs/delete': { body: imports.SongDeletion; reply: { deleted: number } }
+  'GET /songbook/deletions': { reply: List<imports.PastDeletion> }
+  'POST /songbook/deletions/:id/undo': {}
+  'POST /songbook/import': { query: imports.ImportQuery; body: string; reply: imports.ImportSummary }
+  'GET /songbook/last-import': { reply: imports.LastImport }
+  'POST /songbook/imports/:id/undo': {}
+  'GET /songbook/export': { reply: string }
+  'GET /favourites': { reply: List<Favourite> }
+  'PUT /favourites/:id': { body: Omit<Favourite, 'songId'> }
+  'DELETE /favourites/:id': {}
+
+  'GET /venues/:id/tonight': { reply: venue.Tonight }
+  'POST /venues/:id/sessions': { reply: venue.Session }
+  'POST /sessions/:id/open': { reply: venue.Session }
+  'POST /sessions/:id/close': { reply: venue.Session }
+  'POST /sessions/:id/extend': { query: { from?: Instant }; reply: venue.Session }
+  'PATCH /sessions/:id': { body: { lastCall: boolean }; reply: venue.Session }
+
+  'POST /requests': { body: request.CheckedRequest; reply: SongRequest }
+  'PATCH /requests/:id': { body: request.RequestChange; reply: SongRequest }
+  'GET /requests': { query: Mine & Partial<SessionId>; reply: List<SongRequest> }
+  'GET /requests/history': { reply: List<request.PastSong> }
+  'GET /sessions/:id/repeats': { reply: List<request.SongRepeat> }
+
+  'POST /queue/reorder': { body: SessionId & { requestIds: string[] }; reply: List<SongRequest> }
+  'POST /queue/fair-order': { body: SessionId; reply: List<SongRequest> }
+  'POST /queue/restore': { body: SessionId; reply: List<SongRequest> }
+  'POST /queue/start-afresh': { body: SessionId; reply: List<SongRequest> }
+  'GET /sessions/:id/restore-offer': { reply: RestoreOffer }
+  'POST /queue/notify-next': { body: request.NotifyNextInput; reply: SongRequest }
+  'POST /queue/walk-up': { body: Required<request.RequestInput>; reply: SongRequest }
+  'PUT /queue/walk-up': { body: Required<request.RequestInput>; reply: SongRequest }
+  'POST /requests/:id/move': { body: Move; reply: SongRequest }
+  'POST /requests/:id/put-back': { body: request.PutBackInput; reply: SongRequest }
+  'GET /singers': { query: SessionId; reply: List<request.Singer> }
+
+  'GET /blocks': { reply: List<request.BlockedPatron> }
+  'PUT /blocks/:id': {}
+  'DELETE /blocks/:id': {}
+  'GET /sessions/:id/newcomer-pause': { reply: NewcomerPause }
+  'PUT /sessions/:id/newcomer-pause': { reply: NewcomerPause }
+  'DELETE /sessions/:id/newcomer-pause': { reply: NewcomerPause }
+  'POST /queue/reject': { body: BulkRejection; reply: { rejected: number } }
+
+  'POST /requests/:id/delivered': { body: { calledAt: Instant } }
+  'POST /requests/:id/answer': { body: { answer: request.CallAnswer } }
+  'POST /requests/:id/call-again': {}
+  'GET /sessions/:id/reach': { reply: List<call.SingerReach> }
+  'GET /sessions/:id/messages': { reply: List<call.SentMessage> }
+  'POST /sessions/:id/messages': { body: call.MessageInput; reply: call.MessageReceipt }
+
+  'GET /stage/:id': { reply: Stage }
+  'GET /venues/:id/stage-link': { reply: StageLink }
+  'POST /venues/:id/stage-link': { reply: StageLink }
+  'DELETE /venues/:id/stage-link': { reply: StageLink }
+}
+
+export type Endpoint = keyof Endpoints
+
+export type PartOf<E extends Endpoint, Part extends string, Otherwise = undefined> =
+  Endpoints[E] extends Record<Part, infer Value> ? Value : Otherwise
+
+type ParamNames<Path> = Path extends `${string}/:${infer Name}/${infer Rest}`
+  ? Name | ParamNames<`/${Rest}`>
+  : Path extends `${string}/:${infer Name}`
+    ? Name
+    : never
+
+type WithOptional<Fields, Names> = [Names] extends [never]
+  ? Fields
+  : Omit<Fields, Names & string> & Partial<Fields>
+
+export type ParamsOf<E extends Endpoint> = [ParamNames<E>] extends [never]
+  ? undefined
+  : Record<ParamNames<E>, string>
+export type QueryOf<E extends Endpoint> = WithOptional<
+  PartOf<E, 'query'>,
+  PartOf<E, 'defaults', never>
+>
+export type BodyOf<E extends Endpoint> = PartOf<E, 'body'>
+export type ReplyOf<E extends Endpoint> = PartOf<E, 'reply', Done>
