@@ -11,7 +11,7 @@ const forbidImports = (files, patterns) => ({
 })
 const server = { regex: '(^|/)server/', message: 'Only the server imports the server.' }
 const app = { regex: '(^|/)mobile/', message: 'Only the app imports the app.' }
-const screens = { regex: '(^|/)ui/', message: 'Nothing below the screens imports them.' }
+const upwards = { regex: '^\\.\\./(?!.*\\.json$)', message: 'Import it through @app.' }
 
 /** Node and Chromium have these, so no test would miss them. React Native 0.86's Hermes has not. */
 const message = 'Phones lack this, or have only a part of it. See docs/PHONES.md.'
@@ -100,17 +100,28 @@ export default [
     [server, app, { regex: '^(node:|react)', message: 'The domain is pure and runs anywhere.' }],
   ),
   forbidImports(['src/server/**'], [app]),
-  forbidImports(['mobile/src/**'], [server, screens]),
+  forbidImports(['mobile/src/**'], [server, upwards]),
   forbidImports(
-    ['mobile/src/api/http.ts', 'mobile/src/api/calls/**'],
+    ['mobile/src/api/http.ts', 'mobile/src/**/api.ts'],
     [
       server,
-      screens,
-      { regex: '^react|/(hooks|state|platform)/', message: 'The client is plain.' },
+      upwards,
+      { regex: '^react|/hooks$|/(ui|platform)/|/api/(?!http$)', message: 'The client is plain.' },
     ],
   ),
-  forbidImports(
-    ['mobile/src/ui/**'],
-    [server, { regex: '^axios$|/api/calls/', message: 'Screens reach the server through hooks.' }],
-  ),
+  {
+    files: ['mobile/src/**/*.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            server,
+            upwards,
+            { regex: '^axios$|/api$', message: 'Screens reach the server through hooks.' },
+          ],
+        },
+      ],
+    },
+  },
 ]

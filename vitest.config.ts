@@ -1,8 +1,10 @@
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 
+const fromHere = (path: string): string => fileURLToPath(new URL(path, import.meta.url))
+
 export default defineConfig({
-  resolve: { alias: { '@domain': fileURLToPath(new URL('src/domain', import.meta.url)) } },
+  resolve: { alias: { '@domain': fromHere('src/domain'), '@app': fromHere('mobile/src') } },
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,

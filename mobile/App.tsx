@@ -1,21 +1,14 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import { useEffect, useState, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
-import { queryClient } from './src/api/query-client'
-import { storedQueriesIn } from './src/api/stored-queries'
-import { keepDeviceKnown } from './src/api/this-device'
-import { watchConnection } from './src/api/watch-connection'
-import { keepOfflineCopy } from './src/platform/offline-copy'
-import {
-  accountKey,
-  accountStorage,
-  followOtherTabs,
-  restoreAccount,
-  useAccount,
-} from './src/state/account'
-import { usePreferences } from './src/state/preferences'
-import { Shell } from './src/ui/shell/Shell'
-import { SchemeContext, useWantedScheme } from './src/ui/theme'
+import { queryClient, storedQueriesIn } from '@app/api/query-client'
+import { keepDeviceKnown } from '@app/account/this-device'
+import { watchConnection } from '@app/api/watch-connection'
+import { keepOfflineCopy } from '@app/platform/offline-copy'
+import { accountKey, accountStorage, followOtherTabs, restoreAccount, useAccount } from '@app/api/current-account'
+import { usePreferences } from '@app/ui/preferences'
+import { Shell } from '@app/shell/Shell'
+import { SchemeContext, useWantedScheme } from '@app/ui/theme'
 
 /** Mounted afresh for each account. */
 function AccountQueries({ children }: { children: ReactElement }): ReactElement {

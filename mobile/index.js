@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native'
 import { App } from './App'
 import { name } from './app.json'
-import { startListening } from './src/push/listening'
+import { startListening } from '@app/alerts/listening'
 
 startListening()
 AppRegistry.registerComponent(name, () => App)

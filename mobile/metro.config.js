@@ -11,7 +11,9 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     resolveRequest: (context, name, platform) =>
       context.resolveRequest(
         context,
-        name.replace(/^@domain\//, () => path.join(workspace, 'src/domain/')),
+        name
+          .replace(/^@domain\//, () => path.join(workspace, 'src/domain/'))
+          .replace(/^@app\//, () => path.join(__dirname, 'src/')),
         platform,
       ),
   },

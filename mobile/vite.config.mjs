@@ -64,8 +64,9 @@ const precompress = () => ({
 
 /** The screens that each role's browser fetches ahead, so that they open with no network. */
 const SCREENS_KEPT = {
-  patron: /ui\/(patron\/|requests\/|alerts\/|kit\/|account\/Settings)/,
-  host: /ui\/(host|map|account)\//,
+  patron:
+    /mobile\/src\/(requests\/|my-requests\/|alerts\/|ui\/|settings\/Settings|venues\/(VenueDetail|finder\/MapScreen))/,
+  host: /mobile\/src\/(account|dashboard|night|plans|queue|settings|songbook|stage|venues)\//,
 }
 
 const offlineLists = () => ({
@@ -91,6 +92,7 @@ export default defineConfig({
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
       { find: '@domain', replacement: fromHere('../src/domain') },
+      { find: '@app', replacement: fromHere('src') },
     ],
   },
   build: {

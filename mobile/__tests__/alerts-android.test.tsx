@@ -11,7 +11,7 @@ import {
   signOut,
   startPhone,
 } from './support/waiting-phone'
-import { useRequestPollInterval } from '../src/ui/alerts/use-alert-obstacle'
+import { useRequestPollInterval } from '@app/alerts/hooks'
 
 jest.mock('react-native/Libraries/Utilities/Platform', () => ({
   __esModule: true,
@@ -22,7 +22,7 @@ jest.mock('react-native/Libraries/Utilities/Platform', () => ({
   },
 }))
 
-jest.mock('../src/platform/Overlay', () => jest.requireActual('../src/platform/Overlay.tsx'))
+jest.mock('@app/platform/Overlay', () => jest.requireActual('@app/platform/Overlay.tsx'))
 
 const androidFile = path => readFileSync(`${__dirname}/../android/app/src/main/${path}`, 'utf8')
 

@@ -3,11 +3,11 @@ import { focusManager } from '@tanstack/react-query'
 import axios from 'axios'
 import { AppState } from 'react-native'
 import { SERVER_TIME_HEADER } from '@domain/api'
-import { sendImport } from '../src/api/calls/send-import'
-import { http } from '../src/api/client'
-import { watchConnection } from '../src/api/watch-connection'
-import { useAccount } from '../src/state/account'
-import { isOnline, useConnection } from '../src/state/connection'
+import { sendImport } from '@app/songbook/manage/import/api'
+import { http } from '@app/api/client'
+import { watchConnection } from '@app/api/watch-connection'
+import { useAccount } from '@app/api/current-account'
+import { isOnline, useConnection } from '@app/api/online'
 
 const answer = () => ({ status: 200, headers: { [SERVER_TIME_HEADER]: Date.now() }, data: {} })
 const request = jest.spyOn(axios, 'request')

@@ -1,9 +1,8 @@
 import { device } from './support/phone'
-import { joinAsGuest } from '../src/api/calls/account'
-import { http } from '../src/api/client'
-import { leaveAccount } from '../src/api/leave-account'
-import { readDeviceKey, withDeviceKey } from '../src/api/this-device'
-import { endAccount, startAccount } from '../src/state/account'
+import { joinAsGuest } from '@app/account/api'
+import { http } from '@app/api/client'
+import { leaveAccount, readDeviceKey, withDeviceKey } from '@app/account/this-device'
+import { endAccount, startAccount } from '@app/api/current-account'
 import { startDemo } from './support/demo'
 
 jest.setTimeout(180_000)

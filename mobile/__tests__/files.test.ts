@@ -1,7 +1,7 @@
 import { read, stat, unlink, writeFile } from '@dr.pogodin/react-native-fs'
 import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker'
 import { MB } from '@domain/sizes'
-import { pickFile, saveCsv } from '../src/platform/files'
+import { pickFile, saveCsv } from '@app/platform/files'
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/app cache',

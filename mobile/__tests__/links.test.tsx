@@ -5,21 +5,21 @@ import axios from 'axios'
 import { Linking } from 'react-native'
 import { App } from '../App'
 import { serverUrl as BUILT_IN } from '../app.json'
-import { queryClient } from '../src/api/query-client'
-import { useAccount } from '../src/state/account'
-import { useInvitedVenueId } from '../src/state/invitation'
+import { queryClient } from '@app/api/query-client'
+import { useAccount } from '@app/api/current-account'
+import { useInvitedVenueId } from '@app/account/sign-in/hooks'
 // Loaded here, so that compiling their libraries does not count against a test's time.
-import '../src/ui/account/SignInScreen'
-import '../src/ui/kit/SheetPanel'
+import '@app/account/sign-in/SignInScreen'
+import '@app/ui/kit/SheetPanel'
 
-jest.mock('../src/ui/shell/LiveAlerts', () => ({ LiveAlerts: () => null }))
-jest.mock('../src/ui/patron/MapScreen', () => mockScreen(() => 'The map'))
-jest.mock('../src/ui/patron/SongbookBrowserScreen', () =>
+jest.mock('@app/alerts/LiveAlerts', () => ({ LiveAlerts: () => null }))
+jest.mock('@app/venues/finder/MapScreen', () => mockScreen(() => 'The map'))
+jest.mock('@app/requests/browser/SongbookBrowserScreen', () =>
   mockScreen(({ venueId }) => `Songbook of ${venueId}`),
 )
 
 function mockScreen(titleOf) {
-  const { Screen } = require('../src/ui/kit/Screen')
+  const { Screen } = require('@app/ui/kit/Screen')
   const Titled = ({ route }) => <Screen title={titleOf(route.params)} />
   return { __esModule: true, default: Titled }
 }
@@ -122,6 +122,7 @@ test("a link to another server asks first, and that server never gets this one's
   await joinAsGuest()
   expect(useAccount.getState()).toMatchObject({ serverUrl: OTHER, token: 'guest-token' })
   expect(sent.filter(call => call.authorization === 'Bearer home-token')).toEqual([
+    expect.objectContaining({ server: BUILT_IN, url: '/auth/device' }),
     expect.objectContaining({ server: BUILT_IN, url: '/auth/logout' }),
   ])
 })

@@ -1,6 +1,6 @@
 import Geolocation from '@react-native-community/geolocation'
 import { PermissionsAndroid } from 'react-native'
-import { locate } from '../src/state/position'
+import { locate } from '@app/map/position'
 
 jest.mock('react-native', () => ({
   Platform: { OS: 'android' },

@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native'
 import { Keyboard, Text, View } from 'react-native'
-import { Overlay } from '../src/platform/Overlay'
-import { withSystemSheet } from '../src/platform/system-sheet'
+import { Overlay } from '@app/platform/Overlay'
+import { withSystemSheet } from '@app/platform/system-sheet'
 
 const overlays = (...labels) => (
   <View>

@@ -3,7 +3,7 @@ import './support/phone'
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { Path } from 'react-native-svg'
-import { PinPicker } from '../src/ui/map/PinPicker'
+import { PinPicker } from '@app/map/PinPicker'
 
 jest.mock('../app.json', () => ({ ...jest.requireActual('../app.json'), googleMapsKey: '' }))
 jest.mock('react-native/Libraries/Utilities/Platform', () => {

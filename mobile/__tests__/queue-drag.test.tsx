@@ -3,11 +3,11 @@ import './support/phone'
 import { act, render, screen } from '@testing-library/react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { createGestureController } from 'react-native-gesture-handler/jest-utils'
-import { QueueActionsContext } from '../src/ui/host/queue/actions'
-import { boardOf } from '../src/ui/host/queue/board'
-import { Pane } from '../src/ui/host/queue/Pane'
+import { QueueActionsContext } from '@app/queue/actions'
+import { boardOf } from '@app/queue/board'
+import { Pane } from '@app/queue/list/Pane'
 
-jest.mock('../src/ui/alerts/ReachMark', () => ({ ReachMark: () => null }))
+jest.mock('@app/queue/calling/ReachMark', () => ({ ReachMark: () => null }))
 
 const requests = ['Ann', 'Bo', 'Cy'].map((singerName, index) => ({
   id: singerName,

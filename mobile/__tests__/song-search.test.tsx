@@ -4,10 +4,10 @@ import { runAtOnce } from '@domain/job'
 import { Songbook } from '@domain/search/songbook'
 import { buildWordIndex } from '@domain/search/word-index'
 import { songIdOf } from '@domain/song'
-import { http } from '../src/api/client'
-import { useSongSearch } from '../src/api/hooks/song-search'
+import { http } from '@app/api/client'
+import { useSongSearch } from '@app/songbook/list/use-song-search'
 
-jest.mock('../src/api/client', () => ({ http: { get: jest.fn() } }))
+jest.mock('@app/api/client', () => ({ http: { get: jest.fn() } }))
 
 const pack = {
   songbookId: '6353c652-7ace-4661-9e5f-769b00000000',

@@ -1,5 +1,5 @@
 import { render } from '@testing-library/react-native'
-import { StatusBar, useStatusBarOptions } from '../src/platform/status-bar'
+import { StatusBar, useStatusBarOptions } from '@app/platform/status-bar'
 
 test('on iOS the topmost status bar reaches the native stack, and the one below returns', () => {
   let options

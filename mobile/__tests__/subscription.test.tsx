@@ -1,10 +1,10 @@
 import './support/phone'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
-import { queryClient } from '../src/api/query-client'
-import { createLocalSubscriptions } from '../src/subscription/local-service'
-import { PlanPanel } from '../src/ui/account/PlanPanel'
-import { ToastHost } from '../src/ui/kit/Toast'
+import { queryClient } from '@app/api/query-client'
+import { createLocalSubscriptions } from '@app/plans/local-service'
+import { PlanPanel } from '@app/plans/PlanPanel'
+import { ToastHost } from '@app/ui/kit/Toast'
 
 jest.setTimeout(60_000)
 

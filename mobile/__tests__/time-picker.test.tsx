@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
-import { TimePicker } from '../src/platform/TimePicker'
+import { TimePicker } from '@app/platform/TimePicker'
 
 afterEach(() => jest.restoreAllMocks())
 

@@ -3,19 +3,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Linking, Share } from 'react-native'
-import { useAccount } from '../src/state/account'
-import PosterScreen from '../src/ui/host/PosterScreen'
-import VenueFormScreen from '../src/ui/host/VenueFormScreen'
+import { useAccount } from '@app/api/current-account'
+import PosterScreen from '@app/venues/poster/PosterScreen'
+import VenueFormScreen from '@app/venues/manage/VenueFormScreen'
 
-jest.mock('../src/api/client', () => ({
+jest.mock('@app/api/client', () => ({
   http: {
     get: async path => (path.includes('invitations') ? { venueName: 'Blue Mic' } : { items: [] }),
   },
 }))
 
-jest.mock('../src/platform/storage', () => ({ storage: { setItem: jest.fn() } }))
-jest.mock('../src/platform/keychain', () => ({}))
-jest.mock('../src/ui/map/PinPicker', () => ({ PinPicker: () => null }))
+jest.mock('@app/platform/storage', () => ({ storage: { setItem: jest.fn() } }))
+jest.mock('@app/platform/keychain', () => ({}))
+jest.mock('@app/map/PinPicker', () => ({ PinPicker: () => null }))
 
 const Stack = createNativeStackNavigator()
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { fetchSessionRequests } from '../../mobile/src/api/calls/queue'
-import { fetchTonight } from '../../mobile/src/api/calls/sessions'
+import { fetchSessionRequests } from '@app/queue/api'
+import { fetchTonight } from '@app/night/api'
 import { expectAccessible } from '../support/accessibility'
 import { button, LAPTOP, openApp, see } from '../support/browser'
 import { addSongs, addVenue, newGuest, newHost, openNight } from '../support/scene'

@@ -8,7 +8,7 @@ import { startTour, TOUR } from '../support/tour'
 const LARGEST_TEXT = 2
 
 test('the tour has every route', () => {
-  const source = readFileSync('mobile/src/ui/shell/routes.ts', 'utf8')
+  const source = readFileSync('mobile/src/ui/routes.ts', 'utf8')
   const routes = [...source.matchAll(/^ {2}([A-Z]\w+):/gm)].map(([, name]) => name)
   const toured = Object.values(TOUR).flatMap(stops => stops.map(([route]) => route))
   expect(new Set(toured)).toEqual(new Set(routes))

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { blockPatron } from '../../mobile/src/api/calls/queue'
-import { changeRequest } from '../../mobile/src/api/calls/requests'
+import { blockPatron } from '@app/queue/api'
+import { changeRequest } from '@app/requests/api'
 import { expectAccessible } from '../support/accessibility'
 import { button, openApp, openFromMenu, see, SMALL_PHONE } from '../support/browser'
 import { nightWith } from '../support/queue-night'

@@ -1,7 +1,7 @@
 // What the screens promise of a night, a venue or a plan is what then happens.
 import { expect, test } from 'vitest'
-import { closeSession, fetchTonight } from '../../mobile/src/api/calls/sessions'
-import { changeVenue, fetchVenue } from '../../mobile/src/api/calls/venues'
+import { closeSession, fetchTonight } from '@app/night/api'
+import { changeVenue, fetchVenue } from '@app/venues/api'
 import { setPlan } from '../../src/server/subscriptions/plans'
 import { button, openApp, see, text } from '../support/browser'
 import { addSongs, addVenue, newGuest, newHost, openNight } from '../support/scene'

@@ -1,8 +1,8 @@
 // Two devices, lost replies and slips of the finger on the host's queue.
 import { expect, test } from 'vitest'
-import { notifyNext, reorderQueue } from '../../mobile/src/api/calls/queue'
-import { changeRequest } from '../../mobile/src/api/calls/requests'
-import { closeSession, openSession, setLastCall } from '../../mobile/src/api/calls/sessions'
+import { notifyNext, reorderQueue } from '@app/queue/api'
+import { changeRequest } from '@app/requests/api'
+import { closeSession, openSession, setLastCall } from '@app/night/api'
 import { MINUTE } from '../../src/domain/time'
 import { expectAccessible } from '../support/accessibility'
 import { button, LAPTOP, openApp, see, SMALL_PHONE, text } from '../support/browser'

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { closeSession, openSession } from '../../mobile/src/api/calls/sessions'
-import { PALETTES } from '../../mobile/src/ui/tokens'
+import { closeSession, openSession } from '@app/night/api'
+import { PALETTES } from '@app/ui/tokens'
 import { DAY, MINUTE, SECOND } from '../../src/domain/time'
 import { expectAccessible } from '../support/accessibility'
 import { button, LAPTOP, openApp, see, SMALL_PHONE } from '../support/browser'

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { fetchSessionRequests, notifyNext } from '../../mobile/src/api/calls/queue'
-import { changeRequest, fetchMyRequests } from '../../mobile/src/api/calls/requests'
+import { fetchSessionRequests, notifyNext } from '@app/queue/api'
+import { changeRequest, fetchMyRequests } from '@app/requests/api'
 import { expectAccessible } from '../support/accessibility'
 import { button, openApp, see, text } from '../support/browser'
 import { fingerOf, slide } from '../support/queue'

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { signIn, signOut } from '../../mobile/src/api/calls/account'
+import { signIn, signOut } from '@app/account/api'
 import { expectAccessible } from '../support/accessibility'
 import { button, openApp, openFromMenu, see, SMALL_PHONE } from '../support/browser'
 import { clientFor, newGuest, newHost, openNight, PASSWORD } from '../support/scene'

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { importCsv } from '../../mobile/src/api/calls/own-songs'
+import { importCsv } from '@app/songbook/manage/api'
 import { expectAccessible } from '../support/accessibility'
 import { button, openApp, see } from '../support/browser'
 import { addSongs, addVenue, newGuest, newHost, openNight } from '../support/scene'

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { changeSong, deleteSong, importCsv } from '../../mobile/src/api/calls/own-songs'
+import { changeSong, deleteSong, importCsv } from '@app/songbook/manage/api'
 import { expectAccessible } from '../support/accessibility'
 import { button, openApp, see } from '../support/browser'
 import { chooseFile } from '../support/choose-file'

@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest'
-import { createStageLink, revokeStageLink } from '../../mobile/src/api/calls/alerts'
-import { changeRequest } from '../../mobile/src/api/calls/requests'
+import { createStageLink, revokeStageLink } from '@app/stage/api'
+import { changeRequest } from '@app/requests/api'
 import { CONFIRM_WITHIN } from '../../src/domain/call'
 import { expectAccessible } from '../support/accessibility'
 import { button, LAPTOP, openApp, see, SMALL_PHONE, text } from '../support/browser'

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { fetchMyVenues } from '../../mobile/src/api/calls/venues'
+import { fetchMyVenues } from '@app/venues/api'
 import { expectAccessible } from '../support/accessibility'
 import { button, LAPTOP, NARROW_PHONE, openApp, openFromMenu, see, text } from '../support/browser'
 import { addVenue, newGuest, newHost, openNight } from '../support/scene'

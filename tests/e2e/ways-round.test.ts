@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { changeRequest } from '../../mobile/src/api/calls/requests'
-import { closeSession } from '../../mobile/src/api/calls/sessions'
+import { changeRequest } from '@app/requests/api'
+import { closeSession } from '@app/night/api'
 import { button, openApp, openFromMenu, see } from '../support/browser'
 import { row } from '../support/queue'
 import { nightWith } from '../support/queue-night'

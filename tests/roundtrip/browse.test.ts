@@ -2,15 +2,9 @@ import { createServer } from 'node:http'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { SERVER_TIME_HEADER } from '@domain/api'
 import { Songbook } from '@domain/search/songbook'
-import {
-  addFavourite,
-  downloadBook,
-  fetchBookEdits,
-  fetchFavourites,
-  removeFavourite,
-} from '../../mobile/src/api/calls/browse'
-import { importCsv } from '../../mobile/src/api/calls/own-songs'
-import { TIMEOUT_MS } from '../../mobile/src/api/http'
+import { addFavourite, downloadBook, fetchBookEdits, fetchFavourites, removeFavourite } from '@app/songbook/api'
+import { importCsv } from '@app/songbook/manage/api'
+import { TIMEOUT_MS } from '@app/api/http'
 import { songsIn } from '../support/books'
 import { addSongs, addVenue, clientFor, newGuest, newHost } from '../support/scene'
 import { startServer } from '../support/server'

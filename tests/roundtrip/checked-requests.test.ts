@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { changeRequest, fetchPastSongs } from '../../mobile/src/api/calls/requests'
+import { changeRequest, fetchPastSongs } from '@app/requests/api'
 import { refused } from '../support/refusal'
 import { newGuest, openNight } from '../support/scene'
 import { startServer } from '../support/server'

@@ -2,15 +2,9 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { MINUTE, toInstant } from '@domain/time'
-import {
-  closeSession,
-  extendSession,
-  fetchTonight,
-  openRequests,
-  openSession,
-} from '../../mobile/src/api/calls/sessions'
-import { fetchSubscription, takePlan } from '../../mobile/src/api/calls/subscription'
-import { changeVenue, fetchMyVenues, fetchVenue } from '../../mobile/src/api/calls/venues'
+import { closeSession, extendSession, fetchTonight, openRequests, openSession } from '@app/night/api'
+import { fetchSubscription, takePlan } from '@app/plans/api'
+import { changeVenue, fetchMyVenues, fetchVenue } from '@app/venues/api'
 import { setPlan } from '../../src/server/subscriptions/plans'
 import { refused } from '../support/refusal'
 import { addVenue, newGuest, newHost } from '../support/scene'

@@ -1,7 +1,7 @@
 // Walks every documented call that takes the id of a venue or a session, at a hidden venue.
 import { expect, test } from 'vitest'
-import { closeSession } from '../../mobile/src/api/calls/sessions'
-import { changeVenue } from '../../mobile/src/api/calls/venues'
+import { closeSession } from '@app/night/api'
+import { changeVenue } from '@app/venues/api'
 import { buildCall, inputNames, listCalls, send } from '../support/documented-calls'
 import { playFullNight } from '../support/full-night'
 import { newGuest, newHost } from '../support/scene'

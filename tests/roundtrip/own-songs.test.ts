@@ -1,15 +1,8 @@
 import { expect, test } from 'vitest'
 import { MAX_BOOK_SONGS, songIdOf } from '@domain/song'
 import { MAX_SONGS_A_DELETE } from '@domain/song-import'
-import {
-  addSong,
-  changeSong,
-  deleteSong,
-  deleteSongs,
-  fetchLastImport,
-  importCsv,
-} from '../../mobile/src/api/calls/own-songs'
-import { fetchMyRequests } from '../../mobile/src/api/calls/requests'
+import { addSong, changeSong, deleteSong, deleteSongs, fetchLastImport, importCsv } from '@app/songbook/manage/api'
+import { fetchMyRequests } from '@app/requests/api'
 import { addSongs, newGuest, newHost, openNight } from '../support/scene'
 import { startServer } from '../support/server'
 

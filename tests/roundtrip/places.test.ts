@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { fetchPlacesAround, fetchTimezones, searchPlaces } from '../../mobile/src/api/calls/places'
+import { fetchPlacesAround, fetchTimezones, searchPlaces } from '@app/map/api'
 import { clientFor, LONDON, newGuest } from '../support/scene'
 import { startServer } from '../support/server'
 

@@ -1,14 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
-import * as queue from '../../mobile/src/api/calls/queue'
-import {
-  changeRequest,
-  fetchMyRequests,
-  fetchPastSongs,
-  fetchRepeats,
-} from '../../mobile/src/api/calls/requests'
-import * as sessions from '../../mobile/src/api/calls/sessions'
-import { singerNames } from '../../mobile/src/ui/host/queue/singer-names'
+import * as queue from '@app/queue/api'
+import { changeRequest, fetchMyRequests, fetchPastSongs, fetchRepeats } from '@app/requests/api'
+import * as sessions from '@app/night/api'
+import { singerNames } from '@app/queue/singer-names'
 import { queueOfNames } from '../support/named-queue'
 import { refused } from '../support/refusal'
 import { newGuest } from '../support/scene'

@@ -2,15 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { MINUTE } from '@domain/time'
 import { describeWait } from '@domain/wait'
-import {
-  addWalkUp,
-  applyFairOrder,
-  fetchSingers,
-  moveRequest,
-  notifyNext,
-  reorderQueue,
-} from '../../mobile/src/api/calls/queue'
-import { changeRequest, fetchMyRequests } from '../../mobile/src/api/calls/requests'
+import { addWalkUp, applyFairOrder, fetchSingers, moveRequest, notifyNext, reorderQueue } from '@app/queue/api'
+import { changeRequest, fetchMyRequests } from '@app/requests/api'
 import { queueOfNames } from '../support/named-queue'
 import { refused } from '../support/refusal'
 

@@ -1,19 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
-import {
-  blockPatron,
-  fetchBlocked,
-  fetchSessionRequests,
-  notifyNext,
-  unblockPatron,
-} from '../../mobile/src/api/calls/queue'
-import {
-  changeRequest,
-  fetchMyRequests,
-  fetchPastSongs,
-  fetchRepeats,
-} from '../../mobile/src/api/calls/requests'
-import { closeSession, setLastCall } from '../../mobile/src/api/calls/sessions'
+import { blockPatron, fetchBlocked, fetchSessionRequests, notifyNext, unblockPatron } from '@app/queue/api'
+import { changeRequest, fetchMyRequests, fetchPastSongs, fetchRepeats } from '@app/requests/api'
+import { closeSession, setLastCall } from '@app/night/api'
 import { refused } from '../support/refusal'
 import { addSongs, newGuest, newHost, openNight } from '../support/scene'
 import { startServer } from '../support/server'

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { fetchTonight } from '../../mobile/src/api/calls/sessions'
-import { fetchVenuesNear } from '../../mobile/src/api/calls/venues'
+import { fetchTonight } from '@app/night/api'
+import { fetchVenuesNear } from '@app/venues/api'
 import { addSampleNight, SAMPLE_HOST } from '../../stand-in/sample-night'
 import { clientFor, LONDON } from '../support/scene'
 import { startServer } from '../support/server'

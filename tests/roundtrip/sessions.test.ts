@@ -1,14 +1,9 @@
 import { expect, test } from 'vitest'
 import { DAY } from '@domain/time'
-import { notifyNext } from '../../mobile/src/api/calls/queue'
-import { changeRequest, fetchMyRequests } from '../../mobile/src/api/calls/requests'
-import {
-  closeSession,
-  extendSession,
-  openRequests,
-  openSession,
-} from '../../mobile/src/api/calls/sessions'
-import { changeVenue, fetchVenue, skipNight, unskipNight } from '../../mobile/src/api/calls/venues'
+import { notifyNext } from '@app/queue/api'
+import { changeRequest, fetchMyRequests } from '@app/requests/api'
+import { closeSession, extendSession, openRequests, openSession } from '@app/night/api'
+import { changeVenue, fetchVenue, skipNight, unskipNight } from '@app/venues/api'
 import { refused } from '../support/refusal'
 import { addVenue, newGuest, newHost, openNight } from '../support/scene'
 import { startServer } from '../support/server'

@@ -1,13 +1,6 @@
 import { expect, test } from 'vitest'
-import { closeSession } from '../../mobile/src/api/calls/sessions'
-import {
-  changeVenue,
-  deleteVenue,
-  fetchMyVenues,
-  fetchVenue,
-  fetchVenuesNear,
-  previewNights,
-} from '../../mobile/src/api/calls/venues'
+import { closeSession } from '@app/night/api'
+import { changeVenue, deleteVenue, fetchMyVenues, fetchVenue, fetchVenuesNear, previewNights } from '@app/venues/api'
 import { refused } from '../support/refusal'
 import { addVenue, LONDON, newGuest, newHost } from '../support/scene'
 import { startServer } from '../support/server'

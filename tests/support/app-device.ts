@@ -43,36 +43,33 @@ function fakePlatform(server, phone, sockets) {
         keys: async () => [...phone.files.keys()],
       },
     },
-    'push/open-socket': { openSocket: url => sockets[sockets.push(new WebSocket(url)) - 1] },
+    'api/live/open-socket': { openSocket: url => sockets[sockets.push(new WebSocket(url)) - 1] },
   }
   for (const [path, exports] of Object.entries(modules)) vi.doMock(`${APP}/${path}`, () => exports)
 }
 
 const MODULES = [
-  'state/account',
-  'state/connection',
+  'api/current-account',
+  'api/online',
   'api/client',
-  'api/keys',
   'api/query-client',
-  'api/stored-queries',
   'api/watch-connection',
-  'push/listening',
-  'push/push-state',
+  'alerts/listening',
+  'songbook/favourites',
   ...[
     'account',
-    'favourites',
-    'manage-venues',
-    'my-requests',
-    'nearby',
-    'own-songs',
+    'alerts',
+    'night',
+    'plans',
     'queue',
-    'sessions',
-    'song-count',
+    'requests',
     'songbook',
+    'songbook/manage',
     'stage',
-    'subscription',
     'venues',
-  ].map(name => `api/hooks/${name}`),
+    'venues/finder',
+    'venues/manage',
+  ].map(feature => `${feature}/hooks`),
 ]
 
 /**

@@ -1,4 +1,4 @@
-import { importCsv } from '../../mobile/src/api/calls/own-songs'
+import { importCsv } from '@app/songbook/manage/api'
 
 /** Imports a made-up book of any size. */
 export const importHymns = (host, count, artist = 'Choir') =>

@@ -1,8 +1,8 @@
 import { once } from 'node:events'
 import { expect, onTestFinished } from 'vitest'
 import { WebSocket } from 'ws'
-import { fetchReach } from '../../mobile/src/api/calls/alerts'
-import { fetchSessionRequests, notifyNext } from '../../mobile/src/api/calls/queue'
+import { fetchReach } from '@app/queue/calling/api'
+import { fetchSessionRequests, notifyNext } from '@app/queue/api'
 import { callProgress, CONFIRM_WITHIN } from '../../src/domain/call'
 import { startSingerDevice } from './singer-device'
 

@@ -1,6 +1,6 @@
 import { expect } from 'vitest'
 import { queueOf } from '@domain/queue'
-import { fetchSessionRequests } from '../../mobile/src/api/calls/queue'
+import { fetchSessionRequests } from '@app/queue/api'
 import { newGuest, openNight } from './scene'
 import { startServer } from './server'
 

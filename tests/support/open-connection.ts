@@ -1,6 +1,6 @@
 import { expect, onTestFinished } from 'vitest'
 import { WebSocket } from 'ws'
-import { LiveConnection } from '../../mobile/src/push/connection'
+import { LiveConnection } from '@app/api/live/connection'
 
 export const eventually = check => expect.poll(check, { timeout: 30_000 })
 

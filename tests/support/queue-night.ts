@@ -1,5 +1,5 @@
 import { expect } from 'vitest'
-import { fetchSessionRequests } from '../../mobile/src/api/calls/queue'
+import { fetchSessionRequests } from '@app/queue/api'
 import { queueOf } from '../../src/domain/queue'
 import { openApp } from './browser'
 import { queueOnScreen } from './queue'

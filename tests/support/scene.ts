@@ -1,9 +1,9 @@
 // Sets a night up through the app's own client, as the app would.
 import { randomUUID } from 'node:crypto'
-import { changeRequest, submitRequest } from '../../mobile/src/api/calls/requests'
-import { openRequests } from '../../mobile/src/api/calls/sessions'
-import { createVenue } from '../../mobile/src/api/calls/venues'
-import { createHttp } from '../../mobile/src/api/http'
+import { changeRequest, submitRequest } from '@app/requests/api'
+import { openRequests } from '@app/night/api'
+import { createVenue } from '@app/venues/api'
+import { createHttp } from '@app/api/http'
 
 export const PASSWORD = 'correct horse battery'
 export const LONDON = { lat: 51.5, lng: -0.12 }

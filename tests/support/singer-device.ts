@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { WebSocket } from 'ws'
-import { fetchMyRequests } from '../../mobile/src/api/calls/requests'
-import { AlertDesk } from '../../mobile/src/push/alert-desk'
-import { createSocketPushService } from '../../mobile/src/push/socket-push-service'
+import { fetchMyRequests } from '@app/requests/api'
+import { AlertPresenter } from '@app/alerts/alert-presenter'
+import { createSocketPushService } from '@app/alerts/push-service'
 import { startFaultyProxy } from './faulty-proxy'
 import { clientFor } from './scene'
 
-/** A waiting singer's phone: the app's own push service and alert desk, behind a faulty proxy. */
+/** A waiting singer's phone: the app's own push service and alert presenter, behind a faulty proxy. */
 export async function startSingerDevice(server, person, { inFront = true, granted = true } = {}) {
   const network = await startFaultyProxy(server)
   const http = clientFor(network, person.token)
@@ -30,7 +30,7 @@ export async function startSingerDevice(server, person, { inFront = true, grante
     requestPermission: async () => (granted ? 'granted' : 'denied'),
     describeDevice: async () => ({ pushId: randomUUID(), platform: 'android' }),
   })
-  const desk = new AlertDesk({
+  const presenter = new AlertPresenter({
     memory: { sounded: [], closed: [] },
     saveMemory: () => undefined,
     now: () => server.context?.now() ?? Date.now(),
@@ -48,10 +48,10 @@ export async function startSingerDevice(server, person, { inFront = true, grante
   let latestFetch = 0
   push.onMessage(async event => {
     device.events.push(event)
-    desk.hear(event)
+    presenter.onEvent(event)
     const thisFetch = ++latestFetch
     const requests = await fetchMyRequests(http).catch(() => null)
-    if (requests && thisFetch === latestFetch) desk.see(requests)
+    if (requests && thisFetch === latestFetch) presenter.onRequests(requests)
   })
   await new Promise(ready => {
     push.onMessage(ready)
@@ -61,7 +61,7 @@ export async function startSingerDevice(server, person, { inFront = true, grante
 
   return Object.assign(device, {
     push,
-    desk,
+    presenter,
     close() {
       push.connection.stop()
       network.close()

@@ -2,13 +2,9 @@ import { describe, expect, test } from 'vitest'
 import { readLink, serverOrigin } from '@domain/links'
 import { signUpSchema } from '@domain/schemas/account'
 import { GRACE_PERIOD, planOffers, subscriptionState } from '@domain/subscription'
-import {
-  describeOffer,
-  planStanding,
-  suggestedPlan,
-} from '../../mobile/src/ui/account/plan-wording'
-import { signOutWarning, switchServerWarning } from '../../mobile/src/ui/account/wording'
-import { errorsByField } from '../../mobile/src/ui/kit/forms'
+import { describeOffer, planStanding, suggestedPlan } from '@app/plans/wording'
+import { signOutWarning, switchServerWarning } from '@app/account/wording'
+import { errorsByField } from '@app/ui/kit/forms'
 import { isSafeIssuer } from '../../src/server/accounts/settings'
 
 test.each([

@@ -1,15 +1,6 @@
 import { expect, test } from 'vitest'
-import {
-  closingQuestion,
-  closingWarning,
-  whatClosingCancels,
-} from '../../mobile/src/ui/host/dashboard/closing'
-import { stepsLeft } from '../../mobile/src/ui/host/dashboard/setup'
-import {
-  countdown,
-  describeTonight,
-  whatOpeningDoes,
-} from '../../mobile/src/ui/host/dashboard/tonight'
+import { closingQuestion, closingWarning, whatClosingCancels, countdown, describeTonight, whatOpeningDoes } from '@app/night/wording'
+import { stepsLeft } from '@app/dashboard/setup'
 import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/time'
 
 const at = Date.parse

@@ -1,11 +1,5 @@
 import { expect, test } from 'vitest'
-import {
-  changeLine,
-  columnLetter,
-  skippedRowsCsv,
-  summaryLine,
-  undoMessage,
-} from '../../mobile/src/ui/host/songbook/import-wording'
+import { changeLine, columnLetter, skippedRowsCsv, summaryLine, undoMessage } from '@app/songbook/manage/import/wording'
 
 const rows = count =>
   Array.from({ length: count }, (_row, at) => ({

@@ -19,7 +19,7 @@ import {
   venuesNear,
 } from '@domain/map/nearby'
 import { NEARBY_RADIUS_KM } from '@domain/venue'
-import { describeSearch } from '../../mobile/src/ui/map/wording'
+import { describeSearch } from '@app/venues/finder/wording'
 
 const check = property => fc.assert(property, { seed: 5 })
 const between = (min, max) => fc.integer({ min: min * 1e5, max: max * 1e5 }).map(n => n / 1e5)

@@ -6,7 +6,7 @@ import plist from 'plist'
 import { describe, expect, test } from 'vitest'
 import { PHONE_LINK_ROOT } from '@domain/links'
 import app from '../../mobile/app.json'
-import { PALETTES } from '../../mobile/src/ui/tokens'
+import { PALETTES } from '@app/ui/tokens'
 
 const ANDROID = 'mobile/android/app/src/main'
 const IOS = 'mobile/ios/KaraokeRequest'

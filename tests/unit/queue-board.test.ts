@@ -1,17 +1,17 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { foresee, hasHappened, moveTo } from '../../mobile/src/api/queue-changes'
-import { boardOf, shiftedKeys } from '../../mobile/src/ui/host/queue/board'
-import { edgeSpeed, landingPosition, stepAside } from '../../mobile/src/ui/host/queue/drag-geometry'
+import { applyChange, hasHappened, moveTo } from '@app/queue/changes'
+import { boardOf, shiftedKeys } from '@app/queue/board'
+import { edgeSpeed, landingPosition, stepAside } from '@app/queue/list/drag-geometry'
 import {
-  heldNews,
+  describeHeldChanges,
   mainAction,
   outcomeOf,
   placeWords,
   remarksOn,
-} from '../../mobile/src/ui/host/queue/queue-copy'
-import { singerNames } from '../../mobile/src/ui/host/queue/singer-names'
-import { singerRows } from '../../mobile/src/ui/host/queue/singer-rows'
+} from '@app/queue/wording'
+import { singerNames } from '@app/queue/singer-names'
+import { singerRows } from '@app/queue/singers/singer-rows'
 import { callProgress } from '../../src/domain/call'
 import { queueOf } from '../../src/domain/queue'
 
@@ -39,11 +39,11 @@ describe('a change shown before the server answers', () => {
 
   test('accepting appends', () => {
     const accept = { kind: 'status', requestId: 'new', status: 'accepted' }
-    expect(order(foresee(night, accept))).toEqual(['a', 'b', 'c', 'new'])
+    expect(order(applyChange(night, accept))).toEqual(['a', 'b', 'c', 'new'])
   })
 
   test('one step marks the singer sung and calls the next', () => {
-    const after = foresee(night, { kind: 'notify', requestId: 'a', sungRequestId: 'up' })
+    const after = applyChange(night, { kind: 'notify', requestId: 'a', sungRequestId: 'up' })
     expect(after.map(({ status, position }) => [status, position])).toEqual([
       ['sung', null],
       ['upnext', null],
@@ -54,7 +54,7 @@ describe('a change shown before the server answers', () => {
   })
 
   test('a call that the server has not confirmed is not said to be sent', () => {
-    const [called] = foresee([slip('a', 'accepted', { call: null })], {
+    const [called] = applyChange([slip('a', 'accepted', { call: null })], {
       kind: 'notify',
       requestId: 'a',
     })
@@ -63,9 +63,9 @@ describe('a change shown before the server answers', () => {
 
   test('a request that was cancelled meanwhile stays cancelled', () => {
     const requests = [slip('gone', 'cancelled')]
-    expect(foresee(requests, { kind: 'status', requestId: 'gone', status: 'accepted' })).toEqual(
-      requests,
-    )
+    expect(
+      applyChange(requests, { kind: 'status', requestId: 'gone', status: 'accepted' }),
+    ).toEqual(requests)
   })
 
   test('positions stay 1..n, and showing a change twice is showing it once', () => {
@@ -80,16 +80,16 @@ describe('a change shown before the server answers', () => {
       fc.record({ kind: fc.constant('notify'), requestId }),
     )
     const holds = changes => {
-      const after = changes.reduce(foresee, night)
+      const after = changes.reduce(applyChange, night)
       const positions = after.map(request => request.position).filter(Boolean)
       expect(positions.sort()).toEqual(order(after).map((_, index) => index + 1))
-      expect(foresee(after, changes.at(-1))).toEqual(after)
+      expect(applyChange(after, changes.at(-1))).toEqual(after)
     }
     fc.assert(fc.property(fc.array(change, { minLength: 1 }), holds), { seed: 7 })
   })
 
   test('a move takes one request to its position', () => {
-    const after = (...move) => order(foresee(night, moveTo(['a', 'b', 'c'], ...move))).join('')
+    const after = (...move) => order(applyChange(night, moveTo(['a', 'b', 'c'], ...move))).join('')
     expect([after('c', 1), after('c', 2), after('a', 2), after('a', 3)]).toEqual([
       'cab',
       'acb',
@@ -102,7 +102,7 @@ describe('a change shown before the server answers', () => {
     const ids = ['a', 'b', 'c', 'd', 'e']
     const holds = (stored, requestId, position) => {
       const change = moveTo(ids, requestId, position)
-      const after = foresee(queued(...stored), change)
+      const after = applyChange(queued(...stored), change)
       const others = list => list.filter(id => id !== requestId)
       expect(others(order(after))).toEqual(others(stored))
       expect(hasHappened(after, change)).toBe(true)
@@ -143,8 +143,10 @@ describe('which rows a change would move', () => {
   })
 
   test('what is kept back is named', () => {
-    expect(heldNews(night, [...night, slip('late', 'pending')])).toBe('Show 1 new request')
-    expect(heldNews(night, [top])).toBe('Show changes')
+    expect(describeHeldChanges(night, [...night, slip('late', 'pending')])).toBe(
+      'Show 1 new request',
+    )
+    expect(describeHeldChanges(night, [top])).toBe('Show changes')
   })
 })
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { isSameSong } from '@domain/search/same-song'
-import { rememberedKey } from '../../mobile/src/ui/requests/wording'
+import { rememberedKey } from '@app/requests/wording'
 import { bookOf, numbered } from '../support/books'
 
 const songId = '11111111-1111-4111-8111-111100000001'

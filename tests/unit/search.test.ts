@@ -5,9 +5,9 @@ import { searchKeyOf } from '@domain/search/normalise'
 import { selectSongs } from '@domain/search/search'
 import { Songbook } from '@domain/search/songbook'
 import { DAY } from '@domain/time'
-import { browserStatus } from '../../mobile/src/ui/songs/browser-status'
-import { rowsOf } from '../../mobile/src/ui/songs/rows'
-import { byPlace, singAgainPlaces } from '../../mobile/src/ui/songs/sing-again'
+import { browserStatus } from '@app/requests/browser/browser-status'
+import { rowsOf } from '@app/songbook/list/rows'
+import { byPlace, singAgainPlaces } from '@app/requests/browser/sing-again'
 import { bookOf, numbered, songsIn } from '../support/books'
 
 const book = bookOf(

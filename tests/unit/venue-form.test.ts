@@ -1,19 +1,10 @@
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
-import { whyNoRoom } from '../../mobile/src/ui/host/venue/allowance'
-import { BLANK_DRAFT, whatToFix, withPin } from '../../mobile/src/ui/host/venue/draft'
-import { comingDates, describeDate } from '../../mobile/src/ui/host/venue/nights'
-import {
-  axisFor,
-  copyDay,
-  describeOffset,
-  describeOvernight,
-  hoursProblems,
-  placeOn,
-  suggestSlot,
-  timeAt,
-} from '../../mobile/src/ui/host/venue/week'
-import { describeUtcOffset, findZones } from '../../mobile/src/ui/host/venue/zones'
+import { whyNoRoom } from '@app/plans/wording'
+import { BLANK_DRAFT, whatToFix, withPin } from '@app/venues/manage/draft'
+import { comingDates, describeDate } from '@app/venues/dates'
+import { axisFor, copyDay, describeOffset, describeOvernight, hoursProblems, placeOn, suggestSlot, timeAt } from '@app/venues/week'
+import { describeUtcOffset, findZones } from '@app/venues/zones'
 import { isLoopback } from '../../src/domain/links'
 import { minuteOfDay, slotMinutes } from '../../src/domain/slots'
 

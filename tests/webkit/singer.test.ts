@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { fetchSessionRequests } from '../../mobile/src/api/calls/queue'
+import { fetchSessionRequests } from '@app/queue/api'
 import { hostOf } from '../support/live'
 import { openNight } from '../support/scene'
 import { startServer } from '../support/server'

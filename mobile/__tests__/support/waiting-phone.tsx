@@ -6,15 +6,15 @@ import notifee, { AuthorizationStatus } from 'react-native-notify-kit'
 import validateAndroidChannel from 'react-native-notify-kit/dist/validators/validateAndroidChannel'
 import validateNotification from 'react-native-notify-kit/dist/validators/validateNotification'
 import validateTrigger from 'react-native-notify-kit/dist/validators/validateTrigger'
-import { http } from '../../src/api/client'
-import { queryClient } from '../../src/api/query-client'
-import { startListening } from '../../src/push/listening'
-import { useAccount } from '../../src/state/account'
-import { AlertBanner } from '../../src/ui/alerts/AlertBanner'
-import { LiveAlerts } from '../../src/ui/shell/LiveAlerts'
+import { http } from '@app/api/client'
+import { queryClient } from '@app/api/query-client'
+import { startListening } from '@app/alerts/listening'
+import { useAccount } from '@app/api/current-account'
+import { AlertBanner } from '@app/alerts/AlertBanner'
+import { LiveAlerts } from '@app/alerts/LiveAlerts'
 
-jest.mock('../../src/platform/keychain', () => ({ keychain: {} }))
-jest.mock('../../src/platform/storage', () => ({
+jest.mock('@app/platform/keychain', () => ({ keychain: {} }))
+jest.mock('@app/platform/storage', () => ({
   storage: { getItem: async () => null, setItem: async () => undefined },
 }))
 

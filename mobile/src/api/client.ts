@@ -1,10 +1,10 @@
-import { log } from '../log'
-import { loseAccount, useAccount } from '../state/account'
-import { noteServerTime } from '../state/clock'
-import { useConnection } from '../state/connection'
+import { noteServerTime } from '@app/lib/clock'
+import { log } from '@app/lib/log'
+import { loseAccount, useAccount } from './current-account'
 import { createHttp, type Http, type Outcome } from './http'
+import { useConnection } from './online'
 
-function learnFrom({ method, path, status, token, serverTime, tookMs }: Outcome): void {
+function recordOutcome({ method, path, status, token, serverTime, tookMs }: Outcome): void {
   useConnection.setState({ serverAnswers: status !== null })
   if (serverTime !== null) noteServerTime(serverTime, tookMs)
   // A stage link's key is a credential, and users share the log.
@@ -15,4 +15,4 @@ function learnFrom({ method, path, status, token, serverTime, tookMs }: Outcome)
 }
 
 /** The app's client: it calls the account's server with the account's token. */
-export const http: Http = createHttp(() => useAccount.getState(), learnFrom)
+export const http: Http = createHttp(() => useAccount.getState(), recordOutcome)

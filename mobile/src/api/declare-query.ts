@@ -7,26 +7,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query'
 import { useMemo } from 'react'
-import type { LiveEvent } from '@domain/events'
-import type { Instant } from '@domain/time'
+import { SECOND } from '@domain/time'
 import { ApiError } from './http'
-import { keys } from './keys'
-import type { GoneQueries } from './query-client'
+import { keyGroups } from './keys'
+import type { EventPattern, GoneQueries, Refresh } from './query-client'
 
-/**
- * An event's type, and any of its fields that must match. Naming a `venueId` also asks the server
- * for that venue's events, for as long as the query is on screen.
- */
-export type EventPattern = Partial<LiveEvent> & Pick<LiveEvent, 'type'>
-
-/** What makes a query fetch again, besides its screen opening and the app or network returning. */
-export interface Refresh<Data> {
-  on?: readonly EventPattern[]
-  /** The instants at which the clock alone changes the server's answer. */
-  instants?(data: Data): (Instant | number | null | undefined)[]
-  /** For what no event announces, and for networks that let no events through. */
-  everyMs?: number
-}
+export const HOST_REFRESH_EVERY = 15 * SECOND
 
 type SomeRefresh<Data> = Refresh<Data> &
   ({ on: readonly [EventPattern, ...EventPattern[]] } | { everyMs: number })
@@ -75,7 +61,7 @@ export function useDeclared<Data, Shown = Data>(
 ): UseQueryResult<Shown> {
   const result = useQuery<Data, ApiError, Shown>({ ...query, ...use })
   const { data: refusal } = useQuery({
-    queryKey: keys.gone,
+    queryKey: keyGroups.gone,
     queryFn: skipToken,
     select: (gone: GoneQueries) => gone[hashKey(query.queryKey)],
     meta: { stored: true },

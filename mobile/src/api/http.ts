@@ -1,5 +1,5 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios'
-import { SERVER_TIME_HEADER, type ErrorBody } from '@domain/api'
+import { SERVER_TIME_HEADER, type ErrorBody, type List } from '@domain/api'
 import { SECOND } from '@domain/time'
 
 export const TIMEOUT_MS = 10 * SECOND
@@ -129,3 +129,6 @@ export function createHttp(
     delete: url => body({ method: 'DELETE', url }),
   }
 }
+
+export const itemsOf = async <Item>(list: Promise<List<Item>>): Promise<Item[]> =>
+  (await list).items

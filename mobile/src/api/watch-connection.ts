@@ -1,10 +1,10 @@
 import { focusManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { SECOND } from '@domain/time'
-import { log } from '../log'
-import { watchNetwork } from '../platform/network'
-import { isOnline, useConnection } from '../state/connection'
+import { log } from '@app/lib/log'
+import { watchNetwork } from '@app/platform/network'
 import { http } from './client'
+import { isOnline, useConnection } from './online'
 import { queryClient } from './query-client'
 
 const PROBE_EVERY = 2 * SECOND

@@ -1,5 +1,5 @@
 import notifee, { AndroidImportance, AndroidVisibility } from 'react-native-notify-kit'
-import { VIBRATIONS } from '../push/alert'
+import { VIBRATIONS } from './alert-device'
 
 /** Android fixes a channel's sound and importance when it is made, so a change needs a new id. */
 export const CHANNELS = { call: 'up-next', note: 'notes', wait: 'place-in-queue' }

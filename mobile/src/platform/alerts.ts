@@ -1,10 +1,8 @@
 import { AppState, Linking, Platform, Vibration } from 'react-native'
 import notifee, { AuthorizationStatus } from 'react-native-notify-kit'
-import { VIBRATIONS } from '../push/alert'
-import type { AlertDevice } from '../push/alert-device'
-import type { Permission } from '../push/push-service'
-import { takeTurns } from '../take-turns'
+import { createSerialRunner } from '@app/lib/async'
 import { afterPause, asHtml, CHANNELS, createChannels, ON_ANDROID } from './alert-channels'
+import { VIBRATIONS, type AlertDevice, type Permission } from './alert-device'
 import { showWaitReminder } from './wait-reminder'
 import { registerWaitService, showWaitService } from './wait-service'
 
@@ -17,7 +15,7 @@ async function readPermission(): Promise<Permission> {
   return isAndroid && (await notifee.isChannelBlocked(CHANNELS.call)) ? 'denied' : 'granted'
 }
 
-const inTurn = takeTurns()
+const runSerially = createSerialRunner()
 
 export const alertDevice: AlertDevice = {
   limit: isAndroid
@@ -80,5 +78,5 @@ export const alertDevice: AlertDevice = {
   },
 
   /** Changes take turns, so that a stop cannot overtake the start before it. */
-  showWait: wait => inTurn(() => (isAndroid ? showWaitService : showWaitReminder)(wait)),
+  showWait: wait => runSerially(() => (isAndroid ? showWaitService : showWaitReminder)(wait)),
 }

@@ -1,7 +1,4 @@
-import { VIBRATIONS } from '../push/alert'
-import type { AlertDevice } from '../push/alert-device'
-import type { Permission } from '../push/push-service'
-import { usePush } from '../push/push-state'
+import { VIBRATIONS, type AlertDevice, type Permission } from './alert-device'
 import { chime, IS_MUTED_ON_SILENT, unlockChime } from './chime.web'
 import { HAS_WORKER, readyWorker } from './service-worker.web'
 
@@ -18,9 +15,9 @@ export const alertDevice: AlertDevice = {
     ? 'This browser can alert you only while this page is on screen, and makes no sound on silent.'
     : 'A browser can alert you only while this page is open, and a locked phone may put it to sleep.',
 
-  install() {
-    usePush.setState({ soundNeedsTap: true })
-    unlockChime(() => usePush.setState({ soundNeedsTap: false }))
+  install(onSoundNeedsTap) {
+    onSoundNeedsTap(true)
+    unlockChime(() => onSoundNeedsTap(false))
   },
 
   openSettings: null,

@@ -1,6 +1,6 @@
 import { SECOND } from '@domain/time'
-import { pause } from '../pause'
-import type { AlertKind } from '../push/alert'
+import { pause } from '@app/lib/async'
+import type { AlertKind } from './alert-device'
 import { onTap } from './taps.web'
 
 const FANFARE = [784, 988, 1175, 1568, 0, 0]

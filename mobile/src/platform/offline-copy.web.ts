@@ -1,5 +1,5 @@
 import type { Role } from '@domain/account'
-import { log } from '../log'
+import { log } from '@app/lib/log'
 import { HAS_WORKER, readyWorker } from './service-worker.web'
 
 async function fetchScreens(role: Role): Promise<void> {

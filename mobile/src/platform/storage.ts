@@ -6,14 +6,14 @@ import {
   readdir,
   unlink,
 } from '@dr.pogodin/react-native-fs'
-import { takeTurns } from '../take-turns'
+import { createSerialRunner } from '@app/lib/async'
 import { readText, writeText } from './file-bytes'
 
 const FOLDER = `${DocumentDirectoryPath}/store`
 const pathOf = (key: string): string => `${FOLDER}/${encodeURIComponent(key)}`
 
 /** Calls take turns, so that writes land in order and a read never meets a file being replaced. */
-const inTurn = takeTurns()
+const runSerially = createSerialRunner()
 
 async function removeFile(path: string): Promise<void> {
   if (await exists(path)) await unlink(path)
@@ -22,10 +22,10 @@ async function removeFile(path: string): Promise<void> {
 /** Text by key, kept across restarts. It is not for secrets. */
 export const storage = {
   getItem: (key: string): Promise<string | null> =>
-    inTurn(async () => ((await exists(pathOf(key))) ? readText(pathOf(key)) : null)),
+    runSerially(async () => ((await exists(pathOf(key))) ? readText(pathOf(key)) : null)),
 
   setItem: (key: string, value: string): Promise<void> =>
-    inTurn(async () => {
+    runSerially(async () => {
       // Moved into place whole, so that a killed app leaves no half-written value.
       const draft = `${FOLDER}.draft`
       await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true })
@@ -34,10 +34,10 @@ export const storage = {
       await moveFile(draft, pathOf(key))
     }),
 
-  removeItem: (key: string): Promise<void> => inTurn(() => removeFile(pathOf(key))),
+  removeItem: (key: string): Promise<void> => runSerially(() => removeFile(pathOf(key))),
 
   keys: (): Promise<string[]> =>
-    inTurn(async () =>
+    runSerially(async () =>
       (await exists(FOLDER)) ? (await readdir(FOLDER)).map(decodeURIComponent) : [],
     ),
 }

@@ -1,6 +1,6 @@
 import notifee, { TriggerType } from 'react-native-notify-kit'
-import type { Wait } from '../push/wait'
-import { serverNow } from '../state/clock'
+import { serverNow } from '@app/lib/clock'
+import type { Wait } from './alert-device'
 
 const REMINDER = 'reminder'
 

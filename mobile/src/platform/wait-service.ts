@@ -1,7 +1,7 @@
 import { AppState } from 'react-native'
 import notifee, { AndroidForegroundServiceType } from 'react-native-notify-kit'
-import type { Wait } from '../push/wait'
 import { asHtml, CHANNELS, createChannels, ON_ANDROID } from './alert-channels'
+import type { Wait } from './alert-device'
 
 let running = false
 let endTask: (() => void) | undefined

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react'
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native'
-import { usePreferences } from '../state/preferences'
+import { usePreferences } from './preferences'
 import { PALETTES, SIZE, type Colors } from './tokens'
 
 export type Scheme = keyof typeof PALETTES

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { resetPassword, startFederated } from '../../../mobile/src/api/calls/account'
-import { fetchSubscription, takePlan } from '../../../mobile/src/api/calls/subscription'
+import { resetPassword, startFederated } from '@app/account/api'
+import { fetchSubscription, takePlan } from '@app/plans/api'
 import { runCommand } from '../../support/command-line'
 import { newDataFlags, serve } from '../../support/installation'
 import { startProvider } from '../../support/provider'

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import * as calls from '../../../mobile/src/api/calls/account'
+import * as calls from '@app/account/api'
 import { MAX_WRONG_PASSWORDS } from '../../../src/server/accounts/attempts'
 import { RATE_LIMITS } from '../../../src/server/http/rate-limits'
 import { browserOf } from '../../support/cookie-jar'

@@ -1,10 +1,6 @@
 import { expect, test } from 'vitest'
 import { MINUTE } from '@domain/time'
-import {
-  fetchSignInOptions,
-  finishFederated,
-  startFederated,
-} from '../../../mobile/src/api/calls/account'
+import { fetchSignInOptions, finishFederated, startFederated } from '@app/account/api'
 import { startProvider, visitProvider } from '../../support/provider'
 import { clientFor, newHost } from '../../support/scene'
 import { startServer } from '../../support/server'

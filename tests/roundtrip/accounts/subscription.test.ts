@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest'
 import { DAY } from '@domain/time'
-import { fetchSubscription, takePlan } from '../../../mobile/src/api/calls/subscription'
-import { openRequests } from '../../../mobile/src/api/calls/sessions'
-import { changeVenue, fetchVenue, fetchVenuesNear } from '../../../mobile/src/api/calls/venues'
-import { createServerSubscriptions } from '../../../mobile/src/subscription/server-service'
+import { fetchSubscription, takePlan } from '@app/plans/api'
+import { openRequests } from '@app/night/api'
+import { changeVenue, fetchVenue, fetchVenuesNear } from '@app/venues/api'
+import { createServerSubscriptions } from '@app/plans/service'
 import { addVenue, LONDON, newGuest, newHost } from '../../support/scene'
 import { startServer } from '../../support/server'
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { callAgain } from '../../../mobile/src/api/calls/alerts'
-import { changeRequest } from '../../../mobile/src/api/calls/requests'
+import { callAgain } from '@app/queue/calling/api'
+import { changeRequest } from '@app/requests/api'
 import { RINGS_AFTER_CLOSE_FOR } from '../../../src/domain/call'
 import { MINUTE } from '../../../src/domain/time'
 import { missedEvents } from '../../../src/server/calls/replay'

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
-import { signOut } from '../../../mobile/src/api/calls/account'
-import { answerCall, callAgain, confirmDelivery } from '../../../mobile/src/api/calls/alerts'
-import { addWalkUp, putBack } from '../../../mobile/src/api/calls/queue'
+import { signOut } from '@app/account/api'
+import { answerCall, confirmDelivery } from '@app/alerts/api'
+import { callAgain } from '@app/queue/calling/api'
+import { addWalkUp, putBack } from '@app/queue/api'
 import { CONFIRM_WITHIN } from '../../../src/domain/call'
 import { newDataFlags, serve } from '../../support/installation'
 import { hostOf, phoneOf, soon } from '../../support/live'
@@ -130,7 +131,7 @@ test('with permission denied, a call in a pocket is not Delivered until it is se
   expect(await host.progress()).toBe('unconfirmed')
 
   phone.inFront = true
-  phone.desk.cameToFront()
+  phone.presenter.cameToFront()
   await soon(host.progress).toBe('delivered')
 })
 

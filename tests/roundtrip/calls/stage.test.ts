@@ -1,10 +1,5 @@
 import { expect, test } from 'vitest'
-import {
-  createStageLink,
-  fetchStage,
-  fetchStageLink,
-  revokeStageLink,
-} from '../../../mobile/src/api/calls/alerts'
+import { createStageLink, fetchStage, fetchStageLink, revokeStageLink } from '@app/stage/api'
 import { CLOSE_CODES } from '../../../src/domain/events'
 import { hostOf, openEvents, soon } from '../../support/live'
 import { clientFor, newGuest, newHost, openNight } from '../../support/scene'

@@ -1,6 +1,6 @@
 import pg from 'pg'
 import { describe, expect, onTestFinished, test } from 'vitest'
-import { notifyNext } from '../../../mobile/src/api/calls/queue'
+import { notifyNext } from '@app/queue/api'
 import { openStore } from '../../../src/server/db/location'
 import { openPostgresStore } from '../../../src/server/db/postgres-store'
 import { WRITES_AT_ONCE } from '../../../src/server/http/writes-at-once'

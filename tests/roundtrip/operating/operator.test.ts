@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
-import { fetchSignInOptions } from '../../../mobile/src/api/calls/account'
-import { fetchMyRequests } from '../../../mobile/src/api/calls/requests'
+import { fetchSignInOptions } from '@app/account/api'
+import { fetchMyRequests } from '@app/requests/api'
 import { runCommand } from '../../support/command-line'
 import { importHymns } from '../../support/hymns'
 import { newDataFlags, serve } from '../../support/installation'

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest'
-import { fetchSessionRequests, notifyNext } from '../../../mobile/src/api/calls/queue'
-import { fetchMyRequests } from '../../../mobile/src/api/calls/requests'
+import { fetchSessionRequests, notifyNext } from '@app/queue/api'
+import { fetchMyRequests } from '@app/requests/api'
 import { openPostgresStore } from '../../../src/server/db/postgres-store'
 import { serve } from '../../support/installation'
 import { eventually, openConnection } from '../../support/open-connection'

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { fetchSessionRequests, reorderQueue } from '../../../mobile/src/api/calls/queue'
+import { fetchSessionRequests, reorderQueue } from '@app/queue/api'
 import { importHymns } from '../../support/hymns'
 import { newDataFlags, serve } from '../../support/installation'
 import { eventually, openConnection } from '../../support/open-connection'

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
-import { Copy } from './Copy'
+import { themed, useColors } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
-import { themed, useColors } from '../theme'
-import { RADIUS, SIZE, SPACE } from '../tokens'
 
 interface Props extends TouchableProps {
   label: string
@@ -17,9 +17,9 @@ export function ActionTile({ label, icon: Icon, ink = 'text', ...touchable }: Pr
   return (
     <Touchable aria-label={label} {...touchable} style={useStyles().tile}>
       <Icon size={SIZE.icon} color={colors[ink]} />
-      <Copy kind="tag" color={ink}>
+      <Text kind="tag" color={ink}>
         {label}
-      </Copy>
+      </Text>
     </Touchable>
   )
 }

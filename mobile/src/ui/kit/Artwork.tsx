@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { FIXED, RADIUS, SIZE } from '../tokens'
+import { FIXED, RADIUS, SIZE } from '@app/ui/tokens'
 
 const BARS = [0, 1, 2, 3]
 

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
-import { useColors } from '../theme'
-import { RADIUS, SIZE, SPACE, type Colors } from '../tokens'
-import { Copy } from './Copy'
+import { useColors } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE, type Colors } from '@app/ui/tokens'
 import { useJustChanged } from './tap-guard'
+import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
 
 const LOOKS = {
@@ -54,9 +54,9 @@ export function Button({
     >
       {busy && <ActivityIndicator color={colors[ink]} aria-hidden />}
       {Icon && !busy && <Icon size={SIZE.icon} color={colors[ink]} style={styles.icon} />}
-      <Copy kind={compact ? 'strong' : 'heading'} color={ink} centered style={styles.label}>
+      <Text kind={compact ? 'strong' : 'heading'} color={ink} centered style={styles.label}>
         {label}
-      </Copy>
+      </Text>
     </Touchable>
   )
 }

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
-import { themed } from '../theme'
-import { RADIUS, SPACE } from '../tokens'
+import { themed } from '@app/ui/theme'
+import { RADIUS, SPACE } from '@app/ui/tokens'
+import { Column } from './Stack'
+import { SectionLabel } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
 
 export function Card({ style, ...view }: ViewProps): ReactElement {
@@ -23,3 +25,12 @@ const useStyles = themed(colors => ({
     backgroundColor: colors.panel,
   },
 }))
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionLabel>{title}</SectionLabel>
+      {children}
+    </Column>
+  )
+}

@@ -1,13 +1,12 @@
 import { useEffect, useRef, type ReactElement } from 'react'
 import { ScrollView, View } from 'react-native'
 import { create } from 'zustand'
-import { themed } from '../theme'
-import { RADIUS, SIZE, SPACE } from '../tokens'
+import { themed } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { Button } from './Button'
-import { Copy } from './Copy'
-import { Overlay } from './Overlay'
-import { Scrim } from './Scrim'
+import { Overlay, Scrim } from './Overlay'
 import { Column } from './Stack'
+import { Text } from './Text'
 
 interface Question {
   title: string
@@ -100,11 +99,11 @@ export function DialogHost(): ReactElement | null {
         <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
           {/* A browser's focus starts here, so that a second Enter confirms nothing. */}
           <View tabIndex={-1} style={styles.question}>
-            <Copy kind="title" role="heading" aria-level={2}>
+            <Text kind="title" role="heading" aria-level={2}>
               {asking.title}
-            </Copy>
+            </Text>
           </View>
-          {asking.message !== undefined && <Copy color="dim">{asking.message}</Copy>}
+          {asking.message !== undefined && <Text color="dim">{asking.message}</Text>}
           <Column gap="sm">
             {asking.choices.map(({ label, value, look = 'secondary' }) => (
               <Button key={label} label={label} look={look} onPress={() => asking.answer(value)} />

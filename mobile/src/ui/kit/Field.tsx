@@ -1,9 +1,9 @@
 import { createContext, useContext, useState, type ComponentType, type ReactElement } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
-import { themed, useColors } from '../theme'
-import { RADIUS, SIZE, SPACE, TYPE } from '../tokens'
-import { Copy } from './Copy'
+import { themed, useColors } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE, TYPE } from '@app/ui/tokens'
 import { Column, Row } from './Stack'
+import { Text } from './Text'
 
 /** A sheet swaps in its own input, so that it can keep clear of the keyboard. */
 export const InputComponent = createContext<ComponentType<TextInputProps>>(TextInput)
@@ -54,13 +54,13 @@ export function Field({ label, error, hint, counted, trailing, ...input }: Props
   return (
     <Column gap="xs">
       <Row>
-        <Copy kind="strong" style={{ flex: 1 }}>
+        <Text kind="strong" style={{ flex: 1 }}>
           {label}
-        </Copy>
+        </Text>
         {counted && (
-          <Copy kind="detail" color="dim">
+          <Text kind="detail" color="dim">
             {input.value?.length ?? 0}/{input.maxLength}
-          </Copy>
+          </Text>
         )}
       </Row>
       <View>
@@ -73,14 +73,14 @@ export function Field({ label, error, hint, counted, trailing, ...input }: Props
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
       {error ? (
-        <Copy kind="detail" color="danger" role="alert">
+        <Text kind="detail" color="danger" role="alert">
           {error}
-        </Copy>
+        </Text>
       ) : (
         hint !== undefined && (
-          <Copy kind="detail" color="dim">
+          <Text kind="detail" color="dim">
             {hint}
-          </Copy>
+          </Text>
         )
       )}
     </Column>

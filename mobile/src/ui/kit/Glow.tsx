@@ -1,7 +1,7 @@
 import { memo, useId, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
-import { useColors } from '../theme'
+import { useColors } from '@app/ui/theme'
 
 const HEIGHT = 360
 

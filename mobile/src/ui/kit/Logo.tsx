@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import Svg, { Path, Rect } from 'react-native-svg'
-import { FIXED, PALETTES } from '../tokens'
+import { FIXED, PALETTES } from '@app/ui/tokens'
 
 export function Logo({ size }: { size: number }): ReactElement {
   return (

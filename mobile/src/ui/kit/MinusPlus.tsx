@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { SIZE, SPACE } from '../tokens'
+import { SIZE, SPACE } from '@app/ui/tokens'
 import { IconButton } from './Button'
 import { Column, Row } from './Stack'
 

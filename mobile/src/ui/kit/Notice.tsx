@@ -3,10 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Info from 'lucide-react-native/icons/info'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { useTone, type Tone } from '../theme'
-import { RADIUS, SIZE, SPACE } from '../tokens'
-import { Copy } from './Copy'
+import { useTone, type Tone } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { Column, Row } from './Stack'
+import { Text } from './Text'
 
 interface Props {
   message: string
@@ -29,8 +29,8 @@ export function Notice({ message, title, tone = 'neutral', icon, children }: Pro
       <Icon size={SIZE.icon} color={ink} />
       <Column gap="sm" grow>
         <Column gap="hair">
-          {title !== undefined && <Copy kind="strong">{title}</Copy>}
-          <Copy kind="detail">{message}</Copy>
+          {title !== undefined && <Text kind="strong">{title}</Text>}
+          <Text kind="detail">{message}</Text>
         </Column>
         {children}
       </Column>

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
+import { useIsWide } from '@app/ui/theme'
+import { SPACE } from '@app/ui/tokens'
 import { Column } from './Stack'
-import { useIsWide } from '../theme'
-import { SPACE } from '../tokens'
 
 /** Side by side in a large window, and one above the other in a small one. */
 export function Panes({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { themed, useColors, useTone, type Tone } from '../theme'
-import { RADIUS, SIZE, SPACE } from '../tokens'
-import { Copy } from './Copy'
+import { themed, useColors, useTone, type Tone } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { Text } from './Text'
 import { Touchable } from './Touchable'
 
 interface Props {
@@ -21,9 +21,9 @@ function Badge({
   return (
     <View style={[styles.pill, { backgroundColor: fill }]}>
       {Icon && <Icon size={SIZE.smallIcon} color={ink} />}
-      <Copy kind="tag" style={[styles.label, { color: ink }]}>
+      <Text kind="tag" style={[styles.label, { color: ink }]}>
         {label}
-      </Copy>
+      </Text>
     </View>
   )
 }
@@ -57,9 +57,9 @@ export function TogglePill({
       style={[styles.toggle, on && styles.toggleOn]}
     >
       {Icon && <Icon size={SIZE.smallIcon} color={colors[ink]} />}
-      <Copy kind="strong" color={ink} style={styles.label}>
+      <Text kind="strong" color={ink} style={styles.label}>
         {label}
-      </Copy>
+      </Text>
     </Touchable>
   )
 }

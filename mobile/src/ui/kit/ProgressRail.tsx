@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { themed } from '../theme'
-import { RADIUS, SIZE } from '../tokens'
+import { themed } from '@app/ui/theme'
+import { RADIUS, SIZE } from '@app/ui/tokens'
 
 /** `done` runs from 0 to 1. */
 export function ProgressRail({ label, done }: { label: string; done: number }): ReactElement {

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { Path, Rect } from 'react-native-svg'
 import { encode } from 'uqr'
-import { FIXED } from '../tokens'
+import { FIXED } from '@app/ui/tokens'
 
 /** The standard asks for four blank modules around the code. */
 const QUIET_ZONE = 4

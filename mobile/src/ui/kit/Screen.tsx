@@ -5,15 +5,15 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useOnline } from '../../state/connection'
-import { openSideMenu } from '../shell/side-menu-state'
-import { themed } from '../theme'
-import { SIZE, SPACE } from '../tokens'
+import { useOnline } from '@app/api/online'
+import { openSideMenu } from '@app/ui/routes'
+import { themed } from '@app/ui/theme'
+import { SIZE, SPACE } from '@app/ui/tokens'
 import { IconButton } from './Button'
-import { BarText, Copy } from './Copy'
 import { Glow } from './Glow'
 import { Notice } from './Notice'
 import { Column, Row } from './Stack'
+import { BarText, Text } from './Text'
 
 interface Props {
   title: string
@@ -61,13 +61,13 @@ export function Screen({ title, subtitle, scrolls = true, ...props }: Props): Re
               <IconButton label="Back" icon={ChevronLeft} look="bare" onPress={navigation.goBack} />
             )}
             <Column grow style={styles.titles}>
-              <Copy kind="title" role="heading" aria-level={1} numberOfLines={2}>
+              <Text kind="title" role="heading" aria-level={1} numberOfLines={2}>
                 {title}
-              </Copy>
+              </Text>
               {subtitle !== undefined && (
-                <Copy kind="detail" color="dim" numberOfLines={2}>
+                <Text kind="detail" color="dim" numberOfLines={2}>
                   {subtitle}
-                </Copy>
+                </Text>
               )}
             </Column>
             {props.actions}

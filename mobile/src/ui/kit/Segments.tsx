@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { themed } from '../theme'
-import { RADIUS, SPACE } from '../tokens'
-import { Copy } from './Copy'
+import { themed } from '@app/ui/theme'
+import { RADIUS, SPACE } from '@app/ui/tokens'
+import { Text } from './Text'
 import { Touchable } from './Touchable'
 
 interface Props<Value> {
@@ -34,9 +34,9 @@ export function Segments<Value>({
           onPress={() => onChange(option.value)}
           style={[styles.segment, option.value === value && styles.chosen]}
         >
-          <Copy kind="strong" color={option.value === value ? 'onAccent' : 'dim'} centered>
+          <Text kind="strong" color={option.value === value ? 'onAccent' : 'dim'} centered>
             {option.label}
-          </Copy>
+          </Text>
         </Touchable>
       ))}
     </View>

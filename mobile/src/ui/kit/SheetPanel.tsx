@@ -4,17 +4,16 @@ import type { ReactElement, ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { SHEET_CONTAINER_STYLE, SheetInput } from '../../platform/sheet-parts'
-import { themed } from '../theme'
-import { MOTION_MS, RADIUS, SIZE, SPACE } from '../tokens'
+import { SHEET_CONTAINER_STYLE, SheetInput } from '@app/platform/sheet-parts'
+import { themed } from '@app/ui/theme'
+import { MOTION_MS, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { IconButton } from './Button'
-import { BarText, Copy } from './Copy'
 import { confirm } from './Dialog'
 import { InputComponent } from './Field'
 import { useLeaveGuard } from './leave-guard'
-import { Overlay } from './Overlay'
-import { Scrim } from './Scrim'
+import { Overlay, Scrim } from './Overlay'
 import { Column, Row } from './Stack'
+import { BarText, Text } from './Text'
 
 export interface SheetProps {
   title: string
@@ -81,13 +80,13 @@ export default function SheetPanel({
                 {props.leading}
                 <Column gap="hair" grow>
                   <BarText>
-                    <Copy kind="title" role="heading" aria-level={2} numberOfLines={3}>
+                    <Text kind="title" role="heading" aria-level={2} numberOfLines={3}>
                       {title}
-                    </Copy>
+                    </Text>
                     {subtitle !== undefined && (
-                      <Copy color="dim" numberOfLines={3}>
+                      <Text color="dim" numberOfLines={3}>
                         {subtitle}
-                      </Copy>
+                      </Text>
                     )}
                   </BarText>
                 </Column>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
-import { styleForEach } from '../theme'
-import { SPACE } from '../tokens'
+import { styleForEach } from '@app/ui/theme'
+import { SPACE } from '@app/ui/tokens'
 
 interface Props extends ViewProps {
   gap?: keyof typeof SPACE

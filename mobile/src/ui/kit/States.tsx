@@ -4,12 +4,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement, ReactNode } from 'react'
 import { ActivityIndicator, View } from 'react-native'
-import { isGone } from '../../api/declare-query'
-import { themed, useColors } from '../theme'
-import { RADIUS, SIZE, SPACE } from '../tokens'
+import { isGone } from '@app/api/declare-query'
+import { themed, useColors } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { Button } from './Button'
-import { Copy } from './Copy'
 import { Column } from './Stack'
+import { Text } from './Text'
 
 interface EmptyProps {
   icon: LucideIcon
@@ -27,12 +27,12 @@ export function EmptyState({ icon: Icon, title, message, children }: EmptyProps)
       <View style={styles.halo}>
         <Icon size={SPACE.xl} color={colors.accentText} />
       </View>
-      <Copy kind="heading" centered>
+      <Text kind="heading" centered>
         {title}
-      </Copy>
-      <Copy kind="detail" color="dim" centered style={styles.message}>
+      </Text>
+      <Text kind="detail" color="dim" centered style={styles.message}>
         {message}
-      </Copy>
+      </Text>
       {children}
     </Column>
   )
@@ -43,9 +43,9 @@ export function LoadingState({ label = 'Loading' }: { label?: string }): ReactEl
   return (
     <Column style={useStyles().centre}>
       <ActivityIndicator size="large" color={colors.accentText} aria-label={label} />
-      <Copy kind="detail" color="dim">
+      <Text kind="detail" color="dim">
         {label}…
-      </Copy>
+      </Text>
     </Column>
   )
 }

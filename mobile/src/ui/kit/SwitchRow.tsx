@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { themed } from '../theme'
-import { RADIUS, SIZE, SPACE } from '../tokens'
-import { Copy } from './Copy'
+import { themed } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { Column } from './Stack'
+import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
 
 interface Props extends Pick<TouchableProps, 'disabled' | 'writes' | 'aria-label'> {
@@ -26,11 +26,11 @@ export function SwitchRow({ label, detail, on, onChange, ...touchable }: Props):
       style={styles.row}
     >
       <Column gap="hair" grow>
-        <Copy kind="strong">{label}</Copy>
+        <Text kind="strong">{label}</Text>
         {detail !== undefined && (
-          <Copy kind="detail" color="dim">
+          <Text kind="detail" color="dim">
             {detail}
-          </Copy>
+          </Text>
         )}
       </Column>
       <View style={[styles.track, on && styles.trackOn]}>

@@ -3,9 +3,9 @@ import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
 import { SECOND } from '@domain/time'
-import { themed } from '../theme'
-import { RADIUS, SIZE, SPACE } from '../tokens'
-import { Copy } from './Copy'
+import { themed } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { Text } from './Text'
 
 const SHOWN_FOR = 3.5 * SECOND
 
@@ -29,9 +29,9 @@ export function ToastHost(): ReactElement | null {
   if (!shown) return null
   return (
     <View role="status" style={[styles.toast, { marginBottom: insets.bottom }]}>
-      <Copy kind="strong" color="ground" centered>
+      <Text kind="strong" color="ground" centered>
         {shown.message}
-      </Copy>
+      </Text>
     </View>
   )
 }

@@ -7,8 +7,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native'
-import { useOnline } from '../../state/connection'
-import { OPACITY, SIZE } from '../tokens'
+import { useOnline } from '@app/api/online'
+import { OPACITY, SIZE } from '@app/ui/tokens'
 import { takeTap } from './tap-guard'
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {

@@ -2,7 +2,7 @@ import { useFormik, type FormikErrors, type FormikValues } from 'formik'
 import type { ObjectSchema } from 'joi'
 import { useEffect, useState } from 'react'
 import { VALIDATION_OPTIONS } from '@domain/schemas/common'
-import { changesFrom, isSame } from '../../changes'
+import { changesFrom, isSame } from '@app/lib/changes'
 
 const EVERY_FIELD = { ...VALIDATION_OPTIONS, abortEarly: false }
 

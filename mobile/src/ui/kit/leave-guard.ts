@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect } from 'react'
-import { holdPage } from '../../platform/hold-page'
-import { nextTask } from '../../platform/next-task'
+import { holdPage } from '@app/platform/hold-page'
+import { nextTask } from '@app/platform/next-task'
 import { confirm } from './Dialog'
 
 type Question = Omit<Parameters<typeof confirm>[0], 'destructive'>

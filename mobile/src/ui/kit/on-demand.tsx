@@ -1,10 +1,18 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import { useEffect, useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react'
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react'
 import { SECOND } from '@domain/time'
-import { http } from '../../api/client'
-import { restartPageOnce } from '../../platform/restart-page'
-import { useOnline, whenOnline } from '../../state/connection'
-import { navigationRef } from '../shell/routes'
+import { http } from '@app/api/client'
+import { useOnline, whenOnline } from '@app/api/online'
+import { restartPageOnce } from '@app/platform/restart-page'
+import { navigationRef, type Routes } from '@app/ui/routes'
 import { Button } from './Button'
 import { hasUnsaved } from './leave-guard'
 import { EmptyState } from './States'
@@ -25,7 +33,7 @@ const serverAnswers = (): Promise<boolean> =>
  * Waits out a lost connection. A script that fails while the server answers is from before an
  * upgrade, or one whose failure the browser remembers, and only loading the page again helps.
  */
-async function fetchPatiently<Part>(
+async function fetchWhenOnline<Part>(
   fetchPart: () => Promise<Part>,
   onWait: () => void,
 ): Promise<Part> {
@@ -63,7 +71,7 @@ export function onDemand<Props extends object>(
     }>({ Part: loaded })
     useLayoutEffect(() => {
       if (Part) return
-      fetchPatiently(fetchPart, () => settle({ waits: true })).then(
+      fetchWhenOnline(fetchPart, () => settle({ waits: true })).then(
         part => settle({ Part: part }),
         error => settle({ failure: error }),
       )
@@ -104,13 +112,19 @@ function AwaitingConnection(): ReactNode {
   )
 }
 
-/** Fetches what the next tap will need, once this screen `isReady` and has had time to be drawn. */
-export function usePreload(parts: readonly Preloadable[], isReady = true): void {
+/** The screens that are fetched on demand. The shell supplies them, so that none imports it. */
+export const OnDemandScreens = createContext<Partial<Record<keyof Routes, Preloadable>>>({})
+
+/** Fetches the parts and screens that the next tap will need, once this screen `isReady` and has had time to be drawn. */
+export function usePreload(parts: readonly (Preloadable | keyof Routes)[], isReady = true): void {
+  const screens = useContext(OnDemandScreens)
   // A browser may remember a failed fetch, so none is risked while offline.
   const online = useOnline()
   useEffect(() => {
     if (!isReady || !online) return undefined
-    const timer = setTimeout(() => parts.forEach(part => part.preload()), SECOND / 4)
+    const timer = setTimeout(() => {
+      for (const part of parts) (typeof part === 'string' ? screens[part] : part)?.preload()
+    }, SECOND / 4)
     return () => clearTimeout(timer)
-  }, [parts, isReady, online])
+  }, [parts, screens, isReady, online])
 }

@@ -2,9 +2,9 @@
 // back, and only for a moment, so someone who is quick and deliberate never waits.
 import { useLayoutEffect, useState } from 'react'
 import type { GestureResponderEvent } from 'react-native'
-import { TIMEOUT_MS } from '../../api/http'
-import { coverFromTaps, type Cover } from '../../platform/tap-cover'
-import { SIZE } from '../tokens'
+import { TIMEOUT_MS } from '@app/api/http'
+import { coverFromTaps, type Cover } from '@app/platform/tap-cover'
+import { SIZE } from '@app/ui/tokens'
 
 /** The longest double tap, and about the time it takes to stop a tap that is on its way. */
 export const GUARD_MS = 500

@@ -1,0 +1,5 @@
+export const accountKeys = {
+  profile: ['profile'],
+  signInOptions: ['sign-in', 'options'],
+  invitation: (venueId: string) => ['sign-in', 'invitation', venueId],
+} as const

@@ -1,0 +1,147 @@
+import { MAX_MISSED_MESSAGES, stillRings, type CallDetails } from '@domain/call'
+import type { LiveEvent } from '@domain/events'
+import { isLive, type SongRequest } from '@domain/request'
+import { ALERT_KINDS, type Alert, type AlertKind } from '@app/platform/alert-device'
+import { alertFor, callAlert, headsUpKey, messageAlert } from './alert'
+
+/** The keys of the latest alerts that this device has sounded, and that its user has closed. */
+export interface AlertMemory {
+  sounded: string[]
+  closed: string[]
+}
+
+export interface PresenterOptions {
+  /** Kept across restarts, so that a replay does not sound again. */
+  memory: AlertMemory
+  saveMemory(memory: AlertMemory): void
+  /** By the server's clock. */
+  now(): number
+  isSwitchedOn(): boolean
+  isInFront(): boolean
+  /** Sounds the alert. Resolves to whether the system is showing a notification for it. */
+  raise(alert: Alert): Promise<boolean>
+  withdraw(kind: AlertKind): void
+  show(alerts: Alert[]): void
+  acknowledge(summons: CallDetails): void
+}
+
+/** More than a replay can bring, or the oldest would sound at every reconnect. */
+const REMEMBERED = 2 * MAX_MISSED_MESSAGES
+
+/** Decides what this device shows, sounds and acknowledges, from events and from fetched requests. */
+export class AlertPresenter {
+  private alerts: Alert[] = []
+  private requests: SongRequest[] = []
+  private memory: AlertMemory
+  private readonly notified = new Set<string>()
+  /** At first all of them: an earlier run of the app may have left a notification behind. */
+  private kindsUp: readonly AlertKind[] = ALERT_KINDS
+
+  constructor(private readonly options: PresenterOptions) {
+    this.memory = options.memory
+  }
+
+  onEvent(event: LiveEvent): void {
+    if (event.type === 'upnext' && event.summons) this.present(callAlert(event.summons))
+    if (event.type === 'message') this.present(messageAlert(event.message))
+  }
+
+  /** Ends what is no longer true, and finds a call that came while there was no connection. */
+  onRequests(requests: SongRequest[]): void {
+    this.requests = requests
+    const now = this.options.now()
+    const due = requests.flatMap(request => alertFor(request, now) ?? [])
+    const isStillTrue = ({ key, kind, summons }: Alert): boolean => {
+      if (!summons) return kind !== 'top' || due.some(alert => alert.key === key)
+      const request = requests.find(({ id }) => id === summons.requestId)
+      if (!request || !isLive(request.status)) return false
+      // The list may have been read just before the call was made.
+      return !request.call?.answer || request.call.calledAt < summons.calledAt
+    }
+    this.set(this.alerts.filter(alert => isStillTrue(alert) && !this.hasRungOut(alert)))
+    // A singer who was moved down is told again when they are back at the top.
+    for (const { id, position } of requests)
+      if (position && position > 1) this.forget(headsUpKey(id))
+    for (const alert of due) this.present(alert)
+  }
+
+  /** Ends a call that the night's close has outlasted. No event says so. */
+  followClock(): void {
+    const ringing = this.alerts.filter(alert => !this.hasRungOut(alert))
+    if (ringing.length < this.alerts.length) this.set(ringing)
+  }
+
+  present(alert: Alert): void {
+    const { key, summons } = alert
+    const earlier = summons && this.alerts.find(up => up.summons?.requestId === summons.requestId)
+    if (!this.options.isSwitchedOn()) return
+    if (earlier && earlier.summons!.calledAt > summons.calledAt) return
+    if (this.memory.closed.includes(key)) return summons && this.options.acknowledge(summons)
+    if (alert.kind === 'top' && this.alerts.some(up => up.summons)) return
+
+    if (!this.isUp(key)) {
+      const isReplaced = (up: Alert): boolean =>
+        up === earlier || (up.kind === 'top' && summons !== undefined)
+      this.set([...this.alerts.filter(up => !isReplaced(up)), alert])
+    }
+    this.acknowledgeIfSeen(alert)
+    if (this.memory.sounded.includes(key)) return
+    this.remember('sounded', key)
+    void this.options.raise(alert).then(notified => {
+      if (notified) this.notified.add(key)
+      if (this.isUp(key)) this.acknowledgeIfSeen(alert)
+      else if (!this.kindsUp.includes(alert.kind)) this.options.withdraw(alert.kind)
+    })
+  }
+
+  cameToFront(): void {
+    for (const alert of this.alerts) this.acknowledgeIfSeen(alert)
+  }
+
+  close(key: string): void {
+    this.remember('closed', key)
+    this.set(this.alerts.filter(alert => alert.key !== key))
+  }
+
+  clear(): void {
+    this.set([])
+  }
+
+  private hasRungOut({ summons }: Alert): boolean {
+    const call = this.requests.find(({ id }) => id === summons?.requestId)?.call
+    if (!call || call.calledAt !== summons?.calledAt) return false
+    return !stillRings(call, this.options.now())
+  }
+
+  private isUp(key: string): boolean {
+    return this.alerts.some(alert => alert.key === key)
+  }
+
+  /** A call that nobody could have noticed is not delivered, and the host must not think so. */
+  private acknowledgeIfSeen({ key, summons }: Alert): void {
+    if (summons && (this.options.isInFront() || this.notified.has(key))) {
+      this.options.acknowledge(summons)
+    }
+  }
+
+  private remember(list: keyof AlertMemory, key: string): void {
+    this.memory = { ...this.memory, [list]: [...this.memory[list], key].slice(-REMEMBERED) }
+    this.options.saveMemory(this.memory)
+  }
+
+  private forget(key: string): void {
+    const { sounded, closed } = this.memory
+    if (!sounded.includes(key)) return
+    const isOther = (other: string): boolean => other !== key
+    this.memory = { sounded: sounded.filter(isOther), closed: closed.filter(isOther) }
+    this.options.saveMemory(this.memory)
+  }
+
+  private set(alerts: Alert[]): void {
+    const kinds = alerts.map(alert => alert.kind)
+    for (const kind of new Set(this.kindsUp)) if (!kinds.includes(kind)) this.options.withdraw(kind)
+    this.kindsUp = kinds
+    this.alerts = alerts
+    this.options.show(alerts)
+  }
+}

@@ -1,0 +1,45 @@
+import { stillRings, type CallDetails, type HostMessage } from '@domain/call'
+import { formatKey } from '@domain/key-change'
+import type { SongRequest } from '@domain/request'
+import type { Alert } from '@app/platform/alert-device'
+
+export const callAlert = (summons: CallDetails): Alert => ({
+  key: `call ${summons.requestId} ${summons.calledAt}`,
+  kind: 'call',
+  title: "You're up next",
+  body: `${summons.title}, ${summons.keyChange === 0 ? 'original key' : `key ${formatKey(summons.keyChange)}`}`,
+  summons,
+})
+
+export const testAlert = (): Alert => ({
+  key: `test ${Date.now()}`,
+  kind: 'call',
+  title: 'This is a test alert',
+  body: 'Your real call will look, sound and feel like this.',
+})
+
+export const messageAlert = ({ id, venueName, text, sentAt }: HostMessage): Alert => ({
+  key: `message ${id}`,
+  kind: 'message',
+  title: `From the host at ${venueName}`,
+  body: text,
+  sentAt,
+})
+
+export const headsUpKey = (requestId: string): string => `top ${requestId}`
+
+/** What a request calls for as it stands, if anything. */
+export function alertFor(request: SongRequest, now: number): Alert | null {
+  const { id: requestId, singerName, keyChange, call } = request
+  const { artist, title } = request.songSnapshot
+  if (request.status === 'upnext' && call && !call.answer && stillRings(call, now)) {
+    return callAlert({ requestId, calledAt: call.calledAt, singerName, artist, title, keyChange })
+  }
+  if (request.position !== 1) return null
+  return {
+    key: headsUpKey(requestId),
+    kind: 'top',
+    title: 'Nearly your turn',
+    body: `${title} is at the top of the queue. Stay close.`,
+  }
+}

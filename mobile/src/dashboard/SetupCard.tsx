@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native'
+import Check from 'lucide-react-native/icons/check'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import type { Venue } from '@domain/venue'
+import { serverNow } from '@app/lib/clock'
+import { useSongCount } from '@app/songbook/manage/hooks'
+import { Button } from '@app/ui/kit/Button'
+import { Card } from '@app/ui/kit/Card'
+import { ProgressRail } from '@app/ui/kit/ProgressRail'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { SectionLabel, Text } from '@app/ui/kit/Text'
+import { usePreferences } from '@app/ui/preferences'
+import { themed, useColors } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { STEP_NAMES, stepsLeft, type StepName } from './setup'
+
+const STEPS: Record<StepName, { title: string; detail: string; action: string }> = {
+  venue: {
+    title: 'Your venue',
+    detail: 'Its name, its place on the map and its karaoke hours.',
+    action: 'Add your venue',
+  },
+  songs: {
+    title: 'Your songbook',
+    detail: 'A CSV file from your karaoke software or a spreadsheet.',
+    action: 'Import your songs',
+  },
+  poster: {
+    title: 'Your poster',
+    detail: 'Singers scan its code to request. They install nothing.',
+    action: 'Print your poster',
+  },
+}
+
+export function useStepsLeft(venue: Venue | undefined): StepName[] {
+  const postersSeen = usePreferences(preferences => preferences.postersSeen)
+  // Until the count arrives, a host who has a venue most likely has songs too.
+  const songCount = useSongCount().data ?? (venue ? 1 : 0)
+  return stepsLeft({ venue, songCount, postersSeen, now: serverNow() })
+}
+
+export function SetupCard({ left, venueId }: { left: StepName[]; venueId?: string }): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+  const navigation = useNavigation()
+  const [current] = left
+  const doneCount = STEP_NAMES.length - left.length
+
+  function start(): void {
+    if (!venueId) navigation.navigate('VenueForm')
+    else if (current === 'songs') navigation.navigate('Import', { settingUp: true })
+    else navigation.navigate('Poster', { venueId })
+  }
+
+  return (
+    <Card>
+      <SectionLabel>{`Setting up · ${doneCount} of ${STEP_NAMES.length} done`}</SectionLabel>
+      <ProgressRail label="Setting up" done={doneCount / STEP_NAMES.length} />
+      {STEP_NAMES.map((name, index) => {
+        const done = !left.includes(name)
+        return (
+          <Row key={name}>
+            <View style={[styles.mark, done && styles.done, name === current && styles.current]}>
+              {done ? (
+                <Check size={SIZE.smallIcon} strokeWidth={3} color={colors.success} />
+              ) : (
+                <Text kind="strong" color={name === current ? 'accentText' : 'dim'}>
+                  {index + 1}
+                </Text>
+              )}
+            </View>
+            <Column gap="hair" grow>
+              <Text kind={name === current ? 'heading' : 'strong'} color={done ? 'dim' : 'text'}>
+                {STEPS[name].title}
+                {done && ': done'}
+              </Text>
+              {(name === current || !venueId) && !done && (
+                <Text kind="detail" color="dim">
+                  {STEPS[name].detail}
+                </Text>
+              )}
+            </Column>
+          </Row>
+        )
+      })}
+      <Button label={STEPS[current].action} onPress={start} />
+      {current === 'songs' && (
+        <Button
+          label="No file? Add songs one by one"
+          look="quiet"
+          compact
+          onPress={() => navigation.navigate('Songbook')}
+        />
+      )}
+    </Card>
+  )
+}
+
+const useStyles = themed(colors => ({
+  mark: {
+    minWidth: SPACE.xl,
+    minHeight: SPACE.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.raised,
+  },
+  done: { backgroundColor: colors.successTint },
+  current: { backgroundColor: colors.accentTint },
+}))

@@ -1,0 +1,72 @@
+import { useMemo, type ReactElement } from 'react'
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
+import { offsetOf, snapCamera, snappedRadius } from '@domain/map/camera'
+import { NEARBY_RADIUS_KM } from '@domain/venue'
+import type { MapProps } from '@app/platform/map-types'
+import { useColors } from '@app/ui/theme'
+import { landPath, useOutlines } from './outlines'
+import type { Ring } from './rings'
+
+const GRID_STEP = 64
+const COAST_OPACITY = 0.6
+/** The outlines are a kilometre or more out, so they fade before they can put a bar in the sea. */
+const COAST_GONE_AT_ZOOM = 11.5
+
+/** Faint lines that move with the ground, so that a drag shows far from any coast. */
+function gridPath(reach: number): string {
+  const lines = Math.floor(reach / GRID_STEP)
+  return Array.from({ length: 2 * lines + 1 }, (_, index) => (index - lines) * GRID_STEP)
+    .map(at => `M${at} ${-reach}V${reach}M${-reach} ${at}H${reach}`)
+    .join('')
+}
+
+/** The plain map's sea, land and distance rings. */
+export function Ground({
+  size,
+  camera,
+  rings,
+}: Pick<MapProps, 'size' | 'camera'> & { rings: Ring[] }): ReactElement {
+  const colors = useColors()
+  const outlines = useOutlines(camera.zoom)
+  const { lat, lng, zoom } = snapCamera(camera)
+  const reach = snappedRadius(size) + 1
+  const land = useMemo(
+    () => outlines && landPath(outlines, { lat, lng, zoom }, reach),
+    [outlines, lat, lng, zoom, reach],
+  )
+  const shift = offsetOf({ lat, lng }, camera)
+  const coast = Math.max(0, Math.min(1, COAST_GONE_AT_ZOOM - camera.zoom))
+  const scale = 2 ** (camera.zoom - zoom)
+
+  return (
+    <Svg {...size}>
+      {land !== null && <Rect {...size} fill={colors.water} fillOpacity={coast} />}
+      <G transform={`translate(${size.width / 2} ${size.height / 2})`}>
+        <G transform={`translate(${shift.x} ${shift.y}) scale(${scale})`} strokeWidth={1 / scale}>
+          {land ? (
+            <Path
+              d={land}
+              fill={colors.panel}
+              stroke={colors.outline}
+              strokeOpacity={COAST_OPACITY * coast}
+              strokeLinejoin="round"
+            />
+          ) : null}
+          <Path d={gridPath(reach)} stroke={colors.hairline} opacity={COAST_OPACITY} />
+        </G>
+        {rings.map(ring => (
+          <Circle
+            key={ring.km}
+            cx={ring.x}
+            cy={ring.y}
+            r={ring.radius}
+            fill={colors.accent}
+            fillOpacity={ring.km === NEARBY_RADIUS_KM ? 0.05 : 0}
+            stroke={colors.accentText}
+            strokeOpacity={0.4}
+          />
+        ))}
+      </G>
+    </Svg>
+  )
+}

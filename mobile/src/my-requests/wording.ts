@@ -1,0 +1,46 @@
+import type { SongRequest } from '@domain/request'
+import type { ScreenState } from '@app/platform/screen-state'
+
+/** How a request that was being waited for came to its end. */
+export function describeEnding(request: SongRequest): { title: string; message: string } {
+  const { status, cancelledBy, rejectReason } = request
+  const song = request.songSnapshot.title
+  if (status === 'sung') return { title: 'Thanks for singing', message: `You sang ${song}.` }
+  if (status === 'rejected') {
+    return {
+      title: 'Your request was rejected',
+      message: rejectReason
+        ? `The host rejected ${song}: “${rejectReason}”`
+        : `The host rejected ${song}, and gave no reason.`,
+    }
+  }
+  if (cancelledBy === 'patron') {
+    return { title: 'Your request was cancelled', message: `You cancelled ${song}.` }
+  }
+  if (cancelledBy === 'host') {
+    return { title: 'Your request was removed', message: `The host removed ${song}.` }
+  }
+  return { title: 'The night has closed', message: `It closed before you could sing ${song}.` }
+}
+
+export const SCREEN_WORDS: Record<ScreenState, string | null> = {
+  asking: null,
+  keptOn: 'This view keeps the screen on.',
+  needsTap: 'Tap anywhere to keep the screen on.',
+  refused: 'This browser will not keep the screen on, so touch it now and then.',
+}
+
+/** For the waiting view: whether a call would show on it now. */
+export function describeListening(state: {
+  online: boolean
+  connected: boolean
+  switchedOn: boolean
+  soundNeedsTap: boolean
+}): { words: string; isSound: boolean } {
+  if (!state.online) return { words: 'Offline. Listen for your name.', isSound: false }
+  if (!state.connected) return { words: 'Reconnecting. Listen for your name.', isSound: false }
+  if (!state.switchedOn) return { words: 'Alerts are switched off', isSound: false }
+  if (state.soundNeedsTap)
+    return { words: 'Tap anywhere, or your call may be silent', isSound: false }
+  return { words: 'Ready for your call', isSound: true }
+}

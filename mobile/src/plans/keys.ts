@@ -1,0 +1,3 @@
+export const planKeys = {
+  subscription: ['subscription'],
+} as const

@@ -1,0 +1,49 @@
+import Ban from 'lucide-react-native/icons/ban'
+import type { ReactElement } from 'react'
+import { Button } from '@app/ui/kit/Button'
+import { confirm } from '@app/ui/kit/Dialog'
+import { ErrorNotice } from '@app/ui/kit/Notice'
+import { toast } from '@app/ui/kit/Toast'
+import { useBlock } from './hooks'
+
+interface Props {
+  patronId: string
+  name: string
+  onBlocked(): void
+}
+
+export function BlockButton({ patronId, name, onBlocked }: Props): ReactElement {
+  const block = useBlock()
+
+  async function askToBlock(): Promise<void> {
+    const sure = await confirm({
+      title: `Block ${name}?`,
+      message:
+        'Their waiting requests are rejected. They can make no more at your venues, even under a new name, unless they change browser or clear it. You can unblock them from the singer list.',
+      confirmLabel: 'Block',
+      destructive: true,
+    })
+    if (!sure) return
+    block.mutate(patronId, {
+      onSuccess() {
+        toast(`${name} is blocked`)
+        onBlocked()
+      },
+    })
+  }
+
+  return (
+    <>
+      <Button
+        label={`Block ${name}`}
+        look="danger"
+        icon={Ban}
+        compact
+        writes
+        busy={block.isPending}
+        onPress={askToBlock}
+      />
+      <ErrorNotice error={block.error} />
+    </>
+  )
+}

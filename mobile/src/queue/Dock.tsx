@@ -1,0 +1,116 @@
+import BellRing from 'lucide-react-native/icons/bell-ring'
+import Check from 'lucide-react-native/icons/check'
+import X from 'lucide-react-native/icons/x'
+import { memo, useEffect, useState, type ReactElement } from 'react'
+import { ScrollView, useWindowDimensions } from 'react-native'
+import type { Session } from '@domain/venue'
+import { ClosingSoonNotice } from '@app/night/Closing'
+import { Button, IconButton } from '@app/ui/kit/Button'
+import { ErrorNotice } from '@app/ui/kit/Notice'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { BarText } from '@app/ui/kit/Text'
+import { themed, useIsWide } from '@app/ui/theme'
+import { SIZE, SPACE } from '@app/ui/tokens'
+import { confirmIfJustCalled, useQueueActions } from './actions'
+import type { Board } from './board'
+import { SETTLES_IN_MS } from './list/use-steady-board'
+import { RestoreOffer } from './RestoreOffer'
+import { UpNextCard } from './UpNextCard'
+import { mainAction } from './wording'
+
+/** On a phone or in a lower window, the up-next card is folded until the host says otherwise. */
+const ROOM_TO_UNFOLD = 700
+/** For the title, the main button and a row or two. What does not fit beside that scrolls. */
+const KEPT_CLEAR = 300
+const TALLEST = 420
+
+interface Props {
+  board: Board
+  session: Session
+  restorable: number
+  error: Error | null
+  onError(error: null): void
+}
+
+/** Whatever comes and goes stands here, below the rows, where it pushes none of them. */
+export const Dock = memo(function QueueDock({
+  board,
+  session,
+  restorable,
+  error,
+  onError,
+}: Props): ReactElement {
+  const styles = useStyles()
+  const { height, fontScale } = useWindowDimensions()
+  const [folded, setFolded] = useState<boolean | null>(null)
+  const sharesColumn = !useIsWide() && session.state === 'open'
+  const isCramped = sharesColumn || height / fontScale < ROOM_TO_UNFOLD
+  return (
+    <BarText>
+      <Column gap="sm" style={styles.dock}>
+        <ScrollView
+          style={[
+            styles.above,
+            { maxHeight: Math.min(TALLEST, Math.max(SIZE.button, height - KEPT_CLEAR)) },
+          ]}
+          contentContainerStyle={styles.stack}
+        >
+          {error && (
+            <Row gap="xs">
+              <Column grow>
+                <ErrorNotice error={error} />
+              </Column>
+              <IconButton label="Dismiss" icon={X} look="bare" onPress={() => onError(null)} />
+            </Row>
+          )}
+          <ClosingSoonNotice session={session} />
+          {session.state === 'open' && restorable > 0 && <RestoreOffer session={session} />}
+          {board.upNext && (
+            <UpNextCard
+              item={board.upNext}
+              isLast={board.queue.length === 0}
+              canPutBack={session.state === 'open'}
+              folded={folded ?? isCramped}
+              onFold={setFolded}
+            />
+          )}
+        </ScrollView>
+        <MainButton board={board} />
+      </Column>
+    </BarText>
+  )
+})
+
+const useStyles = themed(colors => ({
+  dock: {
+    paddingHorizontal: SPACE.gutter,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  above: { flexGrow: 0 },
+  stack: { gap: SPACE.sm },
+}))
+
+/** It rests for a moment whenever its singer changes, so that a double tap skips nobody. */
+export function MainButton({ board }: { board: Board }): ReactElement {
+  const { perform } = useQueueActions()
+  const { label, change } = mainAction(board)
+  const target = JSON.stringify(change)
+  const [settledOn, setSettledOn] = useState(target)
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledOn(target), SETTLES_IN_MS)
+    return () => clearTimeout(timer)
+  }, [target])
+
+  return (
+    <Button
+      label={label}
+      icon={change?.kind === 'status' ? Check : BellRing}
+      writes
+      disabled={!change || settledOn !== target}
+      onPress={() => change && confirmIfJustCalled(board.upNext, () => perform(change))}
+    />
+  )
+}

@@ -1,0 +1,85 @@
+import { useIsFocused } from '@react-navigation/native'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import Megaphone from 'lucide-react-native/icons/megaphone'
+import Users from 'lucide-react-native/icons/users'
+import { useState, type ComponentProps, type ReactElement } from 'react'
+import { useTonight } from '@app/night/hooks'
+import { Button, IconButton } from '@app/ui/kit/Button'
+import { Screen } from '@app/ui/kit/Screen'
+import { Loaded } from '@app/ui/kit/States'
+import type { ScreenProps } from '@app/ui/routes'
+import { useIsWide } from '@app/ui/theme'
+import { useVenue } from '@app/venues/hooks'
+import type { Task } from './actions'
+import { useSessionRequests } from './hooks'
+import { WithSession } from './NoSession'
+import { QueueBoard } from './QueueBoard'
+import { sessionLine } from './wording'
+
+export default function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactElement {
+  const { venueId } = route.params
+  const wide = useIsWide()
+  const tonight = useTonight(venueId)
+  const venueName = useVenue(venueId).data?.name
+  const [task, setTask] = useState<Task | null>(null)
+
+  const session = tonight.data?.session
+  const Tool = wide ? Button : IconButton
+  const tool = { look: 'bare', ...(wide && { compact: true }) } as const
+  const tools = (
+    <>
+      {wide && (
+        <Tool
+          {...tool}
+          label="Message everyone"
+          icon={Megaphone}
+          writes
+          onPress={() => setTask({ kind: 'messageAll' })}
+        />
+      )}
+      <Tool
+        {...tool}
+        label="Finished"
+        icon={ListChecks}
+        onPress={() => setTask({ kind: 'finished' })}
+      />
+      <Tool
+        {...tool}
+        label="Singers"
+        icon={Users}
+        onPress={() => navigation.navigate('Singers', { venueId })}
+      />
+    </>
+  )
+
+  return (
+    <Screen
+      title="Queue"
+      subtitle={session ? sessionLine(session, wide ? venueName : undefined) : venueName}
+      actions={session && tools}
+      scrolls={false}
+      wide={wide}
+    >
+      <WithSession tonight={tonight}>
+        {(current, { restorable }) => (
+          <SessionQueue
+            key={current.id}
+            session={current}
+            restorable={restorable}
+            task={task}
+            onTask={setTask}
+          />
+        )}
+      </WithSession>
+    </Screen>
+  )
+}
+
+function SessionQueue(props: Omit<ComponentProps<typeof QueueBoard>, 'requests'>): ReactElement {
+  const query = useSessionRequests(props.session.id, useIsFocused())
+  return (
+    <Loaded query={query} loadingLabel="Loading the queue">
+      {requests => <QueueBoard {...props} requests={requests} />}
+    </Loaded>
+  )
+}

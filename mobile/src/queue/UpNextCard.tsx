@@ -1,0 +1,104 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
+import type { ReactElement } from 'react'
+import { callProgress } from '@domain/call'
+import { SECOND } from '@domain/time'
+import { useNow } from '@app/lib/clock'
+import { KeyBadge } from '@app/requests/KeyBadge'
+import { Button, IconButton } from '@app/ui/kit/Button'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { Text } from '@app/ui/kit/Text'
+import { themed } from '@app/ui/theme'
+import { SPACE } from '@app/ui/tokens'
+import { confirmIfJustCalled, useQueueActions } from './actions'
+import type { QueueItem } from './board'
+import { CallStatus } from './calling/CallStatus'
+import { CALL_WORDS } from './calling/wording'
+import { changeStatus } from './changes'
+import { ItemCard, ItemSummary, MoreButton } from './Item'
+
+interface Props {
+  item: QueueItem
+  /** Nobody follows, so the main button is already Mark sung. */
+  isLast: boolean
+  canPutBack: boolean
+  /** A few lines, which leaves the room to the lists. */
+  folded: boolean
+  onFold(folded: boolean): void
+}
+
+export function UpNextCard({ item, isLast, canPutBack, folded, onFold }: Props): ReactElement {
+  const styles = useStyles()
+  const { perform, open } = useQueueActions()
+  const foldButton = (
+    <IconButton
+      label="Up next details"
+      aria-expanded={!folded}
+      icon={folded ? ChevronUp : ChevronDown}
+      look="bare"
+      onPress={() => onFold(!folded)}
+    />
+  )
+
+  if (folded) {
+    return (
+      <ItemCard item={item} style={[styles.card, styles.folded]}>
+        <Headline item={item} />
+        <KeyBadge keyChange={item.request.keyChange} />
+        {foldButton}
+      </ItemCard>
+    )
+  }
+  return (
+    <ItemCard item={item} style={[styles.card, styles.unfolded]}>
+      <Row gap="hair" wrap style={styles.top}>
+        <Text kind="section" color="accentText" role="heading" aria-level={2} style={styles.label}>
+          Up next
+        </Text>
+        {!isLast && (
+          <Button
+            label="Mark sung"
+            look="quiet"
+            compact
+            writes
+            onPress={() => confirmIfJustCalled(item, () => perform(changeStatus(item, 'sung')))}
+          />
+        )}
+        <MoreButton item={item} />
+        {foldButton}
+      </Row>
+      <ItemSummary item={item} />
+      <CallStatus
+        request={item.request}
+        onPutBack={canPutBack ? () => open({ kind: 'putBack', item }) : undefined}
+      />
+    </ItemCard>
+  )
+}
+
+function Headline({ item: { request, singer } }: { item: QueueItem }): ReactElement {
+  const progress = callProgress(request, useNow(SECOND))
+  const { code, title } = request.songSnapshot
+  const needsHost = progress === 'unconfirmed' || progress === 'declined'
+  return (
+    <Column gap="hair" grow style={{ paddingRight: SPACE.sm }}>
+      <Text kind="strong" numberOfLines={1}>
+        Up next: {singer}
+      </Text>
+      <Text kind="detail" numberOfLines={1}>
+        {code ? `${code} · ${title}` : title}
+      </Text>
+      <Text kind="detail" role="status" color={needsHost ? 'danger' : 'dim'}>
+        {CALL_WORDS[progress]}
+      </Text>
+    </Column>
+  )
+}
+
+const useStyles = themed(colors => ({
+  card: { paddingLeft: SPACE.lg, borderColor: colors.accent },
+  folded: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.sm },
+  unfolded: { gap: SPACE.sm, paddingRight: SPACE.lg, paddingBottom: SPACE.md },
+  top: { marginRight: -SPACE.lg, marginBottom: -SPACE.sm },
+  label: { flexGrow: 1 },
+}))

@@ -1,0 +1,91 @@
+import { afterMove, queueOf, type Move } from '@domain/queue'
+import { canBecome, type RequestStatus, type SongRequest } from '@domain/request'
+import type { QueueItem } from './board'
+
+export const changeStatus = (
+  { request }: QueueItem,
+  status: RequestStatus,
+  reason?: string,
+): QueueChange => ({
+  kind: 'status',
+  requestId: request.id,
+  status,
+  reason,
+  ...(status === 'accepted' && { shownName: request.singerName }),
+})
+
+/** A host's action whose outcome is known before the server answers. */
+export type QueueChange =
+  | {
+      kind: 'status'
+      requestId: string
+      status: RequestStatus
+      reason?: string
+      shownName?: string
+    }
+  | { kind: 'move'; requestId: string; move: Move }
+  | { kind: 'notify'; requestId: string; sungRequestId?: string }
+
+const orderOf = (requests: SongRequest[]): string[] => queueOf(requests).map(({ id }) => id)
+
+/** Numbers the accepted requests 1..n. */
+function renumbered(requests: SongRequest[], order = orderOf(requests)): SongRequest[] {
+  const positions = new Map(order.map((id, index) => [id, index + 1]))
+  return requests.map(request => {
+    const position = positions.get(request.id) ?? null
+    return position === request.position ? request : { ...request, position }
+  })
+}
+
+const withStatus = (
+  requests: SongRequest[],
+  requestId: string | undefined,
+  status: RequestStatus,
+  reason?: string,
+): SongRequest[] =>
+  requests.map(request =>
+    request.id === requestId && canBecome(request.status, status)
+      ? { ...request, status, rejectReason: reason ?? null }
+      : request,
+  )
+
+/** The requests as they will be after `change`. It leaves alone what has already happened. */
+export function applyChange(requests: SongRequest[], change: QueueChange): SongRequest[] {
+  switch (change.kind) {
+    case 'status':
+      return renumbered(withStatus(requests, change.requestId, change.status, change.reason))
+    case 'move':
+      return renumbered(requests, afterMove(orderOf(requests), change.requestId, change.move))
+    case 'notify':
+      return renumbered(
+        withStatus(withStatus(requests, change.sungRequestId, 'sung'), change.requestId, 'upnext'),
+      )
+  }
+}
+
+/** Whether the server's list shows `change` as made, by this device or another. */
+export function hasHappened(requests: SongRequest[], change: QueueChange): boolean {
+  const request = requests.find(({ id }) => id === change.requestId)
+  if (!request) return false
+  const wasCalled = request.call !== null
+  switch (change.kind) {
+    case 'status':
+      return request.status === change.status || (change.status === 'accepted' && wasCalled)
+    case 'move':
+      return (
+        afterMove(orderOf(requests), request.id, change.move).indexOf(request.id) + 1 ===
+        request.position
+      )
+    case 'notify':
+      return wasCalled
+  }
+}
+
+/** The change that puts one request of `order` at `position`, counted from 1. */
+export function moveTo(order: string[], requestId: string, position: number): QueueChange {
+  const passed = order[position - 1]
+  const goesUp = position <= order.indexOf(requestId)
+  // The top is the top, whoever is there by now.
+  const anchor = position === 1 ? {} : goesUp ? { aheadOf: passed } : { behind: passed }
+  return { kind: 'move', requestId, move: { position, ...anchor } }
+}

@@ -1,0 +1,162 @@
+import Music from 'lucide-react-native/icons/music'
+import { useCallback, useState, type ReactElement } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { MAX_NAME_LENGTH } from '@domain/account'
+import { walkUpSchema } from '@domain/schemas/request'
+import type { BookSong } from '@domain/search/songbook'
+import type { Session } from '@domain/venue'
+import { newId } from '@app/lib/new-id'
+import type { QueueItem } from '@app/queue/board'
+import { useAddWalkUp } from '@app/queue/hooks'
+import { NoteField } from '@app/requests/DraftFields'
+import { KeyStepper } from '@app/requests/KeyStepper'
+import { useSongbook } from '@app/songbook/hooks'
+import { SongList } from '@app/songbook/list/SongList'
+import { SongText } from '@app/songbook/list/SongText'
+import { Artwork } from '@app/ui/kit/Artwork'
+import { Button } from '@app/ui/kit/Button'
+import { Field } from '@app/ui/kit/Field'
+import { useForm } from '@app/ui/kit/forms'
+import { Notice } from '@app/ui/kit/Notice'
+import { Sheet } from '@app/ui/kit/Sheet'
+import { Row } from '@app/ui/kit/Stack'
+import { EmptyState, Loaded } from '@app/ui/kit/States'
+import { Submit } from '@app/ui/kit/Submit'
+import { toast } from '@app/ui/kit/Toast'
+import { Touchable } from '@app/ui/kit/Touchable'
+import { SPACE } from '@app/ui/tokens'
+
+/** Of the window's height. It leaves the sheet's title on screen. */
+const PICKER_SHARE = 0.62
+
+interface Props {
+  session: Session
+  queue: QueueItem[]
+  onClose(): void
+}
+
+export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
+  const [id] = useState(newId)
+  const [song, setSong] = useState<BookSong | null>(null)
+  const adding = useAddWalkUp()
+  const form = useForm({
+    initialValues: { singerName: '', keyChange: 0, note: '' },
+    schema: walkUpSchema,
+    toInput: values => ({
+      ...values,
+      id,
+      sessionId: session.id,
+      songId: song?.id,
+      shownSong: song ? { artist: song.artist, title: song.title } : undefined,
+    }),
+    onSubmit: request =>
+      adding.mutate(request, {
+        onSuccess({ singerName, position }) {
+          toast(`${singerName} is at position ${position}`)
+          onClose()
+        },
+      }),
+  })
+
+  // Its reply was lost. The sheet stays open, since the host may have corrected it meanwhile.
+  const added = adding.isError && queue.find(({ request }) => request.id === id)?.request
+
+  return (
+    <Sheet
+      title="Add a walk-up"
+      subtitle={
+        song ? 'They join the end of the queue' : 'For a singer with no phone. Pick their song.'
+      }
+      unsaved={form.dirty}
+      onClose={onClose}
+    >
+      {song ? (
+        <>
+          <Row>
+            <SongLine song={song} />
+            <Button
+              label="Change"
+              aria-label="Change the song"
+              look="secondary"
+              compact
+              onPress={() => setSong(null)}
+            />
+          </Row>
+          <Field
+            label="Singer name"
+            {...form.field('singerName')}
+            maxLength={MAX_NAME_LENGTH}
+            autoCapitalize="words"
+            autoComplete="off"
+            onSubmitEditing={form.submit}
+          />
+          <KeyStepper
+            value={form.values.keyChange}
+            onChange={keyChange => void form.setFieldValue('keyChange', keyChange)}
+          />
+          <NoteField {...form.field('note')} />
+          {added && (
+            <Notice
+              tone="success"
+              message={`That went through: ${added.singerName} is at position ${added.position}.`}
+            />
+          )}
+          <Submit
+            label={added ? 'Save and close' : 'Add to the queue'}
+            write={{
+              ...adding,
+              error: added && adding.error?.status === null ? null : adding.error,
+            }}
+            onPress={form.submit}
+          />
+        </>
+      ) : (
+        <SongPicker onPick={setSong} />
+      )}
+    </Sheet>
+  )
+}
+
+function SongLine({ song }: { song: BookSong }): ReactElement {
+  const detail = song.code ? `${song.artist} · ${song.code}` : song.artist
+  return (
+    <>
+      <Artwork seed={song.title} />
+      <SongText title={song.title} detail={detail} isNew={false} />
+    </>
+  )
+}
+
+function SongPicker({ onPick }: { onPick(song: BookSong): void }): ReactElement {
+  const songbook = useSongbook('mine')
+  const { height } = useWindowDimensions()
+  const renderSong = useCallback(
+    (song: BookSong) => (
+      <Touchable onPress={() => onPick(song)} style={styles.song}>
+        <SongLine song={song} />
+      </Touchable>
+    ),
+    [onPick],
+  )
+  return (
+    <View style={{ height: height * PICKER_SHARE }}>
+      <Loaded query={songbook} loadingLabel="Loading your songbook">
+        {book =>
+          book.size > 0 ? (
+            <SongList book={book} renderSong={renderSong} flush />
+          ) : (
+            <EmptyState
+              icon={Music}
+              title="Your songbook is empty"
+              message="Add or import songs under Songbooks in the menu."
+            />
+          )
+        }
+      </Loaded>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  song: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+})

@@ -1,0 +1,113 @@
+import { formatKey } from '@domain/key-change'
+import type { RestoreOffer } from '@domain/queue'
+import { isLive, type SongRequest } from '@domain/request'
+import { SECOND } from '@domain/time'
+import type { Session } from '@domain/venue'
+import { counted } from '@domain/wording'
+import { closingTime } from '@app/venues/dates'
+import type { Board, CurrentItem, QueueItem } from './board'
+import { changeStatus, type QueueChange } from './changes'
+
+export const REJECT_REASONS = [
+  "Not in tonight's set",
+  'Already sung tonight',
+  'No time left tonight',
+  'Track not available',
+]
+
+/** For the label of a button on one row among many. */
+export const describeItem = ({ request, singer }: QueueItem): string =>
+  `${singer}, ${request.songSnapshot.title}`
+
+/** The screen's one main button. With no `change` it is disabled. */
+export function mainAction({ upNext, queue }: Board): { label: string; change?: QueueChange } {
+  const top = queue.at(0)
+  if (!top)
+    return upNext
+      ? { label: 'Mark sung', change: changeStatus(upNext, 'sung') }
+      : { label: 'Notify next' }
+  return {
+    label: upNext ? `Mark sung and notify ${top.singer}` : `Notify next: ${top.singer}`,
+    change: { kind: 'notify', requestId: top.request.id, sungRequestId: upNext?.request.id },
+  }
+}
+
+/** Nobody sings a song in less, so the tap was probably meant for the turn before. */
+const SHORTEST_TURN = 20 * SECOND
+
+export const wasJustCalled = ({ call }: SongRequest, now: number): boolean =>
+  call === null || now - Date.parse(call.calledAt) < SHORTEST_TURN
+
+/** What the host should know of a request beyond its song, key and note. */
+export function remarksOn({ changedFrom, keyChange, note, renamed, repeat }: SongRequest): {
+  changes: string[]
+  repeat: string | null
+} {
+  const changes = []
+  if (renamed?.by === 'patron') {
+    changes.push(renamed.awaitsApproval ? 'Name to approve' : `Name was ${renamed.from}`)
+  }
+  if (changedFrom && changedFrom.keyChange !== keyChange) {
+    changes.push(`Key changed from ${formatKey(changedFrom.keyChange)}`)
+  }
+  if (changedFrom && changedFrom.note !== note) changes.push(note ? 'Note changed' : 'Note removed')
+  return {
+    changes,
+    repeat: repeat && { sung: 'Sung tonight', queued: 'Also in the queue' }[repeat],
+  }
+}
+
+export function outcomeOf({ status, cancelledBy, rejectReason }: SongRequest): string {
+  if (status === 'sung') return 'Sung'
+  if (status === 'rejected') return rejectReason ? `Rejected: ${rejectReason}` : 'Rejected'
+  if (cancelledBy === 'patron') return 'Cancelled by the singer'
+  return cancelledBy === 'close' ? 'Cancelled at closing' : 'Removed'
+}
+
+/** Why nothing more can be done with a request. Null while it is live. */
+export function whyOver({
+  request,
+  isGone,
+}: CurrentItem): { title: string; message: string } | null {
+  if (isGone) {
+    return {
+      title: 'No longer listed',
+      message: 'It was put back as a new request, or its singer deleted their account.',
+    }
+  }
+  if (isLive(request.status)) return null
+  return { title: outcomeOf(request), message: 'This request is now under Finished.' }
+}
+
+export function describeOffer({ returning, leftOut, lastCall }: RestoreOffer): string {
+  return [
+    `That brings back ${counted(returning, 'request')}, in the same order.`,
+    leftOut > 0 &&
+      `It leaves ${counted(leftOut, 'request')} under Finished, from singers who are blocked or at their limit.`,
+    lastCall && 'Last call goes back on.',
+  ]
+    .filter(Boolean)
+    .join(' ')
+}
+
+function stateWords(session: Session): string {
+  if (session.state !== 'open') return 'Closed'
+  const end = closingTime(session)
+  return session.lastCall ? `Last call, closes at ${end}` : `Open until ${end}`
+}
+
+export const sessionLine = (session: Session, venueName?: string): string =>
+  venueName ? `${venueName} · ${stateWords(session)}` : stateWords(session)
+
+/** Where a request would stand if it joined `queue` at `position`. */
+export function placeWords(queue: QueueItem[], position: number): string {
+  if (position > 1) return `After ${queue[position - 2].singer}`
+  return queue.length > 0 ? `First, before ${queue[0].singer}` : 'First in the queue'
+}
+
+/** Names the news that is kept back while the host's hand is on the list. */
+export function describeHeldChanges(shown: SongRequest[], fresh: SongRequest[]): string {
+  const known = new Set(shown.map(request => request.id))
+  const arrivals = fresh.filter(({ id, status }) => status === 'pending' && !known.has(id)).length
+  return arrivals > 0 ? `Show ${counted(arrivals, 'new request')}` : 'Show changes'
+}

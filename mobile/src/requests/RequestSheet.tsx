@@ -1,0 +1,164 @@
+import { useNavigation } from '@react-navigation/native'
+import { useMemo, useState, type ReactElement } from 'react'
+import { isLive, isWaiting, MAX_WAITING_REQUESTS } from '@domain/request'
+import { isSameSong } from '@domain/search/same-song'
+import type { BookSong, Songbook } from '@domain/search/songbook'
+import { isNewSong } from '@domain/song'
+import { SECOND } from '@domain/time'
+import type { Venue } from '@domain/venue'
+import { venueStatus } from '@domain/venue-status'
+import { useAccount } from '@app/api/current-account'
+import { useOnline } from '@app/api/online'
+import { useNow } from '@app/lib/clock'
+import { newId } from '@app/lib/new-id'
+import { Artwork } from '@app/ui/kit/Artwork'
+import { Button } from '@app/ui/kit/Button'
+import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
+import { usePreload } from '@app/ui/kit/on-demand'
+import { NewTag } from '@app/ui/kit/Pill'
+import { Sheet } from '@app/ui/kit/Sheet'
+import { Row } from '@app/ui/kit/Stack'
+import { AlreadyAsked } from './AlreadyAsked'
+import { changesOf, type Draft } from './draft'
+import { DraftFields } from './DraftFields'
+import { useMyRequests, usePastSongs, useRepeats, useSubmitRequest } from './hooks'
+import { MakeRoom } from './MakeRoom'
+import { keyRemark, rememberedKey, REPEAT_WARNINGS } from './wording'
+
+interface Props {
+  venue: Venue
+  book: Songbook
+  /** The song as it was when tapped. The sheet follows what the host does to it. */
+  tapped: BookSong
+  onClose(): void
+}
+
+const NEEDED_NEXT = ['MyRequests'] as const
+
+export default function RequestSheet({ venue, book, tapped, onClose }: Props): ReactElement {
+  const navigation = useNavigation()
+  usePreload(NEEDED_NEXT)
+  const now = useNow(SECOND)
+  const status = venueStatus(venue, now)
+  const isOpen = status.kind === 'open'
+  const submitting = useSubmitRequest(venue.id)
+
+  const place = useMemo(() => book.placeOf({ ...tapped, songId: tapped.id }), [book, tapped])
+  const song = useMemo(() => (place === null ? tapped : book.songAt(place)), [book, place, tapped])
+  const isAnotherSong = !isSameSong(song, tapped)
+  const repeat = useRepeats(isOpen ? venue.session?.id : undefined).data?.find(
+    ({ songId }) => songId === song.id,
+  )?.repeat
+  const pastSongs = usePastSongs().data
+  const remembered = useMemo(() => rememberedKey(pastSongs ?? [], song), [pastSongs, song])
+
+  // One id for the sheet's life, so that a retry makes one request.
+  const [id] = useState(newId)
+  const mine = useMyRequests().data ?? []
+  const tonights = mine.filter(own => own.sessionId === venue.session?.id)
+  const waiting = tonights.filter(own => isWaiting(own.status))
+  const isSending = submitting.isPending || Boolean(submitting.data)
+  const asked = isSending
+    ? undefined
+    : (mine.find(own => own.id === id) ??
+      tonights.find(
+        own => own.songId === song.id && isSameSong(own.songSnapshot, song) && isLive(own.status),
+      ))
+
+  const displayName = useAccount(account => account.user?.displayName ?? '')
+  const [draft, setDraft] = useState<Draft>({})
+  const untouched = asked ?? { keyChange: remembered ?? 0, note: '', singerName: displayName }
+  const { keyChange, note, singerName } = { ...untouched, ...draft }
+
+  function showMyRequests(): void {
+    onClose()
+    navigation.navigate('MyRequests', undefined, { pop: true })
+  }
+
+  function submit(unlessAsked: boolean): void {
+    setDraft({ ...draft, keyChange })
+    const shownSong = { artist: song.artist, title: song.title }
+    const request = { id, sessionId: venue.session!.id, songId: song.id }
+    submitting.mutate(
+      { ...request, keyChange, note, singerName, shownSong, unlessAsked },
+      { onSuccess: answered => answered && showMyRequests() },
+    )
+  }
+
+  const canSend = isOpen && place !== null && singerName.trim() !== ''
+  const canAskAgain = canSend && asked && asked.id !== id && asked.status !== 'pending'
+  const metLimit = submitting.error?.code === 'request_limit'
+  const isAtLimit = waiting.length >= MAX_WAITING_REQUESTS
+  const sendLabel = isAnotherSong ? `Request ${song.title} instead` : 'Send request'
+
+  return (
+    <Sheet
+      title={song.title}
+      subtitle={song.artist}
+      leading={<Artwork seed={song.title} />}
+      unsaved={place !== null && changesOf(untouched, draft) !== null}
+      onClose={onClose}
+    >
+      {isNewSong(song.addedAt, now) && (
+        <Row>
+          <NewTag />
+        </Row>
+      )}
+      <DraftFields
+        values={{ keyChange, note, singerName }}
+        keyRemark={asked ? null : keyRemark(remembered, keyChange)}
+        onChange={change => setDraft(earlier => ({ ...earlier, ...change }))}
+      />
+      {place === null && (
+        <Notice tone="danger" message="The host has taken this song out of the songbook." />
+      )}
+      {isAnotherSong && (
+        <Notice
+          tone="accent"
+          title="The host has changed this song"
+          message={`You picked ${tapped.title} by ${tapped.artist}. It is now ${song.title} by ${song.artist}.`}
+        />
+      )}
+      {repeat && !asked && !isSending && (
+        <Notice message={`${REPEAT_WARNINGS[repeat]} You can still ask for it.`} />
+      )}
+      {!isOpen && status.detail !== null && <Notice message={status.detail} />}
+      <SendProblem
+        error={submitting.error}
+        isOver={(metLimit && !isAtLimit) || (!metLimit && (Boolean(asked) || isAnotherSong))}
+        isPending={submitting.isPending}
+      />
+      {metLimit && isAtLimit && <MakeRoom waiting={waiting} />}
+      {asked ? (
+        <AlreadyAsked
+          request={asked}
+          draft={draft}
+          onDone={showMyRequests}
+          onAskAgain={canAskAgain ? () => submit(false) : undefined}
+        />
+      ) : (
+        <Button
+          label={isOpen ? sendLabel : status.label}
+          writes
+          disabled={!canSend}
+          busy={submitting.isPending}
+          onPress={() => submit(true)}
+        />
+      )}
+    </Sheet>
+  )
+}
+
+function SendProblem(props: {
+  error: Error | null
+  /** The error's cause has gone, or the sheet now says it better. */
+  isOver: boolean
+  isPending: boolean
+}): ReactElement | null {
+  if (useOnline()) return props.isOver ? null : <ErrorNotice error={props.error} />
+  const message =
+    props.isPending && props.error
+      ? props.error.message
+      : 'What you typed is kept here. Send it when you are back online.'
+  return <Notice tone="danger" title="Offline" message={message} />
+}

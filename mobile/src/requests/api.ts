@@ -1,0 +1,41 @@
+import type {
+  CheckedRequest,
+  PastSong,
+  RequestChange,
+  SongRepeat,
+  SongRequest,
+} from '@domain/request'
+import { ApiError, itemsOf, type Http } from '@app/api/http'
+
+export const submitRequest = (http: Http, request: CheckedRequest): Promise<SongRequest> =>
+  http.post('/requests', request)
+
+export const changeRequest = (
+  http: Http,
+  requestId: string,
+  change: RequestChange,
+): Promise<SongRequest> => http.patch(`/requests/${requestId}`, change)
+
+export const fetchMyRequests = (http: Http): Promise<SongRequest[]> =>
+  itemsOf(http.get('/requests', { mine: 1 }))
+
+/** Latest first, one entry a song, from every venue. */
+export const fetchPastSongs = (http: Http): Promise<PastSong[]> =>
+  itemsOf(http.get('/requests/history'))
+
+export const fetchRepeats = (http: Http, sessionId: string): Promise<SongRepeat[]> =>
+  itemsOf(http.get(`/sessions/${sessionId}/repeats`))
+
+/**
+ * A try that timed out may have got through. If the patron changed what they typed before
+ * trying again, the request that it made is changed to match.
+ */
+export async function submitOrAmend(http: Http, request: CheckedRequest): Promise<SongRequest> {
+  try {
+    return await submitRequest(http, request)
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'id_taken')) throw error
+    const { id, keyChange, note, singerName } = request
+    return changeRequest(http, id, { keyChange, note, singerName })
+  }
+}

@@ -1,0 +1,107 @@
+import Heart from 'lucide-react-native/icons/heart'
+import { memo, type ReactElement } from 'react'
+import { Pressable, View } from 'react-native'
+import type { BookSong } from '@domain/search/songbook'
+import { SongText } from '@app/songbook/list/SongText'
+import { takeTap } from '@app/ui/kit/tap-guard'
+import { Text } from '@app/ui/kit/Text'
+import { Touchable } from '@app/ui/kit/Touchable'
+import { themed, useColors } from '@app/ui/theme'
+import { LARGE_TEXT, OPACITY, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+
+export interface RequestState {
+  open: boolean
+  /** "Request", "Opens at 19:30" or "Closed". */
+  label: string
+}
+
+interface Props {
+  song: BookSong
+  isNew: boolean
+  isFavourite: boolean
+  requests: RequestState
+  onRequest(song: BookSong): void
+  onFavourite(song: BookSong): void
+}
+
+export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Props): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-label={`Favourite: ${song.title} by ${song.artist}`}
+        aria-checked={isFavourite}
+        writes
+        onPress={() => on.onFavourite(song)}
+        style={styles.heart}
+      >
+        <HeartIcon filled={isFavourite} />
+      </Touchable>
+      {/* Not a Touchable, which would dim the song too: the book is for reading before it opens. */}
+      <Pressable
+        role="button"
+        disabled={!requests.open}
+        aria-disabled={!requests.open}
+        onPress={event => takeTap(event) && on.onRequest(song)}
+        style={({ pressed }) => (pressed ? [styles.song, styles.pressed] : styles.song)}
+      >
+        <SongText title={song.title} detail={song.artist} isNew={isNew} />
+        <RequestFace requests={requests} />
+      </Pressable>
+    </View>
+  )
+}
+
+// Rows are reused for other songs on every keystroke, and these two parts rarely change.
+
+const HeartIcon = memo(function FavouriteMark({ filled }: { filled: boolean }): ReactElement {
+  const colors = useColors()
+  return (
+    <Heart
+      size={SIZE.icon}
+      color={filled ? colors.accentText : colors.outline}
+      fill={filled ? colors.accentText : 'none'}
+    />
+  )
+})
+
+const RequestFace = memo(function RequestLabel({
+  requests,
+}: Pick<Props, 'requests'>): ReactElement {
+  const styles = useStyles()
+  return (
+    <View style={[styles.face, requests.open ? styles.openFace : styles.shutFace]}>
+      <Text
+        kind="tag"
+        maxFontSizeMultiplier={LARGE_TEXT.inBars}
+        color={requests.open ? 'accentText' : 'dim'}
+        centered
+      >
+        {requests.label}
+      </Text>
+    </View>
+  )
+})
+
+const useStyles = themed(colors => ({
+  row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.hairline },
+  heart: { alignItems: 'center', justifyContent: 'center', marginLeft: -SPACE.sm },
+  song: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.sm + SPACE.hair,
+  },
+  pressed: { opacity: OPACITY.pressed },
+  face: {
+    maxWidth: '40%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+  openFace: { backgroundColor: colors.accentTint },
+  shutFace: { paddingHorizontal: SPACE.sm, backgroundColor: colors.raised },
+}))

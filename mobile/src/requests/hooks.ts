@@ -1,0 +1,88 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import type {
+  CheckedRequest,
+  PastSong,
+  RequestChange,
+  SongRepeat,
+  SongRequest,
+} from '@domain/request'
+import { MINUTE, SECOND } from '@domain/time'
+import { http } from '@app/api/client'
+import { declareQuery, useDeclared } from '@app/api/declare-query'
+import { queryClient } from '@app/api/query-client'
+import { useWrite, type Write } from '@app/api/write'
+import { includesChanges } from '@app/lib/changes'
+import { songKeys } from '@app/songbook/keys'
+import { venueKeys } from '@app/venues/keys'
+import { changeRequest, fetchMyRequests, fetchPastSongs, fetchRepeats, submitOrAmend } from './api'
+import { requestKeys } from './keys'
+
+export const myRequestsQuery = declareQuery({
+  key: requestKeys.myRequests,
+  fetch: () => fetchMyRequests(http),
+  refresh: { on: [{ type: 'status' }, { type: 'message' }] },
+  stored: true,
+})
+
+export const pastSongsQuery = declareQuery({
+  key: requestKeys.pastSongs,
+  fetch: () => fetchPastSongs(http),
+  refresh: { on: [{ type: 'status' }] },
+  stored: true,
+})
+
+/** No event says that a night closed six hours ago, which is when its requests leave the list. */
+export const useMyRequests = (pollEveryMs?: number): UseQueryResult<SongRequest[]> =>
+  useDeclared(myRequestsQuery, { refetchInterval: pollEveryMs ?? MINUTE })
+
+export const usePastSongs = (): UseQueryResult<PastSong[]> => useDeclared(pastSongsQuery)
+
+/** Singers are not told of each other's requests, so an open request sheet asks. */
+export const useRepeats = (sessionId: string | undefined): UseQueryResult<SongRepeat[]> =>
+  useDeclared(
+    declareQuery({
+      key: requestKeys.repeats(sessionId),
+      fetch: () => fetchRepeats(http, sessionId!),
+      refresh: { on: [{ type: 'queue', sessionId }], everyMs: 5 * SECOND },
+      stored: false,
+    }),
+    { enabled: sessionId !== undefined },
+  )
+
+/** Shows the server's answer at once, in case the refresh that follows is slow. */
+function showInList(request: SongRequest): SongRequest {
+  queryClient.setQueryData<SongRequest[]>(requestKeys.myRequests, (list = []) =>
+    list.some(({ id }) => id === request.id)
+      ? list.map(listed => (listed.id === request.id ? request : listed))
+      : [...list, request],
+  )
+  return request
+}
+
+async function findMine(requestId: string): Promise<SongRequest | undefined> {
+  const request = (await fetchMyRequests(http)).find(({ id }) => id === requestId)
+  return request && showInList(request)
+}
+
+/** Gives null for a request that was found later, after its reply was lost. */
+export const useSubmitRequest = (venueId: string): Write<CheckedRequest, SongRequest | null> =>
+  useWrite<CheckedRequest, SongRequest | null>(
+    async input => showInList(await submitOrAmend(http, input)),
+    [
+      requestKeys.myRequests,
+      requestKeys.pastSongs,
+      venueKeys.venue(venueId),
+      songKeys.book(venueId),
+    ],
+    async ({ id }) => (await findMine(id)) && null,
+  )
+
+export const useChangeMyRequest = (requestId: string): Write<RequestChange, SongRequest> =>
+  useWrite(
+    async (change: RequestChange) => showInList(await changeRequest(http, requestId, change)),
+    [requestKeys.myRequests, requestKeys.pastSongs],
+    async change => {
+      const request = await findMine(requestId)
+      return request && includesChanges(request, change) ? request : undefined
+    },
+  )

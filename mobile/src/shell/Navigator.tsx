@@ -1,0 +1,99 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ReactElement } from 'react'
+import Join from '@app/account/sign-in/JoinScreen'
+import Welcome from '@app/account/sign-in/WelcomeScreen'
+import { useAccount } from '@app/api/current-account'
+import { useStatusBarOptions } from '@app/platform/status-bar'
+import SongbookBrowser from '@app/requests/browser/SongbookBrowserScreen'
+import { Glow } from '@app/ui/kit/Glow'
+import { onDemand, OnDemandScreens } from '@app/ui/kit/on-demand'
+import { LoadingState } from '@app/ui/kit/States'
+import { homeOf, type Routes } from '@app/ui/routes'
+import { ScreenBoundary } from './ScreenBoundary'
+
+const LOADING = (
+  <>
+    <Glow />
+    <LoadingState />
+  </>
+)
+
+// A browser fetches these when first opened, so patrons never load the host's. The other three are
+// in the first download: a poster's link leads to Join and the book, and signing out to Welcome.
+const screens = {
+  SignIn: onDemand(() => import('@app/account/sign-in/SignInScreen'), LOADING),
+  SignUp: onDemand(() => import('@app/account/sign-in/SignUpScreen'), LOADING),
+  ResetPassword: onDemand(() => import('@app/account/sign-in/ResetPasswordScreen'), LOADING),
+  Federated: onDemand(() => import('@app/account/sign-in/FederatedScreen'), LOADING),
+  Settings: onDemand(() => import('@app/settings/SettingsScreen'), LOADING),
+  Diagnostics: onDemand(() => import('@app/settings/DiagnosticsScreen'), LOADING),
+  Subscription: onDemand(() => import('@app/plans/SubscriptionScreen'), LOADING),
+  Map: onDemand(() => import('@app/venues/finder/MapScreen'), LOADING),
+  VenueDetail: onDemand(() => import('@app/venues/VenueDetailScreen'), LOADING),
+  MyRequests: onDemand(() => import('@app/my-requests/MyRequestsScreen'), LOADING),
+  Waiting: onDemand(() => import('@app/my-requests/WaitingScreen'), LOADING),
+  Dashboard: onDemand(() => import('@app/dashboard/DashboardScreen'), LOADING),
+  Queue: onDemand(() => import('@app/queue/QueueScreen'), LOADING),
+  Singers: onDemand(() => import('@app/queue/singers/SingersScreen'), LOADING),
+  Stage: onDemand(() => import('@app/stage/StageScreen'), LOADING),
+  Venues: onDemand(() => import('@app/venues/manage/VenuesScreen'), LOADING),
+  VenueForm: onDemand(() => import('@app/venues/manage/VenueFormScreen'), LOADING),
+  Poster: onDemand(() => import('@app/venues/poster/PosterScreen'), LOADING),
+  Songbook: onDemand(() => import('@app/songbook/manage/SongbookScreen'), LOADING),
+  Import: onDemand(() => import('@app/songbook/manage/import/ImportScreen'), LOADING),
+}
+
+const Stack = createNativeStackNavigator<Routes>()
+
+const withBoundary = ({ children }: { children: ReactElement }): ReactElement => (
+  <ScreenBoundary>{children}</ScreenBoundary>
+)
+
+export function Navigator(): ReactElement {
+  const user = useAccount(account => account.user)
+  const statusBar = useStatusBarOptions()
+  return (
+    <OnDemandScreens value={screens}>
+      <Stack.Navigator
+        initialRouteName={homeOf(user)}
+        screenOptions={{ headerShown: false, ...statusBar }}
+        screenLayout={withBoundary}
+      >
+        {user ? (
+          <>
+            <Stack.Screen name="Map" component={screens.Map} />
+            <Stack.Screen name="VenueDetail" component={screens.VenueDetail} />
+            <Stack.Screen name="SongbookBrowser" component={SongbookBrowser} />
+            <Stack.Screen name="MyRequests" component={screens.MyRequests} />
+            <Stack.Screen name="Waiting" component={screens.Waiting} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="Welcome" component={Welcome} />
+            <Stack.Screen name="SignIn" component={screens.SignIn} />
+            <Stack.Screen name="SignUp" component={screens.SignUp} />
+            <Stack.Screen name="ResetPassword" component={screens.ResetPassword} />
+            <Stack.Screen name="Federated" component={screens.Federated} />
+            <Stack.Screen name="SongbookBrowser" component={Join} />
+          </>
+        )}
+        {user?.role === 'host' && (
+          <>
+            <Stack.Screen name="Dashboard" component={screens.Dashboard} />
+            <Stack.Screen name="Queue" component={screens.Queue} />
+            <Stack.Screen name="Singers" component={screens.Singers} />
+            <Stack.Screen name="Venues" component={screens.Venues} />
+            <Stack.Screen name="VenueForm" component={screens.VenueForm} />
+            <Stack.Screen name="Songbook" component={screens.Songbook} />
+            <Stack.Screen name="Import" component={screens.Import} />
+            <Stack.Screen name="Subscription" component={screens.Subscription} />
+          </>
+        )}
+        <Stack.Screen name="Settings" component={screens.Settings} />
+        <Stack.Screen name="Diagnostics" component={screens.Diagnostics} />
+        <Stack.Screen name="Poster" component={screens.Poster} />
+        <Stack.Screen name="Stage" component={screens.Stage} />
+      </Stack.Navigator>
+    </OnDemandScreens>
+  )
+}

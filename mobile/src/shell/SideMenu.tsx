@@ -1,0 +1,185 @@
+import type { LucideIcon } from 'lucide-react-native'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import CreditCard from 'lucide-react-native/icons/credit-card'
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
+import ListMusic from 'lucide-react-native/icons/list-music'
+import LogIn from 'lucide-react-native/icons/log-in'
+import LogOut from 'lucide-react-native/icons/log-out'
+import MapIcon from 'lucide-react-native/icons/map'
+import MicVocal from 'lucide-react-native/icons/mic-vocal'
+import Settings from 'lucide-react-native/icons/settings'
+import Store from 'lucide-react-native/icons/store'
+import X from 'lucide-react-native/icons/x'
+import { useEffect, useState, type ReactElement } from 'react'
+import { Animated, Platform, ScrollView } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import type { User } from '@domain/account'
+import { askToSignOut } from '@app/account/sign-out'
+import { describeAccount } from '@app/account/wording'
+import { useAccount } from '@app/api/current-account'
+import { isSame } from '@app/lib/changes'
+import { IconButton } from '@app/ui/kit/Button'
+import { mayLeave } from '@app/ui/kit/leave-guard'
+import { Logo } from '@app/ui/kit/Logo'
+import { Overlay, Scrim } from '@app/ui/kit/Overlay'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { Text } from '@app/ui/kit/Text'
+import { Touchable } from '@app/ui/kit/Touchable'
+import { closeSideMenu, homeOf, navigationRef, useSideMenuOpen, type Routes } from '@app/ui/routes'
+import { themed, useColors } from '@app/ui/theme'
+import { MOTION_MS, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { useLastVenue } from '@app/venues/last-venue'
+
+type Destination = [label: string, icon: LucideIcon, route: keyof Routes]
+
+const SETTINGS: Destination = ['Settings', Settings, 'Settings']
+const FOR_PATRONS: Destination[] = [
+  ['Map', MapIcon, 'Map'],
+  ['My Requests', ListMusic, 'MyRequests'],
+]
+const FOR_HOSTS: Destination[] = [
+  ['Dashboard', LayoutDashboard, 'Dashboard'],
+  ['Venues', Store, 'Venues'],
+  ['Songbooks', BookOpen, 'Songbook'],
+  ['Subscription', CreditCard, 'Subscription'],
+]
+
+const TONIGHTS_BOOK: Destination = ['Choose a song', MicVocal, 'SongbookBrowser']
+
+function destinationsFor(user: User | null, isAtVenue: boolean): Destination[] {
+  if (!user) return [['Sign in', LogIn, 'Welcome'], SETTINGS]
+  return [
+    ...(user.role === 'host' ? FOR_HOSTS : []),
+    ...(isAtVenue ? [TONIGHTS_BOOK] : []),
+    ...FOR_PATRONS,
+    SETTINGS,
+  ]
+}
+
+export function SideMenu(): ReactElement | null {
+  // Read while the menu is closed, so that no item arrives under a finger.
+  const venueId = useLastVenue()?.id
+  return useSideMenuOpen() ? <OpenMenu venueId={venueId} /> : null
+}
+
+function OpenMenu({ venueId }: { venueId?: string }): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const user = useAccount(account => account.user)
+  const current = navigationRef.getCurrentRoute()?.name
+  const [slide] = useState(() => new Animated.Value(SIZE.menu))
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web'
+    Animated.timing(slide, { toValue: 0, duration: MOTION_MS, useNativeDriver }).start()
+  }, [slide])
+
+  function go(name: keyof Routes): void {
+    closeSideMenu()
+    if (name === current) return
+    // Back from any of these leads home, so the stack never piles up.
+    const home = homeOf(user)
+    const stack = navigationRef.getRootState()?.routes ?? []
+    // A patron who came by a venue's code keeps that songbook as home, or would have to scan again.
+    const scanned = home === 'Map' && stack[0]?.name === 'SongbookBrowser' ? stack[0] : undefined
+    const kept = scanned ?? stack.find(route => route.name === home)
+    const under = { name: kept?.name ?? home, key: kept?.key, params: kept?.params }
+    const params = name === 'SongbookBrowser' ? { venueId } : undefined
+    const isUnder = name === under.name && (!params || isSame(params, under.params))
+    navigationRef.reset({ routes: isUnder ? [under] : [under, { name, params }] })
+  }
+
+  return (
+    <Overlay label="Menu" onClose={closeSideMenu}>
+      <Scrim onPress={closeSideMenu} />
+      <Animated.View
+        style={[
+          styles.panel,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+          { transform: [{ translateX: slide }] },
+        ]}
+      >
+        <ScrollView contentContainerStyle={styles.items}>
+          <Row style={styles.who}>
+            <Logo size={SIZE.target} />
+            <Column gap="hair" grow>
+              <Text kind="heading" numberOfLines={2}>
+                {user?.displayName ?? 'Karaoke Request'}
+              </Text>
+              <Text kind="detail" color="dim" numberOfLines={1}>
+                {user ? describeAccount(user) : 'Not signed in'}
+              </Text>
+            </Column>
+            <IconButton label="Close menu" icon={X} look="bare" onPress={closeSideMenu} />
+          </Row>
+          {destinationsFor(user, venueId !== undefined).map(([label, icon, route]) => (
+            <MenuItem
+              key={route}
+              label={label}
+              icon={icon}
+              current={route === current}
+              onPress={() => go(route)}
+            />
+          ))}
+          <Column grow />
+          {user && (
+            <MenuItem
+              label="Sign out"
+              icon={LogOut}
+              onPress={async () => {
+                closeSideMenu()
+                if (await mayLeave()) await askToSignOut(user)
+              }}
+            />
+          )}
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
+  )
+}
+
+interface ItemProps {
+  label: string
+  icon: LucideIcon
+  current?: boolean
+  onPress(): void
+}
+
+function MenuItem({ label, icon: Icon, current, onPress }: ItemProps): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.item, current && styles.current]}
+    >
+      <Icon size={SIZE.icon} color={current ? colors.accentText : colors.dim} />
+      <Text kind="heading" color={current ? 'accentText' : 'text'}>
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+const useStyles = themed(colors => ({
+  panel: {
+    flex: 1,
+    alignSelf: 'flex-end',
+    width: SIZE.menu,
+    maxWidth: '88%',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderBottomLeftRadius: RADIUS.sheet,
+    backgroundColor: colors.panel,
+  },
+  items: { flexGrow: 1, gap: SPACE.hair, padding: SPACE.md },
+  who: { paddingLeft: SPACE.sm, paddingBottom: SPACE.lg },
+  item: {
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.control,
+  },
+  current: { backgroundColor: colors.accentTint },
+}))

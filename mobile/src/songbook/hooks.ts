@@ -1,0 +1,79 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useEffect, useMemo, useState } from 'react'
+import type { PackedBook } from '@domain/search/pack'
+import type { Songbook } from '@domain/search/songbook'
+import type { WordIndex } from '@domain/search/word-index'
+import { MINUTE } from '@domain/time'
+import { useAccount } from '@app/api/current-account'
+import { declareQuery, useDeclared, type DeclaredQuery } from '@app/api/declare-query'
+import { queryClient } from '@app/api/query-client'
+import { createSerialRunner, type SerialRunner } from '@app/lib/async'
+import type { BookSource } from './api'
+import { indexBook } from './index-book'
+import { songKeys } from './keys'
+import { syncBook } from './sync-book'
+
+export type SongbookQuery = Pick<UseQueryResult<Songbook>, 'data' | 'error' | 'refetch'>
+
+const syncRunners = new Map<string, SerialRunner>()
+
+/** A refresh waits for the one before it, so that a slow download is never started over. */
+export function refreshBook(source: BookSource): Promise<Songbook> {
+  const userId = useAccount.getState().user?.id
+  const line = `${userId} ${source}`
+  const show = (book: Songbook): void => {
+    if (useAccount.getState().user?.id !== userId) return
+    queryClient.setQueryData(songKeys.book(source), book)
+    void indexBook(source, book.pack)
+  }
+  const runSerially = syncRunners.get(line) ?? createSerialRunner()
+  syncRunners.set(line, runSerially)
+  return runSerially(() => syncBook(source, queryClient.getQueryData(songKeys.book(source)), show))
+}
+
+export const bookQuery = (source: BookSource): DeclaredQuery<Songbook> =>
+  declareQuery({
+    key: songKeys.book(source),
+    fetch: () => refreshBook(source),
+    refresh: {
+      // A venue's book is hidden, and shown again, with the venue.
+      on:
+        source === 'mine'
+          ? [{ type: 'songbook' }]
+          : [
+              { type: 'songbook', venueId: source },
+              { type: 'venue', venueId: source },
+            ],
+    },
+    // It has files of its own.
+    stored: false,
+    structuralSharing: false,
+    gcTime: 10 * MINUTE,
+  })
+
+/** Starts the download while the screen that will show the book is still being put up. */
+export const prefetchSongbook = (source: BookSource): void =>
+  void queryClient.prefetchQuery(bookQuery(source))
+
+/**
+ * A whole songbook, from the device and then from the server. It can be listed at once, and
+ * searched a moment later. A screen that is covered passes `watching: false`, so that each part of
+ * an import does not start a download.
+ */
+export function useSongbook(source: BookSource, { watching = true } = {}): SongbookQuery {
+  const { data, error, refetch } = useDeclared(bookQuery(source), { enabled: watching })
+
+  const pack = data?.pack
+  const [indexed, setIndexed] = useState<{ pack: PackedBook; index: WordIndex }>()
+  useEffect(() => {
+    let wanted = true
+    if (pack) void indexBook(source, pack).then(index => wanted && setIndexed({ pack, index }))
+    return () => void (wanted = false)
+  }, [source, pack])
+
+  const book = useMemo(
+    () => (data && indexed?.pack === data.pack ? data.withIndex(indexed.index) : data),
+    [data, indexed],
+  )
+  return { data: book, error, refetch }
+}

@@ -1,0 +1,15 @@
+import { keyGroups } from '@app/api/keys'
+
+export const songKeys = {
+  favourites: ['favourites'],
+  book: (source: string) => [...keyGroups.songs, 'book', source],
+  songCount: [...keyGroups.songs, 'count'],
+  lastImport: [...keyGroups.songs, 'last-import'],
+  deletions: [...keyGroups.songs, 'deletions'],
+  currentBook: ['current-songbook'],
+  songSearch: (venueId: string | undefined, words: string | false) => [
+    'song-search',
+    venueId,
+    words,
+  ],
+} as const

@@ -1,0 +1,109 @@
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { MAX_QUERY_LENGTH } from '@domain/search/query'
+import type { Selection } from '@domain/search/search'
+import type { BookSong, Section, Songbook } from '@domain/search/songbook'
+import { counted } from '@domain/wording'
+import { SearchField } from '@app/ui/kit/SearchField'
+import { Column } from '@app/ui/kit/Stack'
+import { EmptyState, LoadingState } from '@app/ui/kit/States'
+import { BarText, Text } from '@app/ui/kit/Text'
+import { SPACE } from '@app/ui/tokens'
+import { SongRows } from './SongRows'
+import { useSongSearch } from './use-song-search'
+
+export interface SongFilter {
+  /** As in "No matches in New songs". */
+  name: string
+  /** In the order to list them. */
+  places: readonly number[]
+  /** Shown when there are none. */
+  empty: ReactNode
+}
+
+interface Props {
+  book: Songbook
+  /** The venue whose book this is, so that the server can search it until the device can. */
+  venueId?: string
+  /** Keep it stable: every row on screen is drawn again when it changes. */
+  renderSong(song: BookSong): ReactElement
+  filter?: SongFilter
+  /** Under the search field. */
+  toolbar?: ReactNode
+  /** Inside something that has side margins of its own, such as a sheet. */
+  flush?: boolean
+  /** For a parent that keeps the search when this list goes. */
+  search?: [typed: string, setTyped: (typed: string) => void]
+}
+
+const NO_SECTIONS: Section[] = []
+const NO_SONGS: Selection = { length: 0, placeAt: index => index }
+
+/** A search field over a whole songbook. It fills its parent, which must have a height. */
+export function SongList({
+  book,
+  venueId,
+  renderSong,
+  filter,
+  toolbar,
+  flush,
+  search,
+}: Props): ReactElement {
+  const ownSearch = useState('')
+  const [typed, setTyped] = search ?? ownSearch
+  const query = typed.trim()
+  const places = filter?.places
+  const found = useSongSearch(book, query, places, venueId)
+  const selection = found?.selection
+  const sections = useMemo(() => book.sections(), [book])
+  const gutter = flush ? 0 : SPACE.gutter
+
+  function whyNone(): ReactNode {
+    if (!selection) return <LoadingState label="Getting search ready" />
+    if (filter?.places.length === 0) return filter.empty
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={filter ? `No matches in ${filter.name}` : 'No matches'}
+        message={
+          filter
+            ? 'Switch the filter off to search the whole songbook.'
+            : 'Try fewer words, or just the artist.'
+        }
+      />
+    )
+  }
+
+  return (
+    <View style={styles.fill}>
+      <Column gap="sm" style={{ paddingHorizontal: gutter, paddingBottom: SPACE.xs }}>
+        <SearchField
+          label="Search artist or title"
+          value={typed}
+          onChangeText={setTyped}
+          maxLength={MAX_QUERY_LENGTH}
+        />
+        <BarText>
+          {toolbar}
+          <Text kind="section" color="dim" aria-live="polite" style={styles.count}>
+            {query && found
+              ? counted(found.total, 'match', 'matches')
+              : `${counted(places?.length ?? book.size, 'song')}${filter ? '' : ' · by artist'}`}
+          </Text>
+        </BarText>
+      </Column>
+      <SongRows
+        book={book}
+        selection={selection ?? NO_SONGS}
+        sections={query || filter ? NO_SECTIONS : sections}
+        subject={`${filter?.name ?? ''}:${query}`}
+        gutter={gutter}
+        renderSong={renderSong}
+        empty={selection?.length ? undefined : <>{whyNone()}</>}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, count: { paddingTop: SPACE.xs } })

@@ -1,0 +1,176 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react'
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native'
+import { firstWhere } from '@domain/arrays'
+import type { Selection } from '@domain/search/search'
+import type { BookSong, Section, Songbook } from '@domain/search/songbook'
+import { ListCell, type ListCellProps } from '@app/platform/ListCell'
+import { Text } from '@app/ui/kit/Text'
+import { themed } from '@app/ui/theme'
+import { MOTION_MS, SPACE } from '@app/ui/tokens'
+import { JumpRail, RAIL_WIDTH } from './JumpRail'
+import { rowsOf, sectionOfRow, type ListRow } from './rows'
+
+const FIRST_ROWS = 40
+const MORE_ROWS = 200
+/** In screens from either end. */
+const GROW_WITHIN = 1.5
+/** In points. Each row drawn ahead is drawn again on every keystroke. */
+const DRAW_AHEAD = 80
+
+interface Props {
+  book: Songbook
+  selection: Selection
+  /** Empty unless the selection is the whole book. */
+  sections: Section[]
+  /** The list goes back to its top when this changes, and keeps its place when only the book does. */
+  subject: string
+  gutter: number
+  renderSong(song: BookSong): ReactElement
+  /** Shown inside the list, which would cost several frames to make again at the next match. */
+  empty?: ReactElement
+}
+
+/**
+ * Leaves out the list's `onLayout`, which a browser calls late, for a row that a keystroke has
+ * removed. The list measures its rows whenever it draws them anyway.
+ */
+const Cell = (cell: ListCellProps): ReactElement => <ListCell {...cell} onLayout={undefined} />
+
+const typeOfRow = (row: ListRow): string => typeof row
+
+export function SongRows({
+  book,
+  selection,
+  sections,
+  subject,
+  gutter,
+  renderSong,
+  empty,
+}: Props): ReactElement {
+  const styles = useStyles()
+  const list = useRef<FlashListRef<ListRow>>(null)
+  const [section, setSection] = useState(0)
+  const [grown, setStretch] = useState({ subject, jumps: 0, from: 0, to: FIRST_ROWS })
+  const isCurrent = grown.subject === subject && grown.from < selection.length
+  const stretch = useMemo(
+    () => (isCurrent ? grown : { subject, jumps: 0, from: 0, to: FIRST_ROWS }),
+    [isCurrent, grown, subject],
+  )
+  // Otherwise going back to an earlier subject would take up its stretch again.
+  if (!isCurrent && (grown.from > 0 || grown.to > FIRST_ROWS)) setStretch(stretch)
+  if (sections.length === 0 && section > 0) setSection(0)
+  const rows = useMemo(() => rowsOf(selection, sections, stretch), [selection, sections, stretch])
+
+  const growUp = useCallback(
+    () =>
+      setStretch(now => (now.from > 0 ? { ...now, from: Math.max(0, now.from - MORE_ROWS) } : now)),
+    [],
+  )
+  function growDown(): void {
+    if (stretch.to < selection.length) setStretch({ ...stretch, to: stretch.to + MORE_ROWS })
+  }
+
+  const jump = useCallback(
+    (target: number) => {
+      const from = sections[target].start
+      setSection(target)
+      setStretch(({ jumps }) => ({ subject, jumps: jumps + 1, from, to: from + FIRST_ROWS }))
+    },
+    [sections, subject],
+  )
+
+  const { jumps } = stretch
+  const settled = useRef(true)
+  useLayoutEffect(() => {
+    settled.current = false
+    list.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [subject, jumps])
+  useEffect(() => {
+    // What lies above is added once the finger rests, and the list holds its place.
+    const timer = setTimeout(() => {
+      settled.current = true
+      growUp()
+    }, MOTION_MS)
+    return () => clearTimeout(timer)
+  }, [subject, jumps, growUp])
+
+  function followScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const top = nativeEvent.contentOffset.y + SPACE.sm
+    const below = firstWhere(0, rows.length, row => (list.current?.getLayout(row)?.y ?? 0) > top)
+    if (settled.current && below > 0) setSection(sectionOfRow(sections, rows[below - 1]))
+  }
+
+  // A key is new after a jump or a keystroke, or the list would follow a row to its new place.
+  const keyOf = useCallback(
+    (row: ListRow) =>
+      `${subject} ${jumps} ${typeof row === 'string' ? row : book.songAt(row).number}`,
+    [book, subject, jumps],
+  )
+
+  const renderRow = useCallback(
+    ({ item }: { item: ListRow }) =>
+      typeof item === 'number' ? (
+        renderSong(book.songAt(item))
+      ) : (
+        <Text kind="heading" color="accentText" role="heading" aria-level={2} style={styles.letter}>
+          {item}
+        </Text>
+      ),
+    [book, renderSong, styles],
+  )
+
+  const hasRail = sections.length > 1
+  const padding = useMemo(
+    () => ({
+      paddingLeft: gutter,
+      paddingRight: hasRail ? RAIL_WIDTH : gutter,
+      paddingBottom: SPACE.xl,
+    }),
+    [gutter, hasRail],
+  )
+
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        getItemType={typeOfRow}
+        renderItem={renderRow}
+        ListEmptyComponent={empty}
+        onStartReached={() => settled.current && growUp()}
+        onStartReachedThreshold={GROW_WITHIN}
+        onEndReached={growDown}
+        onEndReachedThreshold={GROW_WITHIN}
+        onScroll={hasRail ? followScroll : undefined}
+        CellRendererComponent={Cell}
+        drawDistance={DRAW_AHEAD}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={!hasRail}
+        nestedScrollEnabled
+        contentContainerStyle={padding}
+      />
+      {hasRail && (
+        <JumpRail
+          sections={sections}
+          current={Math.min(section, sections.length - 1)}
+          onJump={jump}
+        />
+      )}
+    </View>
+  )
+}
+
+const useStyles = themed(() => ({
+  fill: { flex: 1 },
+  letter: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+}))

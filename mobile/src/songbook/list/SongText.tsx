@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { NewTag } from '@app/ui/kit/Pill'
+import { Text } from '@app/ui/kit/Text'
+import { SPACE } from '@app/ui/tokens'
+
+interface Props {
+  title: string
+  /** The artist, and whatever else tells the song apart. */
+  detail: string
+  isNew: boolean
+}
+
+/** One element, so that a row reused for another new song does not draw it again. */
+const NEW_TAG = <NewTag />
+
+/** The two lines of a song in a list. */
+export function SongText({ title, detail, isNew }: Props): ReactElement {
+  return (
+    <View style={styles.lines}>
+      <Text kind="heading" numberOfLines={2}>
+        {title}
+      </Text>
+      <View style={styles.second}>
+        {isNew && NEW_TAG}
+        <Text kind="detail" color="dim" numberOfLines={1} style={styles.detail}>
+          {detail}
+        </Text>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  lines: { flex: 1, minWidth: 0, gap: SPACE.hair },
+  second: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  detail: { flexShrink: 1 },
+})

@@ -1,0 +1,55 @@
+import Pencil from 'lucide-react-native/icons/pencil'
+import Square from 'lucide-react-native/icons/square'
+import SquareCheck from 'lucide-react-native/icons/square-check'
+import type { ReactElement } from 'react'
+import type { BookSong } from '@domain/search/songbook'
+import { isNewSong } from '@domain/song'
+import { serverNow } from '@app/lib/clock'
+import { SongText } from '@app/songbook/list/SongText'
+import { Touchable } from '@app/ui/kit/Touchable'
+import { themed, useColors } from '@app/ui/theme'
+import { SIZE, SPACE } from '@app/ui/tokens'
+
+interface Props {
+  song: BookSong
+  /** Given, the row is a checkbox. Left out, it opens the song for editing. */
+  isSelected?: boolean
+  onPress(song: BookSong): void
+}
+
+export function OwnSongRow({ song, isSelected, onPress }: Props): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+  const isCheckbox = isSelected !== undefined
+  const Box = isSelected ? SquareCheck : Square
+  return (
+    <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      onPress={() => onPress(song)}
+      style={styles.row}
+    >
+      {isCheckbox && (
+        <Box size={SPACE.xl} color={isSelected ? colors.accentText : colors.outline} />
+      )}
+      <SongText
+        title={song.title}
+        detail={song.code ? `${song.artist} · ${song.code}` : song.artist}
+        isNew={isNewSong(song.addedAt, serverNow())}
+      />
+      {!isCheckbox && <Pencil size={SIZE.smallIcon} color={colors.dim} />}
+    </Touchable>
+  )
+}
+
+const useStyles = themed(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.md,
+    paddingRight: SPACE.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+}))

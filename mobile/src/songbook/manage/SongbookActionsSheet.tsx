@@ -1,0 +1,59 @@
+import Download from 'lucide-react-native/icons/download'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import type { ReactElement } from 'react'
+import { Button } from '@app/ui/kit/Button'
+import { ErrorNotice } from '@app/ui/kit/Notice'
+import { Sheet } from '@app/ui/kit/Sheet'
+import { Column } from '@app/ui/kit/Stack'
+import { Text } from '@app/ui/kit/Text'
+import { toast } from '@app/ui/kit/Toast'
+import { useDeletions, useExportSongbook, useLastImport } from './hooks'
+import { changeLine } from './import/wording'
+import { UndoDeletionButton } from './UndoDeletionButton'
+import { UndoImportButton } from './UndoImportButton'
+
+interface Props {
+  onSelect(): void
+  onClose(): void
+}
+
+export function SongbookActionsSheet({ onSelect, onClose }: Props): ReactElement {
+  const exporting = useExportSongbook()
+  const last = useLastImport().data?.import
+  const lastDeletion = useDeletions().data?.[0]
+
+  function onExported(isSaved: boolean): void {
+    if (!isSaved) return
+    toast('Songbook exported')
+    onClose()
+  }
+
+  return (
+    <Sheet title="Your songbook" onClose={onClose}>
+      <Column gap="sm">
+        <Button
+          label="Select songs to delete"
+          icon={ListChecks}
+          look="secondary"
+          onPress={onSelect}
+        />
+        <Button
+          label="Export as CSV"
+          icon={Download}
+          look="secondary"
+          writes
+          busy={exporting.isPending}
+          onPress={() => exporting.mutate(undefined, { onSuccess: onExported })}
+        />
+        <ErrorNotice error={exporting.error} />
+        {lastDeletion && <UndoDeletionButton deletion={lastDeletion} onUndone={onClose} />}
+        <UndoImportButton onUndone={onClose} />
+        {last && (
+          <Text kind="detail" color="dim" centered>
+            {last.fileName ?? 'Last import'}: {changeLine(last)}
+          </Text>
+        )}
+      </Column>
+    </Sheet>
+  )
+}

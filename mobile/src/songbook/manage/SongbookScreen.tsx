@@ -1,0 +1,132 @@
+import { useIsFocused } from '@react-navigation/native'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import FileUp from 'lucide-react-native/icons/file-up'
+import Plus from 'lucide-react-native/icons/plus'
+import { useCallback, useMemo, useState, type ReactElement } from 'react'
+import { songWithId } from '@domain/search/find'
+import type { BookSong, Songbook } from '@domain/search/songbook'
+import { useSongbook } from '@app/songbook/hooks'
+import { SongList } from '@app/songbook/list/SongList'
+import { Button, IconButton } from '@app/ui/kit/Button'
+import { Screen } from '@app/ui/kit/Screen'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { EmptyState, Loaded } from '@app/ui/kit/States'
+import type { ScreenProps } from '@app/ui/routes'
+import { SPACE } from '@app/ui/tokens'
+import { useDeletions } from './hooks'
+import { OwnSongRow } from './OwnSongRow'
+import { SelectSongs } from './SelectSongs'
+import { SongbookActionsSheet } from './SongbookActionsSheet'
+import { SongSheet } from './SongSheet'
+import { UndoDeletionButton } from './UndoDeletionButton'
+
+type Task = BookSong | 'add' | 'actions' | 'select' | null
+
+/** In proportion to its label, so that neither wraps on a small phone. */
+const SHARE_OF_ROW = { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm }
+const ABOVE_LIST = { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm }
+
+interface EditProps {
+  book: Songbook | undefined
+  opened: BookSong
+  onClose(): void
+}
+
+/** Follows the song while its sheet is open, and keeps the last of it if it is deleted. */
+function EditSong({ book, opened, onClose }: EditProps): ReactElement {
+  const live = useMemo(() => book && songWithId(book, opened.id), [book, opened.id])
+  const [last, setLast] = useState(opened)
+  if (live && live !== last) setLast(live)
+  return <SongSheet song={last} isDeleted={book !== undefined && !live} onClose={onClose} />
+}
+
+export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>): ReactElement {
+  const query = useSongbook('mine', { watching: useIsFocused() })
+  const [task, setTask] = useState<Task>(null)
+  const search = useState('')
+  const [deletionId, setDeletionId] = useState<string>()
+  const justDeleted = useDeletions().data?.find(({ id }) => id === deletionId)
+  const finish = (): void => setTask(null)
+  const renderSong = useCallback(
+    (song: BookSong) => <OwnSongRow song={song} onPress={setTask} />,
+    [],
+  )
+
+  if (task === 'select' && query.data)
+    return (
+      <SelectSongs
+        book={query.data}
+        searched={search[0]}
+        onDeleting={setDeletionId}
+        onDone={finish}
+      />
+    )
+
+  return (
+    <Screen
+      title="Songbook"
+      subtitle="Shared by all your venues"
+      scrolls={false}
+      actions={
+        query.data && (
+          <IconButton
+            label="Select, export or undo"
+            icon={Ellipsis}
+            look="bare"
+            onPress={() => setTask('actions')}
+          />
+        )
+      }
+      footer={
+        <Row gap="sm">
+          <Button
+            label="Add a song"
+            icon={Plus}
+            look="secondary"
+            writes
+            onPress={() => setTask('add')}
+            style={SHARE_OF_ROW}
+          />
+          <Button
+            label="Import"
+            icon={FileUp}
+            writes
+            onPress={() => navigation.navigate('Import')}
+            style={SHARE_OF_ROW}
+          />
+        </Row>
+      }
+    >
+      {justDeleted && (
+        <Column gap="sm" style={ABOVE_LIST}>
+          <UndoDeletionButton
+            deletion={justDeleted}
+            compact
+            onUndone={() => setDeletionId(undefined)}
+          />
+        </Column>
+      )}
+      <Loaded query={query} loadingLabel="Loading your songbook">
+        {book =>
+          book.size > 0 ? (
+            <SongList book={book} renderSong={renderSong} search={search} />
+          ) : (
+            <EmptyState
+              icon={BookOpen}
+              title="Your songbook is empty"
+              message="Import your list from a CSV file, or add songs one at a time. Patrons request from it at all your venues."
+            />
+          )
+        }
+      </Loaded>
+      {task === 'actions' && (
+        <SongbookActionsSheet onSelect={() => setTask('select')} onClose={finish} />
+      )}
+      {task === 'add' && <SongSheet song={null} onClose={finish} />}
+      {task !== null && typeof task === 'object' && (
+        <EditSong key={task.id} book={query.data} opened={task} onClose={finish} />
+      )}
+    </Screen>
+  )
+}

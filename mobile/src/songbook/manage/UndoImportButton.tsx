@@ -1,0 +1,51 @@
+import Undo2 from 'lucide-react-native/icons/undo-2'
+import type { ReactElement } from 'react'
+import { Button } from '@app/ui/kit/Button'
+import { confirm } from '@app/ui/kit/Dialog'
+import { ErrorNotice } from '@app/ui/kit/Notice'
+import { toast } from '@app/ui/kit/Toast'
+import { useLastImport, useUndoImport } from './hooks'
+import { undoMessage } from './import/wording'
+
+interface Props {
+  /** Offers nothing unless this is the last import. Left out, it offers whichever is. */
+  importId?: string
+  onUndone(): void
+}
+
+export function UndoImportButton({ importId, onUndone }: Props): ReactElement | null {
+  const last = useLastImport().data?.import
+  const undo = useUndoImport()
+  if (!last || (importId && importId !== last.id)) return null
+
+  const ask = async (): Promise<void> => {
+    const question = {
+      title: last.fileName ? `Undo the import of ${last.fileName}?` : 'Undo the last import?',
+      message: undoMessage(last),
+      confirmLabel: 'Undo import',
+      destructive: true,
+    }
+    if (!(await confirm(question))) return
+    undo.mutate(last.id, {
+      onSuccess() {
+        toast('Import undone')
+        onUndone()
+      },
+    })
+  }
+
+  return (
+    <>
+      <Button
+        label={importId ? 'Undo this import' : 'Undo the last import'}
+        icon={Undo2}
+        look="secondary"
+        compact={importId !== undefined}
+        writes
+        busy={undo.isPending}
+        onPress={ask}
+      />
+      <ErrorNotice error={undo.error} />
+    </>
+  )
+}

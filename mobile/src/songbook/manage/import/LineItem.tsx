@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import type { SongInput } from '@domain/song'
+import type { SkippedRow } from '@domain/song-import'
+import { Artwork } from '@app/ui/kit/Artwork'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { Text } from '@app/ui/kit/Text'
+import { SIZE } from '@app/ui/tokens'
+
+/** A song as a file would bring it. `note` takes the place of its code. */
+export function SongItem({ song, note }: { song: SongInput; note?: string }): ReactElement {
+  return (
+    <Row>
+      <Artwork seed={song.title} />
+      <Column gap="hair" grow>
+        <Text kind="strong" numberOfLines={1}>
+          {song.title}
+        </Text>
+        <Text kind="detail" color="dim" numberOfLines={1}>
+          by {song.artist}
+        </Text>
+      </Column>
+      <Text kind="tag" color="dim" numberOfLines={2} style={{ maxWidth: 2 * SIZE.button }}>
+        {note ?? song.code}
+      </Text>
+    </Row>
+  )
+}
+
+export function SkippedItem({ row, isFault }: { row: SkippedRow; isFault: boolean }): ReactElement {
+  return (
+    <Column gap="hair">
+      <Row style={{ alignItems: 'flex-start' }}>
+        <Text kind="strong" color={isFault ? 'danger' : 'text'} style={{ flex: 1 }}>
+          {row.reason}
+        </Text>
+        <Text kind="detail" color="dim">
+          Row {row.row} · line {row.line}
+        </Text>
+      </Row>
+      <Text kind="detail" color="dim" numberOfLines={2}>
+        {row.text}
+      </Text>
+    </Column>
+  )
+}

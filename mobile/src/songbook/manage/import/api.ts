@@ -1,0 +1,71 @@
+import { skipped, type ImportPlan, type Replacement } from '@domain/csv/plan'
+import { MAX_FILE_NAME_LENGTH, type ImportSummary, type SkippedRow } from '@domain/song-import'
+import { ApiError, type Http } from '@app/api/http'
+import { deleteSongs, importCsv } from '@app/songbook/manage/api'
+
+/** One import of one file, through however many tries. */
+export interface ImportRun {
+  importId: string
+  fileName: string
+  plan: ImportPlan
+  notNew: boolean
+  replacement: Replacement | null
+}
+
+export interface ImportOutcome {
+  imported: number
+  duplicates: SkippedRow[]
+  rejected: SkippedRow[]
+}
+
+function outcomeOf({ plan, replacement }: ImportRun, replies: ImportSummary[]): ImportOutcome {
+  // A song that stays through a replacement was not skipped.
+  const known = (replacement ? [] : replies).flatMap(({ duplicateRows }, part) =>
+    duplicateRows.map(row => skipped(plan.parts[part].songs[row - 1], 'Already in your songbook')),
+  )
+  return {
+    imported: replies.reduce((total, reply) => total + reply.imported, 0),
+    duplicates: [...plan.repeated, ...known].sort((one, other) => one.row - other.row),
+    rejected: plan.rejected,
+  }
+}
+
+/**
+ * Sends a planned file, a part at a time. To carry on after a failure, call it again with the
+ * replies so far: the server recognises a part that did arrive.
+ */
+export async function sendImport(
+  http: Http,
+  run: ImportRun,
+  earlierReplies: readonly ImportSummary[] = [],
+  onReplies?: (replies: ImportSummary[]) => void,
+): Promise<ImportOutcome> {
+  const { importId, plan, notNew, replacement } = run
+  const names = { importId, fileName: run.fileName.slice(-MAX_FILE_NAME_LENGTH) }
+  const replies = [...earlierReplies]
+
+  const removeOthers = (): Promise<void> =>
+    deleteSongs(http, { ...names, ids: replacement?.removed.map(song => song.id) ?? [] })
+  const sendPart = (csv: string): Promise<ImportSummary> =>
+    importCsv(http, csv, {
+      ...names,
+      part: replies.length + 1,
+      notNew: notNew ? 1 : 0,
+      updateCodes: replacement && plan.hasCodes ? 1 : 0,
+    })
+
+  // Removing comes last, so that a replacement that stops has cost no song. Only a book that has
+  // no room for both the old songs and the new is made to give up the old ones sooner.
+  for (const { csv } of plan.parts.slice(replies.length)) {
+    const reply = await sendPart(csv).catch(async error => {
+      const isFull = error instanceof ApiError && error.code === 'songbook_full'
+      if (!isFull || !replacement?.removed.length) throw error
+      await removeOthers()
+      return sendPart(csv)
+    })
+    replies.push(reply)
+    onReplies?.([...replies])
+  }
+  await removeOthers()
+  return outcomeOf(run, replies)
+}

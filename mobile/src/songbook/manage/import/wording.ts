@@ -1,0 +1,98 @@
+// What the import screens say, apart from how they draw it.
+import { headerOf, type Columns } from '@domain/csv/columns'
+import type { CsvLayout } from '@domain/csv/layout'
+import type { ImportPlan, Replacement } from '@domain/csv/plan'
+import type { FileColumn } from '@domain/csv/suggest'
+import { BYTE_ORDER_MARK, csvLines } from '@domain/csv/write'
+import type { PastImport, SkippedRow } from '@domain/song-import'
+import { counted, formatCount } from '@domain/wording'
+import type { ImportOutcome } from './hooks'
+
+const ROWS_NAMED = 5
+
+/** More than a few are left to the list below the summary. */
+function rowNumbers(rows: readonly SkippedRow[]): string {
+  if (rows.length > ROWS_NAMED) return ''
+  return ` (${rows.length === 1 ? 'row' : 'rows'} ${rows.map(({ row }) => row).join(', ')})`
+}
+
+const listed = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ')
+
+/** "2 imported, 1 rejected (row 3)". */
+export const summaryLine = ({ imported, duplicates, rejected }: ImportOutcome): string =>
+  listed(
+    `${formatCount(imported)} imported`,
+    duplicates.length > 0 && `${counted(duplicates.length, 'duplicate')} skipped`,
+    rejected.length > 0 && `${formatCount(rejected.length)} rejected${rowNumbers(rejected)}`,
+  )
+
+export const planLine = ({ rowCount, songs, repeated, rejected }: ImportPlan): string =>
+  (rowCount === songs.size ? '' : `${counted(rowCount, 'row')}: `) +
+  listed(
+    counted(songs.size, 'song'),
+    repeated.length > 0 && counted(repeated.length, 'duplicate'),
+    rejected.length > 0 && `${formatCount(rejected.length)} that cannot be imported`,
+  )
+
+type Counts = Pick<PastImport, 'added' | 'removed' | 'recoded'>
+
+export const countsOf = ({ added, removed, recoded }: Replacement): Counts => ({
+  added: added.length,
+  removed: removed.length,
+  recoded: recoded.length,
+})
+
+/** "120 added, 3 removed, 1 new code". */
+export const changeLine = ({ added, removed, recoded }: Counts): string =>
+  listed(
+    added > 0 && `${formatCount(added)} added`,
+    removed > 0 && `${formatCount(removed)} removed`,
+    recoded > 0 && counted(recoded, 'new code'),
+  ) || 'Nothing changes'
+
+export const undoMessage = ({ added, removed, recoded }: Counts): string =>
+  [
+    added > 0 &&
+      `The ${counted(added, 'song that it added is', 'songs that it added are')} removed.`,
+    removed > 0 &&
+      `The ${counted(removed, 'song that it removed comes', 'songs that it removed come')} back.`,
+    recoded > 0 &&
+      `The ${counted(recoded, 'disc code that it changed goes', 'disc codes that it changed go')} back, unless edited since.`,
+    'Requests already made stay as they are.',
+  ]
+    .filter(Boolean)
+    .join(' ')
+
+/** What an import that stopped has done: null if nothing, and undefined while that is not known. */
+export function stoppedLine(soFar: Counts | null | undefined): string {
+  if (soFar === undefined) return 'Some of the file may be in your book.'
+  return soFar ? `So far: ${changeLine(soFar)}.` : 'Your book has not changed.'
+}
+
+export const progressLine = (partsDone: number, partCount: number): string =>
+  partCount > 1
+    ? `Part ${Math.min(partsDone + 1, partCount)} of ${partCount}`
+    : 'Sending your songs'
+
+/** "A", "B" … "AA", as a spreadsheet names them. */
+export const columnLetter = (column: number): string =>
+  (column >= 26 ? columnLetter(Math.floor(column / 26) - 1) : '') +
+  String.fromCharCode(65 + (column % 26))
+
+export const columnLabel = ({ column, name }: FileColumn): string =>
+  `Column ${columnLetter(column)}${name && `: ${name}`}`
+
+/** Says so when rows above the header are passed over, since they are in no count. */
+export function titleRowsNote(layout: CsvLayout, { header }: Columns): string | undefined {
+  const above = header ? layout.sample.indexOf(headerOf(layout)) : 0
+  if (above === 0) return undefined
+  return `It is on line ${headerOf(layout).line}. ${counted(above, 'row')} above it will be left out.`
+}
+
+/** The rows that were left out, as a file to work through. */
+export function skippedRowsCsv({ rejected, duplicates }: ImportOutcome): string {
+  const linesOf = (rows: SkippedRow[], result: string): string =>
+    csvLines(rows.map(({ row, line, reason, text }) => [row, line, result, reason, text]))
+  const header = `${BYTE_ORDER_MARK}row,line,result,reason,text\r\n`
+  return header + linesOf(rejected, 'rejected') + linesOf(duplicates, 'duplicate')
+}

@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { venueLink } from '@domain/links'
+import type { Stage, StageTurn } from '@domain/stage'
+import { SECOND } from '@domain/time'
+import { describeWait } from '@domain/wait'
+import { useAccount } from '@app/api/current-account'
+import { useNow } from '@app/lib/clock'
+import { Logo } from '@app/ui/kit/Logo'
+import { QrCode } from '@app/ui/kit/QrCode'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { DARK } from '@app/ui/kit/Text'
+import { RADIUS, SPACE, STAGE } from '@app/ui/tokens'
+import { StageMessage, StageText } from './StageText'
+
+const PADDING = 2 * SPACE.gutter
+const LONG_NAME = 16
+
+export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean }): ReactElement {
+  const { up, next, later, takingRequests } = stage
+  const now = useNow(15 * SECOND)
+  return (
+    <Row style={styles.board}>
+      <Column grow gap="xl">
+        {up && <NowUp turn={up} />}
+        {next.length > 0 ? (
+          <Column gap="hair">
+            <Row style={styles.spread}>
+              <StageText size="small" kind="section" color="dim" role="heading" aria-level={2}>
+                Coming up
+              </StageText>
+              <StageText size="small" color="dim">
+                {later > 0 ? `and ${later} more` : ''}
+              </StageText>
+            </Row>
+            {next.map((turn, index) => (
+              <ComingUp key={index} turn={turn} position={index + 1} now={now} />
+            ))}
+          </Column>
+        ) : takingRequests ? (
+          <StageMessage title="The queue is empty" message="Scan the code, and the mic is yours." />
+        ) : (
+          <StageMessage title="Requests are closed" message="Pick a song for next time." />
+        )}
+      </Column>
+      <VenuePreview stage={stage} isStale={isStale} />
+    </Row>
+  )
+}
+
+function NowUp({ turn }: { turn: StageTurn }): ReactElement {
+  const isLong = turn.singerName.length > LONG_NAME
+  return (
+    <View role="status" style={styles.nowUp}>
+      <StageText size="small" kind="section" color="onAccent">
+        Up next
+      </StageText>
+      <StageText size={isLong ? 'title' : 'name'} kind="hero" color="onAccent">
+        {turn.singerName}
+      </StageText>
+      <StageText size="heading" kind="heading" color="onAccent">
+        {turn.title}
+      </StageText>
+      <StageText size="body" color="onAccent">
+        {turn.artist}
+      </StageText>
+    </View>
+  )
+}
+
+function ComingUp(props: { turn: StageTurn; position: number; now: number }): ReactElement {
+  const { singerName, title } = props.turn
+  return (
+    <Row gap="xl" style={styles.row}>
+      <StageText size="body" kind="figure" color="accentText" style={styles.whole}>
+        {props.position}
+      </StageText>
+      <StageText size="heading" kind="title" style={styles.singer}>
+        {singerName}
+      </StageText>
+      <StageText size="body" color="dim" style={styles.song}>
+        {title}
+      </StageText>
+      <StageText size="small" kind="strong" color="accentText" style={styles.whole}>
+        {describeWait(props.turn, props.now)}
+      </StageText>
+    </Row>
+  )
+}
+
+function VenuePreview({ stage, isStale }: { stage: Stage; isStale: boolean }): ReactElement {
+  const serverUrl = useAccount(account => account.serverUrl)
+  return (
+    <Column gap="xl" style={styles.invitation}>
+      <Column gap="lg" style={styles.centred}>
+        <Logo size={STAGE.margin} />
+        <StageText
+          size="body"
+          kind="title"
+          role="heading"
+          aria-level={1}
+          centered
+          numberOfLines={3}
+        >
+          {stage.venueName}
+        </StageText>
+      </Column>
+      <QrCode
+        text={venueLink(serverUrl, stage.venueId)}
+        label="QR code that opens the songbook"
+        size={STAGE.side - 2 * PADDING}
+      />
+      <Column gap="sm">
+        <StageText size="heading" kind="title" color="accentText" centered>
+          {stage.takingRequests ? 'Scan to sing' : 'The songbook'}
+        </StageText>
+        <StageText size="small" color={isStale ? 'danger' : 'dim'} centered numberOfLines={2}>
+          {isStale
+            ? 'Offline. This list may be out of date.'
+            : stage.takingRequests
+              ? 'No app needed'
+              : 'No new requests for now'}
+        </StageText>
+      </Column>
+    </Column>
+  )
+}
+
+const styles = StyleSheet.create({
+  board: { flex: 1, alignItems: 'stretch', gap: STAGE.margin },
+  spread: { justifyContent: 'space-between' },
+  centred: { alignItems: 'center' },
+  nowUp: { padding: PADDING, borderRadius: 2 * RADIUS.sheet, backgroundColor: DARK.accent },
+  row: { paddingVertical: SPACE.lg, borderBottomWidth: 2, borderColor: DARK.hairline },
+  whole: { flexShrink: 0 },
+  singer: { maxWidth: '45%' },
+  song: { flex: 1 },
+  invitation: {
+    width: STAGE.side,
+    justifyContent: 'space-evenly',
+    padding: PADDING,
+    borderRadius: 2 * RADIUS.sheet,
+    backgroundColor: DARK.panel,
+  },
+})

@@ -1,0 +1,22 @@
+import { create } from 'zustand'
+import { createJSONStorage, persist } from 'zustand/middleware'
+import { storage } from '@app/platform/storage'
+
+export type ThemeChoice = 'system' | 'light' | 'dark'
+
+interface Preferences {
+  theme: ThemeChoice
+  /** The venue that a host last picked on the Dashboard. */
+  hostVenueId: string | null
+  /** The venues whose poster has been opened here, which ticks off a step of setting up. */
+  postersSeen: string[]
+}
+
+/** Choices that belong to this device. Change them with `usePreferences.setState`. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ theme: 'system', hostVenueId: null, postersSeen: [] }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => storage),
+    skipHydration: true,
+  }),
+)

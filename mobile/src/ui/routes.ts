@@ -1,0 +1,52 @@
+import { createNavigationContainerRef } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import { create } from 'zustand'
+import type { FederatedProblem, User } from '@domain/account'
+
+export type Routes = {
+  Welcome: undefined
+  SignIn: undefined
+  SignUp: undefined
+  ResetPassword: undefined
+  Federated: { code?: string; problem?: FederatedProblem } | undefined
+  Settings: undefined
+  Diagnostics: undefined
+  Stage: { stageKey: string }
+
+  Map: undefined
+  VenueDetail: { venueId: string }
+  SongbookBrowser: { venueId: string }
+  MyRequests: undefined
+  Waiting: undefined
+
+  Dashboard: undefined
+  Queue: { venueId: string }
+  Singers: { venueId: string }
+  Venues: undefined
+  VenueForm: { venueId?: string } | undefined
+  Poster: { venueId: string }
+  Songbook: undefined
+  Import: { settingUp?: boolean } | undefined
+  Subscription: undefined
+}
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}
+
+/** For what sits outside any screen: the menu and the alerts. */
+export const navigationRef = createNavigationContainerRef<Routes>()
+
+export function homeOf(user: User | null): 'Welcome' | 'Map' | 'Dashboard' {
+  if (!user) return 'Welcome'
+  return user.role === 'host' ? 'Dashboard' : 'Map'
+}
+
+export const useSideMenuOpen = create<boolean>(() => false)
+
+export const openSideMenu = (): void => useSideMenuOpen.setState(true)
+export const closeSideMenu = (): void => useSideMenuOpen.setState(false)

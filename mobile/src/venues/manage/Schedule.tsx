@@ -1,0 +1,58 @@
+import { memo, type ReactElement } from 'react'
+import type { Slot } from '@domain/venue'
+import { Section } from '@app/ui/kit/Card'
+import { Notice } from '@app/ui/kit/Notice'
+import { Text } from '@app/ui/kit/Text'
+import { hoursProblems } from '@app/venues/week'
+import { OpenTimeCard } from './OpenTimeCard'
+import { WeekEditor } from './WeekEditor'
+
+interface Props {
+  hours: Slot[]
+  offsetMin: number
+  timezone: string
+  skippedDates?: string[]
+  hoursError: unknown
+  onChange(changed: { hours?: Slot[]; requestOpenOffsetMin?: number }): void
+}
+
+/** The venue form's week, and when requests open. */
+export const Schedule = memo(function VenueSchedule({
+  hours,
+  offsetMin,
+  timezone,
+  skippedDates = [],
+  hoursError,
+  onChange,
+}: Props): ReactElement {
+  const problems = hoursProblems(hours, offsetMin)
+  return (
+    <>
+      <Section title="Weekly hours">
+        {hours.length === 0 && (
+          <Text kind="detail" color="dim">
+            Tap each day that has karaoke.
+          </Text>
+        )}
+        <WeekEditor
+          hours={hours}
+          problems={problems}
+          onChange={week => onChange({ hours: week })}
+        />
+        {!problems.some(Boolean) && typeof hoursError === 'string' && (
+          <Notice tone="danger" message={hoursError} />
+        )}
+      </Section>
+      <Section title="When requests open">
+        <OpenTimeCard
+          offsetMin={offsetMin}
+          hours={hours}
+          timezone={timezone}
+          hoursAreValid={!hoursError}
+          skippedDates={skippedDates}
+          onChange={minutes => onChange({ requestOpenOffsetMin: minutes })}
+        />
+      </Section>
+    </>
+  )
+})

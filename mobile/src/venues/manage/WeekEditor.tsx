@@ -1,0 +1,102 @@
+import CopyIcon from 'lucide-react-native/icons/copy'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { weekdayName } from '@domain/time'
+import type { Slot } from '@domain/venue'
+import { Button } from '@app/ui/kit/Button'
+import { Card } from '@app/ui/kit/Card'
+import { Column } from '@app/ui/kit/Stack'
+import { Text } from '@app/ui/kit/Text'
+import { Touchable } from '@app/ui/kit/Touchable'
+import { themed, useColors } from '@app/ui/theme'
+import { SIZE, SPACE } from '@app/ui/tokens'
+import { axisFor, shortDayName, suggestSlot, WEEK } from '@app/venues/week'
+import { CopyDaySheet } from './CopyDaySheet'
+import { SlotRow } from './SlotRow'
+import { AxisLabels, DayBars } from './WeekBars'
+
+interface Props {
+  hours: Slot[]
+  /** One for each slot. */
+  problems: (string | null)[]
+  onChange(hours: Slot[]): void
+}
+
+export function WeekEditor({ hours, problems, onChange }: Props): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+  const [copying, setCopying] = useState<number | null>(null)
+  const axis = axisFor(hours)
+  const entries = hours.map((slot, index) => ({ slot, index, problem: problems[index] }))
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.axis}>
+        <AxisLabels axis={axis} />
+      </View>
+      {WEEK.map(weekday => {
+        const day = weekdayName(weekday)
+        const slots = entries.filter(({ slot }) => slot.weekday === weekday)
+        return (
+          <View key={weekday} style={slots.length > 0 && styles.busyDay}>
+            <Touchable
+              aria-label={`${shortDayName(weekday)}: add hours`}
+              onPress={() => onChange([...hours, suggestSlot(hours, weekday)])}
+              style={styles.day}
+            >
+              <Text kind="strong" color={slots.length > 0 ? 'text' : 'dim'} style={styles.name}>
+                {shortDayName(weekday)}
+              </Text>
+              <DayBars axis={axis} slots={slots} />
+              <View style={styles.add}>
+                <Plus size={SIZE.icon} color={colors.accentText} />
+              </View>
+            </Touchable>
+            {slots.length > 0 && (
+              <Column gap="sm">
+                {slots.map(({ slot, index, problem }, place) => (
+                  <SlotRow
+                    key={place}
+                    name={place === 0 ? day : `${day} slot ${place + 1}`}
+                    slot={slot}
+                    problem={problem}
+                    onChange={changed => onChange(hours.map(old => (old === slot ? changed : old)))}
+                    onRemove={() => onChange(hours.filter((_, at) => at !== index))}
+                  />
+                ))}
+                <Button
+                  label="Copy to other days"
+                  aria-label={`Copy to other days from ${day}`}
+                  icon={CopyIcon}
+                  look="quiet"
+                  compact
+                  onPress={() => setCopying(weekday)}
+                  style={styles.copy}
+                />
+              </Column>
+            )}
+          </View>
+        )
+      })}
+      {copying !== null && (
+        <CopyDaySheet
+          hours={hours}
+          source={copying}
+          onChange={onChange}
+          onClose={() => setCopying(null)}
+        />
+      )}
+    </Card>
+  )
+}
+
+const useStyles = themed(colors => ({
+  card: { gap: 0, paddingLeft: SPACE.md, paddingRight: SPACE.xs, paddingBottom: SPACE.xs },
+  axis: { marginHorizontal: SIZE.target },
+  day: { flexDirection: 'row', alignItems: 'center' },
+  busyDay: { borderBottomWidth: 1, borderColor: colors.hairline },
+  name: { minWidth: SIZE.target },
+  add: { width: SIZE.target, alignItems: 'center' },
+  copy: { alignSelf: 'flex-start', paddingHorizontal: SPACE.xs, marginTop: -SPACE.sm },
+}))

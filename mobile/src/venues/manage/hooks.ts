@@ -1,0 +1,107 @@
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query'
+import { useState } from 'react'
+import { weekOf } from '@domain/slots'
+import { MINUTE } from '@domain/time'
+import type { ComingNight, NightsQuery, Venue, VenueInput } from '@domain/venue'
+import { http } from '@app/api/client'
+import { declareQuery, useDeclared } from '@app/api/declare-query'
+import { keyGroups } from '@app/api/keys'
+import { queryClient } from '@app/api/query-client'
+import { useWrite, type Write } from '@app/api/write'
+import { includesChanges } from '@app/lib/changes'
+import { newId } from '@app/lib/new-id'
+import {
+  changeVenue,
+  createVenue,
+  deleteVenue,
+  fetchMyVenues,
+  fetchVenue,
+  previewNights,
+  skipNight,
+  unskipNight,
+} from '@app/venues/api'
+import { venueKeys } from '@app/venues/keys'
+
+const REFRESHES = [keyGroups.venues, keyGroups.nights]
+
+/** Puts a reply where the next screen reads it, so that it never shows the venue as it was. */
+function remember(venue: Venue): Venue {
+  queryClient.setQueryData(venueKeys.venue(venue.id), venue)
+  queryClient.setQueryData<Venue[]>(venueKeys.myVenues, venues =>
+    venues?.some(({ id }) => id === venue.id)
+      ? venues.map(old => (old.id === venue.id ? venue : old))
+      : venues && [...venues, venue],
+  )
+  return venue
+}
+
+function isSaved(venue: Venue, { hours, ...fields }: Partial<VenueInput>): boolean {
+  const saved = { ...venue, hours: weekOf(venue.hours) }
+  return includesChanges(saved, hours ? { ...fields, hours: weekOf(hours) } : fields)
+}
+
+/** After a lost reply: the venue, if the change shows in it. */
+async function findChanged(
+  venueId: string,
+  isDone: (venue: Venue) => boolean,
+): Promise<Venue | undefined> {
+  const venue = await fetchVenue(http, venueId)
+  return isDone(venue) ? remember(venue) : undefined
+}
+
+/** One form adds one venue, however often it is sent. */
+export function useAddVenue(): Write<VenueInput, Venue> {
+  const [retryKey] = useState(newId)
+  return useWrite(
+    (input: VenueInput) => createVenue(http, { ...input, retryKey }).then(remember),
+    REFRESHES,
+    async input => {
+      // One beyond the allowance is saved switched off.
+      const added = (await fetchMyVenues(http)).find(venue =>
+        isSaved(venue, { ...input, active: venue.active }),
+      )
+      return added && remember(added)
+    },
+  )
+}
+
+export const useChangeVenue = (venueId: string): Write<Partial<VenueInput>, Venue> =>
+  useWrite(
+    (change: Partial<VenueInput>) => changeVenue(http, venueId, change).then(remember),
+    REFRESHES,
+    change => findChanged(venueId, venue => isSaved(venue, change)),
+  )
+
+export const useDeleteVenue = (venueId: string): Write<void, null> =>
+  useWrite(
+    async () => {
+      await deleteVenue(http, venueId)
+      queryClient.setQueryData<Venue[]>(venueKeys.myVenues, venues =>
+        venues?.filter(({ id }) => id !== venueId),
+      )
+      return null
+    },
+    REFRESHES,
+    async () => ((await fetchMyVenues(http)).some(({ id }) => id === venueId) ? undefined : null),
+  )
+
+export const useNightOff = (venueId: string, date: string): Write<boolean, Venue> =>
+  useWrite(
+    (off: boolean) => (off ? skipNight : unskipNight)(http, venueId, date).then(remember),
+    REFRESHES,
+    off => findChanged(venueId, venue => venue.skippedDates.includes(date) === off),
+  )
+
+/** The last answer stays on screen while the next one is fetched, so that nothing jumps. */
+export const useNightsPreview = (query: NightsQuery): UseQueryResult<ComingNight[]> =>
+  useDeclared(
+    declareQuery({
+      key: venueKeys.nightsPreview(query),
+      fetch: () => previewNights(http, query),
+      refresh: { instants: nights => nights.map(night => night.closesAt), everyMs: MINUTE },
+      stored: false,
+      staleTime: MINUTE,
+      gcTime: MINUTE,
+    }),
+    { placeholderData: keepPreviousData },
+  )
