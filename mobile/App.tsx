@@ -5,7 +5,13 @@ import { queryClient, storedQueriesIn } from '@app/api/query-client'
 import { keepDeviceKnown } from '@app/account/this-device'
 import { watchConnection } from '@app/api/watch-connection'
 import { keepOfflineCopy } from '@app/platform/offline-copy'
-import { accountKey, accountStorage, followOtherTabs, restoreAccount, useAccount } from '@app/api/current-account'
+import {
+  accountKey,
+  accountStorage,
+  followOtherTabs,
+  restoreAccount,
+  useAccount,
+} from '@app/api/current-account'
 import { usePreferences } from '@app/ui/preferences'
 import { Shell } from '@app/shell/Shell'
 import { SchemeContext, useWantedScheme } from '@app/ui/theme'

@@ -2,7 +2,13 @@ import { createServer } from 'node:http'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { SERVER_TIME_HEADER } from '@domain/api'
 import { Songbook } from '@domain/search/songbook'
-import { addFavourite, downloadBook, fetchBookEdits, fetchFavourites, removeFavourite } from '@app/songbook/api'
+import {
+  addFavourite,
+  downloadBook,
+  fetchBookEdits,
+  fetchFavourites,
+  removeFavourite,
+} from '@app/songbook/api'
 import { importCsv } from '@app/songbook/manage/api'
 import { TIMEOUT_MS } from '@app/api/http'
 import { songsIn } from '../support/books'

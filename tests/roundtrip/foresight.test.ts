@@ -2,7 +2,13 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { MINUTE, toInstant } from '@domain/time'
-import { closeSession, extendSession, fetchTonight, openRequests, openSession } from '@app/night/api'
+import {
+  closeSession,
+  extendSession,
+  fetchTonight,
+  openRequests,
+  openSession,
+} from '@app/night/api'
 import { fetchSubscription, takePlan } from '@app/plans/api'
 import { changeVenue, fetchMyVenues, fetchVenue } from '@app/venues/api'
 import { setPlan } from '../../src/server/subscriptions/plans'

@@ -1,7 +1,14 @@
 import { expect, test } from 'vitest'
 import { MAX_BOOK_SONGS, songIdOf } from '@domain/song'
 import { MAX_SONGS_A_DELETE } from '@domain/song-import'
-import { addSong, changeSong, deleteSong, deleteSongs, fetchLastImport, importCsv } from '@app/songbook/manage/api'
+import {
+  addSong,
+  changeSong,
+  deleteSong,
+  deleteSongs,
+  fetchLastImport,
+  importCsv,
+} from '@app/songbook/manage/api'
 import { fetchMyRequests } from '@app/requests/api'
 import { addSongs, newGuest, newHost, openNight } from '../support/scene'
 import { startServer } from '../support/server'

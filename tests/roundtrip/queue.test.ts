@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { MINUTE } from '@domain/time'
 import { describeWait } from '@domain/wait'
-import { addWalkUp, applyFairOrder, fetchSingers, moveRequest, notifyNext, reorderQueue } from '@app/queue/api'
+import {
+  addWalkUp,
+  applyFairOrder,
+  fetchSingers,
+  moveRequest,
+  notifyNext,
+  reorderQueue,
+} from '@app/queue/api'
 import { changeRequest, fetchMyRequests } from '@app/requests/api'
 import { queueOfNames } from '../support/named-queue'
 import { refused } from '../support/refusal'

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
-import { blockPatron, fetchBlocked, fetchSessionRequests, notifyNext, unblockPatron } from '@app/queue/api'
+import {
+  blockPatron,
+  fetchBlocked,
+  fetchSessionRequests,
+  notifyNext,
+  unblockPatron,
+} from '@app/queue/api'
 import { changeRequest, fetchMyRequests, fetchPastSongs, fetchRepeats } from '@app/requests/api'
 import { closeSession, setLastCall } from '@app/night/api'
 import { refused } from '../support/refusal'

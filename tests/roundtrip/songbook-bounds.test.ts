@@ -1,7 +1,17 @@
 import { expect, test } from 'vitest'
 import { MAX_BOOK_BYTES } from '@domain/song'
 import { CHANGES_KEPT, MAX_UNDO_BYTES } from '../../src/server/songbook/undo-log'
-import { addSong, changeSong, deleteSong, deleteSongs, fetchDeletions, fetchLastImport, importCsv, undoDeletion, undoImport } from '@app/songbook/manage/api'
+import {
+  addSong,
+  changeSong,
+  deleteSong,
+  deleteSongs,
+  fetchDeletions,
+  fetchLastImport,
+  importCsv,
+  undoDeletion,
+  undoImport,
+} from '@app/songbook/manage/api'
 import { newDataFlags, serve } from '../support/installation'
 import { addSongs, newHost } from '../support/scene'
 import { startServer } from '../support/server'

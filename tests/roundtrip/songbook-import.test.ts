@@ -7,7 +7,13 @@ import { detectLayout } from '@domain/csv/layout'
 import { runAtOnce } from '@domain/job'
 import { cleanSongText, duplicateKeyOf, isNewSong, MAX_BOOK_SONGS } from '@domain/song'
 import { MAX_IMPORT_BYTES } from '@domain/song-import'
-import { addSong, exportSongbook, fetchLastImport, importCsv, undoImport } from '@app/songbook/manage/api'
+import {
+  addSong,
+  exportSongbook,
+  fetchLastImport,
+  importCsv,
+  undoImport,
+} from '@app/songbook/manage/api'
 import { sendImport } from '@app/songbook/manage/import/api'
 import { addSongs, newHost } from '../support/scene'
 import { startServer } from '../support/server'

@@ -1,6 +1,13 @@
 import { expect, test } from 'vitest'
 import { closeSession } from '@app/night/api'
-import { changeVenue, deleteVenue, fetchMyVenues, fetchVenue, fetchVenuesNear, previewNights } from '@app/venues/api'
+import {
+  changeVenue,
+  deleteVenue,
+  fetchMyVenues,
+  fetchVenue,
+  fetchVenuesNear,
+  previewNights,
+} from '@app/venues/api'
 import { refused } from '../support/refusal'
 import { addVenue, LONDON, newGuest, newHost } from '../support/scene'
 import { startServer } from '../support/server'

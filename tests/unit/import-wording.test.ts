@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest'
-import { changeLine, columnLetter, skippedRowsCsv, summaryLine, undoMessage } from '@app/songbook/manage/import/wording'
+import {
+  changeLine,
+  columnLetter,
+  skippedRowsCsv,
+  summaryLine,
+  undoMessage,
+} from '@app/songbook/manage/import/wording'
 
 const rows = count =>
   Array.from({ length: count }, (_row, at) => ({

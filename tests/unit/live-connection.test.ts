@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events'
 import fc from 'fast-check'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
-import { createCoalescer } from '@app/api/live/coalesce'
+import { createCoalescer } from '@app/api/live/refresh'
 import { backoffMs, LiveConnection } from '@app/api/live/connection'
 import { HOUR, MINUTE } from '../../src/domain/time'
 import { Hub } from '../../src/server/live/hub'

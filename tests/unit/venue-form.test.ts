@@ -3,7 +3,16 @@ import { describe, expect, test } from 'vitest'
 import { whyNoRoom } from '@app/plans/wording'
 import { BLANK_DRAFT, whatToFix, withPin } from '@app/venues/manage/draft'
 import { comingDates, describeDate } from '@app/venues/dates'
-import { axisFor, copyDay, describeOffset, describeOvernight, hoursProblems, placeOn, suggestSlot, timeAt } from '@app/venues/week'
+import {
+  axisFor,
+  copyDay,
+  describeOffset,
+  describeOvernight,
+  hoursProblems,
+  placeOn,
+  suggestSlot,
+  timeAt,
+} from '@app/venues/week'
 import { describeUtcOffset, findZones } from '@app/venues/zones'
 import { isLoopback } from '../../src/domain/links'
 import { minuteOfDay, slotMinutes } from '../../src/domain/slots'

@@ -13,60 +13,57 @@ import {
   type User,
   type VenuePreview,
 } from '@domain/account'
-import type { Http } from '@app/api/http'
+import { pathTo, type Http } from '@app/api/http'
 
 export const fetchSignInOptions = (http: Http): Promise<SignInOptions> => http.get('/auth/options')
 
 export const fetchInvitation = (http: Http, venueId: string): Promise<VenuePreview> =>
-  http.get(`/auth/invitations/${encodeURIComponent(venueId)}`)
+  http.get(pathTo('/auth/invitations/:id', venueId))
 
 type DeviceKey = string | null
 
-async function postFromDevice<Reply>(
-  http: Http,
-  url: string,
-  data: object,
+/** `withCredentials` keeps a token out of a phone's cookie store. A page still has its own cookies. */
+const fromDevice = (
   deviceKey?: DeviceKey,
-): Promise<Reply> {
-  const headers = deviceKey ? { [DEVICE_KEY_HEADER]: deviceKey } : {}
-  // It keeps a token out of a phone's cookie store. A page still has its own server's cookies.
-  const withCredentials = false
-  return (await http.send<Reply>({ method: 'POST', url, data, headers, withCredentials })).data
-}
+): { headers: Record<string, string>; withCredentials: false } => ({
+  headers: deviceKey ? { [DEVICE_KEY_HEADER]: deviceKey } : {},
+  withCredentials: false,
+})
 
-/** A call that signs in. */
-export type SignInRequest<Input> = (
+/** An endpoint that signs in. */
+export type SignInEndpoint<Input> = (
   http: Http,
   input: Input,
   deviceKey?: DeviceKey,
 ) => Promise<DeviceSignIn>
 
-export const signUp: SignInRequest<SignUpInput> = (http, account, deviceKey) =>
-  postFromDevice(http, '/auth/signup', account, deviceKey)
+export const signUp: SignInEndpoint<SignUpInput> = (http, account, deviceKey) =>
+  http.post('/auth/signup', account, fromDevice(deviceKey))
 
-export const signIn: SignInRequest<Credentials> = (http, credentials, deviceKey) =>
-  postFromDevice(http, '/auth/login', credentials, deviceKey)
+export const signIn: SignInEndpoint<Credentials> = (http, credentials, deviceKey) =>
+  http.post('/auth/login', credentials, fromDevice(deviceKey))
 
-export const joinAsGuest: SignInRequest<string> = (http, displayName, deviceKey) =>
-  postFromDevice(http, '/auth/guest', { displayName }, deviceKey)
+export const joinAsGuest: SignInEndpoint<string> = (http, displayName, deviceKey) =>
+  http.post('/auth/guest', { displayName }, fromDevice(deviceKey))
 
-export const resetPassword: SignInRequest<PasswordReset> = (http, reset, deviceKey) =>
-  postFromDevice(http, '/auth/reset', reset, deviceKey)
+export const resetPassword: SignInEndpoint<PasswordReset> = (http, reset, deviceKey) =>
+  http.post('/auth/reset', reset, fromDevice(deviceKey))
 
 export const startFederated = (
   http: Http,
   returnTo: ReturnTarget,
   deviceKey?: DeviceKey,
-): Promise<FederatedStart> => postFromDevice(http, '/auth/federated/start', { returnTo }, deviceKey)
+): Promise<FederatedStart> =>
+  http.post('/auth/federated/start', { returnTo }, fromDevice(deviceKey))
 
-export const finishFederated: SignInRequest<FederatedInput> = (http, input, deviceKey) =>
-  postFromDevice(http, '/auth/federated', input, deviceKey)
+export const finishFederated: SignInEndpoint<FederatedInput> = (http, input, deviceKey) =>
+  http.post('/auth/federated', input, fromDevice(deviceKey))
 
 export const resumeGuest = async (http: Http, deviceKey: DeviceKey): Promise<DeviceSignIn | null> =>
-  (await postFromDevice<{ guest: DeviceSignIn | null }>(http, '/auth/resume', {}, deviceKey)).guest
+  (await http.post('/auth/resume', undefined, fromDevice(deviceKey))).guest
 
 export const renewDevice = (http: Http, deviceKey: DeviceKey): Promise<DeviceSignIn> =>
-  postFromDevice(http, '/auth/device', {}, deviceKey)
+  http.post('/auth/device', undefined, fromDevice(deviceKey))
 
 export const signOut = (http: Http): Promise<unknown> => http.post('/auth/logout')
 

@@ -19,12 +19,12 @@ export const profileQuery = declareQuery({
 
 /** `wentThrough` tells, from the profile as it now stands, whether an unanswered change arrived. */
 function useUserWrite<Input>(
-  call: (client: Http, input: Input) => Promise<User>,
+  send: (client: Http, input: Input) => Promise<User>,
   wentThrough: (user: User, input: Input) => boolean | Promise<boolean>,
 ): Write<Input, User> {
   const keep = (user: User): Promise<User> => updateUser(user).then(() => user)
   return useWrite(
-    input => call(http, input).then(keep),
+    input => send(http, input).then(keep),
     [accountKeys.profile],
     async input => {
       const user = await api.fetchProfile(http)

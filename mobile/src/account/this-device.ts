@@ -14,14 +14,14 @@ const keyName = (serverUrl: string): string => `device-key ${serverUrl}`
 export const readDeviceKey = (): Promise<string | null> =>
   keychain.read(keyName(useAccount.getState().serverUrl))
 
-/** Makes a call that returns a sign-in, with this device's key, and keeps the key that comes back. */
+/** Sends a sign-in with this device's key, and keeps the key that comes back. */
 export async function withDeviceKey<Reply extends DeviceSignIn | null>(
-  call: (deviceKey: string | null) => Promise<Reply>,
+  send: (deviceKey: string | null) => Promise<Reply>,
 ): Promise<Reply> {
   const { serverUrl } = useAccount.getState()
   const deviceKey = await readDeviceKey()
   // The user can move to another server while the keychain is read.
-  const reply = await call(serverUrl === useAccount.getState().serverUrl ? deviceKey : null)
+  const reply = await send(serverUrl === useAccount.getState().serverUrl ? deviceKey : null)
   if (reply?.deviceKey && reply.deviceKey !== deviceKey) {
     await keychain.write(reply.deviceKey, keyName(serverUrl))
   }

@@ -1,4 +1,5 @@
 import type { FederatedProblem, Role, User } from '@domain/account'
+import { sentences } from '@app/lib/sentences'
 
 const GUEST_LOSS =
   'You joined with only a name, so you cannot sign back in. You would lose your favourites and remembered keys, and get no alert for songs still in the queue.'
@@ -7,14 +8,12 @@ export const signOutWarning = (user: User): string | undefined =>
   user.signInMethod === 'guest' ? GUEST_LOSS : undefined
 
 export function switchServerWarning(user: User | null, from: string, to: string): string {
-  return [
+  return sentences(
     `This link is for ${to}, and the app is using ${from}. Switch only if you trust it.`,
     to.startsWith('http:') && 'That address is not encrypted.',
     user && 'Switching signs you out.',
     user && signOutWarning(user),
-  ]
-    .filter(Boolean)
-    .join(' ')
+  )
 }
 
 export const deletionWarning = ({ role }: User): string =>

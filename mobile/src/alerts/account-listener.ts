@@ -1,10 +1,11 @@
 import { QueryObserver } from '@tanstack/react-query'
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
+import type { Device } from '@domain/call'
 import type { LiveEvent } from '@domain/events'
 import type { SongRequest } from '@domain/request'
 import { MINUTE, SECOND } from '@domain/time'
 import { http } from '@app/api/client'
-import { useAccount } from '@app/api/current-account'
+import { accountStorage, useAccount } from '@app/api/current-account'
 import { useWatched } from '@app/api/live/follow-queries'
 import { openSocket } from '@app/api/live/open-socket'
 import { refresh, refreshAfter } from '@app/api/live/refresh'
@@ -12,13 +13,14 @@ import { isOnline, useConnection } from '@app/api/online'
 import { queryClient } from '@app/api/query-client'
 import { serverNow } from '@app/lib/clock'
 import { log } from '@app/lib/log'
+import { newId } from '@app/lib/new-id'
 import { alertDevice } from '@app/platform/alerts'
+import { storage } from '@app/platform/storage'
 import { myRequestsQuery } from '@app/requests/hooks'
 import { requestKeys } from '@app/requests/keys'
 import { AlertPresenter, type AlertMemory } from './alert-presenter'
 import { usePush } from './hooks'
 import { createSocketPushService, type SocketPushService } from './push-service'
-import { describeDevice, saveAlertMemory } from './stored'
 import { planWait, soonestRequest } from './wait'
 
 /** Some networks let no WebSocket through. The call is then found by asking. */
@@ -183,3 +185,25 @@ export class AccountListener {
     this.shownWait = shown
   }
 }
+
+const PUSH_ID = 'push-id'
+const MEMORY = 'alerts'
+
+export async function describeDevice(): Promise<Device> {
+  const pushId = (await storage.getItem(PUSH_ID)) ?? newId()
+  await storage.setItem(PUSH_ID, pushId)
+  return { pushId, platform: Platform.OS }
+}
+
+/** Storage that fails costs at most a second ring, so it must not stop the alerts. */
+export async function loadAlertMemory(): Promise<AlertMemory> {
+  const stored = await accountStorage()
+    .getItem(MEMORY)
+    .catch(() => null)
+  return stored ? (JSON.parse(stored) as AlertMemory) : { sounded: [], closed: [] }
+}
+
+export const saveAlertMemory = (memory: AlertMemory): void =>
+  void accountStorage()
+    .setItem(MEMORY, JSON.stringify(memory))
+    .catch(() => undefined)

@@ -7,7 +7,10 @@ export const callAlert = (summons: CallDetails): Alert => ({
   key: `call ${summons.requestId} ${summons.calledAt}`,
   kind: 'call',
   title: "You're up next",
-  body: `${summons.title}, ${summons.keyChange === 0 ? 'original key' : `key ${formatKey(summons.keyChange)}`}`,
+  body:
+    summons.keyChange === 0
+      ? `${summons.title}, original key`
+      : `${summons.title}, key ${formatKey(summons.keyChange)}`,
   summons,
 })
 

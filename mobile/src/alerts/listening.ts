@@ -4,10 +4,9 @@ import { updateUser, useAccount } from '@app/api/current-account'
 import { followQueries } from '@app/api/live/follow-queries'
 import { queryClient } from '@app/api/query-client'
 import { alertDevice } from '@app/platform/alerts'
-import { AccountListener, readPermission } from './account-listener'
+import { AccountListener, loadAlertMemory, readPermission } from './account-listener'
 import { testAlert } from './alert'
 import { usePush } from './hooks'
-import { loadAlertMemory } from './stored'
 
 let listener: AccountListener | null = null
 let stopFollowingProfile: (() => void) | undefined

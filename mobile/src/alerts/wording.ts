@@ -10,8 +10,6 @@ export function obstacleOf(switchedOn: boolean, permission: Permission | null): 
   return permission === 'granted' ? null : permission
 }
 
-const WILL_NOT_ARRIVE = 'The up-next alert will not arrive'
-
 export const OBSTACLES: Record<NonNullable<Obstacle>, { title: string; message: string }> = {
   unasked: {
     title: "Don't miss your turn",
@@ -19,15 +17,17 @@ export const OBSTACLES: Record<NonNullable<Obstacle>, { title: string; message: 
   },
   denied: {
     title: 'Notifications are blocked',
-    message: `${WILL_NOT_ARRIVE} unless this app is on screen. Keep it open, or allow notifications in your settings.`,
+    message:
+      'The up-next alert will not arrive unless this app is on screen. Keep it open, or allow notifications in your settings.',
   },
   unavailable: {
     title: 'No notifications in this browser',
-    message: `${WILL_NOT_ARRIVE} unless this page is on screen. Keep it open while you wait.`,
+    message:
+      'The up-next alert will not arrive unless this page is on screen. Keep it open while you wait.',
   },
   switchedOff: {
     title: 'Alerts are switched off',
-    message: `${WILL_NOT_ARRIVE}. Watch your requests, or listen for your name.`,
+    message: 'The up-next alert will not arrive. Watch your requests, or listen for your name.',
   },
 }
 

@@ -14,5 +14,5 @@ function recordOutcome({ method, path, status, token, serverTime, tookMs }: Outc
   if (status === 401 && token && token === useAccount.getState().token) void loseAccount()
 }
 
-/** The app's client: it calls the account's server with the account's token. */
+/** The app's client: it goes to the account's server with the account's token. */
 export const http: Http = createHttp(() => useAccount.getState(), recordOutcome)

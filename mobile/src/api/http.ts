@@ -1,5 +1,6 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios'
 import { SERVER_TIME_HEADER, type ErrorBody, type List } from '@domain/api'
+import type { BodyOf, Endpoint, QueryOf, ReplyOf } from '@domain/endpoints'
 import { SECOND } from '@domain/time'
 
 export const TIMEOUT_MS = 10 * SECOND
@@ -28,22 +29,49 @@ export interface Outcome {
   path: string
   /** Null when nothing came back from our server. */
   status: number | null
-  /** The token that the call carried. */
+  /** The token that was sent. */
   token: string | null
   serverTime: number | null
   tookMs: number
 }
 
-export interface Http {
-  get<Reply>(path: string, query?: object): Promise<Reply>
-  post<Reply>(path: string, body?: object): Promise<Reply>
-  put<Reply>(path: string, body?: object): Promise<Reply>
-  patch<Reply>(path: string, body: object): Promise<Reply>
-  delete<Reply>(path: string): Promise<Reply>
-  /** For uploads, downloads and conditional calls. */
-  send<Reply>(call: AxiosRequestConfig): Promise<AxiosResponse<Reply>>
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
+type Pattern<M extends Method, E = Endpoint> = E extends `${M} ${infer Text}` ? Text : never
+
+/** A pattern whose parameters `pathTo` has filled in. */
+export type FilledPath<P extends string> = P extends unknown ? string & { pattern: P } : never
+type Path<M extends Method> = Exclude<Pattern<M>, `${string}:${string}`> | FilledPath<Pattern<M>>
+type At<M extends Method, P extends string> = Endpoint &
+  `${M} ${P extends { pattern: infer Text extends string } ? Text : P}`
+
+type Values<P> = P extends `${string}:${infer Rest}` ? [string, ...Values<Rest>] : []
+
+/** `pathTo('/venues/:id', venueId)`. */
+export const pathTo = <P extends Pattern<Method>>(
+  pattern: P,
+  ...values: Values<P>
+): FilledPath<P> =>
+  pattern.replace(/:\w+/g, () => encodeURIComponent(values.shift()!)) as FilledPath<P>
+
+type Options<E extends Endpoint> = Pick<
+  AxiosRequestConfig,
+  'headers' | 'timeout' | 'withCredentials'
+> & { params?: QueryOf<E> }
+/** The query or the body, which can be left out only where the endpoint needs none. */
+type Inputs<Input, E extends Endpoint> = undefined extends Input
+  ? [input?: Input, options?: Options<E>]
+  : [input: Input, options?: Options<E>]
+type Verb<M extends Method> = <P extends Path<M>>(
+  path: P,
+  ...inputs: Inputs<M extends 'GET' ? QueryOf<At<M, P>> : BodyOf<At<M, P>>, At<M, P>>
+) => Promise<ReplyOf<At<M, P>>>
+
+/** Paths, queries, bodies and replies are checked against the server's `Endpoints`. */
+export type Http = { [M in Method as Lowercase<M>]: Verb<M> } & {
   /** A large reply, unparsed. It times out only when nothing has arrived for a while. */
-  download(path: string): Promise<string>
+  download(path: Path<'GET'>): Promise<string>
+  /** Unchecked, and with the status and headers. The app itself uses the verbs. */
+  send(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>>
 }
 
 export function createHttp(
@@ -51,7 +79,7 @@ export function createHttp(
   onOutcome?: (outcome: Outcome) => void,
 ): Http {
   async function send<Reply>(
-    call: AxiosRequestConfig,
+    config: AxiosRequestConfig,
     abortIsTimeout = false,
   ): Promise<AxiosResponse<Reply>> {
     const { serverUrl, token } = target()
@@ -62,8 +90,8 @@ export function createHttp(
         allowAbsoluteUrls: false,
         timeout: TIMEOUT_MS,
         validateStatus: null,
-        ...call,
-        headers: { ...call.headers, ...(token && { Authorization: `Bearer ${token}` }) },
+        ...config,
+        headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
       })
       .catch((error: unknown) => {
         if (axios.isCancel(error) && !abortIsTimeout) throw error
@@ -74,8 +102,8 @@ export function createHttp(
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]) || null
     const answer = serverTime === null ? null : response
     onOutcome?.({
-      method: call.method ?? 'GET',
-      path: call.url ?? '',
+      method: config.method ?? 'GET',
+      path: config.url ?? '',
       status: answer?.status ?? null,
       token,
       serverTime,
@@ -97,8 +125,13 @@ export function createHttp(
     )
   }
 
-  const body = async <Reply>(call: AxiosRequestConfig): Promise<Reply> =>
-    (await send<Reply>(call)).data
+  const verb =
+    (method: Method) =>
+    async <Reply>(url: string, input?: unknown, options?: object): Promise<Reply> => {
+      const content =
+        method === 'GET' ? { params: input } : method !== 'DELETE' && { data: input ?? {} }
+      return (await send<Reply>({ method, url, ...content, ...options })).data
+    }
 
   async function download(url: string): Promise<string> {
     const stalled = new AbortController()
@@ -107,7 +140,7 @@ export function createHttp(
       clearTimeout(timer)
       timer = setTimeout(() => stalled.abort(), TIMEOUT_MS)
     }
-    const call: AxiosRequestConfig = {
+    const config: AxiosRequestConfig = {
       url,
       timeout: 0,
       signal: stalled.signal,
@@ -116,17 +149,17 @@ export function createHttp(
       onDownloadProgress: waitAgain,
     }
     waitAgain()
-    return (await send<string>(call, true).finally(() => clearTimeout(timer))).data
+    return (await send<string>(config, true).finally(() => clearTimeout(timer))).data
   }
 
   return {
     send,
     download,
-    get: (url, params) => body({ method: 'GET', url, params }),
-    post: (url, data = {}) => body({ method: 'POST', url, data }),
-    put: (url, data = {}) => body({ method: 'PUT', url, data }),
-    patch: (url, data) => body({ method: 'PATCH', url, data }),
-    delete: url => body({ method: 'DELETE', url }),
+    get: verb('GET'),
+    post: verb('POST'),
+    put: verb('PUT'),
+    patch: verb('PATCH'),
+    delete: verb('DELETE'),
   }
 }
 

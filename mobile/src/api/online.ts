@@ -3,7 +3,7 @@ import { create } from 'zustand'
 interface Connection {
   /** What the device says of its network. */
   hasNetwork: boolean
-  /** False from a call that got no answer until the next one that gets one. */
+  /** False from when the server fails to answer until it next does. */
   serverAnswers: boolean
 }
 

@@ -14,7 +14,7 @@ export function watchConnection(): () => void {
   let probing: ReturnType<typeof setInterval> | undefined
   // An answer outranks the device's own word, which iOS leaves stale after a spell out of sight.
   const probe = (): void => {
-    http.send({ url: '/health', timeout: 2 * PROBE_EVERY }).then(
+    http.get('/health', undefined, { timeout: 2 * PROBE_EVERY }).then(
       () => useConnection.setState({ hasNetwork: true }),
       () => undefined,
     )
@@ -25,7 +25,7 @@ export function watchConnection(): () => void {
   }
   const followAppState = (): void => focusManager.setFocused(AppState.currentState === 'active')
 
-  // A call can fail, and Android can reopen the app's screens, before anything here listens.
+  // A fetch can fail, and Android can reopen the app's screens, before anything here listens.
   probeWhileOffline()
   followAppState()
 

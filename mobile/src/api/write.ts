@@ -90,7 +90,7 @@ export function useWrite<Input = void, Result = unknown>(
     [start],
   )
   const mutate = useCallback(
-    (...call: Parameters<typeof start>) => void mutateAsync(...call).catch(() => undefined),
+    (...args: Parameters<typeof start>) => void mutateAsync(...args).catch(() => undefined),
     [mutateAsync],
   )
 

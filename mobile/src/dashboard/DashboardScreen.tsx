@@ -1,14 +1,30 @@
-import type { ReactElement } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import CalendarClock from 'lucide-react-native/icons/calendar-clock'
+import ListOrdered from 'lucide-react-native/icons/list-ordered'
+import Printer from 'lucide-react-native/icons/printer'
+import Users from 'lucide-react-native/icons/users'
+import type { ReactElement, ReactNode } from 'react'
+import type { Venue } from '@domain/venue'
 import { useAccount } from '@app/api/current-account'
+import { useTonight } from '@app/night/hooks'
+import { useSubscription } from '@app/plans/hooks'
+import { graceWarning } from '@app/plans/wording'
+import { StageLinkCard } from '@app/stage/StageLinkCard'
+import { ActionTile } from '@app/ui/kit/ActionTile'
+import { Button } from '@app/ui/kit/Button'
+import { Card, Section } from '@app/ui/kit/Card'
+import { Notice } from '@app/ui/kit/Notice'
 import { usePreload } from '@app/ui/kit/on-demand'
 import { Screen } from '@app/ui/kit/Screen'
-import { Column } from '@app/ui/kit/Stack'
+import { Column, Panes, Row } from '@app/ui/kit/Stack'
 import { Loaded } from '@app/ui/kit/States'
 import { Text } from '@app/ui/kit/Text'
 import { usePreferences } from '@app/ui/preferences'
 import { useMyVenues } from '@app/venues/hooks'
+import { ComingNights } from '@app/venues/manage/ComingNights'
 import { SetupCard, useStepsLeft } from './SetupCard'
-import { VenueDashboard } from './VenueDashboard'
+import { TonightCard } from './TonightCard'
 import { VenuePicker } from './VenuePicker'
 
 const NEEDED_NEXT = ['Queue'] as const
@@ -51,6 +67,82 @@ function FirstVisit(): ReactElement {
         <Text color="dim">Three steps, and singers can send requests from their phones.</Text>
       </Column>
       <SetupCard left={useStepsLeft(undefined)} />
+    </>
+  )
+}
+
+export function VenueDashboard({
+  venue,
+  picker,
+}: {
+  venue: Venue
+  picker: ReactNode
+}): ReactElement {
+  const navigation = useNavigation()
+  const query = useTonight(venue.id)
+  const subscription = useSubscription().data
+  const left = useStepsLeft(venue)
+  const params = { venueId: venue.id }
+  // Once a night has run, only an empty songbook is worth the top of the screen.
+  const settingUp = query.data?.session ? left.includes('songs') : left.length > 0
+
+  const night = (
+    <>
+      {subscription?.state === 'grace' && (
+        <Notice tone="accent" title="Your plan has run out" message={graceWarning(subscription)}>
+          <Button
+            label="Renew subscription"
+            look="secondary"
+            compact
+            onPress={() => navigation.navigate('Subscription')}
+          />
+        </Notice>
+      )}
+      {settingUp && <SetupCard left={left} venueId={venue.id} />}
+      <Loaded query={query}>
+        {tonight => (
+          <TonightCard venue={venue} tonight={tonight} look={settingUp ? 'secondary' : 'primary'} />
+        )}
+      </Loaded>
+      <Row gap="xs" wrap>
+        <ActionTile
+          label="Queue"
+          icon={ListOrdered}
+          onPress={() => navigation.navigate('Queue', params)}
+        />
+        <ActionTile
+          label="Singers"
+          icon={Users}
+          onPress={() => navigation.navigate('Singers', params)}
+        />
+        <ActionTile label="Songs" icon={BookOpen} onPress={() => navigation.navigate('Songbook')} />
+        <ActionTile
+          label="Hours"
+          icon={CalendarClock}
+          onPress={() => navigation.navigate('VenueForm', params)}
+        />
+        <ActionTile
+          label="Poster"
+          icon={Printer}
+          onPress={() => navigation.navigate('Poster', params)}
+        />
+      </Row>
+    </>
+  )
+  const ahead = (
+    <>
+      <Section title="Coming nights">
+        <Card>
+          <ComingNights venue={venue} />
+        </Card>
+      </Section>
+      <StageLinkCard venueId={venue.id} />
+    </>
+  )
+  return (
+    <>
+      {picker}
+      <Panes first={night} second={ahead} />
     </>
   )
 }

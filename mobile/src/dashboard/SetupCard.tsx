@@ -72,8 +72,7 @@ export function SetupCard({ left, venueId }: { left: StepName[]; venueId?: strin
             </View>
             <Column gap="hair" grow>
               <Text kind={name === current ? 'heading' : 'strong'} color={done ? 'dim' : 'text'}>
-                {STEPS[name].title}
-                {done && ': done'}
+                {done ? `${STEPS[name].title}: done` : STEPS[name].title}
               </Text>
               {(name === current || !venueId) && !done && (
                 <Text kind="detail" color="dim">

@@ -1,28 +1,29 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { SECOND } from '@domain/time'
-import type { Tonight, Venue } from '@domain/venue'
+import type { Session, Tonight, Venue } from '@domain/venue'
 import { useNow } from '@app/lib/clock'
-import { useOpenRequests } from '@app/night/hooks'
-import { describeTonight, OBSTACLES, type TonightWording } from '@app/night/wording'
+import { ClosingSoonNotice, ExtendButton } from '@app/night/Closing'
+import { useCloseSession, useLastCall, useOpenRequests } from '@app/night/hooks'
+import {
+  closingQuestion,
+  closingWarning,
+  describeTonight,
+  OBSTACLES,
+  TONIGHT_STATUSES,
+} from '@app/night/wording'
+import { RestoreOffer } from '@app/queue/RestoreOffer'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
-import { Notice } from '@app/ui/kit/Notice'
+import { useChoose } from '@app/ui/kit/Dialog'
+import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Pill } from '@app/ui/kit/Pill'
 import { ProgressRail } from '@app/ui/kit/ProgressRail'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Submit } from '@app/ui/kit/Submit'
+import { SwitchRow } from '@app/ui/kit/SwitchRow'
 import { Text } from '@app/ui/kit/Text'
-import type { Tone } from '@app/ui/theme'
 import { TYPE } from '@app/ui/tokens'
-import { OpenNightControls } from './OpenNightControls'
-
-const TONES: Record<TonightWording['status'], Tone> = {
-  'Requests open': 'success',
-  'Last call': 'accent',
-  Scheduled: 'neutral',
-  Closed: 'neutral',
-}
 
 interface Props {
   venue: Venue
@@ -41,7 +42,7 @@ export function TonightCard({ venue, tonight, look }: Props): ReactElement {
   return (
     <Card role="group" aria-label="Tonight">
       <Row role="status">
-        <Pill label={status} tone={TONES[status]} />
+        <Pill {...TONIGHT_STATUSES[status]} />
       </Row>
       <Column gap="xs">
         <Text kind="display" style={{ fontVariant: TYPE.figure.fontVariant }}>
@@ -108,5 +109,74 @@ function Count(props: { label: string; count: number; urgent?: boolean }): React
         {props.label}
       </Text>
     </Column>
+  )
+}
+
+const CLOSE = { label: 'Close now', value: 'close', look: 'danger' } as const
+const LAST_CALL = { label: 'Last call instead', value: 'lastCall', look: 'primary' } as const
+
+interface ControlsProps {
+  session: Session
+  tonight: Tonight
+  look: 'primary' | 'secondary'
+  now: number
+}
+
+export function OpenNightControls({ session, tonight, look, now }: ControlsProps): ReactElement {
+  const navigation = useNavigation()
+  const lastCall = useLastCall(session)
+  const close = useCloseSession(session)
+  const closingSoon = closingWarning(session, now) !== null
+
+  const ask = useChoose(
+    {
+      title: 'Close requests?',
+      message: closingQuestion(tonight, session),
+      cancelLabel: 'Stay open',
+    },
+    session.lastCall ? [CLOSE] : [LAST_CALL, CLOSE],
+  )
+
+  async function askToClose(): Promise<void> {
+    const choice = await ask()
+    if (choice === 'close') close.mutate()
+    if (choice === 'lastCall') lastCall.mutate(true)
+  }
+
+  return (
+    <>
+      <ClosingSoonNotice session={session} />
+      {tonight.restorable > 0 && <RestoreOffer session={session} />}
+      <Button
+        label="Go to the queue"
+        look={closingSoon ? 'secondary' : look}
+        onPress={() => navigation.navigate('Queue', { venueId: session.venueId })}
+      />
+      <SwitchRow
+        label="Last call"
+        detail="Stops new requests. The queue goes on."
+        on={session.lastCall}
+        writes
+        disabled={lastCall.isPending}
+        onChange={lastCall.mutate}
+      />
+      <ErrorNotice error={close.error ?? lastCall.error} />
+      <Row gap="sm" wrap style={{ alignItems: 'flex-start' }}>
+        {!closingSoon && (
+          <Column gap="sm" style={{ flexGrow: 1, flexShrink: 1 }}>
+            <ExtendButton session={session} look="secondary" />
+          </Column>
+        )}
+        <Button
+          label="Close requests"
+          look="danger"
+          compact
+          writes
+          busy={close.isPending}
+          onPress={askToClose}
+          style={{ flexGrow: 1 }}
+        />
+      </Row>
+    </>
   )
 }

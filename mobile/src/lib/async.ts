@@ -1,13 +1,13 @@
 export const pause = (ms: number): Promise<void> => new Promise(done => setTimeout(done, ms))
 
-export type SerialRunner = <Result>(call: () => Promise<Result>) => Promise<Result>
+export type SerialRunner = <Result>(task: () => Promise<Result>) => Promise<Result>
 
-/** A line of calls: each starts once the one before it has ended, well or badly. */
+/** Runs tasks one at a time: each starts once the one before it has ended, well or badly. */
 export function createSerialRunner(): SerialRunner {
   let previous: Promise<void> = Promise.resolve()
   const forget = (): void => undefined
-  return call => {
-    const done = previous.then(call)
+  return task => {
+    const done = previous.then(task)
     previous = done.then(forget, forget)
     return done
   }

@@ -1,3 +1,7 @@
+import { useNavigation } from '@react-navigation/native'
+import BookOpen from 'lucide-react-native/icons/book-open'
+import ListMusic from 'lucide-react-native/icons/list-music'
+import MapPinOff from 'lucide-react-native/icons/map-pin-off'
 import Moon from 'lucide-react-native/icons/moon'
 import Plus from 'lucide-react-native/icons/plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
@@ -8,6 +12,7 @@ import { isWaiting, type SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
 import { AlertBanner } from '@app/alerts/AlertBanner'
 import { useRequestPollInterval } from '@app/alerts/hooks'
+import { isGone } from '@app/api/declare-query'
 import { useNow } from '@app/lib/clock'
 import { PullToRefresh } from '@app/platform/PullToRefresh'
 import { useMyRequests } from '@app/requests/hooks'
@@ -15,14 +20,14 @@ import { Button, IconButton } from '@app/ui/kit/Button'
 import { ErrorNotice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column } from '@app/ui/kit/Stack'
-import { Loaded } from '@app/ui/kit/States'
+import { EmptyState, Loaded } from '@app/ui/kit/States'
 import { SectionLabel } from '@app/ui/kit/Text'
 import type { ScreenProps } from '@app/ui/routes'
 import { useColors } from '@app/ui/theme'
-import { useNoteVenue } from '@app/venues/last-venue'
+import { useVenue } from '@app/venues/hooks'
+import { useLastVenue, useNoteVenue } from '@app/venues/last-venue'
 import { ChangeRequestSheet } from './ChangeRequestSheet'
 import { MyRequestCard } from './MyRequestCard'
-import { NoRequests } from './NoRequests'
 
 export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests'>): ReactElement {
   const colors = useColors()
@@ -115,4 +120,55 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
       {changing && <ChangeRequestSheet request={changing} onClose={() => setChangingId(null)} />}
     </GestureHandlerRootView>
   )
+}
+
+type Navigation = ScreenProps<'MyRequests'>['navigation']
+
+/** An empty My Requests: with the way back to tonight's book, or why the night is gone. */
+export function NoRequests(): ReactElement {
+  const venue = useLastVenue()
+  if (venue) return <NoRequestsAt venueId={venue.id} name={venue.name} />
+  return (
+    <EmptyState
+      icon={ListMusic}
+      title="No requests tonight"
+      message="Pick a venue, or scan its QR code, and choose a song. It will show up here."
+    >
+      <FindVenue look="primary" />
+    </EmptyState>
+  )
+}
+
+function NoRequestsAt({ venueId, name }: { venueId: string; name: string }): ReactElement {
+  const navigation = useNavigation<Navigation>()
+  if (isGone(useVenue(venueId).error)) {
+    return (
+      <EmptyState
+        icon={MapPinOff}
+        title={`The night at ${name} is off`}
+        message="The host has taken this venue down. Any requests that you had there have gone with it."
+      >
+        <FindVenue look="primary" />
+      </EmptyState>
+    )
+  }
+  return (
+    <EmptyState
+      icon={ListMusic}
+      title="No requests tonight"
+      message={`Choose a song at ${name}, and it will show up here.`}
+    >
+      <Button
+        label="Choose a song"
+        icon={BookOpen}
+        onPress={() => navigation.popTo('SongbookBrowser', { venueId })}
+      />
+      <FindVenue look="quiet" />
+    </EmptyState>
+  )
+}
+
+function FindVenue({ look }: { look: 'primary' | 'quiet' }): ReactElement {
+  const navigation = useNavigation<Navigation>()
+  return <Button label="Find a venue" look={look} onPress={() => navigation.popTo('Map')} />
 }

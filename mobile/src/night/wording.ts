@@ -1,10 +1,18 @@
 import { calendarDate, clockTime, DAY, MINUTE, SECOND } from '@domain/time'
 import type { Obstacle, Opening, Session, Tonight, Venue } from '@domain/venue'
 import { counted, describeMinutes } from '@domain/wording'
+import { sentences } from '@app/lib/sentences'
 import { closingTime, describeDate } from '@app/venues/dates'
 
+export const TONIGHT_STATUSES = {
+  open: { label: 'Requests open', tone: 'success' },
+  lastCall: { label: 'Last call', tone: 'accent' },
+  scheduled: { label: 'Scheduled', tone: 'neutral' },
+  closed: { label: 'Closed', tone: 'neutral' },
+} as const
+
 export interface TonightWording {
-  status: 'Requests open' | 'Last call' | 'Scheduled' | 'Closed'
+  status: keyof typeof TONIGHT_STATUSES
   headline: string
   detail: string
   /** How much of an open session has passed, from 0 to 1. */
@@ -67,22 +75,22 @@ export function describeTonight(
   if (session?.state === 'open') {
     // Offline, nothing says that it has closed but the clock.
     if (now >= Date.parse(session.closesAt)) {
-      return { status: 'Closed', headline: `Closed at ${closingTime(session)}`, detail: '' }
+      return { status: 'closed', headline: `Closed at ${closingTime(session)}`, detail: '' }
     }
     const openedAt = Date.parse(session.openedAt ?? session.opensAt)
     return {
       elapsed: (now - openedAt) / (Date.parse(session.closesAt) - openedAt),
-      status: session.lastCall ? 'Last call' : 'Requests open',
+      status: session.lastCall ? 'lastCall' : 'open',
       headline: `${countdown(Date.parse(session.closesAt) - now)} left`,
       detail: `Closes at ${closingTime(session)}.`,
     }
   }
-  if (obstacle) return { status: 'Closed', headline: 'Not taking requests', detail: '' }
+  if (obstacle) return { status: 'closed', headline: 'Not taking requests', detail: '' }
 
   const byHand = whatOpeningDoes(tonight)
   const following = next ? `The next night opens on ${openingOf(next)}.` : ''
   const closed = (headline: string): TonightWording => ({
-    status: 'Closed',
+    status: 'closed',
     headline,
     detail: `${byHand} ${following}`.trim(),
   })
@@ -94,7 +102,7 @@ export function describeTonight(
   if (venue.skippedDates.includes(calendarDate(now, venue.utcOffsetMin))) return closed('Night off')
   const wait = Date.parse(next.opensAt) - now
   return {
-    status: 'Scheduled',
+    status: 'scheduled',
     headline: wait > 0 ? `Opens in ${countdown(wait)}` : 'Due to open',
     detail: `Requests open by themselves on ${openingOf(next)}. ${byHand}`,
   }
@@ -109,23 +117,26 @@ export function closingWarning(session: Session, now: number): string | null {
   return `Closes in ${counted(Math.ceil(left / MINUTE), 'minute')}`
 }
 
-export function whatClosingCancels({ pending, accepted, upnext }: Tonight['counts']): string {
-  const parts = [pending > 0 && `${pending} pending`, accepted > 0 && `${accepted} in the queue`]
-  const cancelled =
-    pending + accepted === 0
-      ? 'Nobody is waiting, so nothing is cancelled.'
-      : `This cancels ${counted(pending + accepted, 'request')}: ${parts.filter(Boolean).join(' and ')}.`
-  return upnext > 0 ? `${cancelled} Whoever is up next can still sing.` : cancelled
+function describeCancelled(pending: number, accepted: number): string {
+  const requests = counted(pending + accepted, 'request')
+  if (pending + accepted === 0) return 'Nobody is waiting, so nothing is cancelled.'
+  if (accepted === 0) return `This cancels ${requests}: ${pending} pending.`
+  if (pending === 0) return `This cancels ${requests}: ${accepted} in the queue.`
+  return `This cancels ${requests}: ${pending} pending and ${accepted} in the queue.`
 }
+
+export const whatClosingCancels = ({ pending, accepted, upnext }: Tonight['counts']): string =>
+  sentences(
+    describeCancelled(pending, accepted),
+    upnext > 0 && 'Whoever is up next can still sing.',
+  )
 
 /** Everything that closing now would do, for the question before it. */
 export function closingQuestion({ counts, opensAgainAt }: Tonight, session: Session): string {
   const reopens = opensAgainAt && clockTime(opensAgainAt, session.opensUtcOffsetMin)
-  return [
+  return sentences(
     whatClosingCancels(counts),
     reopens && `Tonight still opens by itself at ${reopens}, with an empty queue.`,
     !session.lastCall && 'Last call stops new requests and keeps the queue.',
-  ]
-    .filter(Boolean)
-    .join(' ')
+  )
 }

@@ -8,6 +8,7 @@ import {
   type SubscriptionStatus,
 } from '@domain/subscription'
 import { DAY, toInstant } from '@domain/time'
+import { pause } from '@app/lib/async'
 import type { SubscriptionService } from './service'
 
 export interface LocalSubscriptions extends SubscriptionService {
@@ -41,9 +42,9 @@ export function createLocalSubscriptions(delayMs = 150): LocalSubscriptions {
     selfService: true,
     ...standing('active'),
   }
-  const pause = (): Promise<void> => new Promise(resolve => setTimeout(resolve, delayMs))
+
   async function getStatus(): Promise<SubscriptionStatus> {
-    await pause()
+    await pause(delayMs)
     const held = { ...status, expiresAt: Date.parse(status.expiresAt) }
     return { ...status, offers: planOffers(held, status.activeVenues, Date.now()) }
   }
@@ -54,7 +55,7 @@ export function createLocalSubscriptions(delayMs = 150): LocalSubscriptions {
     async subscribe(productId) {
       const interrupted = interruption
       interruption = null
-      await pause()
+      await pause(delayMs)
       if (interrupted === 'cancelled') return 'cancelled'
       if (interrupted) throw interrupted
       const plan = findPlan(productId)
@@ -62,7 +63,7 @@ export function createLocalSubscriptions(delayMs = 150): LocalSubscriptions {
       status = { ...status, productId, maxVenues: plan.maxVenues, ...standing('active') }
       return 'subscribed'
     },
-    openManagement: () => pause().then(() => void (timesManaged += 1)),
+    openManagement: () => pause(delayMs).then(() => void (timesManaged += 1)),
     setState: state => void (status = { ...status, ...standing(state) }),
     interruptNext: next => void (interruption = next),
     get timesManaged() {

@@ -4,7 +4,7 @@ import { fetchSubscription, takePlan } from './api'
 
 export type SubscribeOutcome = 'subscribed' | 'cancelled'
 
-/** A call that fails rejects with a message fit to show, and leaves the status as it was. */
+/** A method that fails rejects with a message fit to show, and leaves the status as it was. */
 export interface SubscriptionService {
   getStatus(): Promise<SubscriptionStatus>
   subscribe(productId: string): Promise<SubscribeOutcome>

@@ -8,6 +8,7 @@ import {
   type SubscriptionStatus,
 } from '@domain/subscription'
 import type { Venue } from '@domain/venue'
+import { sentences } from '@app/lib/sentences'
 
 export interface PlanStanding {
   label: string
@@ -59,15 +60,13 @@ export function describeOffer(
   held: SubscriptionStatus,
 ): string {
   const allowance = describeAllowance(maxVenues)
-  return [
+  return sentences(
     expiresAt === null
       ? `It allows ${allowance} for a year from today.`
       : `It allows ${allowance} until ${moment(Date.parse(expiresAt))}.`,
     maxVenues < held.maxVenues && `That is fewer than the ${held.maxVenues} that you have now.`,
     'Nothing is charged.',
-  ]
-    .filter(Boolean)
-    .join(' ')
+  )
 }
 
 export const paymentNote = ({ selfService }: SubscriptionStatus): string =>

@@ -11,7 +11,7 @@ export type Task =
   | { kind: 'walkUp' | 'finished' | 'messageAll' }
 
 export interface QueueActions {
-  /** Doubt and refusal are shown beside the main button, so a caller need not wait for the answer. */
+  /** A refusal, or no answer, is shown beside the main button, so a caller need not wait. */
   perform(change: QueueChange, onUnanswered?: (unansweredError: Error) => void): Promise<unknown>
   /** `position` counts from 1. */
   move(requestId: string, position: number): void

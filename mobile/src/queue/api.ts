@@ -8,7 +8,7 @@ import type {
   Singer,
   SongRequest,
 } from '@domain/request'
-import { itemsOf, type Http } from '@app/api/http'
+import { itemsOf, pathTo, type Http } from '@app/api/http'
 
 export const fetchSessionRequests = (http: Http, sessionId: string): Promise<SongRequest[]> =>
   itemsOf(http.get('/requests', { sessionId }))
@@ -23,7 +23,7 @@ export const reorderQueue = (
 ): Promise<SongRequest[]> => itemsOf(http.post('/queue/reorder', { sessionId, requestIds }))
 
 export const moveRequest = (http: Http, requestId: string, move: Move): Promise<SongRequest> =>
-  http.post(`/requests/${requestId}/move`, move)
+  http.post(pathTo('/requests/:id/move', requestId), move)
 
 export const applyFairOrder = (http: Http, sessionId: string): Promise<SongRequest[]> =>
   itemsOf(http.post('/queue/fair-order', { sessionId }))
@@ -33,7 +33,7 @@ export const restoreQueue = (http: Http, sessionId: string): Promise<SongRequest
   itemsOf(http.post('/queue/restore', { sessionId }))
 
 export const fetchRestoreOffer = (http: Http, sessionId: string): Promise<RestoreOffer> =>
-  http.get(`/sessions/${sessionId}/restore-offer`)
+  http.get(pathTo('/sessions/:id/restore-offer', sessionId))
 
 export const startAfresh = (http: Http, sessionId: string): Promise<SongRequest[]> =>
   itemsOf(http.post('/queue/start-afresh', { sessionId }))
@@ -42,7 +42,7 @@ export const notifyNext = (http: Http, input: NotifyNextInput): Promise<SongRequ
   http.post('/queue/notify-next', input)
 
 export const putBack = (http: Http, requestId: string, input: PutBackInput): Promise<SongRequest> =>
-  http.post(`/requests/${requestId}/put-back`, input)
+  http.post(pathTo('/requests/:id/put-back', requestId), input)
 
 /** Goes straight into the queue, in the place of any earlier try with the same id. */
 export const addWalkUp = (http: Http, request: Required<RequestInput>): Promise<SongRequest> =>
@@ -52,23 +52,23 @@ export const fetchBlocked = (http: Http): Promise<BlockedPatron[]> => itemsOf(ht
 
 /** Also rejects what the patron has waiting at this host's venues. */
 export const blockPatron = (http: Http, patronId: string): Promise<unknown> =>
-  http.put(`/blocks/${patronId}`)
+  http.put(pathTo('/blocks/:id', patronId))
 
 export const unblockPatron = (http: Http, patronId: string): Promise<unknown> =>
-  http.delete(`/blocks/${patronId}`)
-
-const pausePath = (sessionId: string): string => `/sessions/${sessionId}/newcomer-pause`
+  http.delete(pathTo('/blocks/:id', patronId))
 
 export const fetchNewcomerPause = (http: Http, sessionId: string): Promise<NewcomerPause> =>
-  http.get(pausePath(sessionId))
+  http.get(pathTo('/sessions/:id/newcomer-pause', sessionId))
 
 export const pauseNewcomers = (
   http: Http,
   sessionId: string,
   paused: boolean,
 ): Promise<NewcomerPause> =>
-  paused ? http.put(pausePath(sessionId)) : http.delete(pausePath(sessionId))
+  paused
+    ? http.put(pathTo('/sessions/:id/newcomer-pause', sessionId))
+    : http.delete(pathTo('/sessions/:id/newcomer-pause', sessionId))
 
 /** Returns how many were rejected. */
 export const rejectMany = async (http: Http, rejection: BulkRejection): Promise<number> =>
-  (await http.post<{ rejected: number }>('/queue/reject', rejection)).rejected
+  (await http.post('/queue/reject', rejection)).rejected

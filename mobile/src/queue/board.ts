@@ -31,25 +31,24 @@ export interface Board {
   panes: Entry[][]
 }
 
-/** The part of a row that can change while the request waits. */
+/** These change without changing a row's text or height. Any other field draws its row again. */
+const OUTSIDE_SHAPE = {
+  position: 0,
+  expectedAt: 0,
+  shortestWaitSec: 0,
+  updatedAt: 0,
+  call: 0,
+} satisfies Partial<Record<keyof SongRequest, 0>>
+
 const shapeOf = ({ request, singer }: QueueItem): string =>
-  JSON.stringify([
-    request.id,
-    request.status,
-    singer,
-    request.keyChange,
-    request.note,
-    request.changedFrom,
-    request.renamed,
-    request.repeat,
-  ])
+  JSON.stringify({ ...request, ...OUTSIDE_SHAPE, singer })
 
 function section(
   kind: 'inboxHeading' | 'queueHeading',
   rows: ItemEntry[],
   whenEmpty: string,
 ): Entry[] {
-  const hint: Entry = { kind: 'hint', key: whenEmpty, shape: whenEmpty, text: whenEmpty }
+  const hint: Entry = { kind: 'hint', key: `${kind} hint`, shape: `${kind} hint`, text: whenEmpty }
   return [{ kind, key: kind, shape: kind, count: rows.length }, ...(rows.length ? rows : [hint])]
 }
 

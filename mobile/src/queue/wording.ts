@@ -4,6 +4,7 @@ import { isLive, type SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
 import type { Session } from '@domain/venue'
 import { counted } from '@domain/wording'
+import { sentences } from '@app/lib/sentences'
 import { closingTime } from '@app/venues/dates'
 import type { Board, CurrentItem, QueueItem } from './board'
 import { changeStatus, type QueueChange } from './changes'
@@ -80,14 +81,12 @@ export function whyOver({
 }
 
 export function describeOffer({ returning, leftOut, lastCall }: RestoreOffer): string {
-  return [
+  return sentences(
     `That brings back ${counted(returning, 'request')}, in the same order.`,
     leftOut > 0 &&
       `It leaves ${counted(leftOut, 'request')} under Finished, from singers who are blocked or at their limit.`,
     lastCall && 'Last call goes back on.',
-  ]
-    .filter(Boolean)
-    .join(' ')
+  )
 }
 
 function stateWords(session: Session): string {
@@ -105,7 +104,7 @@ export function placeWords(queue: QueueItem[], position: number): string {
   return queue.length > 0 ? `First, before ${queue[0].singer}` : 'First in the queue'
 }
 
-/** Names the news that is kept back while the host's hand is on the list. */
+/** Names the changes that are kept back while the host's pointer is on the list. */
 export function describeHeldChanges(shown: SongRequest[], fresh: SongRequest[]): string {
   const known = new Set(shown.map(request => request.id))
   const arrivals = fresh.filter(({ id, status }) => status === 'pending' && !known.has(id)).length

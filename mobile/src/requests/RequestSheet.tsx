@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMemo, useState, type ReactElement } from 'react'
-import { isLive, isWaiting, MAX_WAITING_REQUESTS } from '@domain/request'
+import { isLive, isWaiting, MAX_WAITING_REQUESTS, type SongRequest } from '@domain/request'
 import { isSameSong } from '@domain/search/same-song'
 import type { BookSong, Songbook } from '@domain/search/songbook'
 import { isNewSong } from '@domain/song'
@@ -17,13 +17,20 @@ import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { usePreload } from '@app/ui/kit/on-demand'
 import { NewTag } from '@app/ui/kit/Pill'
 import { Sheet } from '@app/ui/kit/Sheet'
-import { Row } from '@app/ui/kit/Stack'
-import { AlreadyAsked } from './AlreadyAsked'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { Submit } from '@app/ui/kit/Submit'
+import { Text } from '@app/ui/kit/Text'
 import { changesOf, type Draft } from './draft'
 import { DraftFields } from './DraftFields'
-import { useMyRequests, usePastSongs, useRepeats, useSubmitRequest } from './hooks'
-import { MakeRoom } from './MakeRoom'
-import { keyRemark, rememberedKey, REPEAT_WARNINGS } from './wording'
+import {
+  useChangeMyRequest,
+  useMyRequests,
+  usePastSongs,
+  useRepeats,
+  useSubmitRequest,
+} from './hooks'
+import { useCancel } from './use-cancel'
+import { describeAsked, keyRemark, rememberedKey, REPEAT_WARNINGS, STATUS_LABELS } from './wording'
 
 interface Props {
   venue: Venue
@@ -161,4 +168,87 @@ function SendProblem(props: {
       ? props.error.message
       : 'What you typed is kept here. Send it when you are back online.'
   return <Notice tone="danger" title="Offline" message={message} />
+}
+
+interface AskedProps {
+  request: SongRequest
+  /** What the patron has set in the sheet. */
+  draft: Draft
+  onDone(): void
+  /** Left out where a second request would be refused. */
+  onAskAgain?(): void
+}
+
+/** Takes the place of Send, so that a second request for a song is never made by mistake. */
+export function AlreadyAsked({ request, draft, onDone, onAskAgain }: AskedProps): ReactElement {
+  const changing = useChangeMyRequest(request.id)
+  const changes = isWaiting(request.status) && changesOf(request, draft)
+  return (
+    <>
+      <Notice
+        tone="accent"
+        title="You have already asked for this"
+        message={describeAsked(request)}
+      />
+      <Column gap="sm">
+        {changes ? (
+          <Submit
+            label="Change my request"
+            write={changing}
+            onPress={() => changing.mutate(changes, { onSuccess: onDone })}
+          />
+        ) : (
+          <Button label="See my request" onPress={onDone} />
+        )}
+        {onAskAgain && (
+          <Button label="Ask for it a second time" look="quiet" writes onPress={onAskAgain} />
+        )}
+      </Column>
+    </>
+  )
+}
+
+/** At the limit, a waiting request can be cancelled without leaving the draft. */
+export function MakeRoom({ waiting }: { waiting: SongRequest[] }): ReactElement {
+  return (
+    <Column gap="sm" role="group" aria-label="Make room for this one">
+      <Text kind="section" color="dim">
+        Make room for this one
+      </Text>
+      {waiting.map(request => (
+        <WaitingRow key={request.id} request={request} />
+      ))}
+    </Column>
+  )
+}
+
+function WaitingRow({ request }: { request: SongRequest }): ReactElement {
+  const [askToCancel, cancelling] = useCancel(request)
+  const { title } = request.songSnapshot
+  return (
+    <>
+      <Row>
+        <Column gap="hair" grow>
+          <Text kind="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text kind="detail" color="dim">
+            {request.position === null
+              ? STATUS_LABELS[request.status]
+              : `Position ${request.position}`}
+          </Text>
+        </Column>
+        <Button
+          label="Cancel"
+          aria-label={`Cancel ${title}`}
+          look="danger"
+          compact
+          writes
+          busy={cancelling.isPending}
+          onPress={askToCancel}
+        />
+      </Row>
+      <ErrorNotice error={cancelling.error} />
+    </>
+  )
 }

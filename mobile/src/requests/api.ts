@@ -5,7 +5,7 @@ import type {
   SongRepeat,
   SongRequest,
 } from '@domain/request'
-import { ApiError, itemsOf, type Http } from '@app/api/http'
+import { ApiError, itemsOf, pathTo, type Http } from '@app/api/http'
 
 export const submitRequest = (http: Http, request: CheckedRequest): Promise<SongRequest> =>
   http.post('/requests', request)
@@ -14,7 +14,7 @@ export const changeRequest = (
   http: Http,
   requestId: string,
   change: RequestChange,
-): Promise<SongRequest> => http.patch(`/requests/${requestId}`, change)
+): Promise<SongRequest> => http.patch(pathTo('/requests/:id', requestId), change)
 
 export const fetchMyRequests = (http: Http): Promise<SongRequest[]> =>
   itemsOf(http.get('/requests', { mine: 1 }))
@@ -24,7 +24,7 @@ export const fetchPastSongs = (http: Http): Promise<PastSong[]> =>
   itemsOf(http.get('/requests/history'))
 
 export const fetchRepeats = (http: Http, sessionId: string): Promise<SongRepeat[]> =>
-  itemsOf(http.get(`/sessions/${sessionId}/repeats`))
+  itemsOf(http.get(pathTo('/sessions/:id/repeats', sessionId)))
 
 /**
  * A try that timed out may have got through. If the patron changed what they typed before

@@ -51,7 +51,7 @@ export function rememberedKey(
 export function keyRemark(remembered: number | undefined, chosen: number): string | null {
   if (remembered === undefined) return null
   if (remembered === chosen) return 'The key that you asked for last time'
-  return `Last time: ${remembered === 0 ? 'the original key' : formatKey(remembered)}`
+  return remembered === 0 ? 'Last time: the original key' : `Last time: ${formatKey(remembered)}`
 }
 
 /** The line under a request's status. */

@@ -1,8 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import Pencil from 'lucide-react-native/icons/pencil'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import type { User } from '@domain/account'
 import { useDeleteAccount } from '@app/account/hooks'
 import { deletionWarning, describeAccount } from '@app/account/wording'
@@ -17,11 +20,13 @@ import { Segments } from '@app/ui/kit/Segments'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { toast } from '@app/ui/kit/Toast'
+import { Touchable, type TouchableProps } from '@app/ui/kit/Touchable'
 import { usePreferences, type ThemeChoice } from '@app/ui/preferences'
 import type { ScreenProps } from '@app/ui/routes'
+import { useColors } from '@app/ui/theme'
+import { SIZE, SPACE } from '@app/ui/tokens'
 import { CredentialsSheet, NameSheet, PasswordSheet } from './account-sheets'
 import { AlertSettings } from './AlertSettings'
-import { SettingsRow } from './SettingsRow'
 
 const THEMES: { value: ThemeChoice; label: string }[] = [
   { value: 'system', label: 'System' },
@@ -147,3 +152,38 @@ function Deletion({ user }: { user: User }): ReactElement {
     </>
   )
 }
+
+interface RowProps extends Pick<TouchableProps, 'onPress' | 'writes' | 'disabled'> {
+  label: string
+  detail: string
+  icon: LucideIcon
+  destructive?: boolean
+}
+
+export function SettingsRow({
+  label,
+  detail,
+  icon: Icon,
+  destructive,
+  ...touchable
+}: RowProps): ReactElement {
+  const colors = useColors()
+  return (
+    <Touchable {...touchable} style={styles.row}>
+      <Icon size={SIZE.icon} color={destructive ? colors.danger : colors.dim} />
+      <Column gap="hair" grow>
+        <Text kind="strong" color={destructive ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        <Text kind="detail" color="dim">
+          {detail}
+        </Text>
+      </Column>
+      <ChevronRight size={SIZE.icon} color={colors.dim} />
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+})

@@ -1,15 +1,18 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import type { ReactElement } from 'react'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import { Component, type ReactElement, type ReactNode } from 'react'
 import Join from '@app/account/sign-in/JoinScreen'
 import Welcome from '@app/account/sign-in/WelcomeScreen'
 import { useAccount } from '@app/api/current-account'
+import { log } from '@app/lib/log'
+import { restartPage } from '@app/platform/restart-page'
 import { useStatusBarOptions } from '@app/platform/status-bar'
 import SongbookBrowser from '@app/requests/browser/SongbookBrowserScreen'
+import { Button } from '@app/ui/kit/Button'
 import { Glow } from '@app/ui/kit/Glow'
 import { onDemand, OnDemandScreens } from '@app/ui/kit/on-demand'
-import { LoadingState } from '@app/ui/kit/States'
-import { homeOf, type Routes } from '@app/ui/routes'
-import { ScreenBoundary } from './ScreenBoundary'
+import { EmptyState, LoadingState } from '@app/ui/kit/States'
+import { homeOf, navigationRef, type Routes } from '@app/ui/routes'
 
 const LOADING = (
   <>
@@ -96,4 +99,33 @@ export function Navigator(): ReactElement {
       </Stack.Navigator>
     </OnDemandScreens>
   )
+}
+
+/** Keeps one broken screen, or one that a browser could not fetch, from blanking the app. */
+export class ScreenBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+  state = { failed: false }
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true }
+  }
+
+  componentDidCatch(error: Error): void {
+    log(`A screen failed: ${error.message}`)
+  }
+
+  render(): ReactNode {
+    if (!this.state.failed) return this.props.children
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        title="This screen could not be shown"
+        message="Check your connection and try again. Your requests are safe."
+      >
+        <Button label="Try again" onPress={() => this.setState({ failed: false }, restartPage)} />
+        {navigationRef.canGoBack() && (
+          <Button label="Go back" look="bare" onPress={() => navigationRef.goBack()} />
+        )}
+      </EmptyState>
+    )
+  }
 }

@@ -1,38 +1,36 @@
-import type { List } from '@domain/api'
 import type { BookEdits } from '@domain/search/pack'
-import type { Favourite, Song } from '@domain/song'
-import { itemsOf, type Http } from '@app/api/http'
+import type { Favourite, SongPage } from '@domain/song'
+import { itemsOf, pathTo, type Http } from '@app/api/http'
 
 /** A venue's id, or 'mine' for a host's own book. */
 export type BookSource = string
 
-const songsPath = (source: BookSource): string =>
-  source === 'mine' ? '/songbook/songs' : `/venues/${encodeURIComponent(source)}/songs`
-
 /** A PackedBook as JSON text, which is how the device keeps it. */
 export const downloadBook = (http: Http, source: BookSource): Promise<string> =>
-  http.download(`${songsPath(source)}/packed`)
+  http.download(
+    source === 'mine' ? '/songbook/songs/packed' : pathTo('/venues/:id/songs/packed', source),
+  )
 
 /** The best matches, and how many there are in all. */
-export const searchSongs = (
-  http: Http,
-  source: BookSource,
-  query: string,
-): Promise<List<Song> & { total: number }> => http.get(songsPath(source), { q: query })
+export const searchSongs = (http: Http, venueId: string, query: string): Promise<SongPage> =>
+  http.get(pathTo('/venues/:id/songs', venueId), { q: query })
 
 /** Null when the book must be downloaded again. */
-export const fetchBookEdits = async (
+export async function fetchBookEdits(
   http: Http,
   source: BookSource,
   since: string,
-): Promise<BookEdits | null> =>
-  (await http.get<{ edits: BookEdits | null }>(`${songsPath(source)}/edits`, { since })).edits
+): Promise<BookEdits | null> {
+  const path =
+    source === 'mine' ? '/songbook/songs/edits' : pathTo('/venues/:id/songs/edits', source)
+  return (await http.get(path, { since })).edits
+}
 
 export const fetchFavourites = (http: Http): Promise<Favourite[]> =>
   itemsOf(http.get('/favourites'))
 
 export const addFavourite = (http: Http, { songId, ...song }: Favourite): Promise<unknown> =>
-  http.put(`/favourites/${songId}`, song)
+  http.put(pathTo('/favourites/:id', songId), song)
 
 export const removeFavourite = (http: Http, songId: string): Promise<unknown> =>
-  http.delete(`/favourites/${songId}`)
+  http.delete(pathTo('/favourites/:id', songId))

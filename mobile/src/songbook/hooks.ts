@@ -9,9 +9,8 @@ import { declareQuery, useDeclared, type DeclaredQuery } from '@app/api/declare-
 import { queryClient } from '@app/api/query-client'
 import { createSerialRunner, type SerialRunner } from '@app/lib/async'
 import type { BookSource } from './api'
-import { indexBook } from './index-book'
 import { songKeys } from './keys'
-import { syncBook } from './sync-book'
+import { indexBook, syncBook } from './stored-book'
 
 export type SongbookQuery = Pick<UseQueryResult<Songbook>, 'data' | 'error' | 'refetch'>
 

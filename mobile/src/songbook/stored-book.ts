@@ -1,7 +1,16 @@
 // Songbooks on the device. They are too large for the query cache, which is rewritten whole.
+import { runInSlices, type Job } from '@domain/job'
+import { jsonPieces } from '@domain/search/json-pieces'
+import type { BookEdits, PackedBook } from '@domain/search/pack'
+import { Songbook } from '@domain/search/songbook'
+import { buildWordIndex, INDEX_FORMAT, type WordIndex } from '@domain/search/word-index'
+import { http } from '@app/api/client'
 import { accountStorage } from '@app/api/current-account'
+import { isGone } from '@app/api/declare-query'
+import type { ApiError } from '@app/api/http'
 import { log } from '@app/lib/log'
-import type { BookSource } from './api'
+import { downloadBook, fetchBookEdits, type BookSource } from './api'
+import { BETWEEN_FRAMES } from './between-frames'
 
 const PARTS = ['pack', 'edits', 'index'] as const
 type Part = (typeof PARTS)[number]
@@ -49,4 +58,93 @@ export function storedBook(source: BookSource): StoredBook {
     markUsed: () => void markUsed().catch(failed),
     forget: () => remove(source).catch(failed),
   }
+}
+
+type StoredEdits = BookEdits & { since: string }
+
+async function restore(onDevice: StoredBook): Promise<Songbook | undefined> {
+  const [pack, edits] = await Promise.all([
+    onDevice.read<PackedBook>('pack'),
+    onDevice.read<StoredEdits>('edits'),
+  ])
+  if (!pack) return undefined
+  onDevice.markUsed()
+  return edits?.since === pack.edition ? Songbook.of(pack).withEdits(edits) : Songbook.of(pack)
+}
+
+/** Null when the book must be downloaded again. */
+async function catchUp(
+  source: BookSource,
+  onDevice: StoredBook,
+  book: Songbook,
+): Promise<Songbook | null> {
+  const since = book.pack.edition
+  const edits = await fetchBookEdits(http, source, since)
+  if (!edits) return null
+  if (edits.edition !== book.edition) onDevice.write('edits', JSON.stringify({ ...edits, since }))
+  return book.withEdits(edits)
+}
+
+/**
+ * Brings a book up to date, fetching as little as it can. `show` is given each copy that is worth
+ * showing meanwhile, which is also what stays on screen if the server does not answer.
+ */
+export async function syncBook(
+  source: BookSource,
+  inMemory: Songbook | undefined,
+  show: (book: Songbook) => void,
+): Promise<Songbook> {
+  const onDevice = storedBook(source)
+  const known = inMemory ?? (await restore(onDevice))
+  if (known && !inMemory) show(known)
+  try {
+    const current = known && (await catchUp(source, onDevice, known))
+    if (current) return current
+
+    const json = await downloadBook(http, source)
+    const downloaded = Songbook.of(JSON.parse(json) as PackedBook)
+    show(downloaded)
+    onDevice.write('pack', json)
+    onDevice.markUsed()
+    return (await catchUp(source, onDevice, downloaded)) ?? downloaded
+  } catch (error) {
+    if (isGone(error as ApiError)) await onDevice.forget()
+    throw error
+  }
+}
+
+interface StoredIndex {
+  madeFrom: string
+  words: string[]
+  starts: number[]
+  hits: number[]
+}
+
+function* toJsonText(fields: object): Job<string> {
+  const pieces: string[] = []
+  for (const piece of jsonPieces(fields)) yield void pieces.push(piece)
+  return pieces.join('')
+}
+
+async function restoreOrBuild(source: BookSource, pack: PackedBook): Promise<WordIndex> {
+  const onDevice = storedBook(source)
+  const madeFrom = `${INDEX_FORMAT}.${pack.edition}`
+  const stored = await onDevice.read<StoredIndex>('index')
+  if (stored?.madeFrom === madeFrom) {
+    const { words, starts, hits } = stored
+    return { words, starts: new Int32Array(starts), hits: new Int32Array(hits) }
+  }
+  const index = await runInSlices(buildWordIndex(pack), BETWEEN_FRAMES)
+  void runInSlices(toJsonText({ madeFrom, ...index }), BETWEEN_FRAMES).then(json =>
+    onDevice.write('index', json),
+  )
+  return index
+}
+
+const indexes = new WeakMap<PackedBook, Promise<WordIndex>>()
+
+/** Indexing a large book takes a phone seconds, so it is done once and kept. */
+export function indexBook(source: BookSource, pack: PackedBook): Promise<WordIndex> {
+  if (!indexes.has(pack)) indexes.set(pack, restoreOrBuild(source, pack))
+  return indexes.get(pack)!
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { venueLink } from '@domain/links'
 import type { Stage, StageTurn } from '@domain/stage'
@@ -9,9 +9,8 @@ import { useNow } from '@app/lib/clock'
 import { Logo } from '@app/ui/kit/Logo'
 import { QrCode } from '@app/ui/kit/QrCode'
 import { Column, Row } from '@app/ui/kit/Stack'
-import { DARK } from '@app/ui/kit/Text'
+import { DARK, DarkText } from '@app/ui/kit/Text'
 import { RADIUS, SPACE, STAGE } from '@app/ui/tokens'
-import { StageMessage, StageText } from './StageText'
 
 const PADDING = 2 * SPACE.gutter
 const LONG_NAME = 16
@@ -143,3 +142,33 @@ const styles = StyleSheet.create({
     backgroundColor: DARK.panel,
   },
 })
+
+interface TextProps extends ComponentProps<typeof DarkText> {
+  size: keyof typeof STAGE.text
+}
+
+/** One line, unless told otherwise: a TV cannot be scrolled. */
+export function StageText({ size, style, ...text }: TextProps): ReactElement {
+  const fontSize = STAGE.text[size]
+  return (
+    <DarkText
+      numberOfLines={1}
+      allowFontScaling={false}
+      {...text}
+      style={[{ fontSize, lineHeight: Math.round(fontSize * 1.25) }, style]}
+    />
+  )
+}
+
+export function StageMessage({ title, message }: { title: string; message: string }): ReactElement {
+  return (
+    <Column grow gap="gutter" style={{ justifyContent: 'center' }}>
+      <StageText size="title" kind="title" centered>
+        {title}
+      </StageText>
+      <StageText size="body" color="dim" centered numberOfLines={2}>
+        {message}
+      </StageText>
+    </Column>
+  )
+}

@@ -1,15 +1,15 @@
 import type { Stage, StageLink } from '@domain/stage'
-import type { Http } from '@app/api/http'
+import { pathTo, type Http } from '@app/api/http'
 
 export const fetchStageLink = (http: Http, venueId: string): Promise<StageLink> =>
-  http.get(`/venues/${venueId}/stage-link`)
+  http.get(pathTo('/venues/:id/stage-link', venueId))
 
 /** A venue that has a link keeps it. */
 export const createStageLink = (http: Http, venueId: string): Promise<StageLink> =>
-  http.post(`/venues/${venueId}/stage-link`)
+  http.post(pathTo('/venues/:id/stage-link', venueId))
 
 export const revokeStageLink = (http: Http, venueId: string): Promise<StageLink> =>
-  http.delete(`/venues/${venueId}/stage-link`)
+  http.delete(pathTo('/venues/:id/stage-link', venueId))
 
 export const fetchStage = (http: Http, stageKey: string): Promise<Stage> =>
-  http.get(`/stage/${encodeURIComponent(stageKey)}`)
+  http.get(pathTo('/stage/:id', stageKey))

@@ -7,10 +7,10 @@ import type {
   Venue,
   VenueInput,
 } from '@domain/venue'
-import { itemsOf, type Http } from '@app/api/http'
+import { itemsOf, pathTo, type Http } from '@app/api/http'
 
 export const fetchVenue = (http: Http, venueId: string): Promise<Venue> =>
-  http.get(`/venues/${encodeURIComponent(venueId)}`)
+  http.get(pathTo('/venues/:id', venueId))
 
 export const fetchMyVenues = (http: Http): Promise<Venue[]> =>
   itemsOf(http.get('/venues', { mine: 1 }))
@@ -21,11 +21,11 @@ export async function fetchVenuesNear(
   radiusKm: number,
 ): Promise<Venue[]> {
   const venues: Venue[] = []
-  let next: string | undefined
+  let next: number | undefined
   do {
     const page: List<Venue> = await http.get('/venues', { lat, lng, radiusKm, next })
     venues.push(...page.items)
-    next = page.next
+    next = page.next === undefined ? undefined : Number(page.next)
   } while (next !== undefined)
   return venues
 }
@@ -37,16 +37,16 @@ export const changeVenue = (
   http: Http,
   venueId: string,
   change: Partial<VenueInput>,
-): Promise<Venue> => http.patch(`/venues/${venueId}`, change)
+): Promise<Venue> => http.patch(pathTo('/venues/:id', venueId), change)
 
 export const deleteVenue = (http: Http, venueId: string): Promise<unknown> =>
-  http.delete(`/venues/${venueId}`)
+  http.delete(pathTo('/venues/:id', venueId))
 
 export const skipNight = (http: Http, venueId: string, date: string): Promise<Venue> =>
-  http.put(`/venues/${venueId}/skips/${date}`)
+  http.put(pathTo('/venues/:id/skips/:date', venueId, date))
 
 export const unskipNight = (http: Http, venueId: string, date: string): Promise<Venue> =>
-  http.delete(`/venues/${venueId}/skips/${date}`)
+  http.delete(pathTo('/venues/:id/skips/:date', venueId, date))
 
 /** The next nights that some hours would give, saved or not. */
 export const previewNights = (http: Http, query: NightsQuery): Promise<ComingNight[]> =>

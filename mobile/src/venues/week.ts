@@ -76,12 +76,21 @@ export function describeOvernight(slot: Slot): string | null {
 /** "Requests open at 19:30, 30 minutes before the start". */
 export function describeOffset(offsetMin: number, hours: Slot[]): string {
   const minutes = counted(Math.abs(offsetMin), 'minute')
-  const when = offsetMin === 0 ? 'right at' : `${minutes} ${offsetMin < 0 ? 'before' : 'after'}`
   const starts = [...new Set(hours.filter(isFilledIn).map(slot => slot.start))].sort()
-  if (starts.length === 0) return `Requests open ${when} the start`
-  if (starts.length > 2) return `Requests open ${when} each start`
-  const times = starts.map(start => timeAt(minuteOfDay(start) + offsetMin))
-  return `Requests open at ${times.join(' or ')}, ${when} the start`
+  const times = starts.map(start => timeAt(minuteOfDay(start) + offsetMin)).join(' or ')
+  if (offsetMin === 0) {
+    if (starts.length === 0) return 'Requests open right at the start'
+    if (starts.length > 2) return 'Requests open right at each start'
+    return `Requests open at ${times}, right at the start`
+  }
+  if (offsetMin < 0) {
+    if (starts.length === 0) return `Requests open ${minutes} before the start`
+    if (starts.length > 2) return `Requests open ${minutes} before each start`
+    return `Requests open at ${times}, ${minutes} before the start`
+  }
+  if (starts.length === 0) return `Requests open ${minutes} after the start`
+  if (starts.length > 2) return `Requests open ${minutes} after each start`
+  return `Requests open at ${times}, ${minutes} after the start`
 }
 
 /** The stretch of the clock that the week's bars are drawn on, in minutes from midnight. */

@@ -43,9 +43,9 @@ export const useInvitation = (venueId: string): UseQueryResult<VenuePreview> =>
     }),
   )
 
-async function signInWith<Input>(call: api.SignInRequest<Input>, input: Input): Promise<null> {
+async function signInWith<Input>(send: api.SignInEndpoint<Input>, input: Input): Promise<null> {
   const { serverUrl } = useAccount.getState()
-  await startAccount(await withDeviceKey(deviceKey => call(http, input, deviceKey)), serverUrl)
+  await startAccount(await withDeviceKey(deviceKey => send(http, input, deviceKey)), serverUrl)
   return null
 }
 
@@ -57,9 +57,9 @@ const signInWithNewPassword = ({ email, password }: Credentials): Promise<null |
   signInWith(api.signIn, { email, password }).catch(unlessWrongPassword)
 
 const useSignInWith = <Input>(
-  call: api.SignInRequest<Input>,
+  send: api.SignInEndpoint<Input>,
   findResult: (input: Input) => Promise<null | undefined> = neverArrived,
-): Write<Input, null> => useWrite(input => signInWith(call, input), [], findResult)
+): Write<Input, null> => useWrite(input => signInWith(send, input), [], findResult)
 
 export const useSignUp = (): Write<SignUpInput, null> =>
   useSignInWith(api.signUp, signInWithNewPassword)

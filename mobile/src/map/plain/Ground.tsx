@@ -1,11 +1,35 @@
 import { useMemo, type ReactElement } from 'react'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
-import { offsetOf, snapCamera, snappedRadius } from '@domain/map/camera'
-import { NEARBY_RADIUS_KM } from '@domain/venue'
+import {
+  offsetOf,
+  pointsPerKm,
+  snapCamera,
+  snappedRadius,
+  type Camera,
+  type Offset,
+  type Size,
+} from '@domain/map/camera'
+import { NEARBY_RADIUS_KM, type Coordinates } from '@domain/venue'
 import type { MapProps } from '@app/platform/map-types'
 import { useColors } from '@app/ui/theme'
 import { landPath, useOutlines } from './outlines'
-import type { Ring } from './rings'
+
+const RINGS_KM = [0.05, 0.2, 0.5, 1, 2, 5, 10, NEARBY_RADIUS_KM]
+const SMALLEST_RADIUS = 44
+
+export interface Ring extends Offset {
+  km: number
+  radius: number
+}
+
+/** The distance rings that are neither too small to read nor far larger than the map. */
+export function ringsInView(centre: Coordinates, camera: Camera, size: Size): Ring[] {
+  const scale = pointsPerKm({ ...centre, zoom: camera.zoom })
+  const largest = 4 * Math.max(size.width, size.height)
+  return RINGS_KM.map(km => ({ km, radius: km * scale, ...offsetOf(centre, camera) })).filter(
+    ({ radius }) => radius >= SMALLEST_RADIUS && radius <= largest,
+  )
+}
 
 const GRID_STEP = 64
 const COAST_OPACITY = 0.6

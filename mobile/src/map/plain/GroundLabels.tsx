@@ -6,7 +6,7 @@ import { usePlacesAround } from '@app/map/hooks'
 import type { MapProps } from '@app/platform/map-types'
 import { Text } from '@app/ui/kit/Text'
 import { SIZE, TYPE } from '@app/ui/tokens'
-import type { Ring } from './rings'
+import type { Ring } from './Ground'
 
 /** Closer than this there are no more towns to ask for, and the server learns no exact view. */
 const TOWN_ZOOM = 11

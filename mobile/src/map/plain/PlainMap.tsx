@@ -4,9 +4,8 @@ import { coordinatesAt, offsetOf, type Offset } from '@domain/map/camera'
 import { MAP_SURFACE_STYLE } from '@app/platform/map-pointer'
 import type { MapMarker, MapProps } from '@app/platform/map-types'
 import { Touchable } from '@app/ui/kit/Touchable'
-import { Ground } from './Ground'
+import { Ground, ringsInView } from './Ground'
 import { GroundLabels } from './GroundLabels'
-import { ringsInView } from './rings'
 import { useMapGestures } from './use-map-gestures'
 
 const placed = ({ size, anchorY }: MapMarker, { x, y }: Offset): ViewStyle => ({

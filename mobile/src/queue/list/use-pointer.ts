@@ -12,7 +12,7 @@ const IGNORED_FOR = SECOND
 export interface PointerWatch {
   /** For the view that holds the rows. */
   listeners: ViewProps
-  /** Counts the hand as gone for a moment, to let in a change that the host asked for. */
+  /** Counts the pointer as gone for a moment, to let in a change that the host asked for. */
   ignoreBriefly(): void
 }
 

@@ -20,7 +20,7 @@ const NO_SHIFT: Shift = { keys: new Set(), byHost: false }
 export interface SteadyBoard {
   board: Board
   shift: Shift
-  /** Set while a change from elsewhere waits for the host's hand to leave. */
+  /** Set while a change from elsewhere waits for the host's pointer to leave. */
   heldLabel: string | null
   pointer: PointerWatch
   setDragging(dragging: boolean): void
@@ -28,12 +28,12 @@ export interface SteadyBoard {
   apply(change: QueueChange, onUnanswered: (unansweredError: Error) => void): Promise<ChangeResult>
 }
 
-/** Follows the server's list, but never moves a row that is under the host's hand. */
+/** Follows the server's list, but never moves a row that is under the host's pointer. */
 export function useSteadyBoard(
   sessionId: string,
   fresh: SongRequest[],
   sideBySide: boolean,
-  /** A sheet is over the list, so no hand is on it. */
+  /** A sheet is over the list, so no pointer is on it. */
   covered: boolean,
 ): SteadyBoard {
   const [{ shown, shift }, setView] = useState({ shown: fresh, shift: NO_SHIFT })

@@ -1,13 +1,28 @@
+import { useIsFocused } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
 import Megaphone from 'lucide-react-native/icons/megaphone'
-import { useState, type ReactElement } from 'react'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import Users from 'lucide-react-native/icons/users'
+import { useMemo, useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { useTonight } from '@app/night/hooks'
+import { BlockButton } from '@app/queue/BlockButton'
 import { MessageSheet } from '@app/queue/calling/MessageSheet'
+import { useBlocked, useSessionRequests, useSingers } from '@app/queue/hooks'
 import { WithSession } from '@app/queue/NoSession'
+import { Artwork } from '@app/ui/kit/Artwork'
 import { Button } from '@app/ui/kit/Button'
+import { TouchableCard } from '@app/ui/kit/Card'
+import { Pill } from '@app/ui/kit/Pill'
 import { Screen } from '@app/ui/kit/Screen'
+import { Sheet } from '@app/ui/kit/Sheet'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { EmptyState, Loaded } from '@app/ui/kit/States'
+import { Text } from '@app/ui/kit/Text'
 import type { ScreenProps } from '@app/ui/routes'
+import { SPACE } from '@app/ui/tokens'
 import { BlockedList } from './BlockedList'
-import { SingerList } from './SingerList'
+import { singerRows, type SingerRow } from './singer-rows'
 
 export default function SingersScreen({ route }: ScreenProps<'Singers'>): ReactElement {
   const tonight = useTonight(route.params.venueId)
@@ -38,3 +53,126 @@ export default function SingersScreen({ route }: ScreenProps<'Singers'>): ReactE
     </Screen>
   )
 }
+
+const NO_ANCHOR = { disabled: true }
+
+export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
+  const focused = useIsFocused()
+  const singers = useSingers(sessionId, focused)
+  const { data: requests } = useSessionRequests(sessionId, focused)
+  const [chosenId, setChosenId] = useState<string | null>(null)
+  const rows = useMemo(
+    () => singerRows(singers.data ?? [], requests ?? []),
+    [singers.data, requests],
+  )
+  const chosen = rows.find(({ patronId }) => patronId === chosenId)
+
+  return (
+    <Loaded query={singers} loadingLabel="Loading the singers">
+      {() => (
+        <>
+          <FlashList
+            data={rows}
+            keyExtractor={row => row.patronId}
+            renderItem={({ item }) => (
+              <SingerCard row={item} onPress={() => setChosenId(item.patronId)} />
+            )}
+            ListEmptyComponent={
+              <EmptyState
+                icon={Users}
+                title="No singers yet"
+                message="Everyone who makes a request tonight is listed here."
+              />
+            }
+            ListFooterComponent={BlockedList}
+            ListFooterComponentStyle={styles.footer}
+            maintainVisibleContentPosition={NO_ANCHOR}
+            contentContainerStyle={styles.content}
+          />
+          {chosen && (
+            <SingerSheet sessionId={sessionId} row={chosen} onClose={() => setChosenId(null)} />
+          )}
+        </>
+      )}
+    </Loaded>
+  )
+}
+
+function useIsBlocked(patronId: string): boolean {
+  return useBlocked().data?.some(blocked => blocked.patronId === patronId) ?? false
+}
+
+function SingerCard({ row, onPress }: { row: SingerRow; onPress(): void }): ReactElement {
+  const blocked = useIsBlocked(row.patronId)
+  return (
+    <TouchableCard onPress={onPress} style={styles.card}>
+      <Artwork seed={row.patronId} />
+      <Column gap="hair" grow>
+        <Row gap="sm" wrap>
+          <Text kind="heading" style={styles.name}>
+            {row.name}
+          </Text>
+          {row.upNext && <Pill label="Up next" tone="accent" />}
+          {row.walkUp && <Pill label="Walk-up" />}
+          {blocked && <Pill label="Blocked" tone="danger" />}
+        </Row>
+        <Text kind="detail" numberOfLines={2}>
+          {row.next}
+        </Text>
+        <Text kind="detail" color="dim">
+          {row.counts}
+        </Text>
+      </Column>
+    </TouchableCard>
+  )
+}
+
+interface SheetProps {
+  sessionId: string
+  row: SingerRow
+  onClose(): void
+}
+
+function SingerSheet({ sessionId, row, onClose }: SheetProps): ReactElement {
+  const blocked = useIsBlocked(row.patronId)
+  const [messaging, setMessaging] = useState(false)
+  if (messaging)
+    return (
+      <MessageSheet
+        sessionId={sessionId}
+        singer={{ ...row, singerName: row.name }}
+        onClose={onClose}
+      />
+    )
+  return (
+    <Sheet
+      title={row.name}
+      subtitle={row.counts}
+      leading={<Artwork seed={row.patronId} />}
+      onClose={onClose}
+    >
+      {row.walkUp ? (
+        <Text color="dim">A walk-up has no phone in the app, so call them aloud.</Text>
+      ) : (
+        <Column gap="sm">
+          <Button
+            label="Send a message"
+            look="secondary"
+            icon={MessageCircle}
+            compact
+            writes
+            onPress={() => setMessaging(true)}
+          />
+          {!blocked && <BlockButton patronId={row.patronId} name={row.name} onBlocked={onClose} />}
+        </Column>
+      )}
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md, marginBottom: SPACE.sm },
+  name: { flexShrink: 1 },
+  footer: { marginTop: SPACE.md },
+})

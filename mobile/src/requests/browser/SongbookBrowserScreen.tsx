@@ -18,7 +18,7 @@ import type { ScreenProps } from '@app/ui/routes'
 import { SPACE } from '@app/ui/tokens'
 import { useVenue } from '@app/venues/hooks'
 import { useNoteVenue } from '@app/venues/last-venue'
-import { VenueGone } from '@app/venues/VenueGone'
+import { VenueGone } from '@app/venues/VenueStatus'
 import { browserStatus } from './browser-status'
 import { PatronSongList } from './PatronSongList'
 

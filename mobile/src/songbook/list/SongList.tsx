@@ -89,7 +89,9 @@ export function SongList({
           <Text kind="section" color="dim" aria-live="polite" style={styles.count}>
             {query && found
               ? counted(found.total, 'match', 'matches')
-              : `${counted(places?.length ?? book.size, 'song')}${filter ? '' : ' · by artist'}`}
+              : filter
+                ? counted(filter.places.length, 'song')
+                : `${counted(book.size, 'song')} · by artist`}
           </Text>
         </BarText>
       </Column>

@@ -106,7 +106,9 @@ export function SelectSongs({ book, searched, onDeleting, onDone }: Props): Reac
           <ErrorNotice error={deleting.error} />
           {deleting.isError && deletedSoFar !== undefined && (
             <Text kind="detail" role="status">
-              {counted(deletedSoFar, 'song was', 'songs were')} deleted before it stopped.
+              {deletedSoFar === 1
+                ? '1 song was deleted before it stopped.'
+                : `${counted(deletedSoFar, 'song')} were deleted before it stopped.`}
             </Text>
           )}
           <Row gap="sm">

@@ -9,8 +9,7 @@ import { Text } from '@app/ui/kit/Text'
 import { toast } from '@app/ui/kit/Toast'
 import { useDeletions, useExportSongbook, useLastImport } from './hooks'
 import { changeLine } from './import/wording'
-import { UndoDeletionButton } from './UndoDeletionButton'
-import { UndoImportButton } from './UndoImportButton'
+import { UndoDeletionButton, UndoImportButton } from './UndoButtons'
 
 interface Props {
   onSelect(): void

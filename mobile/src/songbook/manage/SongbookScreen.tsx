@@ -19,7 +19,7 @@ import { OwnSongRow } from './OwnSongRow'
 import { SelectSongs } from './SelectSongs'
 import { SongbookActionsSheet } from './SongbookActionsSheet'
 import { SongSheet } from './SongSheet'
-import { UndoDeletionButton } from './UndoDeletionButton'
+import { UndoDeletionButton } from './UndoButtons'
 
 type Task = BookSong | 'add' | 'actions' | 'select' | null
 

@@ -1,5 +1,5 @@
 // A host's changes to their own songbook.
-import type { List } from '@domain/api'
+
 import { chunksOf } from '@domain/arrays'
 import { BYTE_ORDER_MARK } from '@domain/csv/write'
 import type { Song, SongInput } from '@domain/song'
@@ -12,7 +12,7 @@ import {
   type SongDeletion,
 } from '@domain/song-import'
 import { MINUTE } from '@domain/time'
-import type { Http } from '@app/api/http'
+import { itemsOf, pathTo, type Http } from '@app/api/http'
 
 /** A megabyte or more may have to cross a bar's Wi-Fi. */
 const BULK = { timeout: 2 * MINUTE }
@@ -21,56 +21,47 @@ export const addSong = (http: Http, song: SongInput): Promise<Song> =>
   http.post('/songbook/songs', song)
 
 export const changeSong = (http: Http, songId: string, change: Partial<SongInput>): Promise<Song> =>
-  http.patch(`/songbook/songs/${songId}`, change)
+  http.patch(pathTo('/songbook/songs/:id', songId), change)
 
 export const deleteSong = (http: Http, songId: string): Promise<Song> =>
-  http.delete(`/songbook/songs/${songId}`)
+  http.delete(pathTo('/songbook/songs/:id', songId))
 
 export async function deleteSongs(http: Http, deletion: SongDeletion): Promise<void> {
   for (const ids of chunksOf(deletion.ids, MAX_SONGS_A_DELETE)) {
-    const data = { ...deletion, ids }
-    await http.send({ method: 'POST', url: '/songbook/songs/delete', data, ...BULK })
+    await http.post('/songbook/songs/delete', { ...deletion, ids }, BULK)
   }
 }
 
-export async function importCsv(
+export const importCsv = (
   http: Http,
-  data: string | Uint8Array,
+  csv: string,
   params: ImportQuery = {},
-): Promise<ImportSummary> {
-  const headers = { 'Content-Type': 'text/csv; charset=utf-8' }
-  const call = { method: 'POST', url: '/songbook/import', data, params, headers, ...BULK }
-  return (await http.send<ImportSummary>(call)).data
-}
+): Promise<ImportSummary> =>
+  http.post('/songbook/import', csv, {
+    ...BULK,
+    params,
+    headers: { 'Content-Type': 'text/csv; charset=utf-8' },
+  })
 
 export const fetchLastImport = (http: Http): Promise<LastImport> =>
   http.get('/songbook/last-import')
 
-const undo = (http: Http, kind: 'imports' | 'deletions', id: string): Promise<unknown> =>
-  http.send({
-    method: 'POST',
-    url: `/songbook/${kind}/${encodeURIComponent(id)}/undo`,
-    data: {},
-    ...BULK,
-  })
-
 export const undoImport = (http: Http, importId: string): Promise<unknown> =>
-  undo(http, 'imports', importId)
+  http.post(pathTo('/songbook/imports/:id/undo', importId), undefined, BULK)
 
 /** Those that can be undone, latest first. */
-export const fetchDeletions = async (http: Http): Promise<PastDeletion[]> =>
-  (await http.get<List<PastDeletion>>('/songbook/deletions')).items
+export const fetchDeletions = (http: Http): Promise<PastDeletion[]> =>
+  itemsOf(http.get('/songbook/deletions'))
 
 export const undoDeletion = (http: Http, deletionId: string): Promise<unknown> =>
-  undo(http, 'deletions', deletionId)
+  http.post(pathTo('/songbook/deletions/:id/undo', deletionId), undefined, BULK)
 
 export async function exportSongbook(http: Http): Promise<string> {
-  const call = { method: 'GET', url: '/songbook/export', ...BULK }
-  const { data } = await http.send<string>(call)
+  const data = await http.get('/songbook/export', undefined, BULK)
   // Reading a reply as text drops the mark in some runtimes and keeps it in others.
   return data.startsWith(BYTE_ORDER_MARK) ? data : BYTE_ORDER_MARK + data
 }
 
 /** The size of the host's own book, without downloading it. */
 export const fetchSongCount = async (http: Http): Promise<number> =>
-  (await http.get<{ total: number }>('/songbook/songs', { limit: 1 })).total
+  (await http.get('/songbook/songs', { limit: 1 })).total

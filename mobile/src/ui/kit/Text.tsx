@@ -59,7 +59,7 @@ export const DARK = PALETTES.dark
 export function DarkText({
   color = 'text',
   style,
-  ...copy
+  ...text
 }: ComponentProps<typeof Text>): ReactElement {
-  return <Text {...copy} style={[{ color: DARK[color] }, style]} />
+  return <Text {...text} style={[{ color: DARK[color] }, style]} />
 }

@@ -11,7 +11,7 @@ import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { useColors } from '@app/ui/theme'
 import { SIZE } from '@app/ui/tokens'
-import { VenueStatusLine } from '@app/venues/VenueStatusLine'
+import { VenueStatusLine } from '@app/venues/VenueStatus'
 
 interface Props {
   venue: NearbyVenue

@@ -26,6 +26,12 @@ export function describeDistance(km: number, town: string | undefined, isHere: b
 
 /** "3 venues within 25 km of Leeds". */
 export function describeSearch(count: number, town: string | undefined, isHere: boolean): string {
-  const from = town ?? (isHere ? 'you' : 'where you last were')
-  return `${count === 0 ? 'Nothing' : counted(count, 'venue')} within ${NEARBY_RADIUS_KM} km of ${from}`
+  const km = NEARBY_RADIUS_KM
+  const venues = counted(count, 'venue')
+  if (town !== undefined)
+    return count ? `${venues} within ${km} km of ${town}` : `Nothing within ${km} km of ${town}`
+  if (isHere) return count ? `${venues} within ${km} km of you` : `Nothing within ${km} km of you`
+  return count
+    ? `${venues} within ${km} km of where you last were`
+    : `Nothing within ${km} km of where you last were`
 }

@@ -46,7 +46,7 @@ export function ComingNights({ venue }: { venue: Venue }): ReactElement {
 function NightRow({ venue, night }: { venue: Venue; night: ComingDate }): ReactElement {
   const setOff = useNightOff(venue.id, night.date)
   const day = describeDate(night.date)
-  const action = night.off ? 'Undo' : 'Skip'
+
   return (
     <Column gap="sm">
       <Row>
@@ -64,8 +64,8 @@ function NightRow({ venue, night }: { venue: Venue; night: ComingDate }): ReactE
           </Text>
         ) : (
           <Button
-            label={action}
-            aria-label={`${action} ${day}`}
+            label={night.off ? 'Undo' : 'Skip'}
+            aria-label={night.off ? `Undo ${day}` : `Skip ${day}`}
             look="secondary"
             compact
             writes

@@ -31,7 +31,7 @@ export function SlotRow({ name, slot, problem, onChange, onRemove }: Props): Rea
         {edge === 'start' ? 'Start' : 'End'}
       </Text>
       <TimePicker
-        label={`${name} ${edge}`}
+        label={edge === 'start' ? `${name} start` : `${name} end`}
         value={slot[edge]}
         onChange={time => onChange({ ...slot, [edge]: time })}
         invalid={problem !== null}

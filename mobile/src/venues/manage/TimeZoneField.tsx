@@ -75,7 +75,9 @@ export function TimeZoneField({ value, onChange }: Props): ReactElement {
         <Column gap="hair" grow>
           <Text kind="strong">{zoneTitle(value)}</Text>
           <Text kind="detail" color="dim">
-            Time zone{current && ` · ${clockTime(now, current.utcOffsetMin)} there now`}
+            {current
+              ? `Time zone · ${clockTime(now, current.utcOffsetMin)} there now`
+              : 'Time zone'}
           </Text>
         </Column>
         <Button

@@ -1,15 +1,37 @@
+import { useNavigation } from '@react-navigation/native'
+import CalendarOff from 'lucide-react-native/icons/calendar-off'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
+import Printer from 'lucide-react-native/icons/printer'
 import Store from 'lucide-react-native/icons/store'
-import type { ReactElement } from 'react'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState, type ReactElement } from 'react'
+import { describeSlot, inWeekOrder } from '@domain/slots'
+import type { Venue } from '@domain/venue'
 import { useSubscription } from '@app/plans/hooks'
 import { whyNoRoom } from '@app/plans/wording'
+import { ActionTile } from '@app/ui/kit/ActionTile'
+import { Artwork } from '@app/ui/kit/Artwork'
 import { Button } from '@app/ui/kit/Button'
-import { Notice } from '@app/ui/kit/Notice'
+import { Card } from '@app/ui/kit/Card'
+import { confirm } from '@app/ui/kit/Dialog'
+import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
+import { Sheet } from '@app/ui/kit/Sheet'
+import { Column, Row } from '@app/ui/kit/Stack'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
+import { SwitchRow } from '@app/ui/kit/SwitchRow'
+import { Text } from '@app/ui/kit/Text'
+import { Touchable } from '@app/ui/kit/Touchable'
+import { usePreferences } from '@app/ui/preferences'
 import type { ScreenProps } from '@app/ui/routes'
+import { useColors } from '@app/ui/theme'
+import { SIZE } from '@app/ui/tokens'
 import { useMyVenues } from '@app/venues/hooks'
-import { VenueCard } from './VenueCard'
+import { describeVisibility } from '@app/venues/visibility'
+import { ComingNights } from './ComingNights'
+import { useChangeVenue, useDeleteVenue } from './hooks'
 
 export default function VenuesScreen({ navigation }: ScreenProps<'Venues'>): ReactElement {
   const query = useMyVenues()
@@ -55,5 +77,109 @@ export default function VenuesScreen({ navigation }: ScreenProps<'Venues'>): Rea
         }
       </Loaded>
     </Screen>
+  )
+}
+
+interface CardProps {
+  venue: Venue
+  /** Why no further venue can be switched on, or null. */
+  noRoom: string | null
+}
+
+export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
+  const navigation = useNavigation<ScreenProps<'Venues'>['navigation']>()
+  const colors = useColors()
+  const switchVenue = useChangeVenue(venue.id)
+  const remove = useDeleteVenue(venue.id)
+  const [showsNights, setShowsNights] = useState(false)
+  const params = { venueId: venue.id }
+  const keptOff = !venue.active && noRoom !== null
+
+  async function explainOpenSession(): Promise<void> {
+    const toDashboard = await confirm({
+      title: 'Requests are open',
+      message: `${venue.name} cannot be deleted while singers can be waiting. Close requests first.`,
+      confirmLabel: 'Go to Dashboard',
+    })
+    if (!toDashboard) return
+    usePreferences.setState({ hostVenueId: venue.id })
+    navigation.popTo('Dashboard')
+  }
+
+  async function askToDelete(): Promise<void> {
+    const sure = await confirm({
+      title: `Delete ${venue.name}?`,
+      message:
+        'Its hours and past nights go for good, and its posters stop working. Your songbook stays.',
+      confirmLabel: 'Delete venue',
+      cancelLabel: 'Keep it',
+      destructive: true,
+    })
+    if (sure) remove.mutate()
+  }
+
+  return (
+    <Card role="group" aria-label={venue.name}>
+      <Touchable onPress={() => navigation.navigate('VenueDetail', params)}>
+        <Row>
+          <Artwork seed={venue.name} />
+          <Column gap="hair" grow>
+            <Text kind="heading">{venue.name}</Text>
+            <Text kind="detail" color="dim" numberOfLines={2}>
+              {venue.addressText || 'No address'}
+            </Text>
+          </Column>
+          <ChevronRight size={SIZE.icon} color={colors.dim} />
+        </Row>
+      </Touchable>
+      <Text kind="detail" numberOfLines={7}>
+        {inWeekOrder(venue.hours).map(describeSlot).join('\n') || 'No weekly hours'}
+      </Text>
+      <SwitchRow
+        label="Active"
+        detail={describeVisibility(venue)}
+        on={venue.active}
+        writes
+        disabled={keptOff || switchVenue.isPending}
+        onChange={active => switchVenue.mutate({ active })}
+      />
+      {keptOff && (
+        <Notice tone="accent" title="Switched off" message={noRoom}>
+          <Button
+            label="See plans"
+            look="secondary"
+            compact
+            onPress={() => navigation.navigate('Subscription')}
+          />
+        </Notice>
+      )}
+      <ErrorNotice error={remove.error ?? switchVenue.error} />
+      <Row gap="sm" wrap>
+        <ActionTile
+          label="Edit"
+          icon={Pencil}
+          onPress={() => navigation.navigate('VenueForm', params)}
+        />
+        <ActionTile label="Nights" icon={CalendarOff} onPress={() => setShowsNights(true)} />
+        <ActionTile
+          label="Poster"
+          icon={Printer}
+          onPress={() => navigation.navigate('Poster', params)}
+        />
+        <ActionTile
+          label="Delete"
+          icon={Trash}
+          ink="danger"
+          writes
+          disabled={remove.isPending}
+          onPress={venue.session?.state === 'open' ? explainOpenSession : askToDelete}
+        />
+      </Row>
+      {showsNights && (
+        <Sheet title="Coming nights" subtitle={venue.name} onClose={() => setShowsNights(false)}>
+          <ComingNights venue={venue} />
+        </Sheet>
+      )}
+    </Card>
   )
 }

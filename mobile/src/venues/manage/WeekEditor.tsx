@@ -2,17 +2,21 @@ import CopyIcon from 'lucide-react-native/icons/copy'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
+import { describeTimes } from '@domain/slots'
 import { weekdayName } from '@domain/time'
 import type { Slot } from '@domain/venue'
+import { counted } from '@domain/wording'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
-import { Column } from '@app/ui/kit/Stack'
+import { Notice } from '@app/ui/kit/Notice'
+import { TogglePill } from '@app/ui/kit/Pill'
+import { Sheet } from '@app/ui/kit/Sheet'
+import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { themed, useColors } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
-import { axisFor, shortDayName, suggestSlot, WEEK } from '@app/venues/week'
-import { CopyDaySheet } from './CopyDaySheet'
+import { axisFor, copyDay, shortDayName, suggestSlot, WEEK } from '@app/venues/week'
 import { SlotRow } from './SlotRow'
 import { AxisLabels, DayBars } from './WeekBars'
 
@@ -100,3 +104,53 @@ const useStyles = themed(colors => ({
   add: { width: SIZE.target, alignItems: 'center' },
   copy: { alignSelf: 'flex-start', paddingHorizontal: SPACE.xs, marginTop: -SPACE.sm },
 }))
+
+interface CopyDayProps {
+  hours: Slot[]
+  source: number
+  onChange(hours: Slot[]): void
+  onClose(): void
+}
+
+export function CopyDaySheet({ hours, source, onChange, onClose }: CopyDayProps): ReactElement {
+  const [targets, setTargets] = useState<number[]>([])
+  const replaced = WEEK.filter(
+    weekday => targets.includes(weekday) && hours.some(slot => slot.weekday === weekday),
+  )
+  const toggle = (weekday: number): void =>
+    setTargets(days =>
+      days.includes(weekday) ? days.filter(day => day !== weekday) : [...days, weekday],
+    )
+  return (
+    <Sheet
+      title={`Copy ${weekdayName(source)}’s hours`}
+      subtitle={hours
+        .filter(slot => slot.weekday === source)
+        .map(describeTimes)
+        .join(', ')}
+      onClose={onClose}
+    >
+      <Row gap="sm" wrap>
+        {WEEK.filter(weekday => weekday !== source).map(weekday => (
+          <TogglePill
+            key={weekday}
+            label={weekdayName(weekday)}
+            on={targets.includes(weekday)}
+            onPress={() => toggle(weekday)}
+          />
+        ))}
+      </Row>
+      {replaced.length > 0 && (
+        <Notice message={`This replaces the hours on ${replaced.map(weekdayName).join(', ')}.`} />
+      )}
+      <Button
+        label={targets.length === 0 ? 'Pick the days' : `Copy to ${counted(targets.length, 'day')}`}
+        disabled={targets.length === 0}
+        onPress={() => {
+          onChange(copyDay(hours, source, targets))
+          onClose()
+        }}
+      />
+    </Sheet>
+  )
+}

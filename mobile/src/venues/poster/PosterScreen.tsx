@@ -2,22 +2,23 @@ import { useIsFocused } from '@react-navigation/native'
 import Printer from 'lucide-react-native/icons/printer'
 import Share2 from 'lucide-react-native/icons/share-2'
 import { useEffect, useState, type ReactElement } from 'react'
-import { Linking, useWindowDimensions, View } from 'react-native'
+import { Linking, Text, useWindowDimensions, View, type TextStyle } from 'react-native'
 import { isLoopback, posterLink, venueLink } from '@domain/links'
 import { useInvitation } from '@app/account/sign-in/hooks'
 import { useAccount } from '@app/api/current-account'
 import { PrintedPage, printPage } from '@app/platform/printing'
 import { shareText } from '@app/platform/share-text'
 import { Button } from '@app/ui/kit/Button'
+import { Logo } from '@app/ui/kit/Logo'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
+import { QrCode } from '@app/ui/kit/QrCode'
 import { Screen } from '@app/ui/kit/Screen'
 import { Loaded } from '@app/ui/kit/States'
 import { usePreferences } from '@app/ui/preferences'
 import type { ScreenProps } from '@app/ui/routes'
-import { SIZE, SPACE } from '@app/ui/tokens'
+import { FIXED, SIZE, SPACE } from '@app/ui/tokens'
 import { useMyVenues } from '@app/venues/hooks'
 import { linkProblemOf } from '@app/venues/visibility'
-import { Poster } from './Poster'
 
 /** In CSS pixels, of which US Letter is 816 by 1,056 and A4 is 794 by 1,123. */
 const PRINTED_WIDTH = 740
@@ -119,5 +120,68 @@ function HandOver({ link, disabled }: { link: string; disabled: boolean }): Reac
         onPress={() => shareText(link).catch(setError)}
       />
     </>
+  )
+}
+
+/** Upright, and squat enough for both A4 and US Letter. */
+const POSTER_ASPECT = 1.36
+const LONG_NAME = 24
+const STEPS = ['Scan the code', 'Pick a song and a key', 'Your phone says when you’re next']
+
+interface PosterProps {
+  name: string
+  link: string
+  width: number
+}
+
+/** Black on white, and drawn in hundredths of its width, so that preview and page agree. */
+export function Poster({ name, link, width }: PosterProps): ReactElement {
+  const unit = width / 100
+  const words = (content: string, size: number, weight: TextStyle['fontWeight']): ReactElement => (
+    <Text
+      allowFontScaling={false}
+      style={{
+        maxWidth: '100%',
+        color: FIXED.ink,
+        textAlign: 'center',
+        fontSize: size * unit,
+        lineHeight: size * unit * 1.2,
+        fontWeight: weight,
+      }}
+    >
+      {content}
+    </Text>
+  )
+  return (
+    <View
+      style={{
+        width,
+        height: width * POSTER_ASPECT,
+        padding: 6 * unit,
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        borderRadius: 2 * unit,
+        backgroundColor: FIXED.paper,
+      }}
+    >
+      <View style={{ alignItems: 'center', alignSelf: 'stretch', gap: 1.5 * unit }}>
+        <Logo size={9 * unit} />
+        {words('Sing tonight', 13, '800')}
+        {words(name, name.length > LONG_NAME ? 4 : 6, '700')}
+      </View>
+      <QrCode text={link} label={`QR code for ${name}`} size={56 * unit} />
+      <View style={{ flexDirection: 'row', alignSelf: 'stretch', gap: 4 * unit }}>
+        {STEPS.map((step, index) => (
+          <View key={step} style={{ flex: 1 }}>
+            {words(String(index + 1), 5.5, '800')}
+            {words(step, 3.4, '600')}
+          </View>
+        ))}
+      </View>
+      <View style={{ alignSelf: 'stretch', gap: unit }}>
+        {words('No app to install. Just your name.', 3.4, '700')}
+        {words(link, 2.1, '400')}
+      </View>
+    </View>
   )
 }

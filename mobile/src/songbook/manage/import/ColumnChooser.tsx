@@ -1,11 +1,14 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
-import { useState, type ReactElement } from 'react'
+import { useCallback, useState, type ReactElement } from 'react'
 import type { Columns } from '@domain/csv/columns'
 import { COLUMN_ROLES, type ColumnRole } from '@domain/csv/header-names'
 import type { CsvLayout } from '@domain/csv/layout'
 import { columnsOf, type FileColumn } from '@domain/csv/suggest'
+import { CODE_COLUMN, findWiderRows } from '@domain/csv/wider-rows'
+import { counted } from '@domain/wording'
+import { useJob } from '@app/songbook/between-frames'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
 import { Sheet } from '@app/ui/kit/Sheet'
@@ -15,12 +18,18 @@ import { SectionLabel, Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { themed, useColors } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import type { SongFile } from './hooks'
 import { columnLabel, titleRowsNote } from './wording'
 
 const ROLE_NAMES: Record<ColumnRole, string> = {
   artist: 'Artist',
   title: 'Title',
   code: 'Disc code',
+}
+const ROLE_QUESTIONS: Record<ColumnRole, string> = {
+  artist: 'Which column has the artist?',
+  title: 'Which column has the title?',
+  code: 'Which column has the disc code?',
 }
 const EXAMPLES_SHOWN = 3
 const NO_COLUMN = 'None'
@@ -78,14 +87,11 @@ export function ColumnChooser({ layout, columns, onChange }: Props): ReactElemen
         onChange={header => onChange({ ...columns, header })}
       />
       {choosing && (
-        <Sheet
-          title={`Which column has the ${ROLE_NAMES[choosing].toLowerCase()}?`}
-          onClose={() => setChoosing(null)}
-        >
+        <Sheet title={ROLE_QUESTIONS[choosing]} onClose={() => setChoosing(null)}>
           <Column gap="sm" role="radiogroup" aria-label={ROLE_NAMES[choosing]}>
             {(choosing === 'code' ? [null, ...offered] : offered).map(option => (
               <ColumnOption
-                key={option?.column ?? NO_COLUMN}
+                key={option?.column ?? -1}
                 option={option}
                 isChosen={(option?.column ?? null) === columns[choosing]}
                 onPress={() => {
@@ -148,3 +154,40 @@ const useStyles = themed(colors => ({
   chosen: { flex: 1, textAlign: 'right' },
   current: { backgroundColor: colors.accentTint },
 }))
+
+const ROWS_SHOWN = 3
+
+interface WiderRowsProps {
+  file: SongFile
+  columns: Columns
+  onChange(columns: Columns): void
+}
+
+/** Asks about the rows of three cells in a file of two columns and no header, if there are any. */
+export function WiderRowsCard({ file, columns, onChange }: WiderRowsProps): ReactElement | null {
+  const wider = useJob(useCallback(() => findWiderRows(file.text, file.layout), [file]))
+  if (columns.header || !wider?.count) return null
+  const areCodes = columns.code === CODE_COLUMN
+  return (
+    <Card>
+      <SectionLabel>
+        {wider.count === 1
+          ? '1 row has an extra cell'
+          : `${counted(wider.count, 'row')} have an extra cell`}
+      </SectionLabel>
+      <Column gap="xs">
+        {[...wider.doubtful, ...wider.withCodes].slice(0, ROWS_SHOWN).map(({ line, text }) => (
+          <Text key={line} kind="detail" numberOfLines={2}>
+            Line {line}: {text}
+          </Text>
+        ))}
+      </Column>
+      <SwitchRow
+        label="The extra cell is a disc code"
+        detail="Otherwise such rows are skipped. A name with a comma needs quotes around it."
+        on={areCodes}
+        onChange={on => onChange({ ...columns, code: on ? CODE_COLUMN : null })}
+      />
+    </Card>
+  )
+}

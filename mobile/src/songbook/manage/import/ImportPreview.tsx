@@ -13,11 +13,10 @@ import { Column, Row } from '@app/ui/kit/Stack'
 import { SwitchRow } from '@app/ui/kit/SwitchRow'
 import { SectionLabel, Text } from '@app/ui/kit/Text'
 import { useIsWide } from '@app/ui/theme'
-import { ColumnChooser } from './ColumnChooser'
+import { ColumnChooser, WiderRowsCard } from './ColumnChooser'
 import type { ImportRun, SongFile } from './hooks'
 import { SkippedItem, SongItem } from './LineItem'
 import { ReplaceReview } from './ReplaceReview'
-import { WiderRowsCard } from './WiderRowsCard'
 import { planLine } from './wording'
 
 const ROWS_SHOWN = { narrow: 3, wide: 8 }
@@ -43,8 +42,8 @@ function PlanNotice({ plan }: { plan: ImportPlan }): ReactElement | null {
     return <Notice tone="danger" title="This file has too many songs" message={limit} />
   }
   if (plan.parts.length === 1) return null
-  const why = `One import takes ${formatCount(MAX_IMPORT_ROWS)} rows`
-  return <Notice message={`${why}, so this file goes in ${plan.parts.length} parts.`} />
+  const message = `One import takes ${formatCount(MAX_IMPORT_ROWS)} rows, so this file goes in ${plan.parts.length} parts.`
+  return <Notice message={message} />
 }
 
 function ColumnsNotice({

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Download from 'lucide-react-native/icons/download'
 import type { ReactElement } from 'react'
 import { saveCsv } from '@app/platform/files'
-import { UndoImportButton } from '@app/songbook/manage/UndoImportButton'
+import { UndoImportButton } from '@app/songbook/manage/UndoButtons'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
 import { ErrorNotice } from '@app/ui/kit/Notice'
@@ -15,7 +15,7 @@ import { SPACE } from '@app/ui/tokens'
 import type { ImportOutcome, ImportRun } from './hooks'
 import { SkippedItem } from './LineItem'
 import { TabbedList, tabOf } from './TabbedList'
-import { changeLine, countsOf, skippedRowsCsv, summaryLine } from './wording'
+import { replacedLine, skippedRowsCsv, summaryLine } from './wording'
 
 interface Props {
   run: ImportRun
@@ -50,8 +50,7 @@ export function ImportResult({ run, outcome, onUndone, next }: Props): ReactElem
               <Text kind="title">{summaryLine(outcome)}</Text>
               {run.replacement && (
                 <Text kind="detail" color="dim">
-                  Your book now matches the file:{' '}
-                  {changeLine(countsOf(run.replacement)).toLowerCase()}.
+                  {replacedLine(run.replacement)}
                 </Text>
               )}
             </Column>

@@ -34,8 +34,9 @@ function Changes({ plan, change }: { plan: ImportPlan; change: Replacement }): R
       <Card>
         <Text kind="title">{changeLine(countsOf(change))}</Text>
         <Text kind="detail" color="dim">
-          {counted(change.keptCount, 'song stays', 'songs stay')}, with the same date and
-          favourites. You can undo this afterwards.
+          {change.keptCount === 1
+            ? '1 song stays, with the same date and favourites. You can undo this afterwards.'
+            : `${counted(change.keptCount, 'song')} stay, with the same date and favourites. You can undo this afterwards.`}
         </Text>
       </Card>
       {plan.rejected.length > 0 && change.removed.length > 0 && (

@@ -26,13 +26,14 @@ export const tabOf = <Item,>(
 /** Lists of any length under one heading, shown one at a time. An empty one is left out. */
 export function TabbedList({ tabs, children }: { tabs: Tab[]; children: ReactNode }): ReactElement {
   const styles = useStyles()
-  const [chosen, setChosen] = useState('')
-  const filled = tabs.filter(tab => tab.items.length > 0)
-  const shown: Tab | undefined = filled.find(tab => tab.name === chosen) ?? filled[0]
+  const [chosen, setChosen] = useState(0)
+  const filled = tabs.map((tab, value) => ({ ...tab, value })).filter(tab => tab.items.length > 0)
+  const shown: (typeof filled)[0] | undefined =
+    filled.find(tab => tab.value === chosen) ?? filled[0]
   const [length, setLength] = useState(PAGE)
   const listed = useMemo(() => shown?.items.slice(0, length) ?? [], [shown?.items, length])
-  const options = filled.map(({ name, items }) => ({
-    value: name,
+  const options = filled.map(({ name, items, value }) => ({
+    value,
     label: `${name} ${formatCount(items.length)}`,
   }))
   return (
@@ -50,7 +51,7 @@ export function TabbedList({ tabs, children }: { tabs: Tab[]; children: ReactNod
           {children}
           {options.length === 1 && <SectionLabel>{options[0].label}</SectionLabel>}
           {options.length > 1 && (
-            <Segments label="Show" options={options} value={shown.name} onChange={setChosen} />
+            <Segments label="Show" options={options} value={shown.value} onChange={setChosen} />
           )}
         </Column>
       }

@@ -6,14 +6,17 @@ import type { FileColumn } from '@domain/csv/suggest'
 import { BYTE_ORDER_MARK, csvLines } from '@domain/csv/write'
 import type { PastImport, SkippedRow } from '@domain/song-import'
 import { counted, formatCount } from '@domain/wording'
+import { sentences } from '@app/lib/sentences'
 import type { ImportOutcome } from './hooks'
 
 const ROWS_NAMED = 5
 
 /** More than a few are left to the list below the summary. */
-function rowNumbers(rows: readonly SkippedRow[]): string {
-  if (rows.length > ROWS_NAMED) return ''
-  return ` (${rows.length === 1 ? 'row' : 'rows'} ${rows.map(({ row }) => row).join(', ')})`
+function describeRejected(rows: readonly SkippedRow[]): string {
+  const count = formatCount(rows.length)
+  if (rows.length > ROWS_NAMED) return `${count} rejected`
+  const numbers = rows.map(({ row }) => row).join(', ')
+  return rows.length === 1 ? `1 rejected (row ${numbers})` : `${count} rejected (rows ${numbers})`
 }
 
 const listed = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ')
@@ -23,7 +26,7 @@ export const summaryLine = ({ imported, duplicates, rejected }: ImportOutcome): 
   listed(
     `${formatCount(imported)} imported`,
     duplicates.length > 0 && `${counted(duplicates.length, 'duplicate')} skipped`,
-    rejected.length > 0 && `${formatCount(rejected.length)} rejected${rowNumbers(rejected)}`,
+    rejected.length > 0 && describeRejected(rejected),
   )
 
 export const planLine = ({ rowCount, songs, repeated, rejected }: ImportPlan): string =>
@@ -50,18 +53,29 @@ export const changeLine = ({ added, removed, recoded }: Counts): string =>
     recoded > 0 && counted(recoded, 'new code'),
   ) || 'Nothing changes'
 
+export function replacedLine(replacement: Replacement): string {
+  const counts = countsOf(replacement)
+  return Object.values(counts).some(Boolean)
+    ? `Your book now matches the file: ${changeLine(counts)}.`
+    : 'Your book now matches the file: nothing changes.'
+}
+
 export const undoMessage = ({ added, removed, recoded }: Counts): string =>
-  [
+  sentences(
     added > 0 &&
-      `The ${counted(added, 'song that it added is', 'songs that it added are')} removed.`,
+      (added === 1
+        ? 'The 1 song that it added is removed.'
+        : `The ${formatCount(added)} songs that it added are removed.`),
     removed > 0 &&
-      `The ${counted(removed, 'song that it removed comes', 'songs that it removed come')} back.`,
+      (removed === 1
+        ? 'The 1 song that it removed comes back.'
+        : `The ${formatCount(removed)} songs that it removed come back.`),
     recoded > 0 &&
-      `The ${counted(recoded, 'disc code that it changed goes', 'disc codes that it changed go')} back, unless edited since.`,
+      (recoded === 1
+        ? 'The 1 disc code that it changed goes back, unless edited since.'
+        : `The ${formatCount(recoded)} disc codes that it changed go back, unless edited since.`),
     'Requests already made stay as they are.',
-  ]
-    .filter(Boolean)
-    .join(' ')
+  )
 
 /** What an import that stopped has done: null if nothing, and undefined while that is not known. */
 export function stoppedLine(soFar: Counts | null | undefined): string {
@@ -80,7 +94,7 @@ export const columnLetter = (column: number): string =>
   String.fromCharCode(65 + (column % 26))
 
 export const columnLabel = ({ column, name }: FileColumn): string =>
-  `Column ${columnLetter(column)}${name && `: ${name}`}`
+  name ? `Column ${columnLetter(column)}: ${name}` : `Column ${columnLetter(column)}`
 
 /** Says so when rows above the header are passed over, since they are in no count. */
 export function titleRowsNote(layout: CsvLayout, { header }: Columns): string | undefined {

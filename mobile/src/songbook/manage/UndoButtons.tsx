@@ -1,19 +1,21 @@
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactElement } from 'react'
+import type { PastDeletion } from '@domain/song-import'
+import { counted } from '@domain/wording'
 import { Button } from '@app/ui/kit/Button'
 import { confirm } from '@app/ui/kit/Dialog'
 import { ErrorNotice } from '@app/ui/kit/Notice'
 import { toast } from '@app/ui/kit/Toast'
-import { useLastImport, useUndoImport } from './hooks'
+import { useLastImport, useUndoDeletion, useUndoImport } from './hooks'
 import { undoMessage } from './import/wording'
 
-interface Props {
+interface ImportProps {
   /** Offers nothing unless this is the last import. Left out, it offers whichever is. */
   importId?: string
   onUndone(): void
 }
 
-export function UndoImportButton({ importId, onUndone }: Props): ReactElement | null {
+export function UndoImportButton({ importId, onUndone }: ImportProps): ReactElement | null {
   const last = useLastImport().data?.import
   const undo = useUndoImport()
   if (!last || (importId && importId !== last.id)) return null
@@ -44,6 +46,34 @@ export function UndoImportButton({ importId, onUndone }: Props): ReactElement | 
         writes
         busy={undo.isPending}
         onPress={ask}
+      />
+      <ErrorNotice error={undo.error} />
+    </>
+  )
+}
+
+interface DeletionProps {
+  deletion: Pick<PastDeletion, 'id' | 'removed'>
+  compact?: boolean
+  onUndone(): void
+}
+
+export function UndoDeletionButton({ deletion, compact, onUndone }: DeletionProps): ReactElement {
+  const undo = useUndoDeletion()
+  function onSuccess(): void {
+    toast('Deletion undone')
+    onUndone()
+  }
+  return (
+    <>
+      <Button
+        label={`Bring back ${counted(deletion.removed, 'deleted song')}`}
+        icon={Undo2}
+        look="secondary"
+        compact={compact}
+        writes
+        busy={undo.isPending}
+        onPress={() => undo.mutate(deletion.id, { onSuccess })}
       />
       <ErrorNotice error={undo.error} />
     </>

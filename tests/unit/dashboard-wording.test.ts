@@ -1,5 +1,13 @@
 import { expect, test } from 'vitest'
-import { closingQuestion, closingWarning, whatClosingCancels, countdown, describeTonight, whatOpeningDoes } from '@app/night/wording'
+import {
+  closingQuestion,
+  closingWarning,
+  whatClosingCancels,
+  countdown,
+  describeTonight,
+  TONIGHT_STATUSES,
+  whatOpeningDoes,
+} from '@app/night/wording'
 import { stepsLeft } from '@app/dashboard/setup'
 import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/time'
 
@@ -21,8 +29,10 @@ const OPEN = { ...SCHEDULED, state: 'open', openedAt: SCHEDULED.opensAt }
 const ONE_OFF = { kind: 'one-off', lastsMin: 240, closes: null }
 const until = (kind, closes) => ({ kind, lastsMin: null, closes })
 const NOTHING = { session: null, next: null, obstacle: null, opening: ONE_OFF, reopening: null }
-const copy = (tonight, time, venue = VENUE) =>
-  describeTonight({ ...NOTHING, ...tonight }, venue, at(time))
+function wordingOf(tonight, time, venue = VENUE) {
+  const wording = describeTonight({ ...NOTHING, ...tonight }, venue, at(time))
+  return { ...wording, status: TONIGHT_STATUSES[wording.status].label }
+}
 
 test.each([
   [40 * SECOND, '40 s'],
@@ -33,30 +43,33 @@ test.each([
 ])('%i ms count down as %s', (left, words) => expect(countdown(left)).toBe(words))
 
 test("an open night counts down to its end on the venue's clock", () => {
-  expect(copy({ session: OPEN }, '2027-01-08T21:15Z')).toEqual({
+  expect(wordingOf({ session: OPEN }, '2027-01-08T21:15Z')).toEqual({
     status: 'Requests open',
     headline: '2 h 45 min left',
     detail: 'Closes at 01:00.',
     elapsed: 0.5,
   })
-  expect(copy({ session: { ...OPEN, lastCall: true } }, '2027-01-08T21:15Z').status).toBe(
+  expect(wordingOf({ session: { ...OPEN, lastCall: true } }, '2027-01-08T21:15Z').status).toBe(
     'Last call',
   )
 })
 
 test('before a night, it says what opening by hand would do', () => {
-  const sameDay = copy({ next: SCHEDULED, opening: until('slot', '01:00') }, '2027-01-08T18:00Z')
+  const sameDay = wordingOf(
+    { next: SCHEDULED, opening: until('slot', '01:00') },
+    '2027-01-08T18:00Z',
+  )
   expect(sameDay.headline).toBe('Opens in 30 min')
   expect(sameDay.detail).toMatch(/Fri 8 Jan at 19:30\. Opening now takes requests until 01:00/)
-  expect(copy({ next: SCHEDULED }, '2027-01-06T18:00Z').detail).toMatch(/one-off night of 4 h/)
-  expect(copy({}, '2027-01-06T18:00Z').headline).toBe('No night planned')
+  expect(wordingOf({ next: SCHEDULED }, '2027-01-06T18:00Z').detail).toMatch(/one-off night of 4 h/)
+  expect(wordingOf({}, '2027-01-06T18:00Z').headline).toBe('No night planned')
   const skipped = { ...VENUE, skippedDates: ['2027-01-06'] }
-  expect(copy({ next: SCHEDULED }, '2027-01-06T18:00Z', skipped).headline).toBe('Night off')
+  expect(wordingOf({ next: SCHEDULED }, '2027-01-06T18:00Z', skipped).headline).toBe('Night off')
 })
 
 test('a night closed too soon offers to carry on', () => {
   const session = { ...OPEN, state: 'closed', closedAt: '2027-01-08T21:00:00Z' }
-  const { headline, detail } = copy(
+  const { headline, detail } = wordingOf(
     { session, reopening: until('reopen', '01:00') },
     '2027-01-08T21:01Z',
   )
@@ -78,18 +91,18 @@ test('closing a trial says that tonight still opens, and then shows it scheduled
   )
   const session = { ...OPEN, state: 'closed', closedAt: '2027-01-08T13:00:00Z' }
   const tonight = { session, next: SCHEDULED, reopening: until('reopen', '01:00') }
-  expect(copy(tonight, '2027-01-08T13:30Z').headline).toBe('Opens in 5 h')
+  expect(wordingOf(tonight, '2027-01-08T13:30Z').headline).toBe('Opens in 5 h')
 })
 
 test('an obstacle promises no opening, but a running night finishes', () => {
   const obstacle = 'subscription_expired'
-  expect(copy({ obstacle, next: SCHEDULED }, '2027-01-08T18:00Z').status).toBe('Closed')
-  expect(copy({ obstacle, session: OPEN }, '2027-01-08T21:00Z').status).toBe('Requests open')
+  expect(wordingOf({ obstacle, next: SCHEDULED }, '2027-01-08T18:00Z').status).toBe('Closed')
+  expect(wordingOf({ obstacle, session: OPEN }, '2027-01-08T21:00Z').status).toBe('Requests open')
 })
 
 test('with no fresh answer, the countdown does not run below zero', () => {
-  expect(copy({ session: OPEN }, OPEN.closesAt).headline).toBe('Closed at 01:00')
-  expect(copy({ next: SCHEDULED }, SCHEDULED.opensAt).headline).toBe('Due to open')
+  expect(wordingOf({ session: OPEN }, OPEN.closesAt).headline).toBe('Closed at 01:00')
+  expect(wordingOf({ next: SCHEDULED }, SCHEDULED.opensAt).headline).toBe('Due to open')
 })
 
 test('the warning runs for the last 15 minutes of an open session', () => {

@@ -1,11 +1,19 @@
+import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { MAX_REJECTED_AT_ONCE, NEWCOMER_PAUSE } from '@domain/moderation'
 import { MINUTE } from '@domain/time'
 import { counted } from '@domain/wording'
 import { useQueueActions } from '@app/queue/actions'
+import type { QueueItem } from '@app/queue/board'
+import { changeStatus } from '@app/queue/changes'
+import { ItemCard, ItemSummary, MoreButton } from '@app/queue/Item'
 import { useNewcomerPause, usePauseNewcomers, useRejectMany } from '@app/queue/moderation'
+import { Button } from '@app/ui/kit/Button'
 import { choose } from '@app/ui/kit/Dialog'
+import { Row } from '@app/ui/kit/Stack'
 import { toast } from '@app/ui/kit/Toast'
+import { SPACE } from '@app/ui/tokens'
 import { Heading, HeadingTool } from './ListParts'
 
 /** An inbox this long may be a prank, so the tools against one appear. */
@@ -61,3 +69,39 @@ export function InboxHeading({ count }: { count: number }): ReactElement {
     </Heading>
   )
 }
+
+export function InboxRow({ item }: { item: QueueItem }): ReactElement {
+  const { perform, open } = useQueueActions()
+  return (
+    <ItemCard item={item} style={styles.card}>
+      <ItemSummary item={item} />
+      <Row gap="sm" wrap style={styles.buttons}>
+        <Button
+          label="Reject"
+          look="secondary"
+          compact
+          writes
+          onPress={() => open({ kind: 'reject', item })}
+          style={styles.reject}
+        />
+        <Button
+          label="Accept"
+          look="success"
+          icon={Check}
+          compact
+          writes
+          onPress={() => perform(changeStatus(item, 'accepted'))}
+          style={styles.accept}
+        />
+        <MoreButton item={item} />
+      </Row>
+    </ItemCard>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.md, padding: SPACE.md, paddingLeft: SPACE.lg },
+  buttons: { marginRight: -SPACE.sm },
+  reject: { flexGrow: 1 },
+  accept: { flexGrow: 2 },
+})
