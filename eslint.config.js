@@ -39,13 +39,7 @@ const onlyWhatHermesHas = {
   ignores: ['**/*.web.*'],
   rules: {
     'no-restricted-globals': ['error', ...missingGlobals.map(name => ({ name, message }))],
-    'no-restricted-syntax': [
-      'error',
-      {
-        selector: 'ImportDeclaration[source.value="react-native"] > [imported.name="StatusBar"]',
-        message: 'On iOS this one is an error. Use platform/status-bar.',
-      },
-    ],
+
     'no-restricted-properties': [
       'error',
       ...missingMembers.map(member => {
@@ -56,17 +50,33 @@ const onlyWhatHermesHas = {
   },
 }
 
-/** A query that is declared says what refreshes it, and whether it is stored. */
-const onlyDeclaredQueries = {
+/** One list, since a second setting of this rule would replace the first. */
+const onlyTheAppsOwnWays = {
   files: ['mobile/App.tsx', 'mobile/src/**'],
-  ignores: ['mobile/src/api/declare-query.ts'],
+  ignores: ['mobile/src/api/declare-query.ts', 'mobile/src/platform/**'],
   rules: {
     'no-restricted-syntax': [
       'error',
       {
+        selector: 'ImportDeclaration[source.value="react-native"] > [imported.name="StatusBar"]',
+        message: 'On iOS this one is an error. Use platform/status-bar.',
+      },
+      {
         selector:
           'Property[key.name="queryFn"], ImportSpecifier[imported.name=/^use\\w*Quer(y|ies)$/]',
         message: 'Read from the server with declareQuery and useDeclared.',
+      },
+      {
+        selector: [
+          'Property[key.name=/^(key|queryKey)$/] > ArrayExpression',
+          'CallExpression[callee.property.name=/^[gs]etQueryData$/] > ArrayExpression:first-child',
+          'CallExpression[callee.name="useWrite"] > ArrayExpression > ArrayExpression',
+        ].join(),
+        message: "Take a query's key from its feature's keys.ts.",
+      },
+      {
+        selector: 'MemberExpression[object.name="http"][property.name="send"]',
+        message: 'Use a verb, which is checked against the endpoints.',
       },
     ],
   },
@@ -94,7 +104,7 @@ export default [
     },
   },
   onlyWhatHermesHas,
-  onlyDeclaredQueries,
+  onlyTheAppsOwnWays,
   forbidImports(
     ['src/domain/**'],
     [server, app, { regex: '^(node:|react)', message: 'The domain is pure and runs anywhere.' }],
@@ -109,19 +119,12 @@ export default [
       { regex: '^react|/hooks$|/(ui|platform)/|/api/(?!http$)', message: 'The client is plain.' },
     ],
   ),
-  {
-    files: ['mobile/src/**/*.tsx'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            server,
-            upwards,
-            { regex: '^axios$|/api$', message: 'Screens reach the server through hooks.' },
-          ],
-        },
-      ],
-    },
-  },
+  forbidImports(
+    ['mobile/src/**/*.tsx'],
+    [
+      server,
+      upwards,
+      { regex: '^axios$|/api$', message: 'Screens reach the server through hooks.' },
+    ],
+  ),
 ]

@@ -12,8 +12,10 @@ export const downloadBook = (http: Http, source: BookSource): Promise<string> =>
   )
 
 /** The best matches, and how many there are in all. */
-export const searchSongs = (http: Http, venueId: string, query: string): Promise<SongPage> =>
-  http.get(pathTo('/venues/:id/songs', venueId), { q: query })
+export const searchSongs = (http: Http, source: BookSource, query: string): Promise<SongPage> =>
+  http.get(source === 'mine' ? '/songbook/songs' : pathTo('/venues/:id/songs', source), {
+    q: query,
+  })
 
 /** Null when the book must be downloaded again. */
 export async function fetchBookEdits(
