@@ -2,12 +2,13 @@
 import { fileURLToPath } from 'node:url'
 import Joi from 'joi'
 import { buildApp } from '../src/server/app'
-import { createContext, type Context } from '../src/server/context'
+import { createContext, type Context } from '../src/server/db/context'
 import { IN_MEMORY, openSqliteStore } from '../src/server/db/sqlite-store'
 import type { Store } from '../src/server/db/store'
 import type { Api } from '../src/server/http/api'
 import { Refusal } from '../src/server/http/refusal'
-import { DEFAULT_SETTINGS, type Settings } from '../src/server/settings'
+import { DEFAULT_SETTINGS, type Settings } from '../src/server/common/settings'
+import { HOOKS } from '../src/server/wiring'
 
 /** `lose-reply` does the work and then cuts the connection, as a time-out can. */
 export type Fault = 'hang' | 'drop' | 'lose-reply' | 'error'
@@ -58,7 +59,7 @@ export async function startStandIn(options: StandInOptions = {}): Promise<StandI
   const store = options.store ?? (await openSqliteStore(IN_MEMORY))
   const settings = { ...DEFAULT_SETTINGS, appDir: APP_DIR, ...options.settings }
   const now = (): number => Date.now() + skew
-  const context = createContext(store, settings, { now, elapsed: () => now() - jumped })
+  const context = createContext(store, settings, HOOKS, { now, elapsed: () => now() - jumped })
   const api = await buildApp(context)
   checkReplies(api)
 

@@ -28,6 +28,9 @@ export interface CallDetails {
   keyChange: number
 }
 
+/** Names one call, which a device says that it has shown. */
+export type CallReceipt = Pick<CallDetails, 'requestId' | 'calledAt'>
+
 export interface HostMessage {
   id: string
   venueName: string

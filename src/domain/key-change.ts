@@ -1,18 +1,28 @@
+import { MAX_KEY_CHANGE } from './request'
 import { signed } from './wording'
 
-const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five', 'six']
+/** From six semitones down to six up. */
+const KEY_WORDS = [
+  'six semitones lower',
+  'five semitones lower',
+  'four semitones lower',
+  'three semitones lower',
+  'two semitones lower',
+  'one semitone lower',
+  'Original key',
+  'one semitone higher',
+  'two semitones higher',
+  'three semitones higher',
+  'four semitones higher',
+  'five semitones higher',
+  'six semitones higher',
+]
 
 /** A key change as every screen writes it. */
 export const formatKey = (semitones: number): string => signed(semitones)
 
-/** "two semitones higher", or "Original key". */
-function keyWords(semitones: number): string {
-  if (semitones === 0) return 'Original key'
-  const size = Math.abs(semitones)
-  const direction = semitones > 0 ? 'higher' : 'lower'
-  return `${COUNT_WORDS[size - 1]} ${size === 1 ? 'semitone' : 'semitones'} ${direction}`
-}
-
 /** "+2, two semitones higher", or "Original key". */
-export const describeKey = (semitones: number): string =>
-  semitones === 0 ? keyWords(0) : `${formatKey(semitones)}, ${keyWords(semitones)}`
+export function describeKey(semitones: number): string {
+  const words = KEY_WORDS[semitones + MAX_KEY_CHANGE]
+  return semitones === 0 ? words : `${formatKey(semitones)}, ${words}`
+}

@@ -1,17 +1,42 @@
-import Fastify from 'fastify'
+import cookies from '@fastify/cookie'
+import Fastify, { type FastifyServerOptions } from 'fastify'
 import { MINUTE } from '@domain/time'
-import type { Context } from './context'
-import { FEATURES } from './features'
-import { guardRoutes } from './http/access'
-import { DONE, doneReply, UNMETERED, type Api, type JoiProvider } from './http/api'
+import { federatedRoutes, guardRoutes, planRoutes, profileRoutes, signInRoutes } from './accounts'
+import type { Settings } from './common/settings'
+import type { Context } from './db/context'
+import { UNMETERED, type Api } from './http/api'
 import { BODY_LIMIT, parseBodies } from './http/bodies'
 import { serveBrowserApp } from './http/browser-app'
 import { answerErrors, answersBeforeRouting } from './http/errors'
-import { loggerOptions } from './http/logging'
 import { finishReplies } from './http/replies'
+import { addRoutes } from './http/routes'
 import { applySchemas } from './http/schemas'
 import { budgetTransfers } from './http/transfers'
 import { limitWritesAtOnce } from './http/writes-at-once'
+import { serveEvents } from './live/hub'
+import {
+  callRoutes,
+  moderationRoutes,
+  queueRoutes,
+  requestRoutes,
+  sessionRoutes,
+  stageRoutes,
+} from './night'
+import { bookRoutes, favouriteRoutes, importRoutes, songRoutes } from './songbook'
+import { townRoutes, venueRoutes, watchClock } from './venues'
+import { keepSweeping } from './wiring'
+
+/**
+ * Logs name what they keep. A URL can hold a position, a stage key or a sign-in code, so the route's
+ * pattern stands in for it, and an error's other fields can hold the row or the body that failed.
+ */
+const loggerOptions = (level: Settings['logLevel']): FastifyServerOptions['logger'] => ({
+  level,
+  serializers: {
+    req: request => ({ method: request.method, route: request.routeOptions?.url }),
+    err: ({ name, code, message, stack = '' }) => ({ type: name, code, message, stack }),
+  },
+})
 
 export async function buildApp(context: Context): Promise<Api> {
   const { settings } = context
@@ -28,7 +53,7 @@ export async function buildApp(context: Context): Promise<Api> {
     return503OnClosing: false,
     logger: loggerOptions(settings.logLevel),
     ...answersBeforeRouting(context.now),
-  }).withTypeProvider<JoiProvider>()
+  })
   api.server.maxConnections = settings.maxConnections
 
   finishReplies(api, context.now)
@@ -40,20 +65,37 @@ export async function buildApp(context: Context): Promise<Api> {
   await applySchemas(api)
   if (settings.appDir) await serveBrowserApp(api, settings.appDir)
 
-  api.get(
-    '/health',
-    {
-      config: UNMETERED,
-      schema: { summary: 'Is the server ready, and its database?', response: { 200: doneReply } },
-    },
-    async () => {
-      if (api.damage) throw api.damage
-      await context.store.check()
-      return DONE
-    },
-  )
+  await api.register(cookies)
+  await serveEvents(api, context)
+  watchClock(api, context)
+  keepSweeping(api, context)
 
-  for (const addRoutes of FEATURES) await addRoutes(api, context)
-
+  // This does not compile while an endpoint has no route.
+  await addRoutes(api, context, {
+    'GET /health': {
+      ...UNMETERED,
+      summary: 'Is the server ready, and its database?',
+      async handle() {
+        if (api.damage) throw api.damage
+        await context.store.check()
+      },
+    },
+    ...signInRoutes(context),
+    ...federatedRoutes(context),
+    ...profileRoutes(context),
+    ...planRoutes(context),
+    ...venueRoutes(context),
+    ...townRoutes(context),
+    ...bookRoutes(context),
+    ...songRoutes(context),
+    ...importRoutes(context),
+    ...favouriteRoutes(context),
+    ...sessionRoutes(context),
+    ...requestRoutes(context),
+    ...queueRoutes(context),
+    ...moderationRoutes(context),
+    ...callRoutes(context),
+    ...stageRoutes(context),
+  })
   return api
 }

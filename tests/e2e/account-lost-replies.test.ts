@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { issueResetCode } from '../../src/server/accounts/reset-codes'
+import { issueResetCode } from '../../src/server/accounts/passwords'
 import { button, openApp, see } from '../support/browser'
 import { newGuest, newHost, PASSWORD } from '../support/scene'
 import { startServer } from '../support/server'

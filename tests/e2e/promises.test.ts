@@ -2,7 +2,7 @@
 import { expect, test } from 'vitest'
 import { closeSession, fetchTonight } from '@app/night/api'
 import { changeVenue, fetchVenue } from '@app/venues/api'
-import { setPlan } from '../../src/server/subscriptions/plans'
+import { setPlan } from '../../src/server/accounts/plans'
 import { button, openApp, see, text } from '../support/browser'
 import { addSongs, addVenue, newGuest, newHost, openNight } from '../support/scene'
 import { startServer } from '../support/server'

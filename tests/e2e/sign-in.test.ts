@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { issueResetCode } from '../../src/server/accounts/reset-codes'
+import { issueResetCode } from '../../src/server/accounts/passwords'
 import { expectAccessible } from '../support/accessibility'
 import { button, openApp, openFromMenu, see, SMALL_PHONE } from '../support/browser'
 import { startProvider } from '../support/provider'

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { PLANS } from '@domain/subscription'
 import { DAY } from '@domain/time'
-import { setPlan } from '../../src/server/subscriptions/plans'
+import { setPlan } from '../../src/server/accounts/plans'
 import { expectAccessible } from '../support/accessibility'
 import { button, openApp, openFromMenu, see } from '../support/browser'
 import { addVenue, LONDON, newGuest, newHost } from '../support/scene'

@@ -11,7 +11,7 @@ import {
 } from '@app/night/api'
 import { fetchSubscription, takePlan } from '@app/plans/api'
 import { changeVenue, fetchMyVenues, fetchVenue } from '@app/venues/api'
-import { setPlan } from '../../src/server/subscriptions/plans'
+import { setPlan } from '../../src/server/accounts/plans'
 import { refused } from '../support/refusal'
 import { addVenue, newGuest, newHost } from '../support/scene'
 import { startServer } from '../support/server'

@@ -4,7 +4,7 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import Provider from 'oidc-provider'
 import { onTestFinished, vi } from 'vitest'
-import { CALLBACK_PATH } from '../../src/server/accounts/settings'
+import { CALLBACK_PATH } from '../../src/server/common/settings'
 
 const PAGE = `<!doctype html><title>Club ID</title><form>
   <label>Member <input name="member"></label>

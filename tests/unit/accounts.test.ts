@@ -5,7 +5,7 @@ import { GRACE_PERIOD, planOffers, subscriptionState } from '@domain/subscriptio
 import { describeOffer, planStanding, suggestedPlan } from '@app/plans/wording'
 import { signOutWarning, switchServerWarning } from '@app/account/wording'
 import { errorsByField } from '@app/ui/kit/forms'
-import { isSafeIssuer } from '../../src/server/accounts/settings'
+import { isSafeIssuer } from '../../src/server/common/settings'
 
 test.each([
   ['karaoke.example', 'https://karaoke.example'],

@@ -5,8 +5,7 @@ import { createCoalescer } from '@app/api/live/refresh'
 import { backoffMs, LiveConnection } from '@app/api/live/connection'
 import { HOUR, MINUTE } from '../../src/domain/time'
 import { Hub } from '../../src/server/live/hub'
-import { LIMITS } from '../../src/server/live/limits'
-import { Peer, PULSE_MS } from '../../src/server/live/peer'
+import { LIMITS, Peer, PULSE_MS } from '../../src/server/live/peer'
 
 beforeEach(() => void vi.useFakeTimers())
 afterEach(() => void vi.useRealTimers())

@@ -1,13 +1,13 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { areaOf, areasNear } from '@domain/map/areas'
-import { Spread } from '../../src/server/live/spread'
+import { CrowdSender } from '../../src/server/live/crowds'
 
 beforeEach(() => void vi.useFakeTimers())
 afterEach(() => vi.useRealTimers())
 
 function fullBar() {
   const phones = Array.from({ length: 300 }, () => ({ send: vi.fn() }))
-  const spread = new Spread()
+  const spread = new CrowdSender()
   return {
     tell: event => spread.send('venue:1', event, new Set(phones)),
     heard: () => phones.reduce((sum, { send }) => sum + send.mock.calls.length, 0),

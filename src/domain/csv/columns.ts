@@ -1,6 +1,5 @@
 // Which column holds what: certain where the file says so, and otherwise only a suggestion.
 import type { ImportQuery } from '../song-import'
-import { areNames, countsRows } from './cell-kinds'
 import { FileProblem } from './file-text'
 import { mayNameNumbers, namedColumns, COLUMN_ROLES } from './header-names'
 import { isFilled, type CsvRecord } from './records'
@@ -75,8 +74,11 @@ export function certainColumns(layout: CsvLayout, mayHaveHeader: boolean): Colum
     throw unclear('This file has no separate artist and title columns at its start.')
   if (mayHaveHeader && startsWithColumnName(layout)) {
     const { line, cells } = headerOf(layout)
-    const missing = namedColumns(cells).artist.length > 0 ? 'title' : 'artist'
-    throw unclear(`Line ${line} looks like a header with no ${missing} column.`)
+    throw unclear(
+      namedColumns(cells).artist.length > 0
+        ? `Line ${line} looks like a header with no title column.`
+        : `Line ${line} looks like a header with no artist column.`,
+    )
   }
   if (filledWidth > PLAIN_WIDTH) {
     throw unclear(`This file has ${filledWidth} columns and no header that names them.`)
@@ -105,3 +107,23 @@ export function resolveColumns(layout: CsvLayout, asked: ImportQuery): Columns {
   }
   return { artist, title, code: code ?? null, header }
 }
+
+// What a column's values look like, where a file does not say what they are.
+
+export const mostly = (values: string[], passes: (value: string) => boolean): boolean =>
+  values.filter(passes).length * 2 > values.length
+
+export const isNumber = (value: string): boolean => /^\d+$/.test(value)
+
+export const looksLikeCode = (value: string): boolean =>
+  /^[A-Za-z]{0,6}[\s-]?\d[\d-]{2,}$/.test(value)
+
+export const areNames = (values: string[]): boolean =>
+  !mostly(values, value => isNumber(value) || looksLikeCode(value))
+
+/** 0, 1, 2 or 1, 2, 3, with perhaps a few missing. */
+export const countsRows = (values: string[]): boolean =>
+  values.length > 2 &&
+  /^[01]$/.test(values[0]) &&
+  values.filter((value, at) => Number(value) === Number(values[at - 1]) + 1).length * 2 >
+    values.length

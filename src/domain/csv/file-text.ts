@@ -14,16 +14,20 @@ const SAVE_AS_TEXT =
   'Copy the list into a spreadsheet, save it as "CSV UTF-8", and import that file.'
 
 /* eslint-disable no-control-regex -- these match bytes */
-const OTHER_FORMATS: [start: RegExp, name: string, cure: string][] = [
-  [/^PK\x03\x04/, 'a spreadsheet or zip file (such as .xlsx, .ods or .numbers)', SAVE_AS_CSV],
-  [/^\xd0\xcf\x11\xe0/, 'an Excel or Word file (.xls or .doc)', SAVE_AS_CSV],
-  [/^<\?xml/i, 'an XML file', SAVE_AS_CSV],
-  [/^<(html|!DOCTYP)/i, 'a web page', SAVE_AS_TEXT],
-  [/^\{\\rtf/, 'a rich text document', SAVE_AS_TEXT],
-  [/^%PDF-/, 'a PDF', 'Export the list as CSV from the program that made it.'],
+const OTHER_FORMATS: [start: RegExp, cause: string, cure: string][] = [
+  [
+    /^PK\x03\x04/,
+    'This is a spreadsheet or zip file (such as .xlsx, .ods or .numbers), not a CSV.',
+    SAVE_AS_CSV,
+  ],
+  [/^\xd0\xcf\x11\xe0/, 'This is an Excel or Word file (.xls or .doc), not a CSV.', SAVE_AS_CSV],
+  [/^<\?xml/i, 'This is an XML file, not a CSV.', SAVE_AS_CSV],
+  [/^<(html|!DOCTYP)/i, 'This is a web page, not a CSV.', SAVE_AS_TEXT],
+  [/^\{\\rtf/, 'This is a rich text document, not a CSV.', SAVE_AS_TEXT],
+  [/^%PDF-/, 'This is a PDF, not a CSV.', 'Export the list as CSV from the program that made it.'],
   [
     /^(\0[^]{3}ftyp|\x1aE\xdf\xa3|\xff\xd8\xff|\x89PNG|ID3[\x02-\x04])/,
-    'a video, picture or sound file',
+    'This is a video, picture or sound file, not a CSV.',
     'Choose the file that lists your songs.',
   ],
 ]
@@ -49,9 +53,9 @@ export interface FileContents {
 
 /** A file whose first bytes give it away is refused without being read. */
 export async function textOfFile({ signature, decode }: FileContents): Promise<string> {
-  for (const [start, name, cure] of OTHER_FORMATS) {
+  for (const [start, cause, cure] of OTHER_FORMATS) {
     if (start.test(signature)) {
-      throw new FileProblem('not_csv', `This is ${name}, not a CSV. ${cure}`)
+      throw new FileProblem('not_csv', `${cause} ${cure}`)
     }
   }
   // UTF-16 without accents would pass for UTF-8, but for its zero bytes.

@@ -15,7 +15,7 @@ export interface ImportPart {
 
 export interface ImportPlan {
   rowCount: number
-  /** The first row of each song, by identity. */
+  /** The first row of each song, by its duplicate key. */
   songs: Map<string, SongLine>
   parts: ImportPart[]
   rejected: SkippedRow[]
@@ -45,12 +45,12 @@ export function* planImport(text: string, layout: CsvLayout, columns: Columns): 
         rejected.push(row)
         continue
       }
-      const identity = duplicateKeyOf(row)
-      const first = songs.get(identity)
+      const duplicateKey = duplicateKeyOf(row)
+      const first = songs.get(duplicateKey)
       if (first) {
         repeated.push(skipped(row, `The same song as row ${first.row}`))
       } else {
-        songs.set(identity, row)
+        songs.set(duplicateKey, row)
         songsByPart[songsByPart.length - 1].push(row)
       }
     }

@@ -45,11 +45,10 @@ function splitAtDash(cell: string, titleFirst = false): [artist: string, title: 
 function problemIn(artist: string, title: string, code: string): string | null {
   if (!artist) return title ? 'The artist is empty' : 'The artist and the title are empty'
   if (!title) return 'The title is empty'
-  if (Math.max(artist.length, title.length, code.length) <= MAX_SONG_TEXT_LENGTH) return null
-  const tooLong = Object.entries({ artist, title, code }).find(([, text]) =>
-    isLongerThan(text, MAX_SONG_TEXT_LENGTH),
-  )
-  return tooLong ? `The ${tooLong[0]} is longer than ${MAX_SONG_TEXT_LENGTH} characters` : null
+  const limit = MAX_SONG_TEXT_LENGTH
+  if (isLongerThan(artist, limit)) return `The artist is longer than ${limit} characters`
+  if (isLongerThan(title, limit)) return `The title is longer than ${limit} characters`
+  return isLongerThan(code, limit) ? `The code is longer than ${limit} characters` : null
 }
 
 /**
@@ -64,7 +63,9 @@ export function* readSongRows(
   const header = columns.header ? headerOf(layout) : null
   const width = allowedWidth(layout, columns, header)
   const filledWidth = header?.cells.length ?? pickedWidth(layout, columns)
-  const tooManyCells = `It has more cells than ${header ? 'the header' : 'the other rows'}`
+  const tooManyCells = header
+    ? 'It has more cells than the header'
+    : 'It has more cells than the other rows'
 
   function read(record: CsvRecord, row: number): ReadRow {
     const { cells, line } = record

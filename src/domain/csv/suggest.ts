@@ -1,6 +1,15 @@
 // A first choice of columns for the preview, where the host sees its result and can change it.
-import { areNames, countsRows, isNumber, mostly } from './cell-kinds'
-import { certainColumns, headerOf, startsWithColumnName, valuesIn, type Columns } from './columns'
+import {
+  areNames,
+  certainColumns,
+  countsRows,
+  headerOf,
+  isNumber,
+  mostly,
+  startsWithColumnName,
+  valuesIn,
+  type Columns,
+} from './columns'
 import { FileProblem } from './file-text'
 import { namedColumns } from './header-names'
 import { filledWidthOf, PLAIN_WIDTH, type CsvLayout } from './layout'

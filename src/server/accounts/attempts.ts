@@ -2,22 +2,22 @@
 // account has used has a count of its own, so that a stranger's guesses cannot lock it out.
 import { MINUTE } from '@domain/time'
 import { counted } from '@domain/wording'
-import type { Command } from '../context'
+import type { Command } from '../db/context'
 import type { Db } from '../db/store'
 import { Refusal } from '../http/refusal'
-import { devicesOf } from './known-devices'
+import { devicesOf } from './devices'
 import { hashSecret } from './tokens'
 
 export const MAX_WRONG_PASSWORDS = 10
 const ATTEMPT_WINDOW = 15 * MINUTE
 
-export interface Guesser {
+export interface AttemptSource {
   email: string
   /** Left out for every device that the account has not used. */
   deviceHash?: string
 }
 
-const hashOf = ({ email, deviceHash }: Guesser): string =>
+const hashOf = ({ email, deviceHash }: AttemptSource): string =>
   hashSecret(deviceHash ? `${email}\0${deviceHash}` : email)
 
 function tooManyAttempts(waitMs: number): Refusal {
@@ -25,11 +25,11 @@ function tooManyAttempts(waitMs: number): Refusal {
   return new Refusal(429, 'too_many_attempts', `Too many wrong passwords. Try again in ${wait}.`)
 }
 
-export async function guesserAt(
+export async function attemptSourceOf(
   db: Db,
   email: string,
   deviceHash: string | null,
-): Promise<Guesser> {
+): Promise<AttemptSource> {
   if (deviceHash === null) return { email }
   const known = await db
     .selectFrom('knownDevices')
@@ -41,19 +41,26 @@ export async function guesserAt(
   return { email, ...known }
 }
 
-export async function refuseIfOutOfAttempts(db: Db, now: number, guesser: Guesser): Promise<void> {
+export async function refuseIfOutOfAttempts(
+  db: Db,
+  now: number,
+  source: AttemptSource,
+): Promise<void> {
   const spent = await db
     .selectFrom('wrongPasswords')
     .select('expiresAt')
-    .where('emailHash', '=', hashOf(guesser))
+    .where('emailHash', '=', hashOf(source))
     .where('count', '>=', MAX_WRONG_PASSWORDS)
     .where('expiresAt', '>', now)
     .executeTakeFirst()
   if (spent) throw tooManyAttempts(spent.expiresAt - now)
 }
 
-export async function countWrongPassword({ db, now }: Command, guesser: Guesser): Promise<void> {
-  const emailHash = hashOf(guesser)
+export async function countWrongPassword(
+  { db, now }: Command,
+  source: AttemptSource,
+): Promise<void> {
+  const emailHash = hashOf(source)
   await db
     .deleteFrom('wrongPasswords')
     .where('emailHash', '=', emailHash)
@@ -73,8 +80,11 @@ export async function countWrongPassword({ db, now }: Command, guesser: Guesser)
   if (count > MAX_WRONG_PASSWORDS) throw tooManyAttempts(expiresAt - now)
 }
 
-export async function forgetWrongPasswords({ db }: Command, guessers: Guesser[]): Promise<void> {
-  await db.deleteFrom('wrongPasswords').where('emailHash', 'in', guessers.map(hashOf)).execute()
+export async function forgetWrongPasswords(
+  { db }: Command,
+  sources: AttemptSource[],
+): Promise<void> {
+  await db.deleteFrom('wrongPasswords').where('emailHash', 'in', sources.map(hashOf)).execute()
 }
 
 export async function forgetAllWrongPasswords(

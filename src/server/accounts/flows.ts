@@ -1,10 +1,10 @@
 // A federated sign-in's state is in the database, so any server can take its next step.
 import type { FederatedInput, ReturnTarget, SignIn } from '@domain/account'
 import { MINUTE } from '@domain/time'
-import type { Command } from '../context'
+import type { AccountSettings } from '../common/settings'
+import type { Command } from '../db/context'
 import { conflict, Refusal } from '../http/refusal'
 import type { FlowChecks, Identity } from './provider'
-import type { AccountSettings } from './settings'
 import type { SignInFlowRow } from './tables'
 import { hashSecret, newSecret } from './tokens'
 import { createUser, refuseClosedRole, signIn } from './users'
@@ -41,7 +41,7 @@ export const claimFlow = ({ db }: Command, state: string): Promise<SignInFlowRow
     .executeTakeFirst()
 
 /** Returns the code that the app trades for a token. */
-export async function vouchForFlow(
+export async function recordIdentity(
   { db, now }: Command,
   { secretHash }: SignInFlowRow,
   identity: Identity,

@@ -1,16 +1,19 @@
+import { randomBytes } from 'node:crypto'
 import { hash, verify } from '@node-rs/argon2'
-import type { Credentials, PasswordChange, SignIn } from '@domain/account'
-import type { Command, Context } from '../context'
+import type { Credentials, PasswordChange, PasswordReset, SignIn } from '@domain/account'
+import { HOUR } from '@domain/time'
+import type { Command, Context } from '../db/context'
 import { conflict, forbidden, Refusal } from '../http/refusal'
 import {
+  attemptSourceOf,
   countWrongPassword,
+  forgetAllWrongPasswords,
   forgetWrongPasswords,
-  guesserAt,
   refuseIfOutOfAttempts,
 } from './attempts'
 import type { UserRow } from './tables'
 import { hashSecret, revokeTokens, type Caller } from './tokens'
-import { changeUser, emailTaken, findByEmail, lockUser, signIn, signInMethodOf } from './users'
+import { changeUser, findByEmail, lockUser, signIn, signInMethodOf } from './users'
 
 /** Keyboards compose accents differently, and the same password must work on all of them. */
 const normalised = (password: string): string => password.normalize('NFKC')
@@ -24,23 +27,23 @@ async function withPassword<Result>(
   wrong: Refusal,
   work: (command: Command, user: UserRow) => Promise<Result>,
 ): Promise<Result> {
-  const guesser = await guesserAt(context.db, email, deviceHash)
-  await refuseIfOutOfAttempts(context.db, context.now(), guesser)
+  const source = await attemptSourceOf(context.db, email, deviceHash)
+  await refuseIfOutOfAttempts(context.db, context.now(), source)
   const found = await findByEmail(context.db, email)
   // Hashing costs what verifying does, so the time taken does not tell which emails exist.
   const matches = found?.passwordHash
     ? await verify(found.passwordHash, normalised(password))
     : await hashPassword(password).then(() => false)
   if (!found || !matches) {
-    await context.command(command => countWrongPassword(command, guesser))
+    await context.command(command => countWrongPassword(command, source))
     throw wrong
   }
 
   return context.command(async command => {
     const user = await lockUser(command, found.id)
     if (user.passwordHash !== found.passwordHash) throw wrong
-    await refuseIfOutOfAttempts(command.db, command.now, guesser)
-    await forgetWrongPasswords(command, [guesser])
+    await refuseIfOutOfAttempts(command.db, command.now, source)
+    await forgetWrongPasswords(command, [source])
     return work(command, user)
   })
 }
@@ -56,7 +59,7 @@ export function signInWithPassword(
 }
 
 /** Ends every token but `keptTokenHash`, and any reset code. */
-export async function replacePassword(
+async function replacePassword(
   command: Command,
   userId: string,
   passwordHash: string,
@@ -96,7 +99,50 @@ export async function addCredentials(
     if (signInMethodOf(await lockUser(command, userId)) !== 'guest') {
       throw conflict('not_a_guest', 'This account already has a way to sign in.')
     }
-    if (await findByEmail(command.db, email)) throw emailTaken('Use another email.')
+    if (await findByEmail(command.db, email)) {
+      throw conflict('email_taken', 'That email already has an account. Use another email.')
+    }
     return changeUser(command, userId, { email, passwordHash })
+  })
+}
+
+export const RESET_CODE_LIFETIME = 24 * HOUR
+
+/** People retype these, so case, spaces and dashes do not count. */
+const hashCode = (code: string): string => hashSecret(code.toUpperCase().replace(/[\s-]/g, ''))
+
+/** Replaces any earlier code of this user. */
+export async function issueResetCode({ db, now }: Command, userId: string): Promise<string> {
+  const code = randomBytes(10)
+    .toString('hex')
+    .toUpperCase()
+    .replace(/.{4}\B/g, '$&-')
+  const row = { hash: hashCode(code), expiresAt: now + RESET_CODE_LIFETIME }
+  await db
+    .insertInto('resetCodes')
+    .values({ ...row, userId })
+    .onConflict(earlier => earlier.column('userId').doUpdateSet(row))
+    .execute()
+  return code
+}
+
+export async function resetPassword(
+  context: Context,
+  { email, code, password }: PasswordReset,
+): Promise<SignIn> {
+  const passwordHash = await hashPassword(password)
+  return context.command(async command => {
+    const { db, now } = command
+    const { userId } = await db
+      .deleteFrom('resetCodes')
+      .where('userId', 'in', db.selectFrom('users').select('id').where('email', '=', email))
+      .where('hash', '=', hashCode(code))
+      .where('expiresAt', '>', now)
+      .returning('userId')
+      .executeTakeFirstOrThrow(() =>
+        forbidden('That code is wrong, used or too old for this email.', 'wrong_code'),
+      )
+    await forgetAllWrongPasswords(command, userId, email)
+    return signIn(command, await replacePassword(command, userId, passwordHash))
   })
 }

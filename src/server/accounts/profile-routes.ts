@@ -1,68 +1,58 @@
+import Joi from 'joi'
+import type { Device } from '@domain/call'
 import { credentialsSchema, passwordChangeSchema, profileSchema } from '@domain/schemas/account'
-import type { Context } from '../context'
-import { toFlag } from '../db/flag'
-import { DONE, doneReply, type Api } from '../http/api'
-import { emptyBook } from '../songbook/empty-book'
-import { tellHostVenues } from '../sessions/tell'
-import { deleteUser } from './deletion'
+import { typedText } from '@domain/schemas/common'
+import { toFlag } from '../db/store'
+import { defineRoutes } from '../http/routes'
+import { deleteAccount } from './deletion'
+import { registerDevice } from './devices'
 import { addCredentials, changePassword } from './passwords'
-import { userReply } from './replies'
-import { changeUser, lockUser, toUser } from './users'
+import { changeUser, lockUser, toUser, userReply } from './users'
 
-export function profileRoutes(api: Api, context: Context): void {
-  const response = { 200: userReply }
+const deviceInput = Joi.object<Device, true>({
+  pushId: typedText(1000).required(),
+  platform: typedText(30).required(),
+})
 
-  api.get('/me', { schema: { summary: 'The signed-in user', response } }, async ({ caller }) =>
-    toUser(caller),
-  )
-
-  api.patch(
-    '/me',
-    { schema: { summary: 'Change the name or the alerts', body: profileSchema, response } },
-    ({ caller, body }) =>
-      context.command(async command => {
-        const { displayName, pushEnabled } = {
-          ...toUser(await lockUser(command, caller.id)),
-          ...body,
-        }
-        if (caller.role === 'host') await tellHostVenues(command, caller.id)
-        return toUser(
-          await changeUser(command, caller.id, { displayName, pushEnabled: toFlag(pushEnabled) }),
-        )
-      }),
-  )
-
-  api.delete(
-    '/me',
-    { schema: { summary: 'Delete the account and all its data', response: { 200: doneReply } } },
-    async ({ caller }) => {
-      if (caller.role === 'host') await emptyBook(context, caller.id)
-      await context.command(command => deleteUser(command, caller))
-      return DONE
+export const profileRoutes = defineRoutes(context => ({
+  'GET /me': {
+    summary: 'The signed-in user',
+    reply: userReply,
+    handle: async ({ caller }) => toUser(caller),
+  },
+  'PATCH /me': {
+    summary: 'Change the name or the alerts',
+    body: profileSchema,
+    reply: userReply,
+    async command(command, { caller, body }) {
+      const { displayName, pushEnabled } = {
+        ...toUser(await lockUser(command, caller.id)),
+        ...body,
+      }
+      if (caller.role === 'host') await command.hooks.hostChanged(command, caller.id)
+      const change = { displayName, pushEnabled: toFlag(pushEnabled) }
+      return toUser(await changeUser(command, caller.id, change))
     },
-  )
-
-  api.post(
-    '/me/password',
-    {
-      schema: {
-        summary: 'Change the password, and end every other token',
-        body: passwordChangeSchema,
-        response,
-      },
-    },
-    async ({ caller, body }) => toUser(await changePassword(context, caller, body)),
-  )
-
-  api.post(
-    '/me/credentials',
-    {
-      schema: {
-        summary: 'Give a guest an email and a password',
-        body: credentialsSchema,
-        response,
-      },
-    },
-    async ({ caller, body }) => toUser(await addCredentials(context, caller.id, body)),
-  )
-}
+  },
+  'DELETE /me': {
+    summary: 'Delete the account and all its data',
+    handle: ({ caller }) => deleteAccount(context, caller),
+  },
+  'POST /me/password': {
+    summary: 'Change the password, and end every other token',
+    body: passwordChangeSchema,
+    reply: userReply,
+    handle: ({ caller, body }) => changePassword(context, caller, body).then(toUser),
+  },
+  'POST /me/credentials': {
+    summary: 'Give a guest an email and a password',
+    body: credentialsSchema,
+    reply: userReply,
+    handle: ({ caller, body }) => addCredentials(context, caller.id, body).then(toUser),
+  },
+  'POST /devices': {
+    summary: 'Register this device until it signs out',
+    body: deviceInput,
+    command: (command, { caller, body }) => registerDevice(command, caller, body),
+  },
+}))

@@ -1,6 +1,6 @@
 // The OpenID Connect client: code flow with PKCE, state and nonce.
 import * as oidc from 'openid-client'
-import { isSafeIssuer, type Federation } from './settings'
+import { isSafeIssuer, type Federation } from '../common/settings'
 import type { SignInFlowRow } from './tables'
 
 /** Under the app's own time-out, so that a slow provider is not taken for a lost server. */
@@ -59,11 +59,11 @@ function promptToChoose({ issuer, prompt_values_supported: prompts }: oidc.Serve
 export async function providerPage(
   federation: Federation,
   checks: FlowChecks,
-  asksWho: boolean,
+  asksForAccount: boolean,
 ): Promise<string> {
   const provider = await discover(federation)
   return oidc.buildAuthorizationUrl(provider, {
-    ...(asksWho && { prompt: promptToChoose(provider.serverMetadata()) }),
+    ...(asksForAccount && { prompt: promptToChoose(provider.serverMetadata()) }),
     redirect_uri: federation.redirectUri,
     scope: 'openid',
     state: checks.state,

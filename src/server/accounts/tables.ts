@@ -1,5 +1,5 @@
 import type { ReturnTarget, Role } from '@domain/account'
-import type { Flag } from '../db/flag'
+import type { Flag } from '../db/store'
 
 export interface UserRow {
   id: string
@@ -36,12 +36,16 @@ export interface SignInFlowRow {
   expiresAt: number
 }
 
-export interface AccountTables {
-  users: UserRow
-  tokens: { hash: string; userId: string; lastUsedAt: number; deviceHash: string | null }
-  knownDevices: { userId: string; deviceHash: string; expiresAt: number }
-  subscriptions: SubscriptionRow
-  signInFlows: SignInFlowRow
-  resetCodes: { userId: string; hash: string; expiresAt: number }
-  wrongPasswords: { emailHash: string; count: number; expiresAt: number }
+declare module '../db/store' {
+  interface Tables {
+    users: UserRow
+    tokens: { hash: string; userId: string; lastUsedAt: number; deviceHash: string | null }
+    knownDevices: { userId: string; deviceHash: string; expiresAt: number }
+    subscriptions: SubscriptionRow
+    signInFlows: SignInFlowRow
+    resetCodes: { userId: string; hash: string; expiresAt: number }
+    wrongPasswords: { emailHash: string; count: number; expiresAt: number }
+    /** A device belongs to a token, so signing out forgets it. */
+    devices: { tokenHash: string; userId: string; pushId: string; platform: string }
+  }
 }

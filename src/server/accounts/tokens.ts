@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto'
 import { DAY, HOUR } from '@domain/time'
-import type { Command, Context } from '../context'
-import { prepared } from '../db/prepared'
+import type { Command, Context } from '../db/context'
+import { prepared, type Placeholders } from '../db/prepared'
 import { userTopic } from '../live/topics'
 import type { UserRow } from './tables'
 
@@ -40,7 +40,7 @@ export async function revokeTokens(
   tell(userTopic(userId), { type: 'revoked' })
 }
 
-const callerByToken = prepared((db, { tokenHash }: { tokenHash: string }) =>
+const callerByToken = prepared((db, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')

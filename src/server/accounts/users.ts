@@ -1,16 +1,27 @@
 import { randomUUID } from 'node:crypto'
-import type { Role, SignIn, SignInMethod, User } from '@domain/account'
+import Joi from 'joi'
+import type { DeviceSignIn, Role, SignIn, SignInMethod, User } from '@domain/account'
 import { asOneLine } from '@domain/one-line'
 import { toInstant } from '@domain/time'
-import type { Command } from '../context'
+import type { AccountSettings } from '../common/settings'
+import type { Command, Context } from '../db/context'
 import type { Db } from '../db/store'
-import { conflict, forbidden, signedOut, type Refusal } from '../http/refusal'
+import { instant, replySchema } from '../http/api'
+import { conflict, forbidden, signedOut } from '../http/refusal'
 import { userTopic } from '../live/topics'
-import { createSongbook } from '../songbook/songbooks'
-import { startTrial } from '../subscriptions/subscriptions'
-import type { AccountSettings } from './settings'
+import { startTrial } from './plans'
 import type { UserRow } from './tables'
 import { issueToken } from './tokens'
+
+declare module '../db/context' {
+  interface Hooks {
+    hostCreated(command: Command, accountId: string): Promise<void>
+    hostChanged(command: Command, accountId: string): Promise<void>
+    /** Removes, in commands of its own, what is too much for one. */
+    beforeDeletion(context: Context, user: UserRow): Promise<void>
+    accountDeleted(command: Command, user: UserRow): Promise<void>
+  }
+}
 
 export function signInMethodOf(row: UserRow): SignInMethod {
   if (row.subject !== null) return 'federated'
@@ -30,9 +41,6 @@ export const toUser = (row: UserRow): User => ({
   pushEnabled: row.pushEnabled === 1,
   createdAt: toInstant(row.createdAt),
 })
-
-export const emailTaken = (advice: string): Refusal =>
-  conflict('email_taken', `That email already has an account. ${advice}`)
 
 export const findByEmail = (db: Db, email: string): Promise<UserRow | undefined> =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst()
@@ -69,7 +77,7 @@ type NewUser = Pick<UserRow, 'role'> &
   Partial<Pick<UserRow, 'displayName' | 'email' | 'passwordHash' | 'issuer' | 'subject'>>
 
 async function setUpHost(command: Command, userId: string): Promise<void> {
-  await createSongbook(command, userId)
+  await command.hooks.hostCreated(command, userId)
   await startTrial(command, userId)
 }
 
@@ -81,7 +89,9 @@ export async function createUser(command: Command, profile: NewUser): Promise<Si
     .values({ ...profile, displayName, id: randomUUID(), pushEnabled: 1, createdAt: now })
     .onConflict(taken => taken.column('email').doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow(() => emailTaken('Sign in instead.'))
+    .executeTakeFirstOrThrow(() =>
+      conflict('email_taken', 'That email already has an account. Sign in instead.'),
+    )
 
   if (row.role === 'host') await setUpHost(command, row.id)
   return signIn(command, row)
@@ -100,3 +110,19 @@ export function refuseClosedRole({ newHosts }: AccountSettings, role: Role): voi
     )
   }
 }
+
+export const userReply = replySchema<User>({
+  id: Joi.string(),
+  role: Joi.string().valid('patron', 'host'),
+  displayName: Joi.string(),
+  email: Joi.string().allow(null),
+  signInMethod: Joi.string().valid('guest', 'password', 'federated'),
+  pushEnabled: Joi.boolean(),
+  createdAt: instant,
+})
+
+export const signInReply = replySchema<DeviceSignIn>({
+  token: Joi.string(),
+  user: userReply,
+  deviceKey: Joi.string(),
+})

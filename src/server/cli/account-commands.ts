@@ -4,23 +4,27 @@ import Joi from 'joi'
 import { KB } from '@domain/sizes'
 import { describeAllowance, findPlan, PLANS, TRIAL } from '@domain/subscription'
 import { calendarDate, HOUR, toInstant } from '@domain/time'
-import { deleteUser } from '../accounts/deletion'
-import { issueResetCode, RESET_CODE_LIFETIME } from '../accounts/reset-codes'
-import type { UserRow } from '../accounts/tables'
-import { readUsage, type Usage } from '../accounts/usage'
-import { makeHost, signInMethodOf } from '../accounts/users'
-import { createContext, type Command as Transaction, type Context } from '../context'
+import {
+  deleteAccount,
+  issueResetCode,
+  makeHost,
+  RESET_CODE_LIFETIME,
+  setPlan,
+  signInMethodOf,
+  type UserRow,
+} from '../accounts'
+import { OperatorError } from '../common/operator-error'
+import { DEFAULT_SETTINGS } from '../common/settings'
+import { createContext, type Command as Transaction, type Context } from '../db/context'
 import type { DataLocation } from '../db/folders'
 import { openStore } from '../db/location'
 import { usingStore, type Db } from '../db/store'
-import { OperatorError } from '../operator-error'
-import { DEFAULT_SETTINGS } from '../settings'
-import { emptyBook } from '../songbook/empty-book'
-import { setPlan } from '../subscriptions/plans'
+import { HOOKS } from '../wiring'
 import { parsedBy, withDataOptions } from './options'
+import { readUsage, type Usage } from './usage'
 
 /** SQLite's write lock has no queue, so a running server gets it only while it is left free. */
-const SERVERS_TURN_MS = 50
+const PAUSE_FOR_SERVER_MS = 50
 
 interface GrantOptions extends DataLocation {
   until?: number
@@ -35,15 +39,20 @@ async function findAccount(db: Db, location: DataLocation, emailOrId: string): P
     .where(where => where('email', '=', named).or('id', '=', named))
     .executeTakeFirst()
   if (user) return user
-  const place = location.databaseUrl ? 'that database' : `the folder ${location.dataDir}`
-  throw new OperatorError(`There is no account ${emailOrId} in ${place}.`)
+  throw new OperatorError(
+    location.databaseUrl
+      ? `There is no account ${emailOrId} in that database.`
+      : `There is no account ${emailOrId} in the folder ${location.dataDir}.`,
+  )
 }
 
 const withContext = <Result>(
   location: DataLocation,
   work: (context: Context) => Promise<Result>,
 ): Promise<Result> =>
-  usingStore(openStore(location, 'manage'), store => work(createContext(store, DEFAULT_SETTINGS)))
+  usingStore(openStore(location, 'manage'), store =>
+    work(createContext(store, DEFAULT_SETTINGS, HOOKS)),
+  )
 
 const withAccount = <Result>(
   location: DataLocation,
@@ -121,13 +130,12 @@ const removeAccount = (account: string, options: DataLocation & { yes?: true }):
     if (!options.yes)
       throw new OperatorError('Nothing was removed. Add --yes to remove it for good.')
     const withPauses: Context['command'] = work =>
-      context.command(work).finally(() => sleep(SERVERS_TURN_MS))
-    if (user.role === 'host') await emptyBook({ ...context, command: withPauses }, user.id)
-    await context.command(transaction => deleteUser(transaction, user))
+      context.command(work).finally(() => sleep(PAUSE_FOR_SERVER_MS))
+    await deleteAccount({ ...context, command: withPauses }, user)
     console.log(`Removed ${account}.`)
   })
 
-async function letHostIn(account: string, location: DataLocation): Promise<void> {
+async function promoteToHost(account: string, location: DataLocation): Promise<void> {
   await withAccount(location, account, (transaction, user) => {
     if (user.role === 'host') throw new OperatorError(`${account} is already a host.`)
     if (signInMethodOf(user) === 'guest') {
@@ -160,7 +168,7 @@ export const accountCommands = (): Command[] => [
   withDataOptions(new Command('make-host'))
     .description("turn a patron's account into a host's")
     .argument('<account>', ACCOUNT)
-    .action(letHostIn),
+    .action(promoteToHost),
 
   withDataOptions(new Command('grant'))
     .description('give a host a plan')

@@ -1,12 +1,12 @@
 import type { Command } from 'commander'
 import Joi from 'joi'
+import { OperatorError } from '../common/operator-error'
 import {
   CALLBACK_PATH,
   isSafeIssuer,
   type AccountSettings,
   type Federation,
-} from '../accounts/settings'
-import { OperatorError } from '../operator-error'
+} from '../common/settings'
 import { parsedBy, setting } from './options'
 
 export interface AccountOptions {

@@ -1,8 +1,8 @@
 import { Command } from 'commander'
+import { OperatorError } from '../common/operator-error'
 import { DamagedFile } from '../db/faults'
 import { sqliteFileIn, type DataLocation } from '../db/folders'
 import { readSqliteFile, verify } from '../db/sqlite-file'
-import { OperatorError } from '../operator-error'
 import { withDataOptions } from './options'
 import { EXIT_DAMAGED } from './upkeep'
 

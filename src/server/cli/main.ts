@@ -1,9 +1,9 @@
 #!/usr/bin/env node
 import { program } from 'commander'
 import { description, version } from '../../../package.json'
+import { OperatorError } from '../common/operator-error'
 import { storageFaultOf } from '../db/faults'
 import { Refusal } from '../http/refusal'
-import { OperatorError } from '../operator-error'
 import { accountCommands } from './account-commands'
 import { dataCommands } from './data-commands'
 import { serveCommand } from './serve'

@@ -1,18 +1,19 @@
 import { readFileSync } from 'node:fs'
 import type { Server as HttpsServer } from 'node:https'
 import type { AddressInfo } from 'node:net'
-import { setFlagsFromString } from 'node:v8'
 import { createSecureContext } from 'node:tls'
 import { fileURLToPath } from 'node:url'
+import { setFlagsFromString } from 'node:v8'
 import { Command } from 'commander'
 import Joi from 'joi'
-import { createContext } from '../context'
+import { OperatorError } from '../common/operator-error'
+import { DEFAULT_SETTINGS, LOG_LEVELS, type Settings } from '../common/settings'
+import { createContext } from '../db/context'
 import type { DataLocation } from '../db/folders'
 import { openStore } from '../db/location'
 import { usingStore } from '../db/store'
 import type { Api } from '../http/api'
-import { OperatorError } from '../operator-error'
-import { DEFAULT_SETTINGS, LOG_LEVELS, type Settings } from '../settings'
+import { HOOKS } from '../wiring'
 import { accountSettingsOf, withAccountOptions, type AccountOptions } from './account-options'
 import { parsedBy, setting, withDataOptions } from './options'
 import { askedToStop, prepareToStop } from './stopping'
@@ -83,7 +84,7 @@ async function serve(options: ServeOptions): Promise<void> {
   // Loaded here, so that the other commands start without it.
   const { buildApp } = await import('../app')
   await usingStore(openStore(options, 'serve'), async store => {
-    const context = createContext(store, settings)
+    const context = createContext(store, settings, HOOKS)
     const api = await buildApp(context)
     const upkeep = new Upkeep(api, context, options, process.argv[1])
     const stop = prepareToStop(api)

@@ -7,12 +7,13 @@ import { constants, setPriority } from 'node:os'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { promisify } from 'node:util'
 import { MINUTE } from '@domain/time'
-import type { Context } from '../context'
-import { backupFile, outdatedBackups } from '../db/automatic-backups'
+import type { Context } from '../db/context'
 import { DamagedFile } from '../db/faults'
 import {
+  backupFile,
   backupFolderOf,
   freeBytesIn,
+  outdatedBackups,
   sqliteFileIn,
   writingIn,
   type DataLocation,

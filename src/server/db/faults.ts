@@ -1,4 +1,4 @@
-import { OperatorError } from '../operator-error'
+import { OperatorError } from '../common/operator-error'
 
 /** PostgreSQL could not be reached, or the connection to it broke. */
 export class DatabaseUnreachable extends Error {

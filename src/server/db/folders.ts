@@ -1,7 +1,18 @@
-import { accessSync, constants, mkdirSync, statfsSync } from 'node:fs'
+import {
+  accessSync,
+  constants,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  statfsSync,
+  statSync,
+} from 'node:fs'
 import { join } from 'node:path'
-import { OperatorError } from '../operator-error'
+import Sqlite from 'better-sqlite3'
+import { calendarDate, DAY, SECOND } from '@domain/time'
+import { OperatorError } from '../common/operator-error'
 import { storageFaultOf } from './faults'
+import { SCRATCH_PREFIX } from './sqlite-file'
 
 /** Where the data is: in PostgreSQL when there is a URL, else in a SQLite file in the folder. */
 export interface DataLocation {
@@ -49,4 +60,54 @@ export async function writingIn<Result>(
     if (!isDiskFault) throw error
     throw cannotWrite(folder, error, fault === 'disk_full' || freeBytesIn(folder) < NO_ROOM)
   })
+}
+
+/**
+ * Keeps a second server off a data folder, where it would never hear the first one's events. The
+ * lock is SQLite's, on an empty file, so the system frees it however the process ends.
+ */
+export function lockFolder(dataDir: string): { release(): void } {
+  const lock = new Sqlite(join(dataDir, 'server.lock'), { timeout: 2 * SECOND })
+  try {
+    lock.exec('pragma journal_mode = MEMORY; begin exclusive')
+  } catch (error) {
+    lock.close()
+    if ((error as { code?: string }).code !== 'SQLITE_BUSY') throw error
+    throw new OperatorError(`A server is using the folder ${dataDir}. Stop it first.`)
+  }
+  return { release: () => void lock.close() }
+}
+
+// The backups that a server on SQLite makes by itself. Each name begins with its day, in UTC.
+
+const KEPT_FOR = 7 * DAY
+const NAME = /^(\d{4}-\d\d-\d\d)-(daily|before-[\w-]+)\.sqlite$/
+
+export const backupFile = (
+  location: DataLocation,
+  now: number,
+  reason: 'daily' | `before-${string}`,
+): string => join(backupFolderOf(location), `${calendarDate(now, 0)}-${reason}.sqlite`)
+
+function namesIn(folder: string): string[] {
+  return existsSync(folder) ? readdirSync(folder).sort() : []
+}
+
+export function newestBackup(location: DataLocation): string | undefined {
+  const folder = backupFolderOf(location)
+  const name = namesIn(folder).findLast(candidate => NAME.test(candidate))
+  return name && join(folder, name)
+}
+
+/** With those dated far ahead by a wrong clock, and the drafts of any that were interrupted. */
+export function outdatedBackups(location: DataLocation, now: number): string[] {
+  const folder = backupFolderOf(location)
+  const today = Date.parse(calendarDate(now, 0))
+  return namesIn(folder)
+    .filter(name =>
+      name.startsWith(SCRATCH_PREFIX)
+        ? statSync(join(folder, name)).mtimeMs < now - DAY
+        : Math.abs(today - Date.parse(NAME.exec(name)?.[1] ?? '')) > KEPT_FOR,
+    )
+    .map(name => join(folder, name))
 }

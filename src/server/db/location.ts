@@ -2,12 +2,17 @@ import { existsSync } from 'node:fs'
 import { dirname } from 'node:path'
 import Sqlite, { type Database } from 'better-sqlite3'
 import { Kysely } from 'kysely'
-import { SYSTEM_CLOCK } from '../clock'
-import { OperatorError } from '../operator-error'
-import { backupFile, newestBackup } from './automatic-backups'
+import { SYSTEM_CLOCK } from '../common/clock'
+import { OperatorError } from '../common/operator-error'
 import { damaged, DamagedFile } from './faults'
-import { lockFolder } from './folder-lock'
-import { sqliteFileIn, writingIn, type DataLocation } from './folders'
+import {
+  backupFile,
+  lockFolder,
+  newestBackup,
+  sqliteFileIn,
+  writingIn,
+  type DataLocation,
+} from './folders'
 import { migrate, pendingMigrations } from './migrate'
 import { sqliteDialect } from './sqlite-dialect'
 import { createSqliteFile, readSqliteFile, snapshot, snapshotFile, verify } from './sqlite-file'

@@ -1,5 +1,5 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely'
-import { OperatorError } from '../operator-error'
+import { OperatorError } from '../common/operator-error'
 import * as accounts from './migrations/001-accounts'
 import * as venues from './migrations/002-venues'
 import * as songbook from './migrations/003-songbook'

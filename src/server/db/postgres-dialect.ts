@@ -1,7 +1,7 @@
 import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely'
 import pg from 'pg'
 import { SECOND } from '@domain/time'
-import { OperatorError } from '../operator-error'
+import { OperatorError } from '../common/operator-error'
 import { DatabaseUnreachable, RowLocked } from './faults'
 
 const POOL_SIZE = 10

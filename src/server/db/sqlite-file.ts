@@ -12,7 +12,7 @@ import {
 } from 'node:fs'
 import { dirname, join } from 'node:path'
 import Sqlite, { type Database } from 'better-sqlite3'
-import { OperatorError } from '../operator-error'
+import { OperatorError } from '../common/operator-error'
 import { damaged, DamagedFile, isDamage, storageFaultOf } from './faults'
 
 export const SCRATCH_PREFIX = '.karaoke-'

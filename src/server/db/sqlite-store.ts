@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises'
 import Sqlite, { type Database, type Statement } from 'better-sqlite3'
 import { Kysely } from 'kysely'
 import { SECOND } from '@domain/time'
+import { yieldToOthers } from '../common/background'
 import { migrate } from './migrate'
 import { sqliteDialect } from './sqlite-dialect'
 import { refuseCutShort } from './sqlite-file'
@@ -17,7 +17,7 @@ const BATCH_TIME_MS = 20
 /** The system caches the file too, and a reader's own cache is emptied by every write. */
 const CACHE_KB = { reader: 2000, writer: 6000 }
 
-interface Job {
+interface PendingWork {
   work: Work<unknown>
   resolve(result: unknown): void
   reject(error: unknown): void
@@ -34,7 +34,7 @@ class SqliteStore implements Store {
   private readonly savepoint: Statement
   private readonly release: Statement
   private readonly listeners: ((notice: Notice) => void)[] = []
-  private readonly waiting: Job[] = []
+  private readonly waiting: PendingWork[] = []
   private wentUnheard = false
   private draining: Promise<void> | null = null
   private readonly timers = [setInterval(() => this.eraseLog(), LOG_ERASE_INTERVAL).unref()]
@@ -103,7 +103,7 @@ class SqliteStore implements Store {
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      await nextTurn()
+      await yieldToOthers()
       await this.commitBatch()
     }
     this.draining = null
@@ -115,21 +115,21 @@ class SqliteStore implements Store {
     try {
       this.writer.exec('begin immediate')
       const deadline = performance.now() + BATCH_TIME_MS
-      for (const job of batch) {
-        afterCommit.push(await this.run(job))
+      for (const pending of batch) {
+        afterCommit.push(await this.run(pending))
         if (performance.now() > deadline) break
       }
       this.waiting.unshift(...batch.splice(afterCommit.length))
       this.writer.exec('commit')
     } catch (error) {
       if (this.writer.inTransaction) this.writer.exec('rollback')
-      for (const job of batch) job.reject(error)
+      for (const pending of batch) pending.reject(error)
       return
     }
     for (const settle of afterCommit) settle()
   }
 
-  private async run({ work, resolve, reject }: Job): Promise<() => void> {
+  private async run({ work, resolve, reject }: PendingWork): Promise<() => void> {
     const notices: Notice[] = []
     this.savepoint.run()
     try {

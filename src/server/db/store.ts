@@ -1,8 +1,18 @@
 import type { Kysely } from 'kysely'
 import type { LiveEvent } from '@domain/events'
-import type { Tables } from './tables'
+
+/**
+ * Each feature adds its own, in its tables.ts. Instants are stored as epoch milliseconds, and
+ * booleans as a `Flag`, on both databases.
+ */
+export interface Tables {}
 
 export type Db = Kysely<Tables>
+
+/** SQLite has no booleans. */
+export type Flag = 0 | 1
+
+export const toFlag = (value: boolean): Flag => (value ? 1 : 0)
 
 /** An event, and the topic of those who should hear it. */
 export interface Notice {

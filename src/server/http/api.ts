@@ -1,49 +1,30 @@
-import type {
-  FastifyBaseLogger,
-  FastifyInstance,
-  FastifyTypeProvider,
-  RawReplyDefaultExpression,
-  RawRequestDefaultExpression,
-  RawServerDefault,
-} from 'fastify'
+import type { FastifyInstance } from 'fastify'
 import Joi from 'joi'
 import type { List } from '@domain/api'
-import type { Caller } from '../accounts/tokens'
+import type { RateLimit } from './rate-limits'
 
-/** One joi schema gives a route its validation, its OpenAPI entry and its handler's types. */
-export interface JoiProvider extends FastifyTypeProvider {
-  validator: this['schema'] extends Joi.ObjectSchema<infer Value> ? Value : unknown
-  serializer: this['schema'] extends Joi.ObjectSchema<infer Value> ? Value : unknown
+export type Api = FastifyInstance
+
+export interface RouteAccess {
+  /** Left out, any signed-in user: a route is never public by accident. */
+  access?: 'public' | 'host'
+  /** In place of the usual one. `none` is for a cheap route that a whole room uses at once. */
+  rateLimit?: RateLimit | 'none'
 }
-
-export type Api = FastifyInstance<
-  RawServerDefault,
-  RawRequestDefaultExpression,
-  RawReplyDefaultExpression,
-  FastifyBaseLogger,
-  JoiProvider
->
 
 declare module 'fastify' {
   interface FastifyInstance {
     /** What showed that the database is damaged. `/health` fails from then on. */
     damage: Error | null
   }
-  interface FastifyContextConfig {
-    /** Left out, any signed-in user: a route is never public by accident. */
-    access?: 'public' | 'host'
-    /** Outside the rate limits: a cheap call that a whole room makes at once. */
-    unmetered?: boolean
-  }
+  interface FastifyContextConfig extends RouteAccess {}
   interface FastifyRequest {
-    /** Set on every route that is not public. */
-    caller: Caller
+    /** Whom limits count against: the account, or on a public route the network. */
+    sender: string
   }
 }
 
-export const PUBLIC = { access: 'public' } as const
-export const UNMETERED = { ...PUBLIC, unmetered: true } as const
-export const HOSTS = { access: 'host' } as const
+export const UNMETERED = { access: 'public', rateLimit: 'none' } as const
 
 /** Describes a reply. Every field is required unless it says `.optional()`. */
 export const replySchema = <Reply>(fields: Joi.StrictSchemaMap<Reply>): Joi.ObjectSchema<Reply> =>
@@ -56,9 +37,6 @@ export const listOf = <Item>(item: Joi.ObjectSchema<Item>): Joi.ObjectSchema<Lis
     items: Joi.array().items(item.optional()).required(),
     next: Joi.string().optional(),
   })
-
-export const doneReply = replySchema<{ ok: boolean }>({ ok: Joi.boolean() })
-export const DONE = { ok: true }
 
 export const instant = Joi.string().isoDate()
 

@@ -1,9 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { FastifyRequest } from 'fastify'
 import { KB } from '@domain/sizes'
-import { KeyedQueue } from '../keyed-queue'
+import { KeyedQueue } from '../common/keyed-queue'
 import type { Api } from './api'
-import { senderOf } from './transfers'
 import { badInput } from './refusal'
 
 /** Fits the order of a queue of 6,000. An import sets its own limit. */
@@ -44,7 +43,7 @@ export function parseBodies(api: Api): void {
       if (text === '') return done(null, undefined)
       if (text.length < SLOW_TO_PARSE) return parse(request, text, done)
       // One sender's are parsed one by one, with as long again for other calls after each.
-      void largeBodies.run(senderOf(request), async () => {
+      void largeBodies.run(request.sender, async () => {
         const started = performance.now()
         parse(request, text, done)
         await sleep(performance.now() - started)

@@ -52,7 +52,7 @@ export function answerErrors(api: Api): void {
   })
 }
 
-const UNREADABLE_CALLS: Record<string, Refusal> = {
+const PARSER_REFUSALS: Record<string, Refusal> = {
   HPE_HEADER_OVERFLOW: new Refusal(431, 'too_large', 'The address and headers are over 16 kB.'),
   ERR_HTTP_REQUEST_TIMEOUT: new Refusal(408, 'too_slow', 'That took too long to arrive.'),
 }
@@ -72,7 +72,7 @@ export const answersBeforeRouting = (
       .send(bodyOf(refusal))
   },
   clientErrorHandler(error, socket: Socket) {
-    const refusal = UNREADABLE_CALLS[error.code] ?? badInput('That is not an HTTP request.')
+    const refusal = PARSER_REFUSALS[error.code] ?? badInput('That is not an HTTP request.')
     const body = JSON.stringify(bodyOf(refusal))
     const head = [
       `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}`,

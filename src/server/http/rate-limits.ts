@@ -1,5 +1,5 @@
-import { isIPv6 } from 'node:net'
 import type { FastifyRequest } from 'fastify'
+import ipaddr from 'ipaddr.js'
 import { LRUCache } from 'lru-cache'
 import { MINUTE, SECOND } from '@domain/time'
 import { TooFast } from './refusal'
@@ -19,7 +19,7 @@ export const RATE_LIMITS = {
   /** By account, from its own devices, once their address has none left. */
   returningSignIns: 30,
   /** By address: any other call without a valid token. */
-  strangerCalls: 3000,
+  strangers: 3000,
 } as const
 
 export type RateLimit = keyof typeof RATE_LIMITS
@@ -29,10 +29,8 @@ const REMEMBERED_WINDOWS = 100_000
 
 /** A home or a phone is given a whole IPv6 /64, so that counts as one address. */
 export function networkOf({ ip = '' }: Pick<FastifyRequest, 'ip'>): string {
-  if (!isIPv6(ip) || ip.includes('.')) return ip
-  const [head, tail = []] = ip.split('::').map(half => half.split(':').filter(Boolean))
-  const skipped = Array<string>(8 - head.length - tail.length).fill('0')
-  return [...head, ...skipped, ...tail].slice(0, 4).join(':')
+  if (!ipaddr.IPv6.isValid(ip) || ip.includes('.')) return ip
+  return ipaddr.IPv6.parse(ip).toNormalizedString().split(':', 4).join(':')
 }
 
 /** Counts on the monotonic clock. By the wall clock, setting it back would lock everyone out. */

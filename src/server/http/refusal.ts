@@ -1,3 +1,5 @@
+import type { MissingThing } from '@domain/api'
+
 /** An answer that is no fault of the server. Its message is fit to show a user. */
 export class Refusal extends Error {
   constructor(
@@ -19,9 +21,22 @@ export const signedOut = (): Refusal => new Refusal(401, 'signed_out', 'Please s
 export const forbidden = (message: string, code = 'forbidden'): Refusal =>
   new Refusal(403, code, message)
 
+const NOT_FOUND: Record<MissingThing, string> = {
+  address: 'That address was not found.',
+  signInMethod: 'That way to sign in was not found.',
+  venue: 'That venue was not found.',
+  session: 'That session was not found.',
+  request: 'That request was not found.',
+  patron: 'That patron was not found.',
+  singer: 'That singer was not found.',
+  song: 'That song was not found.',
+  songbook: 'That songbook was not found.',
+  stageLink: 'That stage link was not found.',
+}
+
 /** Also for what belongs to someone else, so that ids cannot be probed. */
-export const notFound = (thing: string): Refusal =>
-  new Refusal(404, 'not_found', `That ${thing} was not found.`)
+export const notFound = (thing: MissingThing): Refusal =>
+  new Refusal(404, 'not_found', NOT_FOUND[thing], { thing })
 
 export const conflict = (code: string, message: string, details?: object): Refusal =>
   new Refusal(409, code, message, details)

@@ -5,7 +5,7 @@ import type { ErrorBody } from '@domain/api'
 import { VALIDATION_OPTIONS } from '@domain/schemas/common'
 import { counted } from '@domain/wording'
 import { version } from '../../../package.json'
-import { PUBLIC, replySchema, type Api } from './api'
+import { replySchema, type Api } from './api'
 
 const errorReply = replySchema<ErrorBody>({
   code: Joi.string(),
@@ -28,7 +28,7 @@ function documented(schema: FastifySchema, isPublic: boolean): FastifySchema {
 }
 
 /** For a list whose schema gives no `max`. */
-export const MAX_LIST_LENGTH = 10_000
+const MAX_LIST_LENGTH = 10_000
 
 /** Joi checks every item of a list before its length, so lengths are checked here first. */
 function overlongList(value: unknown, shape: Joi.Description = {}, name = 'A list'): Error | null {
@@ -75,5 +75,5 @@ export async function applySchemas(api: Api): Promise<void> {
       schema: schema ? documented(schema, route.config?.access === 'public') : { hide: true },
     }),
   })
-  api.get('/openapi.json', { config: PUBLIC }, async () => api.swagger())
+  api.get('/openapi.json', { config: { access: 'public' } }, async () => api.swagger())
 }

@@ -4,10 +4,9 @@ import { Transform, type Readable } from 'node:stream'
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify'
 import { KB, MB } from '@domain/sizes'
 import { MINUTE } from '@domain/time'
-import { KeyedQueue } from '../keyed-queue'
+import { KeyedQueue } from '../common/keyed-queue'
 import type { Api } from './api'
 import { ByteBudget, type Holding } from './byte-budget'
-import { networkOf } from './rate-limits'
 import { TooFast } from './refusal'
 
 export const TRANSFER_BUDGET = { perAccount: 128 * MB, perServer: 256 * MB }
@@ -37,11 +36,8 @@ function dropIfUnread({ raw }: FastifyReply): void {
   raw.setTimeout(UNREAD_REPLY_TIMEOUT, () => raw.destroy())
 }
 
-export const senderOf = (request: FastifyRequest): string =>
-  request.caller?.id ?? networkOf(request)
-
 const holdingFor = (request: FastifyRequest): Holding => ({
-  account: senderOf(request),
+  account: request.sender,
   bytes: 0,
   cutOff: () => request.raw.socket.destroy(),
 })
@@ -80,7 +76,7 @@ export function budgetTransfers(api: Api): void {
     // A body that is declared too large is refused without being read.
     const isCounted = declared > SMALL.body && declared <= request.routeOptions.bodyLimit
     if (!isCounted && !request.headers['transfer-encoding']) return done(null, body)
-    if (budget.isWithinShare(senderOf(request), declared)) done(null, metered(reply, body))
+    if (budget.isWithinShare(request.sender, declared)) done(null, metered(reply, body))
     else done(new TooFast(RETRY_SECONDS))
   })
 
@@ -121,7 +117,7 @@ export function asDownload(atOnce: number): DownloadOptions {
     exposeHeadRoute: false,
     preHandler(request, reply, done) {
       downloads.add(request)
-      void queue.run(request.caller.id, async () => {
+      void queue.run(request.sender, async () => {
         if (request.raw.socket.destroyed) return
         dropIfUnread(reply)
         done()

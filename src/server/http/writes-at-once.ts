@@ -1,5 +1,5 @@
 import { SECOND } from '@domain/time'
-import { KeyedQueue } from '../keyed-queue'
+import { KeyedQueue } from '../common/keyed-queue'
 import type { Api } from './api'
 import { TooFast } from './refusal'
 
@@ -15,9 +15,9 @@ export function limitWritesAtOnce(api: Api): void {
     if (route.method === 'GET' || route.method === 'HEAD' || route.config?.access === 'public')
       return
     const { handler } = route
-    route.handler = function inTurn(request, reply) {
+    route.handler = function queued(request, reply) {
       const deadline = performance.now() + LONGEST_WAIT
-      return writes.run(request.caller.id, async () => {
+      return writes.run(request.sender, async () => {
         if (performance.now() > deadline) throw new TooFast(1)
         return handler.call(this, request, reply)
       })

@@ -1,6 +1,29 @@
+import Joi from 'joi'
 import type { WebSocket } from 'ws'
-import { beatInterval, CLOSE_CODES, type Listening, type LiveEvent } from '@domain/events'
-import { LIMITS } from './limits'
+import {
+  beatInterval,
+  CLOSE_CODES,
+  MAX_WATCHED_VENUES,
+  type ClientMessage,
+  type Hello,
+  type Listening,
+  type LiveEvent,
+} from '@domain/events'
+import { identifier } from '@domain/schemas/common'
+import { SECOND } from '@domain/time'
+
+export const LIMITS = {
+  messageBytes: 4096,
+  messagesPerWindow: 100,
+  messageWindowMs: 10 * SECOND,
+  helloWithinMs: 10 * SECOND,
+  /** A client that lets this much pile up unread is gone. */
+  unsentBytes: 256 * 1024,
+  connections: 20_000,
+  connectionsPerAccount: 100,
+  /** Only those that have not yet signed in count, since a whole bar shares one address. */
+  strangersPerAddress: 2000,
+}
 
 /** How often `Peer.pulse` is called. */
 export const PULSE_MS = 500
@@ -91,3 +114,41 @@ export class Peer {
     this.socket.close(code, reason)
   }
 }
+
+const listening = Joi.object<Listening, true>({
+  urgent: Joi.boolean().required(),
+  canAlert: Joi.boolean().required(),
+  venueIds: Joi.array().items(identifier()).max(MAX_WATCHED_VENUES).required(),
+  mapArea: identifier(),
+})
+
+const hello = Joi.object({ token: identifier(), stageKey: identifier(), listening })
+  .xor('token', 'stageKey')
+  .unknown()
+
+const message = Joi.alternatives(
+  Joi.object({ type: Joi.valid('beat').required() }),
+  Joi.object({ type: Joi.valid('listening').required(), listening: listening.required() }),
+  Joi.object({
+    type: Joi.valid('delivered').required(),
+    requestId: identifier().required(),
+    calledAt: Joi.string().isoDate().required(),
+  }),
+)
+
+function read<Value>(schema: Joi.Schema, text: string): Value | null {
+  try {
+    return Joi.attempt(JSON.parse(text), schema) as Value
+  } catch {
+    return null
+  }
+}
+
+const BEAT: ClientMessage = { type: 'beat' }
+const BEAT_TEXT = JSON.stringify(BEAT)
+
+export const readHello = (text: string): Hello | null => read(hello, text)
+
+/** Nearly every message is a beat, which needs no parsing. */
+export const readMessage = (text: string): ClientMessage | null =>
+  text === BEAT_TEXT ? BEAT : read(message, text)

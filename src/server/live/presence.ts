@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import type { Reach } from '@domain/call'
-import { isLive, REQUEST_STATUSES } from '@domain/request'
 import { SECOND } from '@domain/time'
-import type { Command, Context } from '../context'
-import { toFlag } from '../db/flag'
-import type { Db } from '../db/store'
-import { userTopic } from './topics'
+import type { Command, Context } from '../db/context'
+import { toFlag, type Db } from '../db/store'
 
 const GATHER_MS = 100
 const RENEW_EVERY = 4 * SECOND
@@ -28,19 +25,6 @@ export async function readPresence(
     .orderBy('presence.canAlert')
     .execute()
   return new Map(rows.map(row => [row.userId, row.canAlert ? 'reachable' : 'muted']))
-}
-
-async function tellHosts({ db, tell }: Command, accountIds: string[]): Promise<void> {
-  const nights = await db
-    .selectFrom('requests')
-    .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
-    .innerJoin('venues', 'venues.id', 'sessions.venueId')
-    .select(['requests.sessionId', 'venues.hostId'])
-    .distinct()
-    .where('requests.accountId', 'in', accountIds)
-    .where('requests.status', 'in', REQUEST_STATUSES.filter(isLive))
-    .execute()
-  for (const { hostId, sessionId } of nights) tell(userTopic(hostId), { type: 'reach', sessionId })
 }
 
 /**
@@ -142,6 +126,6 @@ export class Presence {
       .where('userId', 'in', accountIds)
       .execute()
     if (rows.length > 0) await command.db.insertInto('presence').values(rows).execute()
-    await tellHosts(command, accountIds)
+    await command.hooks.presenceChanged(command, accountIds)
   }
 }

@@ -14,12 +14,25 @@ const BLOCK_SIZE = 1024
 /** Eight times a full book's. Only deleting nearly all of millions of songs leaves so many. */
 const MAX_BLOCKS = 4096
 
-/** Thirty bits, which the engine holds without allocating. */
-export const fingerprintOf = (identity: string): number => crc32(identity) >>> 2
+/**
+ * Raise it with any change to `fingerprintOf` or `duplicateKeyOf`. The songs of a block that another
+ * version wrote are then all compared in full. A block without a version is of version 1.
+ */
+const VERSION = 1
+/** No fingerprint is negative. */
+const UNKNOWN = -1
 
-function decode(text = ''): Int32Array {
+/** Thirty bits, which the engine holds without allocating. */
+export const fingerprintOf = (duplicateKey: string): number => crc32(duplicateKey) >>> 2
+
+const encode = (block: Int32Array): string =>
+  `${Buffer.from(block.buffer).toString('base64')}:${VERSION}`
+
+function decode(text: string): Int32Array {
+  const [base64, version = 1] = text.split(':')
   const block = new Int32Array(BLOCK_SIZE)
-  Buffer.from(block.buffer).write(text, 'base64')
+  if (Number(version) !== VERSION) return block.fill(UNKNOWN)
+  Buffer.from(block.buffer).write(base64, 'base64')
   return block
 }
 
@@ -37,7 +50,8 @@ export async function numbersMatching(
   for (const row of stored) {
     const block = decode(row.fingerprints)
     for (let slot = 0; slot < BLOCK_SIZE; slot++) {
-      if (fingerprints.has(block[slot])) numbers.push(row.firstNumber + slot)
+      if (block[slot] === UNKNOWN || fingerprints.has(block[slot]))
+        numbers.push(row.firstNumber + slot)
     }
   }
   return numbers
@@ -65,7 +79,7 @@ export async function saveFingerprints(
   const blockOf = (number: number): number => number - (number % BLOCK_SIZE)
   const blocks = new Map<number, Int32Array>()
   for (const { number } of songs) {
-    if (!blocks.has(blockOf(number))) blocks.set(blockOf(number), decode())
+    if (!blocks.has(blockOf(number))) blocks.set(blockOf(number), new Int32Array(BLOCK_SIZE))
   }
   const stored = await db
     .selectFrom('fingerprintBlocks')
@@ -80,7 +94,7 @@ export async function saveFingerprints(
     blocks.get(blockOf(number))![number % BLOCK_SIZE] = fingerprint
   }
   for (const [firstNumber, block] of blocks) {
-    const fingerprints = Buffer.from(block.buffer).toString('base64')
+    const fingerprints = encode(block)
     await db
       .insertInto('fingerprintBlocks')
       .values({ songbookId, firstNumber, fingerprints })

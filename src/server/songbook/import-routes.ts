@@ -1,7 +1,6 @@
 import { Readable } from 'node:stream'
 import Joi from 'joi'
 import { FileProblem } from '@domain/csv/file-text'
-import { idParams } from '@domain/schemas/common'
 import { importQuerySchema } from '@domain/schemas/song'
 import { describeSize } from '@domain/sizes'
 import { MAX_IMPORT_ROWS } from '@domain/song'
@@ -13,12 +12,12 @@ import {
   type SkippedRow,
 } from '@domain/song-import'
 import { counted } from '@domain/wording'
-import type { Context } from '../context'
-import { DONE, doneReply, HOSTS, instant, replySchema, type Api } from '../http/api'
+import { instant, replySchema, type Api } from '../http/api'
 import { Refusal } from '../http/refusal'
+import { defineRoutes } from '../http/routes'
 import { asDownload } from '../http/transfers'
-import { exportBook } from './export'
 import { importFile } from './import'
+import { exportBook } from './read-book'
 import { readOwnBook } from './songbooks'
 import { undoChange } from './undo'
 import { readLastImport } from './undo-log'
@@ -64,70 +63,53 @@ function explain(error: Error & { code?: string }): Error {
   )
 }
 
-/** In a scope of its own, since no other route takes a body as bytes. */
-function addUploadRoute(api: Api, context: Context): void {
-  // Programs label a CSV in many ways, so the bytes alone say whether it is one.
-  api.removeAllContentTypeParsers()
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body))
-  api.setErrorHandler((error: Error) => {
+/** Programs label a CSV in many ways, so the bytes alone say whether it is one. */
+function takeBodyAsBytes(scope: Api): void {
+  scope.removeAllContentTypeParsers()
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body))
+  scope.setErrorHandler((error: Error) => {
     throw explain(error)
   })
-  api.post(
-    '/songbook/import',
-    {
-      config: HOSTS,
-      bodyLimit: MAX_IMPORT_BYTES,
-      schema: {
-        summary: 'Add the songs of a CSV file, sent as text/csv',
-        querystring: importQuerySchema,
-        response: { 200: summaryReply },
-      },
-    },
-    ({ caller, body, query }) =>
-      importFile(context, caller.id, Buffer.isBuffer(body) ? body : Buffer.alloc(0), query),
-  )
 }
 
-export async function importRoutes(api: Api, context: Context): Promise<void> {
-  await api.register(async scope => addUploadRoute(scope.withTypeProvider(), context))
-
-  api.get(
-    '/songbook/last-import',
-    {
-      config: HOSTS,
-      schema: { summary: 'The import that can be undone', response: { 200: lastImportReply } },
-    },
-    async ({ caller }) => {
+export const importRoutes = defineRoutes(context => ({
+  'POST /songbook/import': {
+    summary: 'Add the songs of a CSV file, sent as text/csv',
+    access: 'host',
+    rateLimit: 'imports',
+    options: { bodyLimit: MAX_IMPORT_BYTES },
+    setUp: takeBodyAsBytes,
+    query: importQuerySchema,
+    reply: summaryReply,
+    handle: ({ caller, body, query }) =>
+      importFile(context, caller.id, Buffer.isBuffer(body) ? body : Buffer.alloc(0), query),
+  },
+  'GET /songbook/last-import': {
+    summary: 'The import that can be undone',
+    access: 'host',
+    reply: lastImportReply,
+    async handle({ caller }) {
       const book = await readOwnBook(context.db, caller.id)
       return { import: await readLastImport(context.db, book), songCount: book.songCount }
     },
-  )
-
-  api.post(
-    '/songbook/imports/:id/undo',
-    {
-      config: HOSTS,
-      schema: { summary: 'Undo the last import', params: idParams, response: { 200: doneReply } },
-    },
-    async ({ caller, params }) => {
-      await undoChange(context, caller.id, { kind: 'import', id: params.id })
-      return DONE
-    },
-  )
-
-  api.get(
-    '/songbook/export',
-    {
-      ...asDownload(EXPORTS_AT_ONCE),
-      config: HOSTS,
-      schema: { summary: 'The whole songbook as text/csv', response: { 200: Joi.string() } },
-    },
-    async ({ caller }, reply) => {
+  },
+  'POST /songbook/imports/:id/undo': {
+    summary: 'Undo the last import',
+    access: 'host',
+    handle: ({ caller, params }) =>
+      undoChange(context, caller.id, { kind: 'import', id: params.id }),
+  },
+  'GET /songbook/export': {
+    summary: 'The whole songbook as text/csv',
+    access: 'host',
+    options: asDownload(EXPORTS_AT_ONCE),
+    reply: Joi.string(),
+    async handle({ caller }, reply) {
       const book = await readOwnBook(context.db, caller.id)
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', 'attachment; filename="songbook.csv"')
         .send(Readable.from(exportBook(context.db, book.id), { objectMode: false }))
     },
-  )
-}
+  },
+}))

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { setImmediate as nextTurn } from 'node:timers/promises'
 import { crc32 } from 'node:zlib'
 import { NEW_SONG_PERIOD } from '@domain/song'
 import type { ImportQuery, ImportSummary } from '@domain/song-import'
 import { DAY } from '@domain/time'
-import type { Command, Context } from '../context'
+import { yieldToOthers } from '../common/background'
+import type { Command, Context } from '../db/context'
 import { conflict } from '../http/refusal'
 import { readUpload, type Upload, type UploadedSong } from './read-upload'
 import { findAlike, insertSongs, setCodes } from './song-rows'
@@ -19,7 +19,7 @@ interface Part extends ImportQuery {
 }
 
 /** The songs that may be duplicates, read before the book was locked. */
-interface Seen {
+interface EarlierLookup {
   version: number
   alike: Map<string, SongRow>
 }
@@ -27,13 +27,13 @@ interface Seen {
 /** Gives the rows whose songs the book already had. */
 async function storePart(
   command: Command,
-  hostId: string,
+  ownerId: string,
   { songs }: Upload,
-  seen: Seen,
+  lookup: EarlierLookup,
   { importId, part, checksum, fileName, notNew, updateCodes }: Part,
 ): Promise<number[]> {
   const { db, now } = command
-  const book = await lockBook(command, hostId)
+  const book = await lockBook(command, ownerId)
   const name: ChangeName = { kind: 'import', id: importId }
   const importKey = keyOf(book, name)
   const earlierTry = await db
@@ -48,12 +48,13 @@ async function storePart(
 
   // A retry is answered from the book as the first try found it.
   const afterNumber = earlierTry?.afterNumber ?? book.lastSongNumber
-  const inBook = seen.version === book.version ? seen.alike : await findAlike(db, book.id, songs)
+  const inBook =
+    lookup.version === book.version ? lookup.alike : await findAlike(db, book.id, songs)
   const fresh: UploadedSong[] = []
   const knownRows: number[] = []
   const edited: { before: SongRow; after: SongRow }[] = []
   for (const uploaded of songs) {
-    const known = inBook.get(uploaded.identity)
+    const known = inBook.get(uploaded.duplicateKey)
     const { row, code } = uploaded.song
     if (!known || known.number > afterNumber) {
       fresh.push(uploaded)
@@ -105,15 +106,17 @@ async function storePart(
 
 export async function importFile(
   context: Context,
-  hostId: string,
+  ownerId: string,
   bytes: Buffer,
   query: ImportQuery,
 ): Promise<ImportSummary> {
   const upload = await readUpload(bytes, query)
-  const { id, version } = await readOwnBook(context.db, hostId)
-  const seen = { version, alike: await findAlike(context.db, id, upload.songs, nextTurn) }
+  const { id, version } = await readOwnBook(context.db, ownerId)
+  const lookup = { version, alike: await findAlike(context.db, id, upload.songs, yieldToOthers) }
   const part = { importId: randomUUID(), part: 1, ...query, checksum: crc32(bytes) }
-  const knownRows = await context.command(command => storePart(command, hostId, upload, seen, part))
+  const knownRows = await context.command(command =>
+    storePart(command, ownerId, upload, lookup, part),
+  )
   const duplicateRows = [...upload.repeatedRows, ...knownRows].sort((one, other) => one - other)
   return {
     imported: upload.songs.length - knownRows.length,

@@ -1,18 +1,17 @@
-import { setImmediate as nextTurn } from 'node:timers/promises'
 import { resolveColumns } from '@domain/csv/columns'
 import { emptyFile, FileProblem, SIGNATURE_LENGTH, textOfFile } from '@domain/csv/file-text'
-import { isSong, readSongRows, type SongLine } from '@domain/csv/song-rows'
 import { detectLayout, type CsvLayout } from '@domain/csv/layout'
+import { isSong, readSongRows, type SongLine } from '@domain/csv/song-rows'
 import { findWiderRows } from '@domain/csv/wider-rows'
 import { duplicateKeyOf, MAX_IMPORT_ROWS } from '@domain/song'
 import type { ImportQuery, SkippedRow } from '@domain/song-import'
 import { counted } from '@domain/wording'
-import { runInBackground } from '../browse/read-book'
+import { runInBackground, yieldToOthers } from '../common/background'
 import { fingerprintOf } from './fingerprints'
 
 export interface UploadedSong {
   song: SongLine
-  identity: string
+  duplicateKey: string
   fingerprint: number
 }
 
@@ -62,12 +61,12 @@ export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upl
         upload.rejected.push(row)
         continue
       }
-      const identity = duplicateKeyOf(row)
-      if (seen.has(identity)) upload.repeatedRows.push(row.row)
-      else upload.songs.push({ song: row, identity, fingerprint: fingerprintOf(identity) })
-      seen.add(identity)
+      const duplicateKey = duplicateKeyOf(row)
+      if (seen.has(duplicateKey)) upload.repeatedRows.push(row.row)
+      else upload.songs.push({ song: row, duplicateKey, fingerprint: fingerprintOf(duplicateKey) })
+      seen.add(duplicateKey)
     }
-    await nextTurn()
+    await yieldToOthers()
   }
   if (rowCount === 0) throw emptyFile()
   if (!columns.header && query.artist === undefined && query.code === undefined) {

@@ -7,13 +7,11 @@ import { fingerprintOf, numbersMatching, saveFingerprints } from './fingerprints
 import type { SongRow } from './tables'
 
 const ROWS_A_STATEMENT = 250
-const ROWS_A_TURN = 10 * ROWS_A_STATEMENT
-
-const SONG_COLUMNS = sql`"songbookId", "number", "artist", "title", "code", "addedAt"`
+const ROWS_A_READ = 10 * ROWS_A_STATEMENT
 
 interface BulkStatement<Item> {
   /** `rows` stands for "(?, ?), (?, ?)". The book's id must be the only other parameter, and first. */
-  build(rows: RawBuilder<unknown>): RawBuilder<SongRow>
+  build(rows: RawBuilder<unknown>): RawBuilder<unknown>
   valuesOf(item: Item): unknown[]
 }
 
@@ -23,8 +21,7 @@ async function runInChunks<Item>(
   songbookId: string,
   items: readonly Item[],
   { build, valuesOf }: BulkStatement<Item>,
-): Promise<SongRow[]> {
-  const found: SongRow[] = []
+): Promise<void> {
   let statement
   for (const chunk of chunksOf(items, ROWS_A_STATEMENT)) {
     if (!statement || chunk.length < ROWS_A_STATEMENT) {
@@ -33,25 +30,27 @@ async function runInChunks<Item>(
     }
     const parameters: unknown[] = [songbookId]
     for (const item of chunk) parameters.push(...valuesOf(item))
-    found.push(...(await db.executeQuery<SongRow>({ ...statement, parameters })).rows)
+    await db.executeQuery({ ...statement, parameters })
   }
-  return found
 }
 
-export const findByNumber = (
+export const findByNumber = async (
   db: Db,
   songbookId: string,
   numbers: readonly number[],
 ): Promise<SongRow[]> =>
-  runInChunks(db, songbookId, numbers, {
-    build: rows =>
-      sql`select ${SONG_COLUMNS} from "songs"
-        where "songbookId" = ${songbookId} and "number" in (${rows})`,
-    valuesOf: number => [number],
-  })
+  numbers.length === 0
+    ? []
+    : db
+        .selectFrom('songs')
+        .selectAll()
+        .where('songbookId', '=', songbookId)
+        .where('number', 'in', numbers)
+        .orderBy('number')
+        .execute()
 
 /**
- * The book's songs that share a fingerprint with any of these, by identity. Outside a transaction,
+ * The book's songs that share a fingerprint with any of these, by duplicate key. Outside a transaction,
  * `pause` lets other calls in between reads.
  */
 export async function findAlike(
@@ -64,7 +63,7 @@ export async function findAlike(
   const found = new Map<string, SongRow>()
   for (const numbers of chunksOf(
     await numbersMatching(db, songbookId, fingerprints),
-    ROWS_A_TURN,
+    ROWS_A_READ,
   )) {
     for (const song of await findByNumber(db, songbookId, numbers))
       found.set(duplicateKeyOf(song), song)
@@ -87,7 +86,7 @@ export async function insertSongs(
 ): Promise<void> {
   await runInChunks(db, songbookId, songs, {
     build: rows =>
-      sql`insert into "songs" (${SONG_COLUMNS})
+      sql`insert into "songs" ("songbookId", "number", "artist", "title", "code", "addedAt")
         select ${songbookId}, cast("column1" as integer), "column2", "column3", "column4",
           cast("column5" as bigint) from (values ${rows}) as "added"`,
     valuesOf: song => [song.number, song.artist, song.title, song.code, song.addedAt],
@@ -125,14 +124,16 @@ export const deleteByRange = (
     .execute()
 
 /** Gives the songs that were there to delete. */
-export const deleteByNumber = (
+export const deleteByNumber = async (
   db: Db,
   songbookId: string,
   numbers: readonly number[],
 ): Promise<SongRow[]> =>
-  runInChunks(db, songbookId, numbers, {
-    build: rows =>
-      sql`delete from "songs" where "songbookId" = ${songbookId} and "number" in (${rows})
-        returning ${SONG_COLUMNS}`,
-    valuesOf: number => [number],
-  })
+  numbers.length === 0
+    ? []
+    : db
+        .deleteFrom('songs')
+        .where('songbookId', '=', songbookId)
+        .where('number', 'in', numbers)
+        .returningAll()
+        .execute()

@@ -2,20 +2,21 @@ import { randomUUID } from 'node:crypto'
 import { describeSize } from '@domain/sizes'
 import { MAX_BOOK_BYTES, MAX_BOOK_SONGS, songIdOf, splitSongId, type SongInput } from '@domain/song'
 import { counted, formatCount } from '@domain/wording'
-import type { Command } from '../context'
-import { prepared } from '../db/prepared'
+import type { Command } from '../db/context'
+import { prepared, type Placeholders } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
+import { userTopic } from '../live/topics'
+import { tellAtVenue, venuesOwnedBy } from '../venues'
 import { dropEmptyBlocks } from './fingerprints'
 import type { SongbookRow, SongRow } from './tables'
-import { tellSongbook } from './tell'
 
-export async function createSongbook({ db, now }: Command, hostId: string): Promise<void> {
+export async function createSongbook({ db, now }: Command, ownerId: string): Promise<void> {
   await db
     .insertInto('songbooks')
     .values({
       id: songIdOf(randomUUID(), 0),
-      hostId,
+      hostId: ownerId,
       version: 0,
       lastSongNumber: 0,
       songCount: 0,
@@ -26,27 +27,24 @@ export async function createSongbook({ db, now }: Command, hostId: string): Prom
     .execute()
 }
 
-const [bookOfHost, bookForUpdate] = [false, true].map(locked =>
-  prepared((db, { hostId }: { hostId: string }) =>
-    db
-      .selectFrom('songbooks')
-      .selectAll()
-      .where('hostId', '=', hostId)
-      .$if(locked, query => query.forUpdate()),
-  ),
+const bookOfOwner = prepared((db, { ownerId }: Placeholders<{ ownerId: string }>) =>
+  db.selectFrom('songbooks').selectAll().where('hostId', '=', ownerId),
 )
 
-function required(book: SongbookRow | undefined): SongbookRow {
+export async function readOwnBook(db: Db, ownerId: string): Promise<SongbookRow> {
+  const book = await bookOfOwner.first(db, { ownerId })
   if (!book) throw notFound('songbook')
   return book
 }
 
-export const readOwnBook = (db: Db, hostId: string): Promise<SongbookRow> =>
-  bookOfHost.first(db, { hostId }).then(required)
-
-/** Every change to a book starts here, so that changes to one book take turns. */
-export const lockBook = ({ db }: Command, hostId: string): Promise<SongbookRow> =>
-  bookForUpdate.first(db, { hostId }).then(required)
+/** Every change to a book starts here, so that changes to one book run one at a time. */
+export const lockBook = ({ db }: Command, ownerId: string): Promise<SongbookRow> =>
+  db
+    .selectFrom('songbooks')
+    .selectAll()
+    .where('hostId', '=', ownerId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => notFound('songbook'))
 
 export interface BookChange {
   /** Songs that took new numbers. */
@@ -93,7 +91,15 @@ export async function saveBook(
   if (change.removed?.length) await dropEmptyBlocks(db, book.id)
   // Devices catch up on one song at a time, and after anything more download the book again.
   const changed = Object.values(change).reduce((sum, songs) => sum + songs.length, 0)
-  await tellSongbook(command, book.hostId, changed > 1 ? songCount : 0)
+  const songsToDownload = changed > 1 ? songCount : 0
+  command.tell(userTopic(book.hostId), { type: 'songbook' })
+  for (const venue of await venuesOwnedBy(db, book.hostId)) {
+    tellAtVenue(command, venue, ['viewers'], {
+      type: 'songbook',
+      venueId: venue.id,
+      songsToDownload,
+    })
+  }
 }
 
 export function checkRoom(book: SongbookRow, change: BookChange): void {
@@ -121,28 +127,25 @@ export function songNumberIn(songbookId: string, songId: string): number | null 
   return fits && songIdOf(songbookId, songNumber) === songId ? songNumber : null
 }
 
-const songOfHost = prepared(
-  (
-    db,
-    { hostId, songbookId, songNumber }: { hostId: string; songbookId: string; songNumber: number },
-  ) =>
+const songOfOwner = prepared(
+  (db, song: Placeholders<{ ownerId: string; songbookId: string; songNumber: number }>) =>
     db
       .selectFrom('songs')
       .innerJoin('songbooks', 'songbooks.id', 'songs.songbookId')
       .selectAll('songs')
-      .where('songbooks.hostId', '=', hostId)
-      .where('songs.songbookId', '=', songbookId)
-      .where('songs.number', '=', songNumber),
+      .where('songbooks.hostId', '=', song.ownerId)
+      .where('songs.songbookId', '=', song.songbookId)
+      .where('songs.number', '=', song.songNumber),
 )
 
 /** A song, if it is in this host's book. */
 export async function findSong(
   db: Db,
-  hostId: string,
+  ownerId: string,
   songId: string,
 ): Promise<SongRow | undefined> {
   const { songbookId } = splitSongId(songId)
   const songNumber = songNumberIn(songbookId, songId)
   if (songNumber === null) return undefined
-  return songOfHost.first(db, { hostId, songbookId, songNumber })
+  return songOfOwner.first(db, { ownerId, songbookId, songNumber })
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { duplicateKeyOf, type SongInput } from '@domain/song'
 import type { SongDeletion } from '@domain/song-import'
-import { logEdit } from '../browse/edits'
-import type { Command } from '../context'
+import type { Command } from '../db/context'
 import { conflict, notFound } from '../http/refusal'
+import { logEdit } from './edits'
 import { saveFingerprints } from './fingerprints'
 import {
   deleteByNumber,
@@ -18,27 +18,27 @@ import { logChange } from './undo-log'
 
 /** Refuses a song that another in its book already is. */
 async function checkUnique({ db }: Command, song: SongRow): Promise<FingerprintedSong> {
-  const printed = withFingerprint(song)
-  const alike = await findAlike(db, song.songbookId, [printed])
+  const fingerprinted = withFingerprint(song)
+  const alike = await findAlike(db, song.songbookId, [fingerprinted])
   const twin = alike.get(duplicateKeyOf(song))
   if (twin && twin.number !== song.number) {
     throw conflict('duplicate_song', `${twin.title} by ${twin.artist} is already in your songbook.`)
   }
-  return printed
+  return fingerprinted
 }
 
-async function requireSong({ db }: Command, hostId: string, songId: string): Promise<SongRow> {
-  const song = await findSong(db, hostId, songId)
+async function requireSong({ db }: Command, ownerId: string, songId: string): Promise<SongRow> {
+  const song = await findSong(db, ownerId, songId)
   if (!song) throw notFound('song')
   return song
 }
 
 export async function addSong(
   command: Command,
-  hostId: string,
+  ownerId: string,
   { artist, title, code }: SongInput,
 ): Promise<SongRow> {
-  const book = await lockBook(command, hostId)
+  const book = await lockBook(command, ownerId)
   const song = {
     songbookId: book.id,
     number: book.lastSongNumber + 1,
@@ -47,9 +47,9 @@ export async function addSong(
     code: code || null,
     addedAt: command.now,
   }
-  const printed = await checkUnique(command, song)
+  const fingerprinted = await checkUnique(command, song)
   checkRoom(book, { added: [song] })
-  await insertSongs(command.db, book.id, [printed])
+  await insertSongs(command.db, book.id, [fingerprinted])
   await saveBook(command, book, { added: [song] })
   await logEdit(command, book, song.number)
   return song
@@ -57,12 +57,12 @@ export async function addSong(
 
 export async function changeSong(
   command: Command,
-  hostId: string,
+  ownerId: string,
   songId: string,
   change: Partial<SongInput>,
 ): Promise<SongRow> {
-  const book = await lockBook(command, hostId)
-  const before = await requireSong(command, hostId, songId)
+  const book = await lockBook(command, ownerId)
+  const before = await requireSong(command, ownerId, songId)
   const song = { ...before, ...change }
   const fields = { artist: song.artist, title: song.title, code: song.code || null }
   const edited = [{ before, after: fields }]
@@ -81,11 +81,11 @@ export async function changeSong(
 
 export async function deleteSong(
   command: Command,
-  hostId: string,
+  ownerId: string,
   songId: string,
 ): Promise<SongRow> {
-  const book = await lockBook(command, hostId)
-  const song = await requireSong(command, hostId, songId)
+  const book = await lockBook(command, ownerId)
+  const song = await requireSong(command, ownerId, songId)
   await deleteByNumber(command.db, book.id, [song.number])
   await saveBook(command, book, { removed: [song] })
   await logEdit(command, book, song.number)
@@ -95,10 +95,10 @@ export async function deleteSong(
 /** Ids that are not in the book are passed over, so a retry succeeds. Gives the number deleted. */
 export async function deleteSongs(
   command: Command,
-  hostId: string,
+  ownerId: string,
   { ids, importId, fileName, deletionId = randomUUID() }: SongDeletion,
 ): Promise<number> {
-  const book = await lockBook(command, hostId)
+  const book = await lockBook(command, ownerId)
   const numbers = ids.flatMap(id => songNumberIn(book.id, id) ?? [])
   const removed = await deleteByNumber(command.db, book.id, numbers)
   if (removed.length === 0) return 0

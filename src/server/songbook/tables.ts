@@ -1,7 +1,9 @@
+import type { Favourite } from '@domain/song'
+
 export interface SongbookRow {
   id: string
   hostId: string
-  /** Goes up with every change, so that copies of the book know when they are stale. */
+  /** Goes up with every change, so that what was made from the book knows when it is stale. */
   version: number
   /** Numbers are never used twice, so a song's id never comes to mean another song. */
   lastSongNumber: number
@@ -25,7 +27,7 @@ export interface SongRow {
 export interface FingerprintBlockRow {
   songbookId: string
   firstNumber: number
-  /** In base64. See fingerprints.ts. */
+  /** In base64, with a version. See fingerprints.ts. */
   fingerprints: string
 }
 
@@ -72,11 +74,28 @@ export interface ReplacedSongsRow {
   songs: string
 }
 
-export interface SongbookTables {
-  songbooks: SongbookRow
-  songs: SongRow
-  fingerprintBlocks: FingerprintBlockRow
-  imports: ImportRow
-  importParts: ImportPartRow
-  replacedSongs: ReplacedSongsRow
+export interface FavouriteRow extends Favourite {
+  userId: string
+  createdAt: number
+}
+
+/** The change that took a book on from `version` touched this one song. */
+export interface SongEditRow {
+  songbookId: string
+  version: number
+  edition: string
+  songNumber: number
+}
+
+declare module '../db/store' {
+  interface Tables {
+    songbooks: SongbookRow
+    songs: SongRow
+    fingerprintBlocks: FingerprintBlockRow
+    imports: ImportRow
+    importParts: ImportPartRow
+    replacedSongs: ReplacedSongsRow
+    songEdits: SongEditRow
+    favourites: FavouriteRow
+  }
 }

@@ -1,5 +1,5 @@
 import { duplicateKeyOf } from '@domain/song'
-import type { Command, Context } from '../context'
+import type { Command, Context } from '../db/context'
 import { conflict } from '../http/refusal'
 import {
   deleteByRange,
@@ -12,6 +12,8 @@ import {
 import { checkRoom, lockBook, saveBook, type BookChange } from './songbooks'
 import type { RecodedSong, RemovedSong, SongbookRow } from './tables'
 import { keyOf, type ChangeName } from './undo-log'
+
+const SONGS_A_PIECE = 5000
 
 /** A step takes back one piece of a change, or answers false if none of its kind is left. */
 type Step = (command: Command, book: SongbookRow, key: string) => Promise<boolean>
@@ -36,7 +38,7 @@ const removeAddedPart: Step = async (command, book, key) => {
 }
 
 /** Leaves out a song that the host has since added again. */
-async function putBack(
+async function restoreSongs(
   { db }: Command,
   book: SongbookRow,
   songs: RemovedSong[],
@@ -78,7 +80,7 @@ const restoreReplacedBatch: Step = async (command, book, key) => {
     .limit(1)
     .executeTakeFirst()
   if (!replaced) return false
-  const restore = replaced.change === 'removed' ? putBack : restoreCodes
+  const restore = replaced.change === 'removed' ? restoreSongs : restoreCodes
   const change = await restore(command, book, JSON.parse(replaced.songs))
   await db
     .deleteFrom('replacedSongs')
@@ -91,11 +93,11 @@ const restoreReplacedBatch: Step = async (command, book, key) => {
 
 async function undoNextPiece(
   command: Command,
-  hostId: string,
+  ownerId: string,
   change: ChangeName,
 ): Promise<boolean> {
   const { db } = command
-  const book = await lockBook(command, hostId)
+  const book = await lockBook(command, ownerId)
   const key = keyOf(book, change)
   const logged = db.selectFrom('imports').select('key').where('key', '=', key)
   if (!(await logged.executeTakeFirst())) return false
@@ -126,9 +128,49 @@ async function undoNextPiece(
  */
 export async function undoChange(
   context: Context,
-  hostId: string,
+  ownerId: string,
   change: ChangeName,
 ): Promise<void> {
   let isLeft = true
-  while (isLeft) isLeft = await context.command(command => undoNextPiece(command, hostId, change))
+  while (isLeft) isLeft = await context.command(command => undoNextPiece(command, ownerId, change))
+}
+
+/** Answers false when nothing was left. */
+async function deleteNextPiece(command: Command, ownerId: string): Promise<boolean> {
+  const { db } = command
+  const book = await lockBook(command, ownerId)
+  const batch = await db
+    .selectFrom('replacedSongs')
+    .innerJoin('imports', 'imports.key', 'replacedSongs.importKey')
+    .select(['importKey', 'batch'])
+    .where('songbookId', '=', book.id)
+    .limit(1)
+    .executeTakeFirst()
+  if (batch) {
+    await db
+      .deleteFrom('replacedSongs')
+      .where(({ and }) => and(batch))
+      .execute()
+    return true
+  }
+  const first = await db
+    .selectFrom('songs')
+    .select('number')
+    .where('songbookId', '=', book.id)
+    .orderBy('number')
+    .limit(1)
+    .executeTakeFirst()
+  if (!first) return false
+  const removed = await deleteByRange(db, book.id, 0, first.number + SONGS_A_PIECE)
+  await saveBook(command, book, { removed })
+  return true
+}
+
+/**
+ * Comes before a host is deleted. In one transaction, a large book would hold up every other write
+ * and need as much free disk as it takes.
+ */
+export async function emptyBook(context: Context, ownerId: string): Promise<void> {
+  let isLeft = true
+  while (isLeft) isLeft = await context.command(command => deleteNextPiece(command, ownerId))
 }

@@ -1,23 +1,30 @@
 import type { List } from '@domain/api'
 import { boundsAround, distanceKm } from '@domain/geo'
 import { utcOffsetAt } from '@domain/opening-hours'
-import { GRACE_PERIOD } from '@domain/subscription'
+import { GRACE_PERIOD, obstacleOf, subscriptionState } from '@domain/subscription'
 import { calendarDate, toInstant } from '@domain/time'
-import type { Coordinates, Obstacle, Venue } from '@domain/venue'
-import type { Context } from '../context'
+import type { Coordinates, Obstacle, Session, Venue } from '@domain/venue'
+import type { Context } from '../db/context'
+import type { Db } from '../db/store'
 import { notFound } from '../http/refusal'
-import { readOnTime } from '../sessions/due'
-import { toSession, unclosedSessions } from '../sessions/rows'
-import { obstacleAt } from './obstacle'
+import { may, type Actor } from './access'
+import { readUpToDate } from './lock'
 import { hoursOf, skippedDatesOf } from './schedule'
-import type { SessionRow, VenueRow } from './tables'
+import type { VenueRow } from './tables'
+
+declare module '../db/context' {
+  interface Hooks {
+    /** By venue: the open session, else the scheduled one. */
+    currentSessions(db: Db, venueIds: string[]): Promise<Map<string, Session>>
+  }
+}
 
 const VENUES_A_PAGE = 500
 const FIRST_REACH_KM = 100
 
 function toVenue(
   row: VenueRow & { hostName: string },
-  session: SessionRow | undefined,
+  session: Session | undefined,
   now: number,
 ): Venue {
   const utcOffsetMin = utcOffsetAt(row.timezone, now)
@@ -37,9 +44,14 @@ function toVenue(
     createdAt: toInstant(row.createdAt),
     hours: hoursOf(row).map(slot => ({ ...slot, venueId: row.id })),
     skippedDates: skippedDatesOf(row).filter(date => date >= today),
-    session: session ? toSession(session) : null,
+    session: session ?? null,
   }
 }
+
+export const obstacleAt = (
+  { active, expiresAt }: Pick<VenueRow, 'active'> & { expiresAt: number },
+  now: number,
+): Obstacle | null => obstacleOf(active === 1, subscriptionState(expiresAt, now))
 
 /** Whether patrons may find the venue. */
 export const isListed = (
@@ -53,7 +65,7 @@ async function readVenues(
   values: string[],
 ): Promise<{ venue: Venue; hiddenBy: Obstacle | null }[]> {
   if (values.length === 0) return []
-  const rows = await readOnTime(context, () =>
+  const rows = await readUpToDate(context, () =>
     context.db
       .selectFrom('venues')
       .innerJoin('users', 'users.id', 'venues.hostId')
@@ -66,14 +78,11 @@ async function readVenues(
   )
   if (rows.length === 0) return []
 
-  const shown = new Map<string, SessionRow>()
   const venueIds = rows.map(row => row.id)
-  for (const session of await unclosedSessions(context.db, venueIds)) {
-    if (session.state === 'open' || !shown.has(session.venueId)) shown.set(session.venueId, session)
-  }
+  const sessions = await context.hooks.currentSessions(context.db, venueIds)
   const now = context.now()
   return rows.map(row => ({
-    venue: toVenue(row, shown.get(row.id), now),
+    venue: toVenue(row, sessions.get(row.id), now),
     hiddenBy: obstacleAt(row, now),
   }))
 }
@@ -81,33 +90,19 @@ async function readVenues(
 /** A hidden venue is found only by its host, and by anyone while its last session runs out. */
 export async function readVenue(
   context: Context,
-  viewerId: string | null,
+  actor: Actor | null,
   venueId: string,
 ): Promise<Venue> {
   const [found] = await readVenues(context, 'venues.id', [venueId])
   if (!found) throw notFound('venue')
   const { venue, hiddenBy } = found
-  if (venue.hostId === viewerId) return { ...venue, hiddenBy }
+  if (may(actor, venue, 'runNights')) return { ...venue, hiddenBy }
   if (!hiddenBy || venue.session?.state === 'open') return venue
   throw notFound('venue')
 }
 
-/** A session is there for whoever may see its venue. */
-export async function readVenueOfSession(
-  context: Context,
-  viewerId: string,
-  sessionId: string,
-): Promise<Venue> {
-  const { venueId } = await context.db
-    .selectFrom('sessions')
-    .select('venueId')
-    .where('id', '=', sessionId)
-    .executeTakeFirstOrThrow(() => notFound('session'))
-  return readVenue(context, viewerId, venueId)
-}
-
-export const readHostVenues = async (context: Context, hostId: string): Promise<Venue[]> =>
-  (await readVenues(context, 'venues.hostId', [hostId])).map(({ venue, hiddenBy }) => ({
+export const readHostVenues = async (context: Context, ownerId: string): Promise<Venue[]> =>
+  (await readVenues(context, 'venues.hostId', [ownerId])).map(({ venue, hiddenBy }) => ({
     ...venue,
     hiddenBy,
   }))
@@ -156,4 +151,17 @@ export async function readVenuesNear(
     .map(({ venue }) => ({ ...venue, distanceKm: distanceKm(centre, venue) }))
     .sort((first, second) => first.distanceKm - second.distanceKm)
   return end < inRange.length ? { items, next: String(end) } : { items }
+}
+
+export const venuesOwnedBy = (db: Db, ownerId: string): Promise<VenueRow[]> =>
+  db.selectFrom('venues').selectAll().where('hostId', '=', ownerId).orderBy('id').execute()
+
+export async function countActiveVenues(db: Db, ownerId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('venues')
+    .select(db.fn.countAll().as('count'))
+    .where('hostId', '=', ownerId)
+    .where('active', '=', 1)
+    .executeTakeFirstOrThrow()
+  return Number(count)
 }

@@ -1,8 +1,25 @@
 import Joi from 'joi'
-import type { HoursSlot, ComingNight, Venue } from '@domain/venue'
+import type { ComingNight, HoursSlot, Session, Venue } from '@domain/venue'
 import { instant, replySchema } from '../http/api'
-import { sessionReply } from '../sessions/rows'
-import { obstacleReply } from './obstacle'
+
+export const obstacleReply = Joi.string()
+  .valid('subscription_expired', 'venue_inactive')
+  .allow(null)
+
+export const sessionReply = replySchema<Session>({
+  id: Joi.string(),
+  venueId: Joi.string(),
+  date: Joi.string(),
+  state: Joi.string().valid('scheduled', 'open', 'closed'),
+  startsAt: instant,
+  opensAt: instant,
+  closesAt: instant,
+  opensUtcOffsetMin: Joi.number(),
+  closesUtcOffsetMin: Joi.number(),
+  openedAt: instant.allow(null),
+  closedAt: instant.allow(null),
+  lastCall: Joi.boolean(),
+})
 
 const slotReply = replySchema<HoursSlot>({
   id: Joi.string(),

@@ -1,5 +1,6 @@
 import Joi from 'joi'
-import { identifier, idParams } from '@domain/schemas/common'
+import type { VenuePreview } from '@domain/account'
+import { identifier } from '@domain/schemas/common'
 import {
   latitude,
   longitude,
@@ -7,23 +8,22 @@ import {
   venueChangeSchema,
   venueSchema,
 } from '@domain/schemas/venue'
-import { NEARBY_RADIUS_KM, type NewVenue } from '@domain/venue'
-import type { Context } from '../context'
-import { DONE, doneReply, HOSTS, listOf, mineFlag, type Api } from '../http/api'
+import { NEARBY_RADIUS_KM, type NearbyQuery, type NewVenue, type Venue } from '@domain/venue'
+import type { Context } from '../db/context'
+import { listOf, mineFlag, replySchema } from '../http/api'
 import { badInput, forbidden } from '../http/refusal'
-import { lockOwnVenue } from '../sessions/lock'
-import { comingNights } from './nights'
+import { defineRoutes } from '../http/routes'
+import type { Actor } from './access'
+import { lockVenueFor } from './lock'
 import { readHostVenues, readVenue, readVenuesNear } from './read'
 import { nightReply, venueReply } from './replies'
+import { comingNights } from './schedule'
 import { changeVenue, createVenue, deleteVenue, skipNight } from './write'
 
 /** Half way round the Earth. */
 const MAX_RADIUS_KM = 20_040
 
-const listQuery = Joi.object<
-  { mine?: boolean; lat?: number; lng?: number; radiusKm: number; next: number },
-  true
->({
+const listQuery = Joi.object<NearbyQuery & { mine?: boolean }, true>({
   mine: mineFlag,
   lat: latitude,
   lng: longitude,
@@ -39,102 +39,89 @@ const skipParams = Joi.object<{ id: string; date: string }, true>({
     .messages({ 'string.pattern.base': 'Give the date as 2027-12-25.' }),
 })
 
-export function venueRoutes(api: Api, context: Context): void {
-  const response = { 200: venueReply }
+async function changeSkip(
+  context: Context,
+  actor: Actor,
+  { id, date }: { id: string; date: string },
+  skipped: boolean,
+): Promise<Venue> {
+  await context.command(async command =>
+    skipNight(command, await lockVenueFor(command, actor, id, 'manage'), date, skipped),
+  )
+  return readVenue(context, actor, id)
+}
 
-  api.get(
-    '/venues',
-    {
-      schema: {
-        summary: "Venues near a place, nearest first, or the host's own",
-        querystring: listQuery,
-        response: { 200: listOf(venueReply) },
-      },
+export const venueRoutes = defineRoutes(context => ({
+  'GET /auth/invitations/:id': {
+    summary: "What a venue's link shows before joining",
+    access: 'public',
+    reply: replySchema<VenuePreview>({ venueName: Joi.string(), hostName: Joi.string() }),
+    async handle({ params }) {
+      const { name, hostName } = await readVenue(context, null, params.id)
+      return { venueName: name, hostName }
     },
-    async ({ caller, query: { mine, lat, lng, radiusKm, next } }) => {
+  },
+  'GET /venues': {
+    summary: "Venues near a place, nearest first, or the host's own",
+    query: listQuery,
+    reply: listOf(venueReply),
+    async handle({ caller, query: { mine, lat, lng, radiusKm, next } }) {
       if (mine && caller.role !== 'host') throw forbidden('Only hosts have venues.')
       if (mine) return { items: await readHostVenues(context, caller.id) }
       if (lat === undefined || lng === undefined) throw badInput('Give lat and lng, or mine=1.')
       return readVenuesNear(context, { lat, lng }, radiusKm, next)
     },
-  )
-
-  api.get(
-    '/venues/:id',
-    { schema: { summary: 'A venue, with its hours and session', params: idParams, response } },
-    ({ caller, params }) => readVenue(context, caller.id, params.id),
-  )
-
-  api.post(
-    '/venues',
-    {
-      config: HOSTS,
-      schema: {
-        summary: 'Add a venue. One beyond the allowance is saved inactive',
-        body: venueSchema.append<NewVenue>({ retryKey: identifier() }),
-        response,
-      },
+  },
+  'GET /venues/:id': {
+    summary: 'A venue, with its hours and session',
+    reply: venueReply,
+    handle: ({ caller, params }) => readVenue(context, caller, params.id),
+  },
+  'POST /venues': {
+    summary: 'Add a venue. One beyond the allowance is saved inactive',
+    access: 'host',
+    body: venueSchema.append<NewVenue>({ retryKey: identifier() }),
+    reply: venueReply,
+    async handle({ caller, body }) {
+      const venueId = await context.command(command => createVenue(command, caller, body))
+      return readVenue(context, caller, venueId)
     },
-    async ({ caller, body }) => {
-      const venueId = await context.command(command => createVenue(command, caller.id, body))
-      return readVenue(context, caller.id, venueId)
+  },
+  'PATCH /venues/:id': {
+    summary: 'Change a venue',
+    access: 'host',
+    body: venueChangeSchema,
+    reply: venueReply,
+    async handle({ caller, params, body }) {
+      await context.command(command => changeVenue(command, caller, params.id, body))
+      return readVenue(context, caller, params.id)
     },
-  )
-
-  api.patch(
-    '/venues/:id',
-    {
-      config: HOSTS,
-      schema: { summary: 'Change a venue', params: idParams, body: venueChangeSchema, response },
-    },
-    async ({ caller, params, body }) => {
-      await context.command(command => changeVenue(command, caller.id, params.id, body))
-      return readVenue(context, caller.id, params.id)
-    },
-  )
-
-  api.delete(
-    '/venues/:id',
-    {
-      config: HOSTS,
-      schema: { summary: 'Delete a venue', params: idParams, response: { 200: doneReply } },
-    },
-    ({ caller, params }) =>
-      context.command(async command => {
-        await deleteVenue(command, await lockOwnVenue(command, caller.id, params.id))
-        return DONE
-      }),
-  )
-
-  for (const [method, summary] of [
-    ['PUT', 'Skip the night of one date'],
-    ['DELETE', 'Hold a skipped night after all'],
-  ] as const) {
-    api.route({
-      method,
-      url: '/venues/:id/skips/:date',
-      config: HOSTS,
-      schema: { summary, params: skipParams, response },
-      async handler({ caller, params }) {
-        await context.command(async command => {
-          const venue = await lockOwnVenue(command, caller.id, params.id)
-          await skipNight(command, venue, params.date, method === 'PUT')
-        })
-        return readVenue(context, caller.id, params.id)
-      },
-    })
-  }
-
-  api.post(
-    '/nights',
-    {
-      config: HOSTS,
-      schema: {
-        summary: 'The next nights that some weekly hours give. Nothing is stored',
-        body: nightsQuerySchema,
-        response: { 200: listOf(nightReply) },
-      },
-    },
-    async ({ body }) => ({ items: comingNights(body, context.now()) }),
-  )
-}
+  },
+  'DELETE /venues/:id': {
+    summary: 'Delete a venue',
+    access: 'host',
+    command: async (command, { caller, params }) =>
+      deleteVenue(command, await lockVenueFor(command, caller, params.id, 'manage')),
+  },
+  'PUT /venues/:id/skips/:date': {
+    summary: 'Skip the night of one date',
+    access: 'host',
+    params: skipParams,
+    reply: venueReply,
+    handle: ({ caller, params }) => changeSkip(context, caller, params, true),
+  },
+  'DELETE /venues/:id/skips/:date': {
+    summary: 'Hold a skipped night after all',
+    access: 'host',
+    params: skipParams,
+    reply: venueReply,
+    handle: ({ caller, params }) => changeSkip(context, caller, params, false),
+  },
+  'POST /nights': {
+    summary: 'The next nights that some weekly hours give. Nothing is stored',
+    access: 'host',
+    body: nightsQuerySchema,
+    reply: listOf(nightReply),
+    handle: async ({ body }) => ({ items: comingNights(body, context.now()) }),
+  },
+}))

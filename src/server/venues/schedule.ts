@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import { localDate } from '@domain/opening-hours'
-import { describeSlot, slotProblems, weekOf } from '@domain/slots'
-import { addDays } from '@domain/time'
-import type { NightsQuery, Slot } from '@domain/venue'
-import type { Command } from '../context'
+import { localDate, occurrencesFrom, utcOffsetAt } from '@domain/opening-hours'
+import { slotProblems, weekOf } from '@domain/slots'
+import { addDays, clockTime, toInstant } from '@domain/time'
+import type { ComingNight, NightsQuery, Slot } from '@domain/venue'
+import type { Command } from '../db/context'
 import { badInput } from '../http/refusal'
 import type { VenueRow } from './tables'
 
@@ -21,19 +21,17 @@ export const scheduleOf = (venue: VenueRow): NightsQuery => ({
 
 /** Slots as they are stored. One that did not change keeps its id. */
 export function storedHours(slots: Slot[], before: StoredSlot[] = []): string {
-  const ids = new Map(before.map(slot => [describeSlot(slot), slot.id]))
+  const keyOf = ({ weekday, start, end }: Slot): string => [weekday, start, end].join()
+  const ids = new Map(before.map(slot => [keyOf(slot), slot.id]))
   return JSON.stringify(
-    weekOf(slots).map(slot => ({ id: ids.get(describeSlot(slot)) ?? randomUUID(), ...slot })),
+    weekOf(slots).map(slot => ({ id: ids.get(keyOf(slot)) ?? randomUUID(), ...slot })),
   )
 }
 
-const checkedZones = new Set<string>()
-
 function isTimezone(name: string): boolean {
   try {
-    // Building a formatter is slow, and is the only test that knows every alias.
-    if (!checkedZones.has(name.toLowerCase())) Intl.DateTimeFormat('en', { timeZone: name })
-    checkedZones.add(name.toLowerCase())
+    // Building a formatter is the only test that knows every alias.
+    Intl.DateTimeFormat('en', { timeZone: name })
     return true
   } catch {
     return false
@@ -63,4 +61,26 @@ export async function setSkipped(
   const skippedDates = JSON.stringify(skipped ? [...others, date].sort() : others)
   await db.updateTable('venues').set({ skippedDates }).where('id', '=', venue.id).execute()
   return { ...venue, skippedDates }
+}
+
+const NIGHTS_SHOWN = 14
+
+export function comingNights(schedule: NightsQuery, now: number): ComingNight[] {
+  checkSchedule(schedule)
+  const onClocks = (time: number): string =>
+    clockTime(toInstant(time), utcOffsetAt(schedule.timezone, time))
+
+  const nights: ComingNight[] = []
+  for (const { date, opensAt, startsAt, closesAt } of occurrencesFrom(schedule, now)) {
+    nights.push({
+      date,
+      opens: onClocks(opensAt),
+      start: onClocks(startsAt),
+      end: onClocks(closesAt),
+      opensAt: toInstant(opensAt),
+      closesAt: toInstant(closesAt),
+    })
+    if (nights.length === NIGHTS_SHOWN) break
+  }
+  return nights
 }

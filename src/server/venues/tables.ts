@@ -1,8 +1,8 @@
-import type { SessionState } from '@domain/venue'
-import type { Flag } from '../db/flag'
+import type { Flag } from '../db/store'
 
 export interface VenueRow {
   id: string
+  /** The owner. Ask `may` what anyone can do here, and never compare this. */
   hostId: string
   name: string
   addressText: string
@@ -22,24 +22,8 @@ export interface VenueRow {
   createdAt: number
 }
 
-export interface SessionRow {
-  id: string
-  venueId: string
-  date: string
-  state: SessionState
-  startsAt: number
-  opensAt: number
-  closesAt: number
-  /** The end of the weekly slot that this session uses up; null when it uses none. */
-  slotEndsAt: number | null
-  opensUtcOffsetMin: number
-  closesUtcOffsetMin: number
-  openedAt: number | null
-  closedAt: number | null
-  lastCall: Flag
-}
-
-export interface VenueTables {
-  venues: VenueRow
-  sessions: SessionRow
+declare module '../db/store' {
+  interface Tables {
+    venues: VenueRow
+  }
 }

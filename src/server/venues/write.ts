@@ -1,18 +1,15 @@
 import { hash, randomUUID } from 'node:crypto'
 import timezoneAt from '@photostructure/tz-lookup'
 import { addDays } from '@domain/time'
-import type { NewVenue, VenueInput } from '@domain/venue'
+import type { NewVenue, Session, VenueInput } from '@domain/venue'
 import { formatCount } from '@domain/wording'
-import type { Command } from '../context'
-import { toFlag } from '../db/flag'
+import { lockSubscription } from '../accounts'
+import type { Command } from '../db/context'
+import { toFlag } from '../db/store'
 import { badInput, conflict } from '../http/refusal'
-import { advanceVenue } from '../sessions/advance'
-import { followEditedHours } from '../sessions/edited-hours'
-import { lockOwnVenue, lockVenue } from '../sessions/lock'
-import { sessionsOf } from '../sessions/rows'
-import { tellVenue } from '../sessions/tell'
-import { lockSubscription } from '../subscriptions/subscriptions'
-import { removeVenue, tellLatestPatrons } from './retire'
+import { tellVenue, type Actor } from './access'
+import { lockVenue, lockVenueFor } from './lock'
+import { venuesOwnedBy } from './read'
 import {
   checkSchedule,
   firstLiveDate,
@@ -23,19 +20,29 @@ import {
 } from './schedule'
 import type { VenueRow } from './tables'
 
+declare module '../db/context' {
+  interface Hooks {
+    /** Brings a locked venue's sessions to the clock. */
+    advanceVenue(command: Command, venue: VenueRow): Promise<VenueRow>
+    venueEdited(command: Command, venue: VenueRow, before: VenueRow): Promise<void>
+    /** Runs while the venue's row is still there. */
+    venueDeleted(command: Command, venue: VenueRow): Promise<void>
+  }
+}
+
 const MAX_VENUES_A_HOST = 1000
 const MAX_DAYS_AHEAD_TO_SKIP = 730
 
 /** Locks the subscription, so that two saves at once cannot both take its last place. */
 async function lockAllowance(
   { db }: Command,
-  hostId: string,
+  ownerId: string,
 ): Promise<{ venues: number; hasRoom: boolean }> {
-  const { maxVenues } = await lockSubscription(db, hostId)
+  const { maxVenues } = await lockSubscription(db, ownerId)
   const venues = await db
     .selectFrom('venues')
     .select('active')
-    .where('hostId', '=', hostId)
+    .where('hostId', '=', ownerId)
     .execute()
   return {
     venues: venues.length,
@@ -44,8 +51,8 @@ async function lockAllowance(
 }
 
 /** A UUID that only this host's key gives, so nobody can claim the id on a deleted venue's poster. */
-const idFromKey = (hostId: string, key: string): string =>
-  hash('sha256', `${hostId} ${key}`).replace(
+const idFromKey = (ownerId: string, key: string): string =>
+  hash('sha256', `${ownerId} ${key}`).replace(
     /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
     '$1-$2-4$3-8$4-$5',
   )
@@ -53,13 +60,13 @@ const idFromKey = (hostId: string, key: string): string =>
 /** With the key of an earlier try that got through, it saves over that venue. */
 export async function createVenue(
   command: Command,
-  hostId: string,
+  actor: Actor,
   { retryKey, ...input }: NewVenue,
 ): Promise<string> {
-  const { venues, hasRoom } = await lockAllowance(command, hostId)
-  const id = retryKey ? idFromKey(hostId, retryKey) : randomUUID()
+  const { venues, hasRoom } = await lockAllowance(command, actor.id)
+  const id = retryKey ? idFromKey(actor.id, retryKey) : randomUUID()
   if (retryKey && (await lockVenue(command, id))) {
-    await changeVenue(command, hostId, id, input)
+    await changeVenue(command, actor, id, input)
     return id
   }
   const { hours, active = true, timezone, ...fields } = input
@@ -69,7 +76,7 @@ export async function createVenue(
   const venue: VenueRow = {
     ...fields,
     id,
-    hostId,
+    hostId: actor.id,
     timezone: timezone ?? timezoneAt(fields.lat, fields.lng),
     active: toFlag(active && hasRoom),
     hours: storedHours(hours),
@@ -80,19 +87,19 @@ export async function createVenue(
   }
   checkSchedule(scheduleOf(venue))
   await command.db.insertInto('venues').values(venue).execute()
-  await advanceVenue(command, venue)
+  await command.hooks.advanceVenue(command, venue)
   tellVenue(command, venue)
   return venue.id
 }
 
 export async function changeVenue(
   command: Command,
-  hostId: string,
+  actor: Actor,
   venueId: string,
   { hours, active, ...fields }: Partial<VenueInput>,
 ): Promise<void> {
-  const { hasRoom } = await lockAllowance(command, hostId)
-  const before = await lockOwnVenue(command, hostId, venueId)
+  const { hasRoom } = await lockAllowance(command, actor.id)
+  const before = await lockVenueFor(command, actor, venueId, 'manage')
   const change = {
     ...fields,
     active:
@@ -103,15 +110,32 @@ export async function changeVenue(
   checkSchedule(scheduleOf(venue))
 
   await command.db.updateTable('venues').set(change).where('id', '=', venueId).execute()
-  await followEditedHours(command, venue, before)
-  await advanceVenue(command, venue)
+  await command.hooks.venueEdited(command, venue, before)
   // The pin may have moved from one map to another.
   for (const row of [before, venue]) tellVenue(command, row)
-  if (venue.name !== before.name) await tellLatestPatrons(command, venueId)
+}
+
+async function openSessionAt({ db, hooks }: Command, { id }: VenueRow): Promise<Session | null> {
+  const session = (await hooks.currentSessions(db, [id])).get(id)
+  return session?.state === 'open' ? session : null
+}
+
+/** Deletes a locked venue with its sessions and requests. */
+async function removeVenue(command: Command, venue: VenueRow): Promise<void> {
+  await command.hooks.venueDeleted(command, venue)
+  await command.db.deleteFrom('venues').where('id', '=', venue.id).execute()
+  tellVenue(command, venue)
+}
+
+export async function removeHostVenues(command: Command, ownerId: string): Promise<void> {
+  for (const { id } of await venuesOwnedBy(command.db, ownerId)) {
+    const venue = await lockVenue(command, id)
+    if (venue) await removeVenue(command, venue)
+  }
 }
 
 export async function deleteVenue(command: Command, venue: VenueRow): Promise<void> {
-  if ((await sessionsOf(command.db, venue.id)).open) {
+  if (await openSessionAt(command, venue)) {
     throw conflict(
       'session_open',
       'Requests are open here. Close the session, then delete the venue.',
@@ -131,10 +155,10 @@ export async function skipNight(
     if (date < from || date > addDays(from, MAX_DAYS_AHEAD_TO_SKIP)) {
       throw badInput('Pick a night in the next two years.')
     }
-    if ((await sessionsOf(command.db, venue.id)).open?.date === date) {
+    if ((await openSessionAt(command, venue))?.date === date) {
       throw conflict('session_open', 'That night has begun. Close its session instead.')
     }
   }
-  await advanceVenue(command, await setSkipped(command, venue, date, skipped))
+  await command.hooks.advanceVenue(command, await setSkipped(command, venue, date, skipped))
   tellVenue(command, venue)
 }

@@ -3,7 +3,7 @@ import { DAY, MINUTE } from '@domain/time'
 import * as calls from '@app/account/api'
 import { fetchMyRequests } from '@app/requests/api'
 import { MAX_WRONG_PASSWORDS } from '../../../src/server/accounts/attempts'
-import { issueResetCode } from '../../../src/server/accounts/reset-codes'
+import { issueResetCode } from '../../../src/server/accounts/passwords'
 import { clientFor, newGuest, newHost, openNight, PASSWORD } from '../../support/scene'
 import { startServer } from '../../support/server'
 

@@ -166,9 +166,7 @@ describe('rates', () => {
   test('bad tokens from an address do not shut out its good ones, or /health', async () => {
     const server = await startStrict()
     const guess = () => call(server, '/me', { headers: bearer({ token: 'wrong' }) })
-    expect(await countAllowed(RATE_LIMITS.strangerCalls, guess)).toBe(
-      RATE_LIMITS.strangerCalls * SCALE,
-    )
+    expect(await countAllowed(RATE_LIMITS.strangers, guess)).toBe(RATE_LIMITS.strangers * SCALE)
     await expect((await newGuest(server)).http.get('/me')).resolves.toBeDefined()
     await expect(clientFor(server).get('/health')).resolves.toEqual({ ok: true })
   })

@@ -1,0 +1,36 @@
+// Imports run one way. docs/ARCHITECTURE.md has the layers.
+const SERVER_FEATURES = ['accounts', 'venues', 'songbook', 'night']
+const SERVER_LAYERS = ['common', 'db', 'http', 'live', ...SERVER_FEATURES]
+
+const forbid = (name, from, to) => ({ name, severity: 'error', from, to })
+
+/** Each folder under `root` imports only those before it in `layers`. */
+const downwardsOnly = (root, layers) =>
+  layers.map((layer, at) =>
+    forbid(
+      'only-downwards',
+      { path: `^${root}/${layer}/` },
+      { path: `^${root}/`, pathNot: `^${root}/(${layers.slice(0, at + 1).join('|')})/` },
+    ),
+  )
+
+export default {
+  forbidden: [
+    forbid('no-circle-of-files', {}, { circular: true }),
+    { ...forbid('no-circle-of-folders', {}, { circular: true }), scope: 'folder' },
+    ...downwardsOnly('src/server', SERVER_LAYERS),
+    ...SERVER_FEATURES.map(feature =>
+      forbid(
+        'only-through-the-entry-file',
+        { pathNot: `^src/server/${feature}/` },
+        { path: `^src/server/${feature}/(?!index\\.ts$)` },
+      ),
+    ),
+  ],
+  options: {
+    includeOnly: '^src/',
+    // Imports of types count too.
+    tsPreCompilationDeps: true,
+    tsConfig: { fileName: 'tsconfig.json' },
+  },
+}

@@ -1,4 +1,0 @@
-/** SQLite has no booleans. */
-export type Flag = 0 | 1
-
-export const toFlag = (value: boolean): Flag => (value ? 1 : 0)

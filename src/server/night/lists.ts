@@ -1,0 +1,80 @@
+import { singersInTurnOrder } from '@domain/queue'
+import type { PastSong, Singer, SongRequest } from '@domain/request'
+import { toInstant } from '@domain/time'
+import { readerOf, type Context } from '../db/context'
+import { prepared, type Placeholders } from '../db/prepared'
+import { readUpToDate, type Actor } from '../venues'
+import { readNightFor } from './lock'
+import { presentRequests } from './present'
+import { requestsIn } from './requests'
+import { CLOSED_NIGHT_STAYS_FOR } from './sessions'
+
+const HISTORY_LENGTH = 1000
+
+/** A session's requests as they arrived, for its host. */
+export async function readSessionRequests(
+  context: Context,
+  actor: Actor,
+  sessionId: string,
+): Promise<SongRequest[]> {
+  const venue = await readNightFor(context, actor, sessionId)
+  return presentRequests(readerOf(context), venue, await requestsIn(context.db, sessionId))
+}
+
+export async function readSingers(
+  context: Context,
+  actor: Actor,
+  sessionId: string,
+): Promise<Singer[]> {
+  await readNightFor(context, actor, sessionId)
+  const rows = await requestsIn(context.db, sessionId)
+  return singersInTurnOrder(rows.map(row => ({ ...row, walkUp: row.accountId === null })))
+}
+
+const requestsOfTonight = prepared(
+  (db, { userId, since }: Placeholders<{ userId: string; since: number }>) =>
+    db
+      .selectFrom('requests')
+      .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
+      .innerJoin('venues', 'venues.id', 'sessions.venueId')
+      .selectAll('requests')
+      .select(['sessions.venueId', 'venues.name as venueName', 'dueAt', 'advancedAt'])
+      .where('accountId', '=', userId)
+      .where('replacedBy', 'is', null)
+      .where(where => where('closedAt', 'is', null).or('closedAt', '>', since))
+      .orderBy('sessions.opensAt')
+      .orderBy('arrival'),
+)
+
+/** A patron's requests in sessions that are open or have lately closed. */
+export async function readMyRequests(context: Context, userId: string): Promise<SongRequest[]> {
+  const { db } = context
+  const now = context.now()
+  const rows = await readUpToDate(context, () =>
+    requestsOfTonight.all(db, { userId, since: now - CLOSED_NIGHT_STAYS_FOR }),
+  )
+  const nights = [...new Set(rows.map(row => row.sessionId))].map(sessionId => {
+    const mine = rows.filter(row => row.sessionId === sessionId)
+    return presentRequests({ db, now }, { id: mine[0].venueId, name: mine[0].venueName }, mine)
+  })
+  return (await Promise.all(nights)).flat()
+}
+
+export async function readPastSongs({ db }: Context, userId: string): Promise<PastSong[]> {
+  const rows = await db
+    .selectFrom('requests')
+    .select(['songId', 'artist', 'title', 'keyChange', 'createdAt'])
+    .where('accountId', '=', userId)
+    .where('status', '!=', 'cancelled')
+    .where('replacedBy', 'is', null)
+    .orderBy('createdAt', 'desc')
+    .orderBy('arrival', 'desc')
+    .limit(HISTORY_LENGTH)
+    .execute()
+  const latest = new Map<string, PastSong>()
+  for (const { createdAt, ...song } of rows) {
+    if (!latest.has(song.songId))
+      latest.set(song.songId, { ...song, requestedAt: toInstant(createdAt) })
+  }
+  return [...latest.values()]
+}

@@ -1,0 +1,123 @@
+// Positions are unique within a session at every moment, so rows that move pass through negatives.
+import { sql } from 'kysely'
+import { chunksOf } from '@domain/arrays'
+import { canBecome, type RequestStatus } from '@domain/request'
+import type { Command } from '../db/context'
+import type { Db } from '../db/store'
+import { conflict } from '../http/refusal'
+import type { LockedNight, LockedRequest } from './lock'
+import { updateRequest } from './requests'
+import type { RequestRow } from './tables'
+import { tellNight, tellPatrons } from './tell'
+
+const MOVES_A_STATEMENT = 100
+
+export const queueIn = (db: Db, sessionId: string): Promise<RequestRow[]> =>
+  db
+    .selectFrom('requests')
+    .selectAll()
+    .where('sessionId', '=', sessionId)
+    .where('position', '>', 0)
+    .orderBy('position')
+    .execute()
+
+async function endOfQueue(db: Db, sessionId: string): Promise<number> {
+  const { last } = await db
+    .selectFrom('requests')
+    .select(({ fn }) => fn.max('position').as('last'))
+    .where('sessionId', '=', sessionId)
+    .where('position', '>', 0)
+    .executeTakeFirstOrThrow()
+  return (last ?? 0) + 1
+}
+
+async function settleMoves(command: Command, sessionId: string): Promise<void> {
+  const moved = await command.db
+    .updateTable('requests')
+    .set({ position: sql`-"position"`, updatedAt: command.now })
+    .where('sessionId', '=', sessionId)
+    .where('position', '<', 0)
+    .returning('accountId')
+    .execute()
+  tellPatrons(command, moved)
+}
+
+/** Moves everyone behind a position that has just been left one place up. */
+export async function closeGap(command: Command, sessionId: string, gap: number): Promise<void> {
+  await command.db
+    .updateTable('requests')
+    .set({ position: sql`1 - "position"` })
+    .where('sessionId', '=', sessionId)
+    .where('position', '>', gap)
+    .execute()
+  await settleMoves(command, sessionId)
+}
+
+/** Numbers the whole queue 1..n in the order given. */
+export async function renumber(
+  command: Command,
+  night: LockedNight,
+  queue: Pick<RequestRow, 'id' | 'position'>[],
+): Promise<void> {
+  const moves = queue.flatMap(({ id, position }, index) =>
+    position === index + 1 ? [] : [{ id, to: index + 1 }],
+  )
+  for (const some of chunksOf(moves, MOVES_A_STATEMENT)) {
+    const cases = some.map(({ id, to }) => sql`when ${id} then cast(${-to} as integer)`)
+    const ids = some.map(({ id }) => id)
+    await command.db
+      .updateTable('requests')
+      .set({ position: sql`case "id" ${sql.join(cases, sql` `)} end` })
+      .where('id', 'in', ids)
+      .execute()
+  }
+  await settleMoves(command, night.session.id)
+  tellNight(command, night)
+}
+
+/** A position past the end means the end. */
+export async function moveTo(
+  command: Command,
+  night: LockedNight,
+  request: RequestRow,
+  position: number,
+): Promise<RequestRow> {
+  const others = (await queueIn(command.db, night.session.id)).filter(({ id }) => id !== request.id)
+  const index = Math.min(position - 1, others.length)
+  await renumber(command, night, others.toSpliced(index, 0, request))
+  return { ...request, position: index + 1 }
+}
+
+const STATUS_NAMES: Record<RequestStatus, string> = {
+  pending: 'pending',
+  accepted: 'accepted',
+  rejected: 'rejected',
+  upnext: 'up next',
+  sung: 'sung',
+  cancelled: 'cancelled',
+}
+
+/** Makes a legal transition, keeps the positions 1..n and tells those concerned. */
+export async function changeStatus(
+  command: Command,
+  locked: LockedRequest,
+  status: RequestStatus,
+  details: Partial<Pick<RequestRow, 'rejectReason' | 'cancelledBy' | 'turnAt' | 'calledAt'>> = {},
+): Promise<RequestRow> {
+  const { request } = locked
+  if (!canBecome(request.status, status)) {
+    throw conflict(
+      'invalid_transition',
+      `That request is ${STATUS_NAMES[request.status]}, so it cannot be marked ${STATUS_NAMES[status]}.`,
+    )
+  }
+  const position = status === 'accepted' ? await endOfQueue(command.db, request.sessionId) : null
+  const changed = await updateRequest(command, request.id, { ...details, status, position })
+  tellPatrons(command, [changed])
+  if (request.position !== null) await closeGap(command, request.sessionId, request.position)
+  // Every wait was counted from the end of this turn.
+  if (request.status === 'upnext')
+    tellPatrons(command, await queueIn(command.db, request.sessionId))
+  tellNight(command, locked)
+  return changed
+}

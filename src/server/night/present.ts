@@ -1,0 +1,184 @@
+import { RINGS_AFTER_CLOSE_FOR } from '@domain/call'
+import { isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
+import { toInstant, toInstantOrNull } from '@domain/time'
+import {
+  averageTurn,
+  estimateWait,
+  NO_ESTIMATE,
+  TURNS_TO_LEARN_FROM,
+  type WaitEstimate,
+} from '@domain/wait'
+import type { Reader } from '../db/context'
+import { prepared, type Placeholders } from '../db/prepared'
+import type { Db } from '../db/store'
+import type { VenueRow } from '../venues'
+import { sessionById } from './lock'
+import { presentName } from './rename'
+import { hasStatus } from './requests'
+import type { RequestRow } from './tables'
+
+type VenueName = Pick<VenueRow, 'id' | 'name'>
+
+/** Past this many, reading the whole night costs less than asking after each song. */
+const MAX_SONGS_ASKED_AFTER = 3
+
+const PLAYED = hasStatus('accepted', 'upnext', 'sung')
+
+const playsOfNight = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>) =>
+  db
+    .selectFrom('requests')
+    .select(['songId', 'status'])
+    .where('sessionId', '=', sessionId)
+    .where(PLAYED)
+    .where('replacedBy', 'is', null),
+)
+
+const playsOfSong = prepared((db, song: Placeholders<{ sessionId: string; songId: string }>) =>
+  db
+    .selectFrom('requests')
+    .select(['songId', 'status'])
+    .where('sessionId', '=', song.sessionId)
+    .where('songId', '=', song.songId)
+    .where(PLAYED)
+    .where('replacedBy', 'is', null),
+)
+
+const latestTurns = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>) =>
+  db
+    .selectFrom('requests')
+    .select(['turnAt', 'status'])
+    .where('sessionId', '=', sessionId)
+    .where('turnAt', 'is not', null)
+    .orderBy('turnAt', 'desc')
+    .limit(TURNS_TO_LEARN_FROM),
+)
+
+/** For each song, how often it is in the queue and whether it was sung. */
+async function queuedAndSungIn(
+  db: Db,
+  sessionId: string,
+  songIds?: Set<string>,
+): Promise<Map<string, { queued: number; sung: boolean }>> {
+  const reads =
+    songIds && songIds.size <= MAX_SONGS_ASKED_AFTER
+      ? [...songIds].map(songId => playsOfSong.all(db, { sessionId, songId }))
+      : [playsOfNight.all(db, { sessionId })]
+  const rows = (await Promise.all(reads)).flat()
+
+  const plays = new Map<string, { queued: number; sung: boolean }>()
+  for (const { songId, status } of rows) {
+    const play = plays.get(songId) ?? { queued: 0, sung: false }
+    if (status === 'sung') play.sung = true
+    else play.queued += 1
+    plays.set(songId, play)
+  }
+  return plays
+}
+
+export const repeatsIn = async (db: Db, sessionId: string): Promise<SongRepeat[]> =>
+  [...(await queuedAndSungIn(db, sessionId))].map(([songId, { sung }]) => ({
+    songId,
+    repeat: sung ? 'sung' : 'queued',
+  }))
+
+/** A function from a position to when it can expect its call. */
+async function estimatorFor(
+  { db, now }: Reader,
+  sessionId: string,
+): Promise<(position: number) => WaitEstimate> {
+  const turns = await latestTurns.all(db, { sessionId })
+  const turnLength = averageTurn(turns.map(turn => turn.turnAt!))
+  const currentTurnAt = turns.find(turn => turn.status === 'upnext')?.turnAt ?? null
+  return position => estimateWait(position, turnLength, currentTurnAt, now)
+}
+
+const toRequest = (
+  row: RequestRow,
+  venue: VenueName,
+  repeat: SongRequest['repeat'],
+  estimate: WaitEstimate,
+  ringsUntil: number | null,
+): SongRequest => ({
+  id: row.id,
+  sessionId: row.sessionId,
+  venueId: venue.id,
+  venueName: venue.name,
+  patronId: row.patronId,
+  walkUp: row.accountId === null,
+  ...presentName(row),
+  songId: row.songId,
+  songSnapshot: { artist: row.artist, title: row.title, code: row.code },
+  keyChange: row.keyChange,
+  note: row.note,
+  status: row.status,
+  position: row.position,
+  rejectReason: row.rejectReason,
+  cancelledBy: row.cancelledBy,
+  isNewSong: row.isNewSong === 1,
+  createdAt: toInstant(row.createdAt),
+  updatedAt: toInstant(row.updatedAt),
+  changedFrom:
+    row.keyChange === row.firstKeyChange && row.note === row.firstNote
+      ? null
+      : { keyChange: row.firstKeyChange, note: row.firstNote },
+  repeat,
+  ...estimate,
+  call:
+    row.calledAt === null
+      ? null
+      : {
+          calledAt: toInstant(row.calledAt),
+          deliveredAt: toInstantOrNull(row.deliveredAt),
+          answer: row.answer,
+          ringsUntil: toInstantOrNull(row.status === 'upnext' ? ringsUntil : null),
+        },
+})
+
+/** Rows of one session as the API gives them, with what follows from the rest of the night. */
+export async function presentRequests(
+  reader: Reader,
+  venue: VenueName,
+  rows: RequestRow[],
+): Promise<SongRequest[]> {
+  if (rows.length === 0) return []
+  const { sessionId } = rows[0]
+  const waitingSongs = rows.filter(row => isWaiting(row.status)).map(row => row.songId)
+  const plays = await queuedAndSungIn(reader.db, sessionId, new Set(waitingSongs))
+  const estimate =
+    rows.some(row => row.position !== null) && (await estimatorFor(reader, sessionId))
+  const ringsUntil = rows.some(row => row.status === 'upnext')
+    ? await readRingsUntil(reader.db, sessionId)
+    : null
+
+  function repeatOf({ status, songId }: RequestRow): SongRequest['repeat'] {
+    const play = isWaiting(status) && plays.get(songId)
+    if (!play) return null
+    if (play.sung) return 'sung'
+    return play.queued > (status === 'accepted' ? 1 : 0) ? 'queued' : null
+  }
+
+  return rows.map(row =>
+    toRequest(
+      row,
+      venue,
+      repeatOf(row),
+      estimate && row.position ? estimate(row.position) : NO_ESTIMATE,
+      ringsUntil,
+    ),
+  )
+}
+
+export const presentRequest = async (
+  reader: Reader,
+  venue: VenueName,
+  row: RequestRow,
+): Promise<SongRequest> => (await presentRequests(reader, venue, [row]))[0]
+
+export const hasRungOut = (closedAt: number | null, now: number): boolean =>
+  closedAt !== null && now >= closedAt + RINGS_AFTER_CLOSE_FOR
+
+/** Null while the session is open. */
+async function readRingsUntil(db: Db, sessionId: string): Promise<number | null> {
+  const session = await sessionById.first(db, { sessionId })
+  return session?.closedAt ? session.closedAt + RINGS_AFTER_CLOSE_FOR : null
+}

@@ -1,0 +1,109 @@
+import Joi from 'joi'
+import {
+  REQUEST_STATUSES,
+  type BlockedPatron,
+  type Call,
+  type PastSong,
+  type Renaming,
+  type Singer,
+  type SongRepeat,
+  type SongRequest,
+} from '@domain/request'
+import type { Opening, Tonight } from '@domain/venue'
+import { instant, replySchema } from '../http/api'
+import { obstacleReply, sessionReply } from '../venues'
+
+const text = Joi.string().allow('')
+const integer = Joi.number().integer()
+const repeat = Joi.string().valid('queued', 'sung')
+
+export const requestReply = replySchema<SongRequest>({
+  id: text,
+  sessionId: text,
+  venueId: text,
+  venueName: text,
+  patronId: text,
+  walkUp: Joi.boolean(),
+  singerName: text,
+  renamed: replySchema<Renaming>({
+    from: text,
+    by: Joi.string().valid('patron', 'host'),
+    awaitsApproval: Joi.boolean(),
+  }).allow(null),
+  songId: text,
+  songSnapshot: replySchema<SongRequest['songSnapshot']>({
+    artist: text,
+    title: text,
+    code: text.allow(null),
+  }),
+  keyChange: integer,
+  note: text,
+  status: Joi.string().valid(...REQUEST_STATUSES),
+  position: integer.allow(null),
+  rejectReason: text.allow(null),
+  cancelledBy: Joi.string().valid('patron', 'host', 'close', null),
+  isNewSong: Joi.boolean(),
+  createdAt: instant,
+  updatedAt: instant,
+  changedFrom: replySchema<{ keyChange: number; note: string }>({
+    keyChange: integer,
+    note: text,
+  }).allow(null),
+  repeat: repeat.allow(null),
+  expectedAt: instant.allow(null),
+  shortestWaitSec: integer.allow(null),
+  call: replySchema<Call>({
+    calledAt: instant,
+    deliveredAt: instant.allow(null),
+    answer: Joi.string().valid('coming', 'declined', null),
+    ringsUntil: instant.allow(null),
+  }).allow(null),
+})
+
+export const singerReply = replySchema<Singer>({
+  patronId: text,
+  singerName: text,
+  walkUp: Joi.boolean(),
+  requestCount: integer,
+  sungCount: integer,
+})
+
+export const pastSongReply = replySchema<PastSong>({
+  songId: text,
+  artist: text,
+  title: text,
+  keyChange: integer,
+  requestedAt: instant,
+})
+
+export const repeatReply = replySchema<SongRepeat>({ songId: text, repeat })
+
+export const blockedReply = replySchema<BlockedPatron>({
+  patronId: text,
+  singerName: text,
+  blockedAt: instant,
+})
+
+const openingReply = replySchema<Opening>({
+  kind: Joi.string().valid('reopen', 'slot', 'one-off'),
+  lastsMin: integer.allow(null),
+  closes: Joi.string().allow(null),
+}).allow(null)
+
+export const tonightReply = replySchema<Tonight>({
+  session: sessionReply.allow(null),
+  next: sessionReply.allow(null),
+  counts: replySchema<Tonight['counts']>({
+    pending: integer,
+    accepted: integer,
+    upnext: integer,
+    sung: integer,
+  }),
+  canReopen: Joi.boolean(),
+  obstacle: obstacleReply,
+  opening: openingReply,
+  reopening: openingReply,
+  opensAgainAt: instant.allow(null),
+  changesAt: instant,
+  restorable: integer,
+})

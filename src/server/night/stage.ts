@@ -1,0 +1,144 @@
+import { randomBytes } from 'node:crypto'
+import Joi from 'joi'
+import { queueOf } from '@domain/queue'
+import { approvedName, type SongRequest } from '@domain/request'
+import { STAGE_ROWS, type Stage, type StageLink, type StageTurn } from '@domain/stage'
+import { readerOf, type Command, type Context } from '../db/context'
+import type { Db } from '../db/store'
+import { instant, replySchema } from '../http/api'
+import { notFound } from '../http/refusal'
+import { defineRoutes } from '../http/routes'
+import { lockVenueFor, may, readUpToDate, tellAtVenue, type Actor } from '../venues'
+import { presentRequests } from './present'
+import { requestsIn } from './requests'
+import { readTonight } from './tonight'
+
+/** 96 bits cannot be guessed, and hex can still be typed with a TV's remote. */
+const newStageKey = (): string => randomBytes(12).toString('hex')
+
+export async function findStageVenueId(db: Db, stageKey: string): Promise<string | undefined> {
+  const link = await db
+    .selectFrom('stageLinks')
+    .select('venueId')
+    .where('stageKey', '=', stageKey)
+    .executeTakeFirst()
+  return link?.venueId
+}
+
+async function readStageLink(db: Db, actor: Actor, venueId: string): Promise<StageLink> {
+  const link = await db
+    .selectFrom('venues')
+    .leftJoin('stageLinks', 'stageLinks.venueId', 'venues.id')
+    .select(['id', 'hostId', 'stageKey'])
+    .where('venues.id', '=', venueId)
+
+    .executeTakeFirst()
+  if (!link || !may(actor, link, 'manage')) throw notFound('venue')
+  return { stageKey: link.stageKey }
+}
+
+export async function createStageLink(
+  command: Command,
+  actor: Actor,
+  venueId: string,
+): Promise<StageLink> {
+  const venue = await lockVenueFor(command, actor, venueId, 'manage')
+  await command.db
+    .insertInto('stageLinks')
+    .values({ venueId, stageKey: newStageKey() })
+    .onConflict(existing => existing.column('venueId').doNothing())
+    .execute()
+  tellAtVenue(command, venue, ['staff'], { type: 'venue', venueId })
+  return readStageLink(command.db, actor, venueId)
+}
+
+export async function revokeStageLink(
+  command: Command,
+  actor: Actor,
+  venueId: string,
+): Promise<StageLink> {
+  const venue = await lockVenueFor(command, actor, venueId, 'manage')
+  await command.db.deleteFrom('stageLinks').where('venueId', '=', venueId).execute()
+  tellAtVenue(command, venue, ['stage'], { type: 'revoked' })
+  tellAtVenue(command, venue, ['staff'], { type: 'venue', venueId })
+  return { stageKey: null }
+}
+
+const toTurn = (request: SongRequest): StageTurn => ({
+  singerName: approvedName(request),
+  artist: request.songSnapshot.artist,
+  title: request.songSnapshot.title,
+  expectedAt: request.expectedAt,
+  shortestWaitSec: request.shortestWaitSec,
+})
+
+async function readStage(context: Context, stageKey: string): Promise<Stage> {
+  const [venue] = await readUpToDate(context, () =>
+    context.db
+      .selectFrom('stageLinks')
+      .innerJoin('venues', 'venues.id', 'stageLinks.venueId')
+      .select(['venueId', 'venues.id', 'name', 'dueAt', 'advancedAt'])
+      .where('stageKey', '=', stageKey)
+      .execute(),
+  )
+  if (!venue) throw notFound('stageLink')
+
+  const { session } = await readTonight(context, venue.venueId)
+  const rows = session ? await requestsIn(context.db, session.id) : []
+  const requests = await presentRequests(readerOf(context), venue, rows)
+  const up = requests.find(({ status }) => status === 'upnext')
+  const queue = queueOf(requests)
+  return {
+    venueId: venue.venueId,
+    venueName: venue.name,
+    takingRequests: session?.state === 'open' && !session.lastCall,
+    up: up ? toTurn(up) : null,
+    next: queue.slice(0, STAGE_ROWS).map(toTurn),
+    later: Math.max(0, queue.length - STAGE_ROWS),
+  }
+}
+
+const turnReply = replySchema<StageTurn>({
+  singerName: Joi.string(),
+  artist: Joi.string(),
+  title: Joi.string(),
+  expectedAt: instant.allow(null),
+  shortestWaitSec: Joi.number().integer().allow(null),
+})
+const stageReply = replySchema<Stage>({
+  venueId: Joi.string(),
+  venueName: Joi.string(),
+  takingRequests: Joi.boolean(),
+  up: turnReply.allow(null),
+  next: Joi.array().items(turnReply),
+  later: Joi.number(),
+})
+
+const linkReply = replySchema<StageLink>({ stageKey: Joi.string().allow(null) })
+
+export const stageRoutes = defineRoutes(context => ({
+  'GET /stage/:id': {
+    summary: 'What a stage screen shows. The id is the key from its link',
+    access: 'public',
+    reply: stageReply,
+    handle: ({ params }) => readStage(context, params.id),
+  },
+  'GET /venues/:id/stage-link': {
+    summary: "The venue's stage link",
+    access: 'host',
+    reply: linkReply,
+    handle: ({ caller, params }) => readStageLink(context.db, caller, params.id),
+  },
+  'POST /venues/:id/stage-link': {
+    summary: 'Give the venue a stage link, unless it has one',
+    access: 'host',
+    reply: linkReply,
+    command: (command, { caller, params }) => createStageLink(command, caller, params.id),
+  },
+  'DELETE /venues/:id/stage-link': {
+    summary: "Revoke the venue's stage link",
+    access: 'host',
+    reply: linkReply,
+    command: (command, { caller, params }) => revokeStageLink(command, caller, params.id),
+  },
+}))

@@ -1,0 +1,177 @@
+import { hash } from 'node:crypto'
+import {
+  MAX_WAITING_REQUESTS,
+  singerNameKey,
+  WAITING_STATUSES,
+  type CheckedRequest,
+  type RequestInput,
+  type SongRequest,
+} from '@domain/request'
+import { isSameSong } from '@domain/search/same-song'
+import { isNewSong } from '@domain/song'
+import { toUser, type Caller } from '../accounts'
+import type { Command } from '../db/context'
+import { prepared, type Placeholders } from '../db/prepared'
+import { toFlag, type Db } from '../db/store'
+import { conflict, notFound } from '../http/refusal'
+import { findSong } from '../songbook'
+import type { Actor } from '../venues'
+import { refuseBlocked } from './blocks'
+import { lockNight, lockNightFor, type LockedNight } from './lock'
+import { refusePausedNewcomer } from './newcomers'
+import { changeStatus, closeGap, moveTo } from './positions'
+import { presentRequest } from './present'
+import { findRequest, hasStatus, idTaken, insertRequest } from './requests'
+import { requireOpen } from './sessions'
+import type { RequestRow } from './tables'
+import { tellNight, tellPatrons } from './tell'
+
+type Requester = Pick<RequestRow, 'patronId' | 'accountId'>
+
+const waitingOfPatron = prepared(
+  (db, singer: Placeholders<{ sessionId: string; patronId: string }>) =>
+    db
+      .selectFrom('requests')
+      .select(['id', 'songId', 'status'])
+      .where('patronId', '=', singer.patronId)
+      .where('sessionId', '=', singer.sessionId)
+      .where(hasStatus(...WAITING_STATUSES)),
+)
+
+/** What a singer has pending or accepted in a session. */
+export const waitingFor = (
+  db: Db,
+  sessionId: string,
+  { patronId }: Requester,
+): Promise<Pick<RequestRow, 'id' | 'songId' | 'status'>[]> =>
+  waitingOfPatron.all(db, { sessionId, patronId })
+
+const TO_SINGER = {
+  duplicate: 'You have already asked for this song.',
+  atLimit: `You have reached the limit of ${MAX_WAITING_REQUESTS} requests at a time. Another can go in when one is called or cancelled.`,
+}
+
+const aboutWalkUp = (singerName: string): typeof TO_SINGER => ({
+  duplicate: `${singerName} has already asked for this song.`,
+  atLimit: `${singerName} has reached the limit of ${MAX_WAITING_REQUESTS} requests at a time. Another can go in when one is called or cancelled.`,
+})
+
+/** The request that an earlier try of this same submission made, if it got through. */
+async function earlierTry(
+  db: Db,
+  { patronId }: Requester,
+  input: RequestInput,
+): Promise<RequestRow | undefined> {
+  const row = await findRequest(db, input.id)
+  if (!row) return undefined
+  const isSame =
+    row.patronId === patronId &&
+    row.sessionId === input.sessionId &&
+    row.songId === input.songId &&
+    row.firstKeyChange === input.keyChange &&
+    row.firstNote === input.note &&
+    row.firstSingerName === (input.singerName ?? row.firstSingerName)
+  if (!isSame) throw idTaken()
+  return row
+}
+
+async function addRequest(
+  command: Command,
+  night: LockedNight,
+  requester: Requester,
+  { shownSong, unlessAsked, ...input }: CheckedRequest & Required<RequestInput>,
+): Promise<RequestRow> {
+  const song = await findSong(command.db, night.venue.hostId, input.songId)
+  if (!song) throw notFound('song')
+  if (shownSong && !isSameSong(shownSong, song)) {
+    throw conflict(
+      'song_changed',
+      `The host has changed this song to ${song.title} by ${song.artist}, so nothing was sent.`,
+    )
+  }
+
+  const waiting = await waitingFor(command.db, input.sessionId, requester)
+  const wording = requester.accountId ? TO_SINGER : aboutWalkUp(input.singerName)
+  const sameSong = waiting.filter(other => other.songId === input.songId)
+  if (sameSong.some(other => unlessAsked || other.status === 'pending')) {
+    throw conflict('duplicate_song', wording.duplicate)
+  }
+  if (waiting.length >= MAX_WAITING_REQUESTS) throw conflict('request_limit', wording.atLimit)
+
+  const request = await insertRequest(command, {
+    ...input,
+    ...requester,
+    artist: song.artist,
+    title: song.title,
+    code: song.code,
+    isNewSong: toFlag(isNewSong(song.addedAt, command.now)),
+  })
+  tellNight(command, night)
+  tellPatrons(command, [request])
+  return request
+}
+
+export async function submitRequest(
+  command: Command,
+  caller: Caller,
+  input: CheckedRequest,
+): Promise<SongRequest> {
+  const night = await lockNight(command, input.sessionId)
+  const { venue, session } = night
+  const requester = { patronId: caller.id, accountId: caller.id }
+  const earlier = await earlierTry(command.db, requester, input)
+  if (earlier) return presentRequest(command, venue, earlier)
+
+  if (session.state !== 'open' || session.lastCall) {
+    throw conflict('requests_closed', 'Requests are closed')
+  }
+  await refuseBlocked(command, venue, caller)
+  await refusePausedNewcomer(command, night, caller)
+  const singerName = input.singerName ?? toUser(caller).displayName
+  const request = await addRequest(command, night, requester, { ...input, singerName })
+  return presentRequest(command, venue, request)
+}
+
+/** A singer with no phone. The host adds them, so they go straight in, at last call too. */
+export async function addWalkUp(
+  command: Command,
+  actor: Actor,
+  input: Required<RequestInput>,
+): Promise<SongRequest> {
+  const night = await lockNightFor(command, actor, input.sessionId)
+  // The same name is the same walk-up all night, so that they get turns like anyone else.
+  const name = singerNameKey(input.singerName)
+  const requester = { patronId: `walk-up-${hash('sha256', name).slice(0, 16)}`, accountId: null }
+  const earlier = await earlierTry(command.db, requester, input)
+  if (earlier) return presentRequest(command, night.venue, earlier)
+
+  requireOpen(night.session)
+  const request = await addRequest(command, night, requester, input)
+  const accepted = await changeStatus(command, { ...night, request }, 'accepted')
+  return presentRequest(command, night.venue, accepted)
+}
+
+/** Adds a walk-up. If an earlier try with this id got through, this one takes its place. */
+export async function saveWalkUp(
+  command: Command,
+  actor: Actor,
+  input: Required<RequestInput>,
+): Promise<SongRequest> {
+  const night = await lockNightFor(command, actor, input.sessionId)
+  const earlier = await findRequest(command.db, input.id)
+  if (earlier?.sessionId !== input.sessionId || earlier.accountId !== null) {
+    return addWalkUp(command, actor, input)
+  }
+  if (earlier.position === null) {
+    throw conflict(
+      'too_late',
+      `${earlier.singerName} was added by your earlier try, and has left the queue since.`,
+    )
+  }
+  await command.db.deleteFrom('requests').where('id', '=', earlier.id).execute()
+  await closeGap(command, earlier.sessionId, earlier.position)
+  await addWalkUp(command, actor, input)
+  const corrected = await findRequest(command.db, input.id)
+  const placed = await moveTo(command, night, corrected!, earlier.position)
+  return presentRequest(command, night.venue, placed)
+}

@@ -1,0 +1,83 @@
+import type { CallAnswer, CancelledBy, Renaming, RequestStatus } from '@domain/request'
+import type { SessionState } from '@domain/venue'
+import type { Flag } from '../db/store'
+
+export interface SessionRow {
+  id: string
+  venueId: string
+  date: string
+  state: SessionState
+  startsAt: number
+  opensAt: number
+  closesAt: number
+  /** The end of the weekly slot that this session uses up; null when it uses none. */
+  slotEndsAt: number | null
+  opensUtcOffsetMin: number
+  closesUtcOffsetMin: number
+  openedAt: number | null
+  closedAt: number | null
+  lastCall: Flag
+}
+
+export interface RequestRow {
+  id: string
+  sessionId: string
+  /** Counts up within the session. Times can tie, or run backwards when a clock is set. */
+  arrival: number
+  patronId: string
+  /** Null for a walk-up. */
+  accountId: string | null
+  singerName: string
+  /** What the singer set after acceptance, until the host approves it. */
+  proposedName: string | null
+  renamedFrom: string | null
+  renamedBy: Renaming['by'] | null
+  songId: string
+  artist: string
+  title: string
+  code: string | null
+  isNewSong: Flag
+  keyChange: number
+  note: string
+  /** As first submitted: a retry is compared with these, and the host is shown a change. */
+  firstKeyChange: number
+  firstNote: string
+  firstSingerName: string
+  status: RequestStatus
+  position: number | null
+  /** Where it stood when a close cancelled it (0 in the inbox), so that it can be put back. */
+  positionAtClose: number | null
+  /** Whether that close came during Last call. */
+  lastCallAtClose: Flag
+  rejectReason: string | null
+  cancelledBy: CancelledBy | null
+  /** The request that Put back made from this one, which lists show in its place. */
+  replacedBy: string | null
+  /** When it became up next. */
+  turnAt: number | null
+  /** The latest call, which Call again moves. */
+  calledAt: number | null
+  deliveredAt: number | null
+  answer: CallAnswer | null
+  createdAt: number
+  updatedAt: number
+}
+
+declare module '../db/store' {
+  interface Tables {
+    sessions: SessionRow
+    requests: RequestRow
+    blocks: { hostId: string; patronId: string; singerName: string; blockedAt: number }
+    blockedDevices: {
+      hostId: string
+      deviceHash: string
+      patronId: string
+      blockedAt: number
+      expiresAt: number
+    }
+    newcomerPauses: { sessionId: string; endsAt: number }
+    /** One row for each recipient. */
+    messages: { accountId: string; id: string; sessionId: string; text: string; sentAt: number }
+    stageLinks: { venueId: string; stageKey: string }
+  }
+}

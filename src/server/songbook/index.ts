@@ -1,0 +1,6 @@
+export { bookRoutes } from './book-routes'
+export { favouriteRoutes } from './favourites'
+export { importRoutes } from './import-routes'
+export { songRoutes } from './song-routes'
+export { createSongbook, findSong } from './songbooks'
+export { emptyBook } from './undo'

@@ -1,0 +1,55 @@
+import { selectSongs } from '@domain/search/search'
+import { Songbook } from '@domain/search/songbook'
+import { buildWordIndex } from '@domain/search/word-index'
+import { MB } from '@domain/sizes'
+import type { Song, SongPage, SongQuery } from '@domain/song'
+import { runInBackground } from '../common/background'
+import type { Db } from '../db/store'
+import { BookCache } from './book-cache'
+import { readEdits } from './edits'
+import { readPack, tooLargeToRead } from './read-book'
+import { toSong } from './song-reply'
+
+const KEPT_BYTES = 256 * MB
+const MAX_BYTES_INDEXING = 320 * MB
+
+/** Estimates of memory. While an index is built, each word is in a map too, and each hit in a pair. */
+const BYTES = { song: 24, text: 24, character: 2, word: 56, hit: 4, newWord: 112, newHit: 12 }
+
+function checkIndexSize(words: number, hits: number): void {
+  if (words * BYTES.newWord + hits * BYTES.newHit > MAX_BYTES_INDEXING) throw tooLargeToRead()
+}
+
+const bytesOfTexts = (texts: readonly string[]): number =>
+  texts.reduce((sum, text) => sum + (text ? BYTES.text + text.length * BYTES.character : 0), 0)
+
+function bytesOf({ pack, size, parts: [{ index }] }: Songbook): number {
+  const texts = bytesOfTexts(pack.artists) + bytesOfTexts(pack.titles) + bytesOfTexts(pack.codes)
+  return (
+    size * BYTES.song + texts + index!.words.length * BYTES.word + index!.hits.length * BYTES.hit
+  )
+}
+
+export const createSearchableBooks = (db: Db): BookCache<Songbook> =>
+  new BookCache<Songbook>({
+    maxBytes: KEPT_BYTES,
+    bytesOf,
+    async catchUp(value, book) {
+      const edits = await readEdits(db, book, value.pack.edition)
+      return edits && value.withEdits(edits)
+    },
+    async make(book) {
+      const pack = await readPack(db, book)
+      return Songbook.of(pack).withIndex(
+        await runInBackground(buildWordIndex(pack, checkIndexSize)),
+      )
+    },
+  })
+
+export function findSongs(book: Songbook, { q: query, limit, next }: SongQuery): SongPage {
+  const { length: total, placeAt } = selectSongs(book, query)!
+  const end = Math.min(total, next + limit)
+  const items: Song[] = []
+  for (let index = next; index < end; index++) items.push(toSong(book.songAt(placeAt(index))))
+  return { items, total, next: end < total ? String(end) : undefined }
+}

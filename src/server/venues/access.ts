@@ -1,0 +1,46 @@
+// Who may act on a venue, and who hears of it. Nothing else decides either.
+import type { LiveEvent } from '@domain/events'
+import { areasNear } from '@domain/map/areas'
+import type { UserRow } from '../accounts'
+import type { Command } from '../db/context'
+import { mapTopic, stageTopic, userTopic, venueTopic } from '../live/topics'
+import type { VenueRow } from './tables'
+
+/** Whoever asks for something at a venue. */
+export type Actor = Pick<UserRow, 'id' | 'role'>
+
+/** `manage` changes the venue itself. `runNights` covers its sessions, queue, calls and messages. */
+export type Ability = 'manage' | 'runNights'
+
+export type VenueRef = Pick<VenueRow, 'id' | 'hostId'>
+
+const ABILITIES: Record<'owner' | 'visitor', readonly Ability[]> = {
+  owner: ['manage', 'runNights'],
+  visitor: [],
+}
+
+export const may = (actor: Actor | null, venue: VenueRef, ability: Ability): boolean =>
+  ABILITIES[actor?.id === venue.hostId ? 'owner' : 'visitor'].includes(ability)
+
+/** `staff` run its nights, `stage` are its stage screens, and `viewers` have it on screen. */
+export type Audience = 'staff' | 'stage' | 'viewers'
+
+export function tellAtVenue(
+  { tell }: Command,
+  venue: VenueRef,
+  audiences: Audience[],
+  event: LiveEvent,
+): void {
+  const topics: Record<Audience, string> = {
+    staff: userTopic(venue.hostId),
+    stage: stageTopic(venue.id),
+    viewers: venueTopic(venue.id),
+  }
+  for (const audience of audiences) tell(topics[audience], event)
+}
+
+/** Tells every screen that shows a venue that it, or the state of its session, changed. */
+export function tellVenue(command: Command, venue: VenueRow): void {
+  tellAtVenue(command, venue, ['staff', 'stage', 'viewers'], { type: 'venue', venueId: venue.id })
+  for (const area of areasNear(venue)) command.tell(mapTopic(area), { type: 'map', area })
+}
