@@ -18,15 +18,19 @@ const RETRY_SECONDS = 5
 const downloads = new WeakSet<FastifyRequest>()
 const endingsBySocket = new WeakMap<Socket, Set<() => void>>()
 
+/** Apart from `whenEnded`, whose closures would keep a socket's first request alive with it. */
+function watchSocket(socket: Socket): Set<() => void> {
+  const endings = new Set<() => void>()
+  endingsBySocket.set(socket, endings)
+  socket.once('close', () => endings.forEach(end => end()))
+  return endings
+}
+
 /** Node reports no end for a reply that is queued behind another when their connection closes. */
 function whenEnded({ raw, request }: FastifyReply, onEnded: () => void): void {
   const { socket } = request.raw
   if (socket.destroyed || raw.destroyed) return onEnded()
-  const endings = endingsBySocket.get(socket) ?? new Set()
-  if (!endingsBySocket.has(socket)) {
-    endingsBySocket.set(socket, endings)
-    socket.once('close', () => endings.forEach(end => end()))
-  }
+  const endings = endingsBySocket.get(socket) ?? watchSocket(socket)
   const end = (): void => void (endings.delete(end) && onEnded())
   endings.add(end)
   raw.once('close', end)

@@ -16,6 +16,8 @@ export function limitWritesAtOnce(api: Api): void {
       return
     const { handler } = route
     route.handler = function queued(request, reply) {
+      // A schema has dropped what it does not know. Without one, all of the JSON would wait here.
+      if (!route.schema?.body && !Buffer.isBuffer(request.body)) request.body = undefined
       const deadline = performance.now() + LONGEST_WAIT
       return writes.run(request.sender, async () => {
         if (performance.now() > deadline) throw new TooFast(1)
