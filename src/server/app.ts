@@ -1,7 +1,7 @@
 import cookies from '@fastify/cookie'
 import Fastify, { type FastifyServerOptions } from 'fastify'
 import { MINUTE } from '@domain/time'
-import { federatedRoutes, guardRoutes, planRoutes, profileRoutes, signInRoutes } from './accounts'
+import * as accounts from './accounts'
 import type { Settings } from './common/settings'
 import type { Context } from './db/context'
 import { UNMETERED, type Api } from './http/api'
@@ -14,16 +14,9 @@ import { applySchemas } from './http/schemas'
 import { budgetTransfers } from './http/transfers'
 import { limitWritesAtOnce } from './http/writes-at-once'
 import { serveEvents } from './live/hub'
-import {
-  callRoutes,
-  moderationRoutes,
-  queueRoutes,
-  requestRoutes,
-  sessionRoutes,
-  stageRoutes,
-} from './night'
-import { bookRoutes, favouriteRoutes, importRoutes, songRoutes } from './songbook'
-import { townRoutes, venueRoutes, watchClock } from './venues'
+import * as night from './night'
+import * as songbook from './songbook'
+import * as venues from './venues'
 import { keepSweeping } from './wiring'
 
 /**
@@ -58,7 +51,7 @@ export async function buildApp(context: Context): Promise<Api> {
 
   finishReplies(api, context.now)
   answerErrors(api)
-  guardRoutes(api, context)
+  accounts.guardRoutes(api, context)
   budgetTransfers(api)
   limitWritesAtOnce(api)
   parseBodies(api)
@@ -67,7 +60,7 @@ export async function buildApp(context: Context): Promise<Api> {
 
   await api.register(cookies)
   await serveEvents(api, context)
-  watchClock(api, context)
+  venues.watchClock(api, context)
   keepSweeping(api, context)
 
   // This does not compile while an endpoint has no route.
@@ -80,22 +73,22 @@ export async function buildApp(context: Context): Promise<Api> {
         await context.store.check()
       },
     },
-    ...signInRoutes(context),
-    ...federatedRoutes(context),
-    ...profileRoutes(context),
-    ...planRoutes(context),
-    ...venueRoutes(context),
-    ...townRoutes(context),
-    ...bookRoutes(context),
-    ...songRoutes(context),
-    ...importRoutes(context),
-    ...favouriteRoutes(context),
-    ...sessionRoutes(context),
-    ...requestRoutes(context),
-    ...queueRoutes(context),
-    ...moderationRoutes(context),
-    ...callRoutes(context),
-    ...stageRoutes(context),
+    ...accounts.signInRoutes(context),
+    ...accounts.federatedRoutes(context),
+    ...accounts.profileRoutes(context),
+    ...accounts.planRoutes(context),
+    ...venues.venueRoutes(context),
+    ...venues.townRoutes(context),
+    ...songbook.bookRoutes(context),
+    ...songbook.songRoutes(context),
+    ...songbook.importRoutes(context),
+    ...songbook.favouriteRoutes(context),
+    ...night.sessionRoutes(context),
+    ...night.requestRoutes(context),
+    ...night.queueRoutes(context),
+    ...night.moderationRoutes(context),
+    ...night.callRoutes(context),
+    ...night.stageRoutes(context),
   })
   return api
 }

@@ -1,70 +1,55 @@
 // The one place where features react to each other. Each declares in `Hooks` what it needs.
 import { HOUR } from '@domain/time'
-import { deleteAbandonedGuests, deleteExpiredSignIns, findCaller } from './accounts'
+import * as accounts from './accounts'
 import type { Command, Context, Hooks } from './db/context'
 import type { Api } from './http/api'
 import { stageTopic, userTopic } from './live/topics'
-import {
-  advanceVenue,
-  currentSessions,
-  deleteExpiredBlocks,
-  endNightsAt,
-  findStageVenueId,
-  followVenueEdit,
-  hasRecentRequests,
-  markDelivered,
-  missedEvents,
-  tellReachChanged,
-  withdrawPatron,
-} from './night'
-import { createSongbook, emptyBook } from './songbook'
-import {
-  countActiveVenues,
-  markHostVenuesDue,
-  removeHostVenues,
-  tellVenue,
-  venuesOwnedBy,
-} from './venues'
+import * as night from './night'
+import * as songbook from './songbook'
+import * as venues from './venues'
 
 const SWEEP_EVERY = HOUR / 4
 
 export const HOOKS: Hooks = {
-  hostCreated: createSongbook,
+  hostCreated: songbook.createSongbook,
   async hostChanged(command, accountId) {
-    for (const venue of await venuesOwnedBy(command.db, accountId)) tellVenue(command, venue)
+    for (const venue of await venues.venuesOwnedBy(command.db, accountId))
+      venues.tellVenue(command, venue)
   },
   async beforeDeletion(context, { id, role }) {
-    if (role === 'host') await emptyBook(context, id)
+    if (role === 'host') await songbook.emptyBook(context, id)
   },
   async accountDeleted(command, { id, role }) {
-    if (role === 'host') await removeHostVenues(command, id)
-    await withdrawPatron(command, id)
+    if (role === 'host') await venues.removeHostVenues(command, id)
+    await night.withdrawPatron(command, id)
   },
-  countActiveVenues,
-  planChanged: markHostVenuesDue,
+  countActiveVenues: venues.countActiveVenues,
+  planChanged: venues.markHostVenuesDue,
 
-  advanceVenue,
-  currentSessions,
-  venueEdited: followVenueEdit,
-  venueDeleted: endNightsAt,
+  advanceVenue: night.advanceVenue,
+  currentSessions: night.currentSessions,
+  venueEdited: night.followVenueEdit,
+  venueDeleted: night.endNightsAt,
 
   async identify(context, credential) {
     if ('token' in credential) {
-      const caller = await findCaller(context, credential.token)
+      const caller = await accounts.findCaller(context, credential.token)
       return caller && { topic: userTopic(caller.id), accountId: caller.id }
     }
-    const venueId = await findStageVenueId(context.db, credential.stageKey)
+    const venueId = await night.findStageVenueId(context.db, credential.stageKey)
     return venueId ? { topic: stageTopic(venueId), accountId: null } : undefined
   },
-  missedEvents,
-  callDelivered: markDelivered,
-  presenceChanged: tellReachChanged,
+  missedEvents: night.missedEvents,
+  callDelivered: night.markDelivered,
+  presenceChanged: night.tellReachChanged,
 }
 
 export async function sweepAccounts(command: Command): Promise<void> {
-  await deleteExpiredSignIns(command)
-  await deleteExpiredBlocks(command)
-  await deleteAbandonedGuests(command, accountId => hasRecentRequests(command, accountId))
+  await accounts.deleteExpiredSignIns(command)
+  await night.deleteExpiredBlocks(command)
+  await accounts.deleteAbandonedGuests(command, accountId =>
+    night.hasRecentRequests(command, accountId),
+  )
 }
 
 export function keepSweeping(api: Api, context: Context): void {

@@ -82,7 +82,6 @@ export async function registerDevice(
 }
 
 // Safari clears a site's storage after seven days of use without a visit, but not these cookies.
-
 const DEVICE_COOKIE = 'karaoke-device'
 const GUEST_COOKIE = 'karaoke-guest'
 

@@ -79,7 +79,6 @@ export function lockFolder(dataDir: string): { release(): void } {
 }
 
 // The backups that a server on SQLite makes by itself. Each name begins with its day, in UTC.
-
 const KEPT_FOR = 7 * DAY
 const NAME = /^(\d{4}-\d\d-\d\d)-(daily|before-[\w-]+)\.sqlite$/
 

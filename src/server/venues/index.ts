@@ -1,12 +1,5 @@
 export { may, tellAtVenue, tellVenue, type Actor, type VenueRef } from './access'
-export {
-  advanceIfDue,
-  lockVenueFor,
-  markHostVenuesDue,
-  readUpToDate,
-  setDueAt,
-  watchClock,
-} from './lock'
+export * from './lock'
 export { countActiveVenues, isListed, obstacleAt, readVenue, venuesOwnedBy } from './read'
 export { obstacleReply, sessionReply } from './replies'
 export { venueRoutes } from './routes'
