@@ -2,6 +2,12 @@
 const SERVER_FEATURES = ['accounts', 'venues', 'songbook', 'night']
 const SERVER_LAYERS = ['common', 'db', 'http', 'live', ...SERVER_FEATURES]
 
+// prettier-ignore
+const APP_LAYERS = [
+  'lib', 'platform', 'api', 'ui', 'account', 'plans', 'map', 'venues', 'songbook', 'requests',
+  'alerts', 'my-requests', 'night', 'stage', 'queue', 'dashboard', 'settings', 'shell',
+]
+
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to })
 
 /** Each folder under `root` imports only those before it in `layers`. */
@@ -19,6 +25,7 @@ export default {
     forbid('no-circle-of-files', {}, { circular: true }),
     { ...forbid('no-circle-of-folders', {}, { circular: true }), scope: 'folder' },
     ...downwardsOnly('src/server', SERVER_LAYERS),
+    ...downwardsOnly('mobile/src', APP_LAYERS),
     ...SERVER_FEATURES.map(feature =>
       forbid(
         'only-through-the-entry-file',
@@ -28,7 +35,7 @@ export default {
     ),
   ],
   options: {
-    includeOnly: '^src/',
+    includeOnly: '^(mobile/)?src/',
     // Imports of types count too.
     tsPreCompilationDeps: true,
     tsConfig: { fileName: 'tsconfig.json' },

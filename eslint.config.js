@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs'
 import reactNative from '@react-native/eslint-config/flat'
 import typescript from 'typescript-eslint'
 
@@ -82,6 +83,33 @@ const onlyTheAppsOwnWays = {
   },
 }
 
+/** Lowest first. Each owns the tables that its tables.ts declares. */
+const TABLE_OWNERS = ['live', 'accounts', 'venues', 'songbook', 'night']
+const tablesOf = owner =>
+  readFileSync(new URL(`src/server/${owner}/tables.ts`, import.meta.url), 'utf8')
+    .split('interface Tables')[1]
+    .match(/(?<=^ {4})\w+(?=:)/gm)
+const queryOn = (methods, owners) =>
+  `CallExpression[callee.property.name=/^(${methods})$/][arguments.0.value=/^(${owners.flatMap(tablesOf).join('|')})\\b/]`
+
+function onlyOwnTables(files, owner) {
+  const others = TABLE_OWNERS.filter(other => other !== owner)
+  const above = owner ? TABLE_OWNERS.slice(TABLE_OWNERS.indexOf(owner) + 1) : []
+  const write = {
+    selector: queryOn('insertInto|updateTable|deleteFrom', others),
+    message: 'Only the feature that owns a table writes to it. Call that feature.',
+  }
+  const read = {
+    selector: queryOn('selectFrom|innerJoin|leftJoin', above),
+    message: 'That table belongs to a feature above this one. Ask through a hook.',
+  }
+  return {
+    files,
+    ignores: ['src/server/db/migrations/**'],
+    rules: { 'no-restricted-syntax': ['error', write, ...(above.length > 0 ? [read] : [])] },
+  }
+}
+
 export default [
   { ignores: ['dist', 'data', 'mobile/android', 'mobile/ios'] },
   ...base,
@@ -110,6 +138,8 @@ export default [
     [server, app, { regex: '^(node:|react)', message: 'The domain is pure and runs anywhere.' }],
   ),
   forbidImports(['src/server/**'], [app]),
+  onlyOwnTables(['src/server/**']),
+  ...TABLE_OWNERS.map(owner => onlyOwnTables([`src/server/${owner}/**`], owner)),
   forbidImports(['mobile/src/**'], [server, upwards]),
   forbidImports(
     ['mobile/src/api/http.ts', 'mobile/src/**/api.ts'],
