@@ -10,7 +10,6 @@ export interface Done {
 
 /** What a `not_found` is about. */
 export type MissingThing =
-  | 'address'
   | 'signInMethod'
   | 'venue'
   | 'session'
@@ -25,7 +24,7 @@ export interface ErrorBody {
   code: string
   /** Fit to show a user. */
   message: string
-  /** With `not_found`. */
+  /** With `not_found`, unless there is no such endpoint. */
   thing?: MissingThing
 }
 

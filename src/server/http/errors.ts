@@ -5,7 +5,7 @@ import { SERVER_TIME_HEADER, type ErrorBody } from '@domain/api'
 import { describeSize } from '@domain/sizes'
 import { isDamage, isMissingOwner, storageFaultOf, type StorageFault } from '../db/faults'
 import type { Api } from './api'
-import { badInput, conflict, notFound, Refusal, TooFast } from './refusal'
+import { badInput, conflict, Refusal, TooFast } from './refusal'
 
 const STORAGE_MESSAGES: Record<StorageFault, string> = {
   disk_full: "The server's disk is full, so that was not saved. Tell whoever runs the server.",
@@ -13,13 +13,15 @@ const STORAGE_MESSAGES: Record<StorageFault, string> = {
   database_unavailable: 'The server cannot reach its database. Try again in a moment.',
 }
 
+const NO_SUCH_ROUTE = new Refusal(404, 'not_found', 'That address was not found.')
+
 function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error
   if (error.statusCode === 413) {
     const limit = describeSize(request.routeOptions.bodyLimit)
     return new Refusal(413, 'too_large', `That is too large to send. The limit is ${limit}.`)
   }
-  if (error.statusCode === 404) return notFound('address')
+  if (error.statusCode === 404) return NO_SUCH_ROUTE
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal(error.statusCode, 'bad_input', error.message)
   }
@@ -43,7 +45,7 @@ const bodyOf = ({ code, message, details }: Refusal): ErrorBody => ({ ...details
 export function answerErrors(api: Api): void {
   api.decorate('damage', null)
   api.setNotFoundHandler(() => {
-    throw notFound('address')
+    throw NO_SUCH_ROUTE
   })
   api.setErrorHandler((error: FastifyError | Refusal, request, reply) => {
     const refusal = asRefusal(error, request)
@@ -63,9 +65,7 @@ export const answersBeforeRouting = (
 ): Pick<FastifyServerOptions, 'frameworkErrors' | 'clientErrorHandler'> => ({
   frameworkErrors(error, _request, reply) {
     const refusal =
-      error.code === 'FST_ERR_BAD_URL'
-        ? badInput('That address is not valid.')
-        : notFound('address')
+      error.code === 'FST_ERR_BAD_URL' ? badInput('That address is not valid.') : NO_SUCH_ROUTE
     ;(reply as FastifyReply)
       .code(refusal.status)
       .header(SERVER_TIME_HEADER, now())

@@ -22,7 +22,6 @@ export const forbidden = (message: string, code = 'forbidden'): Refusal =>
   new Refusal(403, code, message)
 
 const NOT_FOUND: Record<MissingThing, string> = {
-  address: 'That address was not found.',
   signInMethod: 'That way to sign in was not found.',
   venue: 'That venue was not found.',
   session: 'That session was not found.',
