@@ -13,7 +13,7 @@ import { ErrorNotice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
 import { Text } from '@app/ui/kit/Text'
 import { toast } from '@app/ui/kit/Toast'
-import { version } from '../../../package.json'
+import { version } from '../../package.json'
 
 export default function DiagnosticsScreen(): ReactElement {
   const serverUrl = useAccount(account => account.serverUrl)
