@@ -7,8 +7,8 @@ import * as requests from './migrations/004-requests'
 import * as favourites from './migrations/005-favourites'
 import * as calls from './migrations/006-calls'
 import * as queue from './migrations/007-queue'
-import * as songbookBytes from './migrations/009-songbook'
-import * as pranks from './migrations/010-pranks'
+import * as songbookBytes from './migrations/008-songbook'
+import * as pranks from './migrations/009-pranks'
 import type { Db } from './store'
 
 /** A released migration is never edited: add the next number. */
@@ -20,8 +20,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-favourites': favourites,
   '006-calls': calls,
   '007-queue': queue,
-  '009-songbook': songbookBytes,
-  '010-pranks': pranks,
+  '008-songbook': songbookBytes,
+  '009-pranks': pranks,
 }
 
 /** The migrations that this database still lacks. Refuses one that a later version has changed. */
