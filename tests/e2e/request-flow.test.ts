@@ -169,7 +169,8 @@ test('a finger swipes to cancel and pulls to refresh', async () => {
   await see(page, 'Cancelled')
 
   server.inject('hang', /^GET \/requests/, Infinity)
-  await swipe(page, { x: 200, y: 400 }, { x: 0, y: 250 })
+  // Away from the last tap, whose place is covered for a moment.
+  await swipe(page, { x: 80, y: 400 }, { x: 0, y: 250 })
   await page.getByRole('progressbar', { name: 'Refreshing' }).waitFor()
 })
 
