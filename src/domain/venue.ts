@@ -1,4 +1,5 @@
 import type { Instant } from './time'
+import type { VenueSettings } from './venue-settings'
 
 export const MAX_VENUE_NAME_LENGTH = 60
 export const MIN_OPEN_OFFSET = -120
@@ -29,7 +30,7 @@ export interface HoursSlot extends Slot {
   venueId: string
 }
 
-export interface VenueInput extends Coordinates {
+export interface VenueInput extends Coordinates, Partial<VenueSettings> {
   name: string
   addressText: string
   /** IANA. Left out, it is found from the pin. */
@@ -44,7 +45,7 @@ export interface NewVenue extends VenueInput {
   retryKey?: string
 }
 
-export interface Venue extends Required<VenueInput> {
+export interface Venue extends Required<Omit<VenueInput, 'hiddenWords'>> {
   id: string
   hostId: string
   hostName: string
@@ -58,6 +59,8 @@ export interface Venue extends Required<VenueInput> {
   session: Session | null
   /** Only for its host. A night that is running at a hidden venue still takes requests. */
   hiddenBy?: Obstacle | null
+  /** Only for its host. */
+  hiddenWords?: string[]
   /** Only in a search by place. */
   distanceKm?: number
 }

@@ -5,6 +5,7 @@ import type { SongRequest } from '@domain/request'
 import { planOffers, type SubscriptionStatus } from '@domain/subscription'
 import { toInstant } from '@domain/time'
 import type { Tonight, Venue } from '@domain/venue'
+import { DEFAULT_VENUE_SETTINGS } from '@domain/venue-settings'
 import { storage } from '@app/platform/storage'
 import { ACCOUNT_DATA, type AccountStorage } from './account-storage'
 
@@ -28,8 +29,10 @@ const upgradeTonight = (tonight: Tonight, storedAt: number): Tonight => ({
   changesAt: toInstant(storedAt),
 })
 
+const upgradeVenue = (venue: Venue): Venue => ({ ...DEFAULT_VENUE_SETTINGS, ...venue })
+
 const upgradeOwnVenue = (venue: Venue): Venue => ({
-  ...venue,
+  ...upgradeVenue(venue),
   hiddenBy: venue.active ? null : 'venue_inactive',
 })
 
@@ -46,6 +49,11 @@ function upgradeReply(key: QueryKey, reply: unknown, storedAt: number): unknown 
   }
   if (name.startsWith('night tonight')) return upgradeTonight(reply as Tonight, storedAt)
   if (name === 'venues mine') return (reply as Venue[]).map(upgradeOwnVenue)
+  if (name.startsWith('venues one')) return upgradeVenue(reply as Venue)
+  if (name.startsWith('venues near')) {
+    const search = reply as { venues: Venue[] }
+    return { ...search, venues: search.venues.map(upgradeVenue) }
+  }
   if (name === 'subscription') return upgradePlan(reply as SubscriptionStatus, storedAt)
   return reply
 }

@@ -1,4 +1,5 @@
 import Joi from 'joi'
+import { asOneLine } from '../one-line'
 import {
   MAX_OPEN_OFFSET,
   MAX_VENUE_NAME_LENGTH,
@@ -7,6 +8,12 @@ import {
   type Slot,
   type VenueInput,
 } from '../venue'
+import {
+  MAX_HIDDEN_WORD_LENGTH,
+  MAX_HIDDEN_WORDS,
+  MAX_HOUSE_RULES_LENGTH,
+  MAX_HOUSE_RULES_LINES,
+} from '../venue-settings'
 import { typedLine, typedText } from './common'
 
 const MAX_SLOTS = 70
@@ -25,6 +32,24 @@ const slot = Joi.object<Slot, true>({
 export const latitude = Joi.number().min(-90).max(90).unsafe().label('Latitude')
 export const longitude = Joi.number().min(-180).max(180).unsafe().label('Longitude')
 
+const houseRules = typedText(MAX_HOUSE_RULES_LENGTH)
+  .allow('')
+  .custom((text: string, { error }) => {
+    const lines = text
+      .split(/[\r\n]/)
+      .map(asOneLine)
+      .filter(Boolean)
+    return lines.length > MAX_HOUSE_RULES_LINES ? error('string.lines') : lines.join('\n')
+  })
+  .label('House rules')
+  .messages({ 'string.lines': `House rules can be at most ${MAX_HOUSE_RULES_LINES} lines.` })
+
+const hiddenWords = Joi.array()
+  .items(typedLine(MAX_HIDDEN_WORD_LENGTH).label('A hidden word'))
+  .max(MAX_HIDDEN_WORDS)
+  .label('Hidden words')
+  .messages({ 'array.max': 'A venue can hide at most {{#limit}} words.' })
+
 const fields = {
   name: typedLine(MAX_VENUE_NAME_LENGTH).label('Name'),
   addressText: typedLine(200).allow('').label('Address'),
@@ -38,6 +63,14 @@ const fields = {
     .label('Request-open offset'),
   active: Joi.boolean().empty(null).label('Active'),
   hours: Joi.array().items(slot).max(MAX_SLOTS).label('Hours'),
+  rotation: Joi.boolean().label('Keep the rotation fair'),
+  autoAccept: Joi.boolean().label('Accept by itself'),
+  showQueue: Joi.boolean().label('Show singers the queue'),
+  hideExplicit: Joi.boolean().label('Hide explicit songs'),
+  listed: Joi.boolean().label('Listed'),
+  twelveHour: Joi.boolean().label('Times with am and pm'),
+  hiddenWords,
+  houseRules,
 }
 
 /** How the slots fit together is checked by `slotProblems`, which can name each one. */

@@ -9,6 +9,7 @@ import * as calls from './migrations/006-calls'
 import * as queue from './migrations/007-queue'
 import * as songbookBytes from './migrations/008-songbook'
 import * as pranks from './migrations/009-pranks'
+import * as venueSettings from './migrations/010-venue-settings'
 import type { Db } from './store'
 
 /** A released migration is never edited: add the next number. */
@@ -22,6 +23,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-queue': queue,
   '008-songbook': songbookBytes,
   '009-pranks': pranks,
+  '010-venue-settings': venueSettings,
 }
 
 /** The migrations that this database still lacks. Refuses one that a later version has changed. */

@@ -4,6 +4,7 @@ export { countActiveVenues, isListed, obstacleAt, readVenue, venuesOwnedBy } fro
 export { obstacleReply, sessionReply } from './replies'
 export { venueRoutes } from './routes'
 export { scheduleOf, setSkipped, skippedDatesOf } from './schedule'
+export { settingsOf } from './settings'
 export type { VenueRow } from './tables'
 export { townRoutes } from './town-routes'
 export { removeHostVenues } from './write'

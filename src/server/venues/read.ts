@@ -10,6 +10,7 @@ import { notFound } from '../http/refusal'
 import { may, type Actor } from './access'
 import { readUpToDate } from './lock'
 import { hoursOf, skippedDatesOf } from './schedule'
+import { settingsOf } from './settings'
 import type { VenueRow } from './tables'
 
 declare module '../db/context' {
@@ -22,14 +23,22 @@ declare module '../db/context' {
 const VENUES_A_PAGE = 500
 const FIRST_REACH_KM = 100
 
-function toVenue(
-  row: VenueRow & { hostName: string },
+interface Found {
+  /** As anyone may see it. */
+  venue: Venue
+  hiddenBy: Obstacle | null
+  hiddenWords: string[]
+}
+
+function toFound(
+  row: VenueRow & { hostName: string; expiresAt: number },
   session: Session | undefined,
   now: number,
-): Venue {
+): Found {
+  const { hiddenWords, ...settings } = settingsOf(row)
   const utcOffsetMin = utcOffsetAt(row.timezone, now)
   const today = calendarDate(now, utcOffsetMin)
-  return {
+  const venue: Venue = {
     id: row.id,
     hostId: row.hostId,
     hostName: row.hostName,
@@ -45,8 +54,12 @@ function toVenue(
     hours: hoursOf(row).map(slot => ({ ...slot, venueId: row.id })),
     skippedDates: skippedDatesOf(row).filter(date => date >= today),
     session: session ?? null,
+    ...settings,
   }
+  return { venue, hiddenBy: obstacleAt(row, now), hiddenWords }
 }
+
+const forOwner = ({ venue, ...own }: Found): Venue => ({ ...venue, ...own })
 
 export const obstacleAt = (
   { active, expiresAt }: Pick<VenueRow, 'active'> & { expiresAt: number },
@@ -63,7 +76,7 @@ async function readVenues(
   context: Context,
   column: 'venues.id' | 'venues.hostId',
   values: string[],
-): Promise<{ venue: Venue; hiddenBy: Obstacle | null }[]> {
+): Promise<Found[]> {
   if (values.length === 0) return []
   const rows = await readUpToDate(context, () =>
     context.db
@@ -81,10 +94,7 @@ async function readVenues(
   const venueIds = rows.map(row => row.id)
   const sessions = await context.hooks.currentSessions(context.db, venueIds)
   const now = context.now()
-  return rows.map(row => ({
-    venue: toVenue(row, sessions.get(row.id), now),
-    hiddenBy: obstacleAt(row, now),
-  }))
+  return rows.map(row => toFound(row, sessions.get(row.id), now))
 }
 
 /** A hidden venue is found only by its host, and by anyone while its last session runs out. */
@@ -96,16 +106,14 @@ export async function readVenue(
   const [found] = await readVenues(context, 'venues.id', [venueId])
   if (!found) throw notFound('venue')
   const { venue, hiddenBy } = found
+  if (may(actor, venue, 'manage')) return forOwner(found)
   if (may(actor, venue, 'runNights')) return { ...venue, hiddenBy }
   if (!hiddenBy || venue.session?.state === 'open') return venue
   throw notFound('venue')
 }
 
 export const readHostVenues = async (context: Context, ownerId: string): Promise<Venue[]> =>
-  (await readVenues(context, 'venues.hostId', [ownerId])).map(({ venue, hiddenBy }) => ({
-    ...venue,
-    hiddenBy,
-  }))
+  (await readVenues(context, 'venues.hostId', [ownerId])).map(forOwner)
 
 /** Nearest first. */
 async function listedWithin(

@@ -1,6 +1,13 @@
+import type { VenueSwitches } from '@domain/venue-settings'
 import type { Flag } from '../db/store'
 
-export interface VenueRow {
+export interface StoredSettings extends Record<keyof VenueSwitches, Flag> {
+  /** JSON: the words. */
+  hiddenWords: string
+  houseRules: string
+}
+
+export interface VenueRow extends StoredSettings {
   id: string
   /** The owner. Ask `may` what anyone can do here, and never compare this. */
   hostId: string

@@ -2,6 +2,7 @@ import { hash, randomUUID } from 'node:crypto'
 import timezoneAt from '@photostructure/tz-lookup'
 import { addDays } from '@domain/time'
 import type { NewVenue, Session, VenueInput } from '@domain/venue'
+import { DEFAULT_VENUE_SETTINGS } from '@domain/venue-settings'
 import { formatCount } from '@domain/wording'
 import { lockSubscription } from '../accounts'
 import type { Command } from '../db/context'
@@ -18,6 +19,7 @@ import {
   setSkipped,
   storedHours,
 } from './schedule'
+import { settingsOf, storedSettings } from './settings'
 import type { VenueRow } from './tables'
 
 declare module '../db/context' {
@@ -75,6 +77,7 @@ export async function createVenue(
   }
   const venue: VenueRow = {
     ...fields,
+    ...storedSettings({ ...DEFAULT_VENUE_SETTINGS, ...fields }),
     id,
     hostId: actor.id,
     timezone: timezone ?? timezoneAt(fields.lat, fields.lng),
@@ -102,6 +105,7 @@ export async function changeVenue(
   const before = await lockVenueFor(command, actor, venueId, 'manage')
   const change = {
     ...fields,
+    ...storedSettings({ ...settingsOf(before), ...fields }),
     active:
       active === undefined ? before.active : toFlag(active && (hasRoom || before.active === 1)),
     hours: hours ? storedHours(hours, hoursOf(before)) : before.hours,

@@ -27,6 +27,7 @@ import { describeVisibility } from '@app/venues/visibility'
 import { hoursProblems, withSavedDays } from '@app/venues/week'
 import { BLANK_DRAFT, draftOf, whatToFix, withPin } from './draft'
 import { useAddVenue, useChangeVenue } from './hooks'
+import { MoreOptions } from './MoreOptions'
 import { Schedule } from './Schedule'
 import { TimeZoneField } from './TimeZoneField'
 
@@ -175,6 +176,11 @@ export function VenueForm({ venue, save, onSave }: FormProps): ReactElement {
         />
         {keptOff && <Notice tone="accent" title="It will be saved switched off" message={noRoom} />}
       </Card>
+      <MoreOptions
+        settings={form.values}
+        houseRulesError={form.errorOf('houseRules')}
+        onChange={change}
+      />
     </>
   )
 

@@ -1,9 +1,10 @@
 import timezoneAt from '@photostructure/tz-lookup'
 import { weekOf } from '@domain/slots'
 import type { Coordinates, Slot, Venue } from '@domain/venue'
+import { DEFAULT_VENUE_SETTINGS, type VenueSettings } from '@domain/venue-settings'
 
 /** What the form holds. A new venue has no pin and no zone yet. */
-export interface VenueDraft {
+export interface VenueDraft extends VenueSettings {
   name: string
   addressText: string
   lat?: number
@@ -21,6 +22,7 @@ export const BLANK_DRAFT: VenueDraft = {
   requestOpenOffsetMin: 0,
   active: true,
   hours: [],
+  ...DEFAULT_VENUE_SETTINGS,
 }
 
 export const draftOf = (venue: Venue): VenueDraft => ({
@@ -32,6 +34,14 @@ export const draftOf = (venue: Venue): VenueDraft => ({
   requestOpenOffsetMin: venue.requestOpenOffsetMin,
   active: venue.active,
   hours: weekOf(venue.hours),
+  rotation: venue.rotation,
+  autoAccept: venue.autoAccept,
+  showQueue: venue.showQueue,
+  hideExplicit: venue.hideExplicit,
+  listed: venue.listed,
+  twelveHour: venue.twelveHour,
+  houseRules: venue.houseRules,
+  hiddenWords: venue.hiddenWords ?? [],
 })
 
 /** The zone follows the pin only into another zone, so a nudge keeps one that was set by hand. */
@@ -47,6 +57,7 @@ const PARTS: [field: keyof VenueDraft, part: string][] = [
   ['addressText', 'the address'],
   ['lat', 'the pin'],
   ['hours', 'the hours'],
+  ['houseRules', 'the house rules'],
 ]
 
 /** For beside the Save button, since the field at fault may have scrolled away. */
