@@ -21,6 +21,6 @@ test('settings start at their defaults, change one at a time, and keep hidden wo
     'House rules can be at most 5 lines.',
   )
   await expect(host.http.patch(path, { hiddenWords: Array(201).fill('a') })).rejects.toThrow(
-    'A venue can hide at most 200 words.',
+    'Hidden words can have at most 200 items.',
   )
 })

@@ -48,7 +48,6 @@ const hiddenWords = Joi.array()
   .items(typedLine(MAX_HIDDEN_WORD_LENGTH).label('A hidden word'))
   .max(MAX_HIDDEN_WORDS)
   .label('Hidden words')
-  .messages({ 'array.max': 'A venue can hide at most {{#limit}} words.' })
 
 const fields = {
   name: typedLine(MAX_VENUE_NAME_LENGTH).label('Name'),
