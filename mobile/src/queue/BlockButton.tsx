@@ -2,9 +2,9 @@ import Ban from 'lucide-react-native/icons/ban'
 import type { ReactElement } from 'react'
 import { Button } from '@app/ui/kit/Button'
 import { confirm } from '@app/ui/kit/Dialog'
-import { ErrorNotice } from '@app/ui/kit/Notice'
+import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { toast } from '@app/ui/kit/Toast'
-import { useBlock } from './hooks'
+import { useBlock, useIsBlocked } from './hooks'
 
 interface Props {
   patronId: string
@@ -14,6 +14,7 @@ interface Props {
 
 export function BlockButton({ patronId, name, onBlocked }: Props): ReactElement {
   const block = useBlock()
+  const isBlocked = useIsBlocked(patronId)
 
   async function askToBlock(): Promise<void> {
     const sure = await confirm({
@@ -32,6 +33,7 @@ export function BlockButton({ patronId, name, onBlocked }: Props): ReactElement 
     })
   }
 
+  if (isBlocked) return <Notice icon={Ban} message={`${name} is blocked.`} />
   return (
     <>
       <Button

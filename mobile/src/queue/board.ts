@@ -84,13 +84,18 @@ export interface CurrentItem extends QueueItem {
   isGone: boolean
 }
 
-export function currentItem(
-  { upNext, inbox, queue, finished }: Board,
-  opened: QueueItem,
-): CurrentItem {
-  const item = [upNext, ...inbox, ...queue, ...finished].find(
-    each => each?.request.id === opened.request.id,
-  )
+const itemsOn = ({ upNext, inbox, queue, finished }: Board): QueueItem[] => [
+  ...(upNext ? [upNext] : []),
+  ...queue,
+  ...inbox,
+  ...finished,
+]
+
+export const hasSinger = (board: Board, patronId: string): boolean =>
+  itemsOn(board).some(({ request }) => request.patronId === patronId)
+
+export function currentItem(board: Board, opened: QueueItem): CurrentItem {
+  const item = itemsOn(board).find(({ request }) => request.id === opened.request.id)
   return { ...(item ?? opened), isGone: !item }
 }
 

@@ -1,4 +1,4 @@
-import { afterMove, queueOf, type Move } from '@domain/queue'
+import { afterMove, fairOrder, queueOf, type Move } from '@domain/queue'
 import { canBecome, type RequestStatus, type SongRequest } from '@domain/request'
 import type { QueueItem } from './board'
 
@@ -79,6 +79,14 @@ export function hasHappened(requests: SongRequest[], change: QueueChange): boole
     case 'notify':
       return wasCalled
   }
+}
+
+export function isInFairOrder(requests: SongRequest[]): boolean {
+  const withTurns = requests.map(request => ({
+    ...request,
+    turnAt: request.call && Date.parse(request.call.calledAt),
+  }))
+  return fairOrder(withTurns).every(({ position }, index) => position === index + 1)
 }
 
 /** The change that puts one request of `order` at `position`, counted from 1. */

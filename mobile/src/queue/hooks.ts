@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import type { RestoreOffer } from '@domain/queue'
+import { queueOf, type RestoreOffer } from '@domain/queue'
 import type {
   BlockedPatron,
   PutBackInput,
@@ -36,7 +36,7 @@ import {
   startAfresh,
   unblockPatron,
 } from './api'
-import { applyChange, hasHappened, type QueueChange } from './changes'
+import { applyChange, hasHappened, isInFairOrder, type QueueChange } from './changes'
 import { queueKeys } from './keys'
 
 export const sessionRequestsQuery = (sessionId: string): DeclaredQuery<SongRequest[]> =>
@@ -81,6 +81,9 @@ export const useSingers = (sessionId: string, visible: boolean): UseQueryResult<
   useDeclared(singersQuery(sessionId), { refetchInterval: visible && HOST_REFRESH_EVERY })
 
 export const useBlocked = (): UseQueryResult<BlockedPatron[]> => useDeclared(blockedQuery)
+
+export const useIsBlocked = (patronId: string): boolean =>
+  useBlocked().data?.some(blocked => blocked.patronId === patronId) ?? false
 
 export const useRestoreOffer = (sessionId: string): UseQueryResult<RestoreOffer> =>
   useDeclared(restoreOfferQuery(sessionId))
@@ -152,7 +155,14 @@ export async function sendQueueChange(
 }
 
 export const useFairOrder = (sessionId: string): Write<void, SongRequest[]> =>
-  useWrite(() => applyFairOrder(http, sessionId), [keyGroups.nights])
+  useWrite(
+    () => applyFairOrder(http, sessionId),
+    [keyGroups.nights],
+    async () => {
+      const requests = await fetchSessionRequests(http, sessionId)
+      return isInFairOrder(requests) ? queueOf(requests) : undefined
+    },
+  )
 
 function useOfferAnswer(sessionId: string, answer: typeof restoreQueue): Write<void, unknown> {
   return useWrite<void, unknown>(
@@ -179,10 +189,17 @@ export const usePutBack = ({ id, sessionId }: SongRequest): Write<PutBackInput, 
 export const useAddWalkUp = (): Write<Required<RequestInput>, SongRequest> =>
   useWrite(request => addWalkUp(http, request), [keyGroups.nights])
 
+const findBlock = async (patronId: string): Promise<BlockedPatron | undefined> =>
+  (await fetchBlocked(http)).find(blocked => blocked.patronId === patronId)
+
 /** Takes the patron's id. */
 export const useBlock = (): Write<string, unknown> =>
-  useWrite(patronId => blockPatron(http, patronId), [keyGroups.nights])
+  useWrite(patronId => blockPatron(http, patronId), [keyGroups.nights], findBlock)
 
 /** Takes the patron's id. */
 export const useUnblock = (): Write<string, unknown> =>
-  useWrite(patronId => unblockPatron(http, patronId), [queueKeys.blocked])
+  useWrite(
+    patronId => unblockPatron(http, patronId),
+    [queueKeys.blocked],
+    async patronId => ((await findBlock(patronId)) ? undefined : null),
+  )

@@ -8,9 +8,10 @@ import { Notice } from '@app/ui/kit/Notice'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { Row } from '@app/ui/kit/Stack'
 import { Submit } from '@app/ui/kit/Submit'
+import { Text } from '@app/ui/kit/Text'
 import { toast } from '@app/ui/kit/Toast'
 import { useSendMessage } from './hooks'
-import { describeReceipt } from './wording'
+import { describeGoneSinger, describeReceipt } from './wording'
 
 const FOR_ONE = ['Please come and see me', 'You are on in two songs', 'Still here?']
 const FOR_ALL = ['Back in 10 minutes', 'Last call for requests', 'Thanks for singing tonight!']
@@ -18,7 +19,7 @@ const FOR_ALL = ['Back in 10 minutes', 'Last call for requests', 'Thanks for sin
 interface Props {
   sessionId: string
   /** Left out, the message goes to all of tonight's singers. */
-  singer?: { patronId: string; singerName: string }
+  singer?: { patronId: string; singerName: string; isGone: boolean }
   onClose(): void
 }
 
@@ -45,13 +46,19 @@ export function MessageSheet({ sessionId, singer, onClose }: Props): ReactElemen
     <Sheet
       title={singer ? `Message ${singer.singerName}` : 'Message everyone'}
       subtitle={singer ? undefined : 'All who have asked for a song tonight'}
-      unsaved={text !== '' && !sending.data && !sending.isPending}
+      unsaved={text !== '' && !sending.data && !sending.isPending && !singer?.isGone}
       onClose={onClose}
     >
       {sending.data ? (
         <>
           <Notice tone="accent" message={describeReceipt(sending.data)} />
           <Button label="Done" onPress={onClose} />
+        </>
+      ) : singer?.isGone ? (
+        <>
+          <Notice tone="accent" message={describeGoneSinger(singer.singerName)} />
+          {text !== '' && <Text selectable>“{text}” was not sent.</Text>}
+          <Button label="Done" look="secondary" onPress={onClose} />
         </>
       ) : (
         <>

@@ -25,3 +25,6 @@ export function describeReceipt({ recipients, reachable }: MessageReceipt): stri
         : `${missed} are out of reach.`
   return `${sent} ${unreached} They will see it only if back in the app with alerts on within ${minutes} minutes.`
 }
+
+export const describeGoneSinger = (name: string): string =>
+  `${name} has left tonight’s list: their account was deleted, or their requests moved to another phone.`

@@ -62,7 +62,7 @@ export function ActionsSheet({ item, queue, onClose }: Props): ReactElement {
       {!over && status === 'accepted' && <Mover requestId={id} queue={queue} />}
       <Column gap="sm">
         {!over && <EditName request={item.request} />}
-        {!walkUp && (
+        {!walkUp && !item.isGone && (
           <Button
             {...ACTION}
             label="Send a message"
@@ -81,7 +81,9 @@ export function ActionsSheet({ item, queue, onClose }: Props): ReactElement {
         {!over && status !== 'pending' && (
           <Button {...ACTION} label="Remove" icon={Trash} onPress={remove} />
         )}
-        {!walkUp && <BlockButton patronId={patronId} name={item.singer} onBlocked={onClose} />}
+        {!walkUp && !item.isGone && (
+          <BlockButton patronId={patronId} name={item.singer} onBlocked={onClose} />
+        )}
       </Column>
     </ItemSheet>
   )

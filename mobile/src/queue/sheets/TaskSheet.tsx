@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import type { Session } from '@domain/venue'
 import { useQueueActions, type Task } from '@app/queue/actions'
-import { currentItem, type Board } from '@app/queue/board'
+import { currentItem, hasSinger, type Board } from '@app/queue/board'
 import { MessageSheet } from '@app/queue/calling/MessageSheet'
 import { ActionsSheet } from './ActionsSheet'
 import { FinishedSheet } from './FinishedSheet'
@@ -45,7 +45,8 @@ export default function TaskSheet({ task, session, board, onDone }: Props): Reac
       return <WalkUpSheet session={session} queue={board.queue} onClose={onClose} />
     case 'message': {
       const item = currentItem(board, task.item)
-      const singer = { patronId: item.request.patronId, singerName: item.singer }
+      const { patronId } = item.request
+      const singer = { patronId, singerName: item.singer, isGone: !hasSinger(board, patronId) }
       return <MessageSheet sessionId={session.id} singer={singer} onClose={onClose} />
     }
     case 'messageAll':

@@ -61,6 +61,8 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
   // Its reply was lost. The sheet stays open, since the host may have corrected it meanwhile.
   const added = adding.isError && queue.find(({ request }) => request.id === id)?.request
 
+  const isClosed = session.state !== 'open'
+
   return (
     <Sheet
       title="Add a walk-up"
@@ -70,6 +72,13 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
       unsaved={form.dirty}
       onClose={onClose}
     >
+      {isClosed && (
+        <Notice
+          tone="accent"
+          title="Requests are closed"
+          message="Nobody can join the queue until they are opened again."
+        />
+      )}
       {song ? (
         <>
           <Row>
@@ -103,6 +112,7 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
           )}
           <Submit
             label={added ? 'Save and close' : 'Add to the queue'}
+            disabled={isClosed}
             write={{
               ...adding,
               error: added && adding.error?.status === null ? null : adding.error,
@@ -111,7 +121,7 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
           />
         </>
       ) : (
-        <SongPicker onPick={setSong} />
+        !isClosed && <SongPicker onPick={setSong} />
       )}
     </Sheet>
   )

@@ -8,11 +8,13 @@ import { StyleSheet } from 'react-native'
 import { useTonight } from '@app/night/hooks'
 import { BlockButton } from '@app/queue/BlockButton'
 import { MessageSheet } from '@app/queue/calling/MessageSheet'
-import { useBlocked, useSessionRequests, useSingers } from '@app/queue/hooks'
+import { describeGoneSinger } from '@app/queue/calling/wording'
+import { useIsBlocked, useSessionRequests, useSingers } from '@app/queue/hooks'
 import { WithSession } from '@app/queue/NoSession'
 import { Artwork } from '@app/ui/kit/Artwork'
 import { Button } from '@app/ui/kit/Button'
 import { TouchableCard } from '@app/ui/kit/Card'
+import { Notice } from '@app/ui/kit/Notice'
 import { Pill } from '@app/ui/kit/Pill'
 import { Screen } from '@app/ui/kit/Screen'
 import { Sheet } from '@app/ui/kit/Sheet'
@@ -60,12 +62,12 @@ export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
   const focused = useIsFocused()
   const singers = useSingers(sessionId, focused)
   const { data: requests } = useSessionRequests(sessionId, focused)
-  const [chosenId, setChosenId] = useState<string | null>(null)
+  const [opened, setOpened] = useState<SingerRow | null>(null)
   const rows = useMemo(
     () => singerRows(singers.data ?? [], requests ?? []),
     [singers.data, requests],
   )
-  const chosen = rows.find(({ patronId }) => patronId === chosenId)
+  const chosen = rows.find(({ patronId }) => patronId === opened?.patronId)
 
   return (
     <Loaded query={singers} loadingLabel="Loading the singers">
@@ -74,9 +76,7 @@ export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
           <FlashList
             data={rows}
             keyExtractor={row => row.patronId}
-            renderItem={({ item }) => (
-              <SingerCard row={item} onPress={() => setChosenId(item.patronId)} />
-            )}
+            renderItem={({ item }) => <SingerCard row={item} onPress={() => setOpened(item)} />}
             ListEmptyComponent={
               <EmptyState
                 icon={Users}
@@ -89,17 +89,18 @@ export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
             maintainVisibleContentPosition={NO_ANCHOR}
             contentContainerStyle={styles.content}
           />
-          {chosen && (
-            <SingerSheet sessionId={sessionId} row={chosen} onClose={() => setChosenId(null)} />
+          {opened && (
+            <SingerSheet
+              sessionId={sessionId}
+              row={chosen ?? opened}
+              isGone={!chosen}
+              onClose={() => setOpened(null)}
+            />
           )}
         </>
       )}
     </Loaded>
   )
-}
-
-function useIsBlocked(patronId: string): boolean {
-  return useBlocked().data?.some(blocked => blocked.patronId === patronId) ?? false
 }
 
 function SingerCard({ row, onPress }: { row: SingerRow; onPress(): void }): ReactElement {
@@ -130,17 +131,17 @@ function SingerCard({ row, onPress }: { row: SingerRow; onPress(): void }): Reac
 interface SheetProps {
   sessionId: string
   row: SingerRow
+  isGone: boolean
   onClose(): void
 }
 
-function SingerSheet({ sessionId, row, onClose }: SheetProps): ReactElement {
-  const blocked = useIsBlocked(row.patronId)
+function SingerSheet({ sessionId, row, isGone, onClose }: SheetProps): ReactElement {
   const [messaging, setMessaging] = useState(false)
   if (messaging)
     return (
       <MessageSheet
         sessionId={sessionId}
-        singer={{ ...row, singerName: row.name }}
+        singer={{ ...row, singerName: row.name, isGone }}
         onClose={onClose}
       />
     )
@@ -151,7 +152,9 @@ function SingerSheet({ sessionId, row, onClose }: SheetProps): ReactElement {
       leading={<Artwork seed={row.patronId} />}
       onClose={onClose}
     >
-      {row.walkUp ? (
+      {isGone ? (
+        <Notice tone="accent" message={describeGoneSinger(row.name)} />
+      ) : row.walkUp ? (
         <Text color="dim">A walk-up has no phone in the app, so call them aloud.</Text>
       ) : (
         <Column gap="sm">
@@ -163,7 +166,7 @@ function SingerSheet({ sessionId, row, onClose }: SheetProps): ReactElement {
             writes
             onPress={() => setMessaging(true)}
           />
-          {!blocked && <BlockButton patronId={row.patronId} name={row.name} onBlocked={onClose} />}
+          <BlockButton patronId={row.patronId} name={row.name} onBlocked={onClose} />
         </Column>
       )}
     </Sheet>

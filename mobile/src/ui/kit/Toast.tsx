@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
 import { SECOND } from '@domain/time'
 import { themed } from '@app/ui/theme'
-import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { RADIUS, SPACE } from '@app/ui/tokens'
 import { Text } from './Text'
 
 const SHOWN_FOR = 3.5 * SECOND
@@ -28,7 +28,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!shown) return null
   return (
-    <View role="status" style={[styles.toast, { marginBottom: insets.bottom }]}>
+    <View role="status" style={[styles.toast, { marginTop: insets.top }]}>
       <Text kind="strong" color="ground" centered>
         {shown.message}
       </Text>
@@ -39,7 +39,8 @@ export function ToastHost(): ReactElement | null {
 const useStyles = themed(colors => ({
   toast: {
     position: 'absolute',
-    bottom: SIZE.button + 2 * SPACE.gutter,
+    // Over the screen's title, the one place where it hides nothing that is being worked on.
+    top: SPACE.md,
     alignSelf: 'center',
     maxWidth: '88%',
     paddingHorizontal: SPACE.lg,
