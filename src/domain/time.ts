@@ -28,3 +28,35 @@ export const addDays = (date: string, days: number): string =>
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday']
 
 export const weekdayName = (weekday: number): string => WEEKDAYS[weekday - 1]
+
+/** How a venue writes its times. A venue itself will do. */
+export interface TimeStyle {
+  twelveHour?: boolean
+}
+
+/** "20:30" as people at the venue read it: the same, or "8:30 pm". */
+export function describeTime(time: string, { twelveHour }: TimeStyle = {}): string {
+  if (!twelveHour) return time
+  const hour = Number(time.slice(0, 2))
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'am' : 'pm'}`
+}
+
+export const describeInstant = (
+  instant: Instant,
+  utcOffsetMin: number,
+  style?: TimeStyle,
+): string => describeTime(clockTime(instant, utcOffsetMin), style)
+
+export const daysBetween = (from: string, to: string): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY
+
+/** "Fri 8 Jan". Given today's date, one that is most of a year away has its year too. */
+export function describeDate(date: string, today = date): string {
+  const [weekday, day, month, year] = new Date(date).toUTCString().split(/,? /)
+  const withinYear = `${weekday} ${Number(day)} ${month}`
+  return Math.abs(daysBetween(today, date)) > 300 ? `${withinYear} ${year}` : withinYear
+}
+
+/** "Friday" in the six days after today, and the date beyond them. */
+export const describeComingDay = (date: string, today: string): string =>
+  daysBetween(today, date) < 7 ? weekdayName(weekdayOf(date)) : describeDate(date, today)

@@ -63,7 +63,14 @@ export function TonightCard({ venue, tonight, look }: Props): ReactElement {
         </Row>
       )}
       {session?.state === 'open' ? (
-        <OpenNightControls session={session} tonight={tonight} look={look} now={now} />
+        // The key ends a question about one session when the day's next takes its place.
+        <OpenNightControls
+          key={session.id}
+          session={session}
+          tonight={tonight}
+          look={look}
+          now={now}
+        />
       ) : (
         <>
           {obstacle && (

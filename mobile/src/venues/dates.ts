@@ -1,7 +1,15 @@
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 import { crossesMidnight, inWeekOrder } from '@domain/slots'
-import { addDays, calendarDate, clockTime, toInstant, weekdayOf } from '@domain/time'
+import {
+  addDays,
+  calendarDate,
+  clockTime,
+  describeInstant,
+  toInstant,
+  weekdayOf,
+  type TimeStyle,
+} from '@domain/time'
 import type { Session, Slot, Venue } from '@domain/venue'
 import { runningDate } from '@domain/venue-status'
 
@@ -53,5 +61,5 @@ export function comingDates(
   }))
 }
 
-export const closingTime = (session: Session): string =>
-  clockTime(session.closesAt, session.closesUtcOffsetMin)
+export const closingTime = (session: Session, style?: TimeStyle): string =>
+  describeInstant(session.closesAt, session.closesUtcOffsetMin, style)
