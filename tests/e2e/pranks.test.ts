@@ -34,6 +34,20 @@ async function clearStorage(page, { server }) {
   expect(await storedAccount(page)).toBeNull()
 }
 
+test('a returning guest is not replaced by joining, and reaches the screen asked for', async () => {
+  const night = await nightWith([])
+  const page = await openApp(night.server)
+  const { user } = await join(page, night, 'Alex')
+
+  await clearStorage(page, night)
+  night.server.inject('error', /^POST \/auth\/resume/)
+  expect((await join(page, night, 'Alex')).user).toEqual(user)
+
+  await clearStorage(page, night)
+  await page.goto(`${night.server.url}/app/requests`)
+  await see(page, 'No requests tonight')
+})
+
 test('a guest outlasts cleared storage, but not a sign-out, even one made offline', async () => {
   const night = await nightWith([])
   const link = `${night.server.url}/app/v/${night.venue.id}`

@@ -63,20 +63,34 @@ async function renewOrResume(): Promise<void> {
   if (guest && !useAccount.getState().token) await startAccount(guest, serverUrl)
 }
 
+let renewal: Promise<void> | null = null
+
+/** Does that once, or again after it has failed. */
+export async function settleDevice(): Promise<void> {
+  await endLeavingGuest()
+  await (renewal ??= renewOrResume().catch(error => {
+    renewal = null
+    throw error
+  }))
+}
+
 /** Runs when the app opens, and again whenever the server is back. Returns a function that stops it. */
 export function keepDeviceKnown(): () => void {
-  let renewed = false
-  async function catchUp(): Promise<void> {
-    await endLeavingGuest()
-    if (renewed) return
-    await renewOrResume()
-    renewed = true
-  }
-  const attempt = (): void => void catchUp().catch(() => undefined)
+  const attempt = (): void => void settleDevice().catch(() => undefined)
+  renewal = null
   attempt()
-  return useConnection.subscribe((connection, before) => {
-    if (isOnline(connection) && !isOnline(before)) attempt()
-  })
+  const stops = [
+    useConnection.subscribe((connection, before) => {
+      if (isOnline(connection) && !isOnline(before)) attempt()
+    }),
+    // Only the server can clear the cookie of a guest whose token has ended elsewhere.
+    useAccount.subscribe(({ token }, before) => {
+      if (token || before.user?.signInMethod !== 'guest') return
+      renewal = null
+      attempt()
+    }),
+  ]
+  return () => stops.forEach(stop => stop())
 }
 
 /** Signs out at once, offline too, and optionally moves to another server. */

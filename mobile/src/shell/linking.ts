@@ -47,6 +47,7 @@ let wanted: InitialState['routes'][number] | undefined
 const REMEMBERED: Partial<Record<string, 'anyone' | 'host'>> = {
   VenueDetail: 'anyone',
   MyRequests: 'anyone',
+  Waiting: 'anyone',
   Queue: 'host',
   Singers: 'host',
 }

@@ -114,6 +114,9 @@ export const deviceKeyOf = (request: FastifyRequest): string | undefined =>
 export const guestTokenOf = (request: FastifyRequest): string | undefined =>
   cookieOf(request, GUEST_COOKIE)
 
+export const clearGuestCookie = (reply: FastifyReply): void =>
+  void reply.clearCookie(GUEST_COOKIE, OPTIONS)
+
 /** Ties a sign-in to the calling device. A guest's cookie is their token, and so ends with it. */
 export async function keepOnDevice(
   context: Context,
@@ -125,6 +128,6 @@ export async function keepOnDevice(
   )
   reply.setCookie(DEVICE_COOKIE, deviceKey, OPTIONS)
   if (user.signInMethod === 'guest') reply.setCookie(GUEST_COOKIE, token, OPTIONS)
-  else reply.clearCookie(GUEST_COOKIE, OPTIONS)
+  else clearGuestCookie(reply)
   return { token, user, deviceKey }
 }

@@ -8,7 +8,7 @@ import {
 } from '@domain/schemas/account'
 import { replySchema } from '../http/api'
 import { defineRoutes } from '../http/routes'
-import { deviceKeyOf, guestTokenOf, keepOnDevice } from './devices'
+import { clearGuestCookie, deviceKeyOf, guestTokenOf, keepOnDevice } from './devices'
 import { bearerTokenOf } from './guard'
 import { hashPassword, resetPassword, signInWithPassword } from './passwords'
 import { findCaller, revokeTokens } from './tokens'
@@ -64,8 +64,11 @@ export const signInRoutes = defineRoutes(context => ({
       const token = guestTokenOf(request)
       const caller = token && (await findCaller(context, token))
       const user = caller && toUser(caller)
-      if (!user || user.signInMethod !== 'guest') return { guest: null }
-      return { guest: await keepOnDevice(context, reply, { token, user }) }
+      if (user && user.signInMethod === 'guest') {
+        return { guest: await keepOnDevice(context, reply, { token, user }) }
+      }
+      if (token) clearGuestCookie(reply)
+      return { guest: null }
     },
   },
   'POST /auth/device': {

@@ -12,7 +12,7 @@ import { MINUTE, SECOND } from '@domain/time'
 import * as api from '@app/account/api'
 import { unlessWrongPassword } from '@app/account/hooks'
 import { accountKeys } from '@app/account/keys'
-import { readDeviceKey, withDeviceKey } from '@app/account/this-device'
+import { readDeviceKey, settleDevice, withDeviceKey } from '@app/account/this-device'
 import { http } from '@app/api/client'
 import { accountStorage, startAccount, useAccount } from '@app/api/current-account'
 import { declareQuery, useDeclared } from '@app/api/declare-query'
@@ -64,7 +64,18 @@ const useSignInWith = <Input>(
 export const useSignUp = (): Write<SignUpInput, null> =>
   useSignInWith(api.signUp, signInWithNewPassword)
 export const useSignIn = (): Write<Credentials, null> => useSignInWith(api.signIn)
-export const useJoinAsGuest = (): Write<string, null> => useSignInWith(api.joinAsGuest)
+
+/** A new guest would take the cookie of one who is still on their way back, and lose them for good. */
+export const useJoinAsGuest = (): Write<string, null> =>
+  useWrite(
+    async name => {
+      await settleDevice()
+      return useAccount.getState().token ? null : signInWith(api.joinAsGuest, name)
+    },
+    [],
+    neverArrived,
+  )
+
 export const useResetPassword = (): Write<PasswordReset, null> =>
   useSignInWith(api.resetPassword, signInWithNewPassword)
 
