@@ -162,3 +162,12 @@ test('a receipt owns up to those who were not reached', () => {
   expect(describeReceipt({ recipients: 3, reachable: 2 })).toContain('1 is out of reach')
   expect(describeReceipt({ recipients: 1, reachable: 0 })).toContain('They are out of reach')
 })
+
+test('someone who is up next gets the heads-up for their next song only afterwards', () => {
+  const { presenter, device } = openDesk()
+  const next = request({ id: 'b', position: 1 })
+  presenter.onRequests([called('coming'), next])
+  expect(device.showing).toEqual([])
+  presenter.onRequests([request({ status: 'sung' }), next])
+  expect(device.showing).toMatchObject([{ kind: 'top' }])
+})

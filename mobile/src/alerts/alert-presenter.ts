@@ -50,7 +50,13 @@ export class AlertPresenter {
   onRequests(requests: SongRequest[]): void {
     this.requests = requests
     const now = this.options.now()
-    const due = requests.flatMap(request => alertFor(request, now) ?? [])
+    // Someone who is up next needs no heads-up for the song after that.
+    const isUpNext = requests.some(
+      ({ status, call }) => status === 'upnext' && call && stillRings(call, now),
+    )
+    const due = requests
+      .flatMap(request => alertFor(request, now) ?? [])
+      .filter(({ kind }) => kind !== 'top' || !isUpNext)
     const isStillTrue = ({ key, kind, summons }: Alert): boolean => {
       if (!summons) return kind !== 'top' || due.some(alert => alert.key === key)
       const request = requests.find(({ id }) => id === summons.requestId)

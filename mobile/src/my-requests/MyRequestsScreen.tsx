@@ -95,8 +95,9 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
           {() => (
             <>
               {query.error?.status !== null && <ErrorNotice error={query.error} />}
+              {live.length > 0 && cards(live.slice(0, 1))}
               <AlertBanner />
-              {live.length > 0 && <Column>{cards(live)}</Column>}
+              {live.length > 1 && <Column>{cards(live.slice(1))}</Column>}
               {live.some(request => isWaiting(request.status)) && (
                 <Button
                   label="Keep the screen on while I wait"

@@ -12,6 +12,7 @@ import { describeWait } from '@domain/wait'
 import { CallAnswerButtons } from '@app/alerts/AnswerButtons'
 import { useAlertObstacle, usePush, useRequestPollInterval } from '@app/alerts/hooks'
 import { describePlace, soonestRequest } from '@app/alerts/wait'
+import { isGone, useDeclared } from '@app/api/declare-query'
 import { useOnline } from '@app/api/online'
 import { useNow } from '@app/lib/clock'
 import { alertDevice } from '@app/platform/alerts'
@@ -25,6 +26,8 @@ import { DARK, DarkText } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { openSideMenu, type ScreenProps } from '@app/ui/routes'
 import { FIXED, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { venueQuery } from '@app/venues/hooks'
+import { useLastVenue, useNoteVenue } from '@app/venues/last-venue'
 import { describeEnding, describeListening, SCREEN_WORDS } from './wording'
 
 const NOTHING_ASKED = {
@@ -48,6 +51,9 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
   const request = soonestRequest(requests, now)
   const [ended] = finishedRequests(requests)
   const isFocused = useIsFocused()
+  const lastVenue = useLastVenue()
+  const venue = useDeclared(venueQuery(lastVenue?.id ?? ''), { enabled: !!lastVenue && !request })
+  useNoteVenue(request?.venueId, request?.venueName)
 
   // With a second request waiting, the view would otherwise change songs without a word.
   const [awaitedIds] = useState(() => new Set<string>())
@@ -65,7 +71,7 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
       }
     }
     if (!data) return { title: 'Loading…', message: '' }
-    return awaitedIds.size > 0 ? NIGHT_GONE : NOTHING_ASKED
+    return awaitedIds.size > 0 || isGone(venue.error) ? NIGHT_GONE : NOTHING_ASKED
   }
 
   return (
