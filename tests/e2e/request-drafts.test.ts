@@ -74,16 +74,33 @@ test('a draft outlives a tap outside, Back and the limit of 3', async () => {
   expect((await fetchMyRequests(patron.http)).at(-1)).toMatchObject({ keyChange: 1 })
 })
 
-test('Back from a scanned book, which would leave the app, asks first', async () => {
+test('Back closes the top layer, also on a scanned book, and only then leaves', async () => {
   const { open, book } = await setUp()
   const page = await open(book)
+  const address = page.url()
+  const back = () => page.evaluate(() => history.back())
+  const isClosed = () => page.getByRole('dialog').waitFor({ state: 'hidden' })
   await pickSong(page, 'Danny Boy')
   await button(page, 'Raise the key').click()
+  await back()
+  await button(page, 'Keep editing').click()
   await see(page, 'one semitone higher')
-  const asked = page.waitForEvent('dialog').then(dialog => dialog.dismiss())
-  await page.evaluate(() => void setTimeout(() => history.back()))
-  await asked
-  await see(page, 'one semitone higher')
+  await button(page, 'Lower the key').click()
+  await back()
+  await isClosed()
+
+  await openFromMenu(page, 'Settings')
+  await button(page, 'Send a test alert').click()
+  await see(page, 'This is a test alert')
+  await back()
+  await isClosed()
+  await expect.poll(() => page.url()).toMatch(/settings$/)
+  await back()
+  await see(page, 'Amazing Grace')
+  expect(page.url()).toBe(address)
+
+  await back()
+  await page.waitForURL('about:blank')
 })
 
 test("the change sheet and the Cancel dialog follow their request, and keep another device's key", async () => {

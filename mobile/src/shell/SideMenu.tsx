@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native'
 import type { LucideIcon } from 'lucide-react-native'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import CreditCard from 'lucide-react-native/icons/credit-card'
@@ -78,14 +79,17 @@ function OpenMenu({ venueId }: { venueId?: string }): ReactElement {
     if (name === current) return
     // Back from any of these leads home, so the stack never piles up.
     const home = homeOf(user)
-    const stack = navigationRef.getRootState()?.routes ?? []
+    const state = navigationRef.getRootState()!
+    const stack = state.routes
     // A patron who came by a venue's code keeps that songbook as home, or would have to scan again.
     const scanned = home === 'Map' && stack[0]?.name === 'SongbookBrowser' ? stack[0] : undefined
     const kept = scanned ?? stack.find(route => route.name === home)
     const under = { name: kept?.name ?? home, key: kept?.key, params: kept?.params }
     const params = name === 'SongbookBrowser' ? { venueId } : undefined
     const isUnder = name === under.name && (!params || isSame(params, under.params))
-    navigationRef.reset({ routes: isUnder ? [under] : [under, { name, params }] })
+    const routes = isUnder ? [under] : [under, { name, params }]
+    // As a change to the same state, a browser's history follows it. A new one would replace it.
+    navigationRef.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }))
   }
 
   return (

@@ -1,5 +1,6 @@
-import type { ComponentProps, ReactElement } from 'react'
+import { useEffect, useEffectEvent, type ComponentProps, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { takeBackButton } from '@app/platform/back-button'
 import { Overlay as PlatformOverlay } from '@app/platform/Overlay'
 import { useColors } from '@app/ui/theme'
 import { takeTap, useLayerGuard } from './tap-guard'
@@ -7,6 +8,8 @@ import { takeTap, useLayerGuard } from './tap-guard'
 /** A layer above every screen. Neither it nor what it uncovers takes a tap meant for the other. */
 export function Overlay(props: ComponentProps<typeof PlatformOverlay>): ReactElement {
   useLayerGuard()
+  const close = useEffectEvent(props.onClose)
+  useEffect(() => takeBackButton(() => close()), [])
   return <PlatformOverlay {...props} />
 }
 
