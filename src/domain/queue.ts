@@ -1,17 +1,9 @@
 import { isLive, type RequestStatus, type Singer, type SongRequest } from './request'
 
-interface Entry {
-  patronId: string
+interface Placed {
   status: RequestStatus
   position: number | null
-  /** When it became up next. */
-  turnAt: number | null
 }
-
-/** A no-show was called but did not sing, so it is no turn. */
-const isTurn = (status: RequestStatus): boolean => status === 'upnext' || status === 'sung'
-
-type Placed = Pick<Entry, 'status' | 'position'>
 
 const rankOf = ({ status, position }: Placed): number =>
   status === 'upnext' ? 0 : (position ?? Number.MAX_SAFE_INTEGER)
@@ -32,40 +24,9 @@ export const finishedRequests = (requests: SongRequest[]): SongRequest[] =>
     .filter(({ status }) => !isLive(status))
     .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
 
-/**
- * The accepted requests in rounds of one song a singer. Those who have not sung come first, then
- * whoever sang longest ago. Each singer's own songs keep their order.
- */
-export function fairOrder<Item extends Entry>(tonight: Item[]): Item[] {
-  const lastTurn = new Map<string, number>()
-  for (const { patronId, status, turnAt } of tonight) {
-    if (isTurn(status)) lastTurn.set(patronId, Math.max(turnAt ?? 0, lastTurn.get(patronId) ?? 0))
-  }
-
-  const singers = new Map<string, { songs: number; firstPosition: number }>()
-  const ranked = queueOf(tonight).map(request => {
-    const singer = singers.get(request.patronId) ?? { songs: 0, firstPosition: request.position! }
-    singers.set(request.patronId, singer)
-    return {
-      request,
-      round: singer.songs++,
-      sangAt: lastTurn.get(request.patronId) ?? 0,
-      firstPosition: singer.firstPosition,
-    }
-  })
-  return ranked
-    .sort(
-      (first, second) =>
-        first.round - second.round ||
-        first.sangAt - second.sangAt ||
-        first.firstPosition - second.firstPosition,
-    )
-    .map(({ request }) => request)
-}
-
 /** Tonight's singers: who is up, then the queue, then those with a request pending, then the rest. */
 export function singersInTurnOrder(
-  byArrival: (Entry & Pick<Singer, 'singerName' | 'walkUp'>)[],
+  byArrival: (Placed & Pick<Singer, 'patronId' | 'singerName' | 'walkUp'>)[],
 ): Singer[] {
   const inTurn = [...soonestFirst(byArrival), ...byArrival]
   const singers = new Map<string, Singer>()

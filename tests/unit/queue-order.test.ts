@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { describeKey } from '@domain/key-change'
 import { MINUTE, toInstant } from '@domain/time'
-import { fairOrder } from '@domain/queue'
+import { fairOrder } from '@domain/rotation'
 import { describeWait, averageTurn, USUAL_TURN } from '@domain/wait'
 
 const entries = (names, entry) =>

@@ -22,7 +22,7 @@ const ONLY_PLAIN_WORDS = /^[a-z0-9]+(?: [a-z0-9]+)*$/
 
 export const splitAtSpaces = (folded: string): string[] => folded.match(/\S+/g) ?? []
 
-function piecesOf(chunk: string): string[] {
+export function piecesOf(chunk: string): string[] {
   const runs = letterRunsOf(chunk)
   return HAS_UNSPACED.test(chunk) ? runs.flatMap(run => run.match(UNSPACED_PIECES) ?? []) : runs
 }

@@ -1,5 +1,6 @@
-import { afterMove, fairOrder, type Move } from '@domain/queue'
+import { afterMove, type Move } from '@domain/queue'
 import type { NotifyNextInput, SongRequest } from '@domain/request'
+import { fairOrder } from '@domain/rotation'
 import type { Command } from '../db/context'
 import { conflict } from '../http/refusal'
 import type { Actor } from '../venues'
