@@ -19,6 +19,7 @@ export type MissingThing =
   | 'song'
   | 'songbook'
   | 'stageLink'
+  | 'partnerLink'
 
 export interface ErrorBody {
   code: string

@@ -23,6 +23,7 @@ export interface CallDetails {
   requestId: string
   calledAt: Instant
   singerName: string
+  partnerName?: string
   artist: string
   title: string
   keyChange: number

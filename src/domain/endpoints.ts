@@ -3,6 +3,7 @@ import type * as account from './account'
 import type { Done, List } from './api'
 import type * as call from './call'
 import type { BulkRejection, NewcomerPause } from './moderation'
+import type { PartnerInvitation } from './partner'
 import type { Move, RestoreOffer } from './queue'
 import type * as request from './request'
 import type { BookEdits, PackedBook } from './search/pack'
@@ -89,9 +90,14 @@ export interface Endpoints extends BookReads {
 
   'POST /requests': { body: request.CheckedRequest; reply: SongRequest }
   'PATCH /requests/:id': { body: request.RequestChange; reply: SongRequest }
+  'POST /requests/swap': { body: request.SwapInput; reply: List<SongRequest> }
   'GET /requests': { query: Mine & Partial<SessionId>; reply: List<SongRequest> }
   'GET /requests/history': { reply: List<request.PastSong> }
   'GET /sessions/:id/repeats': { reply: List<request.SongRepeat> }
+  'POST /requests/:id/partner-link': { reply: { secret: string } }
+  'GET /partner-links/:id': { reply: PartnerInvitation }
+  'POST /partner-links/:id/join': { reply: SongRequest }
+  'POST /partner-links/:id/decline': {}
 
   'POST /queue/reorder': { body: SessionId & { requestIds: string[] }; reply: List<SongRequest> }
   'POST /queue/fair-order': { body: SessionId; reply: List<SongRequest> }

@@ -5,6 +5,9 @@ export const venueLink = (serverUrl: string, venueId: string): string =>
 export const stageLink = (serverUrl: string, stageKey: string): string =>
   `${serverUrl}/app/stage/${stageKey}`
 
+export const partnerLink = (serverUrl: string, secret: string): string =>
+  `${serverUrl}/app/together/${secret}`
+
 /** Shows a venue's poster, ready to print, with or without an account. */
 export const posterLink = (serverUrl: string, venueId: string): string =>
   `${serverUrl}/app/host/poster/${venueId}`

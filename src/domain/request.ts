@@ -1,3 +1,5 @@
+import type { Partner } from './partner'
+import { isSameSong, type SongName } from './search/same-song'
 import type { Instant } from './time'
 import type { WaitEstimate } from './wait'
 
@@ -27,7 +29,7 @@ const TRANSITIONS: Record<RequestStatus, readonly RequestStatus[]> = {
 export const canBecome = (from: RequestStatus, to: RequestStatus): boolean =>
   TRANSITIONS[from].includes(to)
 
-/** These count towards the limit, and their key and note can still change. */
+/** These count towards the limit, and their song, key and note can still change. */
 export const WAITING_STATUSES: readonly RequestStatus[] = ['pending', 'accepted']
 export const isWaiting = (status: RequestStatus): boolean => WAITING_STATUSES.includes(status)
 
@@ -47,10 +49,29 @@ export interface Call {
 
 export type CancelledBy = 'patron' | 'host' | 'close'
 
+export type Editor = 'patron' | 'host'
+
+/** What a field was before one side changed it. */
+export interface Edit<Value> {
+  from: Value
+  by: Editor
+}
+
+export interface RequestEdits {
+  song?: Edit<SongName>
+  keyChange?: Edit<number>
+  note?: Edit<string>
+  partnerName?: Edit<string>
+}
+
+export const KEY_ANSWERS = ['high', 'right', 'low'] as const
+/** How the key was for the singer: too high, right or too low. */
+export type KeyAnswer = (typeof KEY_ANSWERS)[number]
+
 /** The latest change of a request's singer name. */
 export interface Renaming {
   from: string
-  by: 'patron' | 'host'
+  by: Editor
   /** Until the host approves, the room is shown `from`. */
   awaitsApproval: boolean
 }
@@ -81,6 +102,12 @@ export interface SongRequest extends WaitEstimate {
   /** For a waiting request: another one for this song is in the queue, or was sung, tonight. */
   repeat: 'queued' | 'sung' | null
   call: Call | null
+  /** The latest change to each field, for the other side to see. */
+  edits?: RequestEdits
+  keyAnswer?: KeyAnswer
+  partner?: Partner
+  /** It is somebody else's request, which the caller has joined as its partner. */
+  asPartner?: boolean
 }
 
 export interface RequestInput {
@@ -96,6 +123,8 @@ export interface RequestInput {
 
 /** A request that is refused if what the singer saw when they sent it is no longer so. */
 export interface CheckedRequest extends RequestInput {
+  /** Empty for none. */
+  partnerName?: string
   /** Refused as `song_changed` if the host has made the song into another. */
   shownSong?: { artist: string; title: string }
   /** Refused as `duplicate_song` if the singer has the song accepted, as well as if pending. */
@@ -107,10 +136,23 @@ export interface RequestChange {
   reason?: string | null
   /** With an accept: the name on the host's screen. One that the singer set since awaits approval. */
   shownName?: string
+  /** With `shownName`: the partner on the host's screen, if any. */
+  shownPartner?: string
   position?: number
+  songId?: string
+  shownSong?: CheckedRequest['shownSong']
   keyChange?: number
   note?: string
   singerName?: string
+  /** Empty for none. */
+  partnerName?: string
+  keyAnswer?: KeyAnswer
+}
+
+export interface SwapInput {
+  requestIds: string[]
+  /** The one that is to be sung first. With it, a second try does not swap them back. */
+  firstId?: string
 }
 
 export interface PutBackInput {
@@ -145,6 +187,8 @@ export interface PastSong {
   title: string
   keyChange: number
   requestedAt: Instant
+  /** Set if that latest request was sung, and so `keyChange` is the key that the host played. */
+  sung?: { keyAnswer: KeyAnswer | null }
 }
 
 export interface BlockedPatron {
@@ -154,10 +198,18 @@ export interface BlockedPatron {
 }
 
 /** A song that is in tonight's queue, or was sung tonight. */
-export interface SongRepeat {
+export interface SongRepeat extends SongName {
   songId: string
   repeat: 'queued' | 'sung'
 }
+
+/** The host can edit a row of the book into another song, so its id alone does not say. */
+export const isSameChoice = (
+  one: SongName & { songId: string },
+  other: SongName & { songId: string },
+): boolean =>
+  one.songId === other.songId &&
+  ((one.title === other.title && one.artist === other.artist) || isSameSong(one, other))
 
 /** Equal for two names that the host would call out alike. */
 export const singerNameKey = (singerName: string): string =>

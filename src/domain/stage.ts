@@ -4,6 +4,7 @@ export const STAGE_ROWS = 5
 
 export interface StageTurn extends WaitEstimate {
   singerName: string
+  partnerName?: string
   artist: string
   title: string
 }

@@ -85,6 +85,7 @@ export async function buildApp(context: Context): Promise<Api> {
     ...songbook.favouriteRoutes(context),
     ...night.sessionRoutes(context),
     ...night.requestRoutes(context),
+    ...night.partnerRoutes(context),
     ...night.queueRoutes(context),
     ...night.moderationRoutes(context),
     ...night.callRoutes(context),

@@ -37,6 +37,8 @@ describe('put back', () => {
       ])
       expect(await fetchRepeats(http, sessionId)).toContainEqual({
         songId: songs[1].id,
+        artist: 'Stephen Foster',
+        title: 'Beautiful Dreamer',
         repeat: 'queued',
       })
     },

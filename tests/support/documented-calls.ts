@@ -14,6 +14,7 @@ const pathIds = night => ({
   deletions: night.importId,
   blocks: night.prankster.user.id,
   stage: 'a-guess',
+  links: 'a-guess',
 })
 
 /** A valid value for each input, by its name. */
@@ -23,7 +24,7 @@ const inputs = night => ({
   sessionId: night.session.id,
   songId: night.songs[5].id,
   ids: [night.songs[1].id],
-  requestIds: [night.accepted.id],
+  requestIds: [night.accepted.id, night.upNext.id],
   status: 'cancelled',
   email: `${randomUUID()}@example.com`,
   password: PASSWORD,

@@ -2,6 +2,7 @@ import Joi from 'joi'
 import { MAX_NAME_LENGTH } from '../account'
 import type { Move } from '../queue'
 import {
+  KEY_ANSWERS,
   MAX_KEY_CHANGE,
   MAX_NOTE_LENGTH,
   REQUEST_STATUSES,
@@ -10,6 +11,7 @@ import {
   type PutBackInput,
   type RequestChange,
   type RequestInput,
+  type SwapInput,
 } from '../request'
 import { identifier, typedLine, typedText } from './common'
 
@@ -20,6 +22,8 @@ const keyChange = Joi.number()
   .label('Key change')
 const note = typedText(MAX_NOTE_LENGTH).allow('').label('Note')
 const singerName = typedLine(MAX_NAME_LENGTH).label('Singer name')
+const partnerName = typedLine(MAX_NAME_LENGTH).allow('').label('Partner')
+const shownSong = Joi.object({ artist: Joi.string().required(), title: Joi.string().required() })
 const position = Joi.number().integer().min(1).empty(null).label('Position')
 const clientId = Joi.string().uuid({ wrapper: false, separator: '-' }).required()
 
@@ -30,7 +34,8 @@ export const requestSchema = Joi.object<CheckedRequest, true>({
   keyChange: keyChange.default(0),
   note: note.empty(null).default(''),
   singerName,
-  shownSong: Joi.object({ artist: Joi.string().required(), title: Joi.string().required() }),
+  partnerName,
+  shownSong,
   unlessAsked: Joi.boolean(),
 })
 
@@ -45,10 +50,20 @@ export const requestChangeSchema = Joi.object<RequestChange, true>({
     .label('Status'),
   reason: typedLine(MAX_NOTE_LENGTH).allow('', null).label('Reason'),
   shownName: typedText(MAX_NAME_LENGTH),
+  shownPartner: typedText(MAX_NAME_LENGTH).allow(''),
   position,
+  songId: identifier(),
+  shownSong,
   keyChange,
   note,
   singerName,
+  partnerName,
+  keyAnswer: Joi.string().valid(...KEY_ANSWERS),
+})
+
+export const swapSchema = Joi.object<SwapInput, true>({
+  requestIds: Joi.array().items(identifier()).length(2).unique().required(),
+  firstId: identifier(),
 })
 
 export const putBackSchema = Joi.object<PutBackInput, true>({

@@ -10,6 +10,7 @@ import * as queue from './migrations/007-queue'
 import * as songbookBytes from './migrations/008-songbook'
 import * as pranks from './migrations/009-pranks'
 import * as venueSettings from './migrations/010-venue-settings'
+import * as requestChanges from './migrations/013-request-changes'
 import type { Db } from './store'
 
 /** A released migration is never edited: add the next number. */
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-songbook': songbookBytes,
   '009-pranks': pranks,
   '010-venue-settings': venueSettings,
+  '013-request-changes': requestChanges,
 }
 
 /** The migrations that this database still lacks. Refuses one that a later version has changed. */

@@ -30,6 +30,7 @@ const NOT_FOUND: Record<MissingThing, string> = {
   singer: 'That singer was not found.',
   song: 'That song was not found.',
   songbook: 'That songbook was not found.',
+  partnerLink: 'That link has been used, or its request is over.',
   stageLink: 'That stage link was not found.',
 }
 

@@ -41,6 +41,8 @@ export const callRoutes = defineRoutes(context => ({
     body: deliveredInput,
     async handle({ caller, params, body: { calledAt } }) {
       const request = await findRequest(context.db, params.id)
+      // The host's marks are about the singer, whose turn it is.
+      if (request?.partnerAccountId === caller.id) return
       if (request?.accountId !== caller.id) throw notFound('request')
       await context.command(command =>
         markDelivered(command, caller.id, { requestId: params.id, calledAt }),
@@ -48,7 +50,7 @@ export const callRoutes = defineRoutes(context => ({
     },
   },
   'POST /requests/:id/answer': {
-    summary: 'Answer the up-next call',
+    summary: 'Answer the up-next call. A partner may decline before it too',
     body: answerInput,
     command: (command, { caller, params, body }) =>
       answerCall(command, caller.id, params.id, body.answer),

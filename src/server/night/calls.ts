@@ -7,6 +7,8 @@ import { prepared, type Placeholders } from '../db/prepared'
 import { conflict, notFound } from '../http/refusal'
 import { readUpToDate, tellAtVenue, type Actor } from '../venues'
 import { lockRequest, lockRequestFor } from './lock'
+import { answerAsPartner } from './partner-links'
+import { beforeCall } from './partners'
 import { hasRungOut } from './present'
 import { updateRequest } from './requests'
 import type { RequestRow } from './tables'
@@ -52,6 +54,7 @@ export async function answerCall(
 ): Promise<void> {
   const locked = await lockRequest(command, requestId)
   const { request } = locked
+  if (request.partnerAccountId === accountId) return answerAsPartner(command, locked, answer)
   if (request.accountId !== accountId) throw notFound('request')
   checkIsCalled(request)
   await updateRequest(command, requestId, {
@@ -79,6 +82,7 @@ export async function callAgain(command: Command, actor: Actor, requestId: strin
     calledAt: Math.max(command.now, request.calledAt! + 1),
     deliveredAt: null,
     answer: null,
+    ...beforeCall(request),
   })
   announceCall(command, called)
   tellNight(command, locked)

@@ -1,3 +1,4 @@
+import { sql } from 'kysely'
 import { singersInTurnOrder } from '@domain/queue'
 import type { PastSong, Singer, SongRequest } from '@domain/request'
 import { toInstant } from '@domain/time'
@@ -5,6 +6,7 @@ import { readerOf, type Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import { readUpToDate, type Actor } from '../venues'
 import { readNightFor } from './lock'
+import { asSeenByPartner } from './partners'
 import { presentRequests } from './present'
 import { requestsIn } from './requests'
 import { CLOSED_NIGHT_STAYS_FOR } from './sessions'
@@ -39,14 +41,22 @@ const requestsOfTonight = prepared(
       .innerJoin('venues', 'venues.id', 'sessions.venueId')
       .selectAll('requests')
       .select(['sessions.venueId', 'venues.name as venueName', 'dueAt', 'advancedAt'])
-      .where('accountId', '=', userId)
+      .where(where =>
+        where('accountId', '=', userId).or(
+          where('partnerAccountId', '=', userId).and(
+            'partnerAnswer',
+            '!=',
+            sql.lit('declined' as const),
+          ),
+        ),
+      )
       .where('replacedBy', 'is', null)
       .where(where => where('closedAt', 'is', null).or('closedAt', '>', since))
       .orderBy('sessions.opensAt')
       .orderBy('arrival'),
 )
 
-/** A patron's requests in sessions that are open or have lately closed. */
+/** A patron's requests, and those that they are the partner on, in sessions that are open or have lately closed. */
 export async function readMyRequests(context: Context, userId: string): Promise<SongRequest[]> {
   const { db } = context
   const now = context.now()
@@ -57,13 +67,15 @@ export async function readMyRequests(context: Context, userId: string): Promise<
     const mine = rows.filter(row => row.sessionId === sessionId)
     return presentRequests({ db, now }, { id: mine[0].venueId, name: mine[0].venueName }, mine)
   })
-  return (await Promise.all(nights)).flat()
+  return (await Promise.all(nights))
+    .flat()
+    .map(request => (request.patronId === userId ? request : asSeenByPartner(request, userId)))
 }
 
 export async function readPastSongs({ db }: Context, userId: string): Promise<PastSong[]> {
   const rows = await db
     .selectFrom('requests')
-    .select(['songId', 'artist', 'title', 'keyChange', 'createdAt'])
+    .select(['songId', 'artist', 'title', 'keyChange', 'createdAt', 'status', 'keyAnswer'])
     .where('accountId', '=', userId)
     .where('status', '!=', 'cancelled')
     .where('replacedBy', 'is', null)
@@ -72,9 +84,12 @@ export async function readPastSongs({ db }: Context, userId: string): Promise<Pa
     .limit(HISTORY_LENGTH)
     .execute()
   const latest = new Map<string, PastSong>()
-  for (const { createdAt, ...song } of rows) {
-    if (!latest.has(song.songId))
-      latest.set(song.songId, { ...song, requestedAt: toInstant(createdAt) })
+  for (const { createdAt, status, keyAnswer, ...song } of rows) {
+    // A row of the book that was edited into another song has been both.
+    const choice = `${song.songId} ${song.title}`
+    if (latest.has(choice)) continue
+    const sung = status === 'sung' ? { keyAnswer } : undefined
+    latest.set(choice, { ...song, requestedAt: toInstant(createdAt), sung })
   }
   return [...latest.values()]
 }

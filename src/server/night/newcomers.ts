@@ -12,7 +12,7 @@ import { conflict } from '../http/refusal'
 import { may, tellAtVenue, type Actor, type VenueRef } from '../venues'
 import { lockNightFor, readNightFor, type LockedNight } from './lock'
 import { hasStatus } from './requests'
-import { tellNight, tellPatrons } from './tell'
+import { PATRON_IDS, tellNight, tellPatrons } from './tell'
 
 const IDS_A_STATEMENT = 500
 
@@ -89,7 +89,7 @@ export async function rejectMany(
     .set({ status: 'rejected', updatedAt: now })
     .where('sessionId', '=', sessionId)
     .where(hasStatus('pending'))
-    .returning('accountId')
+    .returning(PATRON_IDS)
   if (newcomersOnly) rejecting = rejecting.where('patronId', 'not in', regularsOf(db, night.venue))
 
   let count = 0

@@ -8,7 +8,7 @@ import { conflict } from '../http/refusal'
 import type { LockedNight, LockedRequest } from './lock'
 import { updateRequest } from './requests'
 import type { RequestRow } from './tables'
-import { tellNight, tellPatrons } from './tell'
+import { PATRON_IDS, tellNight, tellPatrons } from './tell'
 
 const MOVES_A_STATEMENT = 100
 
@@ -37,7 +37,7 @@ async function settleMoves(command: Command, sessionId: string): Promise<void> {
     .set({ position: sql`-"position"`, updatedAt: command.now })
     .where('sessionId', '=', sessionId)
     .where('position', '<', 0)
-    .returning('accountId')
+    .returning(PATRON_IDS)
     .execute()
   tellPatrons(command, moved)
 }

@@ -1,5 +1,5 @@
 import { RINGS_AFTER_CLOSE_FOR } from '@domain/call'
-import { isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
+import { isSameChoice, isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
 import { toInstant, toInstantOrNull } from '@domain/time'
 import {
   averageTurn,
@@ -12,7 +12,9 @@ import type { Reader } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import type { Db } from '../db/store'
 import type { VenueRow } from '../venues'
+import { editsOf } from './edit-marks'
 import { sessionById } from './lock'
+import { presentPartner } from './partners'
 import { presentName } from './rename'
 import { hasStatus } from './requests'
 import type { RequestRow } from './tables'
@@ -27,7 +29,7 @@ const PLAYED = hasStatus('accepted', 'upnext', 'sung')
 const playsOfNight = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>) =>
   db
     .selectFrom('requests')
-    .select(['songId', 'status'])
+    .select(['songId', 'artist', 'title', 'status'])
     .where('sessionId', '=', sessionId)
     .where(PLAYED)
     .where('replacedBy', 'is', null),
@@ -36,7 +38,7 @@ const playsOfNight = prepared((db, { sessionId }: Placeholders<{ sessionId: stri
 const playsOfSong = prepared((db, song: Placeholders<{ sessionId: string; songId: string }>) =>
   db
     .selectFrom('requests')
-    .select(['songId', 'status'])
+    .select(['songId', 'artist', 'title', 'status'])
     .where('sessionId', '=', song.sessionId)
     .where('songId', '=', song.songId)
     .where(PLAYED)
@@ -53,33 +55,44 @@ const latestTurns = prepared((db, { sessionId }: Placeholders<{ sessionId: strin
     .limit(TURNS_TO_LEARN_FROM),
 )
 
-/** For each song, how often it is in the queue and whether it was sung. */
+type Play = Omit<SongRepeat, 'repeat'> & { queued: number; sung: boolean }
+
+/** For each song, how often it is in the queue and whether it was sung. They are listed by its id. */
 async function queuedAndSungIn(
   db: Db,
   sessionId: string,
   songIds?: Set<string>,
-): Promise<Map<string, { queued: number; sung: boolean }>> {
+): Promise<Map<string, Play[]>> {
   const reads =
     songIds && songIds.size <= MAX_SONGS_ASKED_AFTER
       ? [...songIds].map(songId => playsOfSong.all(db, { sessionId, songId }))
       : [playsOfNight.all(db, { sessionId })]
   const rows = (await Promise.all(reads)).flat()
 
-  const plays = new Map<string, { queued: number; sung: boolean }>()
-  for (const { songId, status } of rows) {
-    const play = plays.get(songId) ?? { queued: 0, sung: false }
+  const plays = new Map<string, Play[]>()
+  for (const { status, ...song } of rows) {
+    const ofId = plays.get(song.songId) ?? []
+    const play = ofId.find(other => isSameChoice(other, song)) ?? {
+      ...song,
+      queued: 0,
+      sung: false,
+    }
     if (status === 'sung') play.sung = true
     else play.queued += 1
-    plays.set(songId, play)
+    if (!ofId.includes(play)) plays.set(song.songId, [...ofId, play])
   }
   return plays
 }
 
 export const repeatsIn = async (db: Db, sessionId: string): Promise<SongRepeat[]> =>
-  [...(await queuedAndSungIn(db, sessionId))].map(([songId, { sung }]) => ({
-    songId,
-    repeat: sung ? 'sung' : 'queued',
-  }))
+  [...(await queuedAndSungIn(db, sessionId)).values()]
+    .flat()
+    .map(({ songId, artist, title, sung }) => ({
+      songId,
+      artist,
+      title,
+      repeat: sung ? 'sung' : 'queued',
+    }))
 
 /** A function from a position to when it can expect its call. */
 async function estimatorFor(
@@ -121,6 +134,9 @@ const toRequest = (
     row.keyChange === row.firstKeyChange && row.note === row.firstNote
       ? null
       : { keyChange: row.firstKeyChange, note: row.firstNote },
+  edits: editsOf(row),
+  keyAnswer: row.keyAnswer ?? undefined,
+  partner: presentPartner(row),
   repeat,
   ...estimate,
   call:
@@ -150,8 +166,9 @@ export async function presentRequests(
     ? await readRingsUntil(reader.db, sessionId)
     : null
 
-  function repeatOf({ status, songId }: RequestRow): SongRequest['repeat'] {
-    const play = isWaiting(status) && plays.get(songId)
+  function repeatOf(row: RequestRow): SongRequest['repeat'] {
+    const { status, songId } = row
+    const play = isWaiting(status) && plays.get(songId)?.find(song => isSameChoice(song, row))
     if (!play) return null
     if (play.sung) return 'sung'
     return play.queued > (status === 'accepted' ? 1 : 0) ? 'queued' : null

@@ -11,6 +11,7 @@ import { conflict } from '../http/refusal'
 import type { Actor } from '../venues'
 import { isBlocked } from './blocks'
 import { lockRequestFor, type LockedRequest } from './lock'
+import { beforeCall, partnershipOf } from './partners'
 import { changeStatus, moveTo } from './positions'
 import { presentRequest } from './present'
 import { findRequest, insertRequest, updateRequest } from './requests'
@@ -40,11 +41,15 @@ export async function replaceRequest(
 }
 
 /** A pending request like `original`. */
-export const insertLike = (
+export async function insertLike(
   command: Command,
   original: RequestRow,
   id: string,
-): Promise<RequestRow> => insertRequest(command, { ...original, id })
+): Promise<RequestRow> {
+  const copy = await insertRequest(command, { ...original, id })
+  if ((original.proposedPartner ?? original.partnerName) === null) return copy
+  return updateRequest(command, id, { ...partnershipOf(original), ...beforeCall(original) })
+}
 
 async function makeRoom(
   command: Command,

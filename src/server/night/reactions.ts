@@ -8,9 +8,10 @@ import { tellAtVenue, type VenueRow } from '../venues'
 import { advanceVenue, endSession } from './advance'
 import { lockNight } from './lock'
 import { stretchedToSlots } from './opening-rules'
+import { withdrawPartner } from './partner-links'
 import { queueIn, renumber } from './positions'
 import { CLOSED_NIGHT_STAYS_FOR, saveSession, sessionsOf } from './sessions'
-import { tellPatrons } from './tell'
+import { PATRON_IDS, tellPatrons } from './tell'
 
 /** Long enough for a host to look back at the night. */
 const GUEST_REQUESTS_KEPT_FOR = 30 * DAY
@@ -48,7 +49,7 @@ async function tellLatestPatrons(command: Command, venueId: string): Promise<voi
   const latest = open ?? closed.at(0)
   if (!latest) return
   const requests = command.db.selectFrom('requests').where('sessionId', '=', latest.id)
-  tellPatrons(command, await requests.select('accountId').distinct().execute())
+  tellPatrons(command, await requests.select(PATRON_IDS).distinct().execute())
 }
 
 export async function followVenueEdit(
@@ -81,13 +82,16 @@ export async function withdrawPatron(command: Command, userId: string): Promise<
     .execute()
   for (const { sessionId } of sessions) {
     const night = await lockNight(command, sessionId)
-    await db
+    const withdrawn = await db
       .deleteFrom('requests')
       .where('accountId', '=', userId)
       .where('sessionId', '=', sessionId)
+      .returning(PATRON_IDS)
       .execute()
+    tellPatrons(command, withdrawn)
     await renumber(command, night, await queueIn(db, sessionId))
   }
+  await withdrawPartner(command, userId)
 }
 
 export const hasRecentRequests = (

@@ -1,5 +1,7 @@
 import Joi from 'joi'
+import type { Partner } from '@domain/partner'
 import {
+  KEY_ANSWERS,
   REQUEST_STATUSES,
   type BlockedPatron,
   type Call,
@@ -16,6 +18,11 @@ import { obstacleReply, sessionReply } from '../venues'
 const text = Joi.string().allow('')
 const integer = Joi.number().integer()
 const repeat = Joi.string().valid('queued', 'sung')
+const editor = Joi.string().valid('patron', 'host')
+const keyAnswer = Joi.string().valid(...KEY_ANSWERS)
+
+const editOf = (from: Joi.Schema): Joi.ObjectSchema =>
+  Joi.object({ from: from.required(), by: editor.required() })
 
 export const requestReply = replySchema<SongRequest>({
   id: text,
@@ -27,7 +34,7 @@ export const requestReply = replySchema<SongRequest>({
   singerName: text,
   renamed: replySchema<Renaming>({
     from: text,
-    by: Joi.string().valid('patron', 'host'),
+    by: editor,
     awaitsApproval: Joi.boolean(),
   }).allow(null),
   songId: text,
@@ -58,6 +65,19 @@ export const requestReply = replySchema<SongRequest>({
     answer: Joi.string().valid('coming', 'declined', null),
     ringsUntil: instant.allow(null),
   }).allow(null),
+  edits: Joi.object({
+    song: editOf(Joi.object({ artist: text.required(), title: text.required() })),
+    keyChange: editOf(integer),
+    note: editOf(text),
+    partnerName: editOf(text),
+  }).optional(),
+  keyAnswer: keyAnswer.optional(),
+  partner: replySchema<Partner>({
+    name: text,
+    approvedName: text.allow(null),
+    answer: Joi.string().valid('joined', 'coming', 'declined', null),
+  }).optional(),
+  asPartner: Joi.boolean().optional(),
 })
 
 export const singerReply = replySchema<Singer>({
@@ -74,9 +94,15 @@ export const pastSongReply = replySchema<PastSong>({
   title: text,
   keyChange: integer,
   requestedAt: instant,
+  sung: Joi.object({ keyAnswer: keyAnswer.allow(null).required() }).optional(),
 })
 
-export const repeatReply = replySchema<SongRepeat>({ songId: text, repeat })
+export const repeatReply = replySchema<SongRepeat>({
+  songId: text,
+  artist: text,
+  title: text,
+  repeat,
+})
 
 export const blockedReply = replySchema<BlockedPatron>({
   patronId: text,

@@ -1,6 +1,6 @@
 import Joi from 'joi'
 import { identifier } from '@domain/schemas/common'
-import { requestChangeSchema, requestSchema } from '@domain/schemas/request'
+import { requestChangeSchema, requestSchema, swapSchema } from '@domain/schemas/request'
 import { listOf, mineFlag } from '../http/api'
 import { badInput, forbidden } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
@@ -10,6 +10,7 @@ import { readVenueOfSession } from './lock'
 import { repeatsIn } from './present'
 import { pastSongReply, repeatReply, requestReply } from './replies'
 import { submitRequest } from './submit'
+import { swapRequests } from './swap'
 
 export const requestRoutes = defineRoutes(context => ({
   'POST /requests': {
@@ -19,10 +20,19 @@ export const requestRoutes = defineRoutes(context => ({
     command: (command, { caller, body }) => submitRequest(command, caller, body),
   },
   'PATCH /requests/:id': {
-    summary: "Change a request's status, position, key, note or singer name",
+    summary:
+      "Change a request's status, position, song, key, note or names, or say how its key was",
     body: requestChangeSchema,
     reply: requestReply,
     command: (command, { caller, params, body }) => changeRequest(command, caller, params.id, body),
+  },
+  'POST /requests/swap': {
+    summary: "Make two of the caller's accepted requests change places",
+    body: swapSchema,
+    reply: listOf(requestReply),
+    command: async (command, { caller, body }) => ({
+      items: await swapRequests(command, caller, body),
+    }),
   },
   'GET /requests': {
     summary: "The caller's requests tonight, or a session's for its host",

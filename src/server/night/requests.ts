@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely'
-import type { RequestStatus } from '@domain/request'
+import { isSameChoice, type RequestStatus } from '@domain/request'
 import type { Command } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import type { Db } from '../db/store'
@@ -31,6 +31,18 @@ export const requestsIn = (db: Db, sessionId: string): Promise<RequestRow[]> =>
     .orderBy('arrival')
     .execute()
 
+export async function wasRejectedTonight(db: Db, request: RequestRow): Promise<boolean> {
+  const rejected = await db
+    .selectFrom('requests')
+    .select(['songId', 'artist', 'title'])
+    .where('accountId', '=', request.accountId)
+    .where('sessionId', '=', request.sessionId)
+    .where(hasStatus('rejected'))
+    .where('replacedBy', 'is', null)
+    .execute()
+  return rejected.some(other => isSameChoice(other, request))
+}
+
 export const updateRequest = (
   { db, now }: Command,
   requestId: string,
@@ -57,6 +69,7 @@ export type NewRequest = Pick<
   | 'isNewSong'
   | 'keyChange'
   | 'note'
+  | 'partnerName'
 >
 
 export const idTaken = (): Error =>
@@ -79,6 +92,7 @@ const insertPending = prepared((db, fields: Placeholders<NewRequest & { now: num
       isNewSong: fields.isNewSong,
       keyChange: fields.keyChange,
       note: fields.note,
+      partnerName: fields.partnerName,
       firstKeyChange: fields.keyChange,
       firstNote: fields.note,
       firstSingerName: fields.singerName,

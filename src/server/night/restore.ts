@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto'
 import { sql } from 'kysely'
 import { soonestFirst, type RestoreOffer } from '@domain/queue'
-import { isWaiting, MAX_WAITING_REQUESTS, WAITING_STATUSES } from '@domain/request'
+import { isSameChoice, isWaiting, MAX_WAITING_REQUESTS, WAITING_STATUSES } from '@domain/request'
 import { readerOf, type Command, type Context, type Reader } from '../db/context'
 import type { Actor, VenueRef } from '../venues'
 import { readBlocked } from './blocks'
@@ -12,7 +12,7 @@ import { insertLike, replaceRequest } from './put-back'
 import { hasStatus, requestsIn } from './requests'
 import { requireOpen, setLastCall } from './sessions'
 import type { RequestRow, SessionRow } from './tables'
-import { tellNight, tellPatrons } from './tell'
+import { PATRON_IDS, tellNight, tellPatrons } from './tell'
 
 /** The `positionAtClose` of a request that was pending. */
 const INBOX = 0
@@ -32,7 +32,7 @@ function cancelledAtCloseIn(tonight: RequestRow[]): CancelledAtClose[] {
     .sort((first, second) => rank(first) - rank(second))
     .map(original => {
       const askedAgain = [...unmatched].find(
-        ({ patronId, songId }) => patronId === original.patronId && songId === original.songId,
+        row => row.patronId === original.patronId && isSameChoice(row, original),
       )
       if (askedAgain) unmatched.delete(askedAgain)
       return { original, askedAgain }
@@ -58,7 +58,7 @@ export async function cancelWaiting(
       updatedAt: closedAt,
     })
     .where(hasStatus(...WAITING_STATUSES))
-    .returning('accountId')
+    .returning(PATRON_IDS)
     .execute()
   tellPatrons(command, cancelled)
 

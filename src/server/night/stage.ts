@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import Joi from 'joi'
+import { approvedPartner } from '@domain/partner'
 import { queueOf } from '@domain/queue'
 import { approvedName, type SongRequest } from '@domain/request'
 import { STAGE_ROWS, type Stage, type StageLink, type StageTurn } from '@domain/stage'
@@ -66,6 +67,7 @@ export async function revokeStageLink(
 
 const toTurn = (request: SongRequest): StageTurn => ({
   singerName: approvedName(request),
+  partnerName: approvedPartner(request),
   artist: request.songSnapshot.artist,
   title: request.songSnapshot.title,
   expectedAt: request.expectedAt,
@@ -100,6 +102,7 @@ async function readStage(context: Context, stageKey: string): Promise<Stage> {
 
 const turnReply = replySchema<StageTurn>({
   singerName: Joi.string(),
+  partnerName: Joi.string().optional(),
   artist: Joi.string(),
   title: Joi.string(),
   expectedAt: instant.allow(null),

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto'
 import {
+  isSameChoice,
   MAX_WAITING_REQUESTS,
   singerNameKey,
   WAITING_STATUSES,
@@ -32,7 +33,7 @@ const waitingOfPatron = prepared(
   (db, singer: Placeholders<{ sessionId: string; patronId: string }>) =>
     db
       .selectFrom('requests')
-      .select(['id', 'songId', 'status'])
+      .select(['id', 'songId', 'artist', 'title', 'status'])
       .where('patronId', '=', singer.patronId)
       .where('sessionId', '=', singer.sessionId)
       .where(hasStatus(...WAITING_STATUSES)),
@@ -43,7 +44,7 @@ export const waitingFor = (
   db: Db,
   sessionId: string,
   { patronId }: Requester,
-): Promise<Pick<RequestRow, 'id' | 'songId' | 'status'>[]> =>
+): Promise<Pick<RequestRow, 'id' | 'songId' | 'artist' | 'title' | 'status'>[]> =>
   waitingOfPatron.all(db, { sessionId, patronId })
 
 const TO_SINGER = {
@@ -51,13 +52,13 @@ const TO_SINGER = {
   atLimit: `You have reached the limit of ${MAX_WAITING_REQUESTS} requests at a time. Another can go in when one is called or cancelled.`,
 }
 
-const aboutWalkUp = (singerName: string): typeof TO_SINGER => ({
+const aboutSinger = (singerName: string): typeof TO_SINGER => ({
   duplicate: `${singerName} has already asked for this song.`,
   atLimit: `${singerName} has reached the limit of ${MAX_WAITING_REQUESTS} requests at a time. Another can go in when one is called or cancelled.`,
 })
 
 /** The request that an earlier try of this same submission made, if it got through. */
-async function earlierTry(
+export async function earlierTry(
   db: Db,
   { patronId }: Requester,
   input: RequestInput,
@@ -67,7 +68,7 @@ async function earlierTry(
   const isSame =
     row.patronId === patronId &&
     row.sessionId === input.sessionId &&
-    row.songId === input.songId &&
+    (row.firstSongId ?? row.songId) === input.songId &&
     row.firstKeyChange === input.keyChange &&
     row.firstNote === input.note &&
     row.firstSingerName === (input.singerName ?? row.firstSingerName)
@@ -75,13 +76,20 @@ async function earlierTry(
   return row
 }
 
-async function addRequest(
+type SongChoice = Pick<CheckedRequest, 'songId' | 'shownSong' | 'unlessAsked'>
+
+/**
+ * What a request keeps of its song, after the checks that a new request and a change of song share.
+ * `isOwn` says that the singer, and not the host, will read a refusal.
+ */
+export async function chooseSong(
   command: Command,
   night: LockedNight,
-  requester: Requester,
-  { shownSong, unlessAsked, ...input }: CheckedRequest & Required<RequestInput>,
-): Promise<RequestRow> {
-  const song = await findSong(command.db, night.venue.hostId, input.songId)
+  request: Requester & Pick<RequestRow, 'id' | 'singerName'>,
+  { songId, shownSong, unlessAsked }: SongChoice,
+  isOwn: boolean,
+): Promise<Pick<RequestRow, 'songId' | 'artist' | 'title' | 'code' | 'isNewSong'>> {
+  const song = await findSong(command.db, night.venue.hostId, songId)
   if (!song) throw notFound('song')
   if (shownSong && !isSameSong(shownSong, song)) {
     throw conflict(
@@ -89,23 +97,53 @@ async function addRequest(
       `The host has changed this song to ${song.title} by ${song.artist}, so nothing was sent.`,
     )
   }
-
-  const waiting = await waitingFor(command.db, input.sessionId, requester)
-  const wording = requester.accountId ? TO_SINGER : aboutWalkUp(input.singerName)
-  const sameSong = waiting.filter(other => other.songId === input.songId)
-  if (sameSong.some(other => unlessAsked || other.status === 'pending')) {
-    throw conflict('duplicate_song', wording.duplicate)
-  }
-  if (waiting.length >= MAX_WAITING_REQUESTS) throw conflict('request_limit', wording.atLimit)
-
-  const request = await insertRequest(command, {
-    ...input,
-    ...requester,
-    artist: song.artist,
-    title: song.title,
-    code: song.code,
+  const { artist, title, code } = song
+  const chosen = {
+    songId,
+    artist,
+    title,
+    code,
     isNewSong: toFlag(isNewSong(song.addedAt, command.now)),
-  })
+  }
+
+  const waiting = await waitingFor(command.db, night.session.id, request)
+  const sameSong = waiting.filter(other => other.id !== request.id && isSameChoice(other, chosen))
+  if (sameSong.some(other => unlessAsked || other.status === 'pending')) {
+    throw conflict(
+      'duplicate_song',
+      (isOwn ? TO_SINGER : aboutSinger(request.singerName)).duplicate,
+    )
+  }
+  return chosen
+}
+
+/** What stops a singer from asking for any song just now. */
+export async function checkMayAsk(
+  command: Command,
+  night: LockedNight,
+  caller: Caller,
+): Promise<void> {
+  if (night.session.state !== 'open' || night.session.lastCall) {
+    throw conflict('requests_closed', 'Requests are closed')
+  }
+  await refuseBlocked(command, night.venue, caller)
+  await refusePausedNewcomer(command, night, caller)
+}
+
+export async function addRequest(
+  command: Command,
+  night: LockedNight,
+  requester: Requester,
+  input: CheckedRequest & Required<RequestInput>,
+): Promise<RequestRow> {
+  const isOwn = requester.accountId !== null
+  const song = await chooseSong(command, night, { ...input, ...requester }, input, isOwn)
+  if ((await waitingFor(command.db, input.sessionId, requester)).length >= MAX_WAITING_REQUESTS) {
+    throw conflict('request_limit', (isOwn ? TO_SINGER : aboutSinger(input.singerName)).atLimit)
+  }
+
+  const partnerName = input.partnerName || null
+  const request = await insertRequest(command, { ...input, ...requester, ...song, partnerName })
   tellNight(command, night)
   tellPatrons(command, [request])
   return request
@@ -117,16 +155,12 @@ export async function submitRequest(
   input: CheckedRequest,
 ): Promise<SongRequest> {
   const night = await lockNight(command, input.sessionId)
-  const { venue, session } = night
+  const { venue } = night
   const requester = { patronId: caller.id, accountId: caller.id }
   const earlier = await earlierTry(command.db, requester, input)
   if (earlier) return presentRequest(command, venue, earlier)
 
-  if (session.state !== 'open' || session.lastCall) {
-    throw conflict('requests_closed', 'Requests are closed')
-  }
-  await refuseBlocked(command, venue, caller)
-  await refusePausedNewcomer(command, night, caller)
+  await checkMayAsk(command, night, caller)
   const singerName = input.singerName ?? toUser(caller).displayName
   const request = await addRequest(command, night, requester, { ...input, singerName })
   return presentRequest(command, venue, request)

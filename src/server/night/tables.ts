@@ -1,4 +1,5 @@
-import type { CallAnswer, CancelledBy, Renaming, RequestStatus } from '@domain/request'
+import type { PartnerAnswer } from '@domain/partner'
+import type { CallAnswer, CancelledBy, KeyAnswer, Renaming, RequestStatus } from '@domain/request'
 import type { SessionState } from '@domain/venue'
 import type { Flag } from '../db/store'
 
@@ -43,6 +44,18 @@ export interface RequestRow {
   firstKeyChange: number
   firstNote: string
   firstSingerName: string
+  /** Null until the song is changed. */
+  firstSongId: string | null
+  /** `RequestEdits`, as JSON. */
+  edits: string | null
+  keyAnswer: KeyAnswer | null
+  partnerName: string | null
+  /** What the singer set after acceptance, until the host approves it. */
+  proposedPartner: string | null
+  /** In the partner's link, which is used up once there is a `partnerAnswer`. */
+  partnerSecret: string | null
+  partnerAccountId: string | null
+  partnerAnswer: PartnerAnswer | null
   status: RequestStatus
   position: number | null
   /** Where it stood when a close cancelled it (0 in the inbox), so that it can be put back. */

@@ -1,9 +1,11 @@
 import type { LiveEvent } from '@domain/events'
+import { approvedPartner } from '@domain/partner'
 import { toInstant } from '@domain/time'
 import type { Command } from '../db/context'
 import { userTopic } from '../live/topics'
 import { tellAtVenue } from '../venues'
 import type { LockedNight } from './lock'
+import { linkedPartnerId, presentPartner } from './partners'
 import { hasStatus } from './requests'
 import type { RequestRow } from './tables'
 
@@ -12,33 +14,42 @@ export function tellNight(command: Command, { venue, session }: LockedNight): vo
   tellAtVenue(command, venue, ['staff', 'stage'], { type: 'queue', sessionId: session.id })
 }
 
-/** Tells the patrons of some requests that their status or position changed. */
-export function tellPatrons({ tell }: Command, requests: { accountId: string | null }[]): void {
-  for (const { accountId } of requests) {
+/** The columns that say who hears of a request. */
+export const PATRON_IDS = ['accountId', 'partnerAccountId'] as const
+
+/** Tells the singers and partners of some requests that their status or position changed. */
+export function tellPatrons(
+  { tell }: Command,
+  requests: { accountId: string | null; partnerAccountId?: string | null }[],
+): void {
+  for (const accountId of requests.flatMap(row => [row.accountId, row.partnerAccountId])) {
     if (accountId) tell(userTopic(accountId), { type: 'status' })
   }
 }
 
 export function callEvent(request: RequestRow): LiveEvent {
   const { id: requestId, singerName, artist, title, keyChange } = request
+  const partnerName = approvedPartner({ partner: presentPartner(request) })
   const calledAt = toInstant(request.calledAt!)
   return {
     type: 'upnext',
     requestId,
-    summons: { requestId, calledAt, singerName, artist, title, keyChange },
+    summons: { requestId, calledAt, singerName, partnerName, artist, title, keyChange },
   }
 }
 
-/** Tells a singer that they are up next. The call is already stored on `request`. */
+/** Tells a singer, and their partner, that they are up next. The call is already stored on `request`. */
 export function announceCall({ tell }: Command, request: RequestRow): void {
-  if (request.accountId) tell(userTopic(request.accountId), callEvent(request))
+  for (const accountId of [request.accountId, linkedPartnerId(request)]) {
+    if (accountId) tell(userTopic(accountId), callEvent(request))
+  }
 }
 
 /** Closing or reopening a session changes how long its call rings. */
 export async function tellCalledSinger(command: Command, sessionId: string): Promise<void> {
   const called = await command.db
     .selectFrom('requests')
-    .select('accountId')
+    .select(PATRON_IDS)
     .where('sessionId', '=', sessionId)
     .where(hasStatus('upnext'))
     .execute()

@@ -20,6 +20,8 @@ const NEEDS_NO_TOKEN = [
   'GET /auth/federated/callback',
   'POST /auth/federated',
   'GET /stage/{id}',
+  'GET /partner-links/{id}',
+  'POST /partner-links/{id}/decline',
 ]
 
 /** Not in the document, and also without a token. */
@@ -46,6 +48,7 @@ const OPEN_TO_ANY_ACCOUNT = [
   'GET /timezones',
   'POST /requests',
   'GET /requests/history',
+  'POST /partner-links/{id}/join',
   'GET /favourites',
   'PUT /favourites/{id}',
   'DELETE /favourites/{id}',
