@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { Argument, Command, Option } from 'commander'
 import Joi from 'joi'
-import { KB } from '@domain/sizes'
 import { describeAllowance, findPlan, PLANS, TRIAL } from '@domain/subscription'
 import { calendarDate, HOUR, toInstant } from '@domain/time'
 import {
@@ -21,7 +20,8 @@ import { openStore } from '../db/location'
 import { usingStore, type Db } from '../db/store'
 import { HOOKS } from '../wiring'
 import { parsedBy, withDataOptions } from './options'
-import { readUsage, type Usage } from './usage'
+import { readUsage } from './usage'
+import { usageList } from './usage-list'
 
 /** SQLite's write lock has no queue, so a running server gets it only while it is left free. */
 const PAUSE_FOR_SERVER_MS = 50
@@ -96,22 +96,6 @@ async function printResetCode(email: string, location: DataLocation): Promise<vo
   )
 }
 
-/** The table quotes and escapes what users typed, so a name cannot command the terminal. */
-function printUsage(accounts: Usage[]): void {
-  const rows = accounts.map(({ id, role, email, displayName, bytes, lastUsedAt, ...counts }) => [
-    id,
-    {
-      role,
-      email,
-      name: displayName,
-      ...counts,
-      kB: Math.ceil(bytes / KB),
-      'last used': lastUsedAt === null ? null : calendarDate(lastUsedAt, 0),
-    },
-  ])
-  console.table(Object.fromEntries(rows))
-}
-
 async function listAccounts(
   matching: string | undefined,
   options: DataLocation & { limit: number },
@@ -119,14 +103,14 @@ async function listAccounts(
   const { limit } = options
   const accounts = await withContext(options, ({ db }) => readUsage(db, limit + 1, matching))
   if (accounts.length === 0) return console.log('No account was found.')
-  printUsage(accounts.slice(0, limit))
+  console.log(usageList(accounts.slice(0, limit)))
   if (accounts.length > limit) console.error('There are more. Raise --limit to see them.')
 }
 
 const removeAccount = (account: string, options: DataLocation & { yes?: true }): Promise<void> =>
   withContext(options, async context => {
     const user = await findAccount(context.db, options, account)
-    printUsage(await readUsage(context.db, 1, user.id))
+    console.log(usageList(await readUsage(context.db, 1, user.id)))
     if (!options.yes)
       throw new OperatorError('Nothing was removed. Add --yes to remove it for good.')
     const withPauses: Context['command'] = work =>

@@ -23,14 +23,10 @@ async function startOperating(env = {}) {
 
 const rowsOf = ({ stdout }) =>
   stdout
+    .trim()
     .split('\n')
-    .filter(line => line.includes("'"))
-    .map(line =>
-      line
-        .split('│')
-        .slice(1, -1)
-        .map(cell => cell.trim().replaceAll("'", '')),
-    )
+    .slice(1)
+    .map(line => line.split(/ {2,}/))
 
 test('accounts are listed with what they store, the largest first', async () => {
   const { server, run } = await startOperating()
@@ -41,12 +37,12 @@ test('accounts are listed with what they store, the largest first', async () => 
   await night.request(guest)
 
   const rows = rowsOf(await run('accounts'))
-  expect(rows.map(row => row.slice(0, 7))).toEqual([
-    [hoarder.user.id, 'host', hoarder.user.email, 'Hoarder', '0', '3000', '0'],
-    [night.host.user.id, 'host', night.host.user.email, 'Robin', '1', '6', '1'],
-    [guest.user.id, 'patron', 'null', '100% Alex', '0', '0', '1'],
+  expect(rows.map(row => row.toSpliced(5, 2))).toEqual([
+    [hoarder.user.id, 'host', '0', '3000', '0', hoarder.user.email, 'Hoarder'],
+    [night.host.user.id, 'host', '1', '6', '1', night.host.user.email, 'Robin'],
+    [guest.user.id, 'patron', '0', '0', '1', '-', '100% Alex'],
   ])
-  expect(Number(rows[0][7])).toBeGreaterThan(200)
+  expect(Number(rows[0][5])).toBeGreaterThan(200)
   expect(rowsOf(await run('accounts', '% ALEX'))).toEqual([rows[2]])
   expect((await run('accounts', '--limit', '2')).stderr).toContain('There are more')
 })
