@@ -1,6 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react'
 import type { PlanOffer, SubscriptionStatus } from '@domain/subscription'
 import { useAccount } from '@app/api/current-account'
+import { serverSubscriptions } from '@app/plans/hooks'
+import { PlanPanel } from '@app/plans/PlanPanel'
+import { describeOffer } from '@app/plans/wording'
 import { Button } from '@app/ui/kit/Button'
 import { confirm } from '@app/ui/kit/Dialog'
 import { Screen } from '@app/ui/kit/Screen'
@@ -8,9 +11,7 @@ import { Sheet } from '@app/ui/kit/Sheet'
 import { Column } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import type { ScreenProps } from '@app/ui/routes'
-import { serverSubscriptions } from './hooks'
-import { PlanPanel } from './PlanPanel'
-import { describeOffer } from './wording'
+import { SwitchOnOffer } from '@app/venues/manage/SwitchOnOffer'
 
 const confirmPlan = (offer: PlanOffer, held: SubscriptionStatus): Promise<boolean> =>
   confirm({
@@ -37,6 +38,7 @@ export default function SubscriptionScreen({
   return (
     <Screen title="Subscription">
       <PlanPanel service={service} />
+      <SwitchOnOffer />
       {managing && (
         <Sheet title="Manage subscription" onClose={() => setManaging(false)}>
           <Text color="dim">
