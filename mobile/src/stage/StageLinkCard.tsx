@@ -5,7 +5,7 @@ import { stageLink } from '@domain/links'
 import { useAccount } from '@app/api/current-account'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
-import { confirm } from '@app/ui/kit/Dialog'
+import { useConfirm } from '@app/ui/kit/Dialog'
 import { ErrorNotice } from '@app/ui/kit/Notice'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
@@ -27,6 +27,7 @@ export function StageLinkCard({ venueId }: { venueId: string }): ReactElement {
   const creating = useCreateStageLink(venueId)
   const revoking = useRevokeStageLink(venueId)
   const link = data?.stageKey ? stageLink(serverUrl, data.stageKey) : null
+  const confirmRevoking = useConfirm(link !== null && REVOKE)
 
   return (
     <Card>
@@ -60,7 +61,7 @@ export function StageLinkCard({ venueId }: { venueId: string }): ReactElement {
               compact
               writes
               busy={revoking.isPending}
-              onPress={async () => (await confirm(REVOKE)) && revoking.mutate()}
+              onPress={async () => (await confirmRevoking()) && revoking.mutate()}
             />
           </Row>
         </>

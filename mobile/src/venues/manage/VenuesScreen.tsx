@@ -15,7 +15,7 @@ import { ActionTile } from '@app/ui/kit/ActionTile'
 import { Artwork } from '@app/ui/kit/Artwork'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
-import { confirm } from '@app/ui/kit/Dialog'
+import { useConfirm } from '@app/ui/kit/Dialog'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
 import { Sheet } from '@app/ui/kit/Sheet'
@@ -95,27 +95,30 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
   const params = { venueId: venue.id }
   const keptOff = !venue.active && noRoom !== null
 
-  async function explainOpenSession(): Promise<void> {
-    const toDashboard = await confirm({
+  const isOpen = venue.session?.state === 'open'
+  const offerDashboard = useConfirm(
+    isOpen && {
       title: 'Requests are open',
       message: `${venue.name} cannot be deleted while singers can be waiting. Close requests first.`,
       confirmLabel: 'Go to Dashboard',
-    })
-    if (!toDashboard) return
-    usePreferences.setState({ hostVenueId: venue.id })
-    navigation.popTo('Dashboard')
-  }
-
-  async function askToDelete(): Promise<void> {
-    const sure = await confirm({
+    },
+  )
+  const confirmDeletion = useConfirm(
+    !isOpen && {
       title: `Delete ${venue.name}?`,
       message:
         'Its hours and past nights go for good, and its posters stop working. Your songbook stays.',
       confirmLabel: 'Delete venue',
       cancelLabel: 'Keep it',
       destructive: true,
-    })
-    if (sure) remove.mutate()
+    },
+  )
+
+  async function askToDelete(): Promise<void> {
+    if (await confirmDeletion()) return remove.mutate()
+    if (!(await offerDashboard())) return
+    usePreferences.setState({ hostVenueId: venue.id })
+    navigation.popTo('Dashboard')
   }
 
   return (
@@ -172,7 +175,7 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
           ink="danger"
           writes
           disabled={remove.isPending}
-          onPress={venue.session?.state === 'open' ? explainOpenSession : askToDelete}
+          onPress={askToDelete}
         />
       </Row>
       {showsNights && (
