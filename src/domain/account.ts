@@ -64,6 +64,8 @@ export interface SignInOptions {
 export interface VenuePreview {
   venueName: string
   hostName: string
+  /** Left out where there are none. */
+  houseRules?: string
 }
 
 /** Where a federated sign-in comes back to. */

@@ -7,6 +7,7 @@ import { describeSlot, inWeekOrder } from '@domain/slots'
 import { calendarDate, clockTime, SECOND, toInstant, weekdayOf } from '@domain/time'
 import type { Venue } from '@domain/venue'
 import { runningDate, venueStatus } from '@domain/venue-status'
+import { HouseRules } from '@app/account/house-rules'
 import { useAccount } from '@app/api/current-account'
 import { useNow } from '@app/lib/clock'
 import { shareText } from '@app/platform/share-text'
@@ -67,6 +68,7 @@ export default function VenueDetailScreen({
         {loaded => (
           <>
             <Summary venue={loaded} />
+            <HouseRules rules={loaded.houseRules} />
             <WeeklyHours venue={loaded} />
             <Invite venue={loaded} />
           </>

@@ -55,10 +55,14 @@ export const venueRoutes = defineRoutes(context => ({
   'GET /auth/invitations/:id': {
     summary: "What a venue's link shows before joining",
     access: 'public',
-    reply: replySchema<VenuePreview>({ venueName: Joi.string(), hostName: Joi.string() }),
+    reply: replySchema<VenuePreview>({
+      venueName: Joi.string(),
+      hostName: Joi.string(),
+      houseRules: Joi.string().optional(),
+    }),
     async handle({ params }) {
-      const { name, hostName } = await readVenue(context, null, params.id)
-      return { venueName: name, hostName }
+      const { name, hostName, houseRules } = await readVenue(context, null, params.id)
+      return { venueName: name, hostName, ...(houseRules && { houseRules }) }
     },
   },
   'GET /venues': {

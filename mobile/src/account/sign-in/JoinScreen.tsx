@@ -2,6 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off'
 import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { NameField } from '@app/account/fields'
+import { HouseRules, noteRulesRead } from '@app/account/house-rules'
 import { NAME_HINTS } from '@app/account/wording'
 import { Button } from '@app/ui/kit/Button'
 import { Screen } from '@app/ui/kit/Screen'
@@ -59,7 +60,7 @@ export default function JoinScreen({
         </Text>
         <Text color="dim">{invitation ? `Hosted by ${invitation.hostName}` : ' '}</Text>
       </Column>
-      <GuestForm />
+      <GuestForm houseRules={invitation?.houseRules} />
       <Button
         label="I have an account"
         look="quiet"
@@ -70,7 +71,7 @@ export default function JoinScreen({
 }
 
 // One field does not earn the form libraries a place in a patron's first download.
-function GuestForm(): ReactElement {
+function GuestForm({ houseRules }: { houseRules?: string }): ReactElement {
   const join = useJoinAsGuest()
   const [name, setName] = useState('')
   const [tried, setTried] = useState(false)
@@ -78,11 +79,14 @@ function GuestForm(): ReactElement {
 
   function submit(): void {
     setTried(true)
-    if (!isBlank && !join.isPending) join.mutate(name)
+    if (isBlank || join.isPending) return
+    if (houseRules) noteRulesRead(houseRules)
+    join.mutate(name)
   }
 
   return (
     <>
+      <HouseRules rules={houseRules} />
       <NameField
         value={name}
         onChangeText={setName}

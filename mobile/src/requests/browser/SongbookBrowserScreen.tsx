@@ -21,6 +21,7 @@ import { useNoteVenue } from '@app/venues/last-venue'
 import { VenueGone } from '@app/venues/VenueStatus'
 import { browserStatus } from './browser-status'
 import { PatronSongList } from './PatronSongList'
+import { UnreadRules } from './UnreadRules'
 
 const RequestSheet = onDemand(() => import('@app/requests/RequestSheet'))
 const NEEDED_NEXT = [RequestSheet, Sheet]
@@ -66,6 +67,7 @@ export default function SongbookBrowserScreen({
         />
       }
     >
+      {venue && <UnreadRules rules={venue.houseRules} />}
       <Loaded query={songbook} loadingLabel="Fetching the songbook">
         {book => (
           <>
