@@ -61,6 +61,8 @@ export interface PastImport {
   added: number
   removed: number
   recoded: number
+  /** Songs whose tags it changed. */
+  retagged?: number
   changedAt: Instant
 }
 

@@ -1,11 +1,12 @@
 import type { List } from './api'
 import { MB } from './sizes'
+import type { SongTags } from './song-tags'
 import { DAY, type Instant } from './time'
 import { asOneLine } from './one-line'
 
 export const MAX_SONG_TEXT_LENGTH = 300
 export const MAX_BOOK_SONGS = 500_000
-/** Of artists, titles and codes, as UTF-8. A full book of ordinary songs has under half of it. */
+/** Of artists, titles, codes and tags, as UTF-8. A full book of ordinary songs fits. */
 export const MAX_BOOK_BYTES = 48 * MB
 export const MAX_IMPORT_ROWS = 20_000
 export const NEW_SONG_PERIOD = 14 * DAY
@@ -16,7 +17,12 @@ export interface SongInput {
   code?: string | null
 }
 
-export interface Song extends Required<SongInput> {
+/** What a host can set. Beside `versions`, `code` is the first of them. */
+export interface SongFields extends SongInput, Partial<SongTags> {
+  versions?: string[]
+}
+
+export interface Song extends Required<SongFields> {
   id: string
   songbookId: string
   addedAt: Instant

@@ -1,11 +1,14 @@
 import Joi from 'joi'
-import { cleanSongText, MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
+import { cleanSongText, MAX_SONG_TEXT_LENGTH, type SongFields } from '../song'
 import {
   MAX_FILE_NAME_LENGTH,
   MAX_SONGS_A_DELETE,
   type ImportQuery,
   type SongDeletion,
 } from '../song-import'
+import { splitNames, YEARS } from '../song-tags'
+import { MAX_VERSIONS } from '../song-versions'
+import { isLongerThan } from '../wording'
 import { identifier, typedLine, typedText } from './common'
 
 const songText = typedText(MAX_SONG_TEXT_LENGTH)
@@ -14,18 +17,37 @@ const name = songText.custom(
   (text: string, { error }) => cleanSongText(text) || error('string.empty'),
 )
 
+const code = songText
+  .allow('', null)
+  .custom((text: string) => cleanSongText(text))
+  .label('Disc code')
+
+const names = Joi.array()
+  .items(Joi.string().allow(''))
+  .custom((given: string[], { error }) => {
+    const list = splitNames(cleanSongText(given.join(',')))
+    const limit = MAX_SONG_TEXT_LENGTH
+    return isLongerThan(list.join(','), limit) ? error('string.max', { limit }) : list
+  })
+
 const fields = {
   artist: name.label('Artist'),
   title: name.label('Title'),
-  code: songText
-    .allow('', null)
-    .custom((text: string) => cleanSongText(text))
-    .label('Disc code'),
+  code,
+  versions: Joi.array()
+    .max(MAX_VERSIONS)
+    .items(code)
+    .messages({ 'array.max': 'A song can have at most {{#limit}} versions.' }),
+  year: Joi.number().integer().min(YEARS.min).max(YEARS.max).allow(null).label('Year'),
+  duet: Joi.boolean().label('Duet'),
+  explicit: Joi.boolean().label('Explicit'),
+  styles: names.label('Styles'),
+  languages: names.label('Languages'),
 }
 
-export const songChangeSchema = Joi.object<Partial<SongInput>>(fields)
+export const songChangeSchema = Joi.object<Partial<SongFields>>(fields)
 
-export const songSchema = Joi.object<SongInput>(fields).fork(['artist', 'title'], field =>
+export const songSchema = Joi.object<SongFields>(fields).fork(['artist', 'title'], field =>
   field.required(),
 )
 

@@ -1,4 +1,5 @@
 // Finds a disc exactly. A search for "MK-100" also finds MK-1001, and track 100 of any disc.
+import { versionsOf } from '../song-versions'
 import type { Songbook } from './songbook'
 
 const PIECES = /[a-z]+|\d+/gi
@@ -17,16 +18,29 @@ function patternOf(pieces: string[]): RegExp {
   return new RegExp(`^${joined.join('')}(?!${sameKind})`, 'i')
 }
 
+/** A song that is also on another disc is left out, so that deleting a disc never takes it. */
 function placesMatching(book: Songbook, pattern: RegExp): number[] {
   const found: number[] = []
+  const matches = (code: string): boolean => pattern.test(code)
   for (const { reader, places } of book.parts) {
-    reader.pack.codes.forEach((code, song) => {
+    const { codes, otherCodes } = reader.pack
+    codes.forEach((code, song) => {
       const place = places ? places[song] : song
-      if (place >= 0 && pattern.test(code)) found.push(place)
+      if (place < 0 || !matches(code)) return
+      if (!otherCodes?.[song] || otherCodes[song].split('\n').every(matches)) found.push(place)
     })
   }
   return found.sort((one, other) => one - other)
 }
+
+const hasCodeMatching = (book: Songbook, pattern: RegExp): boolean =>
+  book.parts.some(({ reader: { pack }, places }) =>
+    pack.codes.some(
+      (code, song) =>
+        places?.[song] !== -1 &&
+        versionsOf({ code, otherCodes: pack.otherCodes?.[song] }).some(one => pattern.test(one)),
+    ),
+  )
 
 /**
  * The places of the songs on the disc that was typed, from A to Z. It is empty for a disc that the
@@ -38,5 +52,5 @@ export function placesOnDisc(book: Songbook, typed: string): number[] | null {
   const places = placesMatching(book, patternOf(pieces))
   if (places.length > 0) return places
   const [maker] = pieces
-  return !isDigits(maker) && placesMatching(book, patternOf([maker])).length > 0 ? [] : null
+  return hasCodeMatching(book, patternOf(isDigits(maker) ? pieces : [maker])) ? [] : null
 }

@@ -2,12 +2,13 @@
 import { inChunks, NUMBER_STEPS, runAtOnce, sortedOrder, type Job } from '../job'
 import { plainName } from './normalise'
 import { firstWhere } from '../arrays'
+import type { Tagged } from '../song-tags'
+import type { SongCodes } from '../song-versions'
 
-export interface NumberedSong {
+export interface NumberedSong extends SongCodes, Tagged {
   number: number
   artist: string
   title: string
-  code: string | null
   addedAt: number
 }
 
@@ -24,6 +25,14 @@ export interface PackedSongs {
   /** Songs from `dateNumbers[n]` up to the next were added at `dates[n]`. */
   dateNumbers: number[]
   dates: number[]
+  /** Left out unless some song has a second version. */
+  otherCodes?: string[]
+  /** These three are left out unless some song has a tag. A song without a year has 0. */
+  years?: number[]
+  /** Each song's index in `tagSets`. */
+  tags?: number[]
+  /** Every different text of tags, less its year. The first is empty. */
+  tagSets?: string[]
 }
 
 export interface PackedBook extends PackedSongs {
@@ -64,6 +73,11 @@ export class Packer {
   private readonly artists: string[] = []
   private readonly titles: string[] = []
   private readonly codes: string[] = []
+  private readonly otherCodes: string[] = []
+  private readonly years: number[] = []
+  private readonly tags: number[] = []
+  private readonly tagSets = new Map([['', 0]])
+  private hasVersions = false
   private readonly numbers: number[] = []
   private readonly keys: string[] = []
   private readonly dateNumbers: number[] = []
@@ -71,7 +85,7 @@ export class Packer {
 
   /** Songs must come in the order of their numbers. */
   add(songs: readonly NumberedSong[]): this {
-    for (const { number, artist: name, title, code, addedAt } of songs) {
+    for (const { number, artist: name, title, code, otherCodes, tags, addedAt } of songs) {
       let artist = this.knownArtists.get(name)
       if (!artist) {
         this.knownArtists.set(name, (artist = { name, key: artistSortKey(name) }))
@@ -82,6 +96,10 @@ export class Packer {
       this.artists.push(artist.name)
       this.titles.push(title)
       this.codes.push(code ?? '')
+      this.otherCodes.push(otherCodes ?? '')
+      this.characters += otherCodes?.length ?? 0
+      if (otherCodes) this.hasVersions = true
+      this.addTags(tags ?? '')
       this.numbers.push(number)
       this.keys.push(key)
       if (addedAt === this.dates[this.dates.length - 1]) continue
@@ -89,6 +107,17 @@ export class Packer {
       this.dates.push(addedAt)
     }
     return this
+  }
+
+  private addTags(text: string): void {
+    const yearEnd = Math.max(0, text.indexOf('|'))
+    const set = text.slice(yearEnd)
+    if (!this.tagSets.has(set)) {
+      this.tagSets.set(set, this.tagSets.size)
+      this.characters += set.length
+    }
+    this.years.push(Number(text.slice(0, yearEnd)))
+    this.tags.push(this.tagSets.get(set)!)
   }
 
   *finish(): Job<PackedSongs> {
@@ -112,8 +141,31 @@ export class Packer {
       }
     })
     const { dateNumbers, dates } = this
-    return { artists, artistRuns, titles, codes, numberSteps, dateNumbers, dates }
+    const pack: PackedSongs = {
+      artists,
+      artistRuns,
+      titles,
+      codes,
+      numberSteps,
+      dateNumbers,
+      dates,
+    }
+    if (this.hasVersions) pack.otherCodes = yield* reordered(this.otherCodes, order)
+    if (this.tagSets.size > 1) {
+      pack.years = yield* reordered(this.years, order)
+      pack.tags = yield* reordered(this.tags, order)
+      pack.tagSets = [...this.tagSets.keys()]
+    }
+    return pack
   }
+}
+
+function* reordered<Value>(column: Value[], order: ArrayLike<number>): Job<Value[]> {
+  const sorted = column.slice()
+  yield* inChunks(order.length, NUMBER_STEPS, (from, to) => {
+    for (let index = from; index < to; index++) sorted[index] = column[order[index]]
+  })
+  return sorted
 }
 
 /** For a few songs, in the order of their numbers. */
@@ -132,14 +184,17 @@ export class PackReader {
     this.artistEnds = runningTotals(pack.artistRuns)
   }
 
-  songAt(index: number): NumberedSong {
-    const { artists, titles, codes, dateNumbers, dates } = this.pack
+  songAt(index: number): Required<NumberedSong> {
+    const { artists, titles, codes, otherCodes, years, tags, tagSets, dateNumbers, dates } =
+      this.pack
     const number = this.numbers[index]
     return {
       number,
       artist: artists[firstWhere(0, artists.length, run => this.artistEnds[run] > index)],
       title: titles[index],
       code: codes[index] || null,
+      otherCodes: otherCodes?.[index] || null,
+      tags: tags?.[index] ? (years![index] || '') + tagSets![tags[index]] : null,
       addedAt: dates[firstWhere(0, dates.length, run => dateNumbers[run] > number) - 1],
     }
   }

@@ -92,7 +92,7 @@ export class Songbook {
 
   songAt(place: number): BookSong {
     const source = this.sources ? this.sources[place] : place
-    const { number, artist, title, code, addedAt } =
+    const { number, artist, title, code, otherCodes, tags, addedAt } =
       source < 0 ? this.parts[1].reader.songAt(~source) : this.parts[0].reader.songAt(source)
     const { songbookId } = this.pack
     return {
@@ -103,6 +103,8 @@ export class Songbook {
       artist,
       title,
       code,
+      otherCodes,
+      tags,
       addedAt,
     }
   }

@@ -84,6 +84,9 @@ function* collectHits(
       filled = artistLength
       forEachWord(pack.titles[song], TITLE_BONUS, note)
       if (pack.codes[song]) forEachWord(pack.codes[song], 0, note)
+      if (pack.otherCodes?.[song]) {
+        for (const code of pack.otherCodes[song].split('\n')) forEachWord(code, 0, note)
+      }
       for (let at = 0; at < filled; at += 2) {
         pairs.push(weighted[at], (song << WEIGHT_BITS) | weighted[at + 1])
       }

@@ -47,6 +47,10 @@ const packedColumns = {
   numberSteps: numbers,
   dateNumbers: numbers,
   dates: numbers,
+  otherCodes: texts.optional(),
+  years: numbers.optional(),
+  tags: numbers.optional(),
+  tagSets: texts.optional(),
 }
 
 const packedBookReply = replySchema<PackedBook>({

@@ -45,6 +45,7 @@ const lastImportReply = replySchema<LastImport>({
     added: Joi.number(),
     removed: Joi.number(),
     recoded: Joi.number(),
+    retagged: Joi.number().optional(),
     changedAt: instant,
   }).allow(null),
   songCount: Joi.number(),

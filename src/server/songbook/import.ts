@@ -7,7 +7,7 @@ import { yieldToOthers } from '../common/background'
 import type { Command, Context } from '../db/context'
 import { conflict } from '../http/refusal'
 import { readUpload, type Upload, type UploadedSong } from './read-upload'
-import { findAlike, insertSongs, setCodes } from './song-rows'
+import { findAlike, insertSongs, setDetails } from './song-rows'
 import { checkRoom, lockBook, readOwnBook, saveBook } from './songbooks'
 import type { SongRow } from './tables'
 import { keyOf, logChange, type ChangeName } from './undo-log'
@@ -81,7 +81,7 @@ async function storePart(
       fingerprint,
     })),
   )
-  await setCodes(
+  await setDetails(
     db,
     book.id,
     edited.map(({ after }) => after),
@@ -91,11 +91,7 @@ async function storePart(
     ...name,
     fileName,
     added: fresh.length,
-    recoded: edited.map(({ before: { number, code }, after }) => ({
-      number,
-      code,
-      givenCode: after.code,
-    })),
+    edited,
   })
   await db
     .insertInto('importParts')

@@ -64,7 +64,7 @@ async function* songPages(db: Db, songbookId: string): AsyncGenerator<NumberedSo
   for (let after = 0; ;) {
     const page = await db
       .selectFrom('songs')
-      .select(['number', 'artist', 'title', 'code', 'addedAt'])
+      .select(['number', 'artist', 'title', 'code', 'otherCodes', 'tags', 'addedAt'])
       .where('songbookId', '=', songbookId)
       .where('number', '>', after)
       .orderBy('number')

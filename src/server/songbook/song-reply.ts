@@ -1,9 +1,11 @@
 import Joi from 'joi'
 import { searchKeyOf } from '@domain/search/normalise'
+import type { NumberedSong } from '@domain/search/pack'
 import { songIdOf, type Song } from '@domain/song'
+import { tagsOf } from '@domain/song-tags'
+import { versionsOf } from '@domain/song-versions'
 import { toInstant } from '@domain/time'
 import { instant, replySchema } from '../http/api'
-import type { SongRow } from './tables'
 
 export const songReply = replySchema<Song>({
   id: Joi.string(),
@@ -11,6 +13,12 @@ export const songReply = replySchema<Song>({
   artist: Joi.string(),
   title: Joi.string(),
   code: Joi.string().allow(null),
+  versions: Joi.array().items(Joi.string()).description('Its disc codes. The first is `code`.'),
+  year: Joi.number().allow(null),
+  duet: Joi.boolean(),
+  explicit: Joi.boolean(),
+  styles: Joi.array().items(Joi.string()),
+  languages: Joi.array().items(Joi.string()),
   addedAt: instant,
   searchKey: Joi.string().allow(''),
 })
@@ -23,12 +31,14 @@ function instantOf(epochMs: number): string {
   return lastDate.instant
 }
 
-export const toSong = ({ songbookId, number, artist, title, code, addedAt }: SongRow): Song => ({
-  id: songIdOf(songbookId, number),
-  songbookId,
-  artist,
-  title,
-  code,
-  addedAt: instantOf(addedAt),
-  searchKey: searchKeyOf({ artist, title, code }),
+export const toSong = (song: NumberedSong & { songbookId: string }): Song => ({
+  id: songIdOf(song.songbookId, song.number),
+  songbookId: song.songbookId,
+  artist: song.artist,
+  title: song.title,
+  code: song.code,
+  versions: versionsOf(song),
+  ...tagsOf(song),
+  addedAt: instantOf(song.addedAt),
+  searchKey: searchKeyOf(song),
 })

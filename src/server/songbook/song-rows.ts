@@ -1,10 +1,11 @@
 // Reads and writes of many songs of one book at once.
 import { sql, type RawBuilder } from 'kysely'
 import { chunksOf } from '@domain/arrays'
-import { duplicateKeyOf, type SongInput } from '@domain/song'
+import type { NumberedSong } from '@domain/search/pack'
+import { duplicateKeyOf } from '@domain/song'
 import type { Db } from '../db/store'
 import { fingerprintOf, numbersMatching, saveFingerprints } from './fingerprints'
-import type { SongRow } from './tables'
+import type { SongDetails, SongRow } from './tables'
 
 const ROWS_A_STATEMENT = 250
 const ROWS_A_READ = 10 * ROWS_A_STATEMENT
@@ -72,9 +73,9 @@ export async function findAlike(
   return found
 }
 
-export type FingerprintedSong = Omit<SongRow, 'songbookId'> & { fingerprint: number }
+export type FingerprintedSong = NumberedSong & { fingerprint: number }
 
-export const withFingerprint = (song: Omit<SongRow, 'songbookId'>): FingerprintedSong => ({
+export const withFingerprint = (song: NumberedSong): FingerprintedSong => ({
   ...song,
   fingerprint: fingerprintOf(duplicateKeyOf(song)),
 })
@@ -84,28 +85,37 @@ export async function insertSongs(
   songbookId: string,
   songs: readonly FingerprintedSong[],
 ): Promise<void> {
+  // Most books have neither, and every parameter costs time in which nobody else can write.
+  const hasMore = songs.some(song => song.otherCodes || song.tags)
+  const moreNames = hasMore ? sql`, "otherCodes", "tags"` : sql``
+  const moreColumns = hasMore ? sql`, "column6", "column7"` : sql``
   await runInChunks(db, songbookId, songs, {
     build: rows =>
-      sql`insert into "songs" ("songbookId", "number", "artist", "title", "code", "addedAt")
+      sql`insert into "songs" ("songbookId", "number", "artist", "title", "code", "addedAt"${moreNames})
         select ${songbookId}, cast("column1" as integer), "column2", "column3", "column4",
-          cast("column5" as bigint) from (values ${rows}) as "added"`,
-    valuesOf: song => [song.number, song.artist, song.title, song.code, song.addedAt],
+          cast("column5" as bigint)${moreColumns} from (values ${rows}) as "added"`,
+    valuesOf({ number, artist, title, code, addedAt, otherCodes = null, tags = null }) {
+      return hasMore
+        ? [number, artist, title, code, addedAt, otherCodes, tags]
+        : [number, artist, title, code, addedAt]
+    },
   })
   await saveFingerprints(db, songbookId, songs)
 }
 
-export async function setCodes(
+export async function setDetails(
   db: Db,
   songbookId: string,
-  songs: readonly Pick<SongRow, 'number' | 'code'>[],
+  songs: readonly (SongDetails & { number: number })[],
 ): Promise<void> {
   await runInChunks(db, songbookId, songs, {
     build: rows =>
-      sql`update "songs" set "code" = "codes"."code"
+      sql`update "songs"
+        set "code" = "given"."column2", "otherCodes" = "given"."column3", "tags" = "given"."column4"
         from (select cast(${songbookId} as text) as "book", cast("column1" as integer) as "song",
-          "column2" as "code" from (values ${rows}) as "given") as "codes"
-        where "songbookId" = "codes"."book" and "number" = "codes"."song"`,
-    valuesOf: song => [song.number, song.code],
+          "column2", "column3", "column4" from (values ${rows}) as "rows") as "given"
+        where "songbookId" = "given"."book" and "number" = "given"."song"`,
+    valuesOf: song => [song.number, song.code, song.otherCodes, song.tags],
   })
 }
 
@@ -114,13 +124,13 @@ export const deleteByRange = (
   songbookId: string,
   afterNumber: number,
   lastNumber: number,
-): Promise<SongInput[]> =>
+): Promise<SongRow[]> =>
   db
     .deleteFrom('songs')
     .where('songbookId', '=', songbookId)
     .where('number', '>', afterNumber)
     .where('number', '<=', lastNumber)
-    .returning(['artist', 'title', 'code'])
+    .returningAll()
     .execute()
 
 /** Gives the songs that were there to delete. */

@@ -14,7 +14,7 @@ const KEPT_BYTES = 256 * MB
 const MAX_BYTES_INDEXING = 320 * MB
 
 /** Estimates of memory. While an index is built, each word is in a map too, and each hit in a pair. */
-const BYTES = { song: 24, text: 24, character: 2, word: 56, hit: 4, newWord: 112, newHit: 12 }
+const BYTES = { song: 40, text: 24, character: 2, word: 56, hit: 4, newWord: 112, newHit: 12 }
 
 function checkIndexSize(words: number, hits: number): void {
   if (words * BYTES.newWord + hits * BYTES.newHit > MAX_BYTES_INDEXING) throw tooLargeToRead()
@@ -24,7 +24,11 @@ const bytesOfTexts = (texts: readonly string[]): number =>
   texts.reduce((sum, text) => sum + (text ? BYTES.text + text.length * BYTES.character : 0), 0)
 
 function bytesOf({ pack, size, parts: [{ index }] }: Songbook): number {
-  const texts = bytesOfTexts(pack.artists) + bytesOfTexts(pack.titles) + bytesOfTexts(pack.codes)
+  const { artists, titles, codes, otherCodes = [], tagSets = [] } = pack
+  const texts = [artists, titles, codes, otherCodes, tagSets].reduce(
+    (sum, column) => sum + bytesOfTexts(column),
+    0,
+  )
   return (
     size * BYTES.song + texts + index!.words.length * BYTES.word + index!.hits.length * BYTES.hit
   )

@@ -9,7 +9,7 @@ import { conflict, notFound } from '../http/refusal'
 import { userTopic } from '../live/topics'
 import { tellAtVenue, venuesOwnedBy } from '../venues'
 import { dropEmptyBlocks } from './fingerprints'
-import type { SongbookRow, SongRow } from './tables'
+import type { SongbookRow, SongDetails, SongRow } from './tables'
 
 export async function createSongbook({ db, now }: Command, ownerId: string): Promise<void> {
   await db
@@ -21,6 +21,7 @@ export async function createSongbook({ db, now }: Command, ownerId: string): Pro
       lastSongNumber: 0,
       songCount: 0,
       textBytes: 0,
+      makers: null,
       lastImportId: null,
       updatedAt: now,
     })
@@ -46,18 +47,23 @@ export const lockBook = ({ db }: Command, ownerId: string): Promise<SongbookRow>
     .forUpdate()
     .executeTakeFirstOrThrow(() => notFound('songbook'))
 
+export const makersOf = ({ makers }: SongbookRow): string[] => makers?.split(',') ?? []
+
+type SongText = SongInput & Partial<SongDetails>
+
 export interface BookChange {
   /** Songs that took new numbers. */
-  added?: readonly SongInput[]
+  added?: readonly SongText[]
   /** Songs that came back under their old numbers. */
-  restored?: readonly SongInput[]
-  removed?: readonly SongInput[]
-  edited?: readonly { before: SongInput; after: SongInput }[]
+  restored?: readonly SongText[]
+  removed?: readonly SongText[]
+  edited?: readonly { before: SongText; after: SongText }[]
 }
 
-const bytesOf = (songs: readonly SongInput[]): number =>
+const bytesOf = (songs: readonly SongText[]): number =>
   songs.reduce(
-    (sum, song) => sum + Buffer.byteLength(song.artist + song.title + (song.code ?? '')),
+    (sum, { artist, title, code, otherCodes, tags }) =>
+      sum + Buffer.byteLength(artist + title + (code ?? '') + (otherCodes ?? '') + (tags ?? '')),
     0,
   )
 
@@ -114,7 +120,7 @@ export function checkRoom(book: SongbookRow, change: BookChange): void {
   if (bytes > 0 && book.textBytes + bytes > MAX_BOOK_BYTES) {
     throw conflict(
       'songbook_full',
-      `A songbook holds up to ${describeSize(MAX_BOOK_BYTES)} of artists, titles and codes, and ` +
+      `A songbook holds up to ${describeSize(MAX_BOOK_BYTES)} of artists, titles, codes and tags, and ` +
         'yours has no room for that. Delete some songs first.',
     )
   }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { duplicateKeyOf, type SongInput } from '@domain/song'
+import { duplicateKeyOf, type SongFields } from '@domain/song'
 import type { SongDeletion } from '@domain/song-import'
+import { tagsOf, tagText } from '@domain/song-tags'
+import { codesFrom, MAX_VERSIONS, versionsOf, withFirstCode } from '@domain/song-versions'
 import type { Command } from '../db/context'
 import { conflict, notFound } from '../http/refusal'
 import { logEdit } from './edits'
@@ -12,8 +14,8 @@ import {
   withFingerprint,
   type FingerprintedSong,
 } from './song-rows'
-import { checkRoom, findSong, lockBook, saveBook, songNumberIn } from './songbooks'
-import type { SongRow } from './tables'
+import { checkRoom, findSong, lockBook, makersOf, saveBook, songNumberIn } from './songbooks'
+import type { SongbookRow, SongDetails, SongRow } from './tables'
 import { logChange } from './undo-log'
 
 /** Refuses a song that another in its book already is. */
@@ -33,20 +35,44 @@ async function requireSong({ db }: Command, ownerId: string, songId: string): Pr
   return song
 }
 
+/** Refuses more versions than a song can have. */
+export function checkVersions(song: SongDetails & { artist: string; title: string }): void {
+  if (!song.otherCodes || versionsOf(song).length <= MAX_VERSIONS) return
+  throw conflict(
+    'too_many_versions',
+    `${song.title} by ${song.artist} would have over ${MAX_VERSIONS} versions, which is the most that a song can have.`,
+  )
+}
+
+/** What is left out of `fields` stays as `before` has it. */
+function detailsWith(
+  book: SongbookRow,
+  before: SongDetails,
+  fields: Partial<SongFields>,
+): SongDetails {
+  const { code, versions } = fields
+  const given = code === undefined ? versionsOf(before) : withFirstCode(before, code)
+  return {
+    ...codesFrom(versions ? [code ?? null, ...versions] : given, makersOf(book)),
+    tags: tagText({ ...tagsOf(before), ...fields }),
+  }
+}
+
 export async function addSong(
   command: Command,
   ownerId: string,
-  { artist, title, code }: SongInput,
+  fields: SongFields,
 ): Promise<SongRow> {
   const book = await lockBook(command, ownerId)
   const song = {
     songbookId: book.id,
     number: book.lastSongNumber + 1,
-    artist,
-    title,
-    code: code || null,
+    artist: fields.artist,
+    title: fields.title,
+    ...detailsWith(book, { code: null, otherCodes: null, tags: null }, fields),
     addedAt: command.now,
   }
+  checkVersions(song)
   const fingerprinted = await checkUnique(command, song)
   checkRoom(book, { added: [song] })
   await insertSongs(command.db, book.id, [fingerprinted])
@@ -59,12 +85,14 @@ export async function changeSong(
   command: Command,
   ownerId: string,
   songId: string,
-  change: Partial<SongInput>,
+  change: Partial<SongFields>,
 ): Promise<SongRow> {
   const book = await lockBook(command, ownerId)
   const before = await requireSong(command, ownerId, songId)
-  const song = { ...before, ...change }
-  const fields = { artist: song.artist, title: song.title, code: song.code || null }
+  const { artist = before.artist, title = before.title } = change
+  const fields = { artist, title, ...detailsWith(book, before, change) }
+  const song = { ...before, ...fields }
+  checkVersions(song)
   const edited = [{ before, after: fields }]
   checkRoom(book, { edited })
   await saveFingerprints(command.db, book.id, [await checkUnique(command, song)])
@@ -76,7 +104,7 @@ export async function changeSong(
     .execute()
   await saveBook(command, book, { edited })
   await logEdit(command, book, song.number)
-  return { ...song, ...fields }
+  return song
 }
 
 export async function deleteSong(

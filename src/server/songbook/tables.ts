@@ -1,3 +1,4 @@
+import type { NumberedSong } from '@domain/search/pack'
 import type { Favourite } from '@domain/song'
 
 export interface SongbookRow {
@@ -8,8 +9,10 @@ export interface SongbookRow {
   /** Numbers are never used twice, so a song's id never comes to mean another song. */
   lastSongNumber: number
   songCount: number
-  /** Of its artists, titles and codes. */
+  /** Of its artists, titles, codes and tags. */
   textBytes: number
+  /** The host's preferred makers, best first, with commas between. */
+  makers: string | null
   /** The import that can be undone. */
   lastImportId: string | null
   updatedAt: number
@@ -21,8 +24,14 @@ export interface SongRow {
   artist: string
   title: string
   code: string | null
+  /** Read these two with `versionsOf` and `tagsOf`. */
+  otherCodes: string | null
+  tags: string | null
   addedAt: number
 }
+
+/** What an import can change in a song that the book has. */
+export type SongDetails = Pick<SongRow, 'code' | 'otherCodes' | 'tags'>
 
 export interface FingerprintBlockRow {
   songbookId: string
@@ -43,6 +52,7 @@ export interface ImportRow {
   added: number
   removed: number
   recoded: number
+  retagged: number
   /** What was stored so that it can be undone. */
   undoBytes: number
   changedAt: number
@@ -57,15 +67,17 @@ export interface ImportPartRow {
   lastNumber: number
 }
 
-export type RemovedSong = Omit<SongRow, 'songbookId'>
+export type RemovedSong = NumberedSong
 
-/** `code` is the one that it had before. */
-export interface RecodedSong extends Pick<SongRow, 'number' | 'code'> {
+/** A song's details as they were, and as they were given. Those that were null may be missing. */
+export interface RecodedSong extends Pick<NumberedSong, 'number' | keyof SongDetails> {
   /** Missing from what the first release stored. */
   givenCode?: string | null
+  givenOtherCodes?: string
+  givenTags?: string
 }
 
-/** Songs as they were before they were removed or given other codes. */
+/** Songs as they were before they were removed or given other codes or tags. */
 export interface ReplacedSongsRow {
   importKey: string
   batch: number

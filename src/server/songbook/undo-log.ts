@@ -2,14 +2,22 @@
 import { sql } from 'kysely'
 import { describeSize, MB } from '@domain/sizes'
 import type { PastDeletion, PastImport } from '@domain/song-import'
+import { haveSameVersions } from '@domain/song-versions'
 import { DAY, toInstant } from '@domain/time'
 import type { Command } from '../db/context'
 import type { Db } from '../db/store'
 import { conflict } from '../http/refusal'
-import type { ChangeKind, RecodedSong, RemovedSong, SongbookRow, SongRow } from './tables'
+import type {
+  ChangeKind,
+  RecodedSong,
+  RemovedSong,
+  SongbookRow,
+  SongDetails,
+  SongRow,
+} from './tables'
 
 /** For each book. It fits the removal of every song of the largest. */
-export const MAX_UNDO_BYTES = 96 * MB
+export const MAX_UNDO_BYTES = 128 * MB
 export const CHANGES_KEPT = 20
 /** A change that is no longer the last may still be arriving in parts, from another device. */
 const KEEP_EARLIER_FOR = DAY
@@ -31,7 +39,8 @@ interface Change extends ChangeName {
   fileName?: string
   added?: number
   removed?: SongRow[]
-  recoded?: RecodedSong[]
+  /** Songs that stay, with other codes or tags. */
+  edited?: { before: SongRow; after: SongDetails }[]
 }
 
 /** Forgets earlier changes until this one fits. The last of each kind is the last to go. */
@@ -70,12 +79,25 @@ async function makeRoom(
   }
 }
 
-const asRemoved = ({ number, artist, title, code, addedAt }: SongRow): RemovedSong => ({
-  number,
-  artist,
-  title,
-  code,
-  addedAt,
+// JSON leaves out what is undefined, so songs without versions or tags take no room for them.
+const asRemoved = (song: SongRow): RemovedSong => ({
+  number: song.number,
+  artist: song.artist,
+  title: song.title,
+  code: song.code,
+  otherCodes: song.otherCodes ?? undefined,
+  tags: song.tags ?? undefined,
+  addedAt: song.addedAt,
+})
+
+const asRecoded = ({ before, after }: { before: SongRow; after: SongDetails }): RecodedSong => ({
+  number: before.number,
+  code: before.code,
+  otherCodes: before.otherCodes ?? undefined,
+  tags: before.tags ?? undefined,
+  givenCode: after.code,
+  givenOtherCodes: after.otherCodes ?? undefined,
+  givenTags: after.tags ?? undefined,
 })
 
 /** Makes this the book's last change of its kind, and adds to what undoing it must take back. */
@@ -85,14 +107,20 @@ export async function logChange(
   change: Change,
 ): Promise<void> {
   const { db, now } = command
-  const { kind, id, fileName = null, added = 0, removed = [], recoded = [] } = change
+  const { kind, id, fileName = null, added = 0, removed = [], edited = [] } = change
   const key = keyOf(book, change)
-  const batch = removed.length > 0 ? removed.map(asRemoved) : recoded
+  const batch = removed.length > 0 ? removed.map(asRemoved) : edited.map(asRecoded)
   const songs = JSON.stringify(batch)
   const undoBytes = Buffer.byteLength(songs) + BATCH_BYTES
   await makeRoom(command, book, change, undoBytes)
 
-  const counts = { added, removed: removed.length, recoded: recoded.length, undoBytes }
+  const counts = {
+    added,
+    removed: removed.length,
+    recoded: edited.filter(({ before, after }) => !haveSameVersions(before, after)).length,
+    retagged: edited.filter(({ before, after }) => before.tags !== after.tags).length,
+    undoBytes,
+  }
   await db
     .insertInto('imports')
     .values({ key, kind, songbookId: book.id, fileName, ...counts, changedAt: now })
@@ -101,6 +129,7 @@ export async function logChange(
         added: sql`"imports"."added" + ${counts.added}`,
         removed: sql`"imports"."removed" + ${counts.removed}`,
         recoded: sql`"imports"."recoded" + ${counts.recoded}`,
+        retagged: sql`"imports"."retagged" + ${counts.retagged}`,
         undoBytes: sql`"imports"."undoBytes" + ${undoBytes}`,
         changedAt: now,
       }),
@@ -126,7 +155,7 @@ export async function readLastImport(db: Db, book: SongbookRow): Promise<PastImp
   if (id === null) return null
   const last = await db
     .selectFrom('imports')
-    .select(['fileName', 'added', 'removed', 'recoded', 'changedAt'])
+    .select(['fileName', 'added', 'removed', 'recoded', 'retagged', 'changedAt'])
     .where('key', '=', keyOf(book, { kind: 'import', id }))
     .executeTakeFirst()
   return last ? { ...last, id, changedAt: toInstant(last.changedAt) } : null

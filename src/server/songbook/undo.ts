@@ -1,4 +1,5 @@
 import { duplicateKeyOf } from '@domain/song'
+import { codesFrom, haveSameVersions, versionsOf } from '@domain/song-versions'
 import type { Command, Context } from '../db/context'
 import { conflict } from '../http/refusal'
 import {
@@ -6,10 +7,10 @@ import {
   findAlike,
   findByNumber,
   insertSongs,
-  setCodes,
+  setDetails,
   withFingerprint,
 } from './song-rows'
-import { checkRoom, lockBook, saveBook, type BookChange } from './songbooks'
+import { checkRoom, lockBook, makersOf, saveBook, type BookChange } from './songbooks'
 import type { RecodedSong, RemovedSong, SongbookRow } from './tables'
 import { keyOf, type ChangeName } from './undo-log'
 
@@ -43,7 +44,10 @@ async function restoreSongs(
   book: SongbookRow,
   songs: RemovedSong[],
 ): Promise<BookChange> {
-  const rows = songs.map(withFingerprint)
+  const makers = makersOf(book)
+  const rows = songs.map(song =>
+    withFingerprint({ ...song, ...codesFrom(versionsOf(song), makers) }),
+  )
   const inBook = await findAlike(db, book.id, rows)
   const change = { restored: rows.filter(row => !inBook.has(duplicateKeyOf(row))) }
   checkRoom(book, change)
@@ -51,18 +55,26 @@ async function restoreSongs(
   return change
 }
 
-/** Leaves alone a code that the host has since edited. */
-async function restoreCodes(
+/** Leaves alone codes or tags that the host has since edited. */
+async function restoreDetails(
   { db }: Command,
   book: SongbookRow,
   recoded: RecodedSong[],
 ): Promise<BookChange> {
+  const makers = makersOf(book)
   const byNumber = new Map(recoded.map(song => [song.number, song]))
   const edited = (await findByNumber(db, book.id, [...byNumber.keys()])).flatMap(before => {
-    const { code, givenCode = before.code } = byNumber.get(before.number)!
-    return before.code === givenCode ? [{ before, after: { ...before, code } }] : []
+    const old = byNumber.get(before.number)!
+    const { givenCode = before.code, givenOtherCodes, givenTags = null } = old
+    const hasGivenCodes = haveSameVersions(before, { code: givenCode, otherCodes: givenOtherCodes })
+    const after = {
+      ...before,
+      ...(hasGivenCodes && codesFrom(versionsOf(old), makers)),
+      ...(before.tags === givenTags && { tags: old.tags ?? null }),
+    }
+    return hasGivenCodes || after.tags !== before.tags ? [{ before, after }] : []
   })
-  await setCodes(
+  await setDetails(
     db,
     book.id,
     edited.map(({ after }) => after),
@@ -80,7 +92,7 @@ const restoreReplacedBatch: Step = async (command, book, key) => {
     .limit(1)
     .executeTakeFirst()
   if (!replaced) return false
-  const restore = replaced.change === 'removed' ? restoreSongs : restoreCodes
+  const restore = replaced.change === 'removed' ? restoreSongs : restoreDetails
   const change = await restore(command, book, JSON.parse(replaced.songs))
   await db
     .deleteFrom('replacedSongs')
