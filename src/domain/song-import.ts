@@ -1,4 +1,6 @@
 import { MB } from './sizes'
+import { fillTags, replaceTags, type Tagged, type TagName } from './song-tags'
+import { codesFrom, versionsOf, withFirstCode, type SongCodes } from './song-versions'
 import type { Instant } from './time'
 
 export const MAX_IMPORT_BYTES = 32 * MB
@@ -32,6 +34,44 @@ export interface ImportOptions {
   notNew?: 0 | 1
   /** A song that is already in the book takes the file's code. */
   updateCodes?: 0 | 1
+  /** A duplicate's code is kept as another version of its song. */
+  versions?: 0 | 1
+  /** Reads the columns that the header names as tags. A song in the book gains those that it lacks. */
+  tags?: 0 | 1
+  /** A song that is already in the book takes the file's value in each of those columns. */
+  updateTags?: 0 | 1
+}
+
+export interface UpdateRules extends Pick<
+  ImportOptions,
+  'updateCodes' | 'versions' | 'updateTags'
+> {
+  /** Those that the file has. */
+  tagNames: readonly TagName[]
+  makers?: readonly string[]
+}
+
+function codesAfter(known: SongCodes, inFile: SongCodes, rules: UpdateRules): SongCodes {
+  const { versions, updateCodes, makers } = rules
+  if (versions) {
+    return codesFrom([...(updateCodes ? [] : versionsOf(known)), ...versionsOf(inFile)], makers)
+  }
+  // A file that is read without versions says nothing of them.
+  if (!updateCodes || (known.otherCodes && !inFile.code)) return known
+  return codesFrom(withFirstCode(known, inFile.code), makers)
+}
+
+/** What an import makes of a song that the book already has. */
+export function detailsAfterImport(
+  known: SongCodes & Tagged,
+  inFile: SongCodes & Tagged,
+  rules: UpdateRules,
+): Required<SongCodes & Tagged> {
+  const { code, otherCodes = null } = codesAfter(known, inFile, rules)
+  const tags = rules.updateTags
+    ? replaceTags(known, inFile, rules.tagNames)
+    : fillTags(known, inFile)
+  return { code, otherCodes, tags }
 }
 
 /** Columns count from 0. */

@@ -1,9 +1,11 @@
 // Which column holds what: certain where the file says so, and otherwise only a suggestion.
 import type { ImportQuery } from '../song-import'
+import type { TagName } from '../song-tags'
 import { FileProblem } from './file-text'
-import { mayNameNumbers, namedColumns, COLUMN_ROLES } from './header-names'
+import { mayNameNumbers, namedColumns, namedTagColumns, COLUMN_ROLES } from './header-names'
 import { isFilled, type CsvRecord } from './records'
 import { filledCount, PLAIN_WIDTH, type CsvLayout } from './layout'
+import type { TagColumns } from './tag-cells'
 
 export interface Columns {
   artist: number
@@ -13,6 +15,8 @@ export interface Columns {
   header: boolean
   /** That one column reads "Title - Artist". */
   titleFirst?: boolean
+  /** Whether to read the columns that the header names as tags. */
+  tags?: boolean
 }
 
 /** The row to skip when there is said to be a header, even one whose names we do not know. */
@@ -20,6 +24,17 @@ export const headerOf = (layout: CsvLayout): CsvRecord =>
   layout.header ??
   layout.sample.find(record => filledCount(record) >= Math.min(2, layout.filledWidth)) ??
   layout.sample[0]
+
+/** The tags to be read, less any column that was chosen for something else. */
+export function tagColumnsOf(layout: CsvLayout, columns: Columns): TagColumns {
+  if (!columns.tags || !columns.header) return {}
+  const taken = COLUMN_ROLES.map(role => columns[role])
+  const named = Object.entries(namedTagColumns(headerOf(layout).cells))
+  return Object.fromEntries(named.filter(([, column]) => !taken.includes(column)))
+}
+
+export const tagNamesOf = (layout: CsvLayout, columns: Columns): TagName[] =>
+  Object.keys(tagColumnsOf(layout, columns)) as TagName[]
 
 /** A column's filled cells in the first rows. */
 export const valuesIn = (layout: CsvLayout, column: number, header: CsvRecord | null): string[] =>

@@ -1,11 +1,20 @@
 // What the app makes of a whole file before it sends any of it.
 import { inChunks, TEXT_STEPS, type Job } from '../job'
 import { duplicateKeyOf, MAX_IMPORT_ROWS, type SongInput } from '../song'
-import type { SkippedRow } from '../song-import'
-import type { Columns } from './columns'
-import { isSong, readSongRows, type SongLine } from './song-rows'
+import { detailsAfterImport, type SkippedRow, type UpdateRules } from '../song-import'
+import type { Tagged, TagName } from '../song-tags'
+import { haveSameVersions, versionsOf, type SongCodes } from '../song-versions'
+import { tagNamesOf, type Columns } from './columns'
+import {
+  addVersion,
+  isSong,
+  readSongRows,
+  skipped,
+  TOO_MANY_VERSIONS,
+  type SongLine,
+} from './song-rows'
 import type { CsvLayout } from './layout'
-import { songLines, SONGS_HEADER } from './write'
+import { songLines, songsHeader } from './write'
 
 export interface ImportPart {
   songs: SongLine[]
@@ -22,80 +31,137 @@ export interface ImportPlan {
   /** Rows that repeat an earlier row of the file. */
   repeated: SkippedRow[]
   hasCodes: boolean
+  keepsVersions: boolean
+  /** The codes that only those repeats have, whether or not they are kept. */
+  extraCodeCount: number
+  tagNames: TagName[]
 }
 
-export const skipped = ({ row, line, text }: SongLine, reason: string): SkippedRow => ({
-  row,
-  line,
-  text,
-  reason,
-})
+/** The rows that a song takes in a part. */
+export const rowCountOf = (song: SongCodes): number =>
+  song.otherCodes ? versionsOf(song).length : 1
 
-export function* planImport(text: string, layout: CsvLayout, columns: Columns): Job<ImportPlan> {
+/** A part for each 20,000 rows of the file, and more if later rows' versions overfill one. */
+function* splitIntoParts(songs: Iterable<SongLine>, tagNames: TagName[]): Job<ImportPart[]> {
+  const parts: ImportPart[] = []
+  let [lastRow, room] = [0, 0]
+  for (const song of songs) {
+    if (song.row > lastRow || rowCountOf(song) > room) {
+      parts.push({ songs: [], csv: songsHeader(tagNames) })
+      lastRow = Math.ceil(song.row / MAX_IMPORT_ROWS) * MAX_IMPORT_ROWS
+      room = MAX_IMPORT_ROWS
+      yield
+    }
+    parts[parts.length - 1].songs.push(song)
+    room -= rowCountOf(song)
+  }
+  for (const part of parts) {
+    yield* inChunks(part.songs.length, TEXT_STEPS, (from, to) => {
+      part.csv += songLines(part.songs.slice(from, to), tagNames)
+    })
+  }
+  return parts
+}
+
+export function* planImport(
+  text: string,
+  layout: CsvLayout,
+  columns: Columns,
+  keepsVersions = false,
+): Job<ImportPlan> {
   const songs = new Map<string, SongLine>()
   const rejected: SkippedRow[] = []
   const repeated: SkippedRow[] = []
-  const songsByPart: SongLine[][] = []
-  let rowCount = 0
+  /** For each repeated song, where its versions gather: in itself only if they are kept. */
+  const gathered = new Map<SongLine, SongCodes>()
+  let [rowCount, extraCodeCount] = [0, 0]
 
   for (const slice of readSongRows(text, layout, columns)) {
+    rowCount += slice.length
     for (const row of slice) {
-      if (rowCount++ % MAX_IMPORT_ROWS === 0) songsByPart.push([])
       if (!isSong(row)) {
         rejected.push(row)
         continue
       }
       const duplicateKey = duplicateKeyOf(row)
       const first = songs.get(duplicateKey)
-      if (first) {
-        repeated.push(skipped(row, `The same song as row ${first.row}`))
-      } else {
+      if (!first) {
         songs.set(duplicateKey, row)
-        songsByPart[songsByPart.length - 1].push(row)
+        continue
       }
+      const codes = gathered.get(first) ?? (keepsVersions ? first : { code: first.code })
+      gathered.set(first, codes)
+      const countBefore = versionsOf(codes).length
+      if (!addVersion(codes, row) && keepsVersions) rejected.push(skipped(row, TOO_MANY_VERSIONS))
+      else repeated.push(skipped(row, `The same song as row ${first.row}`))
+      extraCodeCount += versionsOf(codes).length - countBefore
     }
     yield
   }
 
-  const parts = songsByPart
-    .filter(songsOfPart => songsOfPart.length > 0)
-    .map(songsOfPart => ({ songs: songsOfPart, csv: SONGS_HEADER }))
-  for (const part of parts) {
-    yield* inChunks(part.songs.length, TEXT_STEPS, (from, to) => {
-      part.csv += songLines(part.songs.slice(from, to))
-    })
+  const tagNames = tagNamesOf(layout, columns)
+  const parts = yield* splitIntoParts(songs.values(), tagNames)
+  const hasCodes = columns.code !== null
+  return {
+    rowCount,
+    songs,
+    parts,
+    rejected,
+    repeated,
+    hasCodes,
+    keepsVersions,
+    extraCodeCount,
+    tagNames,
   }
-  return { rowCount, songs, parts, rejected, repeated, hasCodes: columns.code !== null }
 }
 
-interface KeptSong extends Required<SongInput> {
+/** How the server is to treat the songs that the book already has. */
+export const rulesOf = (plan: ImportPlan, replaces: boolean): UpdateRules => ({
+  versions: plan.keepsVersions && plan.hasCodes ? 1 : 0,
+  updateCodes: replaces && plan.hasCodes ? 1 : 0,
+  updateTags: replaces && plan.tagNames.length > 0 ? 1 : 0,
+  tagNames: plan.tagNames,
+})
+
+interface KeptSong extends Required<SongInput>, SongCodes, Tagged {
   id: string
 }
 
 export interface Replacement {
   added: SongLine[]
   removed: KeptSong[]
-  /** Songs that stay, under another code. */
-  recoded: { song: KeptSong; code: string | null }[]
+  /** Songs that stay, with other codes. */
+  recoded: ({ song: KeptSong } & SongCodes)[]
+  retaggedCount: number
   keptCount: number
 }
 
-/** What replacing a book with the file would change. A file without codes leaves codes alone. */
+/** What replacing a book with the file would change. Codes and tags that it has no column for stay. */
 export function* planReplacement(
   plan: ImportPlan,
   book: { size: number; songAt(place: number): KeptSong },
 ): Job<Replacement> {
-  const change: Replacement = { added: [], removed: [], recoded: [], keptCount: 0 }
+  const change: Replacement = {
+    added: [],
+    removed: [],
+    recoded: [],
+    retaggedCount: 0,
+    keptCount: 0,
+  }
+  const rules = rulesOf(plan, true)
   const isKept = new Uint8Array(plan.rowCount + 1)
   yield* inChunks(book.size, TEXT_STEPS, (from, to) => {
     for (let place = from; place < to; place++) {
       const song = book.songAt(place)
       const inFile = plan.songs.get(duplicateKeyOf(song))
-      if (!inFile) change.removed.push(song)
-      else isKept[inFile.row] = 1
-      if (inFile && plan.hasCodes && inFile.code !== song.code) {
-        change.recoded.push({ song, code: inFile.code })
+      if (!inFile) {
+        change.removed.push(song)
+        continue
       }
+      isKept[inFile.row] = 1
+      const { tags, ...codes } = detailsAfterImport(song, inFile, rules)
+      if (!haveSameVersions(song, codes)) change.recoded.push({ song, ...codes })
+      if (tags !== (song.tags ?? null)) change.retaggedCount += 1
     }
   })
   for (const part of plan.parts) {

@@ -1,22 +1,44 @@
 import { cleanSongText, MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
 import type { SkippedRow } from '../song-import'
+import type { Tagged } from '../song-tags'
+import { codesFrom, MAX_VERSIONS, versionsOf, type SongCodes } from '../song-versions'
 import { isLongerThan } from '../wording'
-import { headerOf, type Columns } from './columns'
+import { headerOf, tagColumnsOf, type Columns } from './columns'
 import { unescapeFormula } from './write'
 import { commonest, isBlank, readRecords, type CsvRecord } from './records'
 import { filledWidthOf, PLAIN_WIDTH, type CsvLayout } from './layout'
+import { readTags } from './tag-cells'
 
 const MAX_QUOTED_TEXT = 1000
 const LENGTH_A_SLICE = 16_000
 
 const DASH = / [-–—] /
 
-export interface SongLine extends Required<SongInput>, Omit<SkippedRow, 'reason'> {}
+export interface SongLine
+  extends Required<SongInput>, SongCodes, Tagged, Omit<SkippedRow, 'reason'> {}
 
 /** Every song row of a file is one or the other. */
 export type ReadRow = SongLine | SkippedRow
 
 export const isSong = (row: ReadRow): row is SongLine => !('reason' in row)
+
+export const skipped = ({ row, line, text }: SongLine, reason: string): SkippedRow => ({
+  row,
+  line,
+  text,
+  reason,
+})
+
+export const TOO_MANY_VERSIONS = `Its song already has ${MAX_VERSIONS} versions`
+
+/** Keeps the code of a row that repeats `first`. False if the song has no room for it. */
+export function addVersion(first: SongCodes, { code }: SongLine): boolean {
+  const versions = versionsOf(first)
+  if (!code || versions.includes(code)) return true
+  if (versions.length >= MAX_VERSIONS) return false
+  Object.assign(first, codesFrom([...versions, code]))
+  return true
+}
 
 const pickedWidth = ({ usualWidth }: CsvLayout, { artist, title, code }: Columns): number =>
   Math.max(usualWidth, artist + 1, title + 1, (code ?? 0) + 1)
@@ -66,6 +88,8 @@ export function* readSongRows(
   const tooManyCells = header
     ? 'It has more cells than the header'
     : 'It has more cells than the other rows'
+  const tagColumns = tagColumnsOf(layout, columns)
+  const hasTags = Object.keys(tagColumns).length > 0
 
   function read(record: CsvRecord, row: number): ReadRow {
     const { cells, line } = record
@@ -87,9 +111,12 @@ export function* readSongRows(
     }
     const code = columns.code === null ? '' : cellText(cells[columns.code])
     reason ??= problemIn(artist, title, code)
-    return reason
-      ? { row, line, text: quoted, reason }
-      : { row, line, text: quoted, artist, title, code: code || null }
+    if (reason) return { row, line, text: quoted, reason }
+    if (!hasTags) return { row, line, text: quoted, artist, title, code: code || null }
+    const { tags, problem } = readTags(tag => cellText(cells[tagColumns[tag] ?? cells.length]))
+    return problem
+      ? { row, line, text: quoted, reason: problem }
+      : { row, line, text: quoted, artist, title, code: code || null, tags }
   }
 
   const next = readRecords(text, layout.delimiter)

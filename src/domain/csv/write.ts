@@ -1,5 +1,7 @@
 import Papa from 'papaparse'
 import type { SongInput } from '../song'
+import type { Tagged, TagName } from '../song-tags'
+import { tagCells } from './tag-cells'
 
 /**
  * A spreadsheet would run a cell that starts like this, so export puts an apostrophe before it and
@@ -18,7 +20,8 @@ export function unescapeFormula(cell: string): string {
 /** Excel reads a file as UTF-8 only if it starts with this. */
 export const BYTE_ORDER_MARK = '\ufeff'
 
-export const SONGS_HEADER = `${BYTE_ORDER_MARK}artist,title,code\r\n`
+export const songsHeader = (tags: readonly TagName[] = []): string =>
+  `${BYTE_ORDER_MARK}${['artist', 'title', 'code', ...tags].join(',')}\r\n`
 
 /** Lines of CSV in which no cell runs as a formula. */
 export const csvLines = (rows: (string | number)[][]): string =>
@@ -26,5 +29,17 @@ export const csvLines = (rows: (string | number)[][]): string =>
     ? ''
     : `${Papa.unparse(rows, { quotes: true, escapeFormulae: FORMULA_START })}\r\n`
 
-export const songLines = (songs: readonly SongInput[]): string =>
-  csvLines(songs.map(({ artist, title, code }) => [artist, title, code ?? '']))
+type WrittenSong = SongInput & Tagged & { otherCodes?: string | null }
+
+/** A row for each version, which is how karaoke programs list them. */
+export function songLines(songs: readonly WrittenSong[], tags: readonly TagName[] = []): string {
+  const rows: string[][] = []
+  for (const song of songs) {
+    const { artist, title, code, otherCodes } = song
+    const cells = tags.length > 0 ? tagCells(song, tags) : []
+    rows.push([artist, title, code ?? '', ...cells])
+    if (!otherCodes) continue
+    for (const other of otherCodes.split('\n')) rows.push([artist, title, other, ...cells])
+  }
+  return csvLines(rows)
+}

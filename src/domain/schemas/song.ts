@@ -73,6 +73,9 @@ export const importQuerySchema = Joi.object<ImportQuery>({
   header: onOrOff,
   notNew: onOrOff,
   updateCodes: onOrOff,
+  versions: onOrOff,
+  tags: onOrOff,
+  updateTags: onOrOff,
   part: Joi.number().integer().min(1).max(10_000),
   ...partOfImport,
 })

@@ -10,6 +10,7 @@ import * as queue from './migrations/007-queue'
 import * as songbookBytes from './migrations/008-songbook'
 import * as pranks from './migrations/009-pranks'
 import * as venueSettings from './migrations/010-venue-settings'
+import * as songVersions from './migrations/011-song-versions'
 import * as requestChanges from './migrations/013-request-changes'
 import type { Db } from './store'
 
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-songbook': songbookBytes,
   '009-pranks': pranks,
   '010-venue-settings': venueSettings,
+  '011-song-versions': songVersions,
   '013-request-changes': requestChanges,
 }
 

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import { crc32 } from 'node:zlib'
 import { NEW_SONG_PERIOD } from '@domain/song'
-import type { ImportQuery, ImportSummary } from '@domain/song-import'
+import { detailsAfterImport, type ImportQuery, type ImportSummary } from '@domain/song-import'
+import { codesFrom, versionsOf } from '@domain/song-versions'
 import { DAY } from '@domain/time'
 import { yieldToOthers } from '../common/background'
 import type { Command, Context } from '../db/context'
 import { conflict } from '../http/refusal'
 import { readUpload, type Upload, type UploadedSong } from './read-upload'
 import { findAlike, insertSongs, setDetails } from './song-rows'
-import { checkRoom, lockBook, readOwnBook, saveBook } from './songbooks'
+import { checkRoom, lockBook, makersOf, readOwnBook, saveBook } from './songbooks'
+import { checkVersions } from './songs'
 import type { SongRow } from './tables'
 import { keyOf, logChange, type ChangeName } from './undo-log'
 
@@ -28,9 +30,9 @@ interface EarlierLookup {
 async function storePart(
   command: Command,
   ownerId: string,
-  { songs }: Upload,
+  { songs, tagNames }: Upload,
   lookup: EarlierLookup,
-  { importId, part, checksum, fileName, notNew, updateCodes }: Part,
+  { importId, part, checksum, fileName, notNew, updateCodes, updateTags, versions }: Part,
 ): Promise<number[]> {
   const { db, now } = command
   const book = await lockBook(command, ownerId)
@@ -50,36 +52,37 @@ async function storePart(
   const afterNumber = earlierTry?.afterNumber ?? book.lastSongNumber
   const inBook =
     lookup.version === book.version ? lookup.alike : await findAlike(db, book.id, songs)
+  const makers = makersOf(book)
+  const rules = { updateCodes, updateTags, versions, tagNames, makers }
   const fresh: UploadedSong[] = []
   const knownRows: number[] = []
   const edited: { before: SongRow; after: SongRow }[] = []
   for (const uploaded of songs) {
     const known = inBook.get(uploaded.duplicateKey)
-    const { row, code } = uploaded.song
     if (!known || known.number > afterNumber) {
       fresh.push(uploaded)
       continue
     }
-    knownRows.push(row)
-    if (updateCodes && known.code !== code)
-      edited.push({ before: known, after: { ...known, code } })
+    knownRows.push(uploaded.song.row)
+    const { code, otherCodes, tags } = detailsAfterImport(known, uploaded.song, rules)
+    if (code === known.code && otherCodes === known.otherCodes && tags === known.tags) continue
+    edited.push({ before: known, after: { ...known, code, otherCodes, tags } })
   }
   if (earlierTry || fresh.length + edited.length === 0) return knownRows
 
   const change = { added: fresh.map(({ song }) => song), edited }
+  for (const { after } of edited) checkVersions(after)
   checkRoom(book, change)
   const addedAt = notNew ? now - NEW_SONG_PERIOD - DAY : now
   await insertSongs(
     db,
     book.id,
-    fresh.map(({ song: { artist, title, code }, fingerprint }, index) => ({
-      number: afterNumber + index + 1,
-      artist,
-      title,
-      code,
-      addedAt,
-      fingerprint,
-    })),
+    fresh.map(({ song, fingerprint }, index) => {
+      const { code, otherCodes } = song.otherCodes ? codesFrom(versionsOf(song), makers) : song
+      const { artist, title, tags } = song
+      const number = afterNumber + index + 1
+      return { number, artist, title, code, otherCodes, tags, addedAt, fingerprint }
+    }),
   )
   await setDetails(
     db,

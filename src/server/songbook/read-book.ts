@@ -1,6 +1,7 @@
-import { songLines, SONGS_HEADER } from '@domain/csv/write'
+import { songLines, songsHeader } from '@domain/csv/write'
 import { Packer, type NumberedSong, type PackedBook } from '@domain/search/pack'
 import { MAX_BOOK_BYTES } from '@domain/song'
+import { TAG_NAMES } from '@domain/song-tags'
 import { runInBackground, yieldToOthers } from '../common/background'
 import type { Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
@@ -79,6 +80,14 @@ async function* songPages(db: Db, songbookId: string): AsyncGenerator<NumberedSo
 
 /** The book as CSV, a page at a time, in the order in which its songs were added. */
 export async function* exportBook(db: Db, songbookId: string): AsyncGenerator<string> {
-  yield SONGS_HEADER
-  for await (const songs of songPages(db, songbookId)) yield songLines(songs)
+  const tagged = await db
+    .selectFrom('songs')
+    .select('number')
+    .where('songbookId', '=', songbookId)
+    .where('tags', 'is not', null)
+    .limit(1)
+    .executeTakeFirst()
+  const tags = tagged ? TAG_NAMES : []
+  yield songsHeader(tags)
+  for await (const songs of songPages(db, songbookId)) yield songLines(songs, tags)
 }

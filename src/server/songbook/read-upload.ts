@@ -1,10 +1,18 @@
-import { resolveColumns } from '@domain/csv/columns'
+import { resolveColumns, tagNamesOf } from '@domain/csv/columns'
 import { emptyFile, FileProblem, SIGNATURE_LENGTH, textOfFile } from '@domain/csv/file-text'
 import { detectLayout, type CsvLayout } from '@domain/csv/layout'
-import { isSong, readSongRows, type SongLine } from '@domain/csv/song-rows'
+import {
+  addVersion,
+  isSong,
+  readSongRows,
+  skipped,
+  TOO_MANY_VERSIONS,
+  type SongLine,
+} from '@domain/csv/song-rows'
 import { findWiderRows } from '@domain/csv/wider-rows'
 import { duplicateKeyOf, MAX_IMPORT_ROWS } from '@domain/song'
 import type { ImportQuery, SkippedRow } from '@domain/song-import'
+import type { TagName } from '@domain/song-tags'
 import { counted } from '@domain/wording'
 import { runInBackground, yieldToOthers } from '../common/background'
 import { fingerprintOf } from './fingerprints'
@@ -20,6 +28,7 @@ export interface Upload {
   songs: UploadedSong[]
   repeatedRows: number[]
   rejected: SkippedRow[]
+  tagNames: TagName[]
 }
 
 const utf8 = new TextDecoder('utf-8', { fatal: true })
@@ -42,9 +51,14 @@ export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upl
     decode: () => utf8.decode(bytes),
   })
   const layout = detectLayout(text)
-  const columns = resolveColumns(layout, query)
-  const upload: Upload = { songs: [], repeatedRows: [], rejected: [] }
-  const seen = new Set<string>()
+  const columns = { ...resolveColumns(layout, query), tags: query.tags === 1 }
+  const upload: Upload = {
+    songs: [],
+    repeatedRows: [],
+    rejected: [],
+    tagNames: tagNamesOf(layout, columns),
+  }
+  const seen = new Map<string, SongLine>()
   let rowCount = 0
 
   for (const slice of readSongRows(text, layout, columns)) {
@@ -62,9 +76,13 @@ export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upl
         continue
       }
       const duplicateKey = duplicateKeyOf(row)
-      if (seen.has(duplicateKey)) upload.repeatedRows.push(row.row)
-      else upload.songs.push({ song: row, duplicateKey, fingerprint: fingerprintOf(duplicateKey) })
-      seen.add(duplicateKey)
+      const first = seen.get(duplicateKey)
+      if (!first) {
+        seen.set(duplicateKey, row)
+        upload.songs.push({ song: row, duplicateKey, fingerprint: fingerprintOf(duplicateKey) })
+      } else if (query.versions && !addVersion(first, row)) {
+        upload.rejected.push(skipped(row, TOO_MANY_VERSIONS))
+      } else upload.repeatedRows.push(row.row)
     }
     await yieldToOthers()
   }

@@ -1,4 +1,5 @@
-import { skipped, type ImportPlan, type Replacement } from '@domain/csv/plan'
+import { rowCountOf, rulesOf, type ImportPlan, type Replacement } from '@domain/csv/plan'
+import { skipped } from '@domain/csv/song-rows'
 import { MAX_FILE_NAME_LENGTH, type ImportSummary, type SkippedRow } from '@domain/song-import'
 import { ApiError, type Http } from '@app/api/http'
 import { deleteSongs, importCsv } from '@app/songbook/manage/api'
@@ -20,9 +21,15 @@ export interface ImportOutcome {
 
 function outcomeOf({ plan, replacement }: ImportRun, replies: ImportSummary[]): ImportOutcome {
   // A song that stays through a replacement was not skipped.
-  const known = (replacement ? [] : replies).flatMap(({ duplicateRows }, part) =>
-    duplicateRows.map(row => skipped(plan.parts[part].songs[row - 1], 'Already in your songbook')),
-  )
+  const known = (replacement ? [] : replies).flatMap(({ duplicateRows }, part) => {
+    const duplicates = new Set(duplicateRows)
+    let nextRow = 1
+    return plan.parts[part].songs.flatMap(song => {
+      const isKnown = duplicates.has(nextRow)
+      nextRow += rowCountOf(song)
+      return isKnown ? [skipped(song, 'Already in your songbook')] : []
+    })
+  })
   return {
     imported: replies.reduce((total, reply) => total + reply.imported, 0),
     duplicates: [...plan.repeated, ...known].sort((one, other) => one.row - other.row),
@@ -43,6 +50,7 @@ export async function sendImport(
   const { importId, plan, notNew, replacement } = run
   const names = { importId, fileName: run.fileName.slice(-MAX_FILE_NAME_LENGTH) }
   const replies = [...earlierReplies]
+  const { tagNames, ...rules } = rulesOf(plan, replacement !== null)
 
   const removeOthers = (): Promise<void> =>
     deleteSongs(http, { ...names, ids: replacement?.removed.map(song => song.id) ?? [] })
@@ -51,7 +59,8 @@ export async function sendImport(
       ...names,
       part: replies.length + 1,
       notNew: notNew ? 1 : 0,
-      updateCodes: replacement && plan.hasCodes ? 1 : 0,
+      tags: tagNames.length > 0 ? 1 : 0,
+      ...rules,
     })
 
   // Removing comes last, so that a replacement that stops has cost no song. Only a book that has
