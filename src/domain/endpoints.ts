@@ -2,10 +2,12 @@
 import type * as account from './account'
 import type { Done, List } from './api'
 import type * as call from './call'
+import type { HandOverCode } from './hand-over'
 import type { BulkRejection, NewcomerPause } from './moderation'
 import type { PartnerInvitation } from './partner'
 import type { Move, RestoreOffer } from './queue'
 import type * as request from './request'
+import type { BulkAcceptance, ShownTurn } from './rotation'
 import type { BookEdits, PackedBook } from './search/pack'
 import type { Favourite, Song, SongInput, SongPage, SongQuery } from './song'
 import type * as imports from './song-import'
@@ -14,6 +16,7 @@ import type { SubscriptionStatus } from './subscription'
 import type { Instant } from './time'
 import type { FoundTown, Timezone, Town } from './town'
 import type * as venue from './venue'
+import type { Wait } from './wait'
 
 type SignedIn = account.DeviceSignIn
 type SongRequest = request.SongRequest
@@ -105,11 +108,17 @@ export interface Endpoints extends BookReads {
   'POST /queue/start-afresh': { body: SessionId; reply: List<SongRequest> }
   'GET /sessions/:id/restore-offer': { reply: RestoreOffer }
   'POST /queue/notify-next': { body: request.NotifyNextInput; reply: SongRequest }
-  'POST /queue/walk-up': { body: Required<request.RequestInput>; reply: SongRequest }
-  'PUT /queue/walk-up': { body: Required<request.RequestInput>; reply: SongRequest }
+  'POST /queue/walk-up': { body: request.WalkUpInput; reply: SongRequest }
+  'PUT /queue/walk-up': { body: request.WalkUpInput; reply: SongRequest }
   'POST /requests/:id/move': { body: Move; reply: SongRequest }
   'POST /requests/:id/put-back': { body: request.PutBackInput; reply: SongRequest }
   'GET /singers': { query: SessionId; reply: List<request.Singer> }
+
+  'POST /queue/accept': { body: BulkAcceptance; reply: { accepted: number } }
+  'GET /sessions/:id/queue': { reply: List<ShownTurn> }
+  'GET /sessions/:id/wait': { reply: Wait }
+  'POST /requests/:id/hand-over': { reply: HandOverCode }
+  'POST /hand-overs/accept': { body: { code: string }; reply: List<SongRequest> }
 
   'GET /blocks': { reply: List<request.BlockedPatron> }
   'PUT /blocks/:id': {}

@@ -1,7 +1,7 @@
 import type { Partner } from './partner'
 import { isSameSong, type SongName } from './search/same-song'
 import type { Instant } from './time'
-import type { WaitEstimate } from './wait'
+import type { Wait } from './wait'
 
 export const MAX_KEY_CHANGE = 6
 export const MAX_NOTE_LENGTH = 140
@@ -76,7 +76,7 @@ export interface Renaming {
   awaitsApproval: boolean
 }
 
-export interface SongRequest extends WaitEstimate {
+export interface SongRequest extends Wait {
   id: string
   sessionId: string
   venueId: string
@@ -129,6 +129,12 @@ export interface CheckedRequest extends RequestInput {
   shownSong?: { artist: string; title: string }
   /** Refused as `duplicate_song` if the singer has the song accepted, as well as if pending. */
   unlessAsked?: boolean
+}
+
+export interface WalkUpInput extends CheckedRequest {
+  singerName: string
+  /** One of tonight's singers, whose turn and limit it then counts towards. */
+  patronId?: string
 }
 
 export interface RequestChange {

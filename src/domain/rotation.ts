@@ -1,6 +1,6 @@
 // Singers take turns: the fair order of a queue, where a new song joins it, and its rounds.
 import { queueOf } from './queue'
-import type { RequestStatus, SongRequest } from './request'
+import type { RequestChange, RequestStatus, SongRequest } from './request'
 
 export interface TurnEntry {
   patronId: string
@@ -125,13 +125,17 @@ export const MAX_ACCEPTED_AT_ONCE = 100
 export interface BulkAcceptance {
   sessionId: string
   /** What the host's screen showed, in order. Any that is no longer pending is left alone. */
-  requests: { id: string; shownName?: string }[]
+  requests: ({ id: string } & Pick<RequestChange, 'shownName' | 'shownPartner'>)[]
 }
+
+/** More than any night can sing. */
+export const MAX_SHOWN_TURNS = 500
 
 /** A row of the queue as any singer may see it. */
 export interface ShownTurn {
   position: number
   singerName: string
+  partnerName?: string
   artist: string
   title: string
 }

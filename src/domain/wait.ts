@@ -59,7 +59,7 @@ function newcomerTurns(position: number, { turnLength, newcomers }: Pace): numbe
   return ((position - 1) * share) / (1 - share)
 }
 
-export function waitAt(position: number, pace: Pace, now: number): WaitEstimate {
+export function estimateWait(position: number, pace: Pace, now: number): WaitEstimate {
   const { turnLength, currentTurnAt } = pace
   const nextCall =
     currentTurnAt === null ? now : Math.max(now, Math.min(currentTurnAt, now) + turnLength)
@@ -70,13 +70,6 @@ export function waitAt(position: number, pace: Pace, now: number): WaitEstimate 
     shortestWaitSec,
   }
 }
-
-export const estimateWait = (
-  position: number,
-  turnLength: number,
-  currentTurnAt: number | null,
-  now: number,
-): WaitEstimate => waitAt(position, { turnLength, currentTurnAt, newcomers: null }, now)
 
 /** The time of the call as the server would give it now, however long ago the estimate was read. */
 export const expectedCall = (

@@ -47,6 +47,7 @@ export const HOOKS: Hooks = {
 export async function sweepAccounts(command: Command): Promise<void> {
   await accounts.deleteExpiredSignIns(command)
   await night.deleteExpiredBlocks(command)
+  await night.deleteOldHandOvers(command)
   await accounts.deleteAbandonedGuests(command, accountId =>
     night.hasRecentRequests(command, accountId),
   )

@@ -25,6 +25,7 @@ const inputs = night => ({
   songId: night.songs[5].id,
   ids: [night.songs[1].id],
   requestIds: [night.accepted.id, night.upNext.id],
+  requests: [{ id: night.accepted.id }],
   status: 'cancelled',
   email: `${randomUUID()}@example.com`,
   password: PASSWORD,

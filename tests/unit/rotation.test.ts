@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest'
 import { queueOf } from '@domain/queue'
 import { fairOrder, fairPositionAmong, roundsOf } from '@domain/rotation'
 import { HOUR, MINUTE, toInstant } from '@domain/time'
-import { describeWait, waitAt, forecastOf } from '@domain/wait'
+import { describeWait, estimateWait, forecastOf } from '@domain/wait'
 
 const split = names => names.split(' ').filter(Boolean)
 
@@ -92,7 +92,7 @@ test('whoever is up has had their turn in the first round', () => {
 describe('waits', () => {
   const pace = { turnLength: 5 * MINUTE, currentTurnAt: null, newcomers: null }
   const minutesTo = (position, newcomers) =>
-    Date.parse(waitAt(position, { ...pace, newcomers }, 0).expectedAt) / MINUTE
+    Date.parse(estimateWait(position, { ...pace, newcomers }, 0).expectedAt) / MINUTE
 
   test('allow for newcomers only behind the place where they would join', () => {
     const newcomers = { position: 6, lately: 2 }
@@ -106,7 +106,7 @@ describe('waits', () => {
 
   const queueFor = length =>
     Array.from({ length }, (_song, index) => ({
-      ...waitAt(index + 1, pace, 0),
+      ...estimateWait(index + 1, pace, 0),
       closesAt: toInstant(HOUR),
     }))
 

@@ -10,8 +10,8 @@ import {
   type NotifyNextInput,
   type PutBackInput,
   type RequestChange,
-  type RequestInput,
   type SwapInput,
+  type WalkUpInput,
 } from '../request'
 import { identifier, typedLine, typedText } from './common'
 
@@ -39,9 +39,10 @@ export const requestSchema = Joi.object<CheckedRequest, true>({
   unlessAsked: Joi.boolean(),
 })
 
-export const walkUpSchema = requestSchema.keys({
+export const walkUpSchema = requestSchema.append<WalkUpInput>({
   singerName: singerName.required(),
-}) as Joi.ObjectSchema<Required<RequestInput>>
+  patronId: identifier(),
+})
 
 export const requestChangeSchema = Joi.object<RequestChange, true>({
   status: Joi.string()

@@ -7,5 +7,5 @@ export { lockSubscription, planRoutes, readSubscription, setPlan } from './plans
 export { profileRoutes } from './profile-routes'
 export { signInRoutes } from './sign-in-routes'
 export type { UserRow } from './tables'
-export { findCaller, type Caller } from './tokens'
+export { findCaller, hashTypedCode, newTypedCode, type Caller } from './tokens'
 export { makeHost, signInMethodOf, toUser } from './users'

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto'
 import { hash, verify } from '@node-rs/argon2'
 import type { Credentials, PasswordChange, PasswordReset, SignIn } from '@domain/account'
 import { HOUR } from '@domain/time'
@@ -12,7 +11,7 @@ import {
   refuseIfOutOfAttempts,
 } from './attempts'
 import type { UserRow } from './tables'
-import { hashSecret, revokeTokens, type Caller } from './tokens'
+import { hashSecret, hashTypedCode, newTypedCode, revokeTokens, type Caller } from './tokens'
 import { changeUser, findByEmail, lockUser, signIn, signInMethodOf } from './users'
 
 /** Keyboards compose accents differently, and the same password must work on all of them. */
@@ -108,16 +107,10 @@ export async function addCredentials(
 
 export const RESET_CODE_LIFETIME = 24 * HOUR
 
-/** People retype these, so case, spaces and dashes do not count. */
-const hashCode = (code: string): string => hashSecret(code.toUpperCase().replace(/[\s-]/g, ''))
-
 /** Replaces any earlier code of this user. */
 export async function issueResetCode({ db, now }: Command, userId: string): Promise<string> {
-  const code = randomBytes(10)
-    .toString('hex')
-    .toUpperCase()
-    .replace(/.{4}\B/g, '$&-')
-  const row = { hash: hashCode(code), expiresAt: now + RESET_CODE_LIFETIME }
+  const code = newTypedCode()
+  const row = { hash: hashTypedCode(code), expiresAt: now + RESET_CODE_LIFETIME }
   await db
     .insertInto('resetCodes')
     .values({ ...row, userId })
@@ -136,7 +129,7 @@ export async function resetPassword(
     const { userId } = await db
       .deleteFrom('resetCodes')
       .where('userId', 'in', db.selectFrom('users').select('id').where('email', '=', email))
-      .where('hash', '=', hashCode(code))
+      .where('hash', '=', hashTypedCode(code))
       .where('expiresAt', '>', now)
       .returning('userId')
       .executeTakeFirstOrThrow(() =>

@@ -18,6 +18,17 @@ export const newSecret = (): string => randomBytes(32).toString('base64url')
 /** A secret is random and long, so a fast hash is enough to keep it useless at rest. */
 export const hashSecret = (secret: string): string => hash('sha256', secret, 'base64url')
 
+/** A code for a person to pass on, in groups of four. */
+export const newTypedCode = (characters = 20): string =>
+  randomBytes(characters / 2)
+    .toString('hex')
+    .toUpperCase()
+    .replace(/.{4}\B/g, '$&-')
+
+/** People retype these, so case, spaces, dashes and an O for a zero do not count. */
+export const hashTypedCode = (code: string): string =>
+  hashSecret(code.toUpperCase().replace(/[\s-]/g, '').replaceAll('O', '0'))
+
 export async function issueToken({ db, now }: Command, userId: string): Promise<string> {
   const token = newSecret()
   await db

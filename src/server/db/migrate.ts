@@ -12,6 +12,7 @@ import * as pranks from './migrations/009-pranks'
 import * as venueSettings from './migrations/010-venue-settings'
 import * as songVersions from './migrations/011-song-versions'
 import * as requestChanges from './migrations/013-request-changes'
+import * as rotation from './migrations/014-rotation'
 import type { Db } from './store'
 
 /** A released migration is never edited: add the next number. */
@@ -28,6 +29,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '010-venue-settings': venueSettings,
   '011-song-versions': songVersions,
   '013-request-changes': requestChanges,
+  '014-rotation': rotation,
 }
 
 /** The migrations that this database still lacks. Refuses one that a later version has changed. */

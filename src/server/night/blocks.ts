@@ -21,8 +21,19 @@ const blockOf = prepared(
       .where('patronId', '=', patronId),
 )
 
-export const isBlocked = async (db: Db, ownerId: string, patronId: string): Promise<boolean> =>
+const isBlocked = async (db: Db, ownerId: string, patronId: string): Promise<boolean> =>
   (await blockOf.first(db, { ownerId, patronId })) !== undefined
+
+/** For what a host does on a singer's behalf. */
+export async function refuseBlockedSinger(
+  db: Db,
+  venue: VenueRef,
+  { patronId, singerName }: { patronId: string; singerName: string },
+): Promise<void> {
+  if (await isBlocked(db, venue.hostId, patronId)) {
+    throw conflict('blocked', `${singerName} is blocked. Unblock them first.`)
+  }
+}
 
 const deviceBlockOf = prepared(
   (db, on: Placeholders<{ ownerId: string; deviceHash: string; now: number }>) =>

@@ -10,7 +10,7 @@ import { prepared, type Placeholders } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict } from '../http/refusal'
 import { may, tellAtVenue, type Actor, type VenueRef } from '../venues'
-import { lockNightFor, readNightFor, type LockedNight } from './lock'
+import { lockNightFor, readNightFor, type LockedNight, type LockedRequest } from './lock'
 import { hasStatus } from './requests'
 import { PATRON_IDS, tellNight, tellPatrons } from './tell'
 
@@ -49,6 +49,18 @@ export async function refusePausedNewcomer(
     'newcomers_paused',
     `The host has paused requests from new singers. Try again in ${wait}, or ask the host.`,
   )
+}
+
+/** Accepting by itself makes a regular of anyone, so during a pause only a turn on stage counts. */
+export async function isUnknownDuringPause(
+  { db, now }: Command,
+  { venue, session, request }: LockedRequest,
+): Promise<boolean> {
+  if (!(await runningPause.first(db, { sessionId: session.id, now }))) return false
+  const turns = regularsOf(db, venue)
+    .where('accountId', '=', request.accountId)
+    .where('turnAt', 'is not', null)
+  return !(await turns.limit(1).executeTakeFirst())
 }
 
 export async function readPause(

@@ -7,6 +7,7 @@ import type { Db } from '../db/store'
 import { conflict } from '../http/refusal'
 import type { LockedNight, LockedRequest } from './lock'
 import { updateRequest } from './requests'
+import { fairPositionIn } from './rotation'
 import type { RequestRow } from './tables'
 import { PATRON_IDS, tellNight, tellPatrons } from './tell'
 
@@ -51,6 +52,22 @@ export async function closeGap(command: Command, sessionId: string, gap: number)
     .where('position', '>', gap)
     .execute()
   await settleMoves(command, sessionId)
+}
+
+/** The position for a request that is being accepted, with everyone behind it moved one place down. */
+async function makePlace(command: Command, { venue, request }: LockedRequest): Promise<number> {
+  const { db } = command
+  const end = await endOfQueue(db, request.sessionId)
+  const position = venue.rotation ? await fairPositionIn(db, request, end) : end
+  if (position === end) return end
+  await db
+    .updateTable('requests')
+    .set({ position: sql`-1 - "position"` })
+    .where('sessionId', '=', request.sessionId)
+    .where('position', '>=', position)
+    .execute()
+  await settleMoves(command, request.sessionId)
+  return position
 }
 
 /** Numbers the whole queue 1..n in the order given. */
@@ -102,7 +119,9 @@ export async function changeStatus(
   command: Command,
   locked: LockedRequest,
   status: RequestStatus,
-  details: Partial<Pick<RequestRow, 'rejectReason' | 'cancelledBy' | 'turnAt' | 'calledAt'>> = {},
+  details: Partial<
+    Pick<RequestRow, 'rejectReason' | 'cancelledBy' | 'turnAt' | 'calledAt' | 'addedByHost'>
+  > = {},
 ): Promise<RequestRow> {
   const { request } = locked
   if (!canBecome(request.status, status)) {
@@ -111,7 +130,7 @@ export async function changeStatus(
       `That request is ${STATUS_NAMES[request.status]}, so it cannot be marked ${STATUS_NAMES[status]}.`,
     )
   }
-  const position = status === 'accepted' ? await endOfQueue(command.db, request.sessionId) : null
+  const position = status === 'accepted' ? await makePlace(command, locked) : null
   const changed = await updateRequest(command, request.id, { ...details, status, position })
   tellPatrons(command, [changed])
   if (request.position !== null) await closeGap(command, request.sessionId, request.position)

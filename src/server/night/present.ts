@@ -1,18 +1,13 @@
 import { RINGS_AFTER_CLOSE_FOR } from '@domain/call'
 import { isSameChoice, isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
 import { toInstant, toInstantOrNull } from '@domain/time'
-import {
-  averageTurn,
-  estimateWait,
-  NO_ESTIMATE,
-  TURNS_TO_LEARN_FROM,
-  type WaitEstimate,
-} from '@domain/wait'
+import { NO_ESTIMATE, type Wait } from '@domain/wait'
 import type { Reader } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import type { Db } from '../db/store'
 import type { VenueRow } from '../venues'
 import { editsOf } from './edit-marks'
+import { estimatorFor } from './estimates'
 import { sessionById } from './lock'
 import { presentPartner } from './partners'
 import { presentName } from './rename'
@@ -43,16 +38,6 @@ const playsOfSong = prepared((db, song: Placeholders<{ sessionId: string; songId
     .where('songId', '=', song.songId)
     .where(PLAYED)
     .where('replacedBy', 'is', null),
-)
-
-const latestTurns = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>) =>
-  db
-    .selectFrom('requests')
-    .select(['turnAt', 'status'])
-    .where('sessionId', '=', sessionId)
-    .where('turnAt', 'is not', null)
-    .orderBy('turnAt', 'desc')
-    .limit(TURNS_TO_LEARN_FROM),
 )
 
 type Play = Omit<SongRepeat, 'repeat'> & { queued: number; sung: boolean }
@@ -94,22 +79,11 @@ export const repeatsIn = async (db: Db, sessionId: string): Promise<SongRepeat[]
       repeat: sung ? 'sung' : 'queued',
     }))
 
-/** A function from a position to when it can expect its call. */
-async function estimatorFor(
-  { db, now }: Reader,
-  sessionId: string,
-): Promise<(position: number) => WaitEstimate> {
-  const turns = await latestTurns.all(db, { sessionId })
-  const turnLength = averageTurn(turns.map(turn => turn.turnAt!))
-  const currentTurnAt = turns.find(turn => turn.status === 'upnext')?.turnAt ?? null
-  return position => estimateWait(position, turnLength, currentTurnAt, now)
-}
-
 const toRequest = (
   row: RequestRow,
   venue: VenueName,
   repeat: SongRequest['repeat'],
-  estimate: WaitEstimate,
+  estimate: Wait,
   ringsUntil: number | null,
 ): SongRequest => ({
   id: row.id,

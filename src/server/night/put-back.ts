@@ -9,7 +9,7 @@ import {
 import type { Command } from '../db/context'
 import { conflict } from '../http/refusal'
 import type { Actor } from '../venues'
-import { isBlocked } from './blocks'
+import { refuseBlockedSinger } from './blocks'
 import { lockRequestFor, type LockedRequest } from './lock'
 import { beforeCall, partnershipOf } from './partners'
 import { changeStatus, moveTo } from './positions'
@@ -88,9 +88,7 @@ export async function putBack(
     throw conflict('invalid_transition', 'That request is still waiting, so it cannot be put back.')
   }
   requireOpen(session)
-  if (await isBlocked(command.db, venue.hostId, original.patronId)) {
-    throw conflict('blocked', `${original.singerName} is blocked. Unblock them first.`)
-  }
+  await refuseBlockedSinger(command.db, venue, original)
   await makeRoom(command, locked, givesWayId)
 
   if (original.status === 'upnext') {

@@ -22,7 +22,7 @@ import { putBack } from './put-back'
 import { moveRequest, notifyNext, orderFairly, reorder } from './queue'
 import { requestReply, singerReply } from './replies'
 import { readRestoreOffer, restoreQueue, startAfresh } from './restore'
-import { addWalkUp, saveWalkUp } from './submit'
+import { addWalkUp, saveWalkUp } from './walk-ups'
 
 const offerReply = replySchema<RestoreOffer>({
   returning: Joi.number().integer(),

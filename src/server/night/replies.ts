@@ -59,6 +59,7 @@ export const requestReply = replySchema<SongRequest>({
   repeat: repeat.allow(null),
   expectedAt: instant.allow(null),
   shortestWaitSec: integer.allow(null),
+  closesAt: instant.optional(),
   call: replySchema<Call>({
     calledAt: instant,
     deliveredAt: instant.allow(null),

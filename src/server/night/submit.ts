@@ -1,8 +1,6 @@
-import { hash } from 'node:crypto'
 import {
   isSameChoice,
   MAX_WAITING_REQUESTS,
-  singerNameKey,
   WAITING_STATUSES,
   type CheckedRequest,
   type RequestInput,
@@ -16,18 +14,16 @@ import { prepared, type Placeholders } from '../db/prepared'
 import { toFlag, type Db } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
 import { findSong } from '../songbook'
-import type { Actor } from '../venues'
+import { acceptByItself } from './auto-accept'
 import { refuseBlocked } from './blocks'
-import { lockNight, lockNightFor, type LockedNight } from './lock'
+import { lockNight, type LockedNight } from './lock'
 import { refusePausedNewcomer } from './newcomers'
-import { changeStatus, closeGap, moveTo } from './positions'
 import { presentRequest } from './present'
 import { findRequest, hasStatus, idTaken, insertRequest } from './requests'
-import { requireOpen } from './sessions'
 import type { RequestRow } from './tables'
 import { tellNight, tellPatrons } from './tell'
 
-type Requester = Pick<RequestRow, 'patronId' | 'accountId'>
+export type Requester = Pick<RequestRow, 'patronId' | 'accountId'>
 
 const waitingOfPatron = prepared(
   (db, singer: Placeholders<{ sessionId: string; patronId: string }>) =>
@@ -134,9 +130,9 @@ export async function addRequest(
   command: Command,
   night: LockedNight,
   requester: Requester,
-  input: CheckedRequest & Required<RequestInput>,
+  input: CheckedRequest & { singerName: string },
+  isOwn: boolean,
 ): Promise<RequestRow> {
-  const isOwn = requester.accountId !== null
   const song = await chooseSong(command, night, { ...input, ...requester }, input, isOwn)
   if ((await waitingFor(command.db, input.sessionId, requester)).length >= MAX_WAITING_REQUESTS) {
     throw conflict('request_limit', (isOwn ? TO_SINGER : aboutSinger(input.singerName)).atLimit)
@@ -162,50 +158,6 @@ export async function submitRequest(
 
   await checkMayAsk(command, night, caller)
   const singerName = input.singerName ?? toUser(caller).displayName
-  const request = await addRequest(command, night, requester, { ...input, singerName })
-  return presentRequest(command, venue, request)
-}
-
-/** A singer with no phone. The host adds them, so they go straight in, at last call too. */
-export async function addWalkUp(
-  command: Command,
-  actor: Actor,
-  input: Required<RequestInput>,
-): Promise<SongRequest> {
-  const night = await lockNightFor(command, actor, input.sessionId)
-  // The same name is the same walk-up all night, so that they get turns like anyone else.
-  const name = singerNameKey(input.singerName)
-  const requester = { patronId: `walk-up-${hash('sha256', name).slice(0, 16)}`, accountId: null }
-  const earlier = await earlierTry(command.db, requester, input)
-  if (earlier) return presentRequest(command, night.venue, earlier)
-
-  requireOpen(night.session)
-  const request = await addRequest(command, night, requester, input)
-  const accepted = await changeStatus(command, { ...night, request }, 'accepted')
-  return presentRequest(command, night.venue, accepted)
-}
-
-/** Adds a walk-up. If an earlier try with this id got through, this one takes its place. */
-export async function saveWalkUp(
-  command: Command,
-  actor: Actor,
-  input: Required<RequestInput>,
-): Promise<SongRequest> {
-  const night = await lockNightFor(command, actor, input.sessionId)
-  const earlier = await findRequest(command.db, input.id)
-  if (earlier?.sessionId !== input.sessionId || earlier.accountId !== null) {
-    return addWalkUp(command, actor, input)
-  }
-  if (earlier.position === null) {
-    throw conflict(
-      'too_late',
-      `${earlier.singerName} was added by your earlier try, and has left the queue since.`,
-    )
-  }
-  await command.db.deleteFrom('requests').where('id', '=', earlier.id).execute()
-  await closeGap(command, earlier.sessionId, earlier.position)
-  await addWalkUp(command, actor, input)
-  const corrected = await findRequest(command.db, input.id)
-  const placed = await moveTo(command, night, corrected!, earlier.position)
-  return presentRequest(command, night.venue, placed)
+  const request = await addRequest(command, night, requester, { ...input, singerName }, true)
+  return presentRequest(command, venue, await acceptByItself(command, { ...night, request }))
 }

@@ -28,6 +28,8 @@ export interface RequestRow {
   patronId: string
   /** Null for a walk-up. */
   accountId: string | null
+  /** Set for a walk-up, and for a paper slip that went to a singer's account. */
+  addedByHost: Flag | null
   singerName: string
   /** What the singer set after acceptance, until the host approves it. */
   proposedName: string | null
@@ -88,6 +90,15 @@ declare module '../db/store' {
       blockedAt: number
       expiresAt: number
     }
+    /** `patronId` is whom the code was made for, and `usedBy` the account that has their requests. */
+    handOvers: {
+      sessionId: string
+      patronId: string
+      codeHash: string
+      expiresAt: number
+      usedBy: string | null
+    }
+    handOverTries: { accountId: string; count: number; expiresAt: number }
     newcomerPauses: { sessionId: string; endsAt: number }
     /** One row for each recipient. */
     messages: { accountId: string; id: string; sessionId: string; text: string; sentAt: number }

@@ -9,9 +9,11 @@ import { linkedPartnerId, presentPartner } from './partners'
 import { hasStatus } from './requests'
 import type { RequestRow } from './tables'
 
-/** Tells the staff and the stage screen that something in the session changed. */
+/** Tells those who see the queue that something in the session changed. */
 export function tellNight(command: Command, { venue, session }: LockedNight): void {
-  tellAtVenue(command, venue, ['staff', 'stage'], { type: 'queue', sessionId: session.id })
+  const event = { type: 'queue', sessionId: session.id } as const
+  tellAtVenue(command, venue, ['staff', 'stage'], event)
+  if (venue.showQueue) tellAtVenue(command, venue, ['viewers'], event)
 }
 
 /** The columns that say who hears of a request. */
