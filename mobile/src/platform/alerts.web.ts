@@ -1,8 +1,8 @@
 import { VIBRATIONS, type AlertDevice, type Permission } from './alert-device'
 import { chime, IS_MUTED_ON_SILENT, unlockChime } from './chime.web'
+import { showInTitle } from './page-title.web'
 import { HAS_WORKER, readyWorker } from './service-worker.web'
 
-const PAGE_TITLE = document.title
 const CAN_NOTIFY = HAS_WORKER && 'Notification' in window
 
 function permission(): Permission {
@@ -29,7 +29,7 @@ export const alertDevice: AlertDevice = {
   },
 
   async raise({ kind, title, body, sentAt }) {
-    if (kind === 'call') document.title = `🎤 ${title}`
+    if (kind === 'call') showInTitle({ call: title })
     navigator.vibrate?.(VIBRATIONS[kind])
     // Starting the audio can take a while, so the alert is drawn first.
     setTimeout(() => void chime(kind).catch(() => undefined), 50)
@@ -48,7 +48,7 @@ export const alertDevice: AlertDevice = {
   },
 
   async withdraw(kind) {
-    if (kind === 'call') document.title = PAGE_TITLE
+    if (kind === 'call') showInTitle({ call: null })
     if (permission() !== 'granted') return
     const registration = await navigator.serviceWorker.getRegistration()
     for (const shown of (await registration?.getNotifications({ tag: kind })) ?? []) shown.close()

@@ -2,20 +2,25 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import Check from 'lucide-react-native/icons/check'
 import X from 'lucide-react-native/icons/x'
 import { memo, useEffect, useState, type ReactElement } from 'react'
-import { ScrollView, useWindowDimensions } from 'react-native'
+import { Platform, ScrollView, useWindowDimensions } from 'react-native'
 import type { Session } from '@domain/venue'
 import { ClosingSoonNotice } from '@app/night/Closing'
 import { Button, IconButton } from '@app/ui/kit/Button'
 import { ErrorNotice } from '@app/ui/kit/Notice'
 import { Column, Row } from '@app/ui/kit/Stack'
+import { GUARD_MS } from '@app/ui/kit/tap-guard'
 import { BarText } from '@app/ui/kit/Text'
 import { themed, useIsWide } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
-import { confirmIfJustCalled, useQueueActions } from './actions'
+import { useQueueActions } from './actions'
 import type { Board } from './board'
-import { SETTLES_IN_MS } from './list/use-steady-board'
+import type { QueueChange } from './changes'
+import { FullQueueNotice } from './FullQueueNotice'
+import { KeyHints } from './KeyHints'
 import { RestoreOffer } from './RestoreOffer'
+import { useShortcut } from './shortcuts'
 import { UpNextCard } from './UpNextCard'
+import { useEndTurn } from './use-end-turn'
 import { mainAction } from './wording'
 
 /** On a phone or in a lower window, the up-next card is folded until the host says otherwise. */
@@ -43,7 +48,9 @@ export const Dock = memo(function QueueDock({
   const styles = useStyles()
   const { height, fontScale } = useWindowDimensions()
   const [folded, setFolded] = useState<boolean | null>(null)
-  const sharesColumn = !useIsWide() && session.state === 'open'
+  const endTurn = useEndTurn(board.upNext, useQueueActions().perform)
+  const wide = useIsWide()
+  const sharesColumn = !wide && session.state === 'open'
   const isCramped = sharesColumn || height / fontScale < ROOM_TO_UNFOLD
   return (
     <BarText>
@@ -64,6 +71,7 @@ export const Dock = memo(function QueueDock({
             </Row>
           )}
           <ClosingSoonNotice session={session} />
+          <FullQueueNotice />
           {session.state === 'open' && restorable > 0 && <RestoreOffer session={session} />}
           {board.upNext && (
             <UpNextCard
@@ -72,10 +80,12 @@ export const Dock = memo(function QueueDock({
               canPutBack={session.state === 'open'}
               folded={folded ?? isCramped}
               onFold={setFolded}
+              endTurn={endTurn}
             />
           )}
         </ScrollView>
-        <MainButton board={board} />
+        <MainButton board={board} endTurn={endTurn} />
+        {wide && Platform.OS === 'web' && <KeyHints />}
       </Column>
     </BarText>
   )
@@ -94,23 +104,30 @@ const useStyles = themed(colors => ({
 }))
 
 /** It rests for a moment whenever its singer changes, so that a double tap skips nobody. */
-export function MainButton({ board }: { board: Board }): ReactElement {
-  const { perform } = useQueueActions()
+function MainButton({
+  board,
+  endTurn,
+}: {
+  board: Board
+  endTurn(change: QueueChange): void
+}): ReactElement {
   const { label, change } = mainAction(board)
   const target = JSON.stringify(change)
   const [settledOn, setSettledOn] = useState(target)
   useEffect(() => {
-    const timer = setTimeout(() => setSettledOn(target), SETTLES_IN_MS)
+    const timer = setTimeout(() => setSettledOn(target), GUARD_MS)
     return () => clearTimeout(timer)
   }, [target])
+  const press = change && settledOn === target ? () => endTurn(change) : undefined
+  useShortcut('next', () => press?.())
 
   return (
     <Button
       label={label}
       icon={change?.kind === 'status' ? Check : BellRing}
       writes
-      disabled={!change || settledOn !== target}
-      onPress={() => change && confirmIfJustCalled(board.upNext, () => perform(change))}
+      disabled={!press}
+      onPress={press}
     />
   )
 }

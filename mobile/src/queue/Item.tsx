@@ -1,9 +1,9 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical'
 import Pencil from 'lucide-react-native/icons/pencil'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
+import { describeKey, formatKey } from '@domain/key-change'
 import type { SongRequest } from '@domain/request'
-import { KeyBadge } from '@app/requests/KeyBadge'
 import { Artwork } from '@app/ui/kit/Artwork'
 import { IconButton } from '@app/ui/kit/Button'
 import { NewTag, Pill } from '@app/ui/kit/Pill'
@@ -18,72 +18,131 @@ import type { QueueItem } from './board'
 import { ReachMark } from './calling/ReachMark'
 import { describeItem, remarksOn } from './wording'
 
-/** The card that one request stands on: lemon when its song is new. */
-export function ItemCard({ item, style, ...view }: { item: QueueItem } & ViewProps): ReactElement {
+/** The card that one request stands on: lemon, with a bar down its side, when its song is new. */
+export function ItemCard({
+  item,
+  style,
+  children,
+  ...view
+}: { item: QueueItem } & ViewProps): ReactElement {
   const styles = useStyles()
+  const { isNewSong } = item.request
   return (
     <View
       role="group"
       aria-label={describeItem(item)}
       {...view}
-      style={[styles.card, item.request.isNewSong && styles.newSong, style]}
-    />
+      style={[styles.card, isNewSong && styles.newSong, style]}
+    >
+      {isNewSong && <View style={styles.bar} />}
+      {children}
+    </View>
   )
 }
 
-/** Who sings what, and all else that the host must know of it but the key. */
-export function ItemText({ item: { request, singer } }: { item: QueueItem }): ReactElement {
-  const { title, artist } = request.songSnapshot
+/** All that the host must know of a request. `trailing` ends the singer's line. */
+export function ItemText({
+  item: { request, singer },
+  trailing,
+}: {
+  item: QueueItem
+  trailing?: ReactNode
+}): ReactElement {
+  const styles = useStyles()
   return (
     <Column gap="xs">
       <View>
-        <Text kind="heading">{singer}</Text>
-        <Text kind="strong" numberOfLines={3}>
-          {title}
-        </Text>
-        <Text kind="detail" color="dim" numberOfLines={1}>
-          {artist}
-        </Text>
+        <Row gap="sm" wrap style={styles.tags}>
+          <Text kind="heading" style={styles.shrinks}>
+            {singer}
+          </Text>
+          <KeyTag keyChange={request.keyChange} />
+          {trailing && <View style={styles.trailing}>{trailing}</View>}
+        </Row>
+        <SongName request={request} lines={3} />
       </View>
-      <Tags request={request} />
-      {request.note !== '' && <Text kind="detail">“{request.note}”</Text>}
+      <Row gap="sm" wrap style={styles.tags}>
+        <Code request={request} />
+        {request.isNewSong && <NewTag />}
+        {request.status === 'accepted' && (
+          <View style={styles.reach}>
+            <ReachMark request={request} />
+          </View>
+        )}
+        <Remarks request={request} />
+      </Row>
     </Column>
   )
 }
 
-export function ItemSummary({ item }: { item: QueueItem }): ReactElement {
+export function SongName({
+  request,
+  lines,
+}: {
+  request: SongRequest
+  lines: number
+}): ReactElement {
+  const { title, artist } = request.songSnapshot
   return (
-    <Row gap="sm" style={useStyles().summary}>
-      <Column grow>
-        <ItemText item={item} />
-      </Column>
-      <KeyBadge keyChange={item.request.keyChange} />
+    <Text kind="detail" color="dim" numberOfLines={lines}>
+      <Text kind="strong">{title}</Text> · {artist}
+    </Text>
+  )
+}
+
+/** The original key shows nothing, so that a change stands out. */
+export function KeyTag({ keyChange }: { keyChange: number }): ReactElement | null {
+  const styles = useStyles()
+  if (keyChange === 0) return null
+  return (
+    <Row
+      accessible
+      role="img"
+      aria-label={`Key: ${describeKey(keyChange)}`}
+      gap="xs"
+      style={styles.key}
+    >
+      <Text kind="tag" color="ground">
+        Key
+      </Text>
+      <Text kind="heading" color="ground">
+        {formatKey(keyChange)}
+      </Text>
     </Row>
   )
 }
 
-function Tags({ request }: { request: SongRequest }): ReactElement {
+/** What to cue. */
+export function Code({ request }: { request: SongRequest }): ReactElement | null {
   const styles = useStyles()
   const { code } = request.songSnapshot
+  return code ? (
+    <Text kind="strong" style={styles.code}>
+      {code}
+    </Text>
+  ) : null
+}
+
+/** What only some requests have, for a row that wraps: changes, a repeat and the note. */
+export function Remarks({ request }: { request: SongRequest }): ReactElement {
+  const styles = useStyles()
   const { changes, repeat } = remarksOn(request)
   return (
-    <Row gap="sm" wrap style={styles.tags}>
-      {code ? (
-        <Text kind="strong" style={styles.code}>
-          {code}
-        </Text>
-      ) : null}
-      {request.isNewSong && <NewTag />}
-      {request.status === 'accepted' && (
-        <View style={styles.reach}>
-          <ReachMark request={request} />
-        </View>
-      )}
+    <>
       {changes.map(change => (
         <Pill key={change} label={change} tone="accent" icon={Pencil} />
       ))}
-      {repeat !== null && <Pill label={repeat} />}
-    </Row>
+      {repeat !== null && (
+        <Text kind="tag" color="accentText">
+          {repeat}
+        </Text>
+      )}
+      {request.note !== '' && (
+        <Text kind="detail" style={styles.shrinks}>
+          “{request.note}”
+        </Text>
+      )}
+    </>
   )
 }
 
@@ -94,15 +153,25 @@ const useStyles = themed(colors => ({
     borderColor: colors.hairline,
     backgroundColor: colors.panel,
   },
-  newSong: { borderColor: colors.lemon, backgroundColor: colors.lemonTint },
-  summary: { alignItems: 'flex-start' },
+  newSong: { borderColor: colors.lemonEdge, backgroundColor: colors.lemonTint },
+  bar: {
+    position: 'absolute',
+    top: SPACE.sm,
+    bottom: SPACE.sm,
+    left: SPACE.xs,
+    width: SIZE.rail,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.lemon,
+  },
+  shrinks: { flexShrink: 1 },
+  trailing: { marginLeft: 'auto' },
   tags: { rowGap: SPACE.xs },
   // Room for its longest wording, so that a phone going out of reach never rewraps the row.
   reach: { minWidth: 2 * SIZE.target + SPACE.xs },
+  key: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.small, backgroundColor: colors.text },
   code: {
     maxWidth: '100%',
     paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.hair / 2,
     borderRadius: RADIUS.small,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -1,43 +1,79 @@
-import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import type { SongRequest } from '@domain/request'
-import type { Session } from '@domain/venue'
+import type { Session, Venue } from '@domain/venue'
+import { passFocus } from '@app/platform/keyboard'
+import { showInTitle } from '@app/platform/page-title'
 import { onDemand, usePreload } from '@app/ui/kit/on-demand'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { toast } from '@app/ui/kit/Toast'
 import { useIsWide } from '@app/ui/theme'
-import { QueueActionsContext, type QueueActions, type Task } from './actions'
-import { moveTo } from './changes'
+import { SIZE } from '@app/ui/tokens'
+import { acceptButtonId, QueueActionsContext, type QueueActions, type Task } from './actions'
+import { changeStatus, moveTo } from './changes'
 import { Dock } from './Dock'
-import { useFairOrder } from './hooks'
+import { listRefreshed } from './hooks'
 import { FloatingButton } from './list/ListParts'
 import { Pane } from './list/Pane'
 import { useSteadyBoard } from './list/use-steady-board'
 import { ClosedNight } from './NoSession'
+import { useShortcut } from './shortcuts'
+import { NightContext } from './times'
 
 const TaskSheet = onDemand(() => import('./sheets/TaskSheet'))
 const NEEDED_NEXT = [TaskSheet, Sheet]
 
+/** In a lower window, one list shows one request of the inbox above the queue instead of two. */
+const ROOM_FOR_TWO = 700
+
 interface Props {
   session: Session
+  venue: Venue | undefined
   restorable: number
   requests: SongRequest[]
   task: Task | null
   onTask(task: Task | null): void
 }
 
-export function QueueBoard({ session, restorable, requests, task, onTask }: Props): ReactElement {
+export function QueueBoard({
+  session,
+  venue,
+  restorable,
+  requests,
+  task,
+  onTask,
+}: Props): ReactElement {
   const wide = useIsWide()
   usePreload(NEEDED_NEXT)
+  const { width, height, fontScale } = useWindowDimensions()
+  const inboxRows = height / fontScale < ROOM_FOR_TWO ? 1 : 2
+  const pending = requests.filter(({ status }) => status === 'pending').length
+  const [inboxUnfolded, unfoldInbox] = useState(false)
+  // The next rush must not push the queue away.
+  if (inboxUnfolded && pending <= inboxRows) unfoldInbox(false)
+  const { closesAt } = session
+  const layout = useMemo(
+    () => ({ inboxRows, inboxUnfolded, closesAt }),
+    [inboxRows, inboxUnfolded, closesAt],
+  )
   const { board, shift, heldLabel, pointer, apply, setDragging } = useSteadyBoard(
     session.id,
     requests,
     wide,
+    layout,
     task !== null,
   )
   const [error, setError] = useState<Error | null>(null)
-  const { mutate: askFairOrder } = useFairOrder(session.id)
+  const night = useMemo(
+    () => ({ session, timeStyle: venue, queue: board.queue }),
+    [session, venue, board.queue],
+  )
+
+  useEffect(() => {
+    showInTitle({ count: pending })
+    return () => showInTitle({ count: 0 })
+  }, [pending])
 
   // The actions stay the same object, or every change would draw every row again.
   const shown = useRef(board)
@@ -74,65 +110,78 @@ export function QueueBoard({ session, restorable, requests, task, onTask }: Prop
       perform,
       setDragging,
       sessionId: session.id,
-      inboxIds: () => shown.current.inbox.map(({ key }) => key),
+      unfoldInbox,
       showError: setError,
       open: onTask,
       move,
       moveBy: (requestId, places) => move(requestId, order().indexOf(requestId) + 1 + places),
-      fairOrder() {
-        setError(null)
-        askFairOrder(undefined, {
-          onError: setError,
-          onSuccess() {
-            pointer.ignoreBriefly()
-            toast('Singers now take turns')
-          },
-        })
+      showOwnChange: () => void listRefreshed(session.id).then(pointer.ignoreBriefly),
+      accept(item) {
+        const { inbox } = shown.current
+        const index = inbox.findIndex(({ key }) => key === item.request.id)
+        const next = inbox[index + 1] ?? inbox[index - 1]
+        if (next) passFocus(acceptButtonId(item.request.id), acceptButtonId(next.key))
+        void perform(changeStatus(item, 'accepted'))
       },
     }
-  }, [apply, setDragging, onTask, askFairOrder, pointer, session.id])
+  }, [apply, setDragging, onTask, pointer, session.id])
 
   const open = session.state === 'open'
+  const [first] = board.inbox
+  const isFirstSteady = first !== undefined && !shift.keys.has(first.key)
+  useShortcut('accept', () => isFirstSteady && actions.accept(first))
+  useShortcut('reject', () => isFirstSteady && onTask({ kind: 'reject', item: first }))
+  useShortcut('walkUp', () => open && onTask({ kind: 'walkUp' }))
+  useShortcut('find', () => onTask({ kind: 'find' }))
+  useShortcut('finished', () => onTask({ kind: 'finished' }))
+  useShortcut('messageAll', () => onTask({ kind: 'messageAll' }))
+  useShortcut('shortcuts', () => onTask({ kind: 'shortcuts' }))
+
   return (
     <QueueActionsContext value={actions}>
-      <GestureHandlerRootView style={styles.columns}>
-        <View style={styles.first}>
-          {open ? (
+      <NightContext value={night}>
+        <GestureHandlerRootView style={styles.columns}>
+          <View style={wide && open ? styles.inbox : styles.fill}>
+            {open ? (
+              <View style={styles.fill} {...pointer.listeners}>
+                <Pane
+                  entries={board.panes[0]}
+                  shift={shift}
+                  pointsToInbox={!wide && heldLabel === null}
+                />
+              </View>
+            ) : (
+              <ClosedNight venueId={session.venueId} />
+            )}
+            <Dock
+              board={board}
+              session={session}
+              restorable={restorable}
+              error={error}
+              onError={setError}
+            />
+          </View>
+          {wide && open && (
             <View style={styles.fill} {...pointer.listeners}>
               <Pane
-                entries={board.panes[0]}
+                entries={board.panes[1]}
                 shift={shift}
-                pointsToInbox={!wide && heldLabel === null}
+                queueLength={width / fontScale >= SIZE.tableFrom ? board.queue.length : undefined}
               />
             </View>
-          ) : (
-            <ClosedNight venueId={session.venueId} />
           )}
-          <Dock
-            board={board}
-            session={session}
-            restorable={restorable}
-            error={error}
-            onError={setError}
-          />
-        </View>
-        {wide && open && (
-          <View style={styles.second} {...pointer.listeners}>
-            <Pane entries={board.panes[1]} shift={shift} queueLength={board.queue.length} />
-          </View>
-        )}
-        {heldLabel !== null && <FloatingButton label={heldLabel} onPress={pointer.ignoreBriefly} />}
-      </GestureHandlerRootView>
-      {task && (
-        <TaskSheet task={task} session={session} board={board} onDone={pointer.ignoreBriefly} />
-      )}
+          {heldLabel !== null && (
+            <FloatingButton label={heldLabel} onPress={pointer.ignoreBriefly} />
+          )}
+        </GestureHandlerRootView>
+        {task && <TaskSheet task={task} session={session} board={board} />}
+      </NightContext>
     </QueueActionsContext>
   )
 }
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  fill: { flex: 1 },
-  first: { flex: 4, minWidth: 0 },
-  second: { flex: 5, minWidth: 0 },
+  fill: { flex: 1, minWidth: 0 },
+  inbox: { width: SIZE.dialog },
 })

@@ -20,7 +20,8 @@ export default function QueueScreen({ route, navigation }: ScreenProps<'Queue'>)
   const { venueId } = route.params
   const wide = useIsWide()
   const tonight = useTonight(venueId)
-  const venueName = useVenue(venueId).data?.name
+  const venue = useVenue(venueId).data
+  const venueName = venue?.name
   const [task, setTask] = useState<Task | null>(null)
 
   const session = tonight.data?.session
@@ -55,7 +56,7 @@ export default function QueueScreen({ route, navigation }: ScreenProps<'Queue'>)
   return (
     <Screen
       title="Queue"
-      subtitle={session ? sessionLine(session, wide ? venueName : undefined) : venueName}
+      subtitle={session ? sessionLine(session, venue, wide ? venueName : undefined) : venueName}
       actions={session && tools}
       scrolls={false}
       wide={wide}
@@ -65,6 +66,7 @@ export default function QueueScreen({ route, navigation }: ScreenProps<'Queue'>)
           <SessionQueue
             key={current.id}
             session={current}
+            venue={venue}
             restorable={restorable}
             task={task}
             onTask={setTask}

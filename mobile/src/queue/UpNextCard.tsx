@@ -4,18 +4,17 @@ import type { ReactElement } from 'react'
 import { callProgress } from '@domain/call'
 import { SECOND } from '@domain/time'
 import { useNow } from '@app/lib/clock'
-import { KeyBadge } from '@app/requests/KeyBadge'
 import { Button, IconButton } from '@app/ui/kit/Button'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { SPACE } from '@app/ui/tokens'
-import { confirmIfJustCalled, useQueueActions } from './actions'
+import { useQueueActions } from './actions'
 import type { QueueItem } from './board'
 import { CallStatus } from './calling/CallStatus'
 import { CALL_WORDS } from './calling/wording'
-import { changeStatus } from './changes'
-import { ItemCard, ItemSummary, MoreButton } from './Item'
+import { changeStatus, type QueueChange } from './changes'
+import { ItemCard, ItemText, KeyTag, MoreButton } from './Item'
 
 interface Props {
   item: QueueItem
@@ -25,11 +24,19 @@ interface Props {
   /** A few lines, which leaves the room to the lists. */
   folded: boolean
   onFold(folded: boolean): void
+  endTurn(change: QueueChange): void
 }
 
-export function UpNextCard({ item, isLast, canPutBack, folded, onFold }: Props): ReactElement {
+export function UpNextCard({
+  item,
+  isLast,
+  canPutBack,
+  folded,
+  onFold,
+  endTurn,
+}: Props): ReactElement {
   const styles = useStyles()
-  const { perform, open } = useQueueActions()
+  const { open } = useQueueActions()
   const foldButton = (
     <IconButton
       label="Up next details"
@@ -44,7 +51,7 @@ export function UpNextCard({ item, isLast, canPutBack, folded, onFold }: Props):
     return (
       <ItemCard item={item} style={[styles.card, styles.folded]}>
         <Headline item={item} />
-        <KeyBadge keyChange={item.request.keyChange} />
+        <KeyTag keyChange={item.request.keyChange} />
         {foldButton}
       </ItemCard>
     )
@@ -61,13 +68,13 @@ export function UpNextCard({ item, isLast, canPutBack, folded, onFold }: Props):
             look="quiet"
             compact
             writes
-            onPress={() => confirmIfJustCalled(item, () => perform(changeStatus(item, 'sung')))}
+            onPress={() => endTurn(changeStatus(item, 'sung'))}
           />
         )}
         <MoreButton item={item} />
         {foldButton}
       </Row>
-      <ItemSummary item={item} />
+      <ItemText item={item} />
       <CallStatus
         request={item.request}
         onPutBack={canPutBack ? () => open({ kind: 'putBack', item }) : undefined}

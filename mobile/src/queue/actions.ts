@@ -1,24 +1,25 @@
-import { createContext, useContext } from 'react'
-import { serverNow } from '@app/lib/clock'
-import { confirm } from '@app/ui/kit/Dialog'
+import { createContext, useContext, useEffect } from 'react'
+import type { Write } from '@app/api/write'
+import { toast } from '@app/ui/kit/Toast'
 import type { QueueItem } from './board'
 import type { QueueChange } from './changes'
-import { wasJustCalled } from './wording'
 
 /** What a sheet over the queue is open for. */
 export type Task =
   | { kind: 'actions' | 'reject' | 'putBack' | 'message'; item: QueueItem }
-  | { kind: 'walkUp' | 'finished' | 'messageAll' }
+  | { kind: 'walkUp' | 'finished' | 'messageAll' | 'rejectMany' | 'find' | 'shortcuts' }
 
 export interface QueueActions {
   /** A refusal, or no answer, is shown beside the main button, so a caller need not wait. */
   perform(change: QueueChange, onUnanswered?: (unansweredError: Error) => void): Promise<unknown>
+  accept(item: QueueItem): void
   /** `position` counts from 1. */
   move(requestId: string, position: number): void
   moveBy(requestId: string, places: number): void
-  fairOrder(): void
   sessionId: string
-  inboxIds(): string[]
+  /** After a write of the host's that is not a `perform`: its rows move even under the pointer. */
+  showOwnChange(): void
+  unfoldInbox(unfolded: boolean): void
   /** Shows it beside the main button. */
   showError(error: Error | null): void
   open(task: Task | null): void
@@ -29,19 +30,25 @@ export const QueueActionsContext = createContext<QueueActions | null>(null)
 
 export const useQueueActions = (): QueueActions => useContext(QueueActionsContext)!
 
-/** Runs `endTurn` at once, unless the singer has only just been called: then the host is asked. */
-export async function confirmIfJustCalled(
-  upNext: QueueItem | null,
-  endTurn: () => unknown,
-): Promise<void> {
-  const isSure =
-    !upNext ||
-    !wasJustCalled(upNext.request, serverNow()) ||
-    (await confirm({
-      title: `Has ${upNext.singer} sung already?`,
-      message: 'They were called only seconds ago, from this device or another.',
-      confirmLabel: 'Yes, they have sung',
-      cancelLabel: 'Not yet',
-    }))
-  if (isSure) endTurn()
+export const acceptButtonId = (requestId: string): string => `accept-${requestId}`
+
+/** Starts a write from a list's heading, which has no room for what comes of it. */
+export function useListWrite<Input, Result>(
+  write: Write<Input, Result>,
+  describe: (result: Result) => string,
+): (input: Input) => void {
+  const { showError, showOwnChange } = useQueueActions()
+  const unansweredError = write.isPending ? write.error : null
+  useEffect(() => {
+    if (unansweredError) showError(unansweredError)
+  }, [unansweredError, showError])
+
+  return input => {
+    showError(null)
+    write.mutateAsync(input).then(result => {
+      showError(null)
+      toast(describe(result))
+      showOwnChange()
+    }, showError)
+  }
 }

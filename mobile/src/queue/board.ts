@@ -1,5 +1,7 @@
 import { finishedRequests, queueOf } from '@domain/queue'
 import type { SongRequest } from '@domain/request'
+import { foldText } from '@domain/search/normalise'
+import type { Instant } from '@domain/time'
 import { singerNames } from './singer-names'
 
 /** A request, with the name that tells its singer from any namesake. */
@@ -18,6 +20,9 @@ export type ItemEntry = Keyed & QueueItem & { kind: 'pending' | 'queued' }
 export type Entry =
   | ItemEntry
   | (Keyed & { kind: 'inboxHeading' | 'queueHeading'; count: number })
+  | (Keyed & { kind: 'inboxFold'; count: number; unfolded: boolean })
+  /** `count` is the round's number, or how many rows will not fit tonight. */
+  | (Keyed & { kind: 'round' | 'end'; count: number })
   | (Keyed & { kind: 'hint'; text: string })
 
 /** A session's requests, sorted into what the queue screen shows. */
@@ -43,16 +48,45 @@ const OUTSIDE_SHAPE = {
 const shapeOf = ({ request, singer }: QueueItem): string =>
   JSON.stringify({ ...request, ...OUTSIDE_SHAPE, singer })
 
-function section(
-  kind: 'inboxHeading' | 'queueHeading',
-  rows: ItemEntry[],
-  whenEmpty: string,
-): Entry[] {
-  const hint: Entry = { kind: 'hint', key: `${kind} hint`, shape: `${kind} hint`, text: whenEmpty }
-  return [{ kind, key: kind, shape: kind, count: rows.length }, ...(rows.length ? rows : [hint])]
+/** What the lists depend on besides the requests. */
+export interface Layout {
+  /** In one list, the most of the inbox that shows until it is unfolded. */
+  inboxRows?: number
+  inboxUnfolded?: boolean
+  closesAt?: Instant
 }
 
-export function boardOf(requests: SongRequest[], sideBySide: boolean): Board {
+const fixed = (key: string): Keyed => ({ key, shape: key })
+
+function section(
+  kind: 'inboxHeading' | 'queueHeading',
+  count: number,
+  rows: Entry[],
+  whenEmpty: string,
+): Entry[] {
+  const hint: Entry = { kind: 'hint', ...fixed(`${kind} hint`), text: whenEmpty }
+  return [{ kind, ...fixed(kind), count }, ...(count > 0 ? rows : [hint])]
+}
+
+function folded(inbox: ItemEntry[], { inboxRows = Infinity, inboxUnfolded }: Layout): Entry[] {
+  if (inbox.length <= inboxRows) return inbox
+  const unfolded = Boolean(inboxUnfolded)
+  return [
+    ...(unfolded ? inbox : inbox.slice(0, inboxRows)),
+    { kind: 'inboxFold', ...fixed('inboxFold'), count: inbox.length, unfolded },
+  ]
+}
+
+function withLines(queue: ItemEntry[], { closesAt }: Layout): Entry[] {
+  if (!closesAt) return queue
+  // Counted, since a row that the host has just moved still has its old estimate.
+  const late = queue.filter(({ request }) => (request.expectedAt ?? '') >= closesAt).length
+  const lines: Entry[] = [...queue]
+  lines.splice(queue.length - late, 0, { kind: 'end', ...fixed('end'), count: late })
+  return lines
+}
+
+export function boardOf(requests: SongRequest[], sideBySide: boolean, layout: Layout = {}): Board {
   const nameOf = singerNames(requests)
   const itemOf = (request: SongRequest): QueueItem => ({ request, singer: nameOf(request) })
   const entries = (kind: ItemEntry['kind'], list: SongRequest[]): ItemEntry[] =>
@@ -65,8 +99,18 @@ export function boardOf(requests: SongRequest[], sideBySide: boolean): Board {
   const queue = entries('queued', queueOf(requests))
   const upNext = requests.find(request => request.status === 'upnext')
   const sections = [
-    section('inboxHeading', inbox, 'New requests arrive here.'),
-    section('queueHeading', queue, 'Accept a request, or add a walk-up singer.'),
+    section(
+      'inboxHeading',
+      inbox.length,
+      sideBySide ? inbox : folded(inbox, layout),
+      'New requests arrive here.',
+    ),
+    section(
+      'queueHeading',
+      queue.length,
+      withLines(queue, layout),
+      'Accept a request, or add a walk-up singer.',
+    ),
   ]
 
   return {
@@ -94,6 +138,18 @@ const itemsOn = ({ upNext, inbox, queue, finished }: Board): QueueItem[] => [
 export const hasSinger = (board: Board, patronId: string): boolean =>
   itemsOn(board).some(({ request }) => request.patronId === patronId)
 
+/** The requests whose singer, title or artist has every word typed, soonest first. */
+export function findItems(board: Board, query: string): QueueItem[] {
+  const words = foldText(query).split(/\s+/)
+  const hasWords = (text: string): boolean => words.every(word => foldText(text).includes(word))
+  const items = itemsOn(board)
+  const byName = items.filter(({ singer }) => hasWords(singer))
+  const bySong = items.filter(({ singer, request: { songSnapshot } }) =>
+    hasWords(`${singer} ${songSnapshot.title} ${songSnapshot.artist}`),
+  )
+  return [...new Set([...byName, ...bySong])]
+}
+
 export function currentItem(board: Board, opened: QueueItem): CurrentItem {
   const item = itemsOn(board).find(({ request }) => request.id === opened.request.id)
   return { ...(item ?? opened), isGone: !item }
@@ -111,7 +167,8 @@ export function shiftedKeys(before: Board, after: Board): Set<string> {
   return new Set(
     before.panes.flatMap((oldPane, paneIndex) => {
       const newPane = after.panes[paneIndex]
-      const standing = oldPane.at(-1)?.kind === 'hint' ? oldPane.slice(0, -1) : oldPane
+      const last = oldPane.at(-1)?.kind
+      const standing = last === 'hint' || last === 'end' ? oldPane.slice(0, -1) : oldPane
       const from = standing.findIndex((entry, index) => entry.shape !== newPane[index]?.shape)
       if (from === -1) return []
       return [...standing.slice(from), ...newPane.slice(from)].map(entry => entry.key)

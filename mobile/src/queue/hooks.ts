@@ -117,6 +117,13 @@ async function showList(
   queryClient.setQueryData<SongRequest[]>(queryKey, cached => cached && update(cached))
 }
 
+/** Resolves once the read that follows a write is in. */
+export const listRefreshed = (sessionId: string): Promise<void> =>
+  queryClient.refetchQueries(
+    { queryKey: queueKeys.sessionRequests(sessionId) },
+    { cancelRefetch: false },
+  )
+
 async function isOnServer(sessionId: string, change: QueueChange): Promise<boolean> {
   const requests = await fetchSessionRequests(http, sessionId)
   await showList(sessionId, () => requests)

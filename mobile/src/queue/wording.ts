@@ -1,7 +1,7 @@
 import { formatKey } from '@domain/key-change'
 import type { RestoreOffer } from '@domain/queue'
 import { isLive, type SongRequest } from '@domain/request'
-import { SECOND } from '@domain/time'
+import { SECOND, type TimeStyle } from '@domain/time'
 import type { Session } from '@domain/venue'
 import { counted } from '@domain/wording'
 import { sentences } from '@app/lib/sentences'
@@ -89,14 +89,14 @@ export function describeOffer({ returning, leftOut, lastCall }: RestoreOffer): s
   )
 }
 
-function stateWords(session: Session): string {
+function stateWords(session: Session, timeStyle?: TimeStyle): string {
   if (session.state !== 'open') return 'Closed'
-  const end = closingTime(session)
+  const end = closingTime(session, timeStyle)
   return session.lastCall ? `Last call, closes at ${end}` : `Open until ${end}`
 }
 
-export const sessionLine = (session: Session, venueName?: string): string =>
-  venueName ? `${venueName} · ${stateWords(session)}` : stateWords(session)
+export const sessionLine = (session: Session, timeStyle?: TimeStyle, venueName?: string): string =>
+  venueName ? `${venueName} · ${stateWords(session, timeStyle)}` : stateWords(session, timeStyle)
 
 /** Where a request would stand if it joined `queue` at `position`. */
 export function placeWords(queue: QueueItem[], position: number): string {

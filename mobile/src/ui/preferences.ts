@@ -10,13 +10,18 @@ interface Preferences {
   hostVenueId: string | null
   /** The venues whose poster has been opened here, which ticks off a step of setting up. */
   postersSeen: string[]
+  /** Whether single keys work the queue. */
+  shortcuts: boolean
 }
 
 /** Choices that belong to this device. Change them with `usePreferences.setState`. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', hostVenueId: null, postersSeen: [] }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => storage),
-    skipHydration: true,
-  }),
+  persist(
+    (): Preferences => ({ theme: 'system', hostVenueId: null, postersSeen: [], shortcuts: true }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => storage),
+      skipHydration: true,
+    },
+  ),
 )

@@ -24,7 +24,8 @@ const dark = {
   /** New songs alone, and always with the word "New". */
   lemon: '#f5f13d',
   onLemon: '#222100',
-  lemonTint: '#38380c',
+  lemonTint: '#272310',
+  lemonEdge: '#6b6520',
   /** The sea on our own map, whose land is a panel. */
   water: '#0d161b',
 }
@@ -49,9 +50,10 @@ const light: Colors = {
   dangerTint: '#fde4dc',
   success: '#146a39',
   successTint: '#dcf3e3',
-  lemon: '#f0ec1f',
+  lemon: '#f5e216',
   onLemon: '#222100',
-  lemonTint: '#fdfcae',
+  lemonTint: '#fffcdc',
+  lemonEdge: '#e6da62',
   water: '#dbe9ec',
 }
 
@@ -83,6 +85,8 @@ export const SIZE = {
   column: 680,
   /** From this window width on, a screen may use two columns, up to `page` wide. */
   wideFrom: 900,
+  /** From this window width on, the queue's rows are set in columns. */
+  tableFrom: 1180,
   page: 1240,
 }
 

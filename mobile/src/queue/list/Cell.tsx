@@ -1,11 +1,13 @@
-import { memo, useContext, useMemo, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { memo, useContext, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react'
+import { StyleSheet, type View } from 'react-native'
 import Animated from 'react-native-reanimated'
+import { dropFocusWithin } from '@app/platform/keyboard'
 import type { Entry } from '@app/queue/board'
-import { MOTION_MS, SPACE } from '@app/ui/tokens'
+import { MOTION_MS, OPACITY, SPACE } from '@app/ui/tokens'
 import { stepAside } from './drag-geometry'
 import { Grip } from './Grip'
-import { InboxHeading, InboxRow } from './Inbox'
+import { InboxFold, InboxHeading, InboxRow } from './Inbox'
+import { EndLine, RoundLine } from './Lines'
 import { Hint, QueueHeading } from './ListParts'
 import { QueueRow } from './QueueRow'
 import { Motion, type DragControls } from './use-row-drag'
@@ -31,9 +33,10 @@ export const Cell = memo(
     )
     return (
       <Frame
-        spaced={!('count' in entry)}
+        entryKey={entry.key}
+        spacing={spacingOf(entry, queueLength !== undefined)}
         offset={drag && position ? stepAside(position, drag) : 0}
-        hidden={drag?.entry.key === entry.key}
+        hidden={drag !== null && (drag.entry.key === entry.key || isLine(entry))}
         glides={drag !== null && Math.abs((position ?? Infinity) - drag.to) <= GLIDES_WITHIN}
         ignoresTaps={shift?.keys.has(entry.key) ?? false}
       >
@@ -41,10 +44,10 @@ export const Cell = memo(
       </Frame>
     )
   },
-  // Every read brings new wait estimates, which no row shows.
   (before, after) =>
     before.entry.shape === after.entry.shape &&
     figureOf(before.entry) === figureOf(after.entry) &&
+    isUnfolded(before.entry) === isUnfolded(after.entry) &&
     before.queueLength === after.queueLength,
 )
 
@@ -54,9 +57,19 @@ const figureOf = (entry: Entry): number | null =>
 const positionOf = (entry: Entry): number | null =>
   entry.kind === 'queued' ? entry.request.position : null
 
+const isUnfolded = (entry: Entry): boolean => entry.kind === 'inboxFold' && entry.unfolded
+
+const isLine = ({ kind }: Entry): boolean => kind === 'round' || kind === 'end'
+
+function spacingOf(entry: Entry, inTable: boolean): keyof typeof styles {
+  if ('count' in entry && !isLine(entry)) return 'none'
+  return inTable ? 'tight' : 'usual'
+}
+
 interface FrameProps {
+  entryKey: string
   children: ReactElement
-  spaced: boolean
+  spacing: keyof typeof styles
   offset: number
   hidden: boolean
   glides: boolean
@@ -64,20 +77,26 @@ interface FrameProps {
 }
 
 const Frame = memo(function MovingFrame({
-  spaced,
+  entryKey,
+  spacing,
   offset,
   hidden,
   glides,
   ignoresTaps,
   children,
 }: FrameProps): ReactElement {
+  const frame = useRef<View>(null)
+  // The list hands this cell to another request, which a key must not then act on.
+  useLayoutEffect(() => dropFocusWithin(frame.current), [entryKey])
+  const opacity = ignoresTaps ? OPACITY.disabled : 1
   return (
     <Animated.View
+      ref={frame}
       style={[
-        spaced && styles.spaced,
+        styles[spacing],
         {
           pointerEvents: ignoresTaps ? 'none' : 'auto',
-          opacity: hidden ? 0 : 1,
+          opacity: hidden ? 0 : opacity,
           transform: [{ translateY: offset }],
           transitionProperty: 'transform',
           transitionDuration: glides ? MOTION_MS : 0,
@@ -95,6 +114,12 @@ function contentOf({ entry, controls, queueLength }: Props): ReactElement {
       return <InboxHeading count={entry.count} />
     case 'queueHeading':
       return <QueueHeading count={entry.count} />
+    case 'inboxFold':
+      return <InboxFold count={entry.count} unfolded={entry.unfolded} />
+    case 'round':
+      return <RoundLine round={entry.count} />
+    case 'end':
+      return <EndLine late={entry.count} />
     case 'hint':
       return <Hint text={entry.text} />
     case 'pending':
@@ -106,4 +131,8 @@ function contentOf({ entry, controls, queueLength }: Props): ReactElement {
   }
 }
 
-const styles = StyleSheet.create({ spaced: { paddingBottom: SPACE.sm } })
+const styles = StyleSheet.create({
+  none: {},
+  tight: { paddingBottom: SPACE.hair },
+  usual: { paddingBottom: SPACE.sm },
+})

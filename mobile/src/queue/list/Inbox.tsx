@@ -1,107 +1,120 @@
 import Check from 'lucide-react-native/icons/check'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { MAX_REJECTED_AT_ONCE, NEWCOMER_PAUSE } from '@domain/moderation'
+import { NEWCOMER_PAUSE } from '@domain/moderation'
 import { MINUTE } from '@domain/time'
-import { counted } from '@domain/wording'
-import { useQueueActions } from '@app/queue/actions'
+import { acceptButtonId, useListWrite, useQueueActions } from '@app/queue/actions'
 import type { QueueItem } from '@app/queue/board'
-import { changeStatus } from '@app/queue/changes'
-import { ItemCard, ItemSummary, MoreButton } from '@app/queue/Item'
-import { useNewcomerPause, usePauseNewcomers, useRejectMany } from '@app/queue/moderation'
+import { ItemCard, ItemText, MoreButton } from '@app/queue/Item'
+import { useNewcomerPause, usePauseNewcomers } from '@app/queue/moderation'
 import { Button } from '@app/ui/kit/Button'
-import { choose } from '@app/ui/kit/Dialog'
-import { Row } from '@app/ui/kit/Stack'
-import { toast } from '@app/ui/kit/Toast'
-import { SPACE } from '@app/ui/tokens'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { useIsWide } from '@app/ui/theme'
+import { SIZE, SPACE } from '@app/ui/tokens'
 import { Heading, HeadingTool } from './ListParts'
 
-/** An inbox this long may be a prank, so the tools against one appear. */
-const CROWDED = 5
-
 export function InboxHeading({ count }: { count: number }): ReactElement {
-  const { sessionId, inboxIds, showError } = useQueueActions()
+  const { sessionId } = useQueueActions()
+  const wide = useIsWide()
   const paused = Boolean(useNewcomerPause(sessionId).data?.endsAt)
   const pausing = usePauseNewcomers(sessionId)
-  const rejecting = useRejectMany()
-
-  function togglePause(): void {
-    showError(null)
-    const done = paused
-      ? 'New singers can request again'
-      : `New singers are paused for ${NEWCOMER_PAUSE / MINUTE} minutes`
-    pausing.mutateAsync(!paused).then(() => toast(done), showError)
-  }
-
-  async function askToReject(): Promise<void> {
-    const requestIds = inboxIds().slice(0, MAX_REJECTED_AT_ONCE)
-    const whose = await choose<'newcomers' | 'all'>(
-      {
-        title: 'Reject many requests?',
-        message:
-          'A new singer has nothing in your queue and has never sung with you. You can put a request back from Finished.',
-      },
-      [
-        { label: 'Reject new singers’ requests', value: 'newcomers', look: 'danger' },
-        { label: `Reject all ${requestIds.length}`, value: 'all', look: 'danger' },
-      ],
-    )
-    if (!whose) return
-    showError(null)
-    rejecting
-      .mutateAsync({ sessionId, requestIds, newcomersOnly: whose === 'newcomers' })
-      .then(rejected => toast(`${counted(rejected, 'request')} rejected`), showError)
-  }
+  const setPaused = useListWrite(pausing, ({ endsAt }) =>
+    endsAt
+      ? `New singers are paused for ${NEWCOMER_PAUSE / MINUTE} minutes`
+      : 'New singers can request again',
+  )
 
   return (
     <Heading title="Inbox" count={count}>
-      {(paused || count >= CROWDED) && (
-        <HeadingTool
-          label={paused ? 'Allow new' : 'Pause new'}
-          aria-label={paused ? 'Allow new singers' : 'Pause new singers'}
-          disabled={pausing.isPending}
-          onPress={togglePause}
-        />
-      )}
-      {count >= CROWDED && (
-        <HeadingTool label="Reject many" disabled={rejecting.isPending} onPress={askToReject} />
-      )}
+      <HeadingTool
+        label={paused ? 'Allow new' : 'Pause new'}
+        aria-label={paused ? 'Allow new singers' : 'Pause new singers'}
+        disabled={pausing.isPending}
+        onPress={() => setPaused(!paused)}
+      />
+      {wide && <RejectMany count={count} />}
     </Heading>
   )
 }
 
+function RejectMany({ count }: { count: number }): ReactElement {
+  const { open } = useQueueActions()
+  return (
+    <HeadingTool
+      label="Reject many"
+      disabled={count < 2}
+      onPress={() => open({ kind: 'rejectMany' })}
+    />
+  )
+}
+
+/** Ends a phone's inbox when that holds more than it shows at first. */
+export function InboxFold({ count, unfolded }: { count: number; unfolded: boolean }): ReactElement {
+  const { unfoldInbox } = useQueueActions()
+  return (
+    <Row gap="hair" wrap style={styles.fold}>
+      <Button
+        label={unfolded ? 'Show fewer' : `Show all ${count}`}
+        icon={unfolded ? ChevronUp : ChevronDown}
+        look="bare"
+        compact
+        onPress={() => unfoldInbox(!unfolded)}
+        style={styles.unfold}
+      />
+      <RejectMany count={count} />
+    </Row>
+  )
+}
+
+/** Accept is at the same place on every row, so that a host can tap down the inbox. */
 export function InboxRow({ item }: { item: QueueItem }): ReactElement {
-  const { perform, open } = useQueueActions()
+  const { accept, open } = useQueueActions()
   return (
     <ItemCard item={item} style={styles.card}>
-      <ItemSummary item={item} />
-      <Row gap="sm" wrap style={styles.buttons}>
+      <Column style={styles.text}>
+        <ItemText item={item} />
+      </Column>
+      <Column gap="hair">
         <Button
-          label="Reject"
-          look="secondary"
-          compact
-          writes
-          onPress={() => open({ kind: 'reject', item })}
-          style={styles.reject}
-        />
-        <Button
+          id={acceptButtonId(item.request.id)}
           label="Accept"
           look="success"
           icon={Check}
           compact
           writes
-          onPress={() => perform(changeStatus(item, 'accepted'))}
-          style={styles.accept}
+          quick
+          onPress={() => accept(item)}
         />
-        <MoreButton item={item} />
-      </Row>
+        <Row gap="hair">
+          <Button
+            label="Reject"
+            look="bare"
+            compact
+            writes
+            onPress={() => open({ kind: 'reject', item })}
+            style={styles.reject}
+          />
+          <MoreButton item={item} />
+        </Row>
+      </Column>
     </ItemCard>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.md, padding: SPACE.md, paddingLeft: SPACE.lg },
-  buttons: { marginRight: -SPACE.sm },
-  reject: { flexGrow: 1 },
-  accept: { flexGrow: 2 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.sm,
+    paddingTop: SPACE.sm,
+    paddingRight: SPACE.sm,
+    paddingLeft: SPACE.lg,
+  },
+  // With large text, the buttons go underneath.
+  text: { flexGrow: 1, flexBasis: 3 * SIZE.target, maxWidth: '100%', paddingBottom: SPACE.sm },
+  reject: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  fold: { justifyContent: 'space-between', marginTop: -SPACE.xs, marginRight: -SPACE.xs },
+  unfold: { gap: SPACE.xs, paddingHorizontal: 0 },
 })

@@ -1,27 +1,35 @@
 import Scale from 'lucide-react-native/icons/scale'
+import Search from 'lucide-react-native/icons/search'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import type { ComponentProps, ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { useQueueActions } from '@app/queue/actions'
-import { Button } from '@app/ui/kit/Button'
+import { useListWrite, useQueueActions } from '@app/queue/actions'
+import { useFairOrder } from '@app/queue/hooks'
+import { Button, IconButton } from '@app/ui/kit/Button'
 import { Row } from '@app/ui/kit/Stack'
 import { SectionLabel, Text } from '@app/ui/kit/Text'
-import { themed } from '@app/ui/theme'
+import { themed, useIsWide } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { Finish } from './Lines'
 
 export function Heading({
   title,
   count,
+  detail,
   children,
 }: {
   title: string
   count: number
+  detail?: ReactNode
   children?: ReactNode
 }): ReactElement {
   const styles = useStyles()
   return (
     <Row gap="hair" wrap style={styles.heading}>
-      <SectionLabel>{count > 0 ? `${title} · ${count}` : title}</SectionLabel>
+      <Row>
+        <SectionLabel>{count > 0 ? `${title} · ${count}` : title}</SectionLabel>
+        {detail}
+      </Row>
       <Row gap="hair" wrap style={styles.tools}>
         {children}
       </Row>
@@ -34,11 +42,25 @@ export function HeadingTool(props: ComponentProps<typeof Button>): ReactElement 
 }
 
 export function QueueHeading({ count }: { count: number }): ReactElement {
-  const { fairOrder, open } = useQueueActions()
+  const { sessionId, open } = useQueueActions()
+  const wide = useIsWide()
+  const fairOrder = useListWrite(useFairOrder(sessionId), () => 'Singers now take turns')
+  const find = { label: 'Find a singer', icon: Search, onPress: () => open({ kind: 'find' }) }
   return (
-    <Heading title="Queue" count={count}>
-      <HeadingTool label="Fair order" icon={Scale} disabled={count < 2} onPress={fairOrder} />
-      <HeadingTool label="Walk-up" icon={UserPlus} onPress={() => open({ kind: 'walkUp' })} />
+    <Heading title="Queue" count={count} detail={wide && <Finish />}>
+      {wide && <HeadingTool {...find} label="Find" aria-label={find.label} writes={false} />}
+      <HeadingTool
+        label="Fair order"
+        icon={wide ? Scale : undefined}
+        disabled={count < 2}
+        onPress={() => fairOrder()}
+      />
+      <HeadingTool
+        label="Walk-up"
+        icon={wide ? UserPlus : undefined}
+        onPress={() => open({ kind: 'walkUp' })}
+      />
+      {!wide && <IconButton {...find} look="quiet" />}
     </Heading>
   )
 }

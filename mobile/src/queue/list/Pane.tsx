@@ -52,7 +52,7 @@ export const Pane = memo(function ListPane({
   const [drag, controls] = useRowDrag({ list, entries, onMove: move, onDragging: setDragging })
   const motion = useMemo(() => ({ drag, shift }), [drag, shift])
   const [pastInbox, setPastInbox] = useState(false)
-  const pending = entries.filter(({ kind }) => kind === 'pending').length
+  const pending = entries[0].kind === 'inboxHeading' ? entries[0].count : 0
 
   return (
     <View style={styles.pane}>
@@ -102,8 +102,8 @@ const Entries = memo(function EntryList({
 
   function onScroll(): void {
     anchor.remember()
-    const first = entries[list.current?.getFirstVisibleIndex() ?? 0]
-    props.onPastInbox(first?.kind === 'queued' || first?.kind === 'queueHeading')
+    const first = list.current?.getFirstVisibleIndex() ?? 0
+    props.onPastInbox(first >= entries.findIndex(({ kind }) => kind === 'queueHeading'))
   }
 
   return (

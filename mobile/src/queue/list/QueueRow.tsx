@@ -4,15 +4,19 @@ import { memo, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { useQueueActions } from '@app/queue/actions'
 import type { ItemEntry } from '@app/queue/board'
-import { ItemCard, ItemText, MoreButton } from '@app/queue/Item'
-import { KeyBadge } from '@app/requests/KeyBadge'
+import { ReachMark } from '@app/queue/calling/ReachMark'
+import { Code, ItemCard, ItemText, KeyTag, MoreButton, Remarks, SongName } from '@app/queue/Item'
 import { IconButton } from '@app/ui/kit/Button'
-import { SPACE } from '@app/ui/tokens'
+import { NewTag } from '@app/ui/kit/Pill'
+import { Column, Row } from '@app/ui/kit/Stack'
+import { Text } from '@app/ui/kit/Text'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { Wait } from './Lines'
 
 interface Props extends Pick<ViewProps, 'style'> {
   item: ItemEntry
   grip: ReactNode
-  /** Given when there is room for move buttons on the row. */
+  /** Given when there is room to set the row in columns, with move buttons. */
   queueLength?: number
 }
 
@@ -20,7 +24,7 @@ export function QueueRow({ item, grip, queueLength, style }: Props): ReactElemen
   const { position } = item.request
   const roomy = queueLength !== undefined
   return (
-    <ItemCard item={item} style={[styles.card, style]}>
+    <ItemCard item={item} style={[styles.card, roomy && styles.inTable, style]}>
       {grip}
       <Body
         item={item}
@@ -42,17 +46,40 @@ interface BodyProps {
 // A reorder changes the position of many rows, and nothing else about most of them.
 const Body = memo(
   function RowBody({ item, roomy, first, last }: BodyProps): ReactElement {
+    const { request } = item
+    if (!roomy) {
+      return (
+        <Row gap="hair" grow>
+          <Column grow style={styles.text}>
+            <ItemText item={item} trailing={<Wait requestId={item.key} />} />
+          </Column>
+          <MoreButton item={item} />
+        </Row>
+      )
+    }
     return (
-      <>
-        <View style={styles.text}>
-          <ItemText item={item} />
+      <Row gap="sm" grow>
+        <View style={styles.singer}>
+          <Text kind="heading">{item.singer}</Text>
+          <ReachMark request={request} />
         </View>
-        <View style={roomy ? styles.beside : styles.stacked}>
-          <KeyBadge keyChange={item.request.keyChange} />
-          {roomy && <MoveButtons requestId={item.key} first={first} last={last} />}
+        <View style={styles.song}>
+          <SongName request={request} lines={2} />
+          <Row gap="sm" wrap style={styles.remarks}>
+            <Remarks request={request} />
+          </Row>
+        </View>
+        <KeyTag keyChange={request.keyChange} />
+        {request.isNewSong && <NewTag />}
+        <View style={styles.code}>
+          <Code request={request} />
+        </View>
+        <Wait requestId={item.key} withTime />
+        <View style={styles.buttons}>
+          <MoveButtons requestId={item.key} first={first} last={last} />
           <MoreButton item={item} />
         </View>
-      </>
+      </Row>
     )
   },
   (before, after) =>
@@ -69,10 +96,11 @@ function MoveButtons({
 }: { requestId: string } & Pick<BodyProps, 'first' | 'last'>): ReactElement {
   const { moveBy } = useQueueActions()
   return (
-    <View style={styles.moves}>
+    <>
       <IconButton
         label="Move up"
         icon={ArrowUp}
+        look="bare"
         writes
         disabled={first}
         onPress={() => moveBy(requestId, -1)}
@@ -80,18 +108,22 @@ function MoveButtons({
       <IconButton
         label="Move down"
         icon={ArrowDown}
+        look="bare"
         writes
         disabled={last}
         onPress={() => moveBy(requestId, 1)}
       />
-    </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
-  text: { flex: 1, minWidth: 0, paddingVertical: SPACE.md, paddingRight: SPACE.sm },
-  stacked: { justifyContent: 'space-between', paddingTop: SPACE.md, paddingRight: SPACE.md },
-  beside: { flexDirection: 'row', alignItems: 'center' },
-  moves: { flexDirection: 'row', gap: SPACE.xs, marginLeft: SPACE.lg },
+  inTable: { borderRadius: RADIUS.control },
+  text: { paddingVertical: SPACE.sm },
+  singer: { width: 3 * SIZE.target },
+  song: { flex: 1, minWidth: 0 },
+  remarks: { rowGap: 0 },
+  code: { maxWidth: '20%' },
+  buttons: { flexDirection: 'row' },
 })

@@ -58,12 +58,17 @@ export function useRowDrag(options: Options): [Drag | null, DragControls] {
       const { entries, onDragging } = latest.current
       const list = latest.current.list.current
       const headingIndex = entries.findIndex(({ kind }) => kind === 'queueHeading')
-      const entry = entries[headingIndex + from]
+      // By position, from the heading at 0. Lines stand between the rows.
+      const indexes = [
+        headingIndex,
+        ...entries.flatMap(({ kind }, index) => (kind === 'queued' ? index : [])),
+      ]
+      const entry = entries[indexes[from]]
       if (finish || !list || entry?.kind !== 'queued') return
 
-      const count = entries.length - headingIndex - 1
+      const count = indexes.length - 1
       const spanAt = (position: number): Span => {
-        const { y = 0, height = 0 } = list.getLayout(headingIndex + position) ?? {}
+        const { y = 0, height = 0 } = list.getLayout(indexes[position]) ?? {}
         return { y: y + list.getFirstItemOffset(), height }
       }
       let offset = list.getAbsoluteLastScrollOffset()

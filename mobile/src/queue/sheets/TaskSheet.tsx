@@ -4,24 +4,25 @@ import { useQueueActions, type Task } from '@app/queue/actions'
 import { currentItem, hasSinger, type Board } from '@app/queue/board'
 import { MessageSheet } from '@app/queue/calling/MessageSheet'
 import { ActionsSheet } from './ActionsSheet'
+import { FindSheet } from './FindSheet'
 import { FinishedSheet } from './FinishedSheet'
+import { RejectManySheet } from './InboxSheets'
 import { PutBackSheet } from './PutBackSheet'
 import { RejectSheet } from './RejectSheet'
+import { ShortcutsSheet } from './ShortcutsSheet'
 import { WalkUpSheet } from './WalkUpSheet'
 
 interface Props {
   task: Task
   session: Session
   board: Board
-  /** The host has changed the list from a sheet. */
-  onDone(): void
 }
 
-export default function TaskSheet({ task, session, board, onDone }: Props): ReactElement {
-  const { open } = useQueueActions()
+export default function TaskSheet({ task, session, board }: Props): ReactElement {
+  const { open, showOwnChange } = useQueueActions()
   const onClose = (): void => {
     open(null)
-    onDone()
+    showOwnChange()
   }
   switch (task.kind) {
     case 'actions':
@@ -41,6 +42,12 @@ export default function TaskSheet({ task, session, board, onDone }: Props): Reac
       )
     case 'finished':
       return <FinishedSheet items={board.finished} session={session} onClose={onClose} />
+    case 'find':
+      return <FindSheet board={board} onClose={onClose} />
+    case 'shortcuts':
+      return <ShortcutsSheet onClose={onClose} />
+    case 'rejectMany':
+      return <RejectManySheet inbox={board.inbox} onClose={onClose} />
     case 'walkUp':
       return <WalkUpSheet session={session} queue={board.queue} onClose={onClose} />
     case 'message': {

@@ -9,7 +9,7 @@ import {
 } from 'react-native'
 import { useOnline } from '@app/api/online'
 import { OPACITY, SIZE } from '@app/ui/tokens'
-import { takeTap } from './tap-guard'
+import { GUARD_MS, QUICK_GUARD_MS, takeTap } from './tap-guard'
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
@@ -17,6 +17,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   writes?: boolean
   /** Each of several quick taps counts, as on a stepper. Otherwise a double tap is one tap. */
   repeats?: boolean
+  /** It is pressed on one row after another and does no harm, so the next tap may come sooner. */
+  quick?: boolean
 }
 
 interface KeyPress {
@@ -39,6 +41,7 @@ const PRESSED_BY_SPACE: object = {
 export function Touchable({
   writes,
   repeats,
+  quick,
   disabled,
   style,
   onPress,
@@ -46,12 +49,13 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const online = useOnline()
   const off = Boolean(disabled || (writes && !online))
+  const guardMs = quick ? QUICK_GUARD_MS : GUARD_MS
   return (
     <Pressable
       role="button"
       {...(pressable['aria-checked'] !== undefined && Platform.OS === 'web' && PRESSED_BY_SPACE)}
       {...pressable}
-      onPress={event => takeTap(event, repeats) && onPress?.(event)}
+      onPress={event => takeTap(event, repeats ? 0 : guardMs) && onPress?.(event)}
       disabled={off}
       aria-disabled={off}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, off && styles.off]}

@@ -3,11 +3,14 @@
 import { useLayoutEffect, useState } from 'react'
 import type { GestureResponderEvent } from 'react-native'
 import { TIMEOUT_MS } from '@app/api/http'
+import { holdKeys } from '@app/platform/keyboard'
 import { coverFromTaps, type Cover } from '@app/platform/tap-cover'
 import { SIZE } from '@app/ui/tokens'
 
 /** The longest double tap, and about the time it takes to stop a tap that is on its way. */
 export const GUARD_MS = 500
+/** The usual double tap, or double Enter. Nobody means two presses that are closer. */
+export const QUICK_GUARD_MS = 250
 /** How far the two taps of a double tap land apart. */
 const REACH = SIZE.target / 2
 
@@ -19,11 +22,11 @@ let lifting: ReturnType<typeof setTimeout> | undefined
 
 const tappedWithin = (ms: number): boolean => performance.now() - lastTap.at < ms
 
-function setGuard(cover: Cover | null): void {
+function setGuard(cover: Cover | null, duration = GUARD_MS): void {
   guarded = cover
   coverFromTaps(cover)
   clearTimeout(lifting)
-  if (cover) lifting = setTimeout(() => setGuard(null), GUARD_MS)
+  if (cover) lifting = setTimeout(() => setGuard(null), duration)
 }
 
 function isGuarded({ x, y }: Point): boolean {
@@ -31,18 +34,20 @@ function isGuarded({ x, y }: Point): boolean {
   return Math.max(Math.abs(x - guarded.centre.x), Math.abs(y - guarded.centre.y)) < REACH
 }
 
-/** A keyboard or a screen reader presses with no point, and cannot miss. */
+/** A keyboard or a screen reader presses with no point. */
 function pointOf(event: GestureResponderEvent | undefined): Point | null {
   const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {}
   return x === 0 && y === 0 ? null : { x, y }
 }
 
-/** Whether a press counts. One that `repeats`, as a stepper's does, may be followed at once. */
-export function takeTap(event: GestureResponderEvent | undefined, repeats = false): boolean {
+/** Whether a press counts. If so, another at the same place does not for `guardMs`. */
+export function takeTap(event: GestureResponderEvent | undefined, guardMs = GUARD_MS): boolean {
   const point = pointOf(event)
   if (point && isGuarded(point)) return false
   lastTap = { point, at: performance.now() }
-  if (!repeats) guardLastTap()
+  if (guardMs === 0) return true
+  if (point) setGuard({ centre: point, reach: REACH }, guardMs)
+  else holdKeys(QUICK_GUARD_MS)
   return true
 }
 

@@ -1,0 +1,84 @@
+// The lines across the queue, and each row's wait.
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { counted } from '@domain/wording'
+import { finishOf, timeAt, useTimes, waitOf } from '@app/queue/times'
+import { Row } from '@app/ui/kit/Stack'
+import { Text } from '@app/ui/kit/Text'
+import { themed } from '@app/ui/theme'
+import { SIZE, SPACE } from '@app/ui/tokens'
+import { closingTime } from '@app/venues/dates'
+
+function Line({ text, warns }: { text: string; warns?: boolean }): ReactElement {
+  const styles = useStyles()
+  return (
+    <Row gap="sm" style={styles.line}>
+      <Text kind="tag" color={warns ? 'danger' : 'dim'} style={styles.label}>
+        {text}
+      </Text>
+      <View style={[styles.rule, warns && styles.warning]} />
+    </Row>
+  )
+}
+
+export function RoundLine({ round }: { round: number }): ReactElement {
+  return <Line text={`Round ${round}`} />
+}
+
+/** Where the night will end: under the last row, or above the `late` ones that will not fit. */
+export function EndLine({ late }: { late: number }): ReactElement {
+  const times = useTimes()
+  const finish = finishOf(times)
+  if (late > 0) {
+    const end = closingTime(times.session, times.timeStyle)
+    return <Line warns text={`Closes at ${end}: ${counted(late, 'song')} below may not fit`} />
+  }
+  return <Line text={finish === null ? ' ' : `Ends around ${timeAt(finish, times)}`} />
+}
+
+export function Finish(): ReactElement | null {
+  const times = useTimes()
+  const finish = finishOf(times)
+  if (finish === null) return null
+  const overruns = finish > Date.parse(times.session.closesAt)
+  return (
+    <Text kind="detail" color={overruns ? 'danger' : 'dim'}>
+      Ends around {timeAt(finish, times)}
+    </Text>
+  )
+}
+
+export function Wait({
+  requestId,
+  withTime,
+}: {
+  requestId: string
+  withTime?: boolean
+}): ReactElement {
+  const styles = useStyles()
+  const times = useTimes()
+  const item = times.queue.find(({ request }) => request.id === requestId)
+  const shown = item && waitOf(item.request, times)
+  return (
+    <View style={styles.wait}>
+      <Text kind="tag" color={withTime ? 'text' : 'dim'} style={styles.figures}>
+        {shown?.wait}
+      </Text>
+      {withTime && (
+        <Text kind="tag" color="dim" style={styles.figures}>
+          {shown?.time}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+const useStyles = themed(colors => ({
+  line: { paddingHorizontal: SPACE.xs },
+  label: { flexShrink: 1 },
+  rule: { flexGrow: 1, height: 1, backgroundColor: colors.hairline },
+  warning: { height: 2, backgroundColor: colors.danger },
+  // Room for its longest wording, so that the passing time never rewraps the row.
+  wait: { minWidth: SIZE.target + SPACE.gutter, alignItems: 'flex-end' },
+  figures: { fontVariant: ['tabular-nums'] },
+}))
