@@ -8,6 +8,8 @@ import { boardOf } from '@app/queue/board'
 import { Pane } from '@app/queue/list/Pane'
 
 jest.mock('@app/queue/calling/ReachMark', () => ({ ReachMark: () => null }))
+jest.mock('@app/queue/list/Lines', () => ({ Wait: () => null, Finish: () => null }))
+jest.mock('@app/queue/hooks', () => ({ useFairOrder: () => ({}) }))
 
 const requests = ['Ann', 'Bo', 'Cy'].map((singerName, index) => ({
   id: singerName,

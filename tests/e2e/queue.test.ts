@@ -74,6 +74,7 @@ test('a host works the inbox and calls singers in turn, on the smallest phone', 
   await night.request(await newGuest(night.server, 'Cy'), 2, { keyChange: -3, note: 'Slowly' })
   const page = await night.openQueue({ viewport: SMALL_PHONE })
 
+  await button(page, 'Show all 2').click()
   for (const shown of ['PD-01', 'A duet', 'Also in the queue']) await see(row(page, 'Bo'), shown)
   await see(row(page, 'Cy'), '−3')
   await expectAccessible(page)

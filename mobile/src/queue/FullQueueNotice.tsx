@@ -8,7 +8,7 @@ import { Text } from '@app/ui/kit/Text'
 import { toast } from '@app/ui/kit/Toast'
 import { themed } from '@app/ui/theme'
 import { RADIUS, SPACE } from '@app/ui/tokens'
-import { finishOf, timeAt, useTimes } from './times'
+import { forecastFor, timeAt, useTimes } from './times'
 
 /** Offers Last call once the queue runs to the night's end. Dismissed, it stays away until that moves. */
 export function FullQueueNotice(): ReactElement | null {
@@ -17,16 +17,16 @@ export function FullQueueNotice(): ReactElement | null {
   const { session } = times
   const lastCall = useLastCall(session)
   const [dismissedEnd, setDismissedEnd] = useState<string | null>(null)
-  const finish = finishOf(times)
+  const forecast = forecastFor(times)
   if (session.state !== 'open' || session.lastCall || dismissedEnd === session.closesAt) return null
-  if (finish === null || finish < Date.parse(session.closesAt)) return null
+  if (!forecast?.isFull) return null
 
   return (
     <>
       <Row gap="xs" style={styles.notice}>
         <Column gap="hair" grow role="status">
           <Text kind="strong">Tonight is full</Text>
-          <Text kind="detail">Ends around {timeAt(finish, times)}</Text>
+          <Text kind="detail">Ends around {timeAt(forecast.finishAt, times)}</Text>
         </Column>
         <Button
           label="Last call"

@@ -59,7 +59,7 @@ export function ItemText({
           <KeyTag keyChange={request.keyChange} />
           {trailing && <View style={styles.trailing}>{trailing}</View>}
         </Row>
-        <SongName request={request} lines={3} />
+        <SongName request={request} />
       </View>
       <Row gap="sm" wrap style={styles.tags}>
         <Code request={request} />
@@ -75,16 +75,10 @@ export function ItemText({
   )
 }
 
-export function SongName({
-  request,
-  lines,
-}: {
-  request: SongRequest
-  lines: number
-}): ReactElement {
+function SongName({ request }: { request: SongRequest }): ReactElement {
   const { title, artist } = request.songSnapshot
   return (
-    <Text kind="detail" color="dim" numberOfLines={lines}>
+    <Text kind="detail" color="dim" numberOfLines={3}>
       <Text kind="strong">{title}</Text> · {artist}
     </Text>
   )
@@ -153,7 +147,7 @@ const useStyles = themed(colors => ({
     borderColor: colors.hairline,
     backgroundColor: colors.panel,
   },
-  newSong: { borderColor: colors.lemonEdge, backgroundColor: colors.lemonTint },
+  newSong: { backgroundColor: colors.lemonTint },
   bar: {
     position: 'absolute',
     top: SPACE.sm,

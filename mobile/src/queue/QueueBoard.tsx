@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElemen
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import type { SongRequest } from '@domain/request'
+import { fairPosition } from '@domain/rotation'
 import type { Session, Venue } from '@domain/venue'
 import { passFocus } from '@app/platform/keyboard'
 import { showInTitle } from '@app/platform/page-title'
@@ -53,9 +54,10 @@ export function QueueBoard({
   // The next rush must not push the queue away.
   if (inboxUnfolded && pending <= inboxRows) unfoldInbox(false)
   const { closesAt } = session
+  const rotation = venue?.rotation
   const layout = useMemo(
-    () => ({ inboxRows, inboxUnfolded, closesAt }),
-    [inboxRows, inboxUnfolded, closesAt],
+    () => ({ inboxRows, inboxUnfolded, closesAt, showsRounds: rotation }),
+    [inboxRows, inboxUnfolded, closesAt, rotation],
   )
   const { board, shift, heldLabel, pointer, apply, setDragging } = useSteadyBoard(
     session.id,
@@ -121,10 +123,13 @@ export function QueueBoard({
         const index = inbox.findIndex(({ key }) => key === item.request.id)
         const next = inbox[index + 1] ?? inbox[index - 1]
         if (next) passFocus(acceptButtonId(item.request.id), acceptButtonId(next.key))
-        void perform(changeStatus(item, 'accepted'))
+        const position = rotation
+          ? fairPosition(shown.current.requests, item.request.patronId)
+          : undefined
+        void perform({ ...changeStatus(item, 'accepted'), position })
       },
     }
-  }, [apply, setDragging, onTask, pointer, session.id])
+  }, [apply, setDragging, onTask, pointer, session.id, rotation])
 
   const open = session.state === 'open'
   const [first] = board.inbox

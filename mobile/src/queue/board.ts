@@ -1,5 +1,6 @@
 import { finishedRequests, queueOf } from '@domain/queue'
 import type { SongRequest } from '@domain/request'
+import { roundsOf } from '@domain/rotation'
 import { foldText } from '@domain/search/normalise'
 import type { Instant } from '@domain/time'
 import { singerNames } from './singer-names'
@@ -27,6 +28,7 @@ export type Entry =
 
 /** A session's requests, sorted into what the queue screen shows. */
 export interface Board {
+  requests: SongRequest[]
   upNext: QueueItem | null
   inbox: ItemEntry[]
   queue: ItemEntry[]
@@ -40,10 +42,11 @@ export interface Board {
 const OUTSIDE_SHAPE = {
   position: 0,
   expectedAt: 0,
+  closesAt: 0,
   shortestWaitSec: 0,
   updatedAt: 0,
   call: 0,
-} satisfies Partial<Record<keyof SongRequest, 0>>
+} satisfies Partial<Record<keyof SongRequest | 'closesAt', 0>>
 
 const shapeOf = ({ request, singer }: QueueItem): string =>
   JSON.stringify({ ...request, ...OUTSIDE_SHAPE, singer })
@@ -53,6 +56,7 @@ export interface Layout {
   /** In one list, the most of the inbox that shows until it is unfolded. */
   inboxRows?: number
   inboxUnfolded?: boolean
+  showsRounds?: boolean
   closesAt?: Instant
 }
 
@@ -77,12 +81,25 @@ function folded(inbox: ItemEntry[], { inboxRows = Infinity, inboxUnfolded }: Lay
   ]
 }
 
-function withLines(queue: ItemEntry[], { closesAt }: Layout): Entry[] {
-  if (!closesAt) return queue
-  // Counted, since a row that the host has just moved still has its old estimate.
-  const late = queue.filter(({ request }) => (request.expectedAt ?? '') >= closesAt).length
-  const lines: Entry[] = [...queue]
-  lines.splice(queue.length - late, 0, { kind: 'end', ...fixed('end'), count: late })
+function withLines(
+  queue: ItemEntry[],
+  requests: SongRequest[],
+  { showsRounds, closesAt }: Layout,
+): Entry[] {
+  const rounds = showsRounds ? roundsOf(requests) : null
+  const lines = queue.flatMap<Entry>((entry, index) => {
+    const round = rounds?.get(entry.key)
+    if (!round || round === rounds?.get(queue[index - 1]?.key)) return entry
+    return [{ kind: 'round', ...fixed(`round ${round}`), count: round }, entry]
+  })
+  if (!closesAt) return lines
+
+  // Counted, since a row that the host has just moved or accepted has no fresh estimate.
+  const calls = queue.flatMap(({ request }) => request.expectedAt ?? [])
+  const early = calls.filter(callAt => callAt < closesAt).length
+  const fitting = early < calls.length ? early : queue.length
+  const end: Entry = { kind: 'end', ...fixed('end'), count: queue.length - fitting }
+  lines.splice(lines.indexOf(queue[fitting - 1]) + 1, 0, end)
   return lines
 }
 
@@ -108,12 +125,13 @@ export function boardOf(requests: SongRequest[], sideBySide: boolean, layout: La
     section(
       'queueHeading',
       queue.length,
-      withLines(queue, layout),
+      withLines(queue, requests, layout),
       'Accept a request, or add a walk-up singer.',
     ),
   ]
 
   return {
+    requests,
     upNext: upNext ? itemOf(upNext) : null,
     inbox,
     queue,
@@ -138,16 +156,16 @@ const itemsOn = ({ upNext, inbox, queue, finished }: Board): QueueItem[] => [
 export const hasSinger = (board: Board, patronId: string): boolean =>
   itemsOn(board).some(({ request }) => request.patronId === patronId)
 
-/** The requests whose singer, title or artist has every word typed, soonest first. */
+/** The requests of singers whose name has every word typed, or else of such songs. Soonest first. */
 export function findItems(board: Board, query: string): QueueItem[] {
   const words = foldText(query).split(/\s+/)
   const hasWords = (text: string): boolean => words.every(word => foldText(text).includes(word))
   const items = itemsOn(board)
   const byName = items.filter(({ singer }) => hasWords(singer))
-  const bySong = items.filter(({ singer, request: { songSnapshot } }) =>
+  if (byName.length > 0) return byName
+  return items.filter(({ singer, request: { songSnapshot } }) =>
     hasWords(`${singer} ${songSnapshot.title} ${songSnapshot.artist}`),
   )
-  return [...new Set([...byName, ...bySong])]
 }
 
 export function currentItem(board: Board, opened: QueueItem): CurrentItem {

@@ -22,6 +22,8 @@ export type QueueChange =
       status: RequestStatus
       reason?: string
       shownName?: string
+      /** Where the rotation will put an accepted request. Left out, it joins the end. */
+      position?: number
     }
   | { kind: 'move'; requestId: string; move: Move }
   | { kind: 'notify'; requestId: string; sungRequestId?: string }
@@ -52,8 +54,13 @@ const withStatus = (
 /** The requests as they will be after `change`. It leaves alone what has already happened. */
 export function applyChange(requests: SongRequest[], change: QueueChange): SongRequest[] {
   switch (change.kind) {
-    case 'status':
-      return renumbered(withStatus(requests, change.requestId, change.status, change.reason))
+    case 'status': {
+      const { requestId, status, reason, position } = change
+      const changed = withStatus(requests, requestId, status, reason)
+      const joins = position && !orderOf(requests).includes(requestId)
+      const order = orderOf(changed)
+      return renumbered(changed, joins ? afterMove(order, requestId, { position }) : order)
+    }
     case 'move':
       return renumbered(requests, afterMove(orderOf(requests), change.requestId, change.move))
     case 'notify':

@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react'
 import type { SongRequest } from '@domain/request'
 import { describeInstant, MINUTE, SECOND, toInstant, type TimeStyle } from '@domain/time'
 import type { Session } from '@domain/venue'
-import { describeWait, expectedCall, USUAL_TURN } from '@domain/wait'
+import { describeWait, expectedCall, forecastOf, type NightForecast } from '@domain/wait'
 import { describeMinutes } from '@domain/wording'
 import { useNow } from '@app/lib/clock'
 import type { QueueItem } from './board'
@@ -35,9 +35,12 @@ export function waitOf(request: SongRequest, times: Times): { wait: string; time
   return { wait: minutes < 1 ? 'Now' : describeMinutes(minutes), time: timeAt(callAt, times) }
 }
 
-export function finishOf({ queue, now }: Times): number | null {
-  const calls = queue.flatMap(({ request }) => expectedCall(request, now) ?? [])
-  return calls.length > 0 ? Math.max(...calls) + USUAL_TURN : null
+export function forecastFor({ queue, session: { closesAt }, now }: Times): NightForecast | null {
+  // A row that the host has just moved still has its old estimate.
+  const waits = queue
+    .map(({ request }) => ({ ...request, closesAt }))
+    .sort((first, second) => (first.shortestWaitSec ?? 0) - (second.shortestWaitSec ?? 0))
+  return forecastOf(waits, now)
 }
 
 /** What to tell a singer who asks when they are up. */
@@ -48,7 +51,6 @@ export function describeTurn(request: SongRequest, times: Times): string {
   const callAt = expectedCall(request, times.now)
   const position = `Position ${request.position}`
   if (callAt === null) return position
-  const isTooLate = callAt >= Date.parse(times.session.closesAt)
-  const wait = isTooLate ? 'May not fit tonight' : describeWait(request, times.now)
+  const wait = describeWait({ ...request, closesAt: times.session.closesAt }, times.now)
   return `${position} · ${wait} · ${timeAt(callAt, times)}`
 }

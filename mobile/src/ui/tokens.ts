@@ -24,8 +24,7 @@ const dark = {
   /** New songs alone, and always with the word "New". */
   lemon: '#f5f13d',
   onLemon: '#222100',
-  lemonTint: '#272310',
-  lemonEdge: '#6b6520',
+  lemonTint: '#252113',
   /** The sea on our own map, whose land is a panel. */
   water: '#0d161b',
 }
@@ -52,8 +51,7 @@ const light: Colors = {
   successTint: '#dcf3e3',
   lemon: '#f5e216',
   onLemon: '#222100',
-  lemonTint: '#fffcdc',
-  lemonEdge: '#e6da62',
+  lemonTint: '#fffde6',
   water: '#dbe9ec',
 }
 

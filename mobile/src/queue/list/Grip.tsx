@@ -41,7 +41,7 @@ const GripIcon = memo(function PositionAndIcon({ ink }: { ink: keyof Colors }): 
   return (
     <View collapsable={false} testID="grip" style={styles.grip}>
       <Figure ink={ink} />
-      <GripHorizontal size={SIZE.icon} color={useColors()[ink]} />
+      <GripHorizontal size={SIZE.smallIcon} color={useColors()[ink]} />
     </View>
   )
 })
@@ -123,6 +123,7 @@ const Draggable = memo(function DraggableGrip({
 const styles = StyleSheet.create({
   grip: {
     minWidth: SIZE.target + SPACE.xs,
+    paddingLeft: SPACE.xs,
     alignItems: 'center',
     justifyContent: 'center',
     cursor: 'grab' as ViewStyle['cursor'],

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { counted } from '@domain/wording'
-import { finishOf, timeAt, useTimes, waitOf } from '@app/queue/times'
+import { forecastFor, timeAt, useTimes, waitOf } from '@app/queue/times'
 import { Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
@@ -28,22 +28,21 @@ export function RoundLine({ round }: { round: number }): ReactElement {
 /** Where the night will end: under the last row, or above the `late` ones that will not fit. */
 export function EndLine({ late }: { late: number }): ReactElement {
   const times = useTimes()
-  const finish = finishOf(times)
+  const forecast = forecastFor(times)
   if (late > 0) {
     const end = closingTime(times.session, times.timeStyle)
     return <Line warns text={`Closes at ${end}: ${counted(late, 'song')} below may not fit`} />
   }
-  return <Line text={finish === null ? ' ' : `Ends around ${timeAt(finish, times)}`} />
+  return <Line text={forecast ? `Ends around ${timeAt(forecast.finishAt, times)}` : ' '} />
 }
 
 export function Finish(): ReactElement | null {
   const times = useTimes()
-  const finish = finishOf(times)
-  if (finish === null) return null
-  const overruns = finish > Date.parse(times.session.closesAt)
+  const forecast = forecastFor(times)
+  if (!forecast) return null
   return (
-    <Text kind="detail" color={overruns ? 'danger' : 'dim'}>
-      Ends around {timeAt(finish, times)}
+    <Text kind="detail" color={forecast.isFull ? 'danger' : 'dim'}>
+      Ends around {timeAt(forecast.finishAt, times)}
     </Text>
   )
 }

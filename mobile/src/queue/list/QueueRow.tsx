@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native'
 import { useQueueActions } from '@app/queue/actions'
 import type { ItemEntry } from '@app/queue/board'
 import { ReachMark } from '@app/queue/calling/ReachMark'
-import { Code, ItemCard, ItemText, KeyTag, MoreButton, Remarks, SongName } from '@app/queue/Item'
+import { Code, ItemCard, ItemText, KeyTag, MoreButton, Remarks } from '@app/queue/Item'
 import { IconButton } from '@app/ui/kit/Button'
 import { NewTag } from '@app/ui/kit/Pill'
 import { Column, Row } from '@app/ui/kit/Stack'
@@ -60,12 +60,17 @@ const Body = memo(
     return (
       <Row gap="sm" grow>
         <View style={styles.singer}>
-          <Text kind="heading">{item.singer}</Text>
+          <Text kind="strong">{item.singer}</Text>
           <ReachMark request={request} />
         </View>
         <View style={styles.song}>
-          <SongName request={request} lines={2} />
+          <Text kind="strong" numberOfLines={2}>
+            {request.songSnapshot.title}
+          </Text>
           <Row gap="sm" wrap style={styles.remarks}>
+            <Text kind="detail" color="dim" numberOfLines={1}>
+              {request.songSnapshot.artist}
+            </Text>
             <Remarks request={request} />
           </Row>
         </View>
@@ -121,9 +126,9 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   inTable: { borderRadius: RADIUS.control },
   text: { paddingVertical: SPACE.sm },
-  singer: { width: 3 * SIZE.target },
+  singer: { width: 3 * SIZE.target - SPACE.xs },
   song: { flex: 1, minWidth: 0 },
   remarks: { rowGap: 0 },
-  code: { maxWidth: '20%' },
+  code: { minWidth: SIZE.target + SPACE.xl, maxWidth: '20%' },
   buttons: { flexDirection: 'row' },
 })
