@@ -16,7 +16,7 @@ import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { useQueueActions } from './actions'
 import type { QueueItem } from './board'
 import { ReachMark } from './calling/ReachMark'
-import { describeItem, remarksOn } from './wording'
+import { describeItem, remarksOn, whoSings } from './wording'
 
 /** The card that one request stands on: lemon, with a bar down its side, when its song is new. */
 export function ItemCard({
@@ -42,19 +42,20 @@ export function ItemCard({
 
 /** All that the host must know of a request. `trailing` ends the singer's line. */
 export function ItemText({
-  item: { request, singer },
+  item,
   trailing,
 }: {
   item: QueueItem
   trailing?: ReactNode
 }): ReactElement {
   const styles = useStyles()
+  const { request } = item
   return (
     <Column gap="xs">
       <View>
         <Row gap="sm" wrap style={styles.tags}>
           <Text kind="heading" style={styles.shrinks}>
-            {singer}
+            {whoSings(item)}
           </Text>
           <KeyTag keyChange={request.keyChange} />
           {trailing && <View style={styles.trailing}>{trailing}</View>}

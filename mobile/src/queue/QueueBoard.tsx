@@ -113,6 +113,7 @@ export function QueueBoard({
       setDragging,
       sessionId: session.id,
       unfoldInbox,
+      inbox: () => shown.current.inbox,
       showError: setError,
       open: onTask,
       move,

@@ -15,6 +15,7 @@ import { CallStatus } from './calling/CallStatus'
 import { CALL_WORDS } from './calling/wording'
 import { changeStatus, type QueueChange } from './changes'
 import { ItemCard, ItemText, KeyTag, MoreButton } from './Item'
+import { whoSings } from './wording'
 
 interface Props {
   item: QueueItem
@@ -83,14 +84,15 @@ export function UpNextCard({
   )
 }
 
-function Headline({ item: { request, singer } }: { item: QueueItem }): ReactElement {
+function Headline({ item }: { item: QueueItem }): ReactElement {
+  const { request } = item
   const progress = callProgress(request, useNow(SECOND))
   const { code, title } = request.songSnapshot
   const needsHost = progress === 'unconfirmed' || progress === 'declined'
   return (
     <Column gap="hair" grow style={{ paddingRight: SPACE.sm }}>
       <Text kind="strong" numberOfLines={1}>
-        Up next: {singer}
+        Up next: {whoSings(item)}
       </Text>
       <Text kind="detail" numberOfLines={1}>
         {code ? `${code} · ${title}` : title}

@@ -7,12 +7,15 @@ import type { QueueChange } from './changes'
 /** What a sheet over the queue is open for. */
 export type Task =
   | { kind: 'actions' | 'reject' | 'putBack' | 'message'; item: QueueItem }
-  | { kind: 'walkUp' | 'finished' | 'messageAll' | 'rejectMany' | 'find' | 'shortcuts' }
+  | {
+      kind: 'walkUp' | 'finished' | 'messageAll' | 'acceptAll' | 'rejectMany' | 'find' | 'shortcuts'
+    }
 
 export interface QueueActions {
   /** A refusal, or no answer, is shown beside the main button, so a caller need not wait. */
   perform(change: QueueChange, onUnanswered?: (unansweredError: Error) => void): Promise<unknown>
   accept(item: QueueItem): void
+  inbox(): QueueItem[]
   /** `position` counts from 1. */
   move(requestId: string, position: number): void
   moveBy(requestId: string, places: number): void

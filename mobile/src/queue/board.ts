@@ -46,7 +46,7 @@ const OUTSIDE_SHAPE = {
   shortestWaitSec: 0,
   updatedAt: 0,
   call: 0,
-} satisfies Partial<Record<keyof SongRequest | 'closesAt', 0>>
+} satisfies Partial<Record<keyof SongRequest, 0>>
 
 const shapeOf = ({ request, singer }: QueueItem): string =>
   JSON.stringify({ ...request, ...OUTSIDE_SHAPE, singer })

@@ -1,17 +1,21 @@
-import { afterMove, fairOrder, queueOf, type Move } from '@domain/queue'
+import { afterMove, queueOf, type Move } from '@domain/queue'
 import { canBecome, type RequestStatus, type SongRequest } from '@domain/request'
+import { fairOrder } from '@domain/rotation'
 import type { QueueItem } from './board'
 
 export const changeStatus = (
   { request }: QueueItem,
   status: RequestStatus,
   reason?: string,
-): QueueChange => ({
+): Extract<QueueChange, { kind: 'status' }> => ({
   kind: 'status',
   requestId: request.id,
   status,
   reason,
-  ...(status === 'accepted' && { shownName: request.singerName }),
+  ...(status === 'accepted' && {
+    shownName: request.singerName,
+    shownPartner: request.partner?.name,
+  }),
 })
 
 /** A host's action whose outcome is known before the server answers. */
@@ -22,6 +26,7 @@ export type QueueChange =
       status: RequestStatus
       reason?: string
       shownName?: string
+      shownPartner?: string
       /** Where the rotation will put an accepted request. Left out, it joins the end. */
       position?: number
     }

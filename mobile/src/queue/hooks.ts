@@ -93,8 +93,8 @@ function send(sessionId: string, change: QueueChange): Promise<unknown> {
   if (!isOnline()) return Promise.reject(offlineError())
   switch (change.kind) {
     case 'status': {
-      const { status, reason, shownName } = change
-      return changeRequest(http, change.requestId, { status, reason, shownName })
+      const { status, reason, shownName, shownPartner } = change
+      return changeRequest(http, change.requestId, { status, reason, shownName, shownPartner })
     }
     case 'move':
       return moveRequest(http, change.requestId, change.move)

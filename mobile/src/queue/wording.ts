@@ -1,4 +1,5 @@
 import { formatKey } from '@domain/key-change'
+import { singersOf } from '@domain/partner'
 import type { RestoreOffer } from '@domain/queue'
 import { isLive, type SongRequest } from '@domain/request'
 import { SECOND, type TimeStyle } from '@domain/time'
@@ -19,6 +20,10 @@ export const REJECT_REASONS = [
 /** For the label of a button on one row among many. */
 export const describeItem = ({ request, singer }: QueueItem): string =>
   `${singer}, ${request.songSnapshot.title}`
+
+/** The singer, with a partner who has not declined. */
+export const whoSings = ({ request: { partner }, singer }: QueueItem): string =>
+  singersOf(singer, partner?.answer === 'declined' ? null : partner?.name)
 
 /** The screen's one main button. With no `change` it is disabled. */
 export function mainAction({ upNext, queue }: Board): { label: string; change?: QueueChange } {
@@ -79,6 +84,8 @@ export function whyOver({
   if (isLive(request.status)) return null
   return { title: outcomeOf(request), message: 'This request is now under Finished.' }
 }
+
+export const describeAccepted = (count: number): string => `${counted(count, 'request')} accepted`
 
 export function describeOffer({ returning, leftOut, lastCall }: RestoreOffer): string {
   return sentences(

@@ -9,14 +9,19 @@ import { acceptButtonId, useListWrite, useQueueActions } from '@app/queue/action
 import type { QueueItem } from '@app/queue/board'
 import { ItemCard, ItemText, MoreButton } from '@app/queue/Item'
 import { useNewcomerPause, usePauseNewcomers } from '@app/queue/moderation'
+import { useAcceptAll } from '@app/queue/rotation/hooks'
+import { describeAccepted } from '@app/queue/wording'
 import { Button } from '@app/ui/kit/Button'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { useIsWide } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
 import { Heading, HeadingTool } from './ListParts'
 
+/** More may be a flood, and nothing takes them all back out, so the host is asked. */
+const ACCEPTED_UNASKED = 10
+
 export function InboxHeading({ count }: { count: number }): ReactElement {
-  const { sessionId } = useQueueActions()
+  const { sessionId, inbox, open } = useQueueActions()
   const wide = useIsWide()
   const paused = Boolean(useNewcomerPause(sessionId).data?.endsAt)
   const pausing = usePauseNewcomers(sessionId)
@@ -25,6 +30,9 @@ export function InboxHeading({ count }: { count: number }): ReactElement {
       ? `New singers are paused for ${NEWCOMER_PAUSE / MINUTE} minutes`
       : 'New singers can request again',
   )
+
+  const accepting = useAcceptAll(sessionId)
+  const acceptAll = useListWrite(accepting, describeAccepted)
 
   return (
     <Heading title="Inbox" count={count}>
@@ -35,6 +43,15 @@ export function InboxHeading({ count }: { count: number }): ReactElement {
         onPress={() => setPaused(!paused)}
       />
       {wide && <RejectMany count={count} />}
+      <HeadingTool
+        label="Accept all"
+        disabled={count < 2 || accepting.isPending}
+        onPress={() =>
+          count > ACCEPTED_UNASKED
+            ? open({ kind: 'acceptAll' })
+            : acceptAll(inbox().map(({ request }) => request))
+        }
+      />
     </Heading>
   )
 }

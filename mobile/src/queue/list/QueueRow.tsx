@@ -6,6 +6,7 @@ import { useQueueActions } from '@app/queue/actions'
 import type { ItemEntry } from '@app/queue/board'
 import { ReachMark } from '@app/queue/calling/ReachMark'
 import { Code, ItemCard, ItemText, KeyTag, MoreButton, Remarks } from '@app/queue/Item'
+import { whoSings } from '@app/queue/wording'
 import { IconButton } from '@app/ui/kit/Button'
 import { NewTag } from '@app/ui/kit/Pill'
 import { Column, Row } from '@app/ui/kit/Stack'
@@ -60,7 +61,7 @@ const Body = memo(
     return (
       <Row gap="sm" grow>
         <View style={styles.singer}>
-          <Text kind="strong">{item.singer}</Text>
+          <Text kind="strong">{whoSings(item)}</Text>
           <ReachMark request={request} />
         </View>
         <View style={styles.song}>

@@ -5,10 +5,13 @@ import { counted } from '@domain/wording'
 import { useQueueActions } from '@app/queue/actions'
 import type { ItemEntry } from '@app/queue/board'
 import { useRejectMany } from '@app/queue/moderation'
+import { useAcceptAll } from '@app/queue/rotation/hooks'
+import { describeAccepted } from '@app/queue/wording'
 import { Button } from '@app/ui/kit/Button'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { Column } from '@app/ui/kit/Stack'
+import { Submit } from '@app/ui/kit/Submit'
 import { Text } from '@app/ui/kit/Text'
 import { toast } from '@app/ui/kit/Toast'
 
@@ -27,6 +30,42 @@ function useStillPending(inbox: ItemEntry[]): [pending: ItemEntry[], gone: numbe
 function GoneNotice({ gone }: { gone: number }): ReactElement | null {
   if (gone === 0) return null
   return <Notice tone="accent" message={`${counted(gone, 'request')} left the inbox meanwhile.`} />
+}
+
+export function AcceptAllSheet({ inbox, onClose }: Props): ReactElement {
+  const [pending, gone] = useStillPending(inbox)
+  const accepting = useAcceptAll(useQueueActions().sessionId)
+  const singers = new Set(pending.map(({ singer }) => singer))
+
+  function onSuccess(accepted: number): void {
+    toast(describeAccepted(accepted))
+    onClose()
+  }
+
+  return (
+    <Sheet
+      title="Accept the whole inbox?"
+      subtitle={`From ${counted(singers.size, 'singer')}`}
+      onClose={onClose}
+    >
+      <Text numberOfLines={8}>{[...singers].join(', ')}</Text>
+      {!accepting.isPending && <GoneNotice gone={gone} />}
+      {pending.length > 0 ? (
+        <Submit
+          label={`Accept all ${pending.length}`}
+          write={accepting}
+          onPress={() =>
+            accepting.mutate(
+              pending.map(({ request }) => request),
+              { onSuccess },
+            )
+          }
+        />
+      ) : (
+        <Button label="Done" look="secondary" onPress={onClose} />
+      )}
+    </Sheet>
+  )
 }
 
 export function RejectManySheet({ inbox, onClose }: Props): ReactElement {

@@ -6,7 +6,7 @@ import { MessageSheet } from '@app/queue/calling/MessageSheet'
 import { ActionsSheet } from './ActionsSheet'
 import { FindSheet } from './FindSheet'
 import { FinishedSheet } from './FinishedSheet'
-import { RejectManySheet } from './InboxSheets'
+import { AcceptAllSheet, RejectManySheet } from './InboxSheets'
 import { PutBackSheet } from './PutBackSheet'
 import { RejectSheet } from './RejectSheet'
 import { ShortcutsSheet } from './ShortcutsSheet'
@@ -46,6 +46,8 @@ export default function TaskSheet({ task, session, board }: Props): ReactElement
       return <FindSheet board={board} onClose={onClose} />
     case 'shortcuts':
       return <ShortcutsSheet onClose={onClose} />
+    case 'acceptAll':
+      return <AcceptAllSheet inbox={board.inbox} onClose={onClose} />
     case 'rejectMany':
       return <RejectManySheet inbox={board.inbox} onClose={onClose} />
     case 'walkUp':
