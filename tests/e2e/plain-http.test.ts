@@ -39,6 +39,7 @@ async function setUpAsNewHost(page) {
   const file = { name: 'book.csv', mimeType: 'text/csv', buffer: Buffer.from(BOOK) }
   await (await choosing).setFiles(file)
   await startingWith(page, 'Import 3').click()
+  await button(page, 'No, I already had them').click()
   await see(page, '3 imported')
   await openFromMenu(page, 'Dashboard')
 }

@@ -37,6 +37,7 @@ test('acceptance check 2: a CSV of 3 rows, one without a title, gives 2 imported
   await see(page, '3 rows: 2 songs, 1 that cannot be imported')
   await expectAccessible(page)
   await button(page, 'Import 2 songs').click()
+  await button(page, 'Yes, mark them New').click()
 
   await see(page, /^2 imported, 1 rejected \(row 3\)$/)
   await see(page, 'The title is empty')

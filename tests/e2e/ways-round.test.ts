@@ -29,6 +29,7 @@ test('a first import leads on to the next step of setting up', async () => {
   const buffer = Buffer.from('artist,title\nHarry Dacre,Daisy Bell\n')
   await (await choosing).setFiles({ name: 'book.csv', mimeType: 'text/csv', buffer })
   await button(page, 'Import 1 song').click()
+  await button(page, 'No, I already had them').click()
   await button(page, 'Continue setting up').click()
   await button(page, 'Print your poster').waitFor()
 })

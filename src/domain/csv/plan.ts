@@ -22,6 +22,8 @@ export interface ImportPart {
   csv: string
 }
 
+export type DuplicateRow = SongLine & SkippedRow
+
 export interface ImportPlan {
   rowCount: number
   /** The first row of each song, by its duplicate key. */
@@ -29,7 +31,7 @@ export interface ImportPlan {
   parts: ImportPart[]
   rejected: SkippedRow[]
   /** Rows that repeat an earlier row of the file. */
-  repeated: SkippedRow[]
+  repeated: DuplicateRow[]
   hasCodes: boolean
   keepsVersions: boolean
   /** The codes that only those repeats have, whether or not they are kept. */
@@ -71,7 +73,7 @@ export function* planImport(
 ): Job<ImportPlan> {
   const songs = new Map<string, SongLine>()
   const rejected: SkippedRow[] = []
-  const repeated: SkippedRow[] = []
+  const repeated: DuplicateRow[] = []
   /** For each repeated song, where its versions gather: in itself only if they are kept. */
   const gathered = new Map<SongLine, SongCodes>()
   let [rowCount, extraCodeCount] = [0, 0]
@@ -93,7 +95,7 @@ export function* planImport(
       gathered.set(first, codes)
       const countBefore = versionsOf(codes).length
       if (!addVersion(codes, row) && keepsVersions) rejected.push(skipped(row, TOO_MANY_VERSIONS))
-      else repeated.push(skipped(row, `The same song as row ${first.row}`))
+      else repeated.push({ ...row, reason: `The same song as row ${first.row}` })
       extraCodeCount += versionsOf(codes).length - countBefore
     }
     yield

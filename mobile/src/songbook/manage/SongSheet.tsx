@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2'
 import type { ReactElement } from 'react'
 import { songSchema } from '@domain/schemas/song'
-import type { SongInput } from '@domain/song'
+import type { SongFields } from '@domain/song'
 import { Button } from '@app/ui/kit/Button'
 import { confirm } from '@app/ui/kit/Dialog'
 import { Field } from '@app/ui/kit/Field'
@@ -11,10 +11,12 @@ import { Sheet } from '@app/ui/kit/Sheet'
 import { Column } from '@app/ui/kit/Stack'
 import { toast } from '@app/ui/kit/Toast'
 import { useAddSong, useChangeSong, useDeleteSong } from './hooks'
+import { draftOf, inputOf, type SavedSong } from './song-draft'
+import { TagFields, VersionFields } from './SongDetailFields'
 
 interface Props {
   /** As the book has it now. Null adds a song. */
-  song: (SongInput & { id: string }) | null
+  song: (SavedSong & { id: string }) | null
   /** It has left the book since the sheet opened. */
   isDeleted?: boolean
   onClose(): void
@@ -31,7 +33,7 @@ export function SongSheet({ song, isDeleted = false, onClose }: Props): ReactEle
     onClose()
   }
 
-  function save(input: SongInput, changes: Partial<SongInput>): void {
+  function save(input: SongFields, changes: Partial<SongFields>): void {
     for (const write of [adding, changing, deleting]) if (write.isError) write.reset()
     if (!saved) return adding.mutate(input, { onSuccess: closeSaying(`Added ${input.title}`) })
     if (Object.keys(changes).length === 0) return onClose()
@@ -42,8 +44,9 @@ export function SongSheet({ song, isDeleted = false, onClose }: Props): ReactEle
   }
 
   const form = useForm({
-    initialValues: { artist: song?.artist ?? '', title: song?.title ?? '', code: song?.code ?? '' },
+    initialValues: draftOf(song),
     schema: songSchema,
+    toInput: inputOf,
     onSubmit: save,
   })
   const typing = { autoCorrect: false, onSubmitEditing: form.submit }
@@ -66,13 +69,8 @@ export function SongSheet({ song, isDeleted = false, onClose }: Props): ReactEle
       )}
       <Field label="Artist" autoCapitalize="words" {...typing} {...form.field('artist')} />
       <Field label="Title" autoCapitalize="words" {...typing} {...form.field('title')} />
-      <Field
-        label="Disc code"
-        hint="Optional. You see it on each request, to cue the song."
-        autoCapitalize="characters"
-        {...typing}
-        {...form.field('code')}
-      />
+      <VersionFields form={form} />
+      <TagFields form={form} />
       <ErrorNotice error={adding.error ?? (saved && (changing.error ?? deleting.error))} />
       <Column gap="sm">
         <Button

@@ -2,14 +2,13 @@ import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanst
 import { useRef } from 'react'
 import { numbersStillIn, songNamed, songWithId } from '@domain/search/find'
 import type { Songbook } from '@domain/search/songbook'
-import { splitSongId, type SongInput } from '@domain/song'
+import { splitSongId, type SongFields, type SongInput } from '@domain/song'
 import type { LastImport, PastDeletion, SongDeletion } from '@domain/song-import'
 import { SECOND } from '@domain/time'
 import { http } from '@app/api/client'
 import { declareQuery, useDeclared } from '@app/api/declare-query'
 import { keyGroups } from '@app/api/keys'
 import { useWrite, type Write } from '@app/api/write'
-import { includesChanges } from '@app/lib/changes'
 import { serverNow } from '@app/lib/clock'
 import { saveCsv } from '@app/platform/files'
 import { refreshBook, useSongbook } from '@app/songbook/hooks'
@@ -26,15 +25,16 @@ import {
   undoDeletion,
   undoImport,
 } from './api'
+import { hasChanges } from './song-draft'
 
 /** How far the device's idea of the server's time may be out. */
 const CLOCK_SLACK = 5 * SECOND
 
 const readBook = (): Promise<Songbook> => refreshBook('mine')
 
-export function useAddSong(): Write<SongInput, SongInput> {
+export function useAddSong(): Write<SongFields, SongInput> {
   const sentAt = useRef(0)
-  return useWrite<SongInput, SongInput>(
+  return useWrite<SongFields, SongInput>(
     song => {
       sentAt.current = serverNow()
       return addSong(http, song)
@@ -50,7 +50,7 @@ export function useAddSong(): Write<SongInput, SongInput> {
 
 interface SongChange {
   songId: string
-  changes: Partial<SongInput>
+  changes: Partial<SongFields>
 }
 
 export const useChangeSong = (): Write<SongChange, SongInput> =>
@@ -59,8 +59,7 @@ export const useChangeSong = (): Write<SongChange, SongInput> =>
     [keyGroups.songs],
     async ({ songId, changes }) => {
       const song = songWithId(await readBook(), songId)
-      const isSaved = song && includesChanges({ ...song, code: song.code ?? '' }, changes)
-      return isSaved ? song : undefined
+      return song && hasChanges(song, changes) ? song : undefined
     },
   )
 

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
-import type { Columns } from '@domain/csv/columns'
+import { tagNamesOf, type Columns } from '@domain/csv/columns'
 import { planImport, type ImportPlan } from '@domain/csv/plan'
 import { isSong, readSongRows, type ReadRow } from '@domain/csv/song-rows'
 import { MAX_BOOK_SONGS, MAX_IMPORT_ROWS } from '@domain/song'
@@ -16,8 +16,9 @@ import { useIsWide } from '@app/ui/theme'
 import { ColumnChooser, WiderRowsCard } from './ColumnChooser'
 import type { ImportRun, SongFile } from './hooks'
 import { SkippedItem, SongItem } from './LineItem'
+import { NewSongsQuestion } from './NewSongsQuestion'
 import { ReplaceReview } from './ReplaceReview'
-import { planLine } from './wording'
+import { planLine, tagsLine, versionsOffer } from './wording'
 
 const ROWS_SHOWN = { narrow: 3, wide: 8 }
 
@@ -65,21 +66,34 @@ function ColumnsNotice({
 
 interface Props {
   file: SongFile
-  canReplace: boolean
+  hasSongs: boolean
+  isFirstImport: boolean
   onChooseAnother(): void
   onStart(run: Omit<ImportRun, 'importId'>): void
 }
 
-export function ImportPreview({ file, canReplace, onChooseAnother, onStart }: Props): ReactElement {
+export function ImportPreview(props: Props): ReactElement {
+  const { file, hasSongs, isFirstImport, onChooseAnother, onStart } = props
   const isWide = useIsWide()
   const [columns, setColumns] = useState(file.columns)
   const [notNew, setNotNew] = useState(false)
   const [replaces, setReplaces] = useState(false)
+  const [keepsVersions, setKeepsVersions] = useState(false)
+  const [isAsking, setAsking] = useState(false)
   const [isReviewing, setReviewing] = useState(false)
   const rows = useMemo(() => firstRows(file, columns), [file, columns])
   const plan = useJob(
-    useCallback(() => planImport(file.text, file.layout, columns), [file, columns]),
+    useCallback(
+      () => planImport(file.text, file.layout, columns, keepsVersions),
+      [file, columns, keepsVersions],
+    ),
   )
+  // Kept while the file is read again, so that the switch stays under the finger.
+  const [extraCodeCount, setExtraCodeCount] = useState(0)
+  if (plan && plan.extraCodeCount !== extraCodeCount) setExtraCodeCount(plan.extraCodeCount)
+  const offersVersions = columns.code !== null && (extraCodeCount > 0 || hasSongs)
+  const tagNames = tagNamesOf(file.layout, { ...columns, tags: true })
+  const asksIfNew = isFirstImport && !replaces
   const run = plan && { fileName: file.name, plan, notNew, replacement: null }
   const isReady = run && plan.songs.size > 0 && plan.songs.size <= MAX_BOOK_SONGS
 
@@ -118,27 +132,53 @@ export function ImportPreview({ file, canReplace, onChooseAnother, onStart }: Pr
     <>
       <WiderRowsCard file={file} columns={columns} onChange={setColumns} />
       {!file.isCertain && chooser}
-      <Card>
-        <SwitchRow
-          label="These are not new songs"
-          detail="Otherwise they are marked New for 14 days."
-          on={notNew}
-          onChange={setNotNew}
-        />
-        {canReplace && (
-          <SwitchRow
-            label="Replace my book with this file"
-            detail="Removes songs that are not in it. You see the changes first."
-            on={replaces}
-            onChange={setReplaces}
-          />
-        )}
-      </Card>
+      {(offersVersions || tagNames.length > 0 || hasSongs) && (
+        <Card>
+          {offersVersions && (
+            <SwitchRow
+              label="Keep other codes as versions"
+              detail={versionsOffer(extraCodeCount)}
+              on={keepsVersions}
+              onChange={setKeepsVersions}
+            />
+          )}
+          {tagNames.length > 0 && (
+            <SwitchRow
+              label="Import tags"
+              detail={tagsLine(tagNames)}
+              on={columns.tags ?? false}
+              onChange={tags => setColumns({ ...columns, tags })}
+            />
+          )}
+          {hasSongs && (
+            <SwitchRow
+              label="Replace my book with this file"
+              detail="Removes songs that are not in it. You see the changes first."
+              on={replaces}
+              onChange={setReplaces}
+            />
+          )}
+          {!asksIfNew && (
+            <SwitchRow
+              label="These are not new songs"
+              detail="Otherwise they are marked New for 14 days."
+              on={notNew}
+              onChange={setNotNew}
+            />
+          )}
+        </Card>
+      )}
       {file.isCertain && chooser}
       <Button label="Choose another file" look="quiet" compact onPress={onChooseAnother} />
     </>
   )
   const importLabel = plan ? `Import ${counted(plan.songs.size, 'song')}` : 'Reading the file'
+
+  function proceed(): void {
+    if (replaces) setReviewing(true)
+    else if (asksIfNew) setAsking(true)
+    else if (run) onStart(run)
+  }
 
   return (
     <Screen
@@ -151,7 +191,7 @@ export function ImportPreview({ file, canReplace, onChooseAnother, onStart }: Pr
           writes
           busy={!plan}
           disabled={!isReady}
-          onPress={() => (replaces ? setReviewing(true) : run && onStart(run))}
+          onPress={proceed}
         />
       }
     >
@@ -168,6 +208,12 @@ export function ImportPreview({ file, canReplace, onChooseAnother, onStart }: Pr
           {preview}
           {choices}
         </>
+      )}
+      {isAsking && run && (
+        <NewSongsQuestion
+          onAnswer={areNew => onStart({ ...run, notNew: !areNew })}
+          onClose={() => setAsking(false)}
+        />
       )}
     </Screen>
   )

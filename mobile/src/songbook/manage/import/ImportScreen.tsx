@@ -31,7 +31,7 @@ const LEAVE_UNFINISHED = {
 export default function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactElement {
   const { file, choose, ...choosing } = useSongFile()
   const importing = useImporting()
-  const songCount = useLastImport().data?.songCount ?? 0
+  const { songCount = 0, import: lastImport = null } = useLastImport().data ?? {}
   const { run, outcome } = importing
   useLeaveGuard(run !== null && !outcome, LEAVE_UNFINISHED)
 
@@ -55,7 +55,8 @@ export default function ImportScreen({ navigation, route }: ScreenProps<'Import'
     <ImportPreview
       key={file.id}
       file={file}
-      canReplace={songCount > 0}
+      hasSongs={songCount > 0}
+      isFirstImport={songCount === 0 || !lastImport}
       onChooseAnother={choose}
       onStart={importing.start}
     />

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react'
+import type { DuplicateRow } from '@domain/csv/plan'
 import type { SongInput } from '@domain/song'
 import type { SkippedRow } from '@domain/song-import'
 import { Artwork } from '@app/ui/kit/Artwork'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { SIZE } from '@app/ui/tokens'
+import { withoutPaths } from './wording'
 
 /** A song as a file would bring it. `note` takes the place of its code. */
 export function SongItem({ song, note }: { song: SongInput; note?: string }): ReactElement {
@@ -26,6 +28,10 @@ export function SongItem({ song, note }: { song: SongInput; note?: string }): Re
   )
 }
 
+export const DuplicateItem = ({ row }: { row: DuplicateRow }): ReactElement => (
+  <SkippedItem row={{ ...row, text: `${row.title} by ${row.artist}` }} isFault={false} />
+)
+
 export function SkippedItem({ row, isFault }: { row: SkippedRow; isFault: boolean }): ReactElement {
   return (
     <Column gap="hair">
@@ -38,7 +44,7 @@ export function SkippedItem({ row, isFault }: { row: SkippedRow; isFault: boolea
         </Text>
       </Row>
       <Text kind="detail" color="dim" numberOfLines={2}>
-        {row.text}
+        {withoutPaths(row.text)}
       </Text>
     </Column>
   )

@@ -11,7 +11,7 @@ import { Loaded } from '@app/ui/kit/States'
 import { Text } from '@app/ui/kit/Text'
 import { SkippedItem, SongItem } from './LineItem'
 import { TabbedList, tabOf } from './TabbedList'
-import { changeLine, countsOf } from './wording'
+import { changeLine, codesLine, countsOf } from './wording'
 
 interface Props {
   fileName: string
@@ -24,8 +24,8 @@ function Changes({ plan, change }: { plan: ImportPlan; change: Replacement }): R
   const tabs = [
     tabOf('Removed', change.removed, song => <SongItem song={song} />),
     tabOf('Added', change.added, song => <SongItem song={song} />),
-    tabOf('New code', change.recoded, ({ song, code }) => (
-      <SongItem song={song} note={`${song.code ?? 'None'} → ${code ?? 'None'}`} />
+    tabOf('New code', change.recoded, ({ song, ...codes }) => (
+      <SongItem song={song} note={`${codesLine(song)} → ${codesLine(codes)}`} />
     )),
     tabOf('Rejected', plan.rejected, row => <SkippedItem row={row} isFault />),
   ]

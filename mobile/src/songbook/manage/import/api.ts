@@ -1,5 +1,10 @@
-import { rowCountOf, rulesOf, type ImportPlan, type Replacement } from '@domain/csv/plan'
-import { skipped } from '@domain/csv/song-rows'
+import {
+  rowCountOf,
+  rulesOf,
+  type DuplicateRow,
+  type ImportPlan,
+  type Replacement,
+} from '@domain/csv/plan'
 import { MAX_FILE_NAME_LENGTH, type ImportSummary, type SkippedRow } from '@domain/song-import'
 import { ApiError, type Http } from '@app/api/http'
 import { deleteSongs, importCsv } from '@app/songbook/manage/api'
@@ -15,7 +20,7 @@ export interface ImportRun {
 
 export interface ImportOutcome {
   imported: number
-  duplicates: SkippedRow[]
+  duplicates: DuplicateRow[]
   rejected: SkippedRow[]
 }
 
@@ -27,7 +32,7 @@ function outcomeOf({ plan, replacement }: ImportRun, replies: ImportSummary[]): 
     return plan.parts[part].songs.flatMap(song => {
       const isKnown = duplicates.has(nextRow)
       nextRow += rowCountOf(song)
-      return isKnown ? [skipped(song, 'Already in your songbook')] : []
+      return isKnown ? [{ ...song, reason: 'Already in your songbook' }] : []
     })
   })
   return {

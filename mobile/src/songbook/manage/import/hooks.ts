@@ -26,7 +26,8 @@ async function openSongFile({ name, size, readText }: PickedFile): Promise<SongF
   }
   const text = await readText()
   const layout = detectLayout(text)
-  return { id: newId(), name, text, layout, ...suggestColumns(layout) }
+  const { columns, isCertain } = suggestColumns(layout)
+  return { id: newId(), name, text, layout, columns: { ...columns, tags: true }, isCertain }
 }
 
 interface Choosing {

@@ -5,11 +5,13 @@ import type { ImportPlan, Replacement } from '@domain/csv/plan'
 import type { FileColumn } from '@domain/csv/suggest'
 import { BYTE_ORDER_MARK, csvLines } from '@domain/csv/write'
 import type { PastImport, SkippedRow } from '@domain/song-import'
+import type { TagName } from '@domain/song-tags'
+import { versionsOf, type SongCodes } from '@domain/song-versions'
 import { counted, formatCount } from '@domain/wording'
 import { sentences } from '@app/lib/sentences'
 import type { ImportOutcome } from './hooks'
 
-const ROWS_NAMED = 5
+export const ROWS_NAMED = 5
 
 /** More than a few are left to the list below the summary. */
 function describeRejected(rows: readonly SkippedRow[]): string {
@@ -37,30 +39,54 @@ export const planLine = ({ rowCount, songs, repeated, rejected }: ImportPlan): s
     rejected.length > 0 && `${formatCount(rejected.length)} that cannot be imported`,
   )
 
-type Counts = Pick<PastImport, 'added' | 'removed' | 'recoded'>
+type Counts = Pick<PastImport, 'added' | 'removed' | 'recoded' | 'retagged'>
 
-export const countsOf = ({ added, removed, recoded }: Replacement): Counts => ({
+export const countsOf = ({ added, removed, recoded, retaggedCount }: Replacement): Counts => ({
   added: added.length,
   removed: removed.length,
   recoded: recoded.length,
+  retagged: retaggedCount,
 })
 
 /** "120 added, 3 removed, 1 new code". */
-export const changeLine = ({ added, removed, recoded }: Counts): string =>
+export const changeLine = ({ added, removed, recoded, retagged = 0 }: Counts): string =>
   listed(
     added > 0 && `${formatCount(added)} added`,
     removed > 0 && `${formatCount(removed)} removed`,
     recoded > 0 && counted(recoded, 'new code'),
+    retagged > 0 && `${formatCount(retagged)} with new tags`,
   ) || 'Nothing changes'
 
-export function replacedLine(replacement: Replacement): string {
-  const counts = countsOf(replacement)
-  return Object.values(counts).some(Boolean)
-    ? `Your book now matches the file: ${changeLine(counts)}.`
-    : 'Your book now matches the file: nothing changes.'
+export const codesLine = (song: SongCodes): string => versionsOf(song).join(', ') || 'None'
+
+export function versionsOffer(extraCodeCount: number): string {
+  if (extraCodeCount === 0) return 'A song that you already have gains the code in this file.'
+  return extraCodeCount === 1
+    ? '1 duplicate has another disc code, which is otherwise lost.'
+    : `${counted(extraCodeCount, 'duplicate')} have another disc code, which is otherwise lost.`
 }
 
-export const undoMessage = ({ added, removed, recoded }: Counts): string =>
+const TAG_LABELS: Record<TagName, string> = {
+  year: 'Year',
+  duet: 'Duet',
+  explicit: 'Explicit',
+  styles: 'Style',
+  languages: 'Language',
+}
+
+export const tagsLine = (names: TagName[]): string =>
+  names.map(name => TAG_LABELS[name]).join(' · ')
+
+const PATH_START = String.raw`(?:[a-z]:[\\/]|\\\\|/\w+/)`
+const PATH_CELL = new RegExp(
+  `(^|[,;|\\t]) *(?:"${PATH_START}[^"]*"?|${PATH_START}[^,;|\\t]*)`,
+  'gi',
+)
+
+/** A disk path is most of a row's length, and no help in knowing which song it is. */
+export const withoutPaths = (rowText: string): string => rowText.replace(PATH_CELL, '$1…')
+
+export const undoMessage = ({ added, removed, recoded, retagged = 0 }: Counts): string =>
   sentences(
     added > 0 &&
       (added === 1
@@ -74,6 +100,7 @@ export const undoMessage = ({ added, removed, recoded }: Counts): string =>
       (recoded === 1
         ? 'The 1 disc code that it changed goes back, unless edited since.'
         : `The ${formatCount(recoded)} disc codes that it changed go back, unless edited since.`),
+    retagged > 0 && 'The tags that it changed go back, unless edited since.',
     'Requests already made stay as they are.',
   )
 
