@@ -123,6 +123,8 @@ export interface RequestInput {
 
 /** A request that is refused if what the singer saw when they sent it is no longer so. */
 export interface CheckedRequest extends RequestInput {
+  /** One of the song's versions. Left out, it is the first. */
+  code?: string
   /** Empty for none. */
   partnerName?: string
   /** Refused as `song_changed` if the host has made the song into another. */
@@ -146,6 +148,7 @@ export interface RequestChange {
   shownPartner?: string
   position?: number
   songId?: string
+  code?: string
   shownSong?: CheckedRequest['shownSong']
   keyChange?: number
   note?: string
@@ -191,6 +194,8 @@ export interface PastSong {
   songId: string
   artist: string
   title: string
+  /** The version that the key was for. */
+  code?: string | null
   keyChange: number
   requestedAt: Instant
   /** Set if that latest request was sung, and so `keyChange` is the key that the host played. */

@@ -17,7 +17,7 @@ import {
   undoImport,
 } from '@app/songbook/manage/api'
 import { sendImport } from '@app/songbook/manage/import/api'
-import { newHost } from '../support/scene'
+import { newGuest, newHost, openNight } from '../support/scene'
 import { startServer } from '../support/server'
 
 const BOTH = { versions: 1, tags: 1 }
@@ -153,4 +153,23 @@ test("the app names the right rows as duplicates when a part holds versions' row
   const file = 'artist,title,code\nA,One,X1\nMontrose,Clementine,X2\nA,One,X3\nB,Two,X4'
   const outcome = await sendImport(http, await runOf(http, file, { versions: true }))
   expect(outcome).toMatchObject({ imported: 2, duplicates: [{ row: 2 }, { row: 3 }] })
+})
+
+test('a singer picks a version, changes it, and has it remembered', async () => {
+  const server = await startServer()
+  const { host, session } = await openNight(server)
+  const song = await addSong(host.http, { artist: 'A', title: 'One', versions: ['SC1', 'ZM2'] })
+  const { http } = await newGuest(server)
+  const body = { id: randomUUID(), sessionId: session.id, songId: song.id, code: 'ZM2' }
+  await expect(http.post('/requests', { ...body, code: 'XX9' })).rejects.toMatchObject({
+    status: 400,
+    code: 'unknown_version',
+  })
+  expect((await http.post('/requests', body)).songSnapshot.code).toBe('ZM2')
+  expect((await http.get('/requests/history')).items).toMatchObject([{ code: 'ZM2' }])
+  await expect(http.post('/requests', { ...body, code: 'SC1' })).rejects.toMatchObject({
+    status: 409,
+  })
+  await http.patch(`/requests/${body.id}`, { code: 'SC1' })
+  expect((await http.post('/requests', body)).songSnapshot.code).toBe('SC1')
 })

@@ -13,6 +13,7 @@ import {
   type SwapInput,
   type WalkUpInput,
 } from '../request'
+import { MAX_SONG_TEXT_LENGTH } from '../song'
 import { identifier, typedLine, typedText } from './common'
 
 const keyChange = Joi.number()
@@ -23,6 +24,7 @@ const keyChange = Joi.number()
 const note = typedText(MAX_NOTE_LENGTH).allow('').label('Note')
 const singerName = typedLine(MAX_NAME_LENGTH).label('Singer name')
 const partnerName = typedLine(MAX_NAME_LENGTH).allow('').label('Partner')
+const code = typedText(MAX_SONG_TEXT_LENGTH).empty(['', null]).label('Version')
 const shownSong = Joi.object({ artist: Joi.string().required(), title: Joi.string().required() })
 const position = Joi.number().integer().min(1).empty(null).label('Position')
 const clientId = Joi.string().uuid({ wrapper: false, separator: '-' }).required()
@@ -31,6 +33,7 @@ export const requestSchema = Joi.object<CheckedRequest, true>({
   id: clientId,
   sessionId: identifier().required(),
   songId: identifier().required(),
+  code,
   keyChange: keyChange.default(0),
   note: note.empty(null).default(''),
   singerName,
@@ -54,6 +57,7 @@ export const requestChangeSchema = Joi.object<RequestChange, true>({
   shownPartner: typedText(MAX_NAME_LENGTH).allow(''),
   position,
   songId: identifier(),
+  code,
   shownSong,
   keyChange,
   note,

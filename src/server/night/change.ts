@@ -49,7 +49,7 @@ async function changeSong(
     command,
     locked,
     request,
-    { ...change, songId: change.songId! },
+    { ...change, songId: change.songId ?? request.songId },
     isOwn,
   )
   if (!byHost && (await wasRejectedTonight(command.db, { ...request, ...song }))) {
@@ -72,7 +72,8 @@ async function editDetails(
   const byHost = may(caller, locked.venue, 'runNights')
   const renaming = singerName !== undefined && renameSinger(request, singerName, byHost)
   const partnering = partnerName !== undefined && namePartner(request, partnerName, byHost)
-  const changesSong = picksAnotherSong(request, change)
+  const changesVersion = change.code !== undefined && change.code !== request.code
+  const changesSong = changesVersion || picksAnotherSong(request, change)
   const needsWaiting = changesSong || note !== request.note
   if (!needsWaiting && keyChange === request.keyChange && !renaming && !partnering) return request
 

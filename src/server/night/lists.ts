@@ -75,7 +75,7 @@ export async function readMyRequests(context: Context, userId: string): Promise<
 export async function readPastSongs({ db }: Context, userId: string): Promise<PastSong[]> {
   const rows = await db
     .selectFrom('requests')
-    .select(['songId', 'artist', 'title', 'keyChange', 'createdAt', 'status', 'keyAnswer'])
+    .select(['songId', 'artist', 'title', 'code', 'keyChange', 'createdAt', 'status', 'keyAnswer'])
     .where('accountId', '=', userId)
     .where('status', '!=', 'cancelled')
     .where('replacedBy', 'is', null)

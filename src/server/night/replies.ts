@@ -93,6 +93,7 @@ export const pastSongReply = replySchema<PastSong>({
   songId: text,
   artist: text,
   title: text,
+  code: text.allow(null).optional(),
   keyChange: integer,
   requestedAt: instant,
   sung: Joi.object({ keyAnswer: keyAnswer.allow(null).required() }).optional(),

@@ -8,11 +8,12 @@ import {
 } from '@domain/request'
 import { isSameSong } from '@domain/search/same-song'
 import { isNewSong } from '@domain/song'
+import { versionsOf } from '@domain/song-versions'
 import { toUser, type Caller } from '../accounts'
 import type { Command } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import { toFlag, type Db } from '../db/store'
-import { conflict, notFound } from '../http/refusal'
+import { badInput, conflict, notFound } from '../http/refusal'
 import { findSong } from '../songbook'
 import { acceptByItself } from './auto-accept'
 import { refuseBlocked } from './blocks'
@@ -57,7 +58,7 @@ const aboutSinger = (singerName: string): typeof TO_SINGER => ({
 export async function earlierTry(
   db: Db,
   { patronId }: Requester,
-  input: RequestInput,
+  input: CheckedRequest,
 ): Promise<RequestRow | undefined> {
   const row = await findRequest(db, input.id)
   if (!row) return undefined
@@ -65,6 +66,7 @@ export async function earlierTry(
     row.patronId === patronId &&
     row.sessionId === input.sessionId &&
     (row.firstSongId ?? row.songId) === input.songId &&
+    (row.firstSongId !== null || row.code === (input.code ?? row.code)) &&
     row.firstKeyChange === input.keyChange &&
     row.firstNote === input.note &&
     row.firstSingerName === (input.singerName ?? row.firstSingerName)
@@ -72,7 +74,7 @@ export async function earlierTry(
   return row
 }
 
-type SongChoice = Pick<CheckedRequest, 'songId' | 'shownSong' | 'unlessAsked'>
+type SongChoice = Pick<CheckedRequest, 'songId' | 'code' | 'shownSong' | 'unlessAsked'>
 
 /**
  * What a request keeps of its song, after the checks that a new request and a change of song share.
@@ -82,7 +84,7 @@ export async function chooseSong(
   command: Command,
   night: LockedNight,
   request: Requester & Pick<RequestRow, 'id' | 'singerName'>,
-  { songId, shownSong, unlessAsked }: SongChoice,
+  { songId, code, shownSong, unlessAsked }: SongChoice,
   isOwn: boolean,
 ): Promise<Pick<RequestRow, 'songId' | 'artist' | 'title' | 'code' | 'isNewSong'>> {
   const song = await findSong(command.db, night.venue.hostId, songId)
@@ -93,12 +95,15 @@ export async function chooseSong(
       `The host has changed this song to ${song.title} by ${song.artist}, so nothing was sent.`,
     )
   }
-  const { artist, title, code } = song
+  const { artist, title } = song
+  if (code && !versionsOf(song).includes(code)) {
+    throw badInput(`The host has no version ${code} of ${title}.`, 'unknown_version')
+  }
   const chosen = {
     songId,
     artist,
     title,
-    code,
+    code: code ?? song.code,
     isNewSong: toFlag(isNewSong(song.addedAt, command.now)),
   }
 

@@ -8,6 +8,7 @@ import { serverNow } from '@app/lib/clock'
 import { usePastSongs } from '@app/requests/hooks'
 import { useChangeFavourites, useFavourites } from '@app/songbook/favourites'
 import { SongList, type SongFilter } from '@app/songbook/list/SongList'
+import { useTagFilter } from '@app/songbook/list/use-tag-filter'
 import { ErrorNotice } from '@app/ui/kit/Notice'
 import { TogglePill } from '@app/ui/kit/Pill'
 import { Row } from '@app/ui/kit/Stack'
@@ -65,6 +66,8 @@ export const PatronSongList = memo(function SongsToRequest({
     [book, shown, pastSongs, favourites],
   )
 
+  const tags = useTagFilter(book, newSongs || singAgain || undefined)
+
   const renderSong = useCallback(
     (song: BookSong) => {
       const { id: songId, artist, title } = song
@@ -90,7 +93,7 @@ export const PatronSongList = memo(function SongsToRequest({
       book={book}
       venueId={venueId}
       renderSong={renderSong}
-      filter={newSongs || singAgain || undefined}
+      filter={tags.filter}
       toolbar={
         <>
           <Row gap="sm" wrap>
@@ -106,6 +109,7 @@ export const PatronSongList = memo(function SongsToRequest({
               on={shown === 'again'}
               onPress={() => toggle('again')}
             />
+            {tags.control}
           </Row>
           <ErrorNotice error={error} />
         </>
