@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect } from 'react'
 import { useOnline } from '@app/api/online'
+import { useLatest } from '@app/lib/use-latest'
 import { onShortcut } from '@app/platform/keyboard'
 import { usePreferences } from '@app/ui/preferences'
 
@@ -24,6 +25,6 @@ export function useShortcut(name: Shortcut, action: () => unknown): void {
   const isFocused = useIsFocused()
   const online = useOnline()
   const isOn = isWanted && isFocused && (online || !writes)
-  const act = useEffectEvent(action)
-  useEffect(() => (isOn ? onShortcut(key, () => act()) : undefined), [isOn, key])
+  const act = useLatest(action)
+  useEffect(() => (isOn ? onShortcut(key, () => act.current()) : undefined), [isOn, key, act])
 }

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { serverNow } from '@app/lib/clock'
+import { useLatest } from '@app/lib/use-latest'
 import { useConfirm } from '@app/ui/kit/Dialog'
 import { toast } from '@app/ui/kit/Toast'
 import type { QueueItem } from './board'
@@ -25,15 +26,15 @@ export function useEndTurn(
     },
   )
 
-  const ask = useEffectEvent(async (change: QueueChange) => {
+  const ask = useLatest(async (change: QueueChange) => {
     const isSure = await confirm()
     setAsked(null)
     if (isSure) perform(change)
   })
   useEffect(() => {
-    if (asked && isStillUp) void ask(asked.change)
+    if (asked && isStillUp) void ask.current(asked.change)
     else if (asked) toast(`${asked.item.singer} is no longer up next`)
-  }, [asked, isStillUp])
+  }, [asked, isStillUp, ask])
 
   return change => {
     if (upNext && wasJustCalled(upNext.request, serverNow())) setAsked({ item: upNext, change })

@@ -1,19 +1,11 @@
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal'
-import {
-  createContext,
-  memo,
-  useCallback,
-  useContext,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react'
+import { createContext, memo, useCallback, useContext, useMemo, type ReactElement } from 'react'
 import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { GestureDetector, usePanGesture, type PanGestureConfig } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { useOnline } from '@app/api/online'
+import { useLatest } from '@app/lib/use-latest'
 import { Text } from '@app/ui/kit/Text'
 import { useColors } from '@app/ui/theme'
 import { SIZE, SPACE, type Colors } from '@app/ui/tokens'
@@ -62,11 +54,8 @@ export function Grip({
   controls: DragControls
 }): ReactElement {
   // The list hands this cell to other rows as it scrolls, and the gesture must outlive that.
-  const current = useRef(position)
-  useLayoutEffect(() => {
-    current.current = position
-  })
-  const liftThisRow = useCallback(() => controls.lift(current.current), [controls])
+  const current = useLatest(position)
+  const liftThisRow = useCallback(() => controls.lift(current.current), [controls, current])
   return (
     <RowPosition value={position}>
       <Draggable controls={controls} liftThisRow={liftThisRow} />

@@ -1,15 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import {
-  createContext,
-  startTransition,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type RefObject,
-} from 'react'
+import { createContext, startTransition, useEffect, useMemo, useState, type RefObject } from 'react'
 import { useSharedValue, type SharedValue } from 'react-native-reanimated'
+import { useLatest } from '@app/lib/use-latest'
 import type { Entry, ItemEntry } from '@app/queue/board'
 import { edgeSpeed, landingPosition, type Span } from './drag-geometry'
 import type { Shift } from './use-steady-board'
@@ -46,10 +38,7 @@ interface Options {
 export function useRowDrag(options: Options): [Drag | null, DragControls] {
   const [drag, setDrag] = useState<Drag | null>(null)
   const travel = useSharedValue(0)
-  const latest = useRef(options)
-  useLayoutEffect(() => {
-    latest.current = options
-  })
+  const latest = useLatest(options)
 
   const controls = useMemo<DragControls>(() => {
     let finish: ((cancelled: boolean) => void) | null = null
@@ -120,7 +109,7 @@ export function useRowDrag(options: Options): [Drag | null, DragControls] {
     }
 
     return { travel, lift, drop: cancelled => finish?.(cancelled) }
-  }, [travel])
+  }, [travel, latest])
 
   useEffect(() => () => controls.drop(true), [controls])
   return [drag, controls]
