@@ -1,6 +1,7 @@
 import { Kysely, sql } from 'kysely'
 import pg from 'pg'
 import { SECOND } from '@domain/time'
+import { urgently } from '../common/background'
 import { KeyedQueue } from '../common/keyed-queue'
 import { OperatorError } from '../common/operator-error'
 import { DatabaseUnreachable, RowLocked } from './faults'
@@ -79,7 +80,7 @@ class PostgresStore implements Store {
 
   async transact<Result>(work: Work<Result>): Promise<Result> {
     try {
-      return await commit(this.firstTryDb, work)
+      return await urgently(commit(this.firstTryDb, work))
     } catch (locked) {
       if (!(locked instanceof RowLocked)) throw locked
       const deadline = performance.now() + LONGEST_WAIT
