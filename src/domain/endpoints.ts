@@ -1,6 +1,7 @@
 // The HTTP API as types. The server's routes and the app's client are both checked against it.
 import type * as account from './account'
 import type { Done, List } from './api'
+import type { CalendarNight } from './calendar'
 import type * as call from './call'
 import type { HandOverCode } from './hand-over'
 import type { BulkRejection, NewcomerPause } from './moderation'
@@ -63,8 +64,12 @@ export interface Endpoints extends BookReads {
   'GET /venues/:id': { reply: venue.Venue }
   'PATCH /venues/:id': { body: Partial<venue.VenueInput>; reply: venue.Venue }
   'DELETE /venues/:id': {}
-  'PUT /venues/:id/skips/:date': { reply: venue.Venue }
-  'DELETE /venues/:id/skips/:date': { reply: venue.Venue }
+  'PUT /venues/:id/skips/:date': { query: { start?: string }; reply: venue.Venue }
+  'DELETE /venues/:id/skips/:date': { query: { start?: string }; reply: venue.Venue }
+  'PUT /venues/:id/dates/:date': { body: venue.DatedNightInput; reply: venue.Venue }
+  'DELETE /venues/:id/dates/:date': { reply: venue.Venue }
+  'GET /calendar': { query: { days: number }; defaults: 'days'; reply: List<CalendarNight> }
+  'GET /calendar/export': { query: { days: number }; defaults: 'days'; reply: string }
   'POST /nights': { body: venue.NightsQuery; reply: List<venue.ComingNight> }
   'GET /places': { query: { q: string }; reply: List<FoundTown> }
   'GET /places/around': { query: venue.Coordinates & { radiusKm: number }; reply: List<Town> }

@@ -1,14 +1,16 @@
 // Runs on the server alone: Hermes cannot resolve every zone, so the app gets instants and offsets.
 import { tzOffset } from '@date-fns/tz'
-import { crossesMidnight, inWeekOrder } from './slots'
-import { addDays, calendarDate, clockTime, DAY, MINUTE, toInstant, weekdayOf } from './time'
-import type { NightsQuery } from './venue'
+import { nightsFrom } from './nights'
+import { crossesMidnight } from './slots'
+import { addDays, calendarDate, clockTime, DAY, MINUTE, toInstant } from './time'
+import type { Night, NightsQuery } from './venue'
 
 export interface Occurrence {
   date: string
   startsAt: number
   opensAt: number
   closesAt: number
+  skipped: boolean
 }
 
 export const utcOffsetAt = (timezone: string, epochMs: number): number =>
@@ -50,24 +52,22 @@ export function sameWallClock(
   return zonedInstant(toZone, localDate(fromZone, epochMs), time, whenRepeated)
 }
 
-/** Every occurrence of the weekly hours that has not ended by `now`, in order, without end. */
-export function* occurrencesFrom(
-  { timezone, hours, requestOpenOffsetMin }: NightsQuery,
-  now: number,
-): Generator<Occurrence> {
-  const slots = inWeekOrder(hours)
-  if (slots.length === 0) return
-  for (let date = addDays(localDate(timezone, now), -1); ; date = addDays(date, 1)) {
-    const weekday = weekdayOf(date)
-    for (const slot of slots) {
-      if (slot.weekday !== weekday) continue
-      const startsAt = zonedInstant(timezone, date, slot.start, 'earlier')
-      const endDate = crossesMidnight(slot) ? addDays(date, 1) : date
-      const closesAt = zonedInstant(timezone, endDate, slot.end, 'later')
-      const opensAt = startsAt + requestOpenOffsetMin * MINUTE
-      // A clock change can swallow a short slot whole.
-      if (closesAt > Math.max(now, startsAt, opensAt)) yield { date, startsAt, opensAt, closesAt }
-    }
+export function occurrenceOf(timezone: string, night: Night): Occurrence {
+  const { date, start, end, skipped } = night
+  const startsAt = zonedInstant(timezone, date, start, 'earlier')
+  const endDate = crossesMidnight(night) ? addDays(date, 1) : date
+  const closesAt = zonedInstant(timezone, endDate, end, 'later')
+  const opensAt = startsAt + night.requestOpenOffsetMin * MINUTE
+  return { date, startsAt, opensAt, closesAt, skipped }
+}
+
+/** Every night that has not ended by `now`, in order, the skipped ones too. It may have no end. */
+export function* occurrencesFrom(schedule: NightsQuery, now: number): Generator<Occurrence> {
+  for (const night of nightsFrom(schedule, addDays(localDate(schedule.timezone, now), -1))) {
+    const occurrence = occurrenceOf(schedule.timezone, night)
+    const { startsAt, opensAt, closesAt } = occurrence
+    // A clock change can swallow a short slot whole.
+    if (closesAt > Math.max(now, startsAt, opensAt)) yield occurrence
   }
 }
 

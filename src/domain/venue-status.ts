@@ -1,4 +1,4 @@
-import { calendarDate, clockTime, DAY, weekdayName, weekdayOf } from './time'
+import { calendarDate, DAY, describeComingDay, describeInstant, type TimeStyle } from './time'
 import type { Session, Venue } from './venue'
 
 export interface VenueStatus {
@@ -30,7 +30,8 @@ export function venueStatus(
     utcOffsetMin,
     skippedDates,
     hiddenBy,
-  }: Pick<Venue, 'session' | 'utcOffsetMin' | 'skippedDates' | 'hiddenBy'>,
+    twelveHour,
+  }: Pick<Venue, 'session' | 'utcOffsetMin' | 'skippedDates' | 'hiddenBy'> & TimeStyle,
   now: number,
 ): VenueStatus {
   const today = calendarDate(now, utcOffsetMin)
@@ -42,13 +43,12 @@ export function venueStatus(
   if (session.state === 'open') return closed('Last call: the queue is being sung out')
 
   const opensAt = Date.parse(session.opensAt)
-  const time = clockTime(session.opensAt, session.opensUtcOffsetMin)
+  const time = describeInstant(session.opensAt, session.opensUtcOffsetMin, { twelveHour })
   const day = calendarDate(opensAt, session.opensUtcOffsetMin)
   // A night that opens just after midnight is still "tonight" to someone who is out.
   if (day === today || opensAt - now < DAY / 4) {
     return { kind: 'soon', label: `Opens at ${time}`, detail: null }
   }
-  const dayName = opensAt - now < 7 * DAY ? weekdayName(weekdayOf(day)) : day
-  const next = `Next: ${dayName} at ${time}`
+  const next = `Next: ${describeComingDay(day, today)} at ${time}`
   return closed(nightOff ? `${nightOff}. ${next}` : next)
 }

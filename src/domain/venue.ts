@@ -16,13 +16,56 @@ export interface NearbyQuery extends Partial<Coordinates> {
   next: number
 }
 
-export interface Slot {
-  /** 1 is Monday. */
-  weekday: number
+export const LAST_WEEK = -1
+export const WEEKS_OF_A_MONTH = [1, 2, 3, 4, LAST_WEEK]
+
+export interface Times {
   /** "HH:mm" in the venue's zone. */
   start: string
-  /** Earlier than `start` when the slot runs into the next day. */
+  /** Earlier than `start` when the night runs into the next day. */
   end: string
+}
+
+/** Weekly, unless it has `weeks` or `fortnightFrom`. */
+export interface Slot extends Times {
+  /** 1 is Monday. */
+  weekday: number
+  /** Which of the month's Fridays, say: 1 to 4, or −1 for the last. */
+  weeks?: number[]
+  /** The date of its first night, after which it comes every second week. */
+  fortnightFrom?: string
+}
+
+export interface DatedTimes extends Times {
+  /** The local date of the start. */
+  date: string
+}
+
+/** A night on one date. A date that has any has none of its usual ones. */
+export interface DatedNight extends DatedTimes {
+  /** Left out, it is the venue's. */
+  requestOpenOffsetMin?: number
+}
+
+export interface DatedNightInput extends Omit<DatedNight, 'date'> {
+  /** The starts of that date's nights that stay beside this one. */
+  keep?: string[]
+}
+
+/** All that decides which nights a venue has. */
+export interface NightPlan {
+  hours: Slot[]
+  requestOpenOffsetMin: number
+  datedNights?: DatedNight[]
+  skippedDates?: string[]
+  skippedSlots?: DatedTimes[]
+}
+
+/** One night that a plan gives. */
+export interface Night extends Required<DatedNight> {
+  /** It was set for this date, and is not one of the usual hours. */
+  dated: boolean
+  skipped: boolean
 }
 
 export interface HoursSlot extends Slot {
@@ -55,6 +98,10 @@ export interface Venue extends Required<Omit<VenueInput, 'hiddenWords'>> {
   utcOffsetMin: number
   /** Local dates, from today on, whose nights are off. */
   skippedDates: string[]
+  /** Nights that are off, from today on, on dates that keep another. */
+  skippedSlots: DatedTimes[]
+  /** From today on. */
+  datedNights: DatedNight[]
   /** The open one, else the next, else null. */
   session: Session | null
   /** Only for its host. A night that is running at a hidden venue still takes requests. */
@@ -91,7 +138,7 @@ export interface Session {
 
 /** What opening requests at this moment would do. */
 export interface Opening {
-  /** Carry a closed session on, open a slot of the weekly hours, or start a night outside them. */
+  /** Carry a closed session on, open a night of the hours, or start a night outside them. */
   kind: 'reopen' | 'slot' | 'one-off'
   /** How long it would stay open, where that is counted from the opening. */
   lastsMin: number | null
@@ -121,7 +168,7 @@ export interface Tonight {
   restorable: number
 }
 
-/** A coming night, as the weekly hours give it. */
+/** A coming night, as some hours give it. */
 export interface ComingNight {
   date: string
   /** "HH:mm" on the venue's clocks. */
@@ -130,10 +177,9 @@ export interface ComingNight {
   end: string
   opensAt: Instant
   closesAt: Instant
+  skipped: boolean
 }
 
-export interface NightsQuery {
+export interface NightsQuery extends NightPlan {
   timezone: string
-  requestOpenOffsetMin: number
-  hours: Slot[]
 }

@@ -78,6 +78,7 @@ export async function buildApp(context: Context): Promise<Api> {
     ...accounts.profileRoutes(context),
     ...accounts.planRoutes(context),
     ...venues.venueRoutes(context),
+    ...venues.hoursRoutes(context),
     ...venues.townRoutes(context),
     ...songbook.bookRoutes(context),
     ...songbook.songRoutes(context),

@@ -29,7 +29,12 @@ const upgradeTonight = (tonight: Tonight, storedAt: number): Tonight => ({
   changesAt: toInstant(storedAt),
 })
 
-const upgradeVenue = (venue: Venue): Venue => ({ ...DEFAULT_VENUE_SETTINGS, ...venue })
+const upgradeVenue = (venue: Venue): Venue => ({
+  ...DEFAULT_VENUE_SETTINGS,
+  ...venue,
+  datedNights: [],
+  skippedSlots: [],
+})
 
 const upgradeOwnVenue = (venue: Venue): Venue => ({
   ...upgradeVenue(venue),

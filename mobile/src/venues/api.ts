@@ -1,7 +1,9 @@
 import type { List } from '@domain/api'
+import type { CalendarNight } from '@domain/calendar'
 import type {
   ComingNight,
   Coordinates,
+  DatedNightInput,
   NewVenue,
   NightsQuery,
   Venue,
@@ -42,11 +44,38 @@ export const changeVenue = (
 export const deleteVenue = (http: Http, venueId: string): Promise<unknown> =>
   http.delete(pathTo('/venues/:id', venueId))
 
-export const skipNight = (http: Http, venueId: string, date: string): Promise<Venue> =>
-  http.put(pathTo('/venues/:id/skips/:date', venueId, date))
+/** `start` names one night of the date. Without it, all are meant. */
+export const skipNight = (
+  http: Http,
+  venueId: string,
+  date: string,
+  start?: string,
+): Promise<Venue> =>
+  http.put(pathTo('/venues/:id/skips/:date', venueId, date), undefined, { params: { start } })
 
-export const unskipNight = (http: Http, venueId: string, date: string): Promise<Venue> =>
-  http.delete(pathTo('/venues/:id/skips/:date', venueId, date))
+export const unskipNight = (
+  http: Http,
+  venueId: string,
+  date: string,
+  start?: string,
+): Promise<Venue> =>
+  http.delete(pathTo('/venues/:id/skips/:date', venueId, date), undefined, { params: { start } })
+
+export const setDatedNight = (
+  http: Http,
+  venueId: string,
+  date: string,
+  night: DatedNightInput,
+): Promise<Venue> => http.put(pathTo('/venues/:id/dates/:date', venueId, date), night)
+
+export const clearDatedNights = (http: Http, venueId: string, date: string): Promise<Venue> =>
+  http.delete(pathTo('/venues/:id/dates/:date', venueId, date))
+
+export const fetchCalendar = (http: Http, days?: number): Promise<CalendarNight[]> =>
+  itemsOf(http.get('/calendar', { days }))
+
+/** As iCalendar text. */
+export const exportCalendar = (http: Http): Promise<string> => http.get('/calendar/export', {})
 
 /** The next nights that some hours would give, saved or not. */
 export const previewNights = (http: Http, query: NightsQuery): Promise<ComingNight[]> =>

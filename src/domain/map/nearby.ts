@@ -1,7 +1,8 @@
 import { distanceKm } from '../geo'
+import { nightsOn } from '../nights'
 import { describeTimes } from '../slots'
-import { calendarDate, clockTime, weekdayOf } from '../time'
-import { NEARBY_RADIUS_KM, type Coordinates, type Venue } from '../venue'
+import { calendarDate, clockTime } from '../time'
+import { NEARBY_RADIUS_KM, type Coordinates, type Times, type Venue } from '../venue'
 import { roundCoordinates } from './coordinates'
 
 export type NearbyVenue = Venue & { distanceKm: number }
@@ -19,25 +20,39 @@ export const venuesNear = (venues: Venue[], position: Coordinates): NearbyVenue[
     .filter(venue => venue.distanceKm <= NEARBY_RADIUS_KM)
     .sort((one, other) => one.distanceKm - other.distanceKm)
 
-export function formatDistance(km: number): string {
-  if (km < 0.995) return `${Math.round(km * 100) * 10} m`
-  return `${Number(km.toFixed(km < 10 ? 1 : 0))} km`
+export type DistanceUnit = 'km' | 'miles'
+
+export const KM_A_MILE = 1.609344
+const FEET_A_MILE = 5280
+
+const rounded = (figure: number): number => Number(figure.toFixed(figure < 10 ? 1 : 0))
+
+export function formatDistance(km: number, unit: DistanceUnit = 'km'): string {
+  if (unit === 'km') return km < 0.995 ? `${Math.round(km * 100) * 10} m` : `${rounded(km)} km`
+  const miles = km / KM_A_MILE
+  return miles < 0.095
+    ? `${Math.round((miles * FEET_A_MILE) / 50) * 50} ft`
+    : `${rounded(miles)} mi`
 }
 
 /** "Today 20:00–01:00", on the venue's clocks. A night in progress counts, even after midnight. */
 export function todaysHours(venue: Venue, now: number): string {
   const today = calendarDate(now, venue.utcOffsetMin)
-  const spans = venue.hours
-    .filter(slot => slot.weekday === weekdayOf(today) && !venue.skippedDates.includes(today))
-    .map(describeTimes)
-    .sort()
+  let spans: Times[] = nightsOn(venue, today).filter(night => !night.skipped)
 
   const { session } = venue
   if (session?.state === 'open' && now < Date.parse(session.closesAt)) {
-    const start = clockTime(session.startsAt, session.opensUtcOffsetMin)
-    const running = `${start}–${clockTime(session.closesAt, session.closesUtcOffsetMin)}`
-    if (session.date !== today) return `Tonight ${running}`
-    return `Today ${[running, ...spans.filter(span => !span.startsWith(start))].sort().join(', ')}`
+    const running = {
+      start: clockTime(session.startsAt, session.opensUtcOffsetMin),
+      end: clockTime(session.closesAt, session.closesUtcOffsetMin),
+    }
+    if (session.date !== today) return `Tonight ${describeTimes(running, venue)}`
+    spans = [
+      ...spans.filter(span => span.start < running.start),
+      running,
+      ...spans.filter(span => span.start > running.start),
+    ]
   }
-  return spans.length > 0 ? `Today ${spans.join(', ')}` : 'No karaoke today'
+  if (spans.length === 0) return 'No karaoke today'
+  return `Today ${spans.map(span => describeTimes(span, venue)).join(', ')}`
 }

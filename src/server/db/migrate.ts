@@ -13,6 +13,7 @@ import * as venueSettings from './migrations/010-venue-settings'
 import * as songVersions from './migrations/011-song-versions'
 import * as requestChanges from './migrations/013-request-changes'
 import * as rotation from './migrations/014-rotation'
+import * as hours from './migrations/015-hours'
 import type { Db } from './store'
 
 /** A released migration is never edited: add the next number. */
@@ -30,6 +31,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-song-versions': songVersions,
   '013-request-changes': requestChanges,
   '014-rotation': rotation,
+  '015-hours': hours,
 }
 
 /** The migrations that this database still lacks. Refuses one that a later version has changed. */

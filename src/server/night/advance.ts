@@ -3,7 +3,7 @@ import { GRACE_PERIOD } from '@domain/subscription'
 import { HOUR } from '@domain/time'
 import { readSubscription } from '../accounts'
 import type { Command } from '../db/context'
-import { isListed, scheduleOf, setDueAt, skippedDatesOf, tellVenue, type VenueRow } from '../venues'
+import { isListed, scheduleOf, setDueAt, tellVenue, type VenueRow } from '../venues'
 import type { LockedNight } from './lock'
 import { coversOccurrence } from './opening-rules'
 import { changeStatus } from './positions'
@@ -92,13 +92,12 @@ async function scheduleNext(
   mayOpen: boolean,
 ): Promise<SessionRow | undefined> {
   const held = open ? [open, ...closed] : closed
-  const skipped = skippedDatesOf(venue)
   const next = firstOccurrence(
     scheduleOf(venue),
     command.now,
     occurrence =>
       (mayOpen || occurrence.opensAt > command.now) &&
-      !skipped.includes(occurrence.date) &&
+      !occurrence.skipped &&
       !held.some(session => coversOccurrence(session, occurrence)),
   )
   if (!next) {

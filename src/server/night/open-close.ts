@@ -3,7 +3,7 @@ import type { Obstacle } from '@domain/venue'
 import { readSubscription } from '../accounts'
 import type { Command } from '../db/context'
 import { conflict } from '../http/refusal'
-import { obstacleAt, setSkipped, type VenueRow } from '../venues'
+import { obstacleAt, unskipOpened, type VenueRow } from '../venues'
 import { advanceVenue, beginSession, endSession } from './advance'
 import type { LockedNight } from './lock'
 import { EXTENSION, nightOpenedEarly, openingOfSession, openingOfVenue } from './opening-rules'
@@ -36,8 +36,7 @@ export async function openSession(
     closed,
     command.now,
   )
-  const running =
-    opened.slotEndsAt === null ? venue : await setSkipped(command, venue, opened.date, false)
+  const running = opened.slotEndsAt === null ? venue : await unskipOpened(command, venue, opened)
   await advanceVenue(command, running)
   return opened
 }

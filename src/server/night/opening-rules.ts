@@ -66,6 +66,15 @@ export function openingOfSession(
   }
 }
 
+/** The next night, even a skipped one, unless its date has another that is not skipped. */
+function nightToOpen(venue: VenueRow, now: number): Occurrence | undefined {
+  const schedule = scheduleOf(venue)
+  const first = firstOccurrence(schedule, now, () => true)
+  if (!first?.skipped || first.startsAt <= now) return first
+  const held = firstOccurrence(schedule, now, night => !night.skipped || night.date > first.date)
+  return held?.date === first.date ? held : first
+}
+
 /** The slot in progress, else a session closed too soon, else today's next slot, else a one-off. */
 export function openingOfVenue(
   venue: VenueRow,
@@ -73,7 +82,7 @@ export function openingOfVenue(
   now: number,
 ): PlannedOpening {
   const today = localDate(venue.timezone, now)
-  const slot = firstOccurrence(scheduleOf(venue), now, () => true)
+  const slot = nightToOpen(venue, now)
   const inProgress = slot !== undefined && Math.min(slot.opensAt, slot.startsAt) <= now
 
   const cutShort = closed.find(
@@ -101,13 +110,14 @@ export function nightOpenedEarly(
   session: SessionRow,
   now: number,
 ): Occurrence | undefined {
-  // Judged by the hours that it opened under as well, in case they were moved later mid-night.
-  const wasDue = session.startsAt + venue.requestOpenOffsetMin * MINUTE <= now
-  if (session.state !== 'open' || wasDue) return undefined
+  if (session.state !== 'open') return undefined
   const night = firstOccurrence(
     scheduleOf(venue),
     now,
     occurrence => occurrence.date > session.date || coversOccurrence(session, occurrence),
   )
-  return night?.date === session.date && night.opensAt > now ? night : undefined
+  if (night?.date !== session.date) return undefined
+  // Judged by the start that it opened under as well, in case that was moved later mid-night.
+  const wasDue = session.startsAt + night.opensAt - night.startsAt <= now
+  return night.opensAt > now && !wasDue ? night : undefined
 }

@@ -37,7 +37,7 @@ async function followEditedHours(
   before: VenueRow,
 ): Promise<void> {
   if (venue.timezone !== before.timezone) await followZone(command, venue, before.timezone)
-  else if (venue.hours === before.hours) return
+  else if (venue.hours === before.hours && venue.datedNights === before.datedNights) return
   const { open } = await sessionsOf(command.db, venue.id)
   if (open)
     await saveSession(command, { venue, session: stretchedToSlots(venue, open, command.now) })

@@ -93,14 +93,17 @@ export async function saveSession(
 /** A scheduled session, not yet stored. */
 export const draftSession = (
   venue: VenueRow,
-  occurrence: Occurrence,
+  { date, startsAt, opensAt, closesAt }: Omit<Occurrence, 'skipped'>,
   id: string = randomUUID(),
 ): SessionRow => ({
-  ...occurrence,
+  date,
+  startsAt,
+  opensAt,
+  closesAt,
   id,
   venueId: venue.id,
   state: 'scheduled',
-  slotEndsAt: occurrence.closesAt,
+  slotEndsAt: closesAt,
   opensUtcOffsetMin: 0,
   closesUtcOffsetMin: 0,
   openedAt: null,

@@ -9,7 +9,7 @@ import type { Db } from '../db/store'
 import { notFound } from '../http/refusal'
 import { may, type Actor } from './access'
 import { readUpToDate } from './lock'
-import { hoursOf, skippedDatesOf } from './schedule'
+import { hoursOf, scheduleOf } from './schedule'
 import { settingsOf } from './settings'
 import type { VenueRow } from './tables'
 
@@ -38,6 +38,7 @@ function toFound(
   const { hiddenWords, ...settings } = settingsOf(row)
   const utcOffsetMin = utcOffsetAt(row.timezone, now)
   const today = calendarDate(now, utcOffsetMin)
+  const { datedNights, skippedDates, skippedSlots } = scheduleOf(row)
   const venue: Venue = {
     id: row.id,
     hostId: row.hostId,
@@ -52,7 +53,9 @@ function toFound(
     active: row.active === 1,
     createdAt: toInstant(row.createdAt),
     hours: hoursOf(row).map(slot => ({ ...slot, venueId: row.id })),
-    skippedDates: skippedDatesOf(row).filter(date => date >= today),
+    skippedDates: skippedDates.filter(date => date >= today),
+    skippedSlots: skippedSlots.filter(({ date }) => date >= today),
+    datedNights: datedNights.filter(({ date }) => date >= today),
     session: session ?? null,
     ...settings,
   }
@@ -66,7 +69,7 @@ export const obstacleAt = (
   now: number,
 ): Obstacle | null => obstacleOf(active === 1, subscriptionState(expiresAt, now))
 
-/** Whether patrons may find the venue. */
+/** Whether the venue works for patrons. One that is unlisted does, through its link. */
 export const isListed = (
   row: Pick<VenueRow, 'active'> & { expiresAt: number },
   now: number,
@@ -131,6 +134,7 @@ async function listedWithin(
       where[west <= east ? 'and' : 'or']([where('lng', '>=', west), where('lng', '<=', east)]),
     )
     .where('active', '=', 1)
+    .where('listed', '=', 1)
     .where('expiresAt', '>', context.now() - GRACE_PERIOD)
     .execute()
   return inBox

@@ -1,5 +1,5 @@
 import Joi from 'joi'
-import type { ComingNight, HoursSlot, Session, Venue } from '@domain/venue'
+import type { ComingNight, DatedNight, DatedTimes, HoursSlot, Session, Venue } from '@domain/venue'
 import { instant, replySchema } from '../http/api'
 
 export const obstacleReply = Joi.string()
@@ -27,6 +27,14 @@ const slotReply = replySchema<HoursSlot>({
   weekday: Joi.number(),
   start: Joi.string(),
   end: Joi.string(),
+  weeks: Joi.array().items(Joi.number()).optional(),
+  fortnightFrom: Joi.string().optional(),
+})
+
+const datedTimes = { date: Joi.string(), start: Joi.string(), end: Joi.string() }
+const datedNightReply = replySchema<DatedNight>({
+  ...datedTimes,
+  requestOpenOffsetMin: Joi.number().optional(),
 })
 
 export const venueReply = replySchema<Venue>({
@@ -44,6 +52,8 @@ export const venueReply = replySchema<Venue>({
   createdAt: instant,
   hours: Joi.array().items(slotReply.optional()),
   skippedDates: Joi.array().items(Joi.string()),
+  skippedSlots: Joi.array().items(replySchema<DatedTimes>(datedTimes).optional()),
+  datedNights: Joi.array().items(datedNightReply.optional()),
   session: sessionReply.allow(null),
   rotation: Joi.boolean(),
   autoAccept: Joi.boolean(),
@@ -58,10 +68,9 @@ export const venueReply = replySchema<Venue>({
 })
 
 export const nightReply = replySchema<ComingNight>({
-  date: Joi.string(),
+  ...datedTimes,
   opens: Joi.string(),
-  start: Joi.string(),
-  end: Joi.string(),
+  skipped: Joi.boolean(),
   opensAt: instant,
   closesAt: instant,
 })

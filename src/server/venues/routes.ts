@@ -1,24 +1,15 @@
 import Joi from 'joi'
 import type { VenuePreview } from '@domain/account'
 import { identifier } from '@domain/schemas/common'
-import {
-  latitude,
-  longitude,
-  nightsQuerySchema,
-  venueChangeSchema,
-  venueSchema,
-} from '@domain/schemas/venue'
-import { NEARBY_RADIUS_KM, type NearbyQuery, type NewVenue, type Venue } from '@domain/venue'
-import type { Context } from '../db/context'
+import { latitude, longitude, venueChangeSchema, venueSchema } from '@domain/schemas/venue'
+import { NEARBY_RADIUS_KM, type NearbyQuery, type NewVenue } from '@domain/venue'
 import { listOf, mineFlag, replySchema } from '../http/api'
 import { badInput, forbidden } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
-import type { Actor } from './access'
 import { lockVenueFor } from './lock'
 import { readHostVenues, readVenue, readVenuesNear } from './read'
-import { nightReply, venueReply } from './replies'
-import { comingNights } from './schedule'
-import { changeVenue, createVenue, deleteVenue, skipNight } from './write'
+import { venueReply } from './replies'
+import { changeVenue, createVenue, deleteVenue } from './write'
 
 /** Half way round the Earth. */
 const MAX_RADIUS_KM = 20_040
@@ -30,26 +21,6 @@ const listQuery = Joi.object<NearbyQuery & { mine?: boolean }, true>({
   radiusKm: Joi.number().min(0).max(MAX_RADIUS_KM).unsafe().default(NEARBY_RADIUS_KM),
   next: Joi.number().integer().min(0).default(0),
 })
-
-const skipParams = Joi.object<{ id: string; date: string }, true>({
-  id: identifier().required(),
-  date: Joi.string()
-    .pattern(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/)
-    .required()
-    .messages({ 'string.pattern.base': 'Give the date as 2027-12-25.' }),
-})
-
-async function changeSkip(
-  context: Context,
-  actor: Actor,
-  { id, date }: { id: string; date: string },
-  skipped: boolean,
-): Promise<Venue> {
-  await context.command(async command =>
-    skipNight(command, await lockVenueFor(command, actor, id, 'manage'), date, skipped),
-  )
-  return readVenue(context, actor, id)
-}
 
 export const venueRoutes = defineRoutes(context => ({
   'GET /auth/invitations/:id': {
@@ -106,26 +77,5 @@ export const venueRoutes = defineRoutes(context => ({
     access: 'host',
     command: async (command, { caller, params }) =>
       deleteVenue(command, await lockVenueFor(command, caller, params.id, 'manage')),
-  },
-  'PUT /venues/:id/skips/:date': {
-    summary: 'Skip the night of one date',
-    access: 'host',
-    params: skipParams,
-    reply: venueReply,
-    handle: ({ caller, params }) => changeSkip(context, caller, params, true),
-  },
-  'DELETE /venues/:id/skips/:date': {
-    summary: 'Hold a skipped night after all',
-    access: 'host',
-    params: skipParams,
-    reply: venueReply,
-    handle: ({ caller, params }) => changeSkip(context, caller, params, false),
-  },
-  'POST /nights': {
-    summary: 'The next nights that some weekly hours give. Nothing is stored',
-    access: 'host',
-    body: nightsQuerySchema,
-    reply: listOf(nightReply),
-    handle: async ({ body }) => ({ items: comingNights(body, context.now()) }),
   },
 }))

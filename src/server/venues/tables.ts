@@ -22,6 +22,10 @@ export interface VenueRow extends StoredSettings {
   hours: string
   /** JSON: local dates. */
   skippedDates: string
+  /** JSON: single nights that are off. */
+  skippedSlots: string
+  /** JSON: nights set for one date. */
+  datedNights: string
   /** When the clock next changes something here; null when it never will. */
   dueAt: number | null
   /** When `dueAt` was worked out. If that is in the future, the clock has been set back. */

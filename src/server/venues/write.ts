@@ -1,24 +1,17 @@
 import { hash, randomUUID } from 'node:crypto'
 import timezoneAt from '@photostructure/tz-lookup'
-import { addDays } from '@domain/time'
-import type { NewVenue, Session, VenueInput } from '@domain/venue'
+import type { NewVenue, VenueInput } from '@domain/venue'
 import { DEFAULT_VENUE_SETTINGS } from '@domain/venue-settings'
 import { formatCount } from '@domain/wording'
 import { lockSubscription } from '../accounts'
 import type { Command } from '../db/context'
 import { toFlag } from '../db/store'
-import { badInput, conflict } from '../http/refusal'
+import { conflict } from '../http/refusal'
 import { tellVenue, type Actor } from './access'
+import { openSessionAt } from './dates'
 import { lockVenue, lockVenueFor } from './lock'
 import { venuesOwnedBy } from './read'
-import {
-  checkSchedule,
-  firstLiveDate,
-  hoursOf,
-  scheduleOf,
-  setSkipped,
-  storedHours,
-} from './schedule'
+import { checkDatedNights, checkSchedule, hoursOf, scheduleOf, storedHours } from './schedule'
 import { settingsOf, storedSettings } from './settings'
 import type { VenueRow } from './tables'
 
@@ -33,7 +26,6 @@ declare module '../db/context' {
 }
 
 const MAX_VENUES_A_HOST = 1000
-const MAX_DAYS_AHEAD_TO_SKIP = 730
 
 /** Locks the subscription, so that two saves at once cannot both take its last place. */
 async function lockAllowance(
@@ -84,11 +76,13 @@ export async function createVenue(
     active: toFlag(active && hasRoom),
     hours: storedHours(hours),
     skippedDates: '[]',
+    skippedSlots: '[]',
+    datedNights: '[]',
     dueAt: null,
     advancedAt: command.now,
     createdAt: command.now,
   }
-  checkSchedule(scheduleOf(venue))
+  checkSchedule(scheduleOf(venue), command.now)
   await command.db.insertInto('venues').values(venue).execute()
   await command.hooks.advanceVenue(command, venue)
   tellVenue(command, venue)
@@ -111,17 +105,13 @@ export async function changeVenue(
     hours: hours ? storedHours(hours, hoursOf(before)) : before.hours,
   }
   const venue = { ...before, ...change }
-  checkSchedule(scheduleOf(venue))
+  checkSchedule(scheduleOf(venue), command.now)
+  if (hours || fields.requestOpenOffsetMin !== undefined) checkDatedNights(venue, command.now)
 
   await command.db.updateTable('venues').set(change).where('id', '=', venueId).execute()
   await command.hooks.venueEdited(command, venue, before)
   // The pin may have moved from one map to another.
   for (const row of [before, venue]) tellVenue(command, row)
-}
-
-async function openSessionAt({ db, hooks }: Command, { id }: VenueRow): Promise<Session | null> {
-  const session = (await hooks.currentSessions(db, [id])).get(id)
-  return session?.state === 'open' ? session : null
 }
 
 /** Deletes a locked venue with its sessions and requests. */
@@ -146,23 +136,4 @@ export async function deleteVenue(command: Command, venue: VenueRow): Promise<vo
     )
   }
   await removeVenue(command, venue)
-}
-
-export async function skipNight(
-  command: Command,
-  venue: VenueRow,
-  date: string,
-  skipped: boolean,
-): Promise<void> {
-  if (skipped) {
-    const from = firstLiveDate(venue, command.now)
-    if (date < from || date > addDays(from, MAX_DAYS_AHEAD_TO_SKIP)) {
-      throw badInput('Pick a night in the next two years.')
-    }
-    if ((await openSessionAt(command, venue))?.date === date) {
-      throw conflict('session_open', 'That night has begun. Close its session instead.')
-    }
-  }
-  await command.hooks.advanceVenue(command, await setSkipped(command, venue, date, skipped))
-  tellVenue(command, venue)
 }

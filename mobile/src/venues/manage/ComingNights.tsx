@@ -55,7 +55,7 @@ function NightRow({ venue, night }: { venue: Venue; night: ComingDate }): ReactE
             {day}
           </Text>
           <Text kind="detail" color={night.off ? 'danger' : 'dim'}>
-            {night.off ? 'Night off' : night.slots.map(describeTimes).join(', ')}
+            {night.off ? 'Night off' : night.slots.map(slot => describeTimes(slot)).join(', ')}
           </Text>
         </Column>
         {night.running && !night.off ? (

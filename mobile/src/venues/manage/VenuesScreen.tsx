@@ -136,7 +136,9 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
         </Row>
       </Touchable>
       <Text kind="detail" numberOfLines={7}>
-        {inWeekOrder(venue.hours).map(describeSlot).join('\n') || 'No weekly hours'}
+        {inWeekOrder(venue.hours)
+          .map(slot => describeSlot(slot, venue))
+          .join('\n') || 'No weekly hours'}
       </Text>
       <SwitchRow
         label="Active"

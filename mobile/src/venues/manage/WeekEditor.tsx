@@ -126,7 +126,7 @@ export function CopyDaySheet({ hours, source, onChange, onClose }: CopyDayProps)
       title={`Copy ${weekdayName(source)}’s hours`}
       subtitle={hours
         .filter(slot => slot.weekday === source)
-        .map(describeTimes)
+        .map(slot => describeTimes(slot))
         .join(', ')}
       onClose={onClose}
     >
