@@ -4,9 +4,11 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { MINUTE } from '@domain/time'
 import * as queue from '@app/queue/api'
+import { redeemHandOverCode } from '@app/my-requests/tonight/api'
+import { acceptAll, issueHandOverCode } from '@app/queue/rotation/api'
 import { changeRequest, fetchMyRequests, submitRequest } from '@app/requests/api'
 import * as sessions from '@app/night/api'
-import { fetchVenue } from '@app/venues/api'
+import { changeVenue, fetchVenue } from '@app/venues/api'
 import { NightModel } from '../support/night-model'
 import { clientFor, newGuest, openNight, PASSWORD } from '../support/scene'
 import { FRIDAY_EVENING, startServer } from '../support/server'
@@ -19,7 +21,13 @@ const CLOCK_JUMPS = [1.37, 7.13, 23.71, 61.19, 127.07, -11.29, -93.17, 1319.53]
 
 const WEIGHTS = {
   submit: 30,
-  accept: 20,
+  rush: 5,
+  slip: 4,
+  accept: 16,
+  acceptAll: 4,
+  fairOrder: 1,
+  switches: 4,
+  handOver: 3,
   hostStatus: 10,
   cancel: 4,
   changeKey: 3,
@@ -48,7 +56,7 @@ const anyStep = fc.record({
 const pick = (items, die) => items[die % items.length]
 
 /** What the model says of a step, and the call that plays it on a host device. */
-function plan({ kind, dice: [first, second, third] }, { model, sessionId, patrons, songs }) {
+function plan({ kind, dice: [first, second, third] }, { model, sessionId, patrons, songs, venue }) {
   const { requests } = model.night
   const request = pick(requests.slice(-15), first)
   const id = randomUUID()
@@ -68,6 +76,26 @@ function plan({ kind, dice: [first, second, third] }, { model, sessionId, patron
         model.submit({ id, patron, song, keyChange }),
         () => submitRequest(patron.http, input),
       ]
+    },
+    slip() {
+      if (!request) return null
+      const [{ patron }, song] = [request, pick(songs, second)]
+      const slip = { id, sessionId, songId: song.id, keyChange, note: '', singerName: 'Slip' }
+      return [
+        model.submit({ id, patron, song, keyChange }, true),
+        host => host.post('/queue/walk-up', { ...slip, patronId: patron.user.id }),
+      ]
+    },
+    acceptAll() {
+      // From a stale screen, which misses the latest request.
+      const seen = requests.slice(-15, third % 2 ? undefined : -1)
+      return [model.acceptAll(seen), host => acceptAll(host, sessionId, seen)]
+    },
+    fairOrder: () => [model.orderFairly(), host => queue.applyFairOrder(host, sessionId)],
+    switches() {
+      const switches = { rotation: first % 4 > 0, autoAccept: second % 2 > 0 }
+      model.switches = switches
+      return [true, host => changeVenue(host, venue.id, switches)]
     },
     accept: () =>
       byHost(
@@ -152,11 +180,58 @@ const outcomeOf = call =>
     error => error.status,
   )
 
+/** Calls that are sent together. The server picks their order, and must then have kept the rules. */
+const RACES = {
+  async rush([first, second], { model, sessionId, patrons, songs, devices: [host] }) {
+    const asked = [0, 0, 1, 1, 2].map((offset, index) => ({
+      id: randomUUID(),
+      patron: pick(patrons, first + offset),
+      song: pick(songs, second + index),
+      keyChange: 0,
+    }))
+    const outcomes = await Promise.all(
+      asked.map(({ id, patron, song }) =>
+        outcomeOf(
+          submitRequest(patron.http, { id, sessionId, songId: song.id, keyChange: 0, note: '' }),
+        ),
+      ),
+    )
+    const stored = (await queue.fetchSessionRequests(host, sessionId)).map(({ id }) => id)
+    const turnOf = ({ id }) => [...stored, id].indexOf(id)
+    for (const request of asked.toSorted((one, other) => turnOf(one) - turnOf(other)))
+      expect(outcomes[asked.indexOf(request)]).toBe(model.submit(request) ? 200 : 409)
+  },
+
+  async handOver([first, second], { model, patrons, devices: [host] }) {
+    const request = pick(model.night.requests.slice(-15), first)
+    if (!request) return
+    const from = request.patron
+    const issuing = issueHandOverCode(host, request.id)
+    const mayIssue = model.night.open && !model.blocked.has(from)
+    expect(await outcomeOf(issuing)).toBe(mayIssue ? 200 : 409)
+    if (!mayIssue) return
+
+    const { code } = await issuing
+    const phones = [pick(patrons, second), pick(patrons, second + 1)]
+    const outcomes = await Promise.all(
+      phones.map(({ http }) => outcomeOf(redeemHandOverCode(http, code))),
+    )
+    for (const [index, phone] of phones.entries())
+      if (outcomes[index] === 409) expect(model.handOver(from, phone)).toBe(false)
+    const winner = phones[outcomes.indexOf(200)]
+    if (winner) expect(model.handOver(from, winner)).toBe(true)
+    // A phone may be out of tries, and the code is spent only if the other one had it first.
+    const losers = outcomes.filter((_outcome, index) => phones[index] !== winner)
+    for (const outcome of losers) expect([409, 429, winner && 403]).toContain(outcome)
+  },
+}
+
 async function play(step, scene) {
   const { server, model, devices } = scene
   if (step.kind === 'jump')
     model.setTime(model.now + Math.round(pick(CLOCK_JUMPS, step.dice[0]) * MINUTE))
   server.setTime(model.now)
+  if (step.kind in RACES) return RACES[step.kind](step.dice, scene)
   const planned = step.kind !== 'jump' && plan(step, scene)
   if (!planned) return
 

@@ -16,6 +16,8 @@ export class NightModel {
   /** The night that opened last. */
   night = null
   blocked = new Set()
+  switches = { rotation: false, autoAccept: false }
+  turnsTaken = 0
 
   constructor(public now) {
     this.setTime(now)
@@ -54,18 +56,80 @@ export class NightModel {
   move(request, status) {
     request.status = status
     this.night.queue = this.night.queue.filter(other => other !== request)
-    if (status === 'accepted') this.night.queue.push(request)
+    if (status === 'accepted') this.night.queue.splice(this.placeFor(request), 0, request)
+    if (status === 'upnext') request.turn = ++this.turnsTaken
     return true
   }
 
-  submit(request) {
+  fairly(queue) {
+    const turns = this.night.requests.filter(({ status }) => ['upnext', 'sung'].includes(status))
+    const lastTurn = patron =>
+      Math.max(0, ...turns.filter(each => each.patron === patron).map(({ turn }) => turn))
+    const singers = [...new Set(queue.map(({ patron }) => patron))].sort(
+      (one, other) => lastTurn(one) - lastTurn(other),
+    )
+    return [0, 1, 2].flatMap(round =>
+      singers.flatMap(singer => queue.filter(({ patron }) => patron === singer)[round] ?? []),
+    )
+  }
+
+  /** Of the places behind its singer's other songs, the one that is least unfair. */
+  placeFor(request) {
+    const { queue } = this.night
+    if (!this.switches.rotation) return queue.length
+    const fair = this.fairly([...queue, request])
+    const unfairness = place =>
+      queue
+        .slice(place)
+        .reduce((sum, other) => sum + Math.sign(fair.indexOf(request) - fair.indexOf(other)), 0)
+    let best = queue.length
+    for (let place = best - 1; place >= 0 && queue[place].patron !== request.patron; place--) {
+      if (unfairness(place) < unfairness(best)) best = place
+      if (unfairness(place) - unfairness(best) === 6) break
+    }
+    return best
+  }
+
+  orderFairly() {
+    this.night.queue = this.fairly(this.night.queue)
+    return true
+  }
+
+  acceptAll(seen) {
+    for (const request of seen) if (request.status === 'pending') this.move(request, 'accepted')
+    return true
+  }
+
+  handOver(from, to) {
+    const { night } = this
+    if (!night.open || this.blocked.has(from) || this.blocked.has(to)) return false
+    const both = this.waiting().filter(({ patron }) => patron === from || patron === to)
+    const askedAgain = both.filter((request, index) =>
+      both
+        .slice(0, index)
+        .some(other => other.song === request.song && other.patron !== request.patron),
+    )
+    if (both.length - askedAgain.length > 3) return false
+    askedAgain.forEach(request => this.move(request, 'cancelled'))
+    for (const request of night.requests) if (request.patron === from) request.patron = to
+    return true
+  }
+
+  /** A paper slip comes from the host, so it goes straight in, at last call too. */
+  submit(request, isSlip = false) {
     const waiting = this.waitingOf(request.patron)
     const isRepeat = waiting.some(
       other => other.song === request.song && other.status === 'pending',
     )
-    if (!this.night.open || this.night.lastCall || isRepeat || waiting.length >= 3) return false
+    if (!this.night.open || isRepeat || waiting.length >= 3) return false
+    if (this.night.lastCall && !isSlip) return false
     if (this.blocked.has(request.patron)) return false
-    this.night.requests.push({ ...request, status: 'pending' })
+    const wasRejected = this.night.requests.some(
+      other => other.status === 'rejected' && isSameWish(other, request),
+    )
+    const stored = { ...request, status: 'pending' }
+    this.night.requests.push(stored)
+    if (isSlip || (this.switches.autoAccept && !wasRejected)) this.move(stored, 'accepted')
     return true
   }
 

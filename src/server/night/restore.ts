@@ -132,20 +132,19 @@ export async function restoreQueue(command: Command, night: LockedNight): Promis
   const { returning, lastCall } = await planRestore(command, venue, session.id)
   await withdrawOffer(command, session.id)
 
-  const oldQueue = new Map<string, RequestRow>()
+  const oldQueue = new Set<string>()
   for (const { original, askedAgain } of returning) {
     const successor = askedAgain ?? (await insertLike(command, original, randomUUID()))
     const request = await replaceRequest(command, original, successor)
     if (original.positionAtClose === INBOX) continue
-    oldQueue.set(
-      request.id,
-      request.status === 'accepted'
-        ? request
-        : await changeStatus(command, { ...night, request }, 'accepted'),
-    )
+    if (request.status !== 'accepted')
+      await changeStatus(command, { ...night, request }, 'accepted')
+    oldQueue.add(request.id)
   }
-  const queuedSince = (await queueIn(command.db, session.id)).filter(({ id }) => !oldQueue.has(id))
-  await renumber(command, night, [...oldQueue.values(), ...queuedSince])
+  // Read again, since with rotation on each accept may have moved the others.
+  const queue = new Map((await queueIn(command.db, session.id)).map(row => [row.id, row]))
+  const order = [...new Set([...oldQueue, ...queue.keys()])].map(id => queue.get(id)!)
+  await renumber(command, night, order)
   if (lastCall) await setLastCall(command, night, true)
 }
 
