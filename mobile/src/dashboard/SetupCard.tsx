@@ -7,12 +7,15 @@ import { serverNow } from '@app/lib/clock'
 import { useSongCount } from '@app/songbook/manage/hooks'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
+import { Fold } from '@app/ui/kit/Fold'
 import { ProgressRail } from '@app/ui/kit/ProgressRail'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { SectionLabel, Text } from '@app/ui/kit/Text'
 import { usePreferences } from '@app/ui/preferences'
 import { themed, useColors } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { useVenue } from '@app/venues/hooks'
+import { SavedQueueSwitches } from '@app/venues/manage/QueueSwitches'
 import { STEP_NAMES, stepsLeft, type StepName } from './setup'
 
 const STEPS: Record<StepName, { title: string; detail: string; action: string }> = {
@@ -92,7 +95,20 @@ export function SetupCard({ left, venueId }: { left: StepName[]; venueId?: strin
           onPress={() => navigation.navigate('Songbook')}
         />
       )}
+      {venueId !== undefined && <QueueOffer venueId={venueId} />}
     </Card>
+  )
+}
+
+/** No step: a first night runs without it. */
+function QueueOffer({ venueId }: { venueId: string }): ReactElement | undefined {
+  const venue = useVenue(venueId).data
+  return (
+    venue && (
+      <Fold title="Let the queue run itself" detail="Optional: fair turns, and no tap to accept">
+        <SavedQueueSwitches venue={venue} />
+      </Fold>
+    )
   )
 }
 

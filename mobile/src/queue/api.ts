@@ -4,9 +4,9 @@ import type {
   BlockedPatron,
   NotifyNextInput,
   PutBackInput,
-  RequestInput,
   Singer,
   SongRequest,
+  WalkUpInput,
 } from '@domain/request'
 import { itemsOf, pathTo, type Http } from '@app/api/http'
 
@@ -45,7 +45,7 @@ export const putBack = (http: Http, requestId: string, input: PutBackInput): Pro
   http.post(pathTo('/requests/:id/put-back', requestId), input)
 
 /** Goes straight into the queue, in the place of any earlier try with the same id. */
-export const addWalkUp = (http: Http, request: Required<RequestInput>): Promise<SongRequest> =>
+export const addWalkUp = (http: Http, request: WalkUpInput): Promise<SongRequest> =>
   http.put('/queue/walk-up', request)
 
 export const fetchBlocked = (http: Http): Promise<BlockedPatron[]> => itemsOf(http.get('/blocks'))

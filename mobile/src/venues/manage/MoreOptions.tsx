@@ -6,6 +6,7 @@ import {
 } from '@domain/venue-settings'
 import { Field } from '@app/ui/kit/Field'
 import { Fold } from '@app/ui/kit/Fold'
+import { QueueSwitches } from './QueueSwitches'
 
 interface Props {
   settings: VenueSettings
@@ -21,6 +22,7 @@ export function MoreOptions({ settings, houseRulesError, onChange }: Props): Rea
       detail="House rules, and how nights run here"
       heldOpen={houseRulesError !== undefined}
     >
+      <QueueSwitches settings={settings} onChange={onChange} />
       <Field
         label="House rules"
         placeholder="Two-for-one until ten"

@@ -1,0 +1,3 @@
+export const tonightKeys = {
+  shownQueue: (sessionId: string) => ['shown-queue', sessionId],
+} as const
