@@ -135,8 +135,8 @@ test('the host approves a new name and corrects it, and the singer is shown both
   await button(host, 'Approve Lex').click()
   await expect.poll(night.stored).toMatchObject([{ singerName: 'Lex', renamed: null }])
 
-  await button(host, 'Edit name').click()
+  await button(host, 'Change song, key or name').click()
   await host.getByLabel('Singer name').fill('Lexi')
-  await button(host, 'Save name').click()
+  await button(host, 'Save changes').click()
   await see(phone, 'The host changed your name from Lex to Lexi.')
 })

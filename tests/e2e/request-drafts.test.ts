@@ -108,7 +108,7 @@ test("the change sheet and the Cancel dialog follow their request, and keep anot
   await queueUp(await newGuest(server, 'Sam'), 0)
   const { id } = await queueUp(patron, 5)
   const page = await open('requests')
-  await button(page, 'Change key or note').click()
+  await button(page, 'Change').click()
   await noteOf(page).fill('A duet')
   await changeRequest(patron.http, id, { keyChange: -2 })
   await see(page, '−2, two semitones lower')

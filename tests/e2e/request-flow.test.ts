@@ -149,7 +149,7 @@ test('a patron changes their key and keeps their place', async () => {
   await queueUp(await newGuest(server, 'Sam'), 0)
   await queueUp(patron, 5)
   const page = await openMyRequests()
-  await button(page, 'Change key or note').click()
+  await button(page, 'Change').click()
   await button(page, 'Raise the key').click()
   await button(page, 'Save changes').click()
 

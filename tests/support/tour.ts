@@ -15,6 +15,7 @@ export const TOUR = {
     ['Federated', 'federated', 'You are not signed in'],
     ['SongbookBrowser', 'v/:venueId', 'Blue Mic'],
     ['Stage', 'stage/:stageKey', 'Jules'],
+    ['Partner', 'together/:secret', 'wants to sing with you'],
   ],
   patron: [
     ['Map', 'map', 'Blue Mic'],
@@ -22,7 +23,9 @@ export const TOUR = {
     ['SongbookBrowser', 'v/:venueId', 'by artist'],
     ['SongbookBrowser', 'v/:venueId', 'by artist', /Request$/],
     ['MyRequests', 'requests', 'Danny Boy'],
-    ['MyRequests', 'requests', 'Danny Boy', 'Change key or note'],
+    ['MyRequests', 'requests', 'Danny Boy', 'Change'],
+    ['MyRequests', 'requests', 'Danny Boy', 'Change', 'Change song'],
+    ['MyRequests', 'requests', 'Danny Boy', 'Invite Sam to get the call'],
     ['Waiting', 'waiting', 'Danny Boy'],
     ['Settings', 'settings', 'Theme'],
     ['Settings', 'settings', 'Theme', 'Send a test alert'],
@@ -36,6 +39,7 @@ export const TOUR = {
     ['Queue', 'host/queue/:venueId', 'Noor'],
     ['Queue', 'host/queue/:venueId', 'Noor', 'Reject'],
     ['Queue', 'host/queue/:venueId', 'Noor', /^More for Priya/],
+    ['Queue', 'host/queue/:venueId', 'Noor', /^More for Priya/, /^Change .*key or name/],
     ['Queue', 'host/queue/:venueId', 'Noor', 'Walk-up'],
     ['Queue', 'host/queue/:venueId', 'Noor', 'Finished'],
     ['Singers', 'host/singers/:venueId', 'Marco'],
@@ -63,9 +67,15 @@ export async function startTour(who) {
   const signIn = account => clientFor(server).post('/auth/login', account)
   const host = await signIn(SAMPLE_HOST)
   const { stageKey } = await clientFor(server, host.token).post(`/venues/${venue.id}/stage-link`)
-  const as = who === 'visitor' ? null : who === 'patron' ? await signIn(SAMPLE_PATRON) : host
+  const patron = await signIn(SAMPLE_PATRON)
+  const singer = clientFor(server, patron.token)
+  const mine = (await singer.get('/requests', { mine: 1 })).items
+  const { id } = mine.find(({ status }) => status === 'pending' || status === 'accepted')
+  await singer.patch(`/requests/${id}`, { partnerName: 'Sam' })
+  const { secret } = await singer.post(`/requests/${id}/partner-link`)
+  const as = who === 'visitor' ? null : who === 'patron' ? patron : host
   const urlOf = path =>
-    `${server.url}/app/${path.replace(':venueId', venue.id).replace(':stageKey', stageKey)}`
+    `${server.url}/app/${path.replace(':venueId', venue.id).replace(':stageKey', stageKey).replace(':secret', secret)}`
 
   /** Returns the screen or sheet, at rest. */
   async function visit(page, [, path, landmark, ...buttons]) {

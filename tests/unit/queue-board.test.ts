@@ -202,12 +202,15 @@ describe('what the screen says', () => {
   })
 
   test('a row says what changed and what repeats', () => {
-    const changedFrom = { keyChange: -1, note: 'Slow' }
-    expect(remarksOn(slip('a', 'pending', { keyChange: 2, note: 'Slow', changedFrom }))).toEqual({
+    const [key, note] = [
+      { keyChange: { from: -1, by: 'patron' } },
+      { note: { from: 'Slow', by: 'patron' } },
+    ]
+    expect(remarksOn(slip('a', 'pending', { keyChange: 2, note: 'Slow', edits: key }))).toEqual({
       changes: ['Key changed from −1'],
       repeat: null,
     })
-    expect(remarksOn(slip('a', 'pending', { keyChange: -1, changedFrom, repeat: 'sung' }))).toEqual(
+    expect(remarksOn(slip('a', 'pending', { keyChange: -1, edits: note, repeat: 'sung' }))).toEqual(
       {
         changes: ['Note removed'],
         repeat: 'Sung tonight',

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { isSameSong } from '@domain/search/same-song'
-import { rememberedKey } from '@app/requests/wording'
+import { lastTimeOf } from '@app/requests/key-memory'
 import { bookOf, numbered } from '../support/books'
 
 const songId = '11111111-1111-4111-8111-111100000001'
@@ -17,7 +17,7 @@ test.each(SPELLINGS)('keys and Sing again carry to a book that has %s, %s', (...
     const past = { songId, artist, title, keyChange: -2 }
     const found = book.songAt(book.placeOf(past))
     expect([found.artist, found.title]).toEqual(listed)
-    expect(rememberedKey([past], found)).toBe(-2)
+    expect(lastTimeOf([past], found)).toBe(past)
   }
 })
 

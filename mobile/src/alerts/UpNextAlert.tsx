@@ -5,6 +5,7 @@ import { AccessibilityInfo, Keyboard, ScrollView, useWindowDimensions, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { CallDetails } from '@domain/call'
 import { describeKey } from '@domain/key-change'
+import { singersOf } from '@domain/partner'
 import type { Alert } from '@app/platform/alert-device'
 import { StatusBar } from '@app/platform/status-bar'
 import { Button } from '@app/ui/kit/Button'
@@ -62,7 +63,7 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
                   centered
                   style={styles.singer}
                 >
-                  {summons.singerName}
+                  {singersOf(summons.singerName, summons.partnerName)}
                 </Text>
               )}
               <Text role="heading" aria-level={1} kind="hero" color="onAccent" centered>

@@ -89,6 +89,9 @@ export class AlertPresenter {
       const isReplaced = (up: Alert): boolean =>
         up === earlier || (up.kind === 'top' && summons !== undefined)
       this.set([...this.alerts.filter(up => !isReplaced(up)), alert])
+    } else if (earlier && earlier.body !== alert.body) {
+      // The host has set the key at the booth. It is the same call, so it does not ring again.
+      this.set(this.alerts.map(up => (up === earlier ? alert : up)))
     }
     this.acknowledgeIfSeen(alert)
     if (this.memory.sounded.includes(key)) return

@@ -1,5 +1,6 @@
 import { stillRings, type CallDetails, type HostMessage } from '@domain/call'
 import { formatKey } from '@domain/key-change'
+import { approvedPartner } from '@domain/partner'
 import type { SongRequest } from '@domain/request'
 import type { Alert } from '@app/platform/alert-device'
 
@@ -36,7 +37,16 @@ export function alertFor(request: SongRequest, now: number): Alert | null {
   const { id: requestId, singerName, keyChange, call } = request
   const { artist, title } = request.songSnapshot
   if (request.status === 'upnext' && call && !call.answer && stillRings(call, now)) {
-    return callAlert({ requestId, calledAt: call.calledAt, singerName, artist, title, keyChange })
+    const partnerName = approvedPartner(request)
+    return callAlert({
+      requestId,
+      calledAt: call.calledAt,
+      singerName,
+      partnerName,
+      artist,
+      title,
+      keyChange,
+    })
   }
   if (request.position !== 1) return null
   return {

@@ -1,59 +1,45 @@
-import { useState, type ReactElement } from 'react'
-import { isWaiting, type SongRequest } from '@domain/request'
-import { changesOf, type Draft } from '@app/requests/draft'
+import type { ReactElement } from 'react'
+import type { SongRequest } from '@domain/request'
 import { DraftFields } from '@app/requests/DraftFields'
-import { useChangeMyRequest } from '@app/requests/hooks'
+import { EditSheet } from '@app/requests/EditSheet'
+import { useChangeMyRequest, usePastSongs } from '@app/requests/hooks'
+import { keyRemark, lastTimeOf, rememberedKey } from '@app/requests/key-memory'
+import { useRequestEdit } from '@app/requests/use-request-edit'
 import { TOO_LATE_TO_CHANGE } from '@app/requests/wording'
-import { Artwork } from '@app/ui/kit/Artwork'
-import { Button } from '@app/ui/kit/Button'
-import { Notice } from '@app/ui/kit/Notice'
-import { Sheet } from '@app/ui/kit/Sheet'
-import { Submit } from '@app/ui/kit/Submit'
 
 interface Props {
-  /** As it now stands, not as it was when the sheet opened. */
   request: SongRequest
+  names: string[]
   onClose(): void
 }
 
 const NAME_HINT = 'The host approves a new name before the stage screen shows it.'
+const PARTNER_HINT = 'If you name someone else, the link that you gave out ends.'
 
-export function ChangeRequestSheet({ request, onClose }: Props): ReactElement {
-  const changing = useChangeMyRequest(request.id)
-  const [draft, setDraft] = useState<Draft>({})
-  const values = { ...request, ...draft }
-  const changes = changesOf(request, draft)
-  const canChange = isWaiting(request.status)
-  const { title, artist } = request.songSnapshot
+export function ChangeRequestSheet({ request, names, onClose }: Props): ReactElement {
+  const editing = useRequestEdit(request)
+  const pastSongs = usePastSongs().data ?? []
+  const lastTime = editing.newSong ? lastTimeOf(pastSongs, editing.newSong) : undefined
+  const message = TOO_LATE_TO_CHANGE[request.status]
   return (
-    <Sheet
-      title={title}
-      subtitle={artist}
-      leading={<Artwork seed={title} />}
-      unsaved={canChange && changes !== null}
+    <EditSheet
+      request={request}
+      editing={editing}
+      saving={useChangeMyRequest(request.id)}
+      keyFor={song => rememberedKey(lastTimeOf(pastSongs, song))}
+      tooLate={message ? { message } : null}
+      remark="You keep your place"
+      closeLabel="Back to My Requests"
       onClose={onClose}
     >
-      {canChange ? (
-        <>
-          <DraftFields
-            values={values}
-            keyRemark="You keep your place"
-            nameHint={request.status === 'accepted' ? NAME_HINT : undefined}
-            onChange={change => setDraft(earlier => ({ ...earlier, ...change }))}
-          />
-          <Submit
-            label="Save changes"
-            write={changing}
-            disabled={values.singerName.trim() === ''}
-            onPress={() => (changes ? changing.mutate(changes, { onSuccess: onClose }) : onClose())}
-          />
-        </>
-      ) : (
-        <>
-          <Notice message={TOO_LATE_TO_CHANGE[request.status]!} />
-          <Button label="Back to My Requests" look="secondary" onPress={onClose} />
-        </>
-      )}
-    </Sheet>
+      <DraftFields
+        values={editing.values}
+        keyRemark={keyRemark(lastTime, editing.values.keyChange)}
+        names={names}
+        nameHint={request.status === 'accepted' ? NAME_HINT : undefined}
+        partnerHint={request.partner && PARTNER_HINT}
+        onChange={editing.edit}
+      />
+    </EditSheet>
   )
 }

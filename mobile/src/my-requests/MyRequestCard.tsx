@@ -1,7 +1,10 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import type { ReactElement } from 'react'
+import { singersOf } from '@domain/partner'
 import { isLive, isWaiting, type RequestStatus, type SongRequest } from '@domain/request'
 import { CallAnswerButtons } from '@app/alerts/AnswerButtons'
 import { useOnline } from '@app/api/online'
+import { useSwapMyRequests } from '@app/requests/hooks'
 import { KeyBadge } from '@app/requests/KeyBadge'
 import { useCancel } from '@app/requests/use-cancel'
 import { progressOf, REPEAT_WARNINGS, STATUS_LABELS } from '@app/requests/wording'
@@ -13,6 +16,9 @@ import { Pill } from '@app/ui/kit/Pill'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { themed, type Tone } from '@app/ui/theme'
+import { KeyQuestion } from './KeyQuestion'
+import { DeclineButton, PartnerStatus } from './partner/PartnerActions'
+import { remarksFor } from './remarks'
 import { SwipeToCancel } from './SwipeToCancel'
 
 interface Props {
@@ -20,23 +26,43 @@ interface Props {
   now: number
   /** For a patron who has been to more than one venue tonight. */
   namesVenue: boolean
+  /** For a phone that several singers share. */
+  namesSinger: boolean
+  /** The singer's own song that is next ahead of this one in the queue. */
+  earlier?: SongRequest
   onChange(): void
+  onInvite(): void
 }
 
-export function MyRequestCard({ request, now, namesVenue, onChange }: Props): ReactElement {
+export function MyRequestCard({
+  request,
+  now,
+  namesVenue,
+  earlier,
+  ...props
+}: Props): ReactElement {
   const styles = useStyles()
   const online = useOnline()
   const [askToCancel, cancelling] = useCancel(request)
-  const { status, position, note, repeat } = request
+  const { status, position, note, repeat, partner, asPartner } = request
+  const canChange = isWaiting(status) && !asPartner
   const { title, artist } = request.songSnapshot
   const progress = progressOf(request, now)
 
   return (
-    <SwipeToCancel enabled={online && isWaiting(status)} onSwiped={askToCancel}>
+    <SwipeToCancel enabled={online && canChange} onSwiped={askToCancel}>
       <Card role="group" aria-label={title} style={status === 'upnext' && styles.called}>
         <Row>
           <Artwork seed={title} />
           <Column gap="hair" grow>
+            {(props.namesSinger || partner) && (
+              <Text kind="strong" color="accentText" numberOfLines={2}>
+                {singersOf(
+                  request.singerName,
+                  partner?.answer === 'declined' ? null : partner?.name,
+                )}
+              </Text>
+            )}
             <Text kind="heading" numberOfLines={3}>
               {title}
             </Text>
@@ -64,23 +90,33 @@ export function MyRequestCard({ request, now, namesVenue, onChange }: Props): Re
             “{note}”
           </Text>
         )}
-        <NameRemark request={request} />
+        {(isLive(status) || status === 'sung') &&
+          remarksFor(request).map(remark => (
+            <Text key={remark} kind="detail" color="accentText" aria-live="polite">
+              {remark}
+            </Text>
+          ))}
         {repeat && (
           <Text kind="detail" color="accentText">
             {REPEAT_WARNINGS[repeat]}
           </Text>
         )}
         <CallAnswerButtons request={request} now={now} />
-        {isWaiting(status) && (
+        {partner && isLive(status) && !asPartner && (
+          <PartnerStatus partner={partner} onInvite={props.onInvite} />
+        )}
+        {asPartner && isWaiting(status) && <DeclineButton request={request} />}
+        {status === 'sung' && !asPartner && <KeyQuestion request={request} />}
+        {canChange && (
           <>
             <ErrorNotice error={cancelling.error} />
             <Row gap="sm" wrap>
               <Button
-                label="Change key or note"
+                label="Change"
                 look="secondary"
                 compact
                 writes
-                onPress={onChange}
+                onPress={props.onChange}
                 style={styles.grows}
               />
               <Button
@@ -92,6 +128,7 @@ export function MyRequestCard({ request, now, namesVenue, onChange }: Props): Re
                 onPress={askToCancel}
               />
             </Row>
+            {earlier && <SwapButton request={request} earlier={earlier} />}
           </>
         )}
       </Card>
@@ -105,23 +142,28 @@ const useStyles = themed(colors => ({
   shrinks: { flexShrink: 1 },
 }))
 
-function remarkOn({ singerName, renamed }: SongRequest): string | null {
-  if (renamed?.awaitsApproval) {
-    return `The stage screen shows ${renamed.from} until the host approves ${singerName}.`
-  }
-  return renamed?.by === 'host'
-    ? `The host changed your name from ${renamed.from} to ${singerName}.`
-    : null
-}
-
-/** Tells a singer when the room will see a name other than the one that they gave. */
-export function NameRemark({ request }: { request: SongRequest }): ReactElement | null {
-  const remark = isLive(request.status) && remarkOn(request)
-  return remark ? (
-    <Text kind="detail" color="accentText" aria-live="polite">
-      {remark}
-    </Text>
-  ) : null
+function SwapButton({
+  request,
+  earlier,
+}: {
+  request: SongRequest
+  earlier: SongRequest
+}): ReactElement {
+  const swapping = useSwapMyRequests()
+  return (
+    <>
+      <ErrorNotice error={swapping.error} />
+      <Button
+        label={`Sing this before ${earlier.songSnapshot.title}`}
+        icon={ArrowUpDown}
+        look="quiet"
+        compact
+        writes
+        busy={swapping.isPending}
+        onPress={() => swapping.mutate([request.id, earlier.id])}
+      />
+    </>
+  )
 }
 
 const TONES: Record<RequestStatus, Tone> = {

@@ -7,17 +7,20 @@ import Plus from 'lucide-react-native/icons/plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useState, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { finishedRequests, soonestFirst } from '@domain/queue'
-import { isWaiting, type SongRequest } from '@domain/request'
+import { finishedRequests, queueOf, soonestFirst } from '@domain/queue'
+import { isLive, isWaiting, type SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
 import { AlertBanner } from '@app/alerts/AlertBanner'
 import { useRequestPollInterval } from '@app/alerts/hooks'
+import { useAccount } from '@app/api/current-account'
 import { isGone } from '@app/api/declare-query'
 import { useNow } from '@app/lib/clock'
 import { PullToRefresh } from '@app/platform/PullToRefresh'
+import { namesOnPhone } from '@app/requests/draft'
 import { useMyRequests } from '@app/requests/hooks'
 import { Button, IconButton } from '@app/ui/kit/Button'
 import { ErrorNotice } from '@app/ui/kit/Notice'
+import { onDemand } from '@app/ui/kit/on-demand'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column } from '@app/ui/kit/Stack'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
@@ -29,11 +32,14 @@ import { useLastVenue, useNoteVenue } from '@app/venues/last-venue'
 import { ChangeRequestSheet } from './ChangeRequestSheet'
 import { MyRequestCard } from './MyRequestCard'
 
+const PartnerLinkSheet = onDemand(() => import('./partner/PartnerLinkSheet'))
+
 export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests'>): ReactElement {
   const colors = useColors()
   const query = useMyRequests(useRequestPollInterval())
   const now = useNow(15 * SECOND)
   const [changingId, setChangingId] = useState<string | null>(null)
+  const [invitingId, setInvitingId] = useState<string | null>(null)
   const [refreshing, setRefreshing] = useState(false)
 
   const requests = query.data ?? []
@@ -42,6 +48,14 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
   const latest = requests.at(-1)
   const atOneVenue = requests.every(request => request.venueId === latest?.venueId)
   const changing = requests.find(({ id }) => id === changingId)
+  const inviting = requests.find(({ id, status }) => id === invitingId && isLive(status))
+  const names = namesOnPhone(
+    useAccount(account => account.user?.displayName ?? ''),
+    requests,
+  )
+  const ownQueue = queueOf(requests).filter(request => !request.asPartner)
+  const aheadOf = ({ sessionId, position }: SongRequest): SongRequest | undefined =>
+    ownQueue.filter(own => own.sessionId === sessionId && own.position! < (position ?? 0)).at(-1)
   useNoteVenue(latest?.venueId, latest?.venueName)
 
   function refresh(): void {
@@ -56,7 +70,10 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
         request={request}
         now={now}
         namesVenue={!atOneVenue}
+        namesSinger={names.length > 1}
+        earlier={aheadOf(request)}
         onChange={() => setChangingId(request.id)}
+        onInvite={() => setInvitingId(request.id)}
       />
     ))
 
@@ -118,7 +135,16 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
           )}
         </Loaded>
       </Screen>
-      {changing && <ChangeRequestSheet request={changing} onClose={() => setChangingId(null)} />}
+      {changing && (
+        <ChangeRequestSheet request={changing} names={names} onClose={() => setChangingId(null)} />
+      )}
+      {inviting?.partner && (
+        <PartnerLinkSheet
+          request={inviting}
+          partner={inviting.partner}
+          onClose={() => setInvitingId(null)}
+        />
+      )}
     </GestureHandlerRootView>
   )
 }

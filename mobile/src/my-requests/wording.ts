@@ -9,10 +9,15 @@ export function describeEnding(request: SongRequest): { title: string; message: 
   if (status === 'rejected') {
     return {
       title: 'Your request was rejected',
-      message: rejectReason
-        ? `The host rejected ${song}: “${rejectReason}”`
-        : `The host rejected ${song}, and gave no reason.`,
+      message: request.asPartner
+        ? `The host rejected ${song}.`
+        : rejectReason
+          ? `The host rejected ${song}: “${rejectReason}”`
+          : `The host rejected ${song}, and gave no reason.`,
     }
+  }
+  if (cancelledBy === 'patron' && request.asPartner) {
+    return { title: 'Your song was cancelled', message: `${request.singerName} cancelled ${song}.` }
   }
   if (cancelledBy === 'patron') {
     return { title: 'Your request was cancelled', message: `You cancelled ${song}.` }

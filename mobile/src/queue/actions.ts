@@ -6,7 +6,7 @@ import type { QueueChange } from './changes'
 
 /** What a sheet over the queue is open for. */
 export type Task =
-  | { kind: 'actions' | 'reject' | 'putBack' | 'message'; item: QueueItem }
+  | { kind: 'actions' | 'edit' | 'reject' | 'putBack' | 'message'; item: QueueItem }
   | {
       kind: 'walkUp' | 'finished' | 'messageAll' | 'acceptAll' | 'rejectMany' | 'find' | 'shortcuts'
     }

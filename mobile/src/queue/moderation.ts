@@ -1,11 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { BulkRejection, NewcomerPause } from '@domain/moderation'
-import type { SongRequest } from '@domain/request'
 import { http } from '@app/api/client'
 import { declareQuery, useDeclared } from '@app/api/declare-query'
 import { keyGroups } from '@app/api/keys'
 import { useWrite, type Write } from '@app/api/write'
-import { changeRequest } from '@app/requests/api'
 import { fetchNewcomerPause, fetchSessionRequests, pauseNewcomers, rejectMany } from './api'
 import { queueKeys } from './keys'
 
@@ -40,16 +38,4 @@ export const useRejectMany = (): Write<BulkRejection, number> =>
       const rejected = requests.filter(({ id, status }) => listed.has(id) && status === 'rejected')
       return rejected.length || undefined
     },
-  )
-
-/** The host's edit of a name, which is also how they approve one. */
-export const useNameSinger = ({ id, sessionId }: SongRequest): Write<string, SongRequest> =>
-  useWrite(
-    singerName => changeRequest(http, id, { singerName }),
-    [keyGroups.nights],
-    async singerName =>
-      (await fetchSessionRequests(http, sessionId)).find(
-        saved =>
-          saved.id === id && saved.singerName === singerName && !saved.renamed?.awaitsApproval,
-      ),
   )

@@ -1,4 +1,3 @@
-import { formatKey } from '@domain/key-change'
 import { singersOf } from '@domain/partner'
 import type { RestoreOffer } from '@domain/queue'
 import { isLive, type SongRequest } from '@domain/request'
@@ -8,6 +7,7 @@ import { counted } from '@domain/wording'
 import { sentences } from '@app/lib/sentences'
 import { closingTime } from '@app/venues/dates'
 import type { Board, CurrentItem, QueueItem } from './board'
+import { changeRemarks } from './change-remarks'
 import { changeStatus, type QueueChange } from './changes'
 
 export const REJECT_REASONS = [
@@ -45,20 +45,10 @@ export const wasJustCalled = ({ call }: SongRequest, now: number): boolean =>
   call === null || now - Date.parse(call.calledAt) < SHORTEST_TURN
 
 /** What the host should know of a request beyond its song, key and note. */
-export function remarksOn({ changedFrom, keyChange, note, renamed, repeat }: SongRequest): {
-  changes: string[]
-  repeat: string | null
-} {
-  const changes = []
-  if (renamed?.by === 'patron') {
-    changes.push(renamed.awaitsApproval ? 'Name to approve' : `Name was ${renamed.from}`)
-  }
-  if (changedFrom && changedFrom.keyChange !== keyChange) {
-    changes.push(`Key changed from ${formatKey(changedFrom.keyChange)}`)
-  }
-  if (changedFrom && changedFrom.note !== note) changes.push(note ? 'Note changed' : 'Note removed')
+export function remarksOn(request: SongRequest): { changes: string[]; repeat: string | null } {
+  const { repeat } = request
   return {
-    changes,
+    changes: changeRemarks(request),
     repeat: repeat && { sung: 'Sung tonight', queued: 'Also in the queue' }[repeat],
   }
 }

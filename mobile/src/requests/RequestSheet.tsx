@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMemo, useState, type ReactElement } from 'react'
-import { isLive, isWaiting, MAX_WAITING_REQUESTS, type SongRequest } from '@domain/request'
+import {
+  isLive,
+  isSameChoice,
+  isWaiting,
+  MAX_WAITING_REQUESTS,
+  type SongRequest,
+} from '@domain/request'
 import { isSameSong } from '@domain/search/same-song'
 import type { BookSong, Songbook } from '@domain/search/songbook'
 import { isNewSong } from '@domain/song'
@@ -15,12 +21,13 @@ import { Artwork } from '@app/ui/kit/Artwork'
 import { Button } from '@app/ui/kit/Button'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { usePreload } from '@app/ui/kit/on-demand'
-import { NewTag } from '@app/ui/kit/Pill'
+import { NewTag, Pill } from '@app/ui/kit/Pill'
+import { useShowEndOn } from '@app/ui/kit/saving'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Submit } from '@app/ui/kit/Submit'
 import { Text } from '@app/ui/kit/Text'
-import { changesOf, type Draft } from './draft'
+import { changesOf, fieldsOf, namesOnPhone, type Draft } from './draft'
 import { DraftFields } from './DraftFields'
 import {
   useChangeMyRequest,
@@ -29,8 +36,15 @@ import {
   useRepeats,
   useSubmitRequest,
 } from './hooks'
+import { keyRemark, lastTimeOf, rememberedKey } from './key-memory'
 import { useCancel } from './use-cancel'
-import { describeAsked, keyRemark, rememberedKey, REPEAT_WARNINGS, STATUS_LABELS } from './wording'
+import {
+  describeAllowance,
+  describeAsked,
+  describeTurnedDown,
+  REPEAT_WARNINGS,
+  STATUS_LABELS,
+} from './wording'
 
 interface Props {
   venue: Venue
@@ -53,29 +67,34 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
   const place = useMemo(() => book.placeOf({ ...tapped, songId: tapped.id }), [book, tapped])
   const song = useMemo(() => (place === null ? tapped : book.songAt(place)), [book, place, tapped])
   const isAnotherSong = !isSameSong(song, tapped)
-  const repeat = useRepeats(isOpen ? venue.session?.id : undefined).data?.find(
-    ({ songId }) => songId === song.id,
-  )?.repeat
+  const choice = { ...song, songId: song.id }
+  const repeats = useRepeats(isOpen ? venue.session?.id : undefined).data
+  const repeat = repeats?.find(other => isSameChoice(other, choice))?.repeat
   const pastSongs = usePastSongs().data
-  const remembered = useMemo(() => rememberedKey(pastSongs ?? [], song), [pastSongs, song])
+  const lastTime = useMemo(() => lastTimeOf(pastSongs ?? [], song), [pastSongs, song])
 
   // One id for the sheet's life, so that a retry makes one request.
   const [id] = useState(newId)
   const mine = useMyRequests().data ?? []
-  const tonights = mine.filter(own => own.sessionId === venue.session?.id)
+  const tonights = mine.filter(own => own.sessionId === venue.session?.id && !own.asPartner)
   const waiting = tonights.filter(own => isWaiting(own.status))
   const isSending = submitting.isPending || Boolean(submitting.data)
+  const ofThisSong = tonights.filter(own =>
+    isSameChoice({ ...own.songSnapshot, songId: own.songId }, choice),
+  )
   const asked = isSending
     ? undefined
-    : (mine.find(own => own.id === id) ??
-      tonights.find(
-        own => own.songId === song.id && isSameSong(own.songSnapshot, song) && isLive(own.status),
-      ))
+    : (mine.find(own => own.id === id) ?? ofThisSong.find(own => isLive(own.status)))
+  const latest = asked || isSending ? undefined : ofThisSong.at(-1)
+  const turnedDown = latest && describeTurnedDown(latest)
 
   const displayName = useAccount(account => account.user?.displayName ?? '')
   const [draft, setDraft] = useState<Draft>({})
-  const untouched = asked ?? { keyChange: remembered ?? 0, note: '', singerName: displayName }
-  const { keyChange, note, singerName } = { ...untouched, ...draft }
+  const untouched = asked
+    ? fieldsOf(asked)
+    : { keyChange: rememberedKey(lastTime), note: '', singerName: displayName, partnerName: '' }
+  const values = { ...untouched, ...draft }
+  const { keyChange, singerName } = values
 
   function showMyRequests(): void {
     onClose()
@@ -87,7 +106,7 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
     const shownSong = { artist: song.artist, title: song.title }
     const request = { id, sessionId: venue.session!.id, songId: song.id }
     submitting.mutate(
-      { ...request, keyChange, note, singerName, shownSong, unlessAsked },
+      { ...request, ...values, shownSong, unlessAsked },
       { onSuccess: answered => answered && showMyRequests() },
     )
   }
@@ -96,6 +115,7 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
   const canAskAgain = canSend && asked && asked.id !== id && asked.status !== 'pending'
   const metLimit = submitting.error?.code === 'request_limit'
   const isAtLimit = waiting.length >= MAX_WAITING_REQUESTS
+  const allowance = describeAllowance(waiting.filter(own => own.id !== (asked?.id ?? id)).length)
   const sendLabel = isAnotherSong ? `Request ${song.title} instead` : 'Send request'
 
   return (
@@ -106,14 +126,15 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
       unsaved={place !== null && changesOf(untouched, draft) !== null}
       onClose={onClose}
     >
-      {isNewSong(song.addedAt, now) && (
-        <Row>
-          <NewTag />
-        </Row>
-      )}
+      <Row gap="sm" wrap>
+        <Pill label={allowance} tone={isAtLimit && !asked && !isSending ? 'danger' : 'neutral'} />
+        {isNewSong(song.addedAt, now) && <NewTag />}
+      </Row>
       <DraftFields
-        values={{ keyChange, note, singerName }}
-        keyRemark={asked ? null : keyRemark(remembered, keyChange)}
+        values={values}
+        names={namesOnPhone(displayName, mine)}
+        partnerHint="It stays your turn. Afterwards you can give them a link, so that they get the call too."
+        keyRemark={asked ? null : keyRemark(lastTime, keyChange)}
         onChange={change => setDraft(earlier => ({ ...earlier, ...change }))}
       />
       {place === null && (
@@ -126,7 +147,8 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
           message={`You picked ${tapped.title} by ${tapped.artist}. It is now ${song.title} by ${song.artist}.`}
         />
       )}
-      {repeat && !asked && !isSending && (
+      {turnedDown && <Notice tone="danger" message={turnedDown} />}
+      {repeat && !asked && !turnedDown && !isSending && (
         <Notice message={`${REPEAT_WARNINGS[repeat]} You can still ask for it.`} />
       )}
       {!isOpen && status.detail !== null && <Notice message={status.detail} />}
@@ -135,7 +157,7 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
         isOver={(metLimit && !isAtLimit) || (!metLimit && (Boolean(asked) || isAnotherSong))}
         isPending={submitting.isPending}
       />
-      {metLimit && isAtLimit && <MakeRoom waiting={waiting} />}
+      {isAtLimit && (metLimit || (!asked && !isSending)) && <MakeRoom waiting={waiting} />}
       {asked ? (
         <AlreadyAsked
           request={asked}
@@ -162,6 +184,7 @@ function SendProblem(props: {
   isOver: boolean
   isPending: boolean
 }): ReactElement | null {
+  useShowEndOn(props.error)
   if (useOnline()) return props.isOver ? null : <ErrorNotice error={props.error} />
   const message =
     props.isPending && props.error
@@ -182,7 +205,7 @@ interface AskedProps {
 /** Takes the place of Send, so that a second request for a song is never made by mistake. */
 export function AlreadyAsked({ request, draft, onDone, onAskAgain }: AskedProps): ReactElement {
   const changing = useChangeMyRequest(request.id)
-  const changes = isWaiting(request.status) && changesOf(request, draft)
+  const changes = isWaiting(request.status) && changesOf(fieldsOf(request), draft)
   return (
     <>
       <Notice

@@ -4,8 +4,12 @@ import type {
   RequestChange,
   SongRepeat,
   SongRequest,
+  SwapInput,
 } from '@domain/request'
+import { isSameSong } from '@domain/search/same-song'
 import { ApiError, itemsOf, pathTo, type Http } from '@app/api/http'
+import { includesChanges } from '@app/lib/changes'
+import { fieldsOf } from './draft'
 
 export const submitRequest = (http: Http, request: CheckedRequest): Promise<SongRequest> =>
   http.post('/requests', request)
@@ -15,6 +19,9 @@ export const changeRequest = (
   requestId: string,
   change: RequestChange,
 ): Promise<SongRequest> => http.patch(pathTo('/requests/:id', requestId), change)
+
+export const swapRequests = (http: Http, swap: SwapInput): Promise<SongRequest[]> =>
+  itemsOf(http.post('/requests/swap', swap))
 
 export const fetchMyRequests = (http: Http): Promise<SongRequest[]> =>
   itemsOf(http.get('/requests', { mine: 1 }))
@@ -26,6 +33,15 @@ export const fetchPastSongs = (http: Http): Promise<PastSong[]> =>
 export const fetchRepeats = (http: Http, sessionId: string): Promise<SongRepeat[]> =>
   itemsOf(http.get(pathTo('/sessions/:id/repeats', sessionId)))
 
+/** Whether a change whose reply was lost has taken effect. */
+export function showsChange(
+  request: SongRequest,
+  { shownSong, ...change }: RequestChange,
+): boolean {
+  const isShownSong = !shownSong || isSameSong(shownSong, request.songSnapshot)
+  return isShownSong && includesChanges({ ...request, ...fieldsOf(request) }, change)
+}
+
 /**
  * A try that timed out may have got through. If the patron changed what they typed before
  * trying again, the request that it made is changed to match.
@@ -35,7 +51,7 @@ export async function submitOrAmend(http: Http, request: CheckedRequest): Promis
     return await submitRequest(http, request)
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'id_taken')) throw error
-    const { id, keyChange, note, singerName } = request
-    return changeRequest(http, id, { keyChange, note, singerName })
+    const { id, keyChange, note, singerName, partnerName } = request
+    return changeRequest(http, id, { keyChange, note, singerName, partnerName })
   }
 }

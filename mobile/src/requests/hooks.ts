@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
+import { soonestFirst } from '@domain/queue'
 import type {
   CheckedRequest,
   PastSong,
@@ -11,10 +12,17 @@ import { http } from '@app/api/client'
 import { declareQuery, useDeclared } from '@app/api/declare-query'
 import { queryClient } from '@app/api/query-client'
 import { useWrite, type Write } from '@app/api/write'
-import { includesChanges } from '@app/lib/changes'
 import { songKeys } from '@app/songbook/keys'
 import { venueKeys } from '@app/venues/keys'
-import { changeRequest, fetchMyRequests, fetchPastSongs, fetchRepeats, submitOrAmend } from './api'
+import {
+  changeRequest,
+  fetchMyRequests,
+  fetchPastSongs,
+  fetchRepeats,
+  showsChange,
+  submitOrAmend,
+  swapRequests,
+} from './api'
 import { requestKeys } from './keys'
 
 export const myRequestsQuery = declareQuery({
@@ -43,14 +51,14 @@ export const useRepeats = (sessionId: string | undefined): UseQueryResult<SongRe
     declareQuery({
       key: requestKeys.repeats(sessionId),
       fetch: () => fetchRepeats(http, sessionId!),
-      refresh: { on: [{ type: 'queue', sessionId }], everyMs: 5 * SECOND },
+      refresh: { on: [{ type: 'queue', sessionId }, { type: 'status' }], everyMs: 5 * SECOND },
       stored: false,
     }),
     { enabled: sessionId !== undefined },
   )
 
 /** Shows the server's answer at once, in case the refresh that follows is slow. */
-function showInList(request: SongRequest): SongRequest {
+export function showInList(request: SongRequest): SongRequest {
   queryClient.setQueryData<SongRequest[]>(requestKeys.myRequests, (list = []) =>
     list.some(({ id }) => id === request.id)
       ? list.map(listed => (listed.id === request.id ? request : listed))
@@ -83,6 +91,19 @@ export const useChangeMyRequest = (requestId: string): Write<RequestChange, Song
     [requestKeys.myRequests, requestKeys.pastSongs],
     async change => {
       const request = await findMine(requestId)
-      return request && includesChanges(request, change) ? request : undefined
+      return request && showsChange(request, change) ? request : undefined
+    },
+  )
+
+/** Takes two of the singer's accepted requests, the one that is to be sung first in front. */
+export const useSwapMyRequests = (): Write<[string, string], SongRequest[]> =>
+  useWrite(
+    async requestIds =>
+      (await swapRequests(http, { requestIds, firstId: requestIds[0] })).map(showInList),
+    [requestKeys.myRequests],
+    async ([firstId, secondId]) => {
+      const mine = await fetchMyRequests(http)
+      const order = soonestFirst(mine).map(({ id }) => id)
+      return order.indexOf(firstId) < order.indexOf(secondId) ? mine : undefined
     },
   )

@@ -1,7 +1,11 @@
 import { stillRings } from '@domain/call'
-import { describeKey, formatKey } from '@domain/key-change'
-import type { Call, PastSong, RequestStatus, SongRequest } from '@domain/request'
-import { isSameSong } from '@domain/search/same-song'
+import { describeKey } from '@domain/key-change'
+import {
+  MAX_WAITING_REQUESTS,
+  type Call,
+  type RequestStatus,
+  type SongRequest,
+} from '@domain/request'
 import { describeWait } from '@domain/wait'
 
 /** What a singer who is up next should do. */
@@ -40,18 +44,25 @@ export const describeAsked = ({ status, position, keyChange }: SongRequest): str
     ' · ',
   )
 
-/** The key in which this song was last asked for, in this host's book or another's. */
-export function rememberedKey(
-  latestFirst: PastSong[],
-  song: { id: string; artist: string; title: string },
-): number | undefined {
-  return latestFirst.find(past => past.songId === song.id || isSameSong(past, song))?.keyChange
-}
+/** How many of the limit are taken, before the singer types anything. */
+export const describeAllowance = (waiting: number): string =>
+  waiting < MAX_WAITING_REQUESTS
+    ? `Request ${waiting + 1} of ${MAX_WAITING_REQUESTS}`
+    : `${waiting} of ${MAX_WAITING_REQUESTS} used: cancel one first`
 
-export function keyRemark(remembered: number | undefined, chosen: number): string | null {
-  if (remembered === undefined) return null
-  if (remembered === chosen) return 'The key that you asked for last time'
-  return remembered === 0 ? 'Last time: the original key' : `Last time: ${formatKey(remembered)}`
+/** For the sheet of a song whose latest request the host has ended. */
+export function describeTurnedDown({
+  status,
+  cancelledBy,
+  rejectReason,
+}: SongRequest): string | null {
+  if (status === 'cancelled' && cancelledBy === 'host') {
+    return 'The host removed your request for this song.'
+  }
+  if (status !== 'rejected') return null
+  return rejectReason
+    ? `The host rejected your request for this song: “${rejectReason}”`
+    : 'The host rejected your request for this song.'
 }
 
 /** The line under a request's status. */
@@ -64,8 +75,9 @@ export function progressOf(request: SongRequest, now: number): string | null {
     case 'upnext':
       return describeCall(request.call, now)
     case 'rejected':
-      return request.rejectReason ?? 'The host gave no reason'
+      return request.asPartner ? null : (request.rejectReason ?? 'The host gave no reason')
     case 'cancelled':
+      if (request.asPartner && request.cancelledBy === 'patron') return `By ${request.singerName}`
       return { patron: 'By you', host: 'By the host', close: 'The night closed' }[
         request.cancelledBy ?? 'close'
       ]

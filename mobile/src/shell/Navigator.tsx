@@ -35,6 +35,7 @@ const screens = {
   VenueDetail: onDemand(() => import('@app/venues/VenueDetailScreen'), LOADING),
   MyRequests: onDemand(() => import('@app/my-requests/MyRequestsScreen'), LOADING),
   Waiting: onDemand(() => import('@app/my-requests/WaitingScreen'), LOADING),
+  Partner: onDemand(() => import('@app/my-requests/partner/PartnerScreen'), LOADING),
   Dashboard: onDemand(() => import('@app/dashboard/DashboardScreen'), LOADING),
   Queue: onDemand(() => import('@app/queue/QueueScreen'), LOADING),
   Singers: onDemand(() => import('@app/queue/singers/SingersScreen'), LOADING),
@@ -95,6 +96,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Settings" component={screens.Settings} />
         <Stack.Screen name="Diagnostics" component={screens.Diagnostics} />
         <Stack.Screen name="Poster" component={screens.Poster} />
+        <Stack.Screen name="Partner" component={screens.Partner} />
         <Stack.Screen name="Stage" component={screens.Stage} />
       </Stack.Navigator>
     </OnDemandScreens>

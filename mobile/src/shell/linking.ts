@@ -24,6 +24,7 @@ const PATHS: Record<keyof Routes, string> = {
   SongbookBrowser: 'v/:venueId',
   MyRequests: 'requests',
   Waiting: 'waiting',
+  Partner: 'together/:secret',
   Dashboard: 'host',
   Queue: 'host/queue/:venueId',
   Singers: 'host/singers/:venueId',
@@ -48,6 +49,7 @@ const REMEMBERED: Partial<Record<string, 'anyone' | 'host'>> = {
   VenueDetail: 'anyone',
   MyRequests: 'anyone',
   Waiting: 'anyone',
+  Partner: 'anyone',
   Queue: 'host',
   Singers: 'host',
 }

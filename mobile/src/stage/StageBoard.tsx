@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { venueLink } from '@domain/links'
+import { singersOf } from '@domain/partner'
 import type { Stage, StageTurn } from '@domain/stage'
 import { SECOND } from '@domain/time'
 import { describeWait } from '@domain/wait'
@@ -48,14 +49,15 @@ export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean 
 }
 
 function NowUp({ turn }: { turn: StageTurn }): ReactElement {
-  const isLong = turn.singerName.length > LONG_NAME
+  const singers = singersOf(turn.singerName, turn.partnerName)
+  const isLong = singers.length > LONG_NAME
   return (
     <View role="status" style={styles.nowUp}>
       <StageText size="small" kind="section" color="onAccent">
         Up next
       </StageText>
       <StageText size={isLong ? 'title' : 'name'} kind="hero" color="onAccent">
-        {turn.singerName}
+        {singers}
       </StageText>
       <StageText size="heading" kind="heading" color="onAccent">
         {turn.title}
@@ -68,14 +70,14 @@ function NowUp({ turn }: { turn: StageTurn }): ReactElement {
 }
 
 function ComingUp(props: { turn: StageTurn; position: number; now: number }): ReactElement {
-  const { singerName, title } = props.turn
+  const { singerName, partnerName, title } = props.turn
   return (
     <Row gap="xl" style={styles.row}>
       <StageText size="body" kind="figure" color="accentText" style={styles.whole}>
         {props.position}
       </StageText>
       <StageText size="heading" kind="title" style={styles.singer}>
-        {singerName}
+        {singersOf(singerName, partnerName)}
       </StageText>
       <StageText size="body" color="dim" style={styles.song}>
         {title}

@@ -18,6 +18,7 @@ export type Routes = {
   SongbookBrowser: { venueId: string }
   MyRequests: undefined
   Waiting: undefined
+  Partner: { secret: string }
 
   Dashboard: undefined
   Queue: { venueId: string }

@@ -9,10 +9,12 @@ export interface SongName {
 const withoutThe = (name: string): string =>
   plainName(name.replace(/,\s*the$/i, '')).replace(/^the /, '')
 
+export const isSameTitle = (one: SongName, other: SongName): boolean =>
+  one.title === other.title || withoutThe(one.title) === withoutThe(other.title)
+
 /** Whether a singer would take two entries for one song. */
 export const isSameSong = (one: SongName, other: SongName): boolean =>
-  withoutThe(one.title) === withoutThe(other.title) &&
-  withoutThe(one.artist) === withoutThe(other.artist)
+  isSameTitle(one, other) && withoutThe(one.artist) === withoutThe(other.artist)
 
 /** The names under which A–Z order could have this song. It ignores an artist's leading "The". */
 export function spellingsOf(song: SongName): SongName[] {

@@ -2,6 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
+import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
@@ -18,7 +19,7 @@ import { Notice } from '@app/ui/kit/Notice'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { toast } from '@app/ui/kit/Toast'
-import { EditName, NameApproval } from './SingerName'
+import { NameApproval } from './NameApproval'
 
 const ACTION = { look: 'secondary', compact: true, writes: true } as const
 
@@ -31,7 +32,7 @@ interface Props {
 /** Everything that can be done with one request, beyond the buttons on its row. */
 export function ActionsSheet({ item, queue, onClose }: Props): ReactElement {
   const { perform, open } = useQueueActions()
-  const { id, status, walkUp, patronId, keyChange, changedFrom, note } = item.request
+  const { id, status, walkUp, patronId, keyChange, edits, note } = item.request
 
   function remove(): void {
     perform(changeStatus(item, 'cancelled')).then(
@@ -53,15 +54,22 @@ export function ActionsSheet({ item, queue, onClose }: Props): ReactElement {
       <Column gap="hair">
         <Text kind="strong">{describeKey(keyChange)}</Text>
         {note !== '' && <Text kind="detail">“{note}”</Text>}
-        {changedFrom?.note && changedFrom.note !== note ? (
+        {edits?.note?.from ? (
           <Text kind="detail" color="dim">
-            The note was “{changedFrom.note}”
+            The note was “{edits.note.from}”
           </Text>
         ) : null}
       </Column>
       {!over && status === 'accepted' && <Mover requestId={id} queue={queue} />}
       <Column gap="sm">
-        {!over && <EditName request={item.request} />}
+        {!over && (
+          <Button
+            {...ACTION}
+            label={status === 'upnext' ? 'Change key or name' : 'Change song, key or name'}
+            icon={Pencil}
+            onPress={() => open({ kind: 'edit', item })}
+          />
+        )}
         {!walkUp && !item.isGone && (
           <Button
             {...ACTION}

@@ -4,6 +4,7 @@ import { useQueueActions, type Task } from '@app/queue/actions'
 import { currentItem, hasSinger, type Board } from '@app/queue/board'
 import { MessageSheet } from '@app/queue/calling/MessageSheet'
 import { ActionsSheet } from './ActionsSheet'
+import { EditRequestSheet } from './EditRequestSheet'
 import { FindSheet } from './FindSheet'
 import { FinishedSheet } from './FinishedSheet'
 import { AcceptAllSheet, RejectManySheet } from './InboxSheets'
@@ -29,6 +30,8 @@ export default function TaskSheet({ task, session, board }: Props): ReactElement
       return (
         <ActionsSheet item={currentItem(board, task.item)} queue={board.queue} onClose={onClose} />
       )
+    case 'edit':
+      return <EditRequestSheet item={currentItem(board, task.item)} onClose={onClose} />
     case 'reject':
       return <RejectSheet item={currentItem(board, task.item)} onClose={onClose} />
     case 'putBack':

@@ -1,6 +1,4 @@
-import Music from 'lucide-react-native/icons/music'
-import { useCallback, useState, type ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useState, type ReactElement } from 'react'
 import { MAX_NAME_LENGTH } from '@domain/account'
 import { walkUpSchema } from '@domain/schemas/request'
 import type { BookSong } from '@domain/search/songbook'
@@ -10,24 +8,15 @@ import type { QueueItem } from '@app/queue/board'
 import { useAddWalkUp } from '@app/queue/hooks'
 import { NoteField } from '@app/requests/DraftFields'
 import { KeyStepper } from '@app/requests/KeyStepper'
-import { useSongbook } from '@app/songbook/hooks'
-import { SongList } from '@app/songbook/list/SongList'
-import { SongText } from '@app/songbook/list/SongText'
-import { Artwork } from '@app/ui/kit/Artwork'
+import { SongLine, SongPicker } from '@app/requests/SongPicker'
 import { Button } from '@app/ui/kit/Button'
 import { Field } from '@app/ui/kit/Field'
 import { useForm } from '@app/ui/kit/forms'
 import { Notice } from '@app/ui/kit/Notice'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { Row } from '@app/ui/kit/Stack'
-import { EmptyState, Loaded } from '@app/ui/kit/States'
 import { Submit } from '@app/ui/kit/Submit'
 import { toast } from '@app/ui/kit/Toast'
-import { Touchable } from '@app/ui/kit/Touchable'
-import { SPACE } from '@app/ui/tokens'
-
-/** Of the window's height. It leaves the sheet's title on screen. */
-const PICKER_SHARE = 0.62
 
 interface Props {
   session: Session
@@ -121,52 +110,8 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
           />
         </>
       ) : (
-        !isClosed && <SongPicker onPick={setSong} />
+        !isClosed && <SongPicker source="mine" onPick={setSong} />
       )}
     </Sheet>
   )
 }
-
-function SongLine({ song }: { song: BookSong }): ReactElement {
-  const detail = song.code ? `${song.artist} · ${song.code}` : song.artist
-  return (
-    <>
-      <Artwork seed={song.title} />
-      <SongText title={song.title} detail={detail} isNew={false} />
-    </>
-  )
-}
-
-function SongPicker({ onPick }: { onPick(song: BookSong): void }): ReactElement {
-  const songbook = useSongbook('mine')
-  const { height } = useWindowDimensions()
-  const renderSong = useCallback(
-    (song: BookSong) => (
-      <Touchable onPress={() => onPick(song)} style={styles.song}>
-        <SongLine song={song} />
-      </Touchable>
-    ),
-    [onPick],
-  )
-  return (
-    <View style={{ height: height * PICKER_SHARE }}>
-      <Loaded query={songbook} loadingLabel="Loading your songbook">
-        {book =>
-          book.size > 0 ? (
-            <SongList book={book} renderSong={renderSong} flush />
-          ) : (
-            <EmptyState
-              icon={Music}
-              title="Your songbook is empty"
-              message="Add or import songs under Songbooks in the menu."
-            />
-          )
-        }
-      </Loaded>
-    </View>
-  )
-}
-
-const styles = StyleSheet.create({
-  song: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
-})

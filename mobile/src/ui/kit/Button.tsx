@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { useColors } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE, type Colors } from '@app/ui/tokens'
+import { useLockWhile } from './saving'
 import { useJustChanged } from './tap-guard'
 import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
@@ -23,6 +24,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   /** For a row of actions, where a full-height button would shout. */
   compact?: boolean
   busy?: boolean
+  /** It saves the screen's form, whose controls are locked while it is busy. */
+  saves?: boolean
 }
 
 export function Button({
@@ -31,12 +34,14 @@ export function Button({
   icon: Icon,
   compact,
   busy,
+  saves = false,
   disabled,
   style,
   ...touchable
 }: Props): ReactElement {
   const colors = useColors()
   const { fill, ink } = LOOKS[look]
+  useLockWhile(Boolean(busy && touchable.writes), saves)
   const justChanged = useJustChanged(touchable.writes ? label : null)
   return (
     <Touchable
@@ -68,7 +73,7 @@ export function IconButton({
   icon: Icon,
   style,
   ...touchable
-}: Omit<Props, 'compact' | 'busy'> & { icon: LucideIcon }): ReactElement {
+}: Omit<Props, 'compact' | 'busy' | 'saves'> & { icon: LucideIcon }): ReactElement {
   const colors = useColors()
   const { fill, ink } = LOOKS[look]
   return (

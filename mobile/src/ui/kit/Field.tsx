@@ -2,6 +2,7 @@ import { createContext, useContext, useState, type ComponentType, type ReactElem
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { themed, useColors } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE, TYPE } from '@app/ui/tokens'
+import { useIsSaving } from './saving'
 import { Column, Row } from './Stack'
 import { Text } from './Text'
 
@@ -19,6 +20,7 @@ export function Input({
   const Component = useContext(InputComponent)
   const styles = useStyles()
   const colors = useColors()
+  const isSaving = useIsSaving()
   const [focused, setFocused] = useState(false)
   return (
     <Component
@@ -26,6 +28,7 @@ export function Input({
       selectionColor={colors.accent}
       aria-invalid={invalid}
       {...input}
+      {...(isSaving && { readOnly: true })}
       onFocus={event => {
         setFocused(true)
         onFocus?.(event)

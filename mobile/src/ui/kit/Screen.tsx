@@ -12,6 +12,7 @@ import { SIZE, SPACE } from '@app/ui/tokens'
 import { IconButton } from './Button'
 import { Glow } from './Glow'
 import { Notice } from './Notice'
+import { FormContext, useFormFrame } from './saving'
 import { Column, Row } from './Stack'
 import { BarText, Text } from './Text'
 
@@ -38,6 +39,7 @@ export function Screen({ title, subtitle, scrolls = true, ...props }: Props): Re
   const navigation = useNavigation()
   const { key } = useRoute()
   const isFirst = useNavigationState(state => state.routes[0].key === key)
+  const form = useFormFrame()
   const column = [styles.column, props.wide && styles.wide]
 
   return (
@@ -84,24 +86,26 @@ export function Screen({ title, subtitle, scrolls = true, ...props }: Props): Re
             </View>
           )}
         </BarText>
-        {scrolls ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={props.refreshControl}
-            contentContainerStyle={[column, styles.content]}
-          >
-            {props.children}
-          </ScrollView>
-        ) : (
-          <View style={[column, styles.fill]}>{props.children}</View>
-        )}
-        {props.footer ? (
-          <View style={styles.footer}>
-            <Column gap="sm" style={[column, styles.footerContent]}>
-              <BarText>{props.footer}</BarText>
-            </Column>
-          </View>
-        ) : null}
+        <FormContext value={form}>
+          {scrolls ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={props.refreshControl}
+              contentContainerStyle={[column, styles.content]}
+            >
+              {props.children}
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.fill]}>{props.children}</View>
+          )}
+          {props.footer ? (
+            <View style={styles.footer}>
+              <Column gap="sm" style={[column, styles.footerContent]}>
+                <BarText>{props.footer}</BarText>
+              </Column>
+            </View>
+          ) : null}
+        </FormContext>
       </KeyboardAvoidingView>
     </View>
   )

@@ -1,17 +1,22 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement, ReactNode } from 'react'
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { isOnline } from '@app/api/online'
 import { SHEET_CONTAINER_STYLE, SheetInput } from '@app/platform/sheet-parts'
 import { themed } from '@app/ui/theme'
 import { MOTION_MS, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { IconButton } from './Button'
-import { confirm } from './Dialog'
+import { confirm, useChoose, useConfirm } from './Dialog'
 import { InputComponent } from './Field'
 import { useLeaveGuard } from './leave-guard'
 import { Overlay, Scrim } from './Overlay'
+import { FormContext, useFormFrame } from './saving'
 import { Column, Row } from './Stack'
 import { BarText, Text } from './Text'
 
@@ -35,6 +40,21 @@ const DISCARD = {
   destructive: true,
 }
 
+const STILL_SENDING = {
+  title: 'Still sending',
+  message: 'You will see in a moment whether it went through.',
+  cancelLabel: 'Wait',
+}
+
+const CLOSE_UNANSWERED = {
+  title: 'This may not have been sent',
+  message:
+    'The server has not answered. Keep this open to be told what happened, or close it and check when you are back online.',
+  confirmLabel: 'Close anyway',
+  cancelLabel: 'Keep it open',
+  destructive: true,
+}
+
 export default function SheetPanel({
   title,
   subtitle,
@@ -46,13 +66,32 @@ export default function SheetPanel({
   const insets = useSafeAreaInsets()
   const window = useWindowDimensions()
 
+  const scroller = useRef<BottomSheetScrollViewMethods>(null)
+  // Not before the sheet has grown to what it now holds.
+  const showEnd = useCallback(
+    () => void setTimeout(() => scroller.current?.scrollToEnd(), MOTION_MS),
+    [],
+  )
+  const form = useFormFrame(showEnd)
+  const askToWait = useChoose(form.isSaving && STILL_SENDING, [])
+  const askToCloseUnanswered = useConfirm(form.isSaving && CLOSE_UNANSWERED)
+  const isHeld = unsaved || form.isSaving
+
+  async function mayClose(): Promise<boolean> {
+    if (!form.isSaving) return !unsaved || confirm(DISCARD)
+    // Only the sheet can tell how its save ends. That takes seconds, unless the server is gone.
+    if (!isOnline()) return askToCloseUnanswered()
+    await askToWait()
+    return false
+  }
+
   async function askToClose(): Promise<void> {
-    if (!unsaved || (await confirm(DISCARD))) onClose()
+    if (await mayClose()) onClose()
   }
 
   return (
     <Overlay label={title} onClose={askToClose}>
-      {unsaved && <LeaveGuard />}
+      {isHeld && <LeaveGuard />}
       <GestureHandlerRootView style={styles.fill}>
         <Scrim onPress={askToClose} />
         <BottomSheet
@@ -63,7 +102,7 @@ export default function SheetPanel({
           backgroundComponent={null}
           handleComponent={Handle}
           animationConfigs={OPENING}
-          enablePanDownToClose={!unsaved}
+          enablePanDownToClose={!isHeld}
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
           topInset={insets.top + SPACE.gutter}
@@ -74,7 +113,7 @@ export default function SheetPanel({
             { marginHorizontal: Math.max(0, (window.width - SIZE.column) / 2) },
           ]}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
             <Column gap="lg" style={[styles.content, { marginBottom: insets.bottom }]}>
               <Row>
                 {props.leading}
@@ -92,7 +131,9 @@ export default function SheetPanel({
                 </Column>
                 <IconButton label="Close" icon={X} onPress={askToClose} />
               </Row>
-              <InputComponent value={SheetInput}>{props.children}</InputComponent>
+              <FormContext value={form}>
+                <InputComponent value={SheetInput}>{props.children}</InputComponent>
+              </FormContext>
             </Column>
           </BottomSheetScrollView>
         </BottomSheet>
@@ -101,7 +142,7 @@ export default function SheetPanel({
   )
 }
 
-/** A browser's Back goes to the screen under the sheet, and would take the sheet with it. */
+/** Closing a browser's tab, or following a link, would take the sheet with it. */
 function LeaveGuard(): null {
   useLeaveGuard(true, DISCARD)
   return null

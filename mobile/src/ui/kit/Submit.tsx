@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react'
 import { Button } from './Button'
 import { ErrorNotice } from './Notice'
+import { useShowEndOn } from './saving'
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'writes' | 'busy'> {
   write: { error: Error | null; isPending: boolean }
@@ -8,10 +9,11 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'writes' | 'busy'> {
 
 /** A form's main button, under the reason that its last try failed. */
 export function Submit({ write, ...button }: Props): ReactElement {
+  useShowEndOn(write.error)
   return (
     <>
       <ErrorNotice error={write.error} />
-      <Button {...button} writes busy={write.isPending} />
+      <Button {...button} writes saves busy={write.isPending} />
     </>
   )
 }

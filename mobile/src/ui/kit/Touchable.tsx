@@ -9,6 +9,7 @@ import {
 } from 'react-native'
 import { useOnline } from '@app/api/online'
 import { OPACITY, SIZE } from '@app/ui/tokens'
+import { useIsSaving } from './saving'
 import { GUARD_MS, QUICK_GUARD_MS, takeTap } from './tap-guard'
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -48,7 +49,8 @@ export function Touchable({
   ...pressable
 }: TouchableProps): ReactElement {
   const online = useOnline()
-  const off = Boolean(disabled || (writes && !online))
+  const isSaving = useIsSaving()
+  const off = Boolean(disabled || isSaving || (writes && !online))
   const guardMs = quick ? QUICK_GUARD_MS : GUARD_MS
   return (
     <Pressable

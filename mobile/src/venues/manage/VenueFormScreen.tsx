@@ -192,7 +192,7 @@ export function VenueForm({ venue, save, onSave }: FormProps): ReactElement {
       footer={
         <MainAction>
           {toFix ? <Notice tone="danger" message={toFix} /> : <ErrorNotice error={save.error} />}
-          <Button label="Save venue" writes busy={save.isPending} onPress={form.submit} />
+          <Button label="Save venue" writes saves busy={save.isPending} onPress={form.submit} />
         </MainAction>
       }
     >
