@@ -17,6 +17,8 @@ export interface User {
   signInMethod: SignInMethod
   pushEnabled: boolean
   createdAt: Instant
+  /** The ids of the venues where they are a helper. Left out where there is none. */
+  helpsAt?: string[]
 }
 
 export interface SignIn {

@@ -19,6 +19,7 @@ export type MissingThing =
   | 'song'
   | 'songbook'
   | 'stageLink'
+  | 'helperCode'
   | 'partnerLink'
 
 export interface ErrorBody {

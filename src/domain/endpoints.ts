@@ -4,8 +4,10 @@ import type { Done, List } from './api'
 import type { CalendarNight } from './calendar'
 import type * as call from './call'
 import type { HandOverCode } from './hand-over'
+import type { Helper, HelperInvitation } from './helper'
 import type { BulkRejection, NewcomerPause } from './moderation'
 import type { PartnerInvitation } from './partner'
+import type { NightRecord, PastNight, Regular } from './past-night'
 import type { Move, RestoreOffer } from './queue'
 import type * as request from './request'
 import type { BulkAcceptance, ShownTurn } from './rotation'
@@ -75,6 +77,13 @@ export interface Endpoints extends BookReads {
   'GET /places/around': { query: venue.Coordinates & { radiusKm: number }; reply: List<Town> }
   'GET /timezones': { reply: List<Timezone> }
 
+  'GET /venues/:id/helpers': { reply: List<Helper> }
+  'POST /venues/:id/helpers': { reply: HelperInvitation }
+  'DELETE /venues/:id/helpers/:helperId': {}
+  'POST /helpers/accept': { body: { code: string }; reply: venue.Venue }
+  'GET /helpers/venues': { reply: List<venue.Venue> }
+  'DELETE /helpers/venues/:id': {}
+
   'POST /songbook/songs': { body: SongInput; reply: Song }
   'PATCH /songbook/songs/:id': { body: Partial<SongInput>; reply: Song }
   'DELETE /songbook/songs/:id': { reply: Song }
@@ -139,6 +148,11 @@ export interface Endpoints extends BookReads {
   'GET /sessions/:id/reach': { reply: List<call.SingerReach> }
   'GET /sessions/:id/messages': { reply: List<call.SentMessage> }
   'POST /sessions/:id/messages': { body: call.MessageInput; reply: call.MessageReceipt }
+
+  'GET /venues/:id/sessions': { query: { next: number }; defaults: 'next'; reply: List<PastNight> }
+  'GET /sessions/:id/record': { reply: NightRecord }
+  'GET /sessions/:id/export': { reply: string }
+  'GET /sessions/:id/regulars': { reply: List<Regular> }
 
   'GET /stage/:id': { reply: Stage }
   'GET /venues/:id/stage-link': { reply: StageLink }

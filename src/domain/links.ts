@@ -8,6 +8,9 @@ export const stageLink = (serverUrl: string, stageKey: string): string =>
 export const partnerLink = (serverUrl: string, secret: string): string =>
   `${serverUrl}/app/together/${secret}`
 
+export const helperLink = (serverUrl: string, code: string): string =>
+  `${serverUrl}/app/helper/${code}`
+
 /** Shows a venue's poster, ready to print, with or without an account. */
 export const posterLink = (serverUrl: string, venueId: string): string =>
   `${serverUrl}/app/host/poster/${venueId}`

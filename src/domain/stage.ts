@@ -13,6 +13,8 @@ export interface StageTurn extends WaitEstimate {
 export interface Stage {
   venueId: string
   venueName: string
+  /** Left out where there are none. */
+  houseRules?: string
   takingRequests: boolean
   up: StageTurn | null
   next: StageTurn[]

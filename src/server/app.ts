@@ -79,6 +79,7 @@ export async function buildApp(context: Context): Promise<Api> {
     ...accounts.planRoutes(context),
     ...venues.venueRoutes(context),
     ...venues.hoursRoutes(context),
+    ...venues.helperRoutes(context),
     ...venues.townRoutes(context),
     ...songbook.bookRoutes(context),
     ...songbook.songRoutes(context),
@@ -91,6 +92,7 @@ export async function buildApp(context: Context): Promise<Api> {
     ...night.rotationRoutes(context),
     ...night.moderationRoutes(context),
     ...night.callRoutes(context),
+    ...night.pastNightRoutes(context),
     ...night.stageRoutes(context),
   })
   return api

@@ -21,6 +21,7 @@ export const HOOKS: Hooks = {
   },
   async accountDeleted(command, { id, role }) {
     if (role === 'host') await venues.removeHostVenues(command, id)
+    await venues.stopHelpingEverywhere(command, id)
     await night.withdrawPatron(command, id)
   },
   countActiveVenues: venues.countActiveVenues,

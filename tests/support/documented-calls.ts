@@ -42,6 +42,8 @@ const inputs = night => ({
   q: 'a',
   since: '1',
   date: '2027-01-15',
+  start: '19:00',
+  end: '23:00',
   lastCall: true,
   calledAt: night.upNext.updatedAt,
   answer: 'coming',
@@ -49,6 +51,7 @@ const inputs = night => ({
   pushId: 'device-2',
   platform: 'ios',
   productId: 'solo',
+  helperId: 'a-guess',
 })
 
 const queryNames = ({ parameters = [] }) =>

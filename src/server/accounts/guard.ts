@@ -18,9 +18,12 @@ const isRead = ({ method }: FastifyRequest): boolean => method === 'GET' || meth
 export const bearerTokenOf = ({ headers }: FastifyRequest): string | undefined =>
   /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1]
 
+/** A host, or a helper somewhere. Whether they may act at one venue is for `may` to say. */
+export const isStaff = ({ role, helpsAt }: Caller): boolean => role === 'host' || helpsAt !== null
+
 function usualLimit(request: FastifyRequest, caller?: Caller): RateLimit {
   if (!caller) return isRead(request) || request.is404 ? 'strangers' : 'signIns'
-  if (caller.role === 'host') return isRead(request) ? 'hostReads' : 'hostWrites'
+  if (isStaff(caller)) return isRead(request) ? 'hostReads' : 'hostWrites'
   return isRead(request) ? 'patronReads' : 'patronWrites'
 }
 
@@ -59,6 +62,8 @@ export function guardRoutes(api: Api, context: Context): void {
     }
     if (rateLimit !== 'none') spend(rateLimit ?? usualLimit(request, caller), caller.id)
     if (access === 'host' && caller.role !== 'host') throw forbidden('Only hosts can do that.')
+    if (access === 'staff' && !isStaff(caller))
+      throw forbidden('Only hosts and their helpers can do that.')
     request.caller = caller
     request.sender = caller.id
   })

@@ -11,6 +11,8 @@ export interface UserRow {
   subject: string | null
   displayName: string
   pushEnabled: Flag
+  /** JSON: the ids of the venues where they are a helper, or null. A copy that venues keep. */
+  helpsAt: string | null
   createdAt: number
 }
 

@@ -40,6 +40,7 @@ export const toUser = (row: UserRow): User => ({
   signInMethod: signInMethodOf(row),
   pushEnabled: row.pushEnabled === 1,
   createdAt: toInstant(row.createdAt),
+  ...(row.helpsAt !== null && { helpsAt: JSON.parse(row.helpsAt) }),
 })
 
 export const findByEmail = (db: Db, email: string): Promise<UserRow | undefined> =>
@@ -119,6 +120,7 @@ export const userReply = replySchema<User>({
   signInMethod: Joi.string().valid('guest', 'password', 'federated'),
   pushEnabled: Joi.boolean(),
   createdAt: instant,
+  helpsAt: Joi.array().items(Joi.string()).optional(),
 })
 
 export const signInReply = replySchema<DeviceSignIn>({

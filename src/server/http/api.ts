@@ -6,8 +6,8 @@ import type { RateLimit } from './rate-limits'
 export type Api = FastifyInstance
 
 export interface RouteAccess {
-  /** Left out, any signed-in user: a route is never public by accident. */
-  access?: 'public' | 'host'
+  /** Left out, any signed-in user: a route is never public by accident. `staff` adds helpers to hosts. */
+  access?: 'public' | 'staff' | 'host'
   /** In place of the usual one. `none` is for a cheap route that a whole room uses at once. */
   rateLimit?: RateLimit | 'none'
 }

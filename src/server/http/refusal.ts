@@ -31,6 +31,7 @@ const NOT_FOUND: Record<MissingThing, string> = {
   song: 'That song was not found.',
   songbook: 'That songbook was not found.',
   partnerLink: 'That link has been used, or its request is over.',
+  helperCode: 'That code is wrong, used or out of date. Ask the host for a new invitation.',
   stageLink: 'That stage link was not found.',
 }
 

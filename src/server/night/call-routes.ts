@@ -57,12 +57,12 @@ export const callRoutes = defineRoutes(context => ({
   },
   'POST /requests/:id/call-again': {
     summary: 'Call the singer who is up next again',
-    access: 'host',
+    access: 'staff',
     command: (command, { caller, params }) => callAgain(command, caller, params.id),
   },
   'GET /sessions/:id/reach': {
     summary: "Which of the session's singers a call would reach now",
-    access: 'host',
+    access: 'staff',
     reply: listOf(reachReply),
     async handle({ caller, params }) {
       const venue = await readNightFor(context, caller, params.id)
@@ -71,7 +71,7 @@ export const callRoutes = defineRoutes(context => ({
   },
   'GET /sessions/:id/messages': {
     summary: 'Which messages were sent in the last 15 minutes',
-    access: 'host',
+    access: 'staff',
     reply: listOf(sentMessageReply),
     async handle({ caller, params }) {
       await readNightFor(context, caller, params.id)
@@ -80,7 +80,7 @@ export const callRoutes = defineRoutes(context => ({
   },
   'POST /sessions/:id/messages': {
     summary: "Send a short message to one of the session's singers, or to all",
-    access: 'host',
+    access: 'staff',
     body: messageInput,
     reply: receiptReply,
     command: (command, { caller, params, body }) => sendMessage(command, caller, params.id, body),

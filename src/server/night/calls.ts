@@ -36,7 +36,7 @@ export async function markDelivered(
   const venue = await db
     .selectFrom('sessions')
     .innerJoin('venues', 'venues.id', 'sessions.venueId')
-    .select(['venues.id', 'venues.hostId'])
+    .select(['venues.id', 'venues.hostId', 'helperIds'])
     .where('sessions.id', '=', sessionId)
     .executeTakeFirstOrThrow()
   tellAtVenue(command, venue, ['staff'], { type: 'queue', sessionId })

@@ -76,12 +76,12 @@ export async function readNightFor(
   context: Context,
   actor: Actor,
   sessionId: string,
-): Promise<Pick<VenueRow, 'id' | 'name' | 'hostId'>> {
+): Promise<Pick<VenueRow, 'id' | 'name' | 'hostId' | 'helperIds'>> {
   const [venue] = await readUpToDate(context, () =>
     context.db
       .selectFrom('sessions')
       .innerJoin('venues', 'venues.id', 'sessions.venueId')
-      .select(['venues.id', 'name', 'hostId', 'venueId', 'dueAt', 'advancedAt'])
+      .select(['venues.id', 'name', 'hostId', 'helperIds', 'venueId', 'dueAt', 'advancedAt'])
       .where('sessions.id', '=', sessionId)
       .execute(),
   )

@@ -36,25 +36,25 @@ export const moderationRoutes = defineRoutes(context => ({
   },
   'GET /sessions/:id/newcomer-pause': {
     summary: 'Until when newcomers are paused',
-    access: 'host',
+    access: 'staff',
     reply: pauseReply,
     handle: ({ caller, params }) => readPause(context, caller, params.id),
   },
   'PUT /sessions/:id/newcomer-pause': {
     summary: "Refuse newcomers' requests for the next 15 minutes",
-    access: 'host',
+    access: 'staff',
     reply: pauseReply,
     command: (command, { caller, params }) => setPause(command, caller, params.id, true),
   },
   'DELETE /sessions/:id/newcomer-pause': {
     summary: "Take newcomers' requests again",
-    access: 'host',
+    access: 'staff',
     reply: pauseReply,
     command: (command, { caller, params }) => setPause(command, caller, params.id, false),
   },
   'POST /queue/reject': {
     summary: 'Reject those of the listed requests that are pending',
-    access: 'host',
+    access: 'staff',
     body: rejectionSchema,
     reply: replySchema<{ rejected: number }>({ rejected: Joi.number().integer() }),
     command: async (command, { caller, body }) => ({

@@ -30,7 +30,7 @@ const offerReply = replySchema<RestoreOffer>({
   lastCall: Joi.boolean(),
 })
 
-const wholeQueue = { access: 'host', body: sessionIdInput, reply: listOf(requestReply) } as const
+const wholeQueue = { access: 'staff', body: sessionIdInput, reply: listOf(requestReply) } as const
 
 /** Changes a whole queue, and answers with it. */
 async function rearrange(
@@ -69,13 +69,13 @@ export const queueRoutes = defineRoutes(context => ({
   },
   'GET /sessions/:id/restore-offer': {
     summary: 'What a restore would do now',
-    access: 'host',
+    access: 'staff',
     reply: offerReply,
     handle: ({ caller, params }) => readRestoreOffer(context, caller, params.id),
   },
   'POST /queue/notify-next': {
     summary: 'Call the top singer',
-    access: 'host',
+    access: 'staff',
     body: notifyNextSchema,
     reply: requestReply,
     command: async (command, { caller, body }) =>
@@ -83,35 +83,35 @@ export const queueRoutes = defineRoutes(context => ({
   },
   'POST /queue/walk-up': {
     summary: 'Queue a singer who has no phone',
-    access: 'host',
+    access: 'staff',
     body: walkUpSchema,
     reply: requestReply,
     command: (command, { caller, body }) => addWalkUp(command, caller, body),
   },
   'PUT /queue/walk-up': {
     summary: 'Queue a walk-up, or correct the queued one that has this id',
-    access: 'host',
+    access: 'staff',
     body: walkUpSchema,
     reply: requestReply,
     command: (command, { caller, body }) => saveWalkUp(command, caller, body),
   },
   'POST /requests/:id/move': {
     summary: 'Move one request past another, leaving the rest of the order alone',
-    access: 'host',
+    access: 'staff',
     body: moveSchema,
     reply: requestReply,
     command: (command, { caller, params, body }) => moveRequest(command, caller, params.id, body),
   },
   'POST /requests/:id/put-back': {
     summary: 'Make a new accepted request from a rejected, cancelled, sung or up-next one',
-    access: 'host',
+    access: 'staff',
     body: putBackSchema,
     reply: requestReply,
     command: (command, { caller, params, body }) => putBack(command, caller, params.id, body),
   },
   'GET /singers': {
     summary: "Tonight's singers, in turn order",
-    access: 'host',
+    access: 'staff',
     query: sessionIdInput,
     reply: listOf(singerReply),
     handle: async ({ caller, query }) => ({

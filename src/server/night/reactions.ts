@@ -106,7 +106,7 @@ export async function tellReachChanged(command: Command, accountIds: string[]): 
     .selectFrom('requests')
     .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
     .innerJoin('venues', 'venues.id', 'sessions.venueId')
-    .select(['requests.sessionId', 'venues.id', 'venues.hostId'])
+    .select(['requests.sessionId', 'venues.id', 'venues.hostId', 'helperIds'])
     .distinct()
     .where('requests.accountId', 'in', accountIds)
     .where('requests.status', 'in', REQUEST_STATUSES.filter(isLive))

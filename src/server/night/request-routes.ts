@@ -1,6 +1,7 @@
 import Joi from 'joi'
 import { identifier } from '@domain/schemas/common'
 import { requestChangeSchema, requestSchema, swapSchema } from '@domain/schemas/request'
+import { isStaff } from '../accounts'
 import { listOf, mineFlag } from '../http/api'
 import { badInput, forbidden } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
@@ -44,7 +45,7 @@ export const requestRoutes = defineRoutes(context => ({
     async handle({ caller, query: { mine, sessionId } }) {
       if (mine) return { items: await readMyRequests(context, caller.id) }
       if (sessionId === undefined) throw badInput('Give mine=1 or a sessionId.')
-      if (caller.role !== 'host') throw forbidden("Only its host can see a session's requests.")
+      if (!isStaff(caller)) throw forbidden("Only its host can see a session's requests.")
       return { items: await readSessionRequests(context, caller, sessionId) }
     },
   },

@@ -1,8 +1,7 @@
 import Joi from 'joi'
 import { instant } from '../http/api'
-import { notFound } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
-import { lockVenueFor, may, readVenue, sessionReply } from '../venues'
+import { lockVenueFor, readVenueFor, sessionReply } from '../venues'
 import { lockNightFor } from './lock'
 import { closeSession, extendSession, openNow, openSession } from './open-close'
 import { tonightReply } from './replies'
@@ -12,17 +11,16 @@ import { readTonight } from './tonight'
 export const sessionRoutes = defineRoutes(context => ({
   'GET /venues/:id/tonight': {
     summary: "Tonight's session, with its counts",
-    access: 'host',
+    access: 'staff',
     reply: tonightReply,
     async handle({ caller, params }) {
-      const venue = await readVenue(context, caller, params.id)
-      if (!may(caller, venue, 'runNights')) throw notFound('venue')
+      const venue = await readVenueFor(context, caller, params.id, 'runNights')
       return readTonight(context, venue.id)
     },
   },
   'POST /venues/:id/sessions': {
     summary: 'Open requests now',
-    access: 'host',
+    access: 'staff',
     reply: sessionReply,
     command: async (command, { caller, params }) =>
       toSession(
@@ -31,21 +29,21 @@ export const sessionRoutes = defineRoutes(context => ({
   },
   'POST /sessions/:id/open': {
     summary: 'Open a session, or open it again',
-    access: 'host',
+    access: 'staff',
     reply: sessionReply,
     command: async (command, { caller, params }) =>
       toSession(await openSession(command, await lockNightFor(command, caller, params.id))),
   },
   'POST /sessions/:id/close': {
     summary: 'Close a session, cancelling its pending and accepted requests',
-    access: 'host',
+    access: 'staff',
     reply: sessionReply,
     command: async (command, { caller, params }) =>
       toSession(await closeSession(command, await lockNightFor(command, caller, params.id))),
   },
   'POST /sessions/:id/extend': {
     summary: "Move an open session's end 30 minutes later, unless it has been since `from`",
-    access: 'host',
+    access: 'staff',
     query: Joi.object<{ from?: string }, true>({ from: instant }),
     reply: sessionReply,
     async command(command, { caller, params, query: { from } }) {
@@ -55,7 +53,7 @@ export const sessionRoutes = defineRoutes(context => ({
   },
   'PATCH /sessions/:id': {
     summary: 'Switch last call on or off',
-    access: 'host',
+    access: 'staff',
     body: Joi.object<{ lastCall: boolean }, true>({ lastCall: Joi.boolean().required() }),
     reply: sessionReply,
     async command(command, { caller, params, body }) {

@@ -30,7 +30,7 @@ async function readStageLink(db: Db, actor: Actor, venueId: string): Promise<Sta
   const link = await db
     .selectFrom('venues')
     .leftJoin('stageLinks', 'stageLinks.venueId', 'venues.id')
-    .select(['id', 'hostId', 'stageKey'])
+    .select(['id', 'hostId', 'helperIds', 'stageKey'])
     .where('venues.id', '=', venueId)
 
     .executeTakeFirst()
@@ -79,7 +79,7 @@ async function readStage(context: Context, stageKey: string): Promise<Stage> {
     context.db
       .selectFrom('stageLinks')
       .innerJoin('venues', 'venues.id', 'stageLinks.venueId')
-      .select(['venueId', 'venues.id', 'name', 'dueAt', 'advancedAt'])
+      .select(['venueId', 'venues.id', 'name', 'houseRules', 'dueAt', 'advancedAt'])
       .where('stageKey', '=', stageKey)
       .execute(),
   )
@@ -93,6 +93,7 @@ async function readStage(context: Context, stageKey: string): Promise<Stage> {
   return {
     venueId: venue.venueId,
     venueName: venue.name,
+    ...(venue.houseRules && { houseRules: venue.houseRules }),
     takingRequests: session?.state === 'open' && !session.lastCall,
     up: up ? toTurn(up) : null,
     next: queue.slice(0, STAGE_ROWS).map(toTurn),
@@ -111,6 +112,7 @@ const turnReply = replySchema<StageTurn>({
 const stageReply = replySchema<Stage>({
   venueId: Joi.string(),
   venueName: Joi.string(),
+  houseRules: Joi.string().optional(),
   takingRequests: Joi.boolean(),
   up: turnReply.allow(null),
   next: Joi.array().items(turnReply),

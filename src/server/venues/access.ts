@@ -12,15 +12,23 @@ export type Actor = Pick<UserRow, 'id' | 'role'>
 /** `manage` changes the venue itself. `runNights` covers its sessions, queue, calls and messages. */
 export type Ability = 'manage' | 'runNights'
 
-export type VenueRef = Pick<VenueRow, 'id' | 'hostId'>
+export type VenueRef = Pick<VenueRow, 'id' | 'hostId' | 'helperIds'>
 
-const ABILITIES: Record<'owner' | 'visitor', readonly Ability[]> = {
+const ABILITIES: Record<'owner' | 'helper' | 'visitor', readonly Ability[]> = {
   owner: ['manage', 'runNights'],
+  helper: ['runNights'],
   visitor: [],
 }
 
+export const helpersOf = (venue: VenueRef): string[] => JSON.parse(venue.helperIds)
+
+function standingOf(actor: Actor | null, venue: VenueRef): keyof typeof ABILITIES {
+  if (actor?.id === venue.hostId) return 'owner'
+  return actor && helpersOf(venue).includes(actor.id) ? 'helper' : 'visitor'
+}
+
 export const may = (actor: Actor | null, venue: VenueRef, ability: Ability): boolean =>
-  ABILITIES[actor?.id === venue.hostId ? 'owner' : 'visitor'].includes(ability)
+  ABILITIES[standingOf(actor, venue)].includes(ability)
 
 /** `staff` run its nights, `stage` are its stage screens, and `viewers` have it on screen. */
 export type Audience = 'staff' | 'stage' | 'viewers'
@@ -31,12 +39,12 @@ export function tellAtVenue(
   audiences: Audience[],
   event: LiveEvent,
 ): void {
-  const topics: Record<Audience, string> = {
-    staff: userTopic(venue.hostId),
-    stage: stageTopic(venue.id),
-    viewers: venueTopic(venue.id),
+  const topics: Record<Audience, string[]> = {
+    staff: [venue.hostId, ...helpersOf(venue)].map(userTopic),
+    stage: [stageTopic(venue.id)],
+    viewers: [venueTopic(venue.id)],
   }
-  for (const audience of audiences) tell(topics[audience], event)
+  for (const topic of audiences.flatMap(audience => topics[audience])) tell(topic, event)
 }
 
 /** Tells every screen that shows a venue that it, or the state of its session, changed. */

@@ -1,6 +1,8 @@
 export { may, tellAtVenue, tellVenue, type Actor, type VenueRef } from './access'
 export { unskipOpened } from './dates'
 export { hoursRoutes } from './hours-routes'
+export { helperRoutes } from './helper-routes'
+export { stopHelpingEverywhere } from './helpers'
 export * from './lock'
 export { countActiveVenues, isListed, obstacleAt, readVenue, venuesOwnedBy } from './read'
 export { obstacleReply, sessionReply } from './replies'

@@ -72,6 +72,25 @@ export async function readUpToDate<Row extends VenueClock & { venueId: string }>
   return read()
 }
 
+/** A venue at which the actor has this ability, brought to the clock. It takes no lock. */
+export async function readVenueFor(
+  context: Context,
+  actor: Actor,
+  venueId: string,
+  ability: Ability,
+): Promise<VenueRow> {
+  const [venue] = await readUpToDate(context, () =>
+    context.db
+      .selectFrom('venues')
+      .selectAll()
+      .select('id as venueId')
+      .where('id', '=', venueId)
+      .execute(),
+  )
+  if (!venue || !may(actor, venue, ability)) throw notFound('venue')
+  return venue
+}
+
 /** Reads and writes bring a venue to the clock themselves. This is so that events go out on time. */
 export function watchClock(api: Api, context: Context): void {
   let stopped = false

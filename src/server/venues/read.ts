@@ -7,7 +7,7 @@ import type { Coordinates, Obstacle, Session, Venue } from '@domain/venue'
 import type { Context } from '../db/context'
 import type { Db } from '../db/store'
 import { notFound } from '../http/refusal'
-import { may, type Actor } from './access'
+import { may, type Actor, type VenueRef } from './access'
 import { readUpToDate } from './lock'
 import { hoursOf, scheduleOf } from './schedule'
 import { settingsOf } from './settings'
@@ -24,6 +24,7 @@ const VENUES_A_PAGE = 500
 const FIRST_REACH_KM = 100
 
 interface Found {
+  row: VenueRef
   /** As anyone may see it. */
   venue: Venue
   hiddenBy: Obstacle | null
@@ -59,10 +60,16 @@ function toFound(
     session: session ?? null,
     ...settings,
   }
-  return { venue, hiddenBy: obstacleAt(row, now), hiddenWords }
+  return { row, venue, hiddenBy: obstacleAt(row, now), hiddenWords }
 }
 
-const forOwner = ({ venue, ...own }: Found): Venue => ({ ...venue, ...own })
+const forOwner = ({ venue, hiddenBy, hiddenWords }: Found): Venue => ({
+  ...venue,
+  hiddenBy,
+  hiddenWords,
+})
+
+const forHelper = ({ venue, hiddenBy }: Found): Venue => ({ ...venue, hiddenBy })
 
 export const obstacleAt = (
   { active, expiresAt }: Pick<VenueRow, 'active'> & { expiresAt: number },
@@ -100,7 +107,7 @@ async function readVenues(
   return rows.map(row => toFound(row, sessions.get(row.id), now))
 }
 
-/** A hidden venue is found only by its host, and by anyone while its last session runs out. */
+/** A hidden venue is found only by its staff, and by anyone while its last session runs out. */
 export async function readVenue(
   context: Context,
   actor: Actor | null,
@@ -108,15 +115,18 @@ export async function readVenue(
 ): Promise<Venue> {
   const [found] = await readVenues(context, 'venues.id', [venueId])
   if (!found) throw notFound('venue')
-  const { venue, hiddenBy } = found
-  if (may(actor, venue, 'manage')) return forOwner(found)
-  if (may(actor, venue, 'runNights')) return { ...venue, hiddenBy }
+  const { row, venue, hiddenBy } = found
+  if (may(actor, row, 'manage')) return forOwner(found)
+  if (may(actor, row, 'runNights')) return forHelper(found)
   if (!hiddenBy || venue.session?.state === 'open') return venue
   throw notFound('venue')
 }
 
 export const readHostVenues = async (context: Context, ownerId: string): Promise<Venue[]> =>
   (await readVenues(context, 'venues.hostId', [ownerId])).map(forOwner)
+
+export const readHelpedVenues = async (context: Context, venueIds: string[]): Promise<Venue[]> =>
+  (await readVenues(context, 'venues.id', venueIds)).map(forHelper)
 
 /** Nearest first. */
 async function listedWithin(

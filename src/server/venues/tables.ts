@@ -11,6 +11,8 @@ export interface VenueRow extends StoredSettings {
   id: string
   /** The owner. Ask `may` what anyone can do here, and never compare this. */
   hostId: string
+  /** JSON: its helpers' user ids. A copy from `helpers`, so that the row's lock covers a revoking. */
+  helperIds: string
   name: string
   addressText: string
   lat: number
@@ -33,8 +35,18 @@ export interface VenueRow extends StoredSettings {
   createdAt: number
 }
 
+/** An invitation until it is accepted, which sets `userId` and clears `codeHash`. */
+interface HelperRow {
+  id: string
+  venueId: string
+  userId: string | null
+  codeHash: string | null
+  invitedAt: number
+}
+
 declare module '../db/store' {
   interface Tables {
     venues: VenueRow
+    helpers: HelperRow
   }
 }

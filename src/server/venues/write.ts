@@ -9,6 +9,7 @@ import { toFlag } from '../db/store'
 import { conflict } from '../http/refusal'
 import { tellVenue, type Actor } from './access'
 import { openSessionAt } from './dates'
+import { revokeAllHelpers } from './helpers'
 import { lockVenue, lockVenueFor } from './lock'
 import { venuesOwnedBy } from './read'
 import { checkDatedNights, checkSchedule, hoursOf, scheduleOf, storedHours } from './schedule'
@@ -72,6 +73,7 @@ export async function createVenue(
     ...storedSettings({ ...DEFAULT_VENUE_SETTINGS, ...fields }),
     id,
     hostId: actor.id,
+    helperIds: '[]',
     timezone: timezone ?? timezoneAt(fields.lat, fields.lng),
     active: toFlag(active && hasRoom),
     hours: storedHours(hours),
@@ -117,6 +119,7 @@ export async function changeVenue(
 /** Deletes a locked venue with its sessions and requests. */
 async function removeVenue(command: Command, venue: VenueRow): Promise<void> {
   await command.hooks.venueDeleted(command, venue)
+  await revokeAllHelpers(command, venue)
   await command.db.deleteFrom('venues').where('id', '=', venue.id).execute()
   tellVenue(command, venue)
 }

@@ -46,6 +46,8 @@ const OPEN_TO_ANY_ACCOUNT = [
   'GET /sessions/{id}/queue',
   'GET /sessions/{id}/wait',
   'POST /hand-overs/accept',
+  'POST /helpers/accept',
+  'GET /helpers/venues',
   'GET /places',
   'GET /places/around',
   'GET /timezones',
