@@ -42,6 +42,7 @@ export const TOUR = {
     ['Queue', 'host/queue/:venueId', 'Noor', /^More for Priya/, /^Change .*key or name/],
     ['Queue', 'host/queue/:venueId', 'Noor', 'Walk-up'],
     ['Queue', 'host/queue/:venueId', 'Noor', 'Finished'],
+    ['Queue', 'host/queue/:venueId', 'Noor', 'Find a singer'],
     ['Singers', 'host/singers/:venueId', 'Marco'],
     ['Singers', 'host/singers/:venueId', 'Marco', 'Message everyone'],
   ],

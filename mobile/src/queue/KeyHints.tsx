@@ -12,7 +12,7 @@ const HINTS: [Shortcut, string][] = [
   ['next', 'Next'],
   ['accept', 'Accept'],
   ['find', 'Find'],
-  ['shortcuts', 'All keys'],
+  ['shortcuts', 'Shortcuts'],
 ]
 
 export function KeyCap({ name }: { name: Shortcut }): ReactElement {
@@ -29,11 +29,7 @@ export function KeyHints(): ReactElement {
   const { open } = useQueueActions()
   const isOn = usePreferences(preferences => preferences.shortcuts)
   return (
-    <Touchable
-      aria-label="Keyboard shortcuts"
-      onPress={() => open({ kind: 'shortcuts' })}
-      style={styles.hints}
-    >
+    <Touchable onPress={() => open({ kind: 'shortcuts' })} style={styles.hints}>
       {isOn ? (
         HINTS.map(([name, label]) => (
           <Row key={name} gap="xs">

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Megaphone from 'lucide-react-native/icons/megaphone'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import Users from 'lucide-react-native/icons/users'
 import { useState, type ComponentProps, type ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { useTonight } from '@app/night/hooks'
 import { Button, IconButton } from '@app/ui/kit/Button'
 import { Screen } from '@app/ui/kit/Screen'
@@ -16,9 +18,13 @@ import { WithSession } from './NoSession'
 import { QueueBoard } from './QueueBoard'
 import { sessionLine } from './wording'
 
+/** On a narrower phone it would crowd out the title. The venue's form has the same switches. */
+const ROOM_FOR_OPTIONS = 360
+
 export default function QueueScreen({ route, navigation }: ScreenProps<'Queue'>): ReactElement {
   const { venueId } = route.params
   const wide = useIsWide()
+  const hasRoomForOptions = useWindowDimensions().width >= ROOM_FOR_OPTIONS
   const tonight = useTonight(venueId)
   const venue = useVenue(venueId).data
   const venueName = venue?.name
@@ -50,6 +56,14 @@ export default function QueueScreen({ route, navigation }: ScreenProps<'Queue'>)
         icon={Users}
         onPress={() => navigation.navigate('Singers', { venueId })}
       />
+      {hasRoomForOptions && (
+        <Tool
+          {...tool}
+          label="Options"
+          icon={SlidersHorizontal}
+          onPress={() => setTask({ kind: 'options' })}
+        />
+      )}
     </>
   )
 

@@ -6,9 +6,17 @@ import type { QueueChange } from './changes'
 
 /** What a sheet over the queue is open for. */
 export type Task =
-  | { kind: 'actions' | 'edit' | 'reject' | 'putBack' | 'message'; item: QueueItem }
+  | { kind: 'actions' | 'edit' | 'reject' | 'putBack' | 'message' | 'handOver'; item: QueueItem }
   | {
-      kind: 'walkUp' | 'finished' | 'messageAll' | 'acceptAll' | 'rejectMany' | 'find' | 'shortcuts'
+      kind:
+        | 'walkUp'
+        | 'finished'
+        | 'messageAll'
+        | 'acceptAll'
+        | 'rejectMany'
+        | 'find'
+        | 'shortcuts'
+        | 'options'
     }
 
 export interface QueueActions {

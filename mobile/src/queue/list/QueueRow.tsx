@@ -127,9 +127,9 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   inTable: { borderRadius: RADIUS.control },
   text: { paddingVertical: SPACE.sm },
-  singer: { width: 3 * SIZE.target - SPACE.xs },
-  song: { flex: 1, minWidth: 0 },
+  singer: { width: 3 * SIZE.target - SPACE.xs, paddingVertical: SPACE.hair },
+  song: { flex: 1, minWidth: 0, paddingVertical: SPACE.hair },
   remarks: { rowGap: 0 },
-  code: { minWidth: SIZE.target + SPACE.xl, maxWidth: '20%' },
+  code: { minWidth: SIZE.target + SPACE.xl, maxWidth: '20%', alignItems: 'flex-start' },
   buttons: { flexDirection: 'row' },
 })

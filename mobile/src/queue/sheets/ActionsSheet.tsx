@@ -3,6 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Pencil from 'lucide-react-native/icons/pencil'
+import Smartphone from 'lucide-react-native/icons/smartphone'
 import Trash from 'lucide-react-native/icons/trash'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
@@ -76,6 +77,14 @@ export function ActionsSheet({ item, queue, onClose }: Props): ReactElement {
             label="Send a message"
             icon={MessageCircle}
             onPress={() => open({ kind: 'message', item })}
+          />
+        )}
+        {!over && (
+          <Button
+            {...ACTION}
+            label="Move to a phone"
+            icon={Smartphone}
+            onPress={() => open({ kind: 'handOver', item })}
           />
         )}
         {!over && status === 'accepted' && !walkUp && (

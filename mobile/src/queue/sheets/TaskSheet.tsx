@@ -3,6 +3,8 @@ import type { Session } from '@domain/venue'
 import { useQueueActions, type Task } from '@app/queue/actions'
 import { currentItem, hasSinger, type Board } from '@app/queue/board'
 import { MessageSheet } from '@app/queue/calling/MessageSheet'
+import { HandOverSheet } from '@app/queue/rotation/HandOverSheet'
+import { RotationSheet } from '@app/queue/rotation/RotationSheet'
 import { ActionsSheet } from './ActionsSheet'
 import { EditRequestSheet } from './EditRequestSheet'
 import { FindSheet } from './FindSheet'
@@ -45,6 +47,10 @@ export default function TaskSheet({ task, session, board }: Props): ReactElement
       )
     case 'finished':
       return <FinishedSheet items={board.finished} session={session} onClose={onClose} />
+    case 'handOver':
+      return <HandOverSheet item={currentItem(board, task.item)} onClose={onClose} />
+    case 'options':
+      return <RotationSheet venueId={session.venueId} onClose={onClose} />
     case 'find':
       return <FindSheet board={board} onClose={onClose} />
     case 'shortcuts':
