@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { venueLink } from '@domain/links'
 import { singersOf } from '@domain/partner'
-import type { Stage, StageTurn } from '@domain/stage'
+import { STAGE_ROWS, type Stage, type StageTurn } from '@domain/stage'
 import { SECOND } from '@domain/time'
 import { describeWait } from '@domain/wait'
 import { useAccount } from '@app/api/current-account'
@@ -15,9 +15,13 @@ import { RADIUS, SPACE, STAGE } from '@app/ui/tokens'
 
 const PADDING = 2 * SPACE.gutter
 const LONG_NAME = 16
+/** About as much of the house rules as takes the room of one singer's row. */
+const RULES_A_ROW = 150
 
 export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean }): ReactElement {
-  const { up, next, later, takingRequests } = stage
+  const { up, takingRequests, houseRules = '' } = stage
+  const next = stage.next.slice(0, STAGE_ROWS - Math.ceil(houseRules.length / RULES_A_ROW))
+  const later = stage.later + stage.next.length - next.length
   const now = useNow(15 * SECOND)
   return (
     <Row style={styles.board}>
@@ -41,6 +45,11 @@ export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean 
           <StageMessage title="The queue is empty" message="Scan the code, and the mic is yours." />
         ) : (
           <StageMessage title="Requests are closed" message="Pick a song for next time." />
+        )}
+        {houseRules !== '' && (
+          <StageText size="small" numberOfLines={5} style={styles.rules}>
+            {houseRules.split('\n').join('  ·  ')}
+          </StageText>
         )}
       </Column>
       <VenuePreview stage={stage} isStale={isStale} />
@@ -133,6 +142,12 @@ const styles = StyleSheet.create({
   centred: { alignItems: 'center' },
   nowUp: { padding: PADDING, borderRadius: 2 * RADIUS.sheet, backgroundColor: DARK.accent },
   row: { paddingVertical: SPACE.lg, borderBottomWidth: 2, borderColor: DARK.hairline },
+  rules: {
+    marginTop: 'auto',
+    paddingLeft: SPACE.xl,
+    borderLeftWidth: SPACE.xs,
+    borderColor: DARK.accent,
+  },
   whole: { flexShrink: 0 },
   singer: { maxWidth: '45%' },
   song: { flex: 1 },
