@@ -29,7 +29,8 @@ function AccountQueries({ children }: { children: ReactElement }): ReactElement 
 export function App(): ReactElement | null {
   const [restored, setRestored] = useState(false)
   const serverUrl = useAccount(account => account.serverUrl)
-  const role = useAccount(account => account.user?.role)
+  // A helper needs the host's screens offline too.
+  const role = useAccount(({ user }) => (user?.helpsAt ? 'host' : user?.role))
   const key = useAccount(accountKey)
   const scheme = useWantedScheme()
 

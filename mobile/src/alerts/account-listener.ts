@@ -1,5 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query'
 import { AppState, Platform } from 'react-native'
+import { isStaff } from '@domain/helper'
 import type { Device } from '@domain/call'
 import type { LiveEvent } from '@domain/events'
 import type { SongRequest } from '@domain/request'
@@ -174,7 +175,7 @@ export class AccountListener {
 
     const canNotify = isSwitchedOn() && permission === 'granted'
     this.push.connection.listen({
-      urgent: waiting || (useAccount.getState().user?.role === 'host' && isInFront()),
+      urgent: waiting || (isStaff(useAccount.getState().user) && isInFront()),
       canAlert: canNotify || (isSwitchedOn() && isInFront()),
       ...useWatched.getState(),
     })

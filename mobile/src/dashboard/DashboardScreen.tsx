@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
+import History from 'lucide-react-native/icons/history'
 import ListOrdered from 'lucide-react-native/icons/list-ordered'
 import Printer from 'lucide-react-native/icons/printer'
+import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
 import type { ReactElement, ReactNode } from 'react'
 import type { Venue } from '@domain/venue'
@@ -136,6 +138,18 @@ export function VenueDashboard({
           <ComingNights venue={venue} />
         </Card>
       </Section>
+      <Row gap="xs" wrap>
+        <ActionTile
+          label="Past nights"
+          icon={History}
+          onPress={() => navigation.navigate('PastNights', params)}
+        />
+        <ActionTile
+          label="Helpers"
+          icon={UserPlus}
+          onPress={() => navigation.navigate('Helpers', params)}
+        />
+      </Row>
       <StageLinkCard venueId={venue.id} />
     </>
   )

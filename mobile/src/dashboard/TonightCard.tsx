@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { SECOND } from '@domain/time'
 import type { Session, Tonight, Venue } from '@domain/venue'
+import { useAccount } from '@app/api/current-account'
 import { useNow } from '@app/lib/clock'
 import { ClosingSoonNotice, ExtendButton } from '@app/night/Closing'
 import { useCloseSession, useLastCall, useOpenRequests } from '@app/night/hooks'
@@ -35,6 +36,7 @@ interface Props {
 export function TonightCard({ venue, tonight, look }: Props): ReactElement {
   const navigation = useNavigation()
   const open = useOpenRequests(venue.id)
+  const isHelper = useAccount(account => account.user?.helpsAt?.includes(venue.id))
   const now = useNow(SECOND)
   const { session, counts, opening, reopening } = tonight
   const obstacle = tonight.obstacle && OBSTACLES[tonight.obstacle]
@@ -73,7 +75,13 @@ export function TonightCard({ venue, tonight, look }: Props): ReactElement {
         />
       ) : (
         <>
-          {obstacle && (
+          {obstacle && isHelper && (
+            <Notice
+              tone="danger"
+              message={`Requests cannot open here for now. Ask ${venue.hostName} to check the venue and their plan.`}
+            />
+          )}
+          {obstacle && !isHelper && (
             <Notice tone="danger" message={obstacle.reason}>
               <Button
                 label={obstacle.remedy.label}

@@ -4,6 +4,7 @@ import { Button } from '@app/ui/kit/Button'
 import { confirm } from '@app/ui/kit/Dialog'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { toast } from '@app/ui/kit/Toast'
+import { useHelpedVenueId } from '@app/venues/helpers/screen-venue'
 import { useBlock, useIsBlocked } from './hooks'
 
 interface Props {
@@ -12,9 +13,10 @@ interface Props {
   onBlocked(): void
 }
 
-export function BlockButton({ patronId, name, onBlocked }: Props): ReactElement {
+export function BlockButton({ patronId, name, onBlocked }: Props): ReactElement | null {
   const block = useBlock()
   const isBlocked = useIsBlocked(patronId)
+  const isHelper = useHelpedVenueId() !== undefined
 
   async function askToBlock(): Promise<void> {
     const sure = await confirm({
@@ -33,6 +35,7 @@ export function BlockButton({ patronId, name, onBlocked }: Props): ReactElement 
     })
   }
 
+  if (isHelper) return null
   if (isBlocked) return <Notice icon={Ban} message={`${name} is blocked.`} />
   return (
     <>

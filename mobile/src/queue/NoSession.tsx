@@ -7,18 +7,30 @@ import { useTonight } from '@app/night/hooks'
 import { whatOpeningDoes } from '@app/night/wording'
 import { Button } from '@app/ui/kit/Button'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
+import { useHelpedVenueId, useScreenVenueId } from '@app/venues/helpers/screen-venue'
 
 /** Before the night or after it, with the way to where requests are opened. */
 export function NoSession({ title, message }: { title: string; message: string }): ReactElement {
   const navigation = useNavigation()
+  const venueId = useScreenVenueId()
+  const isHelper = useHelpedVenueId() !== undefined
   return (
     <ScrollView contentContainerStyle={styles.fill}>
       <EmptyState icon={Mic} title={title} message={message}>
         <Button
           label="Go to the dashboard"
           look="secondary"
-          onPress={() => navigation.navigate('Dashboard', undefined, { pop: true })}
+          onPress={() =>
+            navigation.navigate(isHelper ? 'Helping' : 'Dashboard', undefined, { pop: true })
+          }
         />
+        {venueId !== undefined && !isHelper && (
+          <Button
+            label="See past nights"
+            look="quiet"
+            onPress={() => navigation.navigate('PastNights', { venueId })}
+          />
+        )}
       </EmptyState>
     </ScrollView>
   )

@@ -10,5 +10,6 @@ export const queueKeys = {
   singers: (sessionId: string) => [...session(sessionId), 'singers'],
   restoreOffer: (sessionId: string) => [...session(sessionId), 'restore-offer'],
   newcomerPause: (sessionId: string) => [...session(sessionId), 'newcomer-pause'],
+  regulars: (sessionId: string) => [...session(sessionId), 'regulars'],
   reach: (sessionId: string) => [...session(sessionId), 'reach'],
 } as const

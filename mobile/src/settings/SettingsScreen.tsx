@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import HandHelping from 'lucide-react-native/icons/hand-helping'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import Pencil from 'lucide-react-native/icons/pencil'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
@@ -55,6 +56,16 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           onChange={chosen => usePreferences.setState({ theme: chosen })}
         />
       </Section>
+      {user && (
+        <Card>
+          <SettingsRow
+            label="Help a host"
+            detail="Type the code from their invitation"
+            icon={HandHelping}
+            onPress={() => navigation.navigate('HelperInvitation')}
+          />
+        </Card>
+      )}
       <Section title="Your data">
         <Card>
           <SettingsRow

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import { Component, type ReactElement, type ReactNode } from 'react'
+import { Component, useEffect, type ReactElement, type ReactNode } from 'react'
+import { isStaff } from '@domain/helper'
 import Join from '@app/account/sign-in/JoinScreen'
 import Welcome from '@app/account/sign-in/WelcomeScreen'
 import { useAccount } from '@app/api/current-account'
@@ -13,6 +14,7 @@ import { Glow } from '@app/ui/kit/Glow'
 import { onDemand, OnDemandScreens } from '@app/ui/kit/on-demand'
 import { EmptyState, LoadingState } from '@app/ui/kit/States'
 import { homeOf, navigationRef, type Routes } from '@app/ui/routes'
+import { watchEndOfHelping } from './end-of-helping'
 
 const LOADING = (
   <>
@@ -42,6 +44,11 @@ const screens = {
   Stage: onDemand(() => import('@app/stage/StageScreen'), LOADING),
   Venues: onDemand(() => import('@app/venues/manage/VenuesScreen'), LOADING),
   VenueForm: onDemand(() => import('@app/venues/manage/VenueFormScreen'), LOADING),
+  Helpers: onDemand(() => import('@app/venues/helpers/HelpersScreen'), LOADING),
+  HelperInvitation: onDemand(() => import('@app/venues/helpers/AcceptScreen'), LOADING),
+  Helping: onDemand(() => import('@app/dashboard/HelpingScreen'), LOADING),
+  PastNights: onDemand(() => import('@app/night/past/PastNightsScreen'), LOADING),
+  PastNight: onDemand(() => import('@app/night/past/PastNightScreen'), LOADING),
   Poster: onDemand(() => import('@app/venues/poster/PosterScreen'), LOADING),
   Songbook: onDemand(() => import('@app/songbook/manage/SongbookScreen'), LOADING),
   Import: onDemand(() => import('@app/songbook/manage/import/ImportScreen'), LOADING),
@@ -56,6 +63,7 @@ const withBoundary = ({ children }: { children: ReactElement }): ReactElement =>
 export function Navigator(): ReactElement {
   const user = useAccount(account => account.user)
   const statusBar = useStatusBarOptions()
+  useEffect(watchEndOfHelping, [])
   return (
     <OnDemandScreens value={screens}>
       <Stack.Navigator
@@ -84,15 +92,24 @@ export function Navigator(): ReactElement {
         {user?.role === 'host' && (
           <>
             <Stack.Screen name="Dashboard" component={screens.Dashboard} />
-            <Stack.Screen name="Queue" component={screens.Queue} />
-            <Stack.Screen name="Singers" component={screens.Singers} />
             <Stack.Screen name="Venues" component={screens.Venues} />
             <Stack.Screen name="VenueForm" component={screens.VenueForm} />
+            <Stack.Screen name="Helpers" component={screens.Helpers} />
+            <Stack.Screen name="PastNights" component={screens.PastNights} />
+            <Stack.Screen name="PastNight" component={screens.PastNight} />
             <Stack.Screen name="Songbook" component={screens.Songbook} />
             <Stack.Screen name="Import" component={screens.Import} />
             <Stack.Screen name="Subscription" component={screens.Subscription} />
           </>
         )}
+        {isStaff(user) && (
+          <>
+            <Stack.Screen name="Queue" component={screens.Queue} />
+            <Stack.Screen name="Singers" component={screens.Singers} />
+          </>
+        )}
+        {user?.helpsAt && <Stack.Screen name="Helping" component={screens.Helping} />}
+        <Stack.Screen name="HelperInvitation" component={screens.HelperInvitation} />
         <Stack.Screen name="Settings" component={screens.Settings} />
         <Stack.Screen name="Diagnostics" component={screens.Diagnostics} />
         <Stack.Screen name="Poster" component={screens.Poster} />

@@ -2,6 +2,7 @@ import { CommonActions } from '@react-navigation/native'
 import type { LucideIcon } from 'lucide-react-native'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import CreditCard from 'lucide-react-native/icons/credit-card'
+import HandHelping from 'lucide-react-native/icons/hand-helping'
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
 import ListMusic from 'lucide-react-native/icons/list-music'
 import LogIn from 'lucide-react-native/icons/log-in'
@@ -14,7 +15,7 @@ import X from 'lucide-react-native/icons/x'
 import { useEffect, useState, type ReactElement } from 'react'
 import { Animated, Platform, ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import type { User } from '@domain/account'
+import type { Role, User } from '@domain/account'
 import { askToSignOut } from '@app/account/sign-out'
 import { describeAccount } from '@app/account/wording'
 import { useAccount } from '@app/api/current-account'
@@ -47,10 +48,16 @@ const FOR_HOSTS: Destination[] = [
 
 const TONIGHTS_BOOK: Destination = ['Choose a song', MicVocal, 'SongbookBrowser']
 
+const FOR_HELPERS: Record<Role, Destination> = {
+  patron: ['Dashboard', LayoutDashboard, 'Helping'],
+  host: ['Helping', HandHelping, 'Helping'],
+}
+
 function destinationsFor(user: User | null, isAtVenue: boolean): Destination[] {
   if (!user) return [['Sign in', LogIn, 'Welcome'], SETTINGS]
   return [
     ...(user.role === 'host' ? FOR_HOSTS : []),
+    ...(user.helpsAt ? [FOR_HELPERS[user.role]] : []),
     ...(isAtVenue ? [TONIGHTS_BOOK] : []),
     ...FOR_PATRONS,
     SETTINGS,

@@ -2,6 +2,7 @@ import { getStateFromPath, type InitialState, type LinkingOptions } from '@react
 import { useEffect, useMemo } from 'react'
 import { Linking } from 'react-native'
 import type { User } from '@domain/account'
+import { isStaff } from '@domain/helper'
 import { PHONE_LINK_ROOT, readLink } from '@domain/links'
 import { useInvitedVenueId } from '@app/account/sign-in/hooks'
 import { askToSwitchServer } from '@app/account/sign-out'
@@ -30,6 +31,11 @@ const PATHS: Record<keyof Routes, string> = {
   Singers: 'host/singers/:venueId',
   Venues: 'host/venues',
   VenueForm: 'host/venue/:venueId?',
+  Helpers: 'host/helpers/:venueId',
+  HelperInvitation: 'helper/:code?',
+  Helping: 'helping',
+  PastNights: 'host/past/:venueId',
+  PastNight: 'host/past/:venueId/:sessionId',
   Poster: 'host/poster/:venueId',
   Songbook: 'host/songbook',
   Import: 'host/import',
@@ -45,13 +51,14 @@ let nextOpening: InitialState | undefined
 let wanted: InitialState['routes'][number] | undefined
 
 /** These need an account. A songbook's link has a way in of its own, and is the invitation. */
-const REMEMBERED: Partial<Record<string, 'anyone' | 'host'>> = {
+const REMEMBERED: Partial<Record<string, 'anyone' | 'staff'>> = {
   VenueDetail: 'anyone',
   MyRequests: 'anyone',
   Waiting: 'anyone',
   Partner: 'anyone',
-  Queue: 'host',
-  Singers: 'host',
+  HelperInvitation: 'anyone',
+  Queue: 'staff',
+  Singers: 'staff',
 }
 
 function readPath(path: string): ReturnType<typeof getStateFromPath> {
@@ -67,7 +74,7 @@ function readPath(path: string): ReturnType<typeof getStateFromPath> {
 function firstRoutes(user: User | null, venueId: string | null): InitialState['routes'] {
   if (user && venueId) return [{ name: 'SongbookBrowser', params: { venueId } }]
   const home = { name: homeOf(user) }
-  const isTheirs = user && wanted && ['anyone', user.role].includes(REMEMBERED[wanted.name]!)
+  const isTheirs = user && wanted && (REMEMBERED[wanted.name] === 'anyone' || isStaff(user))
   return isTheirs ? [home, wanted!] : [home]
 }
 

@@ -25,6 +25,11 @@ export type Routes = {
   Singers: { venueId: string }
   Venues: undefined
   VenueForm: { venueId?: string } | undefined
+  Helpers: { venueId: string }
+  HelperInvitation: { code?: string } | undefined
+  Helping: undefined
+  PastNights: { venueId: string }
+  PastNight: { venueId: string; sessionId: string }
   Poster: { venueId: string }
   Songbook: undefined
   Import: { settingUp?: boolean } | undefined

@@ -24,6 +24,7 @@ import { Text } from '@app/ui/kit/Text'
 import type { ScreenProps } from '@app/ui/routes'
 import { SPACE } from '@app/ui/tokens'
 import { BlockedList } from './BlockedList'
+import { useEarlierVisits } from './regulars'
 import { singerRows, type SingerRow } from './singer-rows'
 
 export default function SingersScreen({ route }: ScreenProps<'Singers'>): ReactElement {
@@ -62,6 +63,7 @@ export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
   const focused = useIsFocused()
   const singers = useSingers(sessionId, focused)
   const { data: requests } = useSessionRequests(sessionId, focused)
+  const visits = useEarlierVisits(sessionId, focused)
   const [opened, setOpened] = useState<SingerRow | null>(null)
   const rows = useMemo(
     () => singerRows(singers.data ?? [], requests ?? []),
@@ -75,8 +77,15 @@ export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
         <>
           <FlashList
             data={rows}
+            extraData={visits}
             keyExtractor={row => row.patronId}
-            renderItem={({ item }) => <SingerCard row={item} onPress={() => setOpened(item)} />}
+            renderItem={({ item }) => (
+              <SingerCard
+                row={item}
+                visits={visits?.[item.patronId]}
+                onPress={() => setOpened(item)}
+              />
+            )}
             ListEmptyComponent={
               <EmptyState
                 icon={Users}
@@ -103,7 +112,13 @@ export function SingerList({ sessionId }: { sessionId: string }): ReactElement {
   )
 }
 
-function SingerCard({ row, onPress }: { row: SingerRow; onPress(): void }): ReactElement {
+interface CardProps {
+  row: SingerRow
+  visits: string | undefined
+  onPress(): void
+}
+
+function SingerCard({ row, visits, onPress }: CardProps): ReactElement {
   const blocked = useIsBlocked(row.patronId)
   return (
     <TouchableCard onPress={onPress} style={styles.card}>
@@ -123,6 +138,11 @@ function SingerCard({ row, onPress }: { row: SingerRow; onPress(): void }): Reac
         <Text kind="detail" color="dim">
           {row.counts}
         </Text>
+        {visits !== undefined && (
+          <Text kind="detail" color="accentText">
+            {visits}
+          </Text>
+        )}
       </Column>
     </TouchableCard>
   )

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import CalendarOff from 'lucide-react-native/icons/calendar-off'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import History from 'lucide-react-native/icons/history'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import Printer from 'lucide-react-native/icons/printer'
 import Store from 'lucide-react-native/icons/store'
 import Trash from 'lucide-react-native/icons/trash'
+import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useState, type ReactElement } from 'react'
 import { describeSlot, inWeekOrder } from '@domain/slots'
 import type { Venue } from '@domain/venue'
@@ -170,6 +172,18 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
           label="Poster"
           icon={Printer}
           onPress={() => navigation.navigate('Poster', params)}
+        />
+      </Row>
+      <Row gap="sm" wrap>
+        <ActionTile
+          label="Past nights"
+          icon={History}
+          onPress={() => navigation.navigate('PastNights', params)}
+        />
+        <ActionTile
+          label="Helpers"
+          icon={UserPlus}
+          onPress={() => navigation.navigate('Helpers', params)}
         />
         <ActionTile
           label="Delete"

@@ -1,0 +1,84 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useState } from 'react'
+import type { Helper, HelperInvitation } from '@domain/helper'
+import { MINUTE } from '@domain/time'
+import type { Venue } from '@domain/venue'
+import { fetchProfile } from '@app/account/api'
+import { accountKeys } from '@app/account/keys'
+import { http } from '@app/api/client'
+import { updateUser, useAccount } from '@app/api/current-account'
+import { declareQuery, useDeclared } from '@app/api/declare-query'
+import { keyGroups } from '@app/api/keys'
+import { useWrite, type Write } from '@app/api/write'
+import {
+  acceptInvitation,
+  fetchHelpedVenues,
+  fetchHelpers,
+  inviteHelper,
+  revokeHelper,
+  stopHelping,
+} from './api'
+import { helperKeys } from './keys'
+
+export const useHelpers = (venueId: string): UseQueryResult<Helper[]> =>
+  useDeclared(
+    declareQuery({
+      key: helperKeys.helpers(venueId),
+      fetch: () => fetchHelpers(http, venueId),
+      refresh: {
+        on: [{ type: 'venue', venueId }],
+        instants: helpers => helpers.map(helper => helper.expiresAt),
+        everyMs: MINUTE,
+      },
+      stored: false,
+    }),
+  )
+
+/** A code whose reply was lost is of no use to anyone, so that counts as not sent. */
+export const useInviteHelper = (venueId: string): Write<void, HelperInvitation> =>
+  useWrite(
+    () => inviteHelper(http, venueId),
+    [helperKeys.helpers(venueId)],
+    async () => undefined,
+  )
+
+export const useRevokeHelper = (venueId: string, helperId: string): Write<void, unknown> =>
+  useWrite(
+    () => revokeHelper(http, venueId, helperId),
+    [helperKeys.helpers(venueId)],
+    async () =>
+      (await fetchHelpers(http, venueId)).some(({ id }) => id === helperId) ? undefined : null,
+  )
+
+export const useHelpedVenues = (): UseQueryResult<Venue[]> =>
+  useDeclared(
+    declareQuery({
+      key: helperKeys.helpedVenues,
+      fetch: () => fetchHelpedVenues(http),
+      refresh: { on: [{ type: 'venue' }, { type: 'profile' }], everyMs: MINUTE },
+      stored: true,
+    }),
+  )
+
+/** The helper's screens must exist before they are opened, so this waits for the new profile. */
+export function useAcceptInvitation(): Write<string, Venue> {
+  const [helpedBefore] = useState(() => useAccount.getState().user?.helpsAt ?? [])
+  async function withProfile<Result>(result: Result): Promise<Result> {
+    await updateUser(await fetchProfile(http))
+    return result
+  }
+  return useWrite(
+    code => acceptInvitation(http, code).then(withProfile),
+    [keyGroups.nights, keyGroups.venues],
+    async () =>
+      withProfile((await fetchHelpedVenues(http)).find(({ id }) => !helpedBefore.includes(id))),
+  )
+}
+
+export const useStopHelping = (venueId: string): Write<void, unknown> =>
+  useWrite(
+    () => stopHelping(http, venueId),
+    [accountKeys.profile],
+    async () =>
+      (await fetchHelpedVenues(http)).some(({ id }) => id === venueId) ? undefined : null,
+  )
