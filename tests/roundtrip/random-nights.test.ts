@@ -6,7 +6,7 @@ import { MINUTE } from '@domain/time'
 import * as queue from '@app/queue/api'
 import { redeemHandOverCode } from '@app/my-requests/tonight/api'
 import { acceptAll, issueHandOverCode } from '@app/queue/rotation/api'
-import { changeRequest, fetchMyRequests, submitRequest } from '@app/requests/api'
+import { changeRequest, fetchMyRequests, submitRequest, swapRequests } from '@app/requests/api'
 import * as sessions from '@app/night/api'
 import { changeVenue, fetchVenue } from '@app/venues/api'
 import { NightModel } from '../support/night-model'
@@ -31,6 +31,10 @@ const WEIGHTS = {
   hostStatus: 10,
   cancel: 4,
   changeKey: 3,
+  changeSong: 7,
+  swap: 5,
+  lastMoment: 5,
+  sameSongTwice: 3,
   reorder: 4,
   move: 4,
   notify: 10,
@@ -55,6 +59,15 @@ const anyStep = fc.record({
 
 const pick = (items, die) => items[die % items.length]
 
+/** Another live request of the same singer's, for choice one that is in the queue. */
+const otherOf = (model, request) =>
+  [...model.waiting(), model.upNext()].find(
+    other => other?.patron === request.patron && other !== request,
+  )
+
+const sendSwap = (first, second) =>
+  swapRequests(first.patron.http, { requestIds: [second.id, first.id], firstId: first.id })
+
 /** What the model says of a step, and the call that plays it on a host device. */
 function plan({ kind, dice: [first, second, third] }, { model, sessionId, patrons, songs, venue }) {
   const { requests } = model.night
@@ -67,6 +80,10 @@ function plan({ kind, dice: [first, second, third] }, { model, sessionId, patron
     allowed,
     () => changeRequest(request.patron.http, request.id, change),
   ]
+  const byEither = (apply, change) =>
+    second % 2
+      ? [apply(true), host => changeRequest(host, request.id, change)]
+      : bySinger(apply(false), change)
 
   return {
     submit() {
@@ -109,7 +126,19 @@ function plan({ kind, dice: [first, second, third] }, { model, sessionId, patron
       ),
     cancel: () =>
       request && bySinger(model.setStatus(request, 'cancelled'), { status: 'cancelled' }),
-    changeKey: () => request && bySinger(model.setKey(request, keyChange), { keyChange }),
+    changeKey: () =>
+      request && byEither(isHost => model.setKey(request, keyChange, isHost), { keyChange }),
+    changeSong() {
+      const song = pick(songs, third)
+      return (
+        request && byEither(isHost => model.setSong(request, song, isHost), { songId: song.id })
+      )
+    },
+    swap() {
+      const one = pick(model.waiting(), first)
+      const other = one && otherOf(model, one)
+      return other && [model.swap(one, other), () => sendSwap(one, other)]
+    },
     reorder() {
       // From a stale screen: it may hold requests that have left, or miss one that has come.
       const shown = requests.map(other => other.id).slice(0, third % 4 ? undefined : -1)
@@ -180,8 +209,44 @@ const outcomeOf = call =>
     error => error.status,
   )
 
+/** Each rival is `[its call, what the model says of it]`. One that got through must have been first. */
+async function race(...rivals) {
+  const outcomes = await Promise.all(rivals.map(([call]) => outcomeOf(call())))
+  const played = rivals.map(([, apply], index) => ({ apply, outcome: outcomes[index] }))
+  for (const { apply, outcome } of played.toSorted((one, other) => one.outcome - other.outcome))
+    expect(outcome).toBe(apply() ? 200 : 409)
+}
+
+const songChange = (model, request, song) => [
+  () => changeRequest(request.patron.http, request.id, { songId: song.id }),
+  () => model.setSong(request, song, false),
+]
+
 /** Calls that are sent together. The server picks their order, and must then have kept the rules. */
 const RACES = {
+  /** The top singer changes their song, or swaps it, just as the host calls it. */
+  async lastMoment([first, second], { model, sessionId, songs, devices: [host] }) {
+    const [top] = model.night.queue
+    if (!top) return
+    const other = first % 2 && otherOf(model, top)
+    await race(
+      other
+        ? [() => sendSwap(other, top), () => model.swap(other, top)]
+        : songChange(model, top, pick(songs, second)),
+      [
+        () => queue.notifyNext(host, { sessionId, requestId: top.id }),
+        () => model.notifyNext(top.id),
+      ],
+    )
+  },
+
+  async sameSongTwice([first, second], { model, songs }) {
+    const one = pick(model.waiting(), first)
+    if (!one) return
+    const theirs = model.waiting().filter(({ patron }) => patron === one.patron)
+    await race(...theirs.map(request => songChange(model, request, pick(songs, second))))
+  },
+
   async rush([first, second], { model, sessionId, patrons, songs, devices: [host] }) {
     const asked = [0, 0, 1, 1, 2].map((offset, index) => ({
       id: randomUUID(),

@@ -138,9 +138,34 @@ export class NightModel {
     return Boolean(ALLOWED[request.status]?.includes(status)) && this.move(request, status)
   }
 
-  setKey(request, keyChange) {
-    if (request.keyChange !== keyChange && !isWaiting(request)) return false
+  setKey(request, keyChange, byHost) {
+    const canChange = isWaiting(request) || (byHost && request.status === 'upnext')
+    if (request.keyChange !== keyChange && !canChange) return false
     request.keyChange = keyChange
+    return true
+  }
+
+  setSong(request, song, byHost) {
+    if (request.song === song) return true
+    const { night } = this
+    const has = status =>
+      night.requests.some(
+        other => other.status === status && isSameWish(other, { ...request, song }),
+      )
+    if (!isWaiting(request) || has('pending')) return false
+    if (!byHost && (night.lastCall || this.blocked.has(request.patron) || has('rejected')))
+      return false
+    request.song = song
+    return true
+  }
+
+  /** Leaves `first` ahead of `second`, in the two places that they hold. */
+  swap(first, second) {
+    const { queue } = this.night
+    const places = [queue.indexOf(first), queue.indexOf(second)]
+    if (places.includes(-1)) return false
+    queue[Math.min(...places)] = first
+    queue[Math.max(...places)] = second
     return true
   }
 
