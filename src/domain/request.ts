@@ -1,5 +1,5 @@
 import type { Partner } from './partner'
-import { isSameSong, type SongName } from './search/same-song'
+import { isSameTitle, type SongName } from './search/same-song'
 import type { Instant } from './time'
 import type { Wait } from './wait'
 
@@ -214,13 +214,11 @@ export interface SongRepeat extends SongName {
   repeat: 'queued' | 'sung'
 }
 
-/** The host can edit a row of the book into another song, so its id alone does not say. */
+/** The host can edit a row of the book into another song, or only mend its artist's name. */
 export const isSameChoice = (
   one: SongName & { songId: string },
   other: SongName & { songId: string },
-): boolean =>
-  one.songId === other.songId &&
-  ((one.title === other.title && one.artist === other.artist) || isSameSong(one, other))
+): boolean => one.songId === other.songId && isSameTitle(one, other)
 
 /** Equal for two names that the host would call out alike. */
 export const singerNameKey = (singerName: string): string =>
