@@ -5,6 +5,7 @@ import type { CalendarNight } from './calendar'
 import type * as call from './call'
 import type { HandOverCode } from './hand-over'
 import type { Helper, HelperInvitation } from './helper'
+import type { Highlights, Wish, WishInput } from './highlights'
 import type { BulkRejection, NewcomerPause } from './moderation'
 import type { PartnerInvitation } from './partner'
 import type { NightRecord, PastNight, Regular } from './past-night'
@@ -33,6 +34,7 @@ type BookReads = Record<
   { query: SongQuery; defaults: keyof SongQuery; reply: SongPage }
 > &
   Record<`GET ${BookPath}/packed`, { reply: PackedBook }> &
+  Record<`GET ${BookPath}/highlights`, { reply: Highlights }> &
   Record<`GET ${BookPath}/edits`, { query: { since: string }; reply: { edits: BookEdits | null } }>
 
 /** `defaults` names the fields that a client may leave out, and the server then fills in. */
@@ -94,6 +96,11 @@ export interface Endpoints extends BookReads {
   'GET /songbook/last-import': { reply: imports.LastImport }
   'POST /songbook/imports/:id/undo': {}
   'GET /songbook/export': { reply: string }
+  'PUT /songbook/songs/:id/pick': {}
+  'DELETE /songbook/songs/:id/pick': {}
+  'POST /venues/:id/wishes': { body: WishInput; defaults: 'artist' }
+  'GET /songbook/wishes': { reply: List<Wish> }
+  'DELETE /songbook/wishes/:id': {}
   'GET /favourites': { reply: List<Favourite> }
   'PUT /favourites/:id': { body: Omit<Favourite, 'songId'> }
   'DELETE /favourites/:id': {}

@@ -14,10 +14,12 @@ export type LiveEvent =
   | { type: 'venue'; venueId: string }
   /** To the host, and with its `venueId` to those who are looking at a venue, when songs changed. */
   | { type: 'songbook'; venueId?: string; songsToDownload?: number }
+  /** To the host, and with its `venueId` to those who are looking at a venue. */
+  | { type: 'picks'; venueId?: string }
   /** To those whose map is in an area, when a venue near it changed. */
   | { type: 'map'; area: string }
   /** To an account's devices, when that part of it changed. */
-  | { type: 'profile' | 'favourites' | 'plan' | 'blocks' }
+  | { type: 'profile' | 'favourites' | 'wishes' | 'plan' | 'blocks' }
   /** To the host, when one of a session's singers came within reach or left it. */
   | { type: 'reach'; sessionId: string }
   | { type: 'message'; message: HostMessage }

@@ -27,6 +27,8 @@ export interface Song extends Required<SongFields> {
   songbookId: string
   addedAt: Instant
   searchKey: string
+  /** In a search of a venue's book: it does not match every word typed. */
+  near?: true
 }
 
 export interface SongQuery {

@@ -30,6 +30,7 @@ export const HOOKS: Hooks = {
   advanceVenue: night.advanceVenue,
   currentSessions: night.currentSessions,
   venueEdited: night.followVenueEdit,
+  refuseBlocked: night.refuseBlocked,
   venueDeleted: night.endNightsAt,
 
   async identify(context, credential) {

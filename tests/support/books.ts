@@ -1,6 +1,6 @@
 import { runAtOnce } from '@domain/job'
 import { packSongs } from '@domain/search/pack'
-import { selectSongs } from '@domain/search/search'
+import { selectSongs, selectWithTypo } from '@domain/search/search'
 import { Songbook } from '@domain/search/songbook'
 import { buildWordIndex } from '@domain/search/word-index'
 
@@ -20,7 +20,9 @@ export function bookOf(songs) {
   return Songbook.of(pack).withIndex(runAtOnce(buildWordIndex(pack)))
 }
 
-export function songsIn(book, query, among) {
-  const { length, placeAt } = selectSongs(book, query, among)
-  return Array.from({ length }, (_, at) => book.songAt(placeAt(at)))
-}
+const songsOf = (book, { length, placeAt }) =>
+  Array.from({ length }, (_, at) => book.songAt(placeAt(at)))
+
+export const songsIn = (book, query, among) => songsOf(book, selectSongs(book, query, among))
+
+export const songsWithTypo = (book, query) => songsOf(book, selectWithTypo(book, query))

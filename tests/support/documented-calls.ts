@@ -10,6 +10,7 @@ const pathIds = night => ({
   requests: night.upNext.id,
   songs: night.songs[1].id,
   favourites: night.songs[1].id,
+  wishes: 'a-guess',
   imports: night.importId,
   deletions: night.importId,
   blocks: night.prankster.user.id,

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { packSongs } from '@domain/search/pack'
 import { DAY } from '@domain/time'
-import { bookOf, numbered, songsIn } from '../support/books'
+import { bookOf, numbered, songsIn, songsWithTypo } from '../support/books'
 
 const RUNS = { seed: 20270108, numRuns: 250 }
 
@@ -64,7 +64,7 @@ test('the index finds just what reading every song would', () => {
   fc.assert(
     fc.property(names, fc.array(word(6), { minLength: 1, maxLength: 3 }), (rows, typed) => {
       const songs = numbered(rows)
-      expect(numbersOf(songsIn(bookOf(songs), typed.join(' ')))).toEqual(
+      expect(numbersOf(songsWithTypo(bookOf(songs), typed.join(' ')))).toEqual(
         numbersOf(naiveSearch(songs, typed)),
       )
     }),

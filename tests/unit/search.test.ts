@@ -8,7 +8,7 @@ import { DAY } from '@domain/time'
 import { browserStatus } from '@app/requests/browser/browser-status'
 import { rowsOf } from '@app/songbook/list/rows'
 import { byPlace, singAgainPlaces } from '@app/requests/browser/sing-again'
-import { bookOf, numbered, songsIn } from '../support/books'
+import { bookOf, numbered, songsIn, songsWithTypo } from '../support/books'
 
 const book = bookOf(
   numbered([
@@ -60,13 +60,19 @@ describe('a search', () => {
     ['inside half-width Japanese', 'ﾗｽ', 'ガラスの月'],
     ['inside Korean', '하늘', '푸른하늘'],
     ['inside Thai', 'ฝน', 'คืนนี้ฝนตก'],
+  ])('finds by %s', (_how, query, title) => {
+    expect(titlesFor(query)).toEqual([title])
+  })
+
+  test.each([
     ['a dropped letter', 'static blom', 'Static Bloom'],
     ['an extra letter', 'papper kites', 'Paper Kites'],
     ['a wrong first letter', 'jites', 'Paper Kites'],
     ['swapped letters', 'vinegra', 'Harbour Lights'],
     ['a missed space', 'paperkites', 'Paper Kites'],
-  ])('finds by %s', (_how, query, title) => {
-    expect(titlesFor(query)).toEqual([title])
+  ])('forgives %s only when asked to', (_how, query, title) => {
+    expect(titlesFor(query)).toEqual([])
+    expect(songsWithTypo(book, query).map(song => song.title)).toEqual([title])
   })
 
   test.each([
@@ -75,7 +81,7 @@ describe('a search', () => {
     ['a wrong digit', '1043'],
     ['words from two songs', 'harbour kites'],
   ])('finds nothing by %s', (_how, query) => {
-    expect(titlesFor(query)).toEqual([])
+    expect(songsWithTypo(book, query)).toEqual([])
   })
 
   test('puts whole titles first, and beginnings of words last', () => {

@@ -50,7 +50,12 @@ export function SongPicker({ source, onPick }: Props): ReactElement {
       <Loaded query={songbook} loadingLabel="Loading the songbook">
         {book =>
           book.size > 0 ? (
-            <SongList book={book} renderSong={renderSong} flush />
+            <SongList
+              book={book}
+              venueId={source === 'mine' ? undefined : source}
+              renderSong={renderSong}
+              flush
+            />
           ) : (
             <EmptyState
               icon={Music}

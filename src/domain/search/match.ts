@@ -29,7 +29,7 @@ interface Term {
 }
 
 /** For a word that was typed in full. */
-const EXACT_BONUS = 64
+export const EXACT_BONUS = 64
 const MAX_TYPO_WORDS = 12
 
 function termOf(index: WordIndex, spellings: readonly string[], timesTyped: number): Term {
@@ -48,9 +48,12 @@ function termOf(index: WordIndex, spellings: readonly string[], timesTyped: numb
   return { spans, hitCount, timesTyped }
 }
 
-function termsOf(index: WordIndex, reading: QueryWords): Term[] {
+type Spell = (index: WordIndex, word: string) => string[]
+const asTyped: Spell = (_index, word) => [word]
+
+function termsOf(index: WordIndex, reading: QueryWords, spell = asTyped): Term[] {
   return [...new Set(reading)].map(word =>
-    termOf(index, [word], reading.filter(other => other === word).length),
+    termOf(index, spell(index, word), reading.filter(other => other === word).length),
   )
 }
 
@@ -111,8 +114,13 @@ export type Matcher = (
   collect: Collector,
 ) => void
 
-export const matchExactly: Matcher = (index, size, reading, collect) =>
-  matchTerms(index.hits, size, termsOf(index, reading), collect)
+/** `spell` gives the ways in which the book may write a word. */
+export const matchSpelt =
+  (spell: Spell): Matcher =>
+  (index, size, reading, collect) =>
+    matchTerms(index.hits, size, termsOf(index, reading, spell), collect)
+
+export const matchExactly = matchSpelt(asTyped)
 
 /** Tries each word in turn as the one with the typo. */
 export const matchWithTypo: Matcher = (index, size, reading, collect) => {

@@ -1,7 +1,7 @@
 import { firstWhere } from '../arrays'
 import { inChunks, NUMBER_STEPS, sortedOrder, type Job } from '../job'
 import type { PackedSongs } from './pack'
-import { forEachWord, WEIGHT_BITS } from './words'
+import { forEachWord, POINT_BITS, WEIGHT_BITS } from './words'
 
 /** Every word of a book in order, so that the words with one beginning are side by side. */
 export interface WordIndex {
@@ -15,9 +15,11 @@ export interface WordIndex {
 /** Raise it with any change to words or weights: devices keep the indexes that they built. */
 export const INDEX_FORMAT = 1
 
-const TITLE_BONUS = 4
+export const TITLE_BONUS = 4
 /** Long names have many words, so a step is counted in those and not in songs. */
 const HITS_A_STEP = 2000
+/** One map of a million words would stall everything for half a second each time that it grew. */
+const ID_MAPS = 64
 
 type CheckSize = (words: number, hits: number) => void
 
@@ -57,13 +59,15 @@ function* collectHits(
   checkSize?: CheckSize,
 ): Job<{ spellings: string[]; batches: Int32Array[] }> {
   const spellings: string[] = []
-  const wordIds = new Map<string, number>()
+  const idMaps = Array.from({ length: ID_MAPS }, () => new Map<string, number>())
   const batches: Int32Array[] = []
 
   /** The words of the song in hand and their weights, in pairs, the artist's first. */
   const weighted: number[] = []
   let filled = 0
   const note = (word: string, weight: number): void => {
+    const last = word.length - 1
+    const wordIds = idMaps[(word.charCodeAt(last) + 7 * word.charCodeAt(last >> 1)) & (ID_MAPS - 1)]
     let wordId = wordIds.get(word)
     if (wordId === undefined) wordIds.set(word, (wordId = spellings.push(word) - 1))
     weighted[filled++] = wordId
@@ -119,4 +123,42 @@ export function wordsStartingWith(
   let reach = 1
   while (from + reach < high && !isPast(from + reach)) reach *= 4
   return [from, firstWhere(from + (reach >> 2) + 1, Math.min(from + reach, high), isPast)]
+}
+
+/** Where a whole word is in `words`, or -1. */
+export function positionOf({ words }: WordIndex, word: string): number {
+  const at = firstWhere(0, words.length, other => words[other] >= word)
+  return words[at] === word ? at : -1
+}
+
+/** In the order of their songs. */
+export const hitsOf = ({ hits, starts }: WordIndex, [from, to]: WordRange): Int32Array =>
+  hits.subarray(starts[from], starts[to])
+
+/** A hit for each song that has all of these whole words, weighted with their points added up. */
+export function hitsOfAll(index: WordIndex, words: readonly string[]): Int32Array {
+  const positions = words.map(word => positionOf(index, word))
+  if (positions.includes(-1)) return new Int32Array(0)
+  const [rarest, ...others] = positions
+    .map(at => hitsOf(index, [at, at + 1]))
+    .sort((one, other) => one.length - other.length)
+  const [shift, pointMask] = [WEIGHT_BITS, 2 ** POINT_BITS - 1]
+  let found = rarest
+  for (const hits of others) {
+    const both = new Int32Array(found.length)
+    let [filled, low] = [0, 0]
+    for (let at = 0; at < found.length; at++) {
+      const song = found[at] >> shift
+      for (let high = hits.length; low < high;) {
+        const middle = (low + high) >> 1
+        if (hits[middle] >> shift < song) low = middle + 1
+        else high = middle
+      }
+      if (low === hits.length || hits[low] >> shift !== song) continue
+      const points = (found[at] & pointMask) + (hits[low] & pointMask)
+      both[filled++] = (song << shift) | (points < pointMask ? points : pointMask)
+    }
+    found = both.subarray(0, filled)
+  }
+  return found
 }

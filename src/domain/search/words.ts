@@ -16,12 +16,16 @@ const FIRST_WORD = 8
 /** Chinese, Japanese, Korean and Thai, in which a word may start at any character. */
 const UNSPACED =
   '\\u0e00-\\u0e7f\\u1100-\\u11ff\\u3005\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af\\u{20000}-\\u{3ffff}'
-const HAS_UNSPACED = new RegExp(`[${UNSPACED}]`, 'u')
+export const HAS_UNSPACED = new RegExp(`[${UNSPACED}]`, 'u')
 const UNSPACED_PIECES = new RegExp(`[${UNSPACED}]|[^${UNSPACED}]+`, 'gu')
 const ONLY_PLAIN_WORDS = /^[a-z0-9]+(?: [a-z0-9]+)*$/
 
+/** What a title adds to its name: "(Live)", "[Karaoke]". */
+export const BRACKETED = /[([][^)\]]*[)\]]?/g
+
 export const splitAtSpaces = (folded: string): string[] => folded.match(/\S+/g) ?? []
 
+/** Runs of letters, and in the unspaced scripts each character. */
 export function piecesOf(chunk: string): string[] {
   const runs = letterRunsOf(chunk)
   return HAS_UNSPACED.test(chunk) ? runs.flatMap(run => run.match(UNSPACED_PIECES) ?? []) : runs

@@ -11,6 +11,7 @@ import * as songbookBytes from './migrations/008-songbook'
 import * as pranks from './migrations/009-pranks'
 import * as venueSettings from './migrations/010-venue-settings'
 import * as songVersions from './migrations/011-song-versions'
+import * as wishes from './migrations/012-wishes'
 import * as requestChanges from './migrations/013-request-changes'
 import * as rotation from './migrations/014-rotation'
 import * as hours from './migrations/015-hours'
@@ -29,6 +30,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '009-pranks': pranks,
   '010-venue-settings': venueSettings,
   '011-song-versions': songVersions,
+  '012-wishes': wishes,
   '013-request-changes': requestChanges,
   '014-rotation': rotation,
   '015-hours': hours,

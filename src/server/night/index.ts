@@ -1,5 +1,5 @@
 export { advanceVenue } from './advance'
-export { deleteExpiredBlocks } from './blocks'
+export { deleteExpiredBlocks, refuseBlocked } from './blocks'
 export { callRoutes } from './call-routes'
 export { markDelivered, missedEvents } from './calls'
 export { deleteOldHandOvers } from './hand-over'

@@ -5,6 +5,7 @@ import { canBecome, type RequestStatus } from '@domain/request'
 import type { Command } from '../db/context'
 import type { Db } from '../db/store'
 import { conflict } from '../http/refusal'
+import { countSung } from '../songbook'
 import type { LockedNight, LockedRequest } from './lock'
 import { updateRequest } from './requests'
 import { fairPositionIn } from './rotation'
@@ -133,6 +134,7 @@ export async function changeStatus(
   const position = status === 'accepted' ? await makePlace(command, locked) : null
   const changed = await updateRequest(command, request.id, { ...details, status, position })
   tellPatrons(command, [changed])
+  if (status === 'sung') await countSung(command, locked.venue.hostId, request.songId, 1)
   if (request.position !== null) await closeGap(command, request.sessionId, request.position)
   // Every wait was counted from the end of this turn.
   if (request.status === 'upnext')

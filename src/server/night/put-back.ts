@@ -8,6 +8,7 @@ import {
 } from '@domain/request'
 import type { Command } from '../db/context'
 import { conflict } from '../http/refusal'
+import { countSung } from '../songbook'
 import type { Actor } from '../venues'
 import { refuseBlockedSinger } from './blocks'
 import { lockRequestFor, type LockedRequest } from './lock'
@@ -94,6 +95,7 @@ export async function putBack(
   if (original.status === 'upnext') {
     await changeStatus(command, locked, 'cancelled', { cancelledBy: 'host' })
   }
+  if (original.status === 'sung') await countSung(command, venue.hostId, original.songId, -1)
   const successor = await replaceRequest(command, original, await insertLike(command, original, id))
   const accepted = await changeStatus(command, { ...locked, request: successor }, 'accepted')
   const placed =

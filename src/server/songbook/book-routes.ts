@@ -10,7 +10,7 @@ import { createDownloads, sendDownload } from './downloads'
 import { readEdits } from './edits'
 import { findVenueBook } from './read-book'
 import { songReply } from './song-reply'
-import { createSearchableBooks, findSongs } from './song-search'
+import { findOwnSongs, findVenueSongs, searchableBooks } from './song-search'
 import { readOwnBook } from './songbooks'
 
 const SEARCH_PAGE = 25
@@ -78,7 +78,7 @@ const DOWNLOADS_AT_ONCE = 8
 /** A book is read in the same three ways by its host and through a venue. */
 export const bookRoutes = defineRoutes(context => {
   const { db } = context
-  const searchable = createSearchableBooks(db)
+  const searchable = searchableBooks(db)
   const downloads = createDownloads(db)
   const search = { query: songQuery, reply: songPageReply }
   const edits = { query: editsQuery, reply: editsReply }
@@ -89,7 +89,7 @@ export const bookRoutes = defineRoutes(context => {
       access: 'host',
       ...search,
       handle: async ({ caller, query }) =>
-        findSongs(await searchable.get(await readOwnBook(db, caller.id)), query),
+        findOwnSongs(await searchable.get(await readOwnBook(db, caller.id)), query),
     },
     'GET /songbook/songs/packed': {
       summary: 'Download your songbook',
@@ -111,7 +111,11 @@ export const bookRoutes = defineRoutes(context => {
       summary: "Search a venue's songbook, or list it from A to Z",
       ...search,
       handle: async ({ caller, params, query }) =>
-        findSongs(await searchable.get(await findVenueBook(context, caller, params.id)), query),
+        findVenueSongs(
+          db,
+          await searchable.get(await findVenueBook(context, caller, params.id)),
+          query,
+        ),
     },
     'GET /venues/:id/songs/packed': {
       summary: "Download a venue's songbook",

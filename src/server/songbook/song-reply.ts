@@ -21,6 +21,7 @@ export const songReply = replySchema<Song>({
   languages: Joi.array().items(Joi.string()),
   addedAt: instant,
   searchKey: Joi.string().allow(''),
+  near: Joi.boolean().optional().description('Only on a near miss in a search.'),
 })
 
 let lastDate = { epochMs: NaN, instant: '' }

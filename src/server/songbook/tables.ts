@@ -1,3 +1,4 @@
+import type { WishInput } from '@domain/highlights'
 import type { NumberedSong } from '@domain/search/pack'
 import type { Favourite } from '@domain/song'
 
@@ -109,5 +110,11 @@ declare module '../db/store' {
     replacedSongs: ReplacedSongsRow
     songEdits: SongEditRow
     favourites: FavouriteRow
+    sungCounts: { hostId: string; songId: string; times: number }
+    /** Goes up with every change to a host's counts, so that a server knows when its copy is stale. */
+    sungVersions: { hostId: string; version: number }
+    picks: { hostId: string; songId: string; pickedAt: number }
+    /** One row for each person who asked. */
+    wishes: WishInput & { hostId: string; id: string; accountId: string; askedAt: number }
   }
 }

@@ -1,20 +1,34 @@
 import Heart from 'lucide-react-native/icons/heart'
+import Music from 'lucide-react-native/icons/music'
 import Sparkles from 'lucide-react-native/icons/sparkles'
+import X from 'lucide-react-native/icons/x'
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react'
+import { Keyboard, ScrollView, StyleSheet } from 'react-native'
 import type { BookSong, Songbook } from '@domain/search/songbook'
 import { isNewSong, NEW_SONG_PERIOD } from '@domain/song'
 import { DAY } from '@domain/time'
 import { serverNow } from '@app/lib/clock'
 import { usePastSongs } from '@app/requests/hooks'
 import { useChangeFavourites, useFavourites } from '@app/songbook/favourites'
+import { useHighlights } from '@app/songbook/highlights'
+import { placesOfArtist } from '@app/songbook/list/artists'
 import { SongList, type SongFilter } from '@app/songbook/list/SongList'
 import { useTagFilter } from '@app/songbook/list/use-tag-filter'
 import { ErrorNotice } from '@app/ui/kit/Notice'
+import { onDemand } from '@app/ui/kit/on-demand'
 import { TogglePill } from '@app/ui/kit/Pill'
-import { Row } from '@app/ui/kit/Stack'
 import { EmptyState } from '@app/ui/kit/States'
+import { SPACE } from '@app/ui/tokens'
+import { AskTheHost } from './AskTheHost'
 import { PatronSongRow, type RequestState } from './PatronSongRow'
+import { ShelfRows } from './ShelfRows'
+import { SHELF_NAMES, shelvesOf, type ShelfKind } from './shelves'
 import { byPlace, singAgainPlaces } from './sing-again'
+
+const WishSheet = onDemand(() => import('./WishSheet'))
+
+/** The part of the book that is listed. Null is all of it. */
+type Shown = ShelfKind | { artist: string } | null
 
 const NO_NEW_SONGS = (
   <EmptyState
@@ -32,6 +46,14 @@ const NOTHING_TO_SING_AGAIN = (
   />
 )
 
+const NONE_LEFT = (
+  <EmptyState
+    icon={Music}
+    title="No songs here now"
+    message="Switch the filter off to see the whole songbook."
+  />
+)
+
 interface Props {
   book: Songbook
   venueId: string
@@ -45,28 +67,61 @@ export const PatronSongList = memo(function SongsToRequest({
   requests,
   onRequest,
 }: Props): ReactElement {
-  const [shown, setShown] = useState<'all' | 'new' | 'again'>('all')
+  const [shown, setShown] = useState<Shown>(null)
+  const [typed, setTyped] = useState('')
+  const [wishing, setWishing] = useState<string | null>(null)
+  const [wished, setWished] = useState<string[]>([])
+  const { data: highlights } = useHighlights(venueId)
   const { data: pastSongs } = usePastSongs()
   const { data: favouriteSongs } = useFavourites()
   const { mutate: changeFavourites, error } = useChangeFavourites()
   const favourites = useMemo(() => byPlace(book, favouriteSongs ?? []), [book, favouriteSongs])
 
-  const newSongs = useMemo(
-    (): SongFilter | false =>
-      shown === 'new' && { name: 'New', places: book.newPlaces(serverNow()), empty: NO_NEW_SONGS },
-    [book, shown],
-  )
-  const singAgain = useMemo(
-    (): SongFilter | false =>
-      shown === 'again' && {
-        name: 'Sing again',
-        places: singAgainPlaces(byPlace(book, pastSongs ?? []), favourites),
-        empty: NOTHING_TO_SING_AGAIN,
-      },
-    [book, shown, pastSongs, favourites],
+  const ofBook = useMemo(() => shelvesOf(book, highlights, serverNow()), [book, highlights])
+  const past = useMemo(() => byPlace(book, pastSongs ?? []), [book, pastSongs])
+  const again = useMemo(() => singAgainPlaces(past, favourites), [past, favourites])
+
+  const ofBookFilter = useMemo((): SongFilter | undefined => {
+    if (shown === null || shown === 'again') return undefined
+    if (typeof shown === 'object') {
+      return { name: shown.artist, places: placesOfArtist(book, shown.artist), empty: NONE_LEFT }
+    }
+    const name = SHELF_NAMES[shown]
+    return shown === 'new'
+      ? { name, places: book.newPlaces(serverNow()), empty: NO_NEW_SONGS }
+      : { name, places: ofBook[shown], empty: NONE_LEFT }
+  }, [book, shown, ofBook])
+  const filter = useMemo(
+    () =>
+      shown === 'again'
+        ? { name: SHELF_NAMES.again, places: again, empty: NOTHING_TO_SING_AGAIN }
+        : ofBookFilter,
+    [shown, again, ofBookFilter],
   )
 
-  const tags = useTagFilter(book, newSongs || singAgain || undefined)
+  const showArtist = useCallback((artist: string) => {
+    Keyboard.dismiss()
+    setTyped('')
+    setShown({ artist })
+  }, [])
+
+  // Favourites are left off the shelf: a tap on a heart would move the list under the thumb.
+  const intro = useMemo(() => {
+    const shelves = { ...ofBook, again: [...past.keys()] }
+    if (Object.values(shelves).every(shelf => shelf.length === 0)) return undefined
+    return (
+      <ShelfRows
+        book={book}
+        shelves={shelves}
+        requests={requests}
+        onRequest={onRequest}
+        onArtist={showArtist}
+        onSeeAll={setShown}
+      />
+    )
+  }, [book, ofBook, past, requests, onRequest, showArtist])
+
+  const tags = useTagFilter(book, filter)
 
   const renderSong = useCallback(
     (song: BookSong) => {
@@ -80,40 +135,79 @@ export const PatronSongList = memo(function SongsToRequest({
           isFavourite={remove.length > 0}
           requests={requests}
           onRequest={onRequest}
+          onArtist={showArtist}
           onFavourite={() => changeFavourites({ add, remove })}
         />
       )
     },
-    [favourites, requests, onRequest, changeFavourites],
+    [favourites, requests, onRequest, showArtist, changeFavourites],
   )
 
-  const toggle = (filter: typeof shown): void => setShown(shown === filter ? 'all' : filter)
+  const toggle = (kind: ShelfKind): void => setShown(shown === kind ? null : kind)
+  const searched = typed.trim()
+  function ask(): void {
+    Keyboard.dismiss()
+    setWishing(searched)
+  }
   return (
-    <SongList
-      book={book}
-      venueId={venueId}
-      renderSong={renderSong}
-      filter={tags.filter}
-      toolbar={
-        <>
-          <Row gap="sm" wrap>
-            <TogglePill
-              label="New"
-              icon={Sparkles}
-              on={shown === 'new'}
-              onPress={() => toggle('new')}
-            />
-            <TogglePill
-              label="Sing again"
-              icon={Heart}
-              on={shown === 'again'}
-              onPress={() => toggle('again')}
-            />
-            {tags.control}
-          </Row>
-          <ErrorNotice error={error} />
-        </>
-      }
-    />
+    <>
+      <SongList
+        book={book}
+        venueId={venueId}
+        renderSong={renderSong}
+        search={[typed, setTyped]}
+        filter={tags.filter}
+        intro={intro}
+        afterResults={<AskTheHost isAsked={wished.includes(searched)} onPress={ask} />}
+        toolbar={
+          <>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              style={styles.toEdges}
+              contentContainerStyle={styles.pills}
+            >
+              {filter && shown !== 'new' && shown !== 'again' ? (
+                <TogglePill label={filter.name} icon={X} on onPress={() => setShown(null)} />
+              ) : (
+                <>
+                  <TogglePill
+                    label={SHELF_NAMES.new}
+                    icon={Sparkles}
+                    on={shown === 'new'}
+                    onPress={() => toggle('new')}
+                  />
+                  <TogglePill
+                    label={SHELF_NAMES.again}
+                    icon={Heart}
+                    on={shown === 'again'}
+                    onPress={() => toggle('again')}
+                  />
+                </>
+              )}
+              {tags.control}
+            </ScrollView>
+            <ErrorNotice error={error} />
+          </>
+        }
+      />
+      {wishing !== null && (
+        <WishSheet
+          venueId={venueId}
+          searched={wishing}
+          onSent={() => {
+            setWished([...wished, wishing])
+            setWishing(null)
+          }}
+          onClose={() => setWishing(null)}
+        />
+      )}
+    </>
   )
+})
+
+const styles = StyleSheet.create({
+  toEdges: { flexGrow: 0, marginHorizontal: -SPACE.gutter },
+  pills: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
 })

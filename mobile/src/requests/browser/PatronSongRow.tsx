@@ -1,4 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart'
+import Plus from 'lucide-react-native/icons/plus'
 import { memo, type ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
 import type { BookSong } from '@domain/search/songbook'
@@ -7,7 +8,8 @@ import { takeTap } from '@app/ui/kit/tap-guard'
 import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { themed, useColors } from '@app/ui/theme'
-import { LARGE_TEXT, OPACITY, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { LARGE_TEXT, OPACITY, SIZE, SPACE } from '@app/ui/tokens'
+import { ArtistMark } from './ArtistMark'
 
 export interface RequestState {
   open: boolean
@@ -22,6 +24,7 @@ interface Props {
   requests: RequestState
   onRequest(song: BookSong): void
   onFavourite(song: BookSong): void
+  onArtist(artist: string): void
 }
 
 export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Props): ReactElement {
@@ -29,14 +32,11 @@ export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Pro
   return (
     <View style={styles.row}>
       <Touchable
-        role="checkbox"
-        aria-label={`Favourite: ${song.title} by ${song.artist}`}
-        aria-checked={isFavourite}
-        writes
-        onPress={() => on.onFavourite(song)}
-        style={styles.heart}
+        aria-label={`Songs by ${song.artist}`}
+        onPress={() => on.onArtist(song.artist)}
+        style={styles.artist}
       >
-        <HeartIcon filled={isFavourite} />
+        <ArtistMark artist={song.artist} />
       </Touchable>
       {/* Not a Touchable, which would dim the song too: the book is for reading before it opens. */}
       <Pressable
@@ -49,6 +49,16 @@ export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Pro
         <SongText title={song.title} detail={song.artist} isNew={isNew} />
         <RequestFace requests={requests} />
       </Pressable>
+      <Touchable
+        role="checkbox"
+        aria-label={`Favourite: ${song.title} by ${song.artist}`}
+        aria-checked={isFavourite}
+        writes
+        onPress={() => on.onFavourite(song)}
+        style={styles.heart}
+      >
+        <HeartIcon filled={isFavourite} />
+      </Touchable>
     </View>
   )
 }
@@ -70,23 +80,22 @@ const RequestFace = memo(function RequestLabel({
   requests,
 }: Pick<Props, 'requests'>): ReactElement {
   const styles = useStyles()
-  return (
-    <View style={[styles.face, requests.open ? styles.openFace : styles.shutFace]}>
-      <Text
-        kind="tag"
-        maxFontSizeMultiplier={LARGE_TEXT.inBars}
-        color={requests.open ? 'accentText' : 'dim'}
-        centered
-      >
-        {requests.label}
-      </Text>
+  const colors = useColors()
+  return requests.open ? (
+    <View role="img" aria-label={requests.label} style={styles.openFace}>
+      <Plus size={SIZE.icon} color={colors.accentText} />
     </View>
+  ) : (
+    <Text kind="tag" maxFontSizeMultiplier={LARGE_TEXT.inBars} color="dim" style={styles.shutFace}>
+      {requests.label}
+    </Text>
   )
 })
 
 const useStyles = themed(colors => ({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.hairline },
-  heart: { alignItems: 'center', justifyContent: 'center', marginLeft: -SPACE.sm },
+  artist: { justifyContent: 'center', paddingRight: SPACE.md },
+  heart: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACE.sm },
   song: {
     flex: 1,
     flexDirection: 'row',
@@ -95,13 +104,6 @@ const useStyles = themed(colors => ({
     paddingVertical: SPACE.sm + SPACE.hair,
   },
   pressed: { opacity: OPACITY.pressed },
-  face: {
-    maxWidth: '40%',
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
-    borderRadius: RADIUS.control,
-  },
-  openFace: { backgroundColor: colors.accentTint },
-  shutFace: { paddingHorizontal: SPACE.sm, backgroundColor: colors.raised },
+  openFace: { padding: SPACE.xs },
+  shutFace: { maxWidth: '32%', textAlign: 'right' },
 }))

@@ -11,7 +11,7 @@ import { EmptyState, LoadingState } from '@app/ui/kit/States'
 import { BarText, Text } from '@app/ui/kit/Text'
 import { SPACE } from '@app/ui/tokens'
 import { SongRows } from './SongRows'
-import { useSongSearch } from './use-song-search'
+import { useSongSearch, type SearchResults } from './use-song-search'
 
 export interface SongFilter {
   /** As in "No matches in New songs". */
@@ -24,13 +24,17 @@ export interface SongFilter {
 
 interface Props {
   book: Songbook
-  /** The venue whose book this is, so that the server can search it until the device can. */
+  /** The venue whose book this is. Without one it is the host's own. */
   venueId?: string
   /** Keep it stable: every row on screen is drawn again when it changes. */
   renderSong(song: BookSong): ReactElement
   filter?: SongFilter
   /** Under the search field. */
   toolbar?: ReactNode
+  /** Above the A–Z list. Keep it stable. */
+  intro?: ReactElement
+  /** Under the results of a search of the whole book. */
+  afterResults?: ReactElement
   /** Inside something that has side margins of its own, such as a sheet. */
   flush?: boolean
   /** For a parent that keeps the search when this list goes. */
@@ -40,6 +44,12 @@ interface Props {
 const NO_SECTIONS: Section[] = []
 const NO_SONGS: Selection = { length: 0, placeAt: index => index }
 
+function describeResults({ selection, matchCount, isUnfinished }: SearchResults): string {
+  if (matchCount > 0) return counted(matchCount, 'match', 'matches')
+  if (selection.length > 0) return 'No exact match · closest first'
+  return isUnfinished ? ' ' : counted(0, 'match', 'matches')
+}
+
 /** A search field over a whole songbook. It fills its parent, which must have a height. */
 export function SongList({
   book,
@@ -47,6 +57,8 @@ export function SongList({
   renderSong,
   filter,
   toolbar,
+  intro,
+  afterResults,
   flush,
   search,
 }: Props): ReactElement {
@@ -58,10 +70,12 @@ export function SongList({
   const selection = found?.selection
   const sections = useMemo(() => book.sections(), [book])
   const gutter = flush ? 0 : SPACE.gutter
+  const ending = query && !filter ? afterResults : undefined
 
   function whyNone(): ReactNode {
     if (!selection) return <LoadingState label="Getting search ready" />
     if (filter?.places.length === 0) return filter.empty
+    if (found?.isUnfinished) return null
     return (
       <EmptyState
         icon={SearchX}
@@ -71,7 +85,9 @@ export function SongList({
             ? 'Switch the filter off to search the whole songbook.'
             : 'Try fewer words, or just the artist.'
         }
-      />
+      >
+        {ending}
+      </EmptyState>
     )
   }
 
@@ -88,7 +104,7 @@ export function SongList({
           {toolbar}
           <Text kind="section" color="dim" aria-live="polite" style={styles.count}>
             {query && found
-              ? counted(found.total, 'match', 'matches')
+              ? describeResults(found)
               : filter
                 ? counted(filter.places.length, 'song')
                 : `${counted(book.size, 'song')} · by artist`}
@@ -102,6 +118,9 @@ export function SongList({
         subject={`${filter?.name ?? ''}:${query}`}
         gutter={gutter}
         renderSong={renderSong}
+        intro={query || filter ? undefined : intro}
+        ending={selection?.length ? ending : undefined}
+        nearFrom={found?.matchCount || undefined}
         empty={selection?.length ? undefined : <>{whyNone()}</>}
       />
     </View>

@@ -17,7 +17,7 @@ import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { MOTION_MS, SPACE } from '@app/ui/tokens'
 import { JumpRail, RAIL_WIDTH } from './JumpRail'
-import { rowsOf, sectionOfRow, type ListRow } from './rows'
+import { INTRO_ROW, NEAR_ROW, rowsOf, sectionOfRow, type ListRow } from './rows'
 
 const FIRST_ROWS = 40
 const MORE_ROWS = 200
@@ -37,6 +37,12 @@ interface Props {
   renderSong(song: BookSong): ReactElement
   /** Shown inside the list, which would cost several frames to make again at the next match. */
   empty?: ReactElement
+  /** Above the first song. Keep it stable. */
+  intro?: ReactElement
+  /** Under the last song. */
+  ending?: ReactElement
+  /** Where the near misses start, if they need a heading. */
+  nearFrom?: number
 }
 
 /**
@@ -45,7 +51,8 @@ interface Props {
  */
 const Cell = (cell: ListCellProps): ReactElement => <ListCell {...cell} onLayout={undefined} />
 
-const typeOfRow = (row: ListRow): string => typeof row
+const typeOfRow = (row: ListRow): string =>
+  row === INTRO_ROW || row === NEAR_ROW ? row : typeof row
 
 export function SongRows({
   book,
@@ -55,6 +62,9 @@ export function SongRows({
   gutter,
   renderSong,
   empty,
+  intro,
+  ending,
+  nearFrom,
 }: Props): ReactElement {
   const styles = useStyles()
   const list = useRef<FlashListRef<ListRow>>(null)
@@ -68,7 +78,11 @@ export function SongRows({
   // Otherwise going back to an earlier subject would take up its stretch again.
   if (!isCurrent && (grown.from > 0 || grown.to > FIRST_ROWS)) setStretch(stretch)
   if (sections.length === 0 && section > 0) setSection(0)
-  const rows = useMemo(() => rowsOf(selection, sections, stretch), [selection, sections, stretch])
+  const hasIntro = intro !== undefined
+  const rows = useMemo(
+    () => rowsOf(selection, sections, stretch, { hasIntro, nearFrom }),
+    [selection, sections, stretch, hasIntro, nearFrom],
+  )
 
   const growUp = useCallback(
     () =>
@@ -117,15 +131,20 @@ export function SongRows({
   )
 
   const renderRow = useCallback(
-    ({ item }: { item: ListRow }) =>
-      typeof item === 'number' ? (
-        renderSong(book.songAt(item))
+    ({ item }: { item: ListRow }) => {
+      if (typeof item === 'number') return renderSong(book.songAt(item))
+      if (item === INTRO_ROW) return intro ?? null
+      return item === NEAR_ROW ? (
+        <Text kind="section" color="dim" role="heading" aria-level={2} style={styles.near}>
+          Close matches
+        </Text>
       ) : (
         <Text kind="heading" color="accentText" role="heading" aria-level={2} style={styles.letter}>
           {item}
         </Text>
-      ),
-    [book, renderSong, styles],
+      )
+    },
+    [book, renderSong, intro, styles],
   )
 
   const hasRail = sections.length > 1
@@ -147,6 +166,7 @@ export function SongRows({
         getItemType={typeOfRow}
         renderItem={renderRow}
         ListEmptyComponent={empty}
+        ListFooterComponent={stretch.to >= selection.length ? ending : undefined}
         onStartReached={() => settled.current && growUp()}
         onStartReachedThreshold={GROW_WITHIN}
         onEndReached={growDown}
@@ -172,5 +192,6 @@ export function SongRows({
 
 const useStyles = themed(() => ({
   fill: { flex: 1 },
+  near: { paddingTop: SPACE.gutter, paddingBottom: SPACE.xs },
   letter: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 }))

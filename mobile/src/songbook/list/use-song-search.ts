@@ -1,16 +1,74 @@
 import { keepPreviousData } from '@tanstack/react-query'
-import { useMemo } from 'react'
-import { selectSongs, type Selection } from '@domain/search/search'
+import { useEffect, useMemo, useState } from 'react'
+import { searchLeniently, withNearMisses } from '@domain/search/lenient'
+import { selectionOf, standingsOf, type Selection } from '@domain/search/ranking'
+import { HAS_CHINESE, type CharacterForms } from '@domain/search/scripts'
 import type { Songbook } from '@domain/search/songbook'
 import { http } from '@app/api/client'
 import { declareQuery, useDeclared } from '@app/api/declare-query'
+import { useOnline } from '@app/api/online'
+import { log } from '@app/lib/log'
 import { searchSongs } from '@app/songbook/api'
+import { useJob } from '@app/songbook/between-frames'
+import { useHighlights } from '@app/songbook/highlights'
 import { songKeys } from '@app/songbook/keys'
 
-interface Found {
+export interface SearchResults {
+  /** The matches, and then the near misses. */
   selection: Selection
   /** More than the selection holds, while the server's first page stands in. */
-  total: number
+  matchCount: number
+  /** Near misses are still being looked for. */
+  isUnfinished: boolean
+}
+
+function useChineseForms(query: string): CharacterForms | undefined {
+  const [forms, setForms] = useState<CharacterForms>()
+  const online = useOnline()
+  const isNeeded = !forms && HAS_CHINESE.test(query)
+  useEffect(() => {
+    if (!isNeeded) return
+    import('@domain/search/chinese-forms').then(
+      table => setForms(table.CHINESE_FORMS),
+      error => log(`The table of Chinese characters was not loaded: ${String(error)}`),
+    )
+  }, [isNeeded, online])
+  return forms
+}
+
+function useDeviceSearch(
+  book: Songbook,
+  query: string,
+  among: readonly number[] | undefined,
+  sung: readonly number[] | undefined,
+): SearchResults | null {
+  const chinese = useChineseForms(query)
+  // Worked out ahead, so that the first keystroke does not pay for it.
+  useEffect(() => void (book.canSearch && standingsOf(book, sung)), [book, sung])
+  const found = useMemo(
+    () => searchLeniently(book, query, { among, sung, chinese }),
+    [book, query, among, sung, chinese],
+  )
+  const near = useJob(found?.findNear ?? null)
+
+  // The last near misses stay until the next are found, or the list would blink at every key.
+  const [last, setLast] = useState<{ book: Songbook; among: unknown; near: number[] } | null>(null)
+  if (near && near !== last?.near) setLast({ book, among, near })
+  if (last && !found?.findNear) setLast(null)
+  const stale = last?.book === book && last.among === among ? last.near : null
+
+  return useMemo(() => {
+    if (!found) return null
+    const { matches, findNear } = found
+    const listed =
+      findNear && Array.from({ length: matches.length }, (_, at) => matches.placeAt(at))
+    const shown = listed && (near ?? stale)?.filter(place => !listed.includes(place))
+    return {
+      selection: shown ? withNearMisses(matches, shown) : matches,
+      matchCount: matches.length,
+      isUnfinished: findNear !== null && near === null,
+    }
+  }, [found, near, stale])
 }
 
 /** Searches on the device. Indexing a large book takes seconds, and until then the server answers. */
@@ -19,8 +77,9 @@ export function useSongSearch(
   query: string,
   among: readonly number[] | undefined,
   venueId: string | undefined,
-): Found | null {
-  const onDevice = useMemo(() => selectSongs(book, query, among), [book, query, among])
+): SearchResults | null {
+  const sung = useHighlights(venueId ?? 'mine').data?.sung
+  const onDevice = useDeviceSearch(book, query, among, sung)
   const asksServer = !onDevice && !among && venueId !== undefined
   const { data: page } = useDeclared(
     declareQuery({
@@ -34,9 +93,10 @@ export function useSongSearch(
   )
 
   return useMemo(() => {
-    if (onDevice) return { selection: onDevice, total: onDevice.length }
-    if (!page) return null
+    if (onDevice || !page) return onDevice
     const places = page.items.flatMap(song => book.placeOf({ ...song, songId: song.id }) ?? [])
-    return { selection: { length: places.length, placeAt: at => places[at] }, total: page.total }
+    const nearFrom = page.items.findIndex(song => song.near)
+    const matchCount = nearFrom < 0 ? page.total : nearFrom
+    return { selection: selectionOf(places), matchCount, isUnfinished: false }
   }, [book, onDevice, page])
 }

@@ -19,10 +19,19 @@ interface Props {
   song: (SavedSong & { id: string }) | null
   /** It has left the book since the sheet opened. */
   isDeleted?: boolean
+  /** What a new song's fields start with. */
+  suggested?: { artist: string; title: string }
+  onAdded?(): void
   onClose(): void
 }
 
-export function SongSheet({ song, isDeleted = false, onClose }: Props): ReactElement {
+export function SongSheet({
+  song,
+  isDeleted = false,
+  suggested,
+  onAdded,
+  onClose,
+}: Props): ReactElement {
   const adding = useAddSong()
   const changing = useChangeSong()
   const deleting = useDeleteSong()
@@ -35,7 +44,11 @@ export function SongSheet({ song, isDeleted = false, onClose }: Props): ReactEle
 
   function save(input: SongFields, changes: Partial<SongFields>): void {
     for (const write of [adding, changing, deleting]) if (write.isError) write.reset()
-    if (!saved) return adding.mutate(input, { onSuccess: closeSaying(`Added ${input.title}`) })
+    function added(): void {
+      onAdded?.()
+      closeSaying(`Added ${input.title}`)()
+    }
+    if (!saved) return adding.mutate(input, { onSuccess: added })
     if (Object.keys(changes).length === 0) return onClose()
     changing.mutate(
       { songId: saved.id, changes },
@@ -44,7 +57,7 @@ export function SongSheet({ song, isDeleted = false, onClose }: Props): ReactEle
   }
 
   const form = useForm({
-    initialValues: draftOf(song),
+    initialValues: { ...draftOf(song), ...suggested },
     schema: songSchema,
     toInput: inputOf,
     onSubmit: save,

@@ -20,6 +20,7 @@ import { SelectSongs } from './SelectSongs'
 import { SongbookActionsSheet } from './SongbookActionsSheet'
 import { SongSheet } from './SongSheet'
 import { UndoDeletionButton } from './UndoButtons'
+import { PicksAndWishes } from './wishes/PicksAndWishes'
 
 type Task = BookSong | 'add' | 'actions' | 'select' | null
 
@@ -110,7 +111,12 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
       <Loaded query={query} loadingLabel="Loading your songbook">
         {book =>
           book.size > 0 ? (
-            <SongList book={book} renderSong={renderSong} search={search} />
+            <SongList
+              book={book}
+              renderSong={renderSong}
+              search={search}
+              toolbar={<PicksAndWishes book={book} />}
+            />
           ) : (
             <EmptyState
               icon={BookOpen}

@@ -1,0 +1,135 @@
+import Joi from 'joi'
+import { MAX_PICKS, type Highlights } from '@domain/highlights'
+import { splitSongId } from '@domain/song'
+import { counted } from '@domain/wording'
+import type { Command } from '../db/context'
+import type { Db } from '../db/store'
+import { replySchema } from '../http/api'
+import { conflict, notFound } from '../http/refusal'
+import { defineRoutes } from '../http/routes'
+import { tellAtVenue, venuesOwnedBy } from '../venues'
+import { userTopic } from '../live/topics'
+import { findVenueBook, type StoredBook } from './read-book'
+import { findSong, lockBook, readOwnBook } from './songbooks'
+import { readSungCounts } from './sung-counts'
+
+const numbers = Joi.array().items(Joi.number())
+const highlightsReply = replySchema<Highlights>({
+  sung: numbers.description('Song numbers, the most sung first.'),
+  timesSung: numbers,
+  picks: numbers,
+})
+
+/** Those of these song numbers that are there for whoever reads this book. */
+async function numbersIn(db: Db, book: StoredBook, wanted: number[]): Promise<Set<number>> {
+  if (wanted.length === 0) return new Set()
+  const songs = await db
+    .selectFrom('songs')
+    .select('number')
+    .where('songbookId', '=', book.id)
+    .where('number', 'in', wanted)
+    .execute()
+  return new Set(songs.map(({ number }) => number))
+}
+
+async function readPicks(
+  db: Db,
+  songbookId: string,
+): Promise<{ songId: string; number: number }[]> {
+  const picks = await db
+    .selectFrom('picks')
+    .innerJoin('songbooks', 'songbooks.hostId', 'picks.hostId')
+    .select('songId')
+    .where('songbooks.id', '=', songbookId)
+    .orderBy('pickedAt', 'desc')
+    .orderBy('songId')
+    .execute()
+  return picks.map(({ songId }) => ({ songId, number: splitSongId(songId).songNumber }))
+}
+
+async function readHighlights(db: Db, book: StoredBook): Promise<Highlights> {
+  const { sung, timesSung } = await readSungCounts(db, book.id)
+  const picks = (await readPicks(db, book.id)).map(({ number }) => number)
+  const present = await numbersIn(db, book, [...sung, ...picks])
+  return {
+    sung: sung.filter(number => present.has(number)),
+    timesSung: timesSung.filter((_times, at) => present.has(sung[at])),
+    picks: picks.filter(number => present.has(number)),
+  }
+}
+
+async function tellPicksChanged(command: Command, hostId: string): Promise<void> {
+  command.tell(userTopic(hostId), { type: 'picks' })
+  for (const venue of await venuesOwnedBy(command.db, hostId)) {
+    tellAtVenue(command, venue, ['viewers'], { type: 'picks', venueId: venue.id })
+  }
+}
+
+async function removePicks(command: Command, hostId: string, songIds: string[]): Promise<void> {
+  if (songIds.length === 0) return
+  await command.db
+    .deleteFrom('picks')
+    .where('hostId', '=', hostId)
+    .where('songId', 'in', songIds)
+    .execute()
+}
+
+async function addPick(command: Command, hostId: string, songId: string): Promise<void> {
+  const { db, now } = command
+  const book = await lockBook(command, hostId)
+  if (!(await findSong(db, hostId, songId))) throw notFound('song')
+  const others = (await readPicks(db, book.id)).filter(pick => pick.songId !== songId)
+  if (others.length >= MAX_PICKS) {
+    const present = await numbersIn(
+      db,
+      book,
+      others.map(({ number }) => number),
+    )
+    if (present.size >= MAX_PICKS) {
+      const limit = counted(MAX_PICKS, 'pick')
+      throw conflict('picks_full', `You can have ${limit}. Remove one to add another.`)
+    }
+    const deleted = others.filter(({ number }) => !present.has(number))
+    await removePicks(
+      command,
+      hostId,
+      deleted.map(pick => pick.songId),
+    )
+  }
+  await db
+    .insertInto('picks')
+    .values({ hostId, songId, pickedAt: now })
+    .onConflict(row => row.columns(['hostId', 'songId']).doNothing())
+    .execute()
+  await tellPicksChanged(command, hostId)
+}
+
+export const highlightRoutes = defineRoutes(context => ({
+  'GET /songbook/songs/highlights': {
+    summary: 'Your most sung songs and your picks',
+    access: 'host',
+    reply: highlightsReply,
+    handle: async ({ caller }) =>
+      readHighlights(context.db, await readOwnBook(context.db, caller.id)),
+  },
+  'GET /venues/:id/songs/highlights': {
+    summary: "The most sung songs of a venue's songbook, and its host's picks",
+    reply: highlightsReply,
+    handle: async ({ caller, params }) =>
+      readHighlights(context.db, await findVenueBook(context, caller, params.id)),
+  },
+  'PUT /songbook/songs/:id/pick': {
+    summary: 'Make a song one of your picks',
+    access: 'host',
+    command: (command, { caller, params }) => addPick(command, caller.id, params.id),
+  },
+  'DELETE /songbook/songs/:id/pick': {
+    summary: 'Remove a song from your picks',
+    access: 'host',
+    async command(command, { caller, params }) {
+      if (!(await findSong(command.db, caller.id, params.id))) throw notFound('song')
+      await removePicks(command, caller.id, [params.id])
+      await tellPicksChanged(command, caller.id)
+    },
+  },
+}))
