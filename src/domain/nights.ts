@@ -108,6 +108,15 @@ export function isSessionOf(night: Night, venue: NightPlan & Pick<Venue, 'sessio
 export const isRunning = (night: Night, venue: PlannedVenue, now: number): boolean =>
   runningDate(venue, now) !== null && isSessionOf(night, venue)
 
+/** The next `count` dates that have karaoke, and beyond them every night that is changed or off. */
+export function nextNights(venue: PlannedVenue, now: number, count: number): Night[] {
+  const today = calendarDate(now, venue.utcOffsetMin)
+  // A monthly night comes every five weeks at the most.
+  const nights = nightsAhead(venue, now, addDays(today, (count + 1) * 35))
+  const dates = datesOf(nights).slice(0, count)
+  return nights.filter(night => dates.includes(night.date) || night.dated || night.skipped)
+}
+
 /** What is still to come up to the date `until`, and beyond it every night that is changed or off. */
 export function nightsAhead(venue: PlannedVenue, now: number, until: string): Night[] {
   const { session, utcOffsetMin, datedNights = [], skippedDates = [], skippedSlots = [] } = venue

@@ -2,7 +2,8 @@ import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { whyNoRoom } from '@app/plans/wording'
 import { BLANK_DRAFT, whatToFix, withPin } from '@app/venues/manage/draft'
-import { comingDates, describeDate } from '@app/venues/dates'
+import { isRunning, nextNights } from '@domain/nights'
+import { describeDate } from '@domain/time'
 import {
   axisFor,
   copyDay,
@@ -108,7 +109,7 @@ test.each([
 describe('coming nights', () => {
   const venue = { hours: [FRIDAY], utcOffsetMin: 0, skippedDates: [] }
   const dates = (given, time, count) =>
-    comingDates(given, Date.parse(time), count).map(({ date }) => date)
+    nextNights(given, Date.parse(time), count).map(({ date }) => date)
 
   test("they follow the venue's date, not the device's", () => {
     expect(dates(venue, '2027-01-09T02:00Z', 1)).toEqual(['2027-01-15'])
@@ -123,8 +124,13 @@ describe('coming nights', () => {
       opensAt: '2027-01-08T19:30Z',
       closesAt: '2027-01-09T01:00Z',
       opensUtcOffsetMin: 0,
+      closesUtcOffsetMin: 0,
     }
-    const first = (session, time) => comingDates({ ...venue, session }, Date.parse(time), 1)[0]
+    const first = (session, time) => {
+      const [given, now] = [{ ...venue, session }, Date.parse(time)]
+      const [night] = nextNights(given, now, 1)
+      return { date: night.date, running: isRunning(night, given, now) }
+    }
     expect(first(tonight, '2027-01-08T19:29Z')).toMatchObject({
       date: '2027-01-08',
       running: false,

@@ -6,16 +6,17 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered'
 import Printer from 'lucide-react-native/icons/printer'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { MINUTE } from '@domain/time'
 import type { Venue } from '@domain/venue'
 import { useAccount } from '@app/api/current-account'
+import { useNow } from '@app/lib/clock'
 import { useTonight } from '@app/night/hooks'
 import { useSubscription } from '@app/plans/hooks'
 import { graceWarning } from '@app/plans/wording'
 import { StageLinkCard } from '@app/stage/StageLinkCard'
 import { ActionTile } from '@app/ui/kit/ActionTile'
 import { Button } from '@app/ui/kit/Button'
-import { Card, Section } from '@app/ui/kit/Card'
 import { Notice } from '@app/ui/kit/Notice'
 import { usePreload } from '@app/ui/kit/on-demand'
 import { Screen } from '@app/ui/kit/Screen'
@@ -23,23 +24,35 @@ import { Column, Panes, Row } from '@app/ui/kit/Stack'
 import { Loaded } from '@app/ui/kit/States'
 import { Text } from '@app/ui/kit/Text'
 import { usePreferences } from '@app/ui/preferences'
+import { ComingNightsSection } from '@app/venues/calendar/ComingNights'
 import { useMyVenues } from '@app/venues/hooks'
-import { ComingNights } from '@app/venues/manage/ComingNights'
 import { SetupCard, useStepsLeft } from './SetupCard'
+import { isOn, stillHolds, venueToShow, type VenueChoice } from './shown-venue'
 import { TonightCard } from './TonightCard'
 import { VenuePicker } from './VenuePicker'
 
 const NEEDED_NEXT = ['Queue'] as const
 
+/** What the device had stored is shown until `isFresh`, but is not held to. */
+function useShownVenue(venues: Venue[], isFresh: boolean): Venue | undefined {
+  const now = useNow(MINUTE)
+  const venueId = usePreferences(preferences => preferences.hostVenueId)
+  const at = usePreferences(preferences => preferences.hostVenuePickedAt)
+  const [shown, setShown] = useState<VenueChoice | null>(null)
+  const venue = venueToShow(venues, { venueId, at }, shown, now)
+  if (venue && isFresh) {
+    const isNoted =
+      shown?.venueId === venue.id &&
+      (isOn(venue) ? now - shown.at < MINUTE : stillHolds(shown, now))
+    if (!isNoted) setShown({ venueId: venue.id, at: now })
+  }
+  return venue
+}
+
 export default function DashboardScreen(): ReactElement {
   const query = useMyVenues()
-  const pickedId = usePreferences(preferences => preferences.hostVenueId)
   const venues = query.data ?? []
-  const venue =
-    venues.find(({ id }) => id === pickedId) ??
-    venues.find(({ session }) => session?.state === 'open') ??
-    venues.find(({ active }) => active) ??
-    venues.at(0)
+  const venue = useShownVenue(venues, query.isFetchedAfterMount)
   usePreload(NEEDED_NEXT, venue?.session?.state === 'open')
   return (
     <Screen title="Dashboard" wide={venue !== undefined}>
@@ -133,11 +146,7 @@ export function VenueDashboard({
   )
   const ahead = (
     <>
-      <Section title="Coming nights">
-        <Card>
-          <ComingNights venue={venue} />
-        </Card>
-      </Section>
+      <ComingNightsSection venue={venue} />
       <Row gap="xs" wrap>
         <ActionTile
           label="Past nights"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { SECOND } from '@domain/time'
+import { describeTime, SECOND } from '@domain/time'
 import type { Session, Tonight, Venue } from '@domain/venue'
 import { useAccount } from '@app/api/current-account'
 import { useNow } from '@app/lib/clock'
@@ -68,6 +68,7 @@ export function TonightCard({ venue, tonight, look }: Props): ReactElement {
         // The key ends a question about one session when the day's next takes its place.
         <OpenNightControls
           key={session.id}
+          venue={venue}
           session={session}
           tonight={tonight}
           look={look}
@@ -98,9 +99,9 @@ export function TonightCard({ venue, tonight, look }: Props): ReactElement {
             write={open}
             onPress={() => open.mutate(session && reopening ? session.id : null)}
           />
-          {reopening && opening?.kind === 'slot' && (
+          {reopening && opening?.kind === 'slot' && opening.closes && (
             <Button
-              label={`Start a new night, until ${opening.closes}`}
+              label={`Start a new night, until ${describeTime(opening.closes, venue)}`}
               look="quiet"
               compact
               writes
@@ -131,13 +132,20 @@ const CLOSE = { label: 'Close now', value: 'close', look: 'danger' } as const
 const LAST_CALL = { label: 'Last call instead', value: 'lastCall', look: 'primary' } as const
 
 interface ControlsProps {
+  venue: Venue
   session: Session
   tonight: Tonight
   look: 'primary' | 'secondary'
   now: number
 }
 
-export function OpenNightControls({ session, tonight, look, now }: ControlsProps): ReactElement {
+export function OpenNightControls({
+  venue,
+  session,
+  tonight,
+  look,
+  now,
+}: ControlsProps): ReactElement {
   const navigation = useNavigation()
   const lastCall = useLastCall(session)
   const close = useCloseSession(session)
@@ -146,7 +154,7 @@ export function OpenNightControls({ session, tonight, look, now }: ControlsProps
   const ask = useChoose(
     {
       title: 'Close requests?',
-      message: closingQuestion(tonight, session),
+      message: closingQuestion(tonight, session, venue),
       cancelLabel: 'Stay open',
     },
     session.lastCall ? [CLOSE] : [LAST_CALL, CLOSE],

@@ -9,7 +9,7 @@ import { Sheet } from '@app/ui/kit/Sheet'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
-import { usePreferences } from '@app/ui/preferences'
+import { pickHostVenue } from '@app/ui/preferences'
 import { useColors } from '@app/ui/theme'
 import { SIZE } from '@app/ui/tokens'
 import { statusForHost } from '@app/venues/visibility'
@@ -36,7 +36,7 @@ export function VenuePicker({ venues, picked }: { venues: Venue[]; picked: Venue
                 aria-checked={venue.id === picked.id}
                 onPress={() => {
                   setChoosing(false)
-                  usePreferences.setState({ hostVenueId: venue.id })
+                  pickHostVenue(venue.id)
                 }}
               >
                 <VenueLine venue={venue} detail={statusForHost(venue, now)}>

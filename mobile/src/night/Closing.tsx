@@ -8,19 +8,21 @@ import { Button } from '@app/ui/kit/Button'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { toast } from '@app/ui/kit/Toast'
 import { closingTime } from '@app/venues/dates'
+import { useVenue } from '@app/venues/hooks'
 import { useExtendSession } from './hooks'
 import { closingWarning } from './wording'
 
 /** Draws nothing until an open session's last quarter of an hour. */
 export function ClosingSoonNotice({ session }: { session: Session }): ReactElement | null {
   const warning = closingWarning(session, useNow(SECOND))
+  const venue = useVenue(session.venueId).data
   if (!warning) return null
   return (
     <Notice
       tone="accent"
       icon={AlarmClock}
       title={warning}
-      message={`At ${closingTime(session)}, requests that are still waiting are cancelled.`}
+      message={`At ${closingTime(session, venue)}, requests that are still waiting are cancelled.`}
     >
       <ExtendButton session={session} look="primary" />
     </Notice>
@@ -36,6 +38,7 @@ interface ExtendProps {
 }
 
 export function ExtendButton({ session, look }: ExtendProps): ReactElement {
+  const venue = useVenue(session.venueId).data
   const extend = useExtendSession(session)
   const [noticedEnd, setNoticedEnd] = useState(session.closesAt)
   useEffect(() => {
@@ -45,7 +48,7 @@ export function ExtendButton({ session, look }: ExtendProps): ReactElement {
   // Awaited, since a callback would be dropped along with the warning that holds this button.
   const press = (): Promise<void> =>
     extend.mutateAsync(noticedEnd).then(
-      extended => toast(`Now closing at ${closingTime(extended)}`),
+      extended => toast(`Now closing at ${closingTime(extended, venue)}`),
       () => {},
     )
   return (

@@ -1,8 +1,19 @@
-import { calendarDate, clockTime, DAY, MINUTE, SECOND } from '@domain/time'
+import {
+  calendarDate,
+  DAY,
+  describeComingDay,
+  describeDate,
+  describeInstant,
+  describeTime,
+  HOUR,
+  MINUTE,
+  SECOND,
+  type TimeStyle,
+} from '@domain/time'
 import type { Obstacle, Opening, Session, Tonight, Venue } from '@domain/venue'
 import { counted, describeMinutes } from '@domain/wording'
 import { sentences } from '@app/lib/sentences'
-import { closingTime, describeDate } from '@app/venues/dates'
+import { closingTime } from '@app/venues/dates'
 
 export const TONIGHT_STATUSES = {
   open: { label: 'Requests open', tone: 'success' },
@@ -42,11 +53,12 @@ export const OBSTACLES: Record<Obstacle, ObstacleWording> = {
   },
 }
 
-function describeOpening({ kind, closes, lastsMin }: Opening): string {
+function describeOpening({ kind, closes, lastsMin }: Opening, style?: TimeStyle): string {
   if (lastsMin === null) {
+    const end = describeTime(closes!, style)
     return kind === 'reopen'
-      ? `Opening again carries on the same night. It would close at ${closes}.`
-      : `Opening now takes requests until ${closes}.`
+      ? `Opening again carries on the same night. It would close at ${end}.`
+      : `Opening now takes requests until ${end}.`
   }
   const length = describeMinutes(lastsMin)
   return kind === 'reopen'
@@ -55,40 +67,61 @@ function describeOpening({ kind, closes, lastsMin }: Opening): string {
 }
 
 /** What the Dashboard's Open requests does: a night that can be carried on comes first. */
-export function whatOpeningDoes({ obstacle, reopening, opening }: Tonight): string {
+export function whatOpeningDoes(
+  { obstacle, reopening, opening }: Tonight,
+  style?: TimeStyle,
+): string {
   if (obstacle) return OBSTACLES[obstacle].reason
   const offered = reopening ?? opening
-  return offered ? describeOpening(offered) : ''
+  return offered ? describeOpening(offered, style) : ''
 }
 
-function openingOf(next: Session): string {
-  const day = calendarDate(Date.parse(next.opensAt), next.opensUtcOffsetMin)
-  return `${describeDate(day)} at ${clockTime(next.opensAt, next.opensUtcOffsetMin)}`
+const dayOfOpening = (next: Session): string =>
+  calendarDate(Date.parse(next.opensAt), next.opensUtcOffsetMin)
+
+const openingOf = (next: Session, style: TimeStyle): string =>
+  `${describeDate(dayOfOpening(next))} at ${describeInstant(next.opensAt, next.opensUtcOffsetMin, style)}`
+
+const COUNTS_DOWN_FROM = 6 * HOUR
+
+/** "Opens in 2 h", or further ahead "Opens Friday 20:30". */
+function whenItOpens(
+  next: Session,
+  venue: Pick<Venue, 'utcOffsetMin'> & TimeStyle,
+  now: number,
+): string {
+  const wait = Date.parse(next.opensAt) - now
+  if (wait <= 0) return 'Due to open'
+  if (wait < COUNTS_DOWN_FROM) return `Opens in ${countdown(wait)}`
+  const today = calendarDate(now, venue.utcOffsetMin)
+  const day = dayOfOpening(next)
+  const time = describeInstant(next.opensAt, next.opensUtcOffsetMin, venue)
+  return day === today ? `Opens today ${time}` : `Opens ${describeComingDay(day, today)} ${time}`
 }
 
 export function describeTonight(
   tonight: Tonight,
-  venue: Pick<Venue, 'utcOffsetMin' | 'skippedDates'>,
+  venue: Pick<Venue, 'utcOffsetMin' | 'skippedDates'> & TimeStyle,
   now: number,
 ): TonightWording {
   const { session, next, obstacle, reopening } = tonight
   if (session?.state === 'open') {
     // Offline, nothing says that it has closed but the clock.
     if (now >= Date.parse(session.closesAt)) {
-      return { status: 'closed', headline: `Closed at ${closingTime(session)}`, detail: '' }
+      return { status: 'closed', headline: `Closed at ${closingTime(session, venue)}`, detail: '' }
     }
     const openedAt = Date.parse(session.openedAt ?? session.opensAt)
     return {
       elapsed: (now - openedAt) / (Date.parse(session.closesAt) - openedAt),
       status: session.lastCall ? 'lastCall' : 'open',
       headline: `${countdown(Date.parse(session.closesAt) - now)} left`,
-      detail: `Closes at ${closingTime(session)}.`,
+      detail: `Closes at ${closingTime(session, venue)}.`,
     }
   }
   if (obstacle) return { status: 'closed', headline: 'Not taking requests', detail: '' }
 
-  const byHand = whatOpeningDoes(tonight)
-  const following = next ? `The next night opens on ${openingOf(next)}.` : ''
+  const byHand = whatOpeningDoes(tonight, venue)
+  const following = next ? `The next night opens on ${openingOf(next, venue)}.` : ''
   const closed = (headline: string): TonightWording => ({
     status: 'closed',
     headline,
@@ -96,15 +129,14 @@ export function describeTonight(
   })
   const wasTrial = next?.startsAt === session?.startsAt
   if (session?.closedAt && reopening && !wasTrial) {
-    return closed(`Closed at ${clockTime(session.closedAt, venue.utcOffsetMin)}`)
+    return closed(`Closed at ${describeInstant(session.closedAt, venue.utcOffsetMin, venue)}`)
   }
   if (!next) return closed('No night planned')
   if (venue.skippedDates.includes(calendarDate(now, venue.utcOffsetMin))) return closed('Night off')
-  const wait = Date.parse(next.opensAt) - now
   return {
     status: 'scheduled',
-    headline: wait > 0 ? `Opens in ${countdown(wait)}` : 'Due to open',
-    detail: `Requests open by themselves on ${openingOf(next)}. ${byHand}`,
+    headline: whenItOpens(next, venue, now),
+    detail: `Requests open by themselves on ${openingOf(next, venue)}. ${byHand}`,
   }
 }
 
@@ -132,8 +164,12 @@ export const whatClosingCancels = ({ pending, accepted, upnext }: Tonight['count
   )
 
 /** Everything that closing now would do, for the question before it. */
-export function closingQuestion({ counts, opensAgainAt }: Tonight, session: Session): string {
-  const reopens = opensAgainAt && clockTime(opensAgainAt, session.opensUtcOffsetMin)
+export function closingQuestion(
+  { counts, opensAgainAt }: Tonight,
+  session: Session,
+  style?: TimeStyle,
+): string {
+  const reopens = opensAgainAt && describeInstant(opensAgainAt, session.opensUtcOffsetMin, style)
   return sentences(
     whatClosingCancels(counts),
     reopens && `Tonight still opens by itself at ${reopens}, with an empty queue.`,

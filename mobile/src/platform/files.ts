@@ -45,7 +45,7 @@ export async function pickFile(): Promise<PickedFile | null> {
 }
 
 /** Lets the user choose where it goes. False if they back out. */
-export async function saveCsv(fileName: string, text: string): Promise<boolean> {
+export async function saveText(fileName: string, text: string, mimeType: string): Promise<boolean> {
   const draft = `${CachesDirectoryPath}/${fileName}`
   await writeText(draft, text)
   const [saved] =
@@ -53,7 +53,7 @@ export async function saveCsv(fileName: string, text: string): Promise<boolean> 
       saveDocuments({
         sourceUris: [encodeURI(`file://${draft}`)],
         fileName,
-        mimeType: 'text/csv',
+        mimeType,
         copy: true,
       }),
     )
@@ -62,3 +62,6 @@ export async function saveCsv(fileName: string, text: string): Promise<boolean> 
   if (saved?.error) throw new Error(`The file could not be saved. ${saved.error}`)
   return saved !== undefined
 }
+
+export const saveCsv = (fileName: string, text: string): Promise<boolean> =>
+  saveText(fileName, text, 'text/csv')

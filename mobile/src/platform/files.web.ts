@@ -24,9 +24,12 @@ export function pickFile(): Promise<PickedFile | null> {
   })
 }
 
-export async function saveCsv(fileName: string, text: string): Promise<boolean> {
-  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }))
+export async function saveText(fileName: string, text: string, mimeType: string): Promise<boolean> {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
   Object.assign(document.createElement('a'), { href, download: fileName }).click()
   setTimeout(() => URL.revokeObjectURL(href), MINUTE)
   return true
 }
+
+export const saveCsv = (fileName: string, text: string): Promise<boolean> =>
+  saveText(fileName, text, 'text/csv')

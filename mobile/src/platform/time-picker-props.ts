@@ -1,6 +1,9 @@
-export interface TimePickerProps {
+import { describeDate, describeTime, type TimeStyle } from '@domain/time'
+
+export interface TimePickerProps extends TimeStyle {
   label: string
-  /** "HH:mm". A browser gives an empty string while a time is half typed. */
+  mode?: 'time' | 'date'
+  /** "HH:mm" or "2027-12-25". A browser gives an empty string while it is half typed. */
   value: string
   onChange(time: string): void
   invalid: boolean
@@ -18,4 +21,9 @@ export interface TimePickerProps {
     fontSize: number
     fontWeight: '700'
   }
+}
+
+export function shownValue({ mode, value, twelveHour }: TimePickerProps): string {
+  if (mode !== 'date') return describeTime(value, { twelveHour })
+  return Number.isNaN(Date.parse(value)) ? value : `${describeDate(value)} ${value.slice(0, -6)}`
 }

@@ -35,11 +35,17 @@ const THEMES: { value: ThemeChoice; label: string }[] = [
   { value: 'dark', label: 'Dark' },
 ]
 
+const DISTANCE_UNITS = [
+  { value: 'km', label: 'Kilometres' },
+  { value: 'miles', label: 'Miles' },
+] as const
+
 const SHEETS = { name: NameSheet, password: PasswordSheet, credentials: CredentialsSheet }
 
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const user = useAccount(account => account.user)
   const theme = usePreferences(preferences => preferences.theme)
+  const distanceUnit = usePreferences(preferences => preferences.distanceUnit)
   return (
     <Screen title="Settings">
       {user && <Profile user={user} />}
@@ -66,6 +72,14 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           />
         </Card>
       )}
+      <Section title="Distances">
+        <Segments
+          label="Distances"
+          options={DISTANCE_UNITS}
+          value={distanceUnit}
+          onChange={chosen => usePreferences.setState({ distanceUnit: chosen })}
+        />
+      </Section>
       <Section title="Your data">
         <Card>
           <SettingsRow

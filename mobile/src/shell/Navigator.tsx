@@ -42,6 +42,7 @@ const screens = {
   Queue: onDemand(() => import('@app/queue/QueueScreen'), LOADING),
   Singers: onDemand(() => import('@app/queue/singers/SingersScreen'), LOADING),
   Stage: onDemand(() => import('@app/stage/StageScreen'), LOADING),
+  Calendar: onDemand(() => import('@app/venues/calendar/CalendarScreen'), LOADING),
   Venues: onDemand(() => import('@app/venues/manage/VenuesScreen'), LOADING),
   VenueForm: onDemand(() => import('@app/venues/manage/VenueFormScreen'), LOADING),
   Helpers: onDemand(() => import('@app/venues/helpers/HelpersScreen'), LOADING),
@@ -92,6 +93,7 @@ export function Navigator(): ReactElement {
         {user?.role === 'host' && (
           <>
             <Stack.Screen name="Dashboard" component={screens.Dashboard} />
+            <Stack.Screen name="Calendar" component={screens.Calendar} />
             <Stack.Screen name="Venues" component={screens.Venues} />
             <Stack.Screen name="VenueForm" component={screens.VenueForm} />
             <Stack.Screen name="Helpers" component={screens.Helpers} />

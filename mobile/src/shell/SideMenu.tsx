@@ -1,6 +1,7 @@
 import { CommonActions } from '@react-navigation/native'
 import type { LucideIcon } from 'lucide-react-native'
 import BookOpen from 'lucide-react-native/icons/book-open'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import HandHelping from 'lucide-react-native/icons/hand-helping'
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
@@ -41,6 +42,7 @@ const FOR_PATRONS: Destination[] = [
 ]
 const FOR_HOSTS: Destination[] = [
   ['Dashboard', LayoutDashboard, 'Dashboard'],
+  ['Calendar', CalendarDays, 'Calendar'],
   ['Venues', Store, 'Venues'],
   ['Songbooks', BookOpen, 'Songbook'],
   ['Subscription', CreditCard, 'Subscription'],

@@ -29,6 +29,7 @@ const PATHS: Record<keyof Routes, string> = {
   Dashboard: 'host',
   Queue: 'host/queue/:venueId',
   Singers: 'host/singers/:venueId',
+  Calendar: 'host/calendar',
   Venues: 'host/venues',
   VenueForm: 'host/venue/:venueId?',
   Helpers: 'host/helpers/:venueId',

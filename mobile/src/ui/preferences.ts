@@ -1,5 +1,7 @@
 import { create } from 'zustand'
 import { createJSONStorage, persist } from 'zustand/middleware'
+import type { DistanceUnit } from '@domain/map/nearby'
+import { serverNow } from '@app/lib/clock'
 import { storage } from '@app/platform/storage'
 
 export type ThemeChoice = 'system' | 'light' | 'dark'
@@ -8,6 +10,8 @@ interface Preferences {
   theme: ThemeChoice
   /** The venue that a host last picked on the Dashboard. */
   hostVenueId: string | null
+  hostVenuePickedAt: number
+  distanceUnit: DistanceUnit
   /** The venues whose poster has been opened here, which ticks off a step of setting up. */
   postersSeen: string[]
   /** Whether single keys work the queue. */
@@ -17,7 +21,14 @@ interface Preferences {
 /** Choices that belong to this device. Change them with `usePreferences.setState`. */
 export const usePreferences = create<Preferences>()(
   persist(
-    (): Preferences => ({ theme: 'system', hostVenueId: null, postersSeen: [], shortcuts: true }),
+    (): Preferences => ({
+      theme: 'system',
+      hostVenueId: null,
+      hostVenuePickedAt: 0,
+      distanceUnit: 'km',
+      postersSeen: [],
+      shortcuts: true,
+    }),
     {
       name: 'preferences',
       storage: createJSONStorage(() => storage),
@@ -25,3 +36,6 @@ export const usePreferences = create<Preferences>()(
     },
   ),
 )
+
+export const pickHostVenue = (hostVenueId: string): void =>
+  void usePreferences.setState({ hostVenueId, hostVenuePickedAt: serverNow() })

@@ -23,6 +23,7 @@ export type Routes = {
   Dashboard: undefined
   Queue: { venueId: string }
   Singers: { venueId: string }
+  Calendar: undefined
   Venues: undefined
   VenueForm: { venueId?: string } | undefined
   Helpers: { venueId: string }

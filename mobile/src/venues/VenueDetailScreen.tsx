@@ -3,10 +3,9 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Share2 from 'lucide-react-native/icons/share-2'
 import { useState, type ReactElement } from 'react'
 import { venueLink } from '@domain/links'
-import { describeSlot, inWeekOrder } from '@domain/slots'
-import { calendarDate, clockTime, SECOND, toInstant, weekdayOf } from '@domain/time'
+import { SECOND } from '@domain/time'
 import type { Venue } from '@domain/venue'
-import { runningDate, venueStatus } from '@domain/venue-status'
+import { venueStatus } from '@domain/venue-status'
 import { HouseRules } from '@app/account/house-rules'
 import { useAccount } from '@app/api/current-account'
 import { useNow } from '@app/lib/clock'
@@ -15,7 +14,6 @@ import { Artwork } from '@app/ui/kit/Artwork'
 import { Button, IconButton } from '@app/ui/kit/Button'
 import { Card, Section } from '@app/ui/kit/Card'
 import { ErrorNotice } from '@app/ui/kit/Notice'
-import { Pill } from '@app/ui/kit/Pill'
 import { QrCode } from '@app/ui/kit/QrCode'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column, Row } from '@app/ui/kit/Stack'
@@ -23,12 +21,10 @@ import { Loaded } from '@app/ui/kit/States'
 import { Text } from '@app/ui/kit/Text'
 import { toast } from '@app/ui/kit/Toast'
 import type { ScreenProps } from '@app/ui/routes'
-import { describeDate } from './dates'
 import { useVenue } from './hooks'
+import { HoursCard } from './HoursCard'
 import { VenueGone, VenueStatusLine } from './VenueStatus'
 import { linkProblemOf } from './visibility'
-import { describeOffset } from './week'
-import { zoneTitle } from './zones'
 
 const ARTWORK_SIZE = 64
 const QR_SIZE = 168
@@ -69,7 +65,7 @@ export default function VenueDetailScreen({
           <>
             <Summary venue={loaded} />
             <HouseRules rules={loaded.houseRules} />
-            <WeeklyHours venue={loaded} />
+            <HoursCard venue={loaded} />
             <Invite venue={loaded} />
           </>
         )}
@@ -95,42 +91,6 @@ function Summary({ venue }: { venue: Venue }): ReactElement {
       </Row>
       <VenueStatusLine status={status} role="status" />
     </Card>
-  )
-}
-
-function WeeklyHours({ venue }: { venue: Venue }): ReactElement {
-  const now = useNow(SECOND)
-  const today = calendarDate(now, venue.utcOffsetMin)
-  const marked = runningDate(venue, now) ?? today
-  return (
-    <Section title="Karaoke hours">
-      <Card>
-        {inWeekOrder(venue.hours).map(slot => (
-          <Row key={slot.id} gap="sm" wrap style={{ justifyContent: 'space-between' }}>
-            <Text kind="heading">{describeSlot(slot)}</Text>
-            {slot.weekday === weekdayOf(marked) &&
-              (venue.skippedDates.includes(marked) ? (
-                <Pill label="Off today" tone="danger" />
-              ) : (
-                <Pill label={marked === today ? 'Today' : 'Tonight'} />
-              ))}
-          </Row>
-        ))}
-        <Text kind="detail" color="dim">
-          {venue.hours.length === 0
-            ? 'No regular nights. The host opens requests when karaoke is on.'
-            : `${describeOffset(venue.requestOpenOffsetMin, venue.hours)}. Times are in ${zoneTitle(venue.timezone)}, where it is ${clockTime(toInstant(now), venue.utcOffsetMin)} now.`}
-        </Text>
-        {venue.skippedDates.length > 0 && (
-          <Row gap="sm" wrap>
-            <Text kind="strong">No karaoke on</Text>
-            {venue.skippedDates.map(date => (
-              <Pill key={date} label={describeDate(date)} tone="danger" />
-            ))}
-          </Row>
-        )}
-      </Card>
-    </Section>
   )
 }
 

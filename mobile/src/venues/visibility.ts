@@ -21,10 +21,12 @@ const isRunning = ({ session }: Venue): boolean => session?.state === 'open'
 export function describeVisibility({
   hiddenBy,
   session,
-}: Pick<Venue, 'hiddenBy' | 'session'>): string {
-  if (!hiddenBy) return 'Shown on the map'
+  listed,
+  twelveHour,
+}: Pick<Venue, 'hiddenBy' | 'session' | 'listed' | 'twelveHour'>): string {
+  if (!hiddenBy) return listed ? 'Shown on the map' : 'Unlisted: found only by its link or code'
   if (session?.state !== 'open') return HIDDEN[hiddenBy].detail
-  const end = closingTime(session)
+  const end = closingTime(session, { twelveHour })
   return session.lastCall
     ? `Off the map. Tonight's queue goes on until ${end}.`
     : `Off the map. Tonight's requests still arrive until ${end}, unless you close them.`

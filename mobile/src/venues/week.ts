@@ -1,30 +1,35 @@
 import {
   crossesMidnight,
+  describeDays,
   minuteOfDay,
   MINUTES_A_DAY,
   slotMinutes,
   slotProblems,
 } from '@domain/slots'
-import { MINUTE, toInstant, weekdayName } from '@domain/time'
-import type { Slot } from '@domain/venue'
+import { addDays, describeTime, MINUTE, toInstant, weekdayName, type TimeStyle } from '@domain/time'
+import type { Slot, Times } from '@domain/venue'
 import { counted } from '@domain/wording'
 import { isSame } from '@app/lib/changes'
 
 export const WEEK = [1, 2, 3, 4, 5, 6, 7]
 
-const USUAL_NIGHT = { start: '20:00', end: '23:00' }
+export const USUAL_NIGHT = { start: '20:00', end: '23:00' }
 
 export const shortDayName = (weekday: number): string => weekdayName(weekday).slice(0, 3)
 
 /** Minutes from a midnight as "HH:mm". They may reach into the day before or after. */
 export const timeAt = (minute: number): string => toInstant(minute * MINUTE).slice(11, 16)
 
-export const isFilledIn = (slot: Slot): boolean => slot.start !== '' && slot.end !== ''
+export const isFilledIn = ({ start, end }: Times): boolean => start !== '' && end !== ''
 
 /** For each slot, why it cannot be saved, or null. A half-typed slot is in no other's way. */
-export function hoursProblems(hours: Slot[], offsetMin: number): (string | null)[] {
+export function hoursProblems(
+  hours: Slot[],
+  offsetMin: number,
+  style?: TimeStyle,
+): (string | null)[] {
   const filledIn = hours.filter(isFilledIn)
-  const problems = slotProblems(filledIn, offsetMin)
+  const problems = slotProblems(filledIn, offsetMin, style)
   return hours.map(slot =>
     isFilledIn(slot) ? problems[filledIn.indexOf(slot)] : 'Set both a start and an end.',
   )
@@ -47,12 +52,18 @@ export function suggestSlot(hours: Slot[], weekday: number): Slot {
   return candidates.find(fits) ?? candidates[0]
 }
 
+const movedTo = (weekday: number, slot: Slot): Slot => ({
+  ...slot,
+  weekday,
+  ...(slot.fortnightFrom && { fortnightFrom: addDays(slot.fortnightFrom, weekday - slot.weekday) }),
+})
+
 /** Gives each of `targets` the slots of `source`, in place of its own. */
 export function copyDay(hours: Slot[], source: number, targets: number[]): Slot[] {
   const copied = hours.filter(slot => slot.weekday === source)
   return [
     ...hours.filter(slot => !targets.includes(slot.weekday)),
-    ...targets.flatMap(weekday => copied.map(slot => ({ ...slot, weekday }))),
+    ...targets.flatMap(weekday => copied.map(slot => movedTo(weekday, slot))),
   ]
 }
 
@@ -65,6 +76,11 @@ export function withSavedDays(hours: Slot[], before: Slot[], saved: Slot[]): Slo
   })
 }
 
+export function describeRepeat(slot: Slot): string {
+  if (slot.weeks?.length === 0) return 'No week picked'
+  return slot.weeks || slot.fortnightFrom ? describeDays(slot) : 'Every week'
+}
+
 /** "Ends on Saturday" for a slot that runs past midnight, and otherwise null. */
 export function describeOvernight(slot: Slot): string | null {
   if (!isFilledIn(slot) || !crossesMidnight(slot)) return null
@@ -74,10 +90,12 @@ export function describeOvernight(slot: Slot): string | null {
 }
 
 /** "Requests open at 19:30, 30 minutes before the start". */
-export function describeOffset(offsetMin: number, hours: Slot[]): string {
+export function describeOffset(offsetMin: number, hours: Times[], style?: TimeStyle): string {
   const minutes = counted(Math.abs(offsetMin), 'minute')
   const starts = [...new Set(hours.filter(isFilledIn).map(slot => slot.start))].sort()
-  const times = starts.map(start => timeAt(minuteOfDay(start) + offsetMin)).join(' or ')
+  const times = starts
+    .map(start => describeTime(timeAt(minuteOfDay(start) + offsetMin), style))
+    .join(' or ')
   if (offsetMin === 0) {
     if (starts.length === 0) return 'Requests open right at the start'
     if (starts.length > 2) return 'Requests open right at each start'

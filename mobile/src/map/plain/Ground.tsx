@@ -9,26 +9,41 @@ import {
   type Offset,
   type Size,
 } from '@domain/map/camera'
+import { formatDistance, KM_A_MILE, type DistanceUnit } from '@domain/map/nearby'
 import { NEARBY_RADIUS_KM, type Coordinates } from '@domain/venue'
 import type { MapProps } from '@app/platform/map-types'
 import { useColors } from '@app/ui/theme'
 import { landPath, useOutlines } from './outlines'
 
-const RINGS_KM = [0.05, 0.2, 0.5, 1, 2, 5, 10, NEARBY_RADIUS_KM]
+const RINGS_KM: Record<DistanceUnit, number[]> = {
+  km: [0.05, 0.2, 0.5, 1, 2, 5, 10, NEARBY_RADIUS_KM],
+  miles: [...[0.02, 0.1, 0.5, 1, 3, 7].map(miles => miles * KM_A_MILE), NEARBY_RADIUS_KM],
+}
 const SMALLEST_RADIUS = 44
 
 export interface Ring extends Offset {
   km: number
   radius: number
+  label: string
 }
 
 /** The distance rings that are neither too small to read nor far larger than the map. */
-export function ringsInView(centre: Coordinates, camera: Camera, size: Size): Ring[] {
+export function ringsInView(
+  centre: Coordinates,
+  camera: Camera,
+  size: Size,
+  unit: DistanceUnit,
+): Ring[] {
   const scale = pointsPerKm({ ...centre, zoom: camera.zoom })
   const largest = 4 * Math.max(size.width, size.height)
-  return RINGS_KM.map(km => ({ km, radius: km * scale, ...offsetOf(centre, camera) })).filter(
-    ({ radius }) => radius >= SMALLEST_RADIUS && radius <= largest,
-  )
+  return RINGS_KM[unit]
+    .map(km => ({
+      km,
+      label: formatDistance(km, unit),
+      radius: km * scale,
+      ...offsetOf(centre, camera),
+    }))
+    .filter(({ radius }) => radius >= SMALLEST_RADIUS && radius <= largest)
 }
 
 const GRID_STEP = 64

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { offsetOf, pointsPerKm, snapCamera, snappedRadius, type Offset } from '@domain/map/camera'
-import { formatDistance } from '@domain/map/nearby'
 import { usePlacesAround } from '@app/map/hooks'
 import type { MapProps } from '@app/platform/map-types'
 import { Text } from '@app/ui/kit/Text'
@@ -63,8 +62,8 @@ export function GroundLabels({
   const towns = usePlacesAround(snapped, snappedRadius(size) / pointsPerKm(snapped)).data ?? []
 
   const labels = [
-    ...rings.map(({ km, x, y, radius }) =>
-      toLabel(`${km}`, formatDistance(km), { x, y: y + radius - GAP / 2 }, 'accentText'),
+    ...rings.map(({ label, x, y, radius }) =>
+      toLabel(label, label, { x, y: y + radius - GAP / 2 }, 'accentText'),
     ),
     ...towns.map(town =>
       toLabel(`${town.name} ${town.lat} ${town.lng}`, town.name, offsetOf(town, camera), 'dim'),

@@ -4,6 +4,7 @@ import { coordinatesAt, offsetOf, type Offset } from '@domain/map/camera'
 import { MAP_SURFACE_STYLE } from '@app/platform/map-pointer'
 import type { MapMarker, MapProps } from '@app/platform/map-types'
 import { Touchable } from '@app/ui/kit/Touchable'
+import { usePreferences } from '@app/ui/preferences'
 import { Ground, ringsInView } from './Ground'
 import { GroundLabels } from './GroundLabels'
 import { useMapGestures } from './use-map-gestures'
@@ -58,7 +59,8 @@ function DraggableMarker({
 export function PlainMap(props: MapProps): ReactElement {
   const { size, camera, markers, ringsAround } = props
   const { surface, handlers, wasDragged } = useMapGestures(props)
-  const rings = ringsAround ? ringsInView(ringsAround, camera, size) : []
+  const unit = usePreferences(preferences => preferences.distanceUnit)
+  const rings = ringsAround ? ringsInView(ringsAround, camera, size, unit) : []
 
   function draw(marker: MapMarker): ReactElement | null {
     const { key, label, onPress, onDragEnd } = marker

@@ -14,6 +14,7 @@ import { Notice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { EmptyState, Loaded, LoadingState } from '@app/ui/kit/States'
+import { usePreferences } from '@app/ui/preferences'
 import { useIsWide } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
 import { useNearbyVenues, type Origin } from './hooks'
@@ -32,6 +33,7 @@ export default function VenueFinder(): ReactElement {
   const isVisible = useIsFocused()
   const window = useWindowDimensions()
   const now = useNow(MINUTE)
+  const unit = usePreferences(preferences => preferences.distanceUnit)
   const [fix, refreshPosition] = usePosition(isVisible)
   const [text, setText] = useState('')
   const [town, setTown] = useState<Origin>()
@@ -43,7 +45,7 @@ export default function VenueFinder(): ReactElement {
   const chosen = venues.filter(venue => chosenIds.includes(venue.id))
   const clearChoice = (): void => setChosenIds([])
   const distanceTo = (venue: NearbyVenue): string =>
-    describeDistance(venue.distanceKm, origin?.name, position !== undefined)
+    describeDistance(venue.distanceKm, origin?.name, position !== undefined, unit)
   const pinCard = chosen.length === 1 && (
     <PinCard venue={chosen[0]} distance={distanceTo(chosen[0])} now={now} onClose={clearChoice} />
   )
@@ -108,7 +110,9 @@ export default function VenueFinder(): ReactElement {
   return (
     <Screen
       title="Map"
-      subtitle={nearby.data && describeSearch(venues.length, origin?.name, position !== undefined)}
+      subtitle={
+        nearby.data && describeSearch(venues.length, origin?.name, position !== undefined, unit)
+      }
       scrolls={false}
       wide={isWide}
       footer={!isWide && pinCard}

@@ -1,4 +1,4 @@
-import { formatDistance } from '@domain/map/nearby'
+import { formatDistance, type DistanceUnit } from '@domain/map/nearby'
 import { NEARBY_RADIUS_KM } from '@domain/venue'
 import { counted } from '@domain/wording'
 
@@ -18,20 +18,30 @@ export const LOCATION_BANNERS = {
 }
 
 /** "3 km" from the user. From anywhere else, it says where. */
-export function describeDistance(km: number, town: string | undefined, isHere: boolean): string {
-  const distance = formatDistance(km)
+export function describeDistance(
+  km: number,
+  town: string | undefined,
+  isHere: boolean,
+  unit?: DistanceUnit,
+): string {
+  const distance = formatDistance(km, unit)
   if (town !== undefined) return `${distance} from the centre of ${town}`
   return isHere ? distance : `${distance} from where you last were`
 }
 
 /** "3 venues within 25 km of Leeds". */
-export function describeSearch(count: number, town: string | undefined, isHere: boolean): string {
-  const km = NEARBY_RADIUS_KM
+export function describeSearch(
+  count: number,
+  town: string | undefined,
+  isHere: boolean,
+  unit?: DistanceUnit,
+): string {
+  const range = formatDistance(NEARBY_RADIUS_KM, unit)
   const venues = counted(count, 'venue')
   if (town !== undefined)
-    return count ? `${venues} within ${km} km of ${town}` : `Nothing within ${km} km of ${town}`
-  if (isHere) return count ? `${venues} within ${km} km of you` : `Nothing within ${km} km of you`
+    return count ? `${venues} within ${range} of ${town}` : `Nothing within ${range} of ${town}`
+  if (isHere) return count ? `${venues} within ${range} of you` : `Nothing within ${range} of you`
   return count
-    ? `${venues} within ${km} km of where you last were`
-    : `Nothing within ${km} km of where you last were`
+    ? `${venues} within ${range} of where you last were`
+    : `Nothing within ${range} of where you last were`
 }

@@ -6,6 +6,7 @@ import {
 } from '@domain/venue-settings'
 import { Field } from '@app/ui/kit/Field'
 import { Fold } from '@app/ui/kit/Fold'
+import { SwitchRow } from '@app/ui/kit/SwitchRow'
 import { QueueSwitches } from './QueueSwitches'
 
 interface Props {
@@ -19,10 +20,22 @@ export function MoreOptions({ settings, houseRulesError, onChange }: Props): Rea
   return (
     <Fold
       title="More options"
-      detail="House rules, and how nights run here"
+      detail="Unlisted, am and pm, house rules, and how nights run"
       heldOpen={houseRulesError !== undefined}
     >
       <QueueSwitches settings={settings} onChange={onChange} />
+      <SwitchRow
+        label="Unlisted"
+        detail="For a private party. It is on no map, and works for whoever has its link or code."
+        on={!settings.listed}
+        onChange={unlisted => onChange({ listed: !unlisted })}
+      />
+      <SwitchRow
+        label="Times with am and pm"
+        detail="You and your singers read 8:30 pm in place of 20:30."
+        on={settings.twelveHour}
+        onChange={twelveHour => onChange({ twelveHour })}
+      />
       <Field
         label="House rules"
         placeholder="Two-for-one until ten"

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react'
 import { describeTimes } from '@domain/slots'
-import { MAX_OPEN_OFFSET, MIN_OPEN_OFFSET, type NightsQuery, type Slot } from '@domain/venue'
+import { describeDate, describeTime } from '@domain/time'
+import {
+  MAX_OPEN_OFFSET,
+  MIN_OPEN_OFFSET,
+  type NightsQuery,
+  type Slot,
+  type Venue,
+} from '@domain/venue'
 import { signed } from '@domain/wording'
 import { Card } from '@app/ui/kit/Card'
 import { MinusPlus } from '@app/ui/kit/MinusPlus'
@@ -10,7 +17,6 @@ import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { SPACE } from '@app/ui/tokens'
-import { describeDate } from '@app/venues/dates'
 import { describeOffset } from '@app/venues/week'
 import { useNightsPreview } from './hooks'
 
@@ -29,7 +35,8 @@ interface Props {
   /** Empty until the venue has a place. */
   timezone: string
   hoursAreValid: boolean
-  skippedDates: string[]
+  twelveHour: boolean
+  venue?: Venue
   onChange(offsetMin: number): void
 }
 
@@ -39,23 +46,33 @@ function whyNoPreview({ hours, hoursAreValid, timezone }: Props): string | null 
   return timezone ? null : 'Place the pin to see the next nights.'
 }
 
+export function OffsetStepper({
+  offsetMin,
+  onChange,
+}: Pick<Props, 'offsetMin' | 'onChange'>): ReactElement {
+  return (
+    <MinusPlus
+      value={offsetMin}
+      min={MIN_OPEN_OFFSET}
+      max={MAX_OPEN_OFFSET}
+      step={STEP_MINUTES}
+      lowerLabel="Open requests earlier"
+      raiseLabel="Open requests later"
+      onChange={onChange}
+    >
+      <Text kind="figure">{signed(offsetMin)} min</Text>
+    </MinusPlus>
+  )
+}
+
 export function OpenTimeCard(props: Props): ReactElement {
-  const { offsetMin, hours, timezone, skippedDates, onChange } = props
+  const { offsetMin, hours, timezone, twelveHour, venue, onChange } = props
+  const { datedNights, skippedDates, skippedSlots } = venue ?? {}
   const styles = useStyles()
   const noPreview = whyNoPreview(props)
   return (
     <Card>
-      <MinusPlus
-        value={offsetMin}
-        min={MIN_OPEN_OFFSET}
-        max={MAX_OPEN_OFFSET}
-        step={STEP_MINUTES}
-        lowerLabel="Open requests earlier"
-        raiseLabel="Open requests later"
-        onChange={onChange}
-      >
-        <Text kind="figure">{signed(offsetMin)} min</Text>
-      </MinusPlus>
+      <OffsetStepper offsetMin={offsetMin} onChange={onChange} />
       <Segments
         label="Minutes from the start"
         options={PRESETS}
@@ -63,7 +80,7 @@ export function OpenTimeCard(props: Props): ReactElement {
         onChange={onChange}
       />
       <Text kind="strong" color="accentText" centered aria-live="polite">
-        {describeOffset(offsetMin, hours)}
+        {describeOffset(offsetMin, hours, props)}
       </Text>
       <Column gap="sm" style={styles.nights}>
         {noPreview ? (
@@ -72,8 +89,15 @@ export function OpenTimeCard(props: Props): ReactElement {
           </Text>
         ) : (
           <NextNights
-            query={{ timezone, hours, requestOpenOffsetMin: offsetMin }}
-            skippedDates={skippedDates}
+            query={{
+              timezone,
+              hours,
+              requestOpenOffsetMin: offsetMin,
+              datedNights,
+              skippedDates,
+              skippedSlots,
+            }}
+            twelveHour={twelveHour}
           />
         )}
       </Column>
@@ -81,7 +105,7 @@ export function OpenTimeCard(props: Props): ReactElement {
   )
 }
 
-function NextNights(props: { query: NightsQuery; skippedDates: string[] }): ReactElement {
+function NextNights(props: { query: NightsQuery; twelveHour: boolean }): ReactElement {
   const styles = useStyles()
   const { data: nights = [], error } = useNightsPreview(props.query)
   return (
@@ -90,9 +114,9 @@ function NextNights(props: { query: NightsQuery; skippedDates: string[] }): Reac
         <Row key={night.opensAt} gap="sm" wrap style={styles.night}>
           <Text kind="strong">{describeDate(night.date)}</Text>
           <Text kind="detail" color="dim">
-            {props.skippedDates.includes(night.date)
+            {night.skipped
               ? 'Night off'
-              : `${describeTimes(night)} · opens ${night.opens}`}
+              : `${describeTimes(night, props)} · opens ${describeTime(night.opens, props)}`}
           </Text>
         </Row>
       ))}

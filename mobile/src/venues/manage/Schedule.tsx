@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react'
-import type { Slot } from '@domain/venue'
+import type { Slot, Venue } from '@domain/venue'
 import { Section } from '@app/ui/kit/Card'
 import { Notice } from '@app/ui/kit/Notice'
 import { Text } from '@app/ui/kit/Text'
@@ -11,7 +11,9 @@ interface Props {
   hours: Slot[]
   offsetMin: number
   timezone: string
-  skippedDates?: string[]
+  twelveHour: boolean
+  /** As it is saved, for the dates that differ from its hours. */
+  venue?: Venue
   hoursError: unknown
   onChange(changed: { hours?: Slot[]; requestOpenOffsetMin?: number }): void
 }
@@ -21,22 +23,24 @@ export const Schedule = memo(function VenueSchedule({
   hours,
   offsetMin,
   timezone,
-  skippedDates = [],
+  twelveHour,
+  venue,
   hoursError,
   onChange,
 }: Props): ReactElement {
-  const problems = hoursProblems(hours, offsetMin)
+  const problems = hoursProblems(hours, offsetMin, { twelveHour })
   return (
     <>
       <Section title="Weekly hours">
         {hours.length === 0 && (
           <Text kind="detail" color="dim">
-            Tap each day that has karaoke.
+            Tap each day that has karaoke. For a party, leave this empty: you add its date next.
           </Text>
         )}
         <WeekEditor
           hours={hours}
           problems={problems}
+          twelveHour={twelveHour}
           onChange={week => onChange({ hours: week })}
         />
         {!problems.some(Boolean) && typeof hoursError === 'string' && (
@@ -49,7 +53,8 @@ export const Schedule = memo(function VenueSchedule({
           hours={hours}
           timezone={timezone}
           hoursAreValid={!hoursError}
-          skippedDates={skippedDates}
+          twelveHour={twelveHour}
+          venue={venue}
           onChange={minutes => onChange({ requestOpenOffsetMin: minutes })}
         />
       </Section>

@@ -1,63 +1,45 @@
-import Moon from 'lucide-react-native/icons/moon'
+import Repeat from 'lucide-react-native/icons/repeat'
 import Trash from 'lucide-react-native/icons/trash'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import type { Slot } from '@domain/venue'
-import { TimePicker } from '@app/platform/TimePicker'
-import { IconButton } from '@app/ui/kit/Button'
-import { Pill } from '@app/ui/kit/Pill'
+import { Button, IconButton } from '@app/ui/kit/Button'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
-import { useColors, useScheme } from '@app/ui/theme'
-import { RADIUS, SIZE, SPACE, TYPE } from '@app/ui/tokens'
-import { describeOvernight } from '@app/venues/week'
+import { SPACE } from '@app/ui/tokens'
+import { describeRepeat } from '@app/venues/week'
+import { RepeatSheet } from './RepeatSheet'
+import { OvernightPill, TimeFields } from './TimeFields'
 
 interface Props {
   /** "Friday", or "Friday slot 2". */
   name: string
   slot: Slot
   problem: string | null
+  twelveHour: boolean
   onChange(slot: Slot): void
   onRemove(): void
 }
 
-export function SlotRow({ name, slot, problem, onChange, onRemove }: Props): ReactElement {
-  const colors = useColors()
-  const scheme = useScheme()
-  const overnight = describeOvernight(slot)
-  const picker = (edge: 'start' | 'end'): ReactElement => (
-    <Column gap="xs" style={styles.picker}>
-      <Text kind="tag" color="dim" aria-hidden>
-        {edge === 'start' ? 'Start' : 'End'}
-      </Text>
-      <TimePicker
-        label={edge === 'start' ? `${name} start` : `${name} end`}
-        value={slot[edge]}
-        onChange={time => onChange({ ...slot, [edge]: time })}
-        invalid={problem !== null}
-        scheme={scheme}
-        box={{
-          minHeight: SIZE.target,
-          paddingLeft: SPACE.sm + SPACE.hair,
-          paddingRight: SPACE.xs,
-          borderWidth: 1,
-          borderRadius: RADIUS.control,
-          borderColor: problem ? colors.danger : colors.outline,
-          backgroundColor: colors.panel,
-          color: colors.text,
-          fontSize: TYPE.body.fontSize,
-          fontWeight: '700',
-        }}
-      />
-    </Column>
-  )
+export function SlotRow({
+  name,
+  slot,
+  problem,
+  twelveHour,
+  onChange,
+  onRemove,
+}: Props): ReactElement {
+  const [choosing, setChoosing] = useState(false)
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       <Row gap="hair" style={styles.times}>
-        <Row gap="sm" wrap grow>
-          {picker('start')}
-          {picker('end')}
-        </Row>
+        <TimeFields
+          name={name}
+          times={slot}
+          invalid={problem !== null}
+          twelveHour={twelveHour}
+          onChange={times => onChange({ ...slot, ...times })}
+        />
         <IconButton label={`Remove ${name} hours`} icon={Trash} look="bare" onPress={onRemove} />
       </Row>
       {problem !== null && (
@@ -65,13 +47,27 @@ export function SlotRow({ name, slot, problem, onChange, onRemove }: Props): Rea
           {problem}
         </Text>
       )}
-      {overnight !== null && (
-        <Row>
-          <Pill label={overnight} icon={Moon} />
-        </Row>
+      <Row gap="sm" wrap style={styles.notes}>
+        <Button
+          label={describeRepeat(slot)}
+          aria-label={`${describeRepeat(slot)}: change how often ${name} repeats`}
+          icon={Repeat}
+          look="quiet"
+          compact
+          onPress={() => setChoosing(true)}
+          style={styles.repeat}
+        />
+        <OvernightPill slot={slot} />
+      </Row>
+      {choosing && (
+        <RepeatSheet slot={slot} onChange={onChange} onClose={() => setChoosing(false)} />
       )}
     </Column>
   )
 }
 
-const styles = StyleSheet.create({ times: { alignItems: 'flex-end' }, picker: { flexGrow: 1 } })
+const styles = StyleSheet.create({
+  times: { alignItems: 'flex-end' },
+  notes: { rowGap: 0 },
+  repeat: { flexShrink: 1, paddingHorizontal: SPACE.xs },
+})

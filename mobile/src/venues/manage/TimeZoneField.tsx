@@ -1,6 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe'
 import { useState, type ReactElement } from 'react'
-import { clockTime, MINUTE, toInstant } from '@domain/time'
+import { describeInstant, MINUTE, toInstant } from '@domain/time'
 import type { Timezone } from '@domain/town'
 import { useNow } from '@app/lib/clock'
 import { usePlaceSearch, useTimezones } from '@app/map/hooks'
@@ -21,10 +21,11 @@ const MOST_SHOWN = 6
 
 interface Props {
   value: string
+  twelveHour: boolean
   onChange(timezone: string): void
 }
 
-export function TimeZoneField({ value, onChange }: Props): ReactElement {
+export function TimeZoneField({ value, twelveHour, onChange }: Props): ReactElement {
   const colors = useColors()
   const query = useTimezones()
   const now = toInstant(useNow(MINUTE))
@@ -32,7 +33,7 @@ export function TimeZoneField({ value, onChange }: Props): ReactElement {
   const towns = usePlaceSearch(typed?.trim() ?? '')
   const current = query.data?.find(({ name }) => name === value)
   const clockOf = ({ utcOffsetMin }: Timezone): string =>
-    `${clockTime(now, utcOffsetMin)} there now · ${describeUtcOffset(utcOffsetMin)}`
+    `${describeInstant(now, utcOffsetMin, { twelveHour })} there now · ${describeUtcOffset(utcOffsetMin)}`
 
   function choices(zones: Timezone[]): ReactElement {
     const named = findZones(zones, typed ?? '', value)
@@ -76,7 +77,7 @@ export function TimeZoneField({ value, onChange }: Props): ReactElement {
           <Text kind="strong">{zoneTitle(value)}</Text>
           <Text kind="detail" color="dim">
             {current
-              ? `Time zone · ${clockTime(now, current.utcOffsetMin)} there now`
+              ? `Time zone · ${describeInstant(now, current.utcOffsetMin, { twelveHour })} there now`
               : 'Time zone'}
           </Text>
         </Column>

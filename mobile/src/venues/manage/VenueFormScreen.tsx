@@ -20,7 +20,7 @@ import { Column, MainAction, Panes } from '@app/ui/kit/Stack'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
 import { SwitchRow } from '@app/ui/kit/SwitchRow'
 import { toast } from '@app/ui/kit/Toast'
-import { usePreferences } from '@app/ui/preferences'
+import { pickHostVenue } from '@app/ui/preferences'
 import type { ScreenProps } from '@app/ui/routes'
 import { useMyVenues } from '@app/venues/hooks'
 import { describeVisibility } from '@app/venues/visibility'
@@ -66,7 +66,7 @@ function EditVenue({ venueId }: { venueId: string }): ReactElement {
 const NO_HOURS = {
   title: 'No karaoke hours yet',
   message:
-    'With weekly hours, singers see when to come and requests open by themselves. They are further down this form.',
+    'With weekly hours, singers see when to come and requests open by themselves. They are further down this form. For a party, save without them and add its night under Coming nights.',
   confirmLabel: 'Save without hours',
   cancelLabel: 'Keep editing',
 }
@@ -94,7 +94,7 @@ export function VenueForm({ venue, save, onSave }: FormProps): ReactElement {
       onSave(input, { ...changes, ...(changes.hours && { hours: week }) })
     },
   })
-  const { lat, lng, timezone, requestOpenOffsetMin, active } = form.values
+  const { lat, lng, timezone, requestOpenOffsetMin, active, listed, twelveHour } = form.values
   const hours = withSavedDays(form.values.hours, hoursAtEdit, saved.hours)
   // These stay the same, so that typing a name draws neither the map nor the week again.
   const { setValues } = form
@@ -125,6 +125,8 @@ export function VenueForm({ venue, save, onSave }: FormProps): ReactElement {
   const visibility = describeVisibility({
     hiddenBy: obstacleOf(active && !keptOff, subscription?.state),
     session: venue?.session ?? null,
+    listed,
+    twelveHour,
   })
   const hoursError = hoursProblems(hours, requestOpenOffsetMin).find(Boolean) ?? form.errors.hours
   const toFix = form.submitCount > 0 && whatToFix({ ...form.errors, hours: hoursError })
@@ -152,7 +154,11 @@ export function VenueForm({ venue, save, onSave }: FormProps): ReactElement {
         )}
         {pinPicker}
         {timezone !== '' && (
-          <TimeZoneField value={timezone} onChange={zone => change({ timezone: zone })} />
+          <TimeZoneField
+            value={timezone}
+            twelveHour={twelveHour}
+            onChange={zone => change({ timezone: zone })}
+          />
         )}
       </Section>
     </>
@@ -163,7 +169,8 @@ export function VenueForm({ venue, save, onSave }: FormProps): ReactElement {
         hours={hours}
         offsetMin={requestOpenOffsetMin}
         timezone={timezone}
-        skippedDates={venue?.skippedDates}
+        twelveHour={twelveHour}
+        venue={venue}
         hoursError={hoursError}
         onChange={change}
       />
@@ -207,7 +214,7 @@ function useLeaveOnceSaved(saved: Venue | undefined, wantedActive = false, isNew
   useEffect(() => {
     if (!saved) return
     const keptOff = wantedActive && !saved.active
-    if (isNew && saved.active) usePreferences.setState({ hostVenueId: saved.id })
+    if (isNew && saved.active) pickHostVenue(saved.id)
     toast(keptOff ? 'Saved, but switched off' : 'Venue saved')
     // The list says why a venue is off.
     if (keptOff || !navigation.canGoBack()) navigation.popTo('Venues')

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import CalendarOff from 'lucide-react-native/icons/calendar-off'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import History from 'lucide-react-native/icons/history'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -9,7 +9,6 @@ import Store from 'lucide-react-native/icons/store'
 import Trash from 'lucide-react-native/icons/trash'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useState, type ReactElement } from 'react'
-import { describeSlot, inWeekOrder } from '@domain/slots'
 import type { Venue } from '@domain/venue'
 import { useSubscription } from '@app/plans/hooks'
 import { whyNoRoom } from '@app/plans/wording'
@@ -20,19 +19,19 @@ import { Card } from '@app/ui/kit/Card'
 import { useConfirm } from '@app/ui/kit/Dialog'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
-import { Sheet } from '@app/ui/kit/Sheet'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
 import { SwitchRow } from '@app/ui/kit/SwitchRow'
 import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
-import { usePreferences } from '@app/ui/preferences'
+import { pickHostVenue } from '@app/ui/preferences'
 import type { ScreenProps } from '@app/ui/routes'
 import { useColors } from '@app/ui/theme'
 import { SIZE } from '@app/ui/tokens'
+import { ComingNightsSheet } from '@app/venues/calendar/ComingNights'
+import { describeHours } from '@app/venues/dates'
 import { useMyVenues } from '@app/venues/hooks'
 import { describeVisibility } from '@app/venues/visibility'
-import { ComingNights } from './ComingNights'
 import { useChangeVenue, useDeleteVenue } from './hooks'
 
 export default function VenuesScreen({ navigation }: ScreenProps<'Venues'>): ReactElement {
@@ -119,7 +118,7 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
   async function askToDelete(): Promise<void> {
     if (await confirmDeletion()) return remove.mutate()
     if (!(await offerDashboard())) return
-    usePreferences.setState({ hostVenueId: venue.id })
+    pickHostVenue(venue.id)
     navigation.popTo('Dashboard')
   }
 
@@ -138,9 +137,7 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
         </Row>
       </Touchable>
       <Text kind="detail" numberOfLines={7}>
-        {inWeekOrder(venue.hours)
-          .map(slot => describeSlot(slot, venue))
-          .join('\n') || 'No weekly hours'}
+        {describeHours(venue)}
       </Text>
       <SwitchRow
         label="Active"
@@ -167,7 +164,7 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
           icon={Pencil}
           onPress={() => navigation.navigate('VenueForm', params)}
         />
-        <ActionTile label="Nights" icon={CalendarOff} onPress={() => setShowsNights(true)} />
+        <ActionTile label="Nights" icon={CalendarDays} onPress={() => setShowsNights(true)} />
         <ActionTile
           label="Poster"
           icon={Printer}
@@ -194,11 +191,7 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
           onPress={askToDelete}
         />
       </Row>
-      {showsNights && (
-        <Sheet title="Coming nights" subtitle={venue.name} onClose={() => setShowsNights(false)}>
-          <ComingNights venue={venue} />
-        </Sheet>
-      )}
+      {showsNights && <ComingNightsSheet venue={venue} onClose={() => setShowsNights(false)} />}
     </Card>
   )
 }

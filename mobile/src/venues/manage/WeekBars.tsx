@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { minuteOfDay, MINUTES_A_DAY, slotMinutes } from '@domain/slots'
+import { describeTime } from '@domain/time'
 import type { Slot } from '@domain/venue'
 import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE, TYPE } from '@app/ui/tokens'
 import { isFilledIn, placeOn, timeAt, type Axis } from '@app/venues/week'
 
-export function AxisLabels({ axis }: { axis: Axis }): ReactElement {
+export function AxisLabels({
+  axis,
+  twelveHour,
+}: {
+  axis: Axis
+  twelveHour: boolean
+}): ReactElement {
   const styles = useStyles()
   return (
     <View aria-hidden style={styles.labels}>
@@ -20,7 +27,7 @@ export function AxisLabels({ axis }: { axis: Axis }): ReactElement {
           allowFontScaling={false}
           style={[styles.label, { left: `${placeOn(axis, tick)}%` }]}
         >
-          {timeAt(tick)}
+          {describeTime(timeAt(tick), { twelveHour }).replace(':00 ', ' ')}
         </Text>
       ))}
     </View>

@@ -16,7 +16,7 @@ import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { themed, useColors } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
-import { axisFor, copyDay, shortDayName, suggestSlot, WEEK } from '@app/venues/week'
+import { axisFor, copyDay, isFilledIn, shortDayName, suggestSlot, WEEK } from '@app/venues/week'
 import { SlotRow } from './SlotRow'
 import { AxisLabels, DayBars } from './WeekBars'
 
@@ -24,10 +24,11 @@ interface Props {
   hours: Slot[]
   /** One for each slot. */
   problems: (string | null)[]
+  twelveHour: boolean
   onChange(hours: Slot[]): void
 }
 
-export function WeekEditor({ hours, problems, onChange }: Props): ReactElement {
+export function WeekEditor({ hours, problems, twelveHour, onChange }: Props): ReactElement {
   const styles = useStyles()
   const colors = useColors()
   const [copying, setCopying] = useState<number | null>(null)
@@ -37,7 +38,7 @@ export function WeekEditor({ hours, problems, onChange }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.axis}>
-        <AxisLabels axis={axis} />
+        <AxisLabels axis={axis} twelveHour={twelveHour} />
       </View>
       {WEEK.map(weekday => {
         const day = weekdayName(weekday)
@@ -65,6 +66,7 @@ export function WeekEditor({ hours, problems, onChange }: Props): ReactElement {
                     name={place === 0 ? day : `${day} slot ${place + 1}`}
                     slot={slot}
                     problem={problem}
+                    twelveHour={twelveHour}
                     onChange={changed => onChange(hours.map(old => (old === slot ? changed : old)))}
                     onRemove={() => onChange(hours.filter((_, at) => at !== index))}
                   />
@@ -87,6 +89,7 @@ export function WeekEditor({ hours, problems, onChange }: Props): ReactElement {
         <CopyDaySheet
           hours={hours}
           source={copying}
+          twelveHour={twelveHour}
           onChange={onChange}
           onClose={() => setCopying(null)}
         />
@@ -108,11 +111,18 @@ const useStyles = themed(colors => ({
 interface CopyDayProps {
   hours: Slot[]
   source: number
+  twelveHour: boolean
   onChange(hours: Slot[]): void
   onClose(): void
 }
 
-export function CopyDaySheet({ hours, source, onChange, onClose }: CopyDayProps): ReactElement {
+export function CopyDaySheet({
+  hours,
+  source,
+  twelveHour,
+  onChange,
+  onClose,
+}: CopyDayProps): ReactElement {
   const [targets, setTargets] = useState<number[]>([])
   const replaced = WEEK.filter(
     weekday => targets.includes(weekday) && hours.some(slot => slot.weekday === weekday),
@@ -125,8 +135,8 @@ export function CopyDaySheet({ hours, source, onChange, onClose }: CopyDayProps)
     <Sheet
       title={`Copy ${weekdayName(source)}’s hours`}
       subtitle={hours
-        .filter(slot => slot.weekday === source)
-        .map(slot => describeTimes(slot))
+        .filter(slot => slot.weekday === source && isFilledIn(slot))
+        .map(slot => describeTimes(slot, { twelveHour }))
         .join(', ')}
       onClose={onClose}
     >

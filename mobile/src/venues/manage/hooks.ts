@@ -17,15 +17,13 @@ import {
   fetchMyVenues,
   fetchVenue,
   previewNights,
-  skipNight,
-  unskipNight,
 } from '@app/venues/api'
 import { venueKeys } from '@app/venues/keys'
 
-const REFRESHES = [keyGroups.venues, keyGroups.nights]
+export const REFRESHES = [keyGroups.venues, keyGroups.nights]
 
 /** Puts a reply where the next screen reads it, so that it never shows the venue as it was. */
-function remember(venue: Venue): Venue {
+export function remember(venue: Venue): Venue {
   queryClient.setQueryData(venueKeys.venue(venue.id), venue)
   queryClient.setQueryData<Venue[]>(venueKeys.myVenues, venues =>
     venues?.some(({ id }) => id === venue.id)
@@ -41,7 +39,7 @@ function isSaved(venue: Venue, { hours, ...fields }: Partial<VenueInput>): boole
 }
 
 /** After a lost reply: the venue, if the change shows in it. */
-async function findChanged(
+export async function findChanged(
   venueId: string,
   isDone: (venue: Venue) => boolean,
 ): Promise<Venue | undefined> {
@@ -83,13 +81,6 @@ export const useDeleteVenue = (venueId: string): Write<void, null> =>
     },
     REFRESHES,
     async () => ((await fetchMyVenues(http)).some(({ id }) => id === venueId) ? undefined : null),
-  )
-
-export const useNightOff = (venueId: string, date: string): Write<boolean, Venue> =>
-  useWrite(
-    (off: boolean) => (off ? skipNight : unskipNight)(http, venueId, date).then(remember),
-    REFRESHES,
-    off => findChanged(venueId, venue => venue.skippedDates.includes(date) === off),
   )
 
 /** The last answer stays on screen while the next one is fetched, so that nothing jumps. */
