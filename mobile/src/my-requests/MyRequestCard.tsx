@@ -56,7 +56,7 @@ export function MyRequestCard({
           <Artwork seed={title} />
           <Column gap="hair" grow>
             {(props.namesSinger || partner) && (
-              <Text kind="strong" color="accentText" numberOfLines={2}>
+              <Text kind="strong" color="dim" numberOfLines={2}>
                 {singersOf(
                   request.singerName,
                   partner?.answer === 'declined' ? null : partner?.name,

@@ -135,7 +135,7 @@ function Invitation({
               {artist}
             </Text>
           </Column>
-          <KeyBadge keyChange={keyChange} />
+          {keyChange !== 0 && <KeyBadge keyChange={keyChange} />}
         </Row>
         <Text kind="detail" color="dim">
           {describeKey(keyChange)}
