@@ -17,6 +17,7 @@ import {
   undoImport,
 } from '@app/songbook/manage/api'
 import { sendImport } from '@app/songbook/manage/import/api'
+import { fetchMakers, orderMakers } from '@app/songbook/manage/makers/api'
 import { newGuest, newHost, openNight } from '../support/scene'
 import { startServer } from '../support/server'
 
@@ -153,6 +154,24 @@ test("the app names the right rows as duplicates when a part holds versions' row
   const file = 'artist,title,code\nA,One,X1\nMontrose,Clementine,X2\nA,One,X3\nB,Two,X4'
   const outcome = await sendImport(http, await runOf(http, file, { versions: true }))
   expect(outcome).toMatchObject({ imported: 2, duplicates: [{ row: 2 }, { row: 3 }] })
+})
+
+test("the makers' order holds for songs in the book, and for those that come or come back", async () => {
+  const { http } = await start()
+  const gone = await addSong(http, { artist: 'Y', title: 'Gone', versions: ['SC2', 'ZM2'] })
+  await deleteSongs(http, { ids: [gone.id], deletionId: 'one' })
+  await orderMakers(http, ['zm', 'SC'])
+  expect(await fetchMakers(http)).toEqual(['ZM', 'SC'])
+  await undoDeletion(http, 'one')
+  await importCsv(http, 'Z,New,SC3\nZ,New,ZM3\nMontrose,Clementine,SC4', BOTH)
+  await addSong(http, { artist: 'Zz', title: 'Typed', versions: ['5', 'SC5'] })
+  expect((await songsOf(http)).map(song => song.versions)).toEqual([
+    ['ZM7-11', 'SC1-01'],
+    ['SC4', 'SF9-02'],
+    ['ZM2', 'SC2'],
+    ['ZM3', 'SC3'],
+    ['SC5', '5'],
+  ])
 })
 
 test('a singer picks a version, changes it, and has it remembered', async () => {

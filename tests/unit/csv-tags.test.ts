@@ -78,6 +78,13 @@ test.each([
   })
 })
 
+test("of several makers' code columns, the fullest is offered", () => {
+  expect(suggestColumns(detectLayout('歌名,歌手,甲代號,乙代號\n一,二,,101\n三,四,7,102'))).toEqual({
+    columns: { title: 0, artist: 1, code: 3, header: true },
+    isCertain: false,
+  })
+})
+
 test("a song's versions travel in one part, and no part is over the limit", () => {
   const rows = maker =>
     Array.from({ length: MAX_IMPORT_ROWS * 0.6 }, (_row, at) => `A,Song ${at},${maker}${at}`)

@@ -5,6 +5,7 @@ export const songKeys = {
   book: (source: string) => [...keyGroups.songs, 'book', source],
   songCount: [...keyGroups.songs, 'count'],
   lastImport: [...keyGroups.songs, 'last-import'],
+  makers: [...keyGroups.songs, 'makers'],
   deletions: [...keyGroups.songs, 'deletions'],
   currentBook: ['current-songbook'],
   songSearch: (venueId: string | undefined, words: string | false) => [

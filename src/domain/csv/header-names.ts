@@ -67,6 +67,10 @@ export function namedTagColumns(cells: readonly string[]): TagColumns {
 /** A column that is called this may hold a song's number and not its name. */
 export const mayNameNumbers = (cell: string): boolean => ['track', 'song'].includes(nameIn(cell))
 
+/** In Chinese, Japanese and Korean, a maker's name runs into the word for a code. */
+export const mayNameMakersCodes = (cell: string): boolean =>
+  /(代[号號碼码]|[编編][号號]|番号|번호)$/.test(cell.normalize().trim())
+
 /** For each role, the columns that carry its best name: none, one, or several that tie. */
 export function namedColumns(cells: readonly string[]): Record<ColumnRole, number[]> {
   const names = cells.map(nameIn)

@@ -7,7 +7,7 @@ import { headerOf, tagColumnsOf, type Columns } from './columns'
 import { unescapeFormula } from './write'
 import { commonest, isBlank, readRecords, type CsvRecord } from './records'
 import { filledWidthOf, PLAIN_WIDTH, type CsvLayout } from './layout'
-import { readTags } from './tag-cells'
+import { tagReader, TAGS_TOO_LONG } from './tag-cells'
 
 const MAX_QUOTED_TEXT = 1000
 const LENGTH_A_SLICE = 16_000
@@ -89,7 +89,7 @@ export function* readSongRows(
     ? 'It has more cells than the header'
     : 'It has more cells than the other rows'
   const tagColumns = tagColumnsOf(layout, columns)
-  const hasTags = Object.keys(tagColumns).length > 0
+  const readTags = Object.keys(tagColumns).length > 0 && tagReader(tagColumns, cellText)
 
   function read(record: CsvRecord, row: number): ReadRow {
     const { cells, line } = record
@@ -112,10 +112,10 @@ export function* readSongRows(
     const code = columns.code === null ? '' : cellText(cells[columns.code])
     reason ??= problemIn(artist, title, code)
     if (reason) return { row, line, text: quoted, reason }
-    if (!hasTags) return { row, line, text: quoted, artist, title, code: code || null }
-    const { tags, problem } = readTags(tag => cellText(cells[tagColumns[tag] ?? cells.length]))
-    return problem
-      ? { row, line, text: quoted, reason: problem }
+    if (!readTags) return { row, line, text: quoted, artist, title, code: code || null }
+    const tags = readTags(cells)
+    return tags === false
+      ? { row, line, text: quoted, reason: TAGS_TOO_LONG }
       : { row, line, text: quoted, artist, title, code: code || null, tags }
   }
 

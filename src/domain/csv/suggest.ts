@@ -11,7 +11,7 @@ import {
   type Columns,
 } from './columns'
 import { FileProblem } from './file-text'
-import { namedColumns } from './header-names'
+import { mayNameMakersCodes, namedColumns } from './header-names'
 import { filledWidthOf, PLAIN_WIDTH, type CsvLayout } from './layout'
 import { hasDoubtfulCode, mayHaveWiderRows } from './wider-rows'
 
@@ -83,10 +83,20 @@ export interface Suggestion {
   isCertain: boolean
 }
 
+/** A book may have a column of codes for each maker. The fullest is offered. */
+function withMakersCodes(layout: CsvLayout, columns: Columns): Suggestion {
+  const [fullest] = columnsOf(layout, true)
+    .filter(({ name }) => columns.code === null && mayNameMakersCodes(name))
+    .sort((one, other) => other.values.length - one.values.length)
+  return fullest
+    ? { columns: { ...columns, code: fullest.column }, isCertain: false }
+    : { columns, isCertain: true }
+}
+
 export function suggestColumns(layout: CsvLayout): Suggestion {
   try {
     const columns = certainColumns(layout, true)
-    if (columns.header) return { columns, isCertain: true }
+    if (columns.header) return withMakersCodes(layout, columns)
     const guess = guessColumns(layout)
     const isPlain = guess.artist === columns.artist && guess.title === columns.title
     const third = valuesIn(layout, columns.code!, null)

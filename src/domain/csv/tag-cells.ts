@@ -11,7 +11,7 @@ const YES =
 const OWN_NAME = { duet: /^(d|duo|duett?[eo]?)$/i, explicit: /^(e|explicit[eo]?)$/i }
 
 const isYes = (cell: string, tag: keyof typeof OWN_NAME): boolean =>
-  cell !== '' && cell !== '0' && (YES.test(cell) || OWN_NAME[tag].test(cell))
+  YES.test(cell) || OWN_NAME[tag].test(cell)
 
 /** Also in a date, or as a spreadsheet's 1,969. */
 const YEAR = /(?:^|\D)([12][,. ]?\d{3})(?!\d)/
@@ -21,29 +21,46 @@ function yearIn(cell: string): number | null {
   return year >= YEARS.min ? year : null
 }
 
-export interface ReadTags {
-  tags: string | null
-  problem: string | null
-}
-
 const tooLong = (names: string[]): boolean => isLongerThan(names.join(','), MAX_SONG_TEXT_LENGTH)
 
-/** A cell that is not understood gives no tag, and costs no song. */
-export function readTags(cellOf: (tag: TagName) => string): ReadTags {
-  const styles = splitNames(cellOf('styles'))
-  const languages = splitNames(cellOf('languages'))
-  const tags = tagText({
-    year: yearIn(cellOf('year')),
-    duet: isYes(cellOf('duet'), 'duet'),
-    explicit: isYes(cellOf('explicit'), 'explicit'),
-    styles,
-    languages,
+export const TAGS_TOO_LONG = `The styles or languages are longer than ${MAX_SONG_TEXT_LENGTH} characters`
+
+/**
+ * Reads a row's tags, or gives false if they are too long. A cell that is not understood gives no
+ * tag, and costs no song. Rows mostly repeat each other's cells, so each is read once.
+ */
+export function tagReader(
+  columns: TagColumns,
+  textOf: (cell: string) => string,
+): (cells: string[]) => string | null | false {
+  const yearOf = remembering(cell => yearIn(textOf(cell)))
+  const isDuet = remembering(cell => isYes(textOf(cell), 'duet'))
+  const isExplicit = remembering(cell => isYes(textOf(cell), 'explicit'))
+  const namesOf = remembering(cell => {
+    const names = splitNames(textOf(cell))
+    return !tooLong(names) && names
   })
-  const problem =
-    tooLong(styles) || tooLong(languages)
-      ? `The styles or languages are longer than ${MAX_SONG_TEXT_LENGTH} characters`
-      : null
-  return { tags, problem }
+  return cells => {
+    const cellAt = (column = cells.length): string => cells[column] ?? ''
+    const styles = namesOf(cellAt(columns.styles))
+    const languages = namesOf(cellAt(columns.languages))
+    if (!styles || !languages) return false
+    return tagText({
+      year: yearOf(cellAt(columns.year)),
+      duet: isDuet(cellAt(columns.duet)),
+      explicit: isExplicit(cellAt(columns.explicit)),
+      styles,
+      languages,
+    })
+  }
+}
+
+function remembering<Value>(read: (cell: string) => Value): (cell: string) => Value {
+  const known = new Map<string, Value>()
+  return cell => {
+    if (!known.has(cell)) known.set(cell, read(cell))
+    return known.get(cell)!
+  }
 }
 
 export function tagCells(song: Tagged, names: readonly TagName[]): string[] {

@@ -7,7 +7,7 @@ import {
   type SongDeletion,
 } from '../song-import'
 import { splitNames, YEARS } from '../song-tags'
-import { MAX_VERSIONS } from '../song-versions'
+import { MAX_MAKER_LENGTH, MAX_MAKERS, MAX_VERSIONS } from '../song-versions'
 import { isLongerThan } from '../wording'
 import { identifier, typedLine, typedText } from './common'
 
@@ -50,6 +50,20 @@ export const songChangeSchema = Joi.object<Partial<SongFields>>(fields)
 export const songSchema = Joi.object<SongFields>(fields).fork(['artist', 'title'], field =>
   field.required(),
 )
+
+const maker = Joi.string()
+  .trim()
+  .uppercase()
+  .max(MAX_MAKER_LENGTH)
+  .pattern(/^[A-Z]+$/)
+  .label('A maker')
+  .messages({
+    'string.pattern.base': 'A maker is the letters that its codes start with, such as SC.',
+  })
+
+export const makersSchema = Joi.object<{ makers: string[] }, true>({
+  makers: Joi.array().max(MAX_MAKERS).items(maker).unique().required(),
+})
 
 const partOfImport = { importId: identifier(), fileName: typedLine(MAX_FILE_NAME_LENGTH).empty('') }
 

@@ -1,10 +1,16 @@
 import Joi from 'joi'
-import { songChangeSchema, songDeletionSchema, songSchema } from '@domain/schemas/song'
+import {
+  makersSchema,
+  songChangeSchema,
+  songDeletionSchema,
+  songSchema,
+} from '@domain/schemas/song'
 import { MAX_SONGS_A_DELETE, type PastDeletion } from '@domain/song-import'
 import { instant, listOf, replySchema } from '../http/api'
 import { defineRoutes } from '../http/routes'
+import { orderMakers } from './makers'
 import { songReply, toSong } from './song-reply'
-import { readOwnBook } from './songbooks'
+import { makersOf, readOwnBook } from './songbooks'
 import { addSong, changeSong, deleteSong, deleteSongs } from './songs'
 import { undoChange } from './undo'
 import { readDeletions } from './undo-log'
@@ -50,6 +56,19 @@ export const songRoutes = defineRoutes(context => ({
     command: async (command, { caller, body }) => ({
       deleted: await deleteSongs(command, caller.id, body),
     }),
+  },
+  'GET /songbook/makers': {
+    summary: 'Your makers by code prefix, the preferred one first',
+    access: 'host',
+    reply: replySchema<{ makers: string[] }>({ makers: Joi.array().items(Joi.string()) }),
+    handle: async ({ caller }) => ({ makers: makersOf(await readOwnBook(context.db, caller.id)) }),
+  },
+  'PUT /songbook/makers': {
+    summary: "Order your makers, and with them every song's versions",
+    access: 'host',
+    rateLimit: 'imports',
+    body: makersSchema,
+    handle: ({ caller, body }) => orderMakers(context, caller.id, body.makers),
   },
   'GET /songbook/deletions': {
     summary: 'The bulk deletions that can be undone, latest first',

@@ -1,3 +1,4 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up'
 import Download from 'lucide-react-native/icons/download'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import type { ReactElement } from 'react'
@@ -13,10 +14,12 @@ import { UndoDeletionButton, UndoImportButton } from './UndoButtons'
 
 interface Props {
   onSelect(): void
+  /** Left out for a book without versions. */
+  onOrderMakers?(): void
   onClose(): void
 }
 
-export function SongbookActionsSheet({ onSelect, onClose }: Props): ReactElement {
+export function SongbookActionsSheet({ onSelect, onOrderMakers, onClose }: Props): ReactElement {
   const exporting = useExportSongbook()
   const last = useLastImport().data?.import
   const lastDeletion = useDeletions().data?.[0]
@@ -36,6 +39,14 @@ export function SongbookActionsSheet({ onSelect, onClose }: Props): ReactElement
           look="secondary"
           onPress={onSelect}
         />
+        {onOrderMakers && (
+          <Button
+            label="Order your makers"
+            icon={ArrowDownUp}
+            look="secondary"
+            onPress={onOrderMakers}
+          />
+        )}
         <Button
           label="Export as CSV"
           icon={Download}

@@ -5,6 +5,7 @@ import FileUp from 'lucide-react-native/icons/file-up'
 import Plus from 'lucide-react-native/icons/plus'
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { songWithId } from '@domain/search/find'
+import { hasVersions } from '@domain/search/book-details'
 import type { BookSong, Songbook } from '@domain/search/songbook'
 import { useSongbook } from '@app/songbook/hooks'
 import { SongList } from '@app/songbook/list/SongList'
@@ -15,6 +16,7 @@ import { EmptyState, Loaded } from '@app/ui/kit/States'
 import type { ScreenProps } from '@app/ui/routes'
 import { SPACE } from '@app/ui/tokens'
 import { useDeletions } from './hooks'
+import { MakersSheet } from './makers/MakersSheet'
 import { OwnSongRow } from './OwnSongRow'
 import { SelectSongs } from './SelectSongs'
 import { SongbookActionsSheet } from './SongbookActionsSheet'
@@ -22,7 +24,7 @@ import { SongSheet } from './SongSheet'
 import { UndoDeletionButton } from './UndoButtons'
 import { PicksAndWishes } from './wishes/PicksAndWishes'
 
-type Task = BookSong | 'add' | 'actions' | 'select' | null
+type Task = BookSong | 'add' | 'actions' | 'select' | 'makers' | null
 
 /** In proportion to its label, so that neither wraps on a small phone. */
 const SHARE_OF_ROW = { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm }
@@ -127,8 +129,15 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
         }
       </Loaded>
       {task === 'actions' && (
-        <SongbookActionsSheet onSelect={() => setTask('select')} onClose={finish} />
+        <SongbookActionsSheet
+          onSelect={() => setTask('select')}
+          onOrderMakers={
+            query.data && hasVersions(query.data) ? () => setTask('makers') : undefined
+          }
+          onClose={finish}
+        />
       )}
+      {task === 'makers' && <MakersSheet onClose={finish} />}
       {task === 'add' && <SongSheet song={null} onClose={finish} />}
       {task !== null && typeof task === 'object' && (
         <EditSong key={task.id} book={query.data} opened={task} onClose={finish} />

@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactElement } from 'react'
 import { formatCount } from '@domain/wording'
 import { saveCsv } from '@app/platform/files'
 import { useLastImport } from '@app/songbook/manage/hooks'
+import { MakersSheet } from '@app/songbook/manage/makers/MakersSheet'
 import { UndoImportButton } from '@app/songbook/manage/UndoButtons'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
@@ -50,6 +51,8 @@ export function ImportResult({ run, outcome, onUndone, next }: Props): ReactElem
   const logged = last?.id === run.importId ? last : null
   const skipped = useMemo(() => skippedFigures(run, outcome), [run, outcome])
   const [showsRows, setShowsRows] = useState(false)
+  const [isOrdering, setOrdering] = useState(false)
+  const hasVersions = run.plan.keepsVersions && run.plan.extraCodeCount + (logged?.recoded ?? 0) > 0
   const saving = useMutation({
     mutationFn: () => saveCsv('skipped-rows.csv', skippedRowsCsv(outcome)),
   })
@@ -75,6 +78,14 @@ export function ImportResult({ run, outcome, onUndone, next }: Props): ReactElem
             </Text>
           </Row>
           <Figures figures={changeFigures(run, outcome, logged)} />
+          {hasVersions && (
+            <Button
+              label="Order your makers"
+              look="secondary"
+              compact
+              onPress={() => setOrdering(true)}
+            />
+          )}
           <UndoImportButton importId={run.importId} onUndone={onUndone} />
         </Card>
         {skipped.length > 0 && (
@@ -101,6 +112,7 @@ export function ImportResult({ run, outcome, onUndone, next }: Props): ReactElem
           </Card>
         )}
       </TabbedList>
+      {isOrdering && <MakersSheet onClose={() => setOrdering(false)} />}
     </Screen>
   )
 }
