@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react'
+import { useMemo, type ReactElement } from 'react'
 import type { SongRequest } from '@domain/request'
+import { songWithId } from '@domain/search/find'
 import { DraftFields } from '@app/requests/DraftFields'
 import { EditSheet } from '@app/requests/EditSheet'
 import { useChangeMyRequest, usePastSongs } from '@app/requests/hooks'
 import { keyRemark, lastTimeOf, rememberedKey } from '@app/requests/key-memory'
 import { useRequestEdit } from '@app/requests/use-request-edit'
+import { versionAmong, VersionPicker } from '@app/requests/VersionPicker'
 import { TOO_LATE_TO_CHANGE } from '@app/requests/wording'
+import { useSongbook } from '@app/songbook/hooks'
 
 interface Props {
   request: SongRequest
@@ -17,8 +20,13 @@ const NAME_HINT = 'The host approves a new name before the stage screen shows it
 const PARTNER_HINT = 'If you name someone else, the link that you gave out ends.'
 
 export function ChangeRequestSheet({ request, names, onClose }: Props): ReactElement {
-  const editing = useRequestEdit(request)
   const pastSongs = usePastSongs().data ?? []
+  const editing = useRequestEdit(request, other =>
+    versionAmong(other, lastTimeOf(pastSongs, other)?.code),
+  )
+  const book = useSongbook(request.venueId).data
+  const inBook = useMemo(() => book && songWithId(book, request.songId), [book, request.songId])
+  const song = editing.newSong ?? inBook
   const lastTime = editing.newSong ? lastTimeOf(pastSongs, editing.newSong) : undefined
   const message = TOO_LATE_TO_CHANGE[request.status]
   return (
@@ -40,6 +48,13 @@ export function ChangeRequestSheet({ request, names, onClose }: Props): ReactEle
         partnerHint={request.partner && PARTNER_HINT}
         onChange={editing.edit}
       />
+      {song && (
+        <VersionPicker
+          song={song}
+          code={editing.values.code}
+          onChange={code => editing.edit({ code })}
+        />
+      )}
     </EditSheet>
   )
 }

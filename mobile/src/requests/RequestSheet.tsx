@@ -38,6 +38,7 @@ import {
 } from './hooks'
 import { keyRemark, lastTimeOf, rememberedKey } from './key-memory'
 import { useCancel } from './use-cancel'
+import { versionAmong, VersionPicker } from './VersionPicker'
 import {
   describeAllowance,
   describeAsked,
@@ -90,11 +91,19 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
 
   const displayName = useAccount(account => account.user?.displayName ?? '')
   const [draft, setDraft] = useState<Draft>({})
+  const lastVersion = versionAmong(song, lastTime?.code)
   const untouched = asked
     ? fieldsOf(asked)
-    : { keyChange: rememberedKey(lastTime), note: '', singerName: displayName, partnerName: '' }
+    : {
+        keyChange: rememberedKey(lastTime),
+        note: '',
+        singerName: displayName,
+        partnerName: '',
+        code: lastVersion,
+      }
   const values = { ...untouched, ...draft }
   const { keyChange, singerName } = values
+  const code = versionAmong(song, values.code)
 
   function showMyRequests(): void {
     onClose()
@@ -102,11 +111,11 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
   }
 
   function submit(unlessAsked: boolean): void {
-    setDraft({ ...draft, keyChange })
+    setDraft({ ...draft, keyChange, ...(code && { code }) })
     const shownSong = { artist: song.artist, title: song.title }
     const request = { id, sessionId: venue.session!.id, songId: song.id }
     submitting.mutate(
-      { ...request, ...values, shownSong, unlessAsked },
+      { ...request, ...values, code, shownSong, unlessAsked },
       { onSuccess: answered => answered && showMyRequests() },
     )
   }
@@ -136,6 +145,12 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
         partnerHint="It stays your turn. Afterwards you can give them a link, so that they get the call too."
         keyRemark={asked ? null : keyRemark(lastTime, keyChange)}
         onChange={change => setDraft(earlier => ({ ...earlier, ...change }))}
+      />
+      <VersionPicker
+        song={song}
+        code={code}
+        remembered={asked ? undefined : lastVersion}
+        onChange={picked => setDraft(earlier => ({ ...earlier, code: picked }))}
       />
       {place === null && (
         <Notice tone="danger" message="The host has taken this song out of the songbook." />

@@ -1,26 +1,30 @@
 import { useState, type ReactElement } from 'react'
+import { versionsOf, type SongCodes } from '@domain/song-versions'
 import { Button } from '@app/ui/kit/Button'
 import { Segments } from '@app/ui/kit/Segments'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 
+/** `code`, if it is among several versions that the song still has. */
+export const versionAmong = (
+  song: SongCodes,
+  code: string | null | undefined,
+): string | undefined =>
+  song.otherCodes ? versionsOf(song).find(version => version === code) : undefined
+
 interface Props {
-  /** The song's disc codes, the host's usual one first. */
-  versions: readonly string[]
-  code: string | null
+  song: SongCodes
+  /** Left out, the usual one. */
+  code?: string
   /** The one that the singer had last time. */
-  remembered?: string | null
+  remembered?: string
   onChange(code: string): void
 }
 
 /** One quiet line until it is opened, since most singers take the host's usual version. */
-export function VersionPicker({
-  versions,
-  code,
-  remembered,
-  onChange,
-}: Props): ReactElement | null {
+export function VersionPicker({ song, code, remembered, onChange }: Props): ReactElement | null {
   const [isOpen, setOpen] = useState(false)
+  const versions = versionsOf(song)
   if (versions.length < 2) return null
   const chosen = code ?? versions[0]
 

@@ -36,10 +36,11 @@ export const fetchRepeats = (http: Http, sessionId: string): Promise<SongRepeat[
 /** Whether a change whose reply was lost has taken effect. */
 export function showsChange(
   request: SongRequest,
-  { shownSong, ...change }: RequestChange,
+  { shownSong, code, ...change }: RequestChange,
 ): boolean {
   const isShownSong = !shownSong || isSameSong(shownSong, request.songSnapshot)
-  return isShownSong && includesChanges({ ...request, ...fieldsOf(request) }, change)
+  const isVersion = !code || code === request.songSnapshot.code
+  return isShownSong && isVersion && includesChanges({ ...request, ...fieldsOf(request) }, change)
 }
 
 /**
@@ -51,7 +52,7 @@ export async function submitOrAmend(http: Http, request: CheckedRequest): Promis
     return await submitRequest(http, request)
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'id_taken')) throw error
-    const { id, keyChange, note, singerName, partnerName } = request
-    return changeRequest(http, id, { keyChange, note, singerName, partnerName })
+    const { id, keyChange, note, singerName, partnerName, code } = request
+    return changeRequest(http, id, { keyChange, note, singerName, partnerName, code })
   }
 }

@@ -4,16 +4,25 @@ import { changesFrom } from '@app/lib/changes'
 export interface RequestFields extends Pick<SongRequest, 'keyChange' | 'note' | 'singerName'> {
   /** Empty for none. */
   partnerName: string
+  /** The version, for a song that has any. */
+  code?: string
 }
 
 /** Only the fields that the user has touched. The others follow what is saved. */
 export type Draft = Partial<RequestFields>
 
-export const fieldsOf = ({ keyChange, note, singerName, partner }: SongRequest): RequestFields => ({
+export const fieldsOf = ({
+  keyChange,
+  note,
+  singerName,
+  partner,
+  songSnapshot,
+}: SongRequest): RequestFields => ({
   keyChange,
   note,
   singerName,
   partnerName: partner?.name ?? '',
+  code: songSnapshot.code ?? undefined,
 })
 
 /** What a save should send, or null if the draft changes nothing. */

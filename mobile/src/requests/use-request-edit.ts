@@ -15,7 +15,11 @@ export interface RequestEdit {
 }
 
 /** A singer's or host's changes to a request. What they leave alone follows the server. */
-export function useRequestEdit(request: SongRequest): RequestEdit {
+export function useRequestEdit(
+  request: SongRequest,
+  /** The version on which another song starts. */
+  versionFor?: (song: BookSong) => string | undefined,
+): RequestEdit {
   const [draft, setDraft] = useState<Draft>({})
   const [picked, setPicked] = useState<BookSong | null>(null)
   const isAnother = (song: BookSong): boolean =>
@@ -30,6 +34,7 @@ export function useRequestEdit(request: SongRequest): RequestEdit {
       ? {
           ...changes,
           songId: newSong.id,
+          code: draft.code,
           shownSong: { artist: newSong.artist, title: newSong.title },
         }
       : changes,
@@ -39,6 +44,7 @@ export function useRequestEdit(request: SongRequest): RequestEdit {
       setDraft(earlier => ({
         ...earlier,
         keyChange: isAnother(song) ? keyChange : request.keyChange,
+        code: isAnother(song) ? versionFor?.(song) : saved.code,
       }))
     },
   }

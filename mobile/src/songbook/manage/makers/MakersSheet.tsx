@@ -45,7 +45,7 @@ function MakerRow({ maker, place, songCount, onMove }: RowProps): ReactElement {
 }
 
 export function MakersSheet({ onClose }: { onClose(): void }): ReactElement {
-  const book = useSongbook('mine', { watching: false })
+  const book = useSongbook('mine')
   const saved = useMakers()
   const saving = useOrderMakers()
   const [draft, setDraft] = useState<string[] | null>(null)
