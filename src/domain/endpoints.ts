@@ -13,7 +13,7 @@ import type { Move, RestoreOffer } from './queue'
 import type * as request from './request'
 import type { BulkAcceptance, ShownTurn } from './rotation'
 import type { BookEdits, PackedBook } from './search/pack'
-import type { Favourite, Song, SongInput, SongPage, SongQuery } from './song'
+import type { Favourite, Song, SongFields, SongPage, SongQuery } from './song'
 import type * as imports from './song-import'
 import type { Stage, StageLink } from './stage'
 import type { SubscriptionStatus } from './subscription'
@@ -86,8 +86,8 @@ export interface Endpoints extends BookReads {
   'GET /helpers/venues': { reply: List<venue.Venue> }
   'DELETE /helpers/venues/:id': {}
 
-  'POST /songbook/songs': { body: SongInput; reply: Song }
-  'PATCH /songbook/songs/:id': { body: Partial<SongInput>; reply: Song }
+  'POST /songbook/songs': { body: SongFields; reply: Song }
+  'PATCH /songbook/songs/:id': { body: Partial<SongFields>; reply: Song }
   'DELETE /songbook/songs/:id': { reply: Song }
   'POST /songbook/songs/delete': { body: imports.SongDeletion; reply: { deleted: number } }
   'GET /songbook/deletions': { reply: List<imports.PastDeletion> }
@@ -95,6 +95,8 @@ export interface Endpoints extends BookReads {
   'POST /songbook/import': { query: imports.ImportQuery; body: string; reply: imports.ImportSummary }
   'GET /songbook/last-import': { reply: imports.LastImport }
   'POST /songbook/imports/:id/undo': {}
+  'GET /songbook/makers': { reply: { makers: string[] } }
+  'PUT /songbook/makers': { body: { makers: string[] } }
   'GET /songbook/export': { reply: string }
   'PUT /songbook/songs/:id/pick': {}
   'DELETE /songbook/songs/:id/pick': {}

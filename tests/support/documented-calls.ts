@@ -39,6 +39,7 @@ const inputs = night => ({
   timezone: 'Europe/London',
   requestOpenOffsetMin: 0,
   hours: [],
+  makers: ['SC'],
   radiusKm: 25,
   q: 'a',
   since: '1',

@@ -34,7 +34,7 @@ export function ChangeRequestSheet({ request, names, onClose }: Props): ReactEle
       request={request}
       editing={editing}
       saving={useChangeMyRequest(request.id)}
-      keyFor={song => rememberedKey(lastTimeOf(pastSongs, song))}
+      keyFor={other => rememberedKey(lastTimeOf(pastSongs, other))}
       tooLate={message ? { message } : null}
       remark="You keep your place"
       closeLabel="Back to My Requests"

@@ -108,6 +108,8 @@ const GAINS_NOTHING = [
   'GET /songbook/last-import',
   'POST /songbook/imports/{id}/undo',
   'GET /songbook/export',
+  'GET /songbook/makers',
+  'PUT /songbook/makers',
   'GET /favourites',
   'PUT /favourites/{id}',
   'DELETE /favourites/{id}',

@@ -81,6 +81,8 @@ const OPEN_TO_ANY_HOST = [
   'GET /songbook/deletions',
   'POST /songbook/deletions/{id}/undo',
   'GET /songbook/export',
+  'GET /songbook/makers',
+  'PUT /songbook/makers',
   'GET /blocks',
   'DELETE /blocks/{id}',
 ]
