@@ -46,7 +46,7 @@ export interface Pace {
 export const NEWCOMERS_COUNTED_FOR = HOUR
 
 /** The rush when the doors open does not last, so no more of the turns than this are set aside. */
-const MAX_NEWCOMER_SHARE = 1 / 4
+const MAX_NEWCOMER_SHARE = 1 / 5
 
 /** The turns of singers yet to come who will go ahead of this position. */
 function newcomerTurns(position: number, { turnLength, newcomers }: Pace): number {

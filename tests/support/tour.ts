@@ -26,6 +26,8 @@ export const TOUR = {
     ['MyRequests', 'requests', 'Danny Boy', 'Change'],
     ['MyRequests', 'requests', 'Danny Boy', 'Change', 'Change song'],
     ['MyRequests', 'requests', 'Danny Boy', 'Invite Sam to get the call'],
+    ['MyRequests', 'requests', 'Danny Boy', 'I have a code from the host'],
+    ['ShownQueue', 'queue/:venueId', 'songs waiting'],
     ['Waiting', 'waiting', 'Danny Boy'],
     ['Settings', 'settings', 'Theme'],
     ['Settings', 'settings', 'Theme', 'Send a test alert'],
@@ -74,6 +76,7 @@ export async function startTour(who) {
   const { id } = mine.find(({ status }) => status === 'pending' || status === 'accepted')
   await singer.patch(`/requests/${id}`, { partnerName: 'Sam' })
   const { secret } = await singer.post(`/requests/${id}/partner-link`)
+  await clientFor(server, host.token).patch(`/venues/${venue.id}`, { showQueue: true })
   const as = who === 'visitor' ? null : who === 'patron' ? patron : host
   const urlOf = path =>
     `${server.url}/app/${path.replace(':venueId', venue.id).replace(':stageKey', stageKey).replace(':secret', secret)}`

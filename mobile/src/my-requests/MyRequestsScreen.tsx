@@ -31,6 +31,7 @@ import { useVenue } from '@app/venues/hooks'
 import { useLastVenue, useNoteVenue } from '@app/venues/last-venue'
 import { ChangeRequestSheet } from './ChangeRequestSheet'
 import { MyRequestCard } from './MyRequestCard'
+import { HostCodeButton, SeeQueueButton } from './tonight/TonightLinks'
 
 const PartnerLinkSheet = onDemand(() => import('./partner/PartnerLinkSheet'))
 
@@ -115,6 +116,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
               {live.length > 0 && cards(live.slice(0, 1))}
               <AlertBanner />
               {live.length > 1 && <Column>{cards(live.slice(1))}</Column>}
+              {latest && <SeeQueueButton venueId={latest.venueId} />}
               {live.some(request => isWaiting(request.status)) && (
                 <Button
                   label="Keep the screen on while I wait"
@@ -131,6 +133,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
                 </Column>
               )}
               {!latest && <NoRequests />}
+              <HostCodeButton requests={requests} />
             </>
           )}
         </Loaded>

@@ -1,12 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import { queueOf, type RestoreOffer } from '@domain/queue'
-import type {
-  BlockedPatron,
-  PutBackInput,
-  RequestInput,
-  Singer,
-  SongRequest,
-} from '@domain/request'
+import type { BlockedPatron, PutBackInput, Singer, SongRequest, WalkUpInput } from '@domain/request'
 import { http } from '@app/api/client'
 import {
   declareQuery,
@@ -198,7 +192,7 @@ export const usePutBack = ({ id, sessionId }: SongRequest): Write<PutBackInput, 
       (await fetchSessionRequests(http, sessionId)).find(request => request.id === input.id),
   )
 
-export const useAddWalkUp = (): Write<Required<RequestInput>, SongRequest> =>
+export const useAddWalkUp = (): Write<WalkUpInput, SongRequest> =>
   useWrite(request => addWalkUp(http, request), [keyGroups.nights])
 
 const findBlock = async (patronId: string): Promise<BlockedPatron | undefined> =>

@@ -36,6 +36,7 @@ const screens = {
   Map: onDemand(() => import('@app/venues/finder/MapScreen'), LOADING),
   VenueDetail: onDemand(() => import('@app/venues/VenueDetailScreen'), LOADING),
   MyRequests: onDemand(() => import('@app/my-requests/MyRequestsScreen'), LOADING),
+  ShownQueue: onDemand(() => import('@app/my-requests/tonight/ShownQueueScreen'), LOADING),
   Waiting: onDemand(() => import('@app/my-requests/WaitingScreen'), LOADING),
   Partner: onDemand(() => import('@app/my-requests/partner/PartnerScreen'), LOADING),
   Dashboard: onDemand(() => import('@app/dashboard/DashboardScreen'), LOADING),
@@ -78,6 +79,7 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="VenueDetail" component={screens.VenueDetail} />
             <Stack.Screen name="SongbookBrowser" component={SongbookBrowser} />
             <Stack.Screen name="MyRequests" component={screens.MyRequests} />
+            <Stack.Screen name="ShownQueue" component={screens.ShownQueue} />
             <Stack.Screen name="Waiting" component={screens.Waiting} />
           </>
         ) : (

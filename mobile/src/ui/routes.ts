@@ -18,6 +18,7 @@ export type Routes = {
   SongbookBrowser: { venueId: string }
   MyRequests: undefined
   Waiting: undefined
+  ShownQueue: { venueId: string }
   Partner: { secret: string }
 
   Dashboard: undefined

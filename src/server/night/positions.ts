@@ -3,6 +3,7 @@ import { sql } from 'kysely'
 import { chunksOf } from '@domain/arrays'
 import { canBecome, type RequestStatus } from '@domain/request'
 import type { Command } from '../db/context'
+import { prepared, type Placeholders } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict } from '../http/refusal'
 import { countSung } from '../songbook'
@@ -10,7 +11,7 @@ import type { LockedNight, LockedRequest } from './lock'
 import { updateRequest } from './requests'
 import { fairPositionIn } from './rotation'
 import type { RequestRow } from './tables'
-import { PATRON_IDS, tellNight, tellPatrons } from './tell'
+import { PATRON_IDS, tellNight, tellPatrons, tellQueued } from './tell'
 
 const MOVES_A_STATEMENT = 100
 
@@ -23,15 +24,13 @@ export const queueIn = (db: Db, sessionId: string): Promise<RequestRow[]> =>
     .orderBy('position')
     .execute()
 
-async function endOfQueue(db: Db, sessionId: string): Promise<number> {
-  const { last } = await db
+const lastPosition = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>) =>
+  db
     .selectFrom('requests')
     .select(({ fn }) => fn.max('position').as('last'))
     .where('sessionId', '=', sessionId)
-    .where('position', '>', 0)
-    .executeTakeFirstOrThrow()
-  return (last ?? 0) + 1
-}
+    .where('position', '>', 0),
+)
 
 async function settleMoves(command: Command, sessionId: string): Promise<void> {
   const moved = await command.db
@@ -58,7 +57,7 @@ export async function closeGap(command: Command, sessionId: string, gap: number)
 /** The position for a request that is being accepted, with everyone behind it moved one place down. */
 async function makePlace(command: Command, { venue, request }: LockedRequest): Promise<number> {
   const { db } = command
-  const end = await endOfQueue(db, request.sessionId)
+  const end = ((await lastPosition.first(db, request))?.last ?? 0) + 1
   const position = venue.rotation ? await fairPositionIn(db, request, end) : end
   if (position === end) return end
   await db
@@ -137,8 +136,7 @@ export async function changeStatus(
   if (status === 'sung') await countSung(command, locked.venue.hostId, request.songId, 1)
   if (request.position !== null) await closeGap(command, request.sessionId, request.position)
   // Every wait was counted from the end of this turn.
-  if (request.status === 'upnext')
-    tellPatrons(command, await queueIn(command.db, request.sessionId))
+  if (request.status === 'upnext') await tellQueued(command, request.sessionId)
   tellNight(command, locked)
   return changed
 }

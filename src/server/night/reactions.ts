@@ -59,7 +59,9 @@ export async function followVenueEdit(
 ): Promise<void> {
   await followEditedHours(command, venue, before)
   await advanceVenue(command, venue)
-  if (venue.name !== before.name) await tellLatestPatrons(command, venue.id)
+  // The rotation changes their waits.
+  if (venue.name !== before.name || venue.rotation !== before.rotation)
+    await tellLatestPatrons(command, venue.id)
 }
 
 export async function endNightsAt(command: Command, venue: VenueRow): Promise<void> {

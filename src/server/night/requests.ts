@@ -31,15 +31,19 @@ export const requestsIn = (db: Db, sessionId: string): Promise<RequestRow[]> =>
     .orderBy('arrival')
     .execute()
 
+const rejectedForAccount = prepared(
+  (db, singer: Placeholders<Pick<RequestRow, 'accountId' | 'sessionId'>>) =>
+    db
+      .selectFrom('requests')
+      .select(['songId', 'artist', 'title'])
+      .where('accountId', '=', singer.accountId)
+      .where('sessionId', '=', singer.sessionId)
+      .where(hasStatus('rejected'))
+      .where('replacedBy', 'is', null),
+)
+
 export async function wasRejectedTonight(db: Db, request: RequestRow): Promise<boolean> {
-  const rejected = await db
-    .selectFrom('requests')
-    .select(['songId', 'artist', 'title'])
-    .where('accountId', '=', request.accountId)
-    .where('sessionId', '=', request.sessionId)
-    .where(hasStatus('rejected'))
-    .where('replacedBy', 'is', null)
-    .execute()
+  const rejected = await rejectedForAccount.all(db, request)
   return rejected.some(other => isSameChoice(other, request))
 }
 

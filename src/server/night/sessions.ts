@@ -8,7 +8,7 @@ import { conflict } from '../http/refusal'
 import { tellVenue, type VenueRow } from '../venues'
 import type { LockedNight } from './lock'
 import type { SessionRow } from './tables'
-import { tellNight } from './tell'
+import { tellNight, tellQueued } from './tell'
 
 /** How long a closed session still counts as tonight, for the host and in My Requests. */
 export const CLOSED_NIGHT_STAYS_FOR = 6 * HOUR
@@ -87,6 +87,7 @@ export async function saveSession(
     .execute()
   tellNight(command, { venue, session: row })
   tellVenue(command, venue)
+  if (row.state === 'open') await tellQueued(command, row.id)
   return row
 }
 

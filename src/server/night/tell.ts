@@ -47,6 +47,17 @@ export function announceCall({ tell }: Command, request: RequestRow): void {
   }
 }
 
+/** For what changes every wait in the queue, or whether it fits into the night. */
+export async function tellQueued(command: Command, sessionId: string): Promise<void> {
+  const queued = await command.db
+    .selectFrom('requests')
+    .select(PATRON_IDS)
+    .where('sessionId', '=', sessionId)
+    .where('position', '>', 0)
+    .execute()
+  tellPatrons(command, queued)
+}
+
 /** Closing or reopening a session changes how long its call rings. */
 export async function tellCalledSinger(command: Command, sessionId: string): Promise<void> {
   const called = await command.db

@@ -6,6 +6,7 @@ import type { Session } from '@domain/venue'
 import { newId } from '@app/lib/new-id'
 import type { QueueItem } from '@app/queue/board'
 import { useAddWalkUp } from '@app/queue/hooks'
+import { SlipSingers, type SlipSinger } from '@app/queue/rotation/SlipSingers'
 import { NoteField } from '@app/requests/DraftFields'
 import { KeyStepper } from '@app/requests/KeyStepper'
 import { SongLine, SongPicker } from '@app/requests/SongPicker'
@@ -31,7 +32,12 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
   const [song, setSong] = useState<BookSong | null>(null)
   const adding = useAddWalkUp()
   const form = useForm({
-    initialValues: { singerName: '', keyChange: 0, note: '' },
+    initialValues: {
+      singerName: '',
+      patronId: undefined as string | undefined,
+      keyChange: 0,
+      note: '',
+    },
     schema: walkUpSchema,
     toInput: values => ({
       ...values,
@@ -49,6 +55,9 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
       }),
   })
 
+  const setSinger = ({ singerName, patronId }: SlipSinger): void =>
+    void form.setValues(values => ({ ...values, singerName, patronId }))
+
   // Its reply was lost. The sheet stays open, since the host may have corrected it meanwhile.
   const added = adding.isError && queue.find(({ request }) => request.id === id)?.request
 
@@ -58,7 +67,9 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
     <Sheet
       title="Add a walk-up"
       subtitle={
-        song ? 'They join the end of the queue' : 'For a singer with no phone. Pick their song.'
+        song
+          ? 'They go straight into the queue'
+          : 'For a paper slip, or a singer with no phone. Pick their song.'
       }
       unsaved={form.dirty}
       onClose={onClose}
@@ -85,11 +96,13 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
           <Field
             label="Singer name"
             {...form.field('singerName')}
+            onChangeText={singerName => setSinger({ singerName })}
             maxLength={MAX_NAME_LENGTH}
             autoCapitalize="words"
             autoComplete="off"
             onSubmitEditing={form.submit}
           />
+          <SlipSingers sessionId={session.id} singer={form.values} onChange={setSinger} />
           <KeyStepper
             value={form.values.keyChange}
             onChange={keyChange => void form.setFieldValue('keyChange', keyChange)}
