@@ -8,11 +8,16 @@ export const BETWEEN_FRAMES: Scheduler = {
   pause: nextTask,
 }
 
+type Start<Result> = (() => Job<Result>) | null
+
 /**
- * Runs long work between frames, and gives null until it is done. A new `start` drops the work in
- * hand, so it must be memoised.
+ * Runs long work between frames, and gives its last result meanwhile. A new `start` drops the work
+ * in hand, so it must be memoised.
  */
-export function useJob<Result>(start: (() => Job<Result>) | null): Result | null {
+export function useLatestJob<Result>(start: Start<Result>): {
+  result: Result | null
+  isCurrent: boolean
+} {
   const [done, setDone] = useState<{ start: unknown; result: Result } | null>(null)
   useEffect(() => {
     if (!start) return
@@ -24,5 +29,11 @@ export function useJob<Result>(start: (() => Job<Result>) | null): Result | null
     })
     return () => void (isWanted = false)
   }, [start])
-  return done?.start === start ? done.result : null
+  return { result: done?.result ?? null, isCurrent: done?.start === start }
+}
+
+/** The same, but it gives null until the work in hand is done. */
+export function useJob<Result>(start: Start<Result>): Result | null {
+  const { result, isCurrent } = useLatestJob(start)
+  return isCurrent ? result : null
 }

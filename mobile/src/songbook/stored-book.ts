@@ -105,6 +105,8 @@ export async function syncBook(
     const downloaded = Songbook.of(JSON.parse(json) as PackedBook)
     show(downloaded)
     onDevice.write('pack', json)
+    // The old ones may name a song that the venue has since hidden.
+    onDevice.write('edits', 'null')
     onDevice.markUsed()
     return (await catchUp(source, onDevice, downloaded)) ?? downloaded
   } catch (error) {

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache'
 import { KB, MB } from '@domain/sizes'
 import { KeyedQueue } from '../common/keyed-queue'
 import { Refusal } from '../http/refusal'
-import { editionOf } from './edits'
+import { editionOf, hidingSuffix } from './edits'
 import type { StoredBook } from './read-book'
 
 interface Options<Value> {
@@ -16,6 +16,8 @@ interface Options<Value> {
 const LARGE_BOOK = 1.5 * MB
 /** What any entry takes, however small its book. */
 const ENTRY_BYTES = 8 * KB
+
+const keyOf = (book: StoredBook): string => book.id + hidingSuffix(book)
 
 /** One is made at a time, which bounds memory. Small books do not wait behind large ones. */
 const making = new KeyedQueue(1)
@@ -47,32 +49,32 @@ export class BookCache<Value> {
   private async find(book: StoredBook): Promise<Value | Refusal> {
     const edition = editionOf(book)
     for (let waited = false; ; waited = true) {
-      const entry = this.kept.get(book.id)
+      const entry = this.kept.get(keyOf(book))
       if (entry?.edition === edition) return entry.value
       if (entry && waited && entry.version > book.version) return entry.value
-      const other = this.underWay.get(book.id)
+      const other = this.underWay.get(keyOf(book))
       if (!other) break
       await other
     }
-    const refreshing = this.refresh(book).finally(() => this.underWay.delete(book.id))
-    this.underWay.set(book.id, refreshing)
+    const refreshing = this.refresh(book).finally(() => this.underWay.delete(keyOf(book)))
+    this.underWay.set(keyOf(book), refreshing)
     return refreshing
   }
 
   private async refresh(book: StoredBook): Promise<Value | Refusal> {
     const value = (await this.catchUp(book)) ?? (await this.make(book))
-    this.kept.set(book.id, { version: book.version, edition: editionOf(book), value })
+    this.kept.set(keyOf(book), { version: book.version, edition: editionOf(book), value })
     return value
   }
 
   private async catchUp(book: StoredBook): Promise<Value | null> {
-    const stale = this.kept.peek(book.id)?.value
+    const stale = this.kept.peek(keyOf(book))?.value
     return stale && !(stale instanceof Refusal) ? this.options.catchUp(stale, book) : null
   }
 
   /** A refusal is kept too, so that asking again costs nothing. */
   private async make(book: StoredBook): Promise<Value | Refusal> {
-    this.kept.delete(book.id)
+    this.kept.delete(keyOf(book))
     const lane = book.textBytes > LARGE_BOOK ? 'large' : 'small'
     try {
       return await making.run(lane, () => this.options.make(book))

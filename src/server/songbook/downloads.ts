@@ -11,6 +11,7 @@ import type { Db } from '../db/store'
 import { BookCache } from './book-cache'
 import { editedSince } from './edits'
 import { readPack } from './read-book'
+import { visibleSongs } from './venue-book'
 
 /** Browsers offer Brotli only over HTTPS, and Android's client never does. */
 interface Download {
@@ -38,8 +39,13 @@ export const createDownloads = (db: Db): BookCache<Download> =>
     maxBytes: 128 * MB,
     bytesOf: download => download.br.length + download.gzip.length,
     // A device asks for the edits next, so a download serves for as long as they reach back to it.
-    catchUp: async (download, book) =>
-      (await editedSince(db, book, download.edition)) ? download : null,
+    async catchUp(download, book) {
+      const edited = await editedSince(db, book, download.edition)
+      if (!edited) return null
+      // It must not go on carrying a song that an edit has since hidden.
+      const isSafe = !book.hiding || (await visibleSongs(db, book, edited)).length === edited.length
+      return isSafe ? download : null
+    },
     async make(book) {
       const pack = await readPack(db, book)
       const [br, gzip] = await Promise.all([

@@ -2,16 +2,22 @@
 import { packSongs, type BookEdits } from '@domain/search/pack'
 import type { Command } from '../db/context'
 import type { Db } from '../db/store'
-import { findByNumber } from './song-rows'
 import type { SongbookRow } from './tables'
+import { visibleSongs, type Hiding } from './venue-book'
 
 const EDITS_KEPT = 200
 
-export type BookState = Pick<SongbookRow, 'id' | 'version' | 'updatedAt'>
+export type BookState = Pick<SongbookRow, 'id' | 'version' | 'updatedAt'> & {
+  /** Set when the book is read through a venue that hides songs. */
+  hiding?: Hiding | null
+}
+
+/** Tells apart what is made from one book for venues that hide different songs. */
+export const hidingSuffix = ({ hiding }: BookState): string => (hiding ? `.${hiding.key}` : '')
 
 /** The time is in it because a database restored from a backup uses its versions again. */
-export const editionOf = ({ id, version, updatedAt }: BookState): string =>
-  `${version}.${updatedAt}.${id}`
+export const editionOf = (book: BookState): string =>
+  `${book.version}.${book.updatedAt}.${book.id}${hidingSuffix(book)}`
 
 /** `book` is as it was before the change. A change that is not logged makes every copy stale. */
 export async function logEdit({ db }: Command, book: BookState, songNumber: number): Promise<void> {
@@ -43,13 +49,13 @@ export async function editedSince(
     .where('version', '<', book.version)
     .orderBy('version')
     .execute()
-  if (edits.length !== missed || edits[0].edition !== edition) return null
+  if (edits.length !== missed || edits[0].edition + hidingSuffix(book) !== edition) return null
   return [...new Set(edits.map(edit => edit.songNumber))]
 }
 
 export async function readEdits(db: Db, book: BookState, since: string): Promise<BookEdits | null> {
   const numbers = await editedSince(db, book, since)
   if (!numbers) return null
-  const songs = await findByNumber(db, book.id, numbers)
+  const songs = await visibleSongs(db, book, numbers)
   return { edition: editionOf(book), numbers, songs: packSongs(songs) }
 }

@@ -3,10 +3,12 @@ import { typedText } from '@domain/schemas/common'
 import { MAX_FAVOURITES, MAX_SONG_TEXT_LENGTH, type Favourite } from '@domain/song'
 import { counted } from '@domain/wording'
 import type { Command } from '../db/context'
+import type { Db } from '../db/store'
 import { listOf, replySchema } from '../http/api'
 import { conflict } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
 import { userTopic } from '../live/topics'
+import { followMerges, withIdsNow } from './merged-songs'
 
 const favouriteReply = replySchema<Favourite>({
   songId: Joi.string(),
@@ -18,6 +20,14 @@ const favouriteBody = Joi.object<Omit<Favourite, 'songId'>, true>({
   artist: typedText(MAX_SONG_TEXT_LENGTH).label('Artist').required(),
   title: typedText(MAX_SONG_TEXT_LENGTH).label('Title').required(),
 })
+
+const readFavourites = (db: Db, userId: string): Promise<Favourite[]> =>
+  db
+    .selectFrom('favourites')
+    .select(['songId', 'artist', 'title'])
+    .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .execute()
 
 async function addFavourite(
   { db, now, tell }: Command,
@@ -48,10 +58,13 @@ async function removeFavourite(
   userId: string,
   songId: string,
 ): Promise<void> {
+  const own = await readFavourites(db, userId)
+  const idNow = await followMerges(db, own)
+  const merged = own.map(song => song.songId).filter(id => idNow(id) === songId)
   await db
     .deleteFrom('favourites')
     .where('userId', '=', userId)
-    .where('songId', '=', songId)
+    .where('songId', 'in', [songId, ...merged])
     .execute()
   tell(userTopic(userId), { type: 'favourites' })
 }
@@ -61,12 +74,7 @@ export const favouriteRoutes = defineRoutes(context => ({
     summary: 'Your favourite songs from every songbook, latest first',
     reply: listOf(favouriteReply),
     handle: async ({ caller }) => ({
-      items: await context.db
-        .selectFrom('favourites')
-        .select(['songId', 'artist', 'title'])
-        .where('userId', '=', caller.id)
-        .orderBy('createdAt', 'desc')
-        .execute(),
+      items: await withIdsNow(context.db, await readFavourites(context.db, caller.id)),
     }),
   },
   'PUT /favourites/:id': {

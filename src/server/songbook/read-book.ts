@@ -9,6 +9,7 @@ import type { Db } from '../db/store'
 import { conflict, notFound, Refusal } from '../http/refusal'
 import { isListed, readVenue, type Actor } from '../venues'
 import { editionOf, type BookState } from './edits'
+import { hidingOf, withoutHidden } from './venue-book'
 
 export type StoredBook = BookState & { textBytes: number }
 
@@ -26,11 +27,13 @@ const bookOfVenue = prepared((db, { venueId }: Placeholders<{ venueId: string }>
     .selectFrom('venues')
     .innerJoin('songbooks', 'songbooks.hostId', 'venues.hostId')
     .innerJoin('subscriptions', 'subscriptions.hostId', 'venues.hostId')
+    .leftJoin('hiddenLists', 'hiddenLists.venueId', 'venues.id')
     .select(['songbooks.id', 'version', 'songbooks.updatedAt', 'textBytes', 'active', 'expiresAt'])
+    .select(['hideExplicit', 'hiddenWords', 'entries'])
     .where('venues.id', '=', venueId),
 )
 
-/** A book is there for whoever may see its venue. */
+/** A book is there for whoever may see its venue, less what the venue hides. */
 export async function findVenueBook(
   context: Context,
   actor: Actor,
@@ -39,7 +42,7 @@ export async function findVenueBook(
   const found = await bookOfVenue.first(context.db, { venueId })
   if (!found) throw notFound('venue')
   if (!isListed(found, context.now())) await readVenue(context, actor, venueId)
-  return found
+  return { ...found, hiding: hidingOf(found) }
 }
 
 /**
@@ -49,7 +52,8 @@ export async function findVenueBook(
 export async function readPack(db: Db, book: BookState): Promise<PackedBook> {
   const packer = new Packer()
   for await (const songs of songPages(db, book.id)) {
-    if (packer.add(songs).characters > MAX_PACKER_CHARACTERS) throw tooLargeToRead()
+    packer.add(withoutHidden(book, songs))
+    if (packer.characters > MAX_PACKER_CHARACTERS) throw tooLargeToRead()
   }
   return {
     songbookId: book.id,

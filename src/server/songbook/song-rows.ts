@@ -147,3 +147,15 @@ export const deleteByNumber = async (
         .where('number', 'in', numbers)
         .returningAll()
         .execute()
+
+/** Writes `songs` in place of `old`, whose numbers they may have. */
+export async function replaceSongs(
+  db: Db,
+  songbookId: string,
+  old: readonly SongRow[],
+  songs: readonly SongRow[],
+): Promise<void> {
+  const numbers = old.map(({ number }) => number)
+  await deleteByNumber(db, songbookId, numbers)
+  await insertSongs(db, songbookId, songs.map(withFingerprint))
+}

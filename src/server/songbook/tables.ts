@@ -41,9 +41,9 @@ export interface FingerprintBlockRow {
   fingerprints: string
 }
 
-export type ChangeKind = 'import' | 'deletion'
+export type ChangeKind = 'import' | 'deletion' | 'tidying'
 
-/** An import or a bulk deletion that changed a book, however many calls it came in. */
+/** An import, a bulk deletion or a tidying that changed a book, however many calls it came in. */
 export interface ImportRow {
   /** The songbook's id and the change's, which a client may have chosen. */
   key: string
@@ -52,6 +52,7 @@ export interface ImportRow {
   fileName: string | null
   added: number
   removed: number
+  /** For a tidying, the songs that it renamed. */
   recoded: number
   retagged: number
   /** What was stored so that it can be undone. */
@@ -78,12 +79,38 @@ export interface RecodedSong extends Pick<NumberedSong, 'number' | keyof SongDet
   givenTags?: string
 }
 
+/** A song that was renamed, or that others were merged into. */
+export interface TidiedSong {
+  before: SongRow
+  after: SongRow
+  merged: SongRow[]
+}
+
+export interface Redirect {
+  songId: string
+  intoSongId: string
+}
+
+/** What a venue's list gained, so that it went on hiding the same songs. */
+export interface AddedMarks {
+  venueId: string
+  artists: string[]
+  songIds: string[]
+}
+
+export interface TidiedBatch {
+  songs: TidiedSong[]
+  /** Those of earlier merges that it moved, as they were. */
+  redirects: Redirect[]
+  marks: AddedMarks[]
+}
+
 /** Songs as they were before they were removed or given other codes or tags. */
 export interface ReplacedSongsRow {
   importKey: string
   batch: number
-  change: 'removed' | 'recoded'
-  /** RemovedSongs or RecodedSongs as JSON: they are only ever read back whole. */
+  change: 'removed' | 'recoded' | 'tidied'
+  /** RemovedSongs, RecodedSongs or a TidiedBatch as JSON: they are only ever read back whole. */
   songs: string
 }
 
@@ -116,5 +143,8 @@ declare module '../db/store' {
     picks: { hostId: string; songId: string; pickedAt: number }
     /** One row for each person who asked. */
     wishes: WishInput & { hostId: string; id: string; accountId: string; askedAt: number }
+    mergedSongs: Redirect & { songbookId: string }
+    /** A HiddenList as JSON. An empty list has no row. */
+    hiddenLists: { venueId: string; entries: string }
   }
 }

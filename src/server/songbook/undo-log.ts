@@ -1,8 +1,9 @@
-// What each import and bulk deletion changed, kept to recognise a retry and to undo it.
+// What each import, bulk deletion and tidying changed, kept to recognise a retry and to undo it.
 import { sql } from 'kysely'
 import { describeSize, MB } from '@domain/sizes'
 import type { PastDeletion, PastImport } from '@domain/song-import'
 import { haveSameVersions } from '@domain/song-versions'
+import type { PastTidying, TidyingCounts } from '@domain/tidying'
 import { DAY, toInstant } from '@domain/time'
 import type { Command } from '../db/context'
 import type { Db } from '../db/store'
@@ -14,6 +15,7 @@ import type {
   SongbookRow,
   SongDetails,
   SongRow,
+  TidiedBatch,
 } from './tables'
 
 /** For each book. It fits the removal of every song of the largest. */
@@ -24,13 +26,13 @@ const KEEP_EARLIER_FOR = DAY
 /** What a batch takes on disk besides its songs. */
 const BATCH_BYTES = 256
 
-/** An import or a bulk deletion, however many calls it came in. A client may have chosen its id. */
+/** An import, a bulk deletion or a tidying, however many calls it came in. A client may have chosen its id. */
 export interface ChangeName {
   kind: ChangeKind
   id: string
 }
 
-const SEPARATORS: Record<ChangeKind, string> = { import: '/', deletion: ':' }
+const SEPARATORS: Record<ChangeKind, string> = { import: '/', deletion: ':', tidying: '~' }
 
 export const keyOf = (book: SongbookRow, { kind, id }: ChangeName): string =>
   book.id + SEPARATORS[kind] + id
@@ -41,6 +43,7 @@ interface Change extends ChangeName {
   removed?: SongRow[]
   /** Songs that stay, with other codes or tags. */
   edited?: { before: SongRow; after: SongDetails }[]
+  tidied?: TidyingCounts & { batch: TidiedBatch }
 }
 
 /** Forgets earlier changes until this one fits. The last of each kind is the last to go. */
@@ -65,11 +68,13 @@ async function makeRoom(
     )
   }
 
-  const stillOffered = logged.find(({ kind }) => kind !== change.kind)
-  const earlier = logged.filter(other => other !== own && other !== stillOffered)
+  const stillOffered = logged.filter(
+    other => other.kind !== change.kind && other === logged.find(({ kind }) => kind === other.kind),
+  )
+  const earlier = logged.filter(other => other !== own && !stillOffered.includes(other))
   let places = CHANGES_KEPT - 1
-  for (const other of stillOffered ? [stillOffered, ...earlier] : earlier) {
-    const isExpired = other !== stillOffered && other.changedAt < expiredBefore(KEEP_EARLIER_FOR)
+  for (const other of [...stillOffered, ...earlier]) {
+    const isExpired = earlier.includes(other) && other.changedAt < expiredBefore(KEEP_EARLIER_FOR)
     if (isExpired || places === 0 || other.undoBytes > room) {
       await db.deleteFrom('imports').where('key', '=', other.key).execute()
     } else {
@@ -107,10 +112,10 @@ export async function logChange(
   change: Change,
 ): Promise<void> {
   const { db, now } = command
-  const { kind, id, fileName = null, added = 0, removed = [], edited = [] } = change
+  const { kind, id, fileName = null, added = 0, removed = [], edited = [], tidied } = change
   const key = keyOf(book, change)
   const batch = removed.length > 0 ? removed.map(asRemoved) : edited.map(asRecoded)
-  const songs = JSON.stringify(batch)
+  const songs = JSON.stringify(tidied?.batch ?? batch)
   const undoBytes = Buffer.byteLength(songs) + BATCH_BYTES
   await makeRoom(command, book, change, undoBytes)
 
@@ -120,6 +125,7 @@ export async function logChange(
     recoded: edited.filter(({ before, after }) => !haveSameVersions(before, after)).length,
     retagged: edited.filter(({ before, after }) => before.tags !== after.tags).length,
     undoBytes,
+    ...(tidied && { removed: tidied.merged, recoded: tidied.renamed }),
   }
   await db
     .insertInto('imports')
@@ -135,13 +141,13 @@ export async function logChange(
       }),
     )
     .execute()
-  if (batch.length > 0) {
+  if (tidied || batch.length > 0) {
     await db
       .insertInto('replacedSongs')
       .values({
         importKey: key,
         batch: book.version,
-        change: removed.length > 0 ? 'removed' : 'recoded',
+        change: tidied ? 'tidied' : removed.length > 0 ? 'removed' : 'recoded',
         songs,
       })
       .execute()
@@ -162,18 +168,36 @@ export async function readLastImport(db: Db, book: SongbookRow): Promise<PastImp
 }
 
 /** Latest first. */
-export async function readDeletions(db: Db, book: SongbookRow): Promise<PastDeletion[]> {
+async function readChanges(
+  db: Db,
+  book: SongbookRow,
+  kind: ChangeKind,
+): Promise<(PastDeletion & { recoded: number })[]> {
   const rows = await db
     .selectFrom('imports')
-    .select(['key', 'removed', 'changedAt'])
+    .select(['key', 'removed', 'recoded', 'changedAt'])
     .where('songbookId', '=', book.id)
-    .where('kind', '=', 'deletion')
+    .where('kind', '=', kind)
     .orderBy('changedAt', 'desc')
     .execute()
-  const keyStart = keyOf(book, { kind: 'deletion', id: '' })
-  return rows.map(({ key, removed, changedAt }) => ({
+  const keyStart = keyOf(book, { kind, id: '' })
+  return rows.map(({ key, changedAt, ...counts }) => ({
     id: key.slice(keyStart.length),
-    removed,
+    ...counts,
     changedAt: toInstant(changedAt),
   }))
 }
+
+export const readDeletions = async (db: Db, book: SongbookRow): Promise<PastDeletion[]> =>
+  (await readChanges(db, book, 'deletion')).map(({ id, removed, changedAt }) => ({
+    id,
+    removed,
+    changedAt,
+  }))
+
+export const readTidyings = async (db: Db, book: SongbookRow): Promise<PastTidying[]> =>
+  (await readChanges(db, book, 'tidying')).map(({ removed, recoded, ...tidying }) => ({
+    ...tidying,
+    renamed: recoded,
+    merged: removed,
+  }))

@@ -13,6 +13,7 @@ import {
 import { checkRoom, lockBook, makersOf, saveBook, type BookChange } from './songbooks'
 import type { RecodedSong, RemovedSong, SongbookRow } from './tables'
 import { keyOf, type ChangeName } from './undo-log'
+import { restoreTidied } from './undo-tidying'
 
 const SONGS_A_PIECE = 5000
 
@@ -82,6 +83,8 @@ async function restoreDetails(
   return { edited }
 }
 
+const RESTORERS = { removed: restoreSongs, recoded: restoreDetails, tidied: restoreTidied }
+
 const restoreReplacedBatch: Step = async (command, book, key) => {
   const { db } = command
   const replaced = await db
@@ -92,8 +95,7 @@ const restoreReplacedBatch: Step = async (command, book, key) => {
     .limit(1)
     .executeTakeFirst()
   if (!replaced) return false
-  const restore = replaced.change === 'removed' ? restoreSongs : restoreDetails
-  const change = await restore(command, book, JSON.parse(replaced.songs))
+  const change = await RESTORERS[replaced.change](command, book, JSON.parse(replaced.songs))
   await db
     .deleteFrom('replacedSongs')
     .where('importKey', '=', key)

@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function OwnSongRow({ song, isSelected, onPress }: Props): ReactElement {
-  const styles = useStyles()
+  const styles = useRowStyles()
   const colors = useColors()
   const isCheckbox = isSelected !== undefined
   const Box = isSelected ? SquareCheck : Square
@@ -42,7 +42,7 @@ export function OwnSongRow({ song, isSelected, onPress }: Props): ReactElement {
   )
 }
 
-const useStyles = themed(colors => ({
+export const useRowStyles = themed(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',

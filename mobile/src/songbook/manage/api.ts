@@ -15,7 +15,7 @@ import { MINUTE } from '@domain/time'
 import { itemsOf, pathTo, type Http } from '@app/api/http'
 
 /** A megabyte or more may have to cross a bar's Wi-Fi. */
-const BULK = { timeout: 2 * MINUTE }
+export const BULK = { timeout: 2 * MINUTE }
 
 export const addSong = (http: Http, song: SongInput): Promise<Song> =>
   http.post('/songbook/songs', song)
