@@ -14,7 +14,7 @@ import type { Command } from '../db/context'
 import { replySchema } from '../http/api'
 import { conflict, notFound } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
-import { lockVenueFor, may, tellAtVenue, type VenueRow } from '../venues'
+import { lockVenueFor, readVenueFor, tellAtVenue, type VenueRow } from '../venues'
 import { findByNumber } from './song-rows'
 import { lockBook, songNumberIn } from './songbooks'
 import type { SongRow } from './tables'
@@ -88,19 +88,14 @@ const hiddenListReply = replySchema<HiddenList>({
   ),
 })
 
-export const hiddenListRoutes = defineRoutes(({ db }) => ({
+export const hiddenListRoutes = defineRoutes(context => ({
   'GET /venues/:id/hidden': {
     summary: 'The artists and single songs that a venue hides',
     access: 'host',
     reply: hiddenListReply,
     async handle({ caller, params }) {
-      const venue = await db
-        .selectFrom('venues')
-        .selectAll()
-        .where('id', '=', params.id)
-        .executeTakeFirst()
-      if (!venue || !may(caller, venue, 'manage')) throw notFound('venue')
-      return parseHiddenList(await readEntries(db, venue.id))
+      const venue = await readVenueFor(context, caller, params.id, 'manage')
+      return parseHiddenList(await readEntries(context.db, venue.id))
     },
   },
   'PATCH /venues/:id/hidden': {

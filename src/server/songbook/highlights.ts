@@ -1,4 +1,6 @@
+import { hash } from 'node:crypto'
 import Joi from 'joi'
+import { LRUCache } from 'lru-cache'
 import { MAX_PICKS, type Highlights } from '@domain/highlights'
 import { splitSongId } from '@domain/song'
 import { counted } from '@domain/wording'
@@ -9,9 +11,12 @@ import { conflict, notFound } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
 import { tellAtVenue, venuesOwnedBy } from '../venues'
 import { userTopic } from '../live/topics'
+import { editionOf } from './edits'
+import { followMerges } from './merged-songs'
 import { findVenueBook, type StoredBook } from './read-book'
 import { findSong, lockBook, readOwnBook } from './songbooks'
 import { readSungCounts } from './sung-counts'
+import { visibleSongs } from './venue-book'
 
 const numbers = Joi.array().items(Joi.number())
 const highlightsReply = replySchema<Highlights>({
@@ -20,18 +25,20 @@ const highlightsReply = replySchema<Highlights>({
   picks: numbers,
 })
 
+/** Everyone who opens a book asks the same, and testing thousands of songs takes a while. */
+const lastFound = new LRUCache<string, Set<number>>({ max: 100 })
+
 /** Those of these song numbers that are there for whoever reads this book. */
 async function numbersIn(db: Db, book: StoredBook, wanted: number[]): Promise<Set<number>> {
-  if (wanted.length === 0) return new Set()
-  const songs = await db
-    .selectFrom('songs')
-    .select('number')
-    .where('songbookId', '=', book.id)
-    .where('number', 'in', wanted)
-    .execute()
-  return new Set(songs.map(({ number }) => number))
+  const key = hash('sha256', `${editionOf(book)} ${[...wanted].sort((one, other) => one - other)}`)
+  const found =
+    lastFound.get(key) ??
+    new Set((await visibleSongs(db, book, wanted)).map(({ number }) => number))
+  lastFound.set(key, found)
+  return found
 }
 
+/** `songId` is as it is stored, and `number` is of the song that it has become. */
 async function readPicks(
   db: Db,
   songbookId: string,
@@ -44,12 +51,13 @@ async function readPicks(
     .orderBy('pickedAt', 'desc')
     .orderBy('songId')
     .execute()
-  return picks.map(({ songId }) => ({ songId, number: splitSongId(songId).songNumber }))
+  const idNow = await followMerges(db, picks)
+  return picks.map(({ songId }) => ({ songId, number: splitSongId(idNow(songId)).songNumber }))
 }
 
 async function readHighlights(db: Db, book: StoredBook): Promise<Highlights> {
   const { sung, timesSung } = await readSungCounts(db, book.id)
-  const picks = (await readPicks(db, book.id)).map(({ number }) => number)
+  const picks = [...new Set((await readPicks(db, book.id)).map(({ number }) => number))]
   const present = await numbersIn(db, book, [...sung, ...picks])
   return {
     sung: sung.filter(number => present.has(number)),
@@ -127,8 +135,11 @@ export const highlightRoutes = defineRoutes(context => ({
     summary: 'Remove a song from your picks',
     access: 'host',
     async command(command, { caller, params }) {
-      if (!(await findSong(command.db, caller.id, params.id))) throw notFound('song')
-      await removePicks(command, caller.id, [params.id])
+      const song = await findSong(command.db, caller.id, params.id)
+      if (!song) throw notFound('song')
+      const picks = await readPicks(command.db, song.songbookId)
+      const songIds = picks.filter(({ number }) => number === song.number).map(pick => pick.songId)
+      await removePicks(command, caller.id, songIds)
       await tellPicksChanged(command, caller.id)
     },
   },

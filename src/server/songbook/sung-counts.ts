@@ -1,4 +1,5 @@
 // How often each song was sung with a host. It is stored, as requests go when their singers do.
+import { sql } from 'kysely'
 import { LRUCache } from 'lru-cache'
 import { MAX_SUNG_SONGS, type Highlights } from '@domain/highlights'
 import { splitSongId } from '@domain/song'
@@ -17,7 +18,7 @@ export async function countSung(
     .insertInto('sungVersions')
     .values({ hostId, version: 1 })
     .onConflict(row =>
-      row.column('hostId').doUpdateSet(sql => ({ version: sql('sungVersions.version', '+', 1) })),
+      row.column('hostId').doUpdateSet(old => ({ version: old('sungVersions.version', '+', 1) })),
     )
     .execute()
   await db
@@ -26,7 +27,7 @@ export async function countSung(
     .onConflict(row =>
       row
         .columns(['hostId', 'songId'])
-        .doUpdateSet(sql => ({ times: sql('sungCounts.times', '+', times) })),
+        .doUpdateSet(old => ({ times: old('sungCounts.times', '+', times) })),
     )
     .execute()
 }
@@ -35,35 +36,41 @@ export type SungCounts = Pick<Highlights, 'sung' | 'timesSung'>
 
 const NEVER_SUNG: SungCounts = { sung: [], timesSung: [] }
 const HOSTS_KEPT = 200
-const kept = new LRUCache<string, { version: number; counts: SungCounts }>({ max: HOSTS_KEPT })
+const kept = new LRUCache<string, { version: string; counts: SungCounts }>({ max: HOSTS_KEPT })
 
 const versionOfBook = prepared((db, { songbookId }: Placeholders<{ songbookId: string }>) =>
   db
     .selectFrom('songbooks')
     .innerJoin('sungVersions', 'sungVersions.hostId', 'songbooks.hostId')
-    .select(['sungVersions.hostId', 'sungVersions.version'])
+    .select(['sungVersions.hostId', 'sungVersions.version', 'songbooks.version as bookVersion'])
     .where('songbooks.id', '=', songbookId),
 )
 
-/** It is the same object until a count changes. Deleted and hidden songs are in it too. */
+/** It is the same object until a count or the book changes. Deleted and hidden songs are in it too. */
 export async function readSungCounts(db: Db, songbookId: string): Promise<SungCounts> {
   const current = await versionOfBook.first(db, { songbookId })
   if (!current) return NEVER_SUNG
   const known = kept.get(songbookId)
-  if (known?.version === current.version) return known.counts
+  // A merge adds one song's count to another's.
+  const version = `${current.version}.${current.bookVersion}`
+  if (known?.version === version) return known.counts
+  const idNow = sql<string>`coalesce("intoSongId", "sungCounts"."songId")`
+  const total = sql<number>`sum("times")`
   const rows = await db
     .selectFrom('sungCounts')
-    .select(['songId', 'times'])
+    .leftJoin('mergedSongs', 'mergedSongs.songId', 'sungCounts.songId')
+    .select([idNow.as('idNow'), total.as('total')])
     .where('hostId', '=', current.hostId)
-    .where('times', '>', 0)
-    .orderBy('times', 'desc')
-    .orderBy('songId')
+    .groupBy(idNow)
+    .having(total, '>', 0)
+    .orderBy('total', 'desc')
+    .orderBy('idNow')
     .limit(MAX_SUNG_SONGS)
     .execute()
   const counts = {
-    sung: rows.map(({ songId }) => splitSongId(songId).songNumber),
-    timesSung: rows.map(({ times }) => times),
+    sung: rows.map(row => splitSongId(row.idNow).songNumber),
+    timesSung: rows.map(row => Number(row.total)),
   }
-  kept.set(songbookId, { version: current.version, counts })
+  kept.set(songbookId, { version, counts })
   return counts
 }
