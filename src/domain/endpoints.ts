@@ -6,6 +6,7 @@ import type * as call from './call'
 import type { HandOverCode } from './hand-over'
 import type { Helper, HelperInvitation } from './helper'
 import type { Highlights, Wish, WishInput } from './highlights'
+import type { HiddenList, HiddenListChange } from './hiding'
 import type { BulkRejection, NewcomerPause } from './moderation'
 import type { PartnerInvitation } from './partner'
 import type { NightRecord, PastNight, Regular } from './past-night'
@@ -17,6 +18,7 @@ import type { Favourite, Song, SongFields, SongPage, SongQuery } from './song'
 import type * as imports from './song-import'
 import type { Stage, StageLink } from './stage'
 import type { SubscriptionStatus } from './subscription'
+import type { PastTidying, Tidying, TidyingCounts } from './tidying'
 import type { Instant } from './time'
 import type { FoundTown, Timezone, Town } from './town'
 import type * as venue from './venue'
@@ -103,6 +105,11 @@ export interface Endpoints extends BookReads {
   'POST /venues/:id/wishes': { body: WishInput; defaults: 'artist' }
   'GET /songbook/wishes': { reply: List<Wish> }
   'DELETE /songbook/wishes/:id': {}
+  'POST /songbook/tidyings': { body: Tidying; reply: TidyingCounts }
+  'GET /songbook/tidyings': { reply: List<PastTidying> }
+  'POST /songbook/tidyings/:id/undo': {}
+  'GET /venues/:id/hidden': { reply: HiddenList }
+  'PATCH /venues/:id/hidden': { body: HiddenListChange; reply: HiddenList }
   'GET /favourites': { reply: List<Favourite> }
   'PUT /favourites/:id': { body: Omit<Favourite, 'songId'> }
   'DELETE /favourites/:id': {}

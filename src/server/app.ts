@@ -85,6 +85,8 @@ export async function buildApp(context: Context): Promise<Api> {
     ...songbook.songRoutes(context),
     ...songbook.importRoutes(context),
     ...songbook.favouriteRoutes(context),
+    ...songbook.hiddenListRoutes(context),
+    ...songbook.tidyRoutes(context),
     ...songbook.highlightRoutes(context),
     ...songbook.wishRoutes(context),
     ...night.sessionRoutes(context),

@@ -13,6 +13,7 @@ const pathIds = night => ({
   wishes: 'a-guess',
   imports: night.importId,
   deletions: night.importId,
+  tidyings: night.importId,
   blocks: night.prankster.user.id,
   stage: 'a-guess',
   links: 'a-guess',

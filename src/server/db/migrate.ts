@@ -15,6 +15,7 @@ import * as wishes from './migrations/012-wishes'
 import * as requestChanges from './migrations/013-request-changes'
 import * as rotation from './migrations/014-rotation'
 import * as hours from './migrations/015-hours'
+import * as hiddenSongs from './migrations/016-hidden-songs'
 import type { Db } from './store'
 
 /** A released migration is never edited: add the next number. */
@@ -34,6 +35,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '013-request-changes': requestChanges,
   '014-rotation': rotation,
   '015-hours': hours,
+  '016-hidden-songs': hiddenSongs,
 }
 
 /** The migrations that this database still lacks. Refuses one that a later version has changed. */
