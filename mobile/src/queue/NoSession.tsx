@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native'
 import type { Session, Tonight } from '@domain/venue'
 import { useTonight } from '@app/night/hooks'
 import { whatOpeningDoes } from '@app/night/wording'
+import { useVenue } from '@app/venues/hooks'
 import { Button } from '@app/ui/kit/Button'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
 import { useHelpedVenueId, useScreenVenueId } from '@app/venues/helpers/screen-venue'
@@ -64,7 +65,8 @@ export function WithSession({ tonight, children }: Props): ReactElement {
 /** In place of the queue after a close, with what the Dashboard's Open requests would now do. */
 export function ClosedNight({ venueId }: { venueId: string }): ReactElement {
   const tonight = useTonight(venueId).data
-  const opening = tonight ? whatOpeningDoes(tonight) : ''
+  const venue = useVenue(venueId).data
+  const opening = tonight ? whatOpeningDoes(tonight, venue) : ''
   return (
     <NoSession
       title="Requests are closed"
