@@ -15,6 +15,7 @@ export interface PastRequest {
   id: string
   patronId: string
   singerName: string
+  partnerName: string | null
   artist: string
   title: string
   code: string | null

@@ -17,6 +17,7 @@ const pastRequestReply = replySchema<PastRequest>({
   id: Joi.string(),
   patronId: Joi.string(),
   singerName: Joi.string().allow(''),
+  partnerName: Joi.string().allow(null),
   artist: Joi.string().allow(''),
   title: Joi.string(),
   code: Joi.string().allow('', null),

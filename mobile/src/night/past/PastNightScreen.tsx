@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download'
 import History from 'lucide-react-native/icons/history'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { singersOf } from '@domain/partner'
 import type { NightRecord, Outcome, PastRequest } from '@domain/past-night'
 import { KeyBadge } from '@app/requests/KeyBadge'
 import { Button } from '@app/ui/kit/Button'
@@ -106,13 +107,13 @@ function RequestCard({
   request: PastRequest
   hasSung: boolean
 }): ReactElement {
-  const { singerName, title, artist, code, keyChange, outcome } = request
+  const { singerName, partnerName, title, artist, code, keyChange, outcome } = request
   return (
     <Card style={styles.card}>
       <Column gap="hair" grow>
         <Row gap="sm" wrap>
           <Text kind="heading" style={styles.name}>
-            {singerName}
+            {singersOf(singerName, partnerName)}
           </Text>
           {outcome === 'missed' && !hasSung && <Pill label="Never sang" tone="danger" />}
           {outcome === 'rejected' && <Pill label="Rejected" />}

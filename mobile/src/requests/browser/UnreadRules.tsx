@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import { HouseRules, noteRulesRead, useRulesRead } from '@app/account/house-rules'
 import { Button } from '@app/ui/kit/Button'
 import { SPACE } from '@app/ui/tokens'
@@ -9,14 +9,19 @@ export function UnreadRules({ rules }: { rules: string }): ReactElement | null {
   const read = useRulesRead(state => state.rules)
   if (rules === '' || rules === read) return null
   return (
-    <View style={styles.notice}>
+    <ScrollView style={styles.notice}>
       <HouseRules rules={rules}>
-        <Button label="Got it" look="secondary" compact onPress={() => noteRulesRead(rules)} />
+        <Button label="Got it" look="quiet" compact onPress={() => noteRulesRead(rules)} />
       </HouseRules>
-    </View>
+    </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.md },
+  notice: {
+    flexGrow: 0,
+    maxHeight: '55%',
+    paddingHorizontal: SPACE.gutter,
+    marginBottom: SPACE.md,
+  },
 })

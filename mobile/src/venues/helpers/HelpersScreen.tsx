@@ -95,9 +95,7 @@ function HelperCard({ venueId, helper: { id, name, expiresAt }, code }: CardProp
         <Column gap="hair" grow>
           <Text kind="heading">{name ?? 'Invitation'}</Text>
           <Text kind="detail" color="dim">
-            {expiresAt
-              ? `Unused. Works until ${format(expiresAt, 'd MMM')}`
-              : 'Can run nights here'}
+            {expiresAt ? `Works until ${format(expiresAt, 'd MMM')}` : 'Can run nights here'}
           </Text>
         </Column>
         <Button

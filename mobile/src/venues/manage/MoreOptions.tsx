@@ -41,7 +41,7 @@ export function MoreOptions({ settings, houseRulesError, onChange }: Props): Rea
         placeholder="Two-for-one until ten"
         hint={`Up to ${MAX_HOUSE_RULES_LINES} lines of rules or specials. Singers see them as they join, and on the TV.`}
         multiline
-        numberOfLines={4}
+        numberOfLines={7}
         textAlignVertical="top"
         counted
         maxLength={MAX_HOUSE_RULES_LENGTH}
