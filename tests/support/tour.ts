@@ -2,7 +2,7 @@
 import { addSampleNight, SAMPLE_HOST, SAMPLE_PATRON } from '../../stand-in/sample-night'
 import { see } from './browser'
 import { frontLayer, settled } from './layout'
-import { clientFor } from './scene'
+import { clientFor, openNight } from './scene'
 import { startServer } from './server'
 
 /** `[route, path, what shows once it has loaded, ...the buttons that open a sheet]` */
@@ -14,6 +14,7 @@ export const TOUR = {
     ['ResetPassword', 'reset', 'Reset code'],
     ['Federated', 'federated', 'You are not signed in'],
     ['SongbookBrowser', 'v/:venueId', 'Blue Mic'],
+    ['HelperInvitation', 'helper/a-code', 'Run the night'],
     ['Stage', 'stage/:stageKey', 'Jules'],
     ['Partner', 'together/:secret', 'wants to sing with you'],
   ],
@@ -60,9 +61,29 @@ export const TOUR = {
     ['Import', 'host/import', 'Choose a file'],
     ['Subscription', 'host/subscription', 'Restore'],
   ],
+  'host after the night': [
+    ['PastNights', 'host/past/:venueId', 'still waiting at the close'],
+    ['PastNight', 'host/past/:venueId/:sessionId', 'Missed out'],
+    ['Helpers', 'host/helpers/:venueId', 'Can run nights here'],
+    ['HelperInvitation', 'helper', 'Invitation code'],
+    ['Helping', 'helping', 'Go to the queue'],
+  ],
 }
 
 const IN_SOHO = { permissions: ['geolocation'], geolocation: { latitude: 51.51, longitude: -0.13 } }
+
+/** Closes the host's night, and has them and another host help each other. */
+async function endNight(server, http, venueId) {
+  const { session } = await http.get(`/venues/${venueId}`)
+  await http.post(`/sessions/${session.id}/close`)
+  const other = await openNight(server)
+  await other.host.http.post('/helpers/accept', await http.post(`/venues/${venueId}/helpers`))
+  await http.post(
+    '/helpers/accept',
+    await other.host.http.post(`/venues/${other.venue.id}/helpers`),
+  )
+  return session.id
+}
 
 export async function startTour(who) {
   const server = await startServer({ time: undefined })
@@ -77,9 +98,12 @@ export async function startTour(who) {
   await singer.patch(`/requests/${id}`, { partnerName: 'Sam' })
   const { secret } = await singer.post(`/requests/${id}/partner-link`)
   await clientFor(server, host.token).patch(`/venues/${venue.id}`, { showQueue: true })
+  const sessionId =
+    who === 'host after the night' &&
+    (await endNight(server, clientFor(server, host.token), venue.id))
   const as = who === 'visitor' ? null : who === 'patron' ? patron : host
   const urlOf = path =>
-    `${server.url}/app/${path.replace(':venueId', venue.id).replace(':stageKey', stageKey).replace(':secret', secret)}`
+    `${server.url}/app/${path.replace(':venueId', venue.id).replace(':stageKey', stageKey).replace(':sessionId', sessionId).replace(':secret', secret)}`
 
   /** Returns the screen or sheet, at rest. */
   async function visit(page, [, path, landmark, ...buttons]) {
