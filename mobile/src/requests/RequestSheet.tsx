@@ -29,6 +29,7 @@ import { Submit } from '@app/ui/kit/Submit'
 import { Text } from '@app/ui/kit/Text'
 import { changesOf, fieldsOf, namesOnPhone, type Draft } from './draft'
 import { DraftFields } from './DraftFields'
+import { FitNotice } from './FitNotice'
 import {
   useChangeMyRequest,
   useMyRequests,
@@ -166,6 +167,7 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
       {repeat && !asked && !turnedDown && !isSending && (
         <Notice message={`${REPEAT_WARNINGS[repeat]} You can still ask for it.`} />
       )}
+      {venue.session && !asked && !isSending && <FitNotice session={venue.session} />}
       {!isOpen && status.detail !== null && <Notice message={status.detail} />}
       <SendProblem
         error={submitting.error}
