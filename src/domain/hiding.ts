@@ -1,7 +1,8 @@
 // Which songs a venue keeps from its singers. The server filters by this, and the host's preview too.
 import { hiddenWordFinder } from './hidden-words'
 import type { NumberedSong } from './search/pack'
-import { artistKeysOf, titleKeyOf } from './search/twins'
+import { titleKeyOf } from './search/same-song'
+import { artistKeysOf } from './search/twins'
 import { splitSongId } from './song'
 import { isExplicit } from './song-tags'
 

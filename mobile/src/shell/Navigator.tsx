@@ -53,6 +53,8 @@ const screens = {
   PastNight: onDemand(() => import('@app/night/past/PastNightScreen'), LOADING),
   Poster: onDemand(() => import('@app/venues/poster/PosterScreen'), LOADING),
   Songbook: onDemand(() => import('@app/songbook/manage/SongbookScreen'), LOADING),
+  Tidy: onDemand(() => import('@app/songbook/manage/tidying/TidyScreen'), LOADING),
+  HiddenSongs: onDemand(() => import('@app/songbook/manage/hiding/HiddenSongsScreen'), LOADING),
   Import: onDemand(() => import('@app/songbook/manage/import/ImportScreen'), LOADING),
 }
 
@@ -102,6 +104,8 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="PastNights" component={screens.PastNights} />
             <Stack.Screen name="PastNight" component={screens.PastNight} />
             <Stack.Screen name="Songbook" component={screens.Songbook} />
+            <Stack.Screen name="Tidy" component={screens.Tidy} />
+            <Stack.Screen name="HiddenSongs" component={screens.HiddenSongs} />
             <Stack.Screen name="Import" component={screens.Import} />
             <Stack.Screen name="Subscription" component={screens.Subscription} />
           </>

@@ -41,6 +41,8 @@ const PATHS: Record<keyof Routes, string> = {
   Poster: 'host/poster/:venueId',
   Songbook: 'host/songbook',
   Import: 'host/import',
+  Tidy: 'host/tidy',
+  HiddenSongs: 'host/hidden/:venueId',
   Subscription: 'host/subscription',
 }
 

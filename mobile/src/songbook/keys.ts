@@ -7,6 +7,8 @@ export const songKeys = {
   lastImport: [...keyGroups.songs, 'last-import'],
   makers: [...keyGroups.songs, 'makers'],
   deletions: [...keyGroups.songs, 'deletions'],
+  tidyings: [...keyGroups.songs, 'tidyings'],
+  hiddenList: (venueId: string) => [...keyGroups.songs, 'hidden', venueId],
   currentBook: ['current-songbook'],
   songSearch: (venueId: string | undefined, words: string | false) => [
     'song-search',

@@ -35,6 +35,8 @@ export type Routes = {
   Poster: { venueId: string }
   Songbook: undefined
   Import: { settingUp?: boolean } | undefined
+  Tidy: undefined
+  HiddenSongs: { venueId: string }
   Subscription: undefined
 }
 

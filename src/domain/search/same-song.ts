@@ -9,8 +9,15 @@ export interface SongName {
 const withoutThe = (name: string): string =>
   plainName(name.replace(/,\s*the$/i, '')).replace(/^the /, '')
 
+/** Equal for "Livin' It Up", "Living it up" and "Livin It Up, The". Words in brackets count. */
+export const titleKeyOf = (title: string): string =>
+  plainName(title.replace(/,\s*(the|an?)$/i, ''))
+    .replace(/^(the|an?) /, '')
+    .replace(/(\w\w)ing\b/g, '$1in')
+    .replace(/ /g, '')
+
 export const isSameTitle = (one: SongName, other: SongName): boolean =>
-  one.title === other.title || withoutThe(one.title) === withoutThe(other.title)
+  one.title === other.title || titleKeyOf(one.title) === titleKeyOf(other.title)
 
 /** Whether a singer would take two entries for one song. */
 export const isSameSong = (one: SongName, other: SongName): boolean =>

@@ -3,6 +3,7 @@ import { inChunks, TEXT_STEPS, type Job } from '../job'
 import { duplicateKeyOf } from '../song'
 import { MAX_TWINS } from '../tidying'
 import { plainName } from './normalise'
+import { titleKeyOf } from './same-song'
 import type { BookSong, Songbook } from './songbook'
 
 const JOINING_WORDS = new Set(['the', 'and', 'feat', 'ft', 'featuring', 'with'])
@@ -21,13 +22,6 @@ export function artistKeysOf(artist: string): [string, string] {
   const words = wordsOfArtist(artist)
   return [words.join(''), words.sort().join(' ')]
 }
-
-/** Equal for "Livin' It Up", "Living it up" and "Livin It Up, The". Words in brackets count. */
-export const titleKeyOf = (title: string): string =>
-  plainName(title.replace(/,\s*(the|an?)$/i, ''))
-    .replace(/^(the|an?) /, '')
-    .replace(/(\w\w)ing\b/g, '$1in')
-    .replace(/ /g, '')
 
 export interface Spelling {
   name: string
@@ -104,8 +98,10 @@ function likeliestFirst(spellings: Spelling[]): Spelling[] {
 
 const exactTitleOf = ({ title }: BookSong): string => duplicateKeyOf({ artist: '', title })
 
+/** Of two plain titles, the longer has its accents and punctuation. */
 const plainTitleFirst = (one: BookSong, other: BookSong): number =>
-  Number(AWKWARD_END.test(one.title)) - Number(AWKWARD_END.test(other.title))
+  Number(AWKWARD_END.test(one.title)) - Number(AWKWARD_END.test(other.title)) ||
+  other.title.normalize('NFD').length - one.title.normalize('NFD').length
 
 /** `places` is from `placesByArtist`. */
 export function* findTwins(book: Songbook, places: ReadonlyMap<string, number[]>): Job<Twins> {

@@ -4,6 +4,7 @@ import type { PastSong, Singer, SongRequest } from '@domain/request'
 import { toInstant } from '@domain/time'
 import { readerOf, type Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
+import { followMerges } from '../songbook'
 import { readUpToDate, type Actor } from '../venues'
 import { readNightFor } from './lock'
 import { asSeenByPartner } from './partners'
@@ -83,6 +84,8 @@ export async function readPastSongs({ db }: Context, userId: string): Promise<Pa
     .orderBy('arrival', 'desc')
     .limit(HISTORY_LENGTH)
     .execute()
+  const idNow = await followMerges(db, rows)
+  for (const row of rows) row.songId = idNow(row.songId)
   const latest = new Map<string, PastSong>()
   for (const { createdAt, status, keyAnswer, ...song } of rows) {
     // A row of the book that was edited into another song has been both.

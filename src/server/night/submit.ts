@@ -3,7 +3,6 @@ import {
   MAX_WAITING_REQUESTS,
   WAITING_STATUSES,
   type CheckedRequest,
-  type RequestInput,
   type SongRequest,
 } from '@domain/request'
 import { isSameSong } from '@domain/search/same-song'
@@ -14,7 +13,7 @@ import type { Command } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import { toFlag, type Db } from '../db/store'
 import { badInput, conflict, notFound } from '../http/refusal'
-import { findSong } from '../songbook'
+import { findVenueSong } from '../songbook'
 import { acceptByItself } from './auto-accept'
 import { refuseBlocked } from './blocks'
 import { lockNight, type LockedNight } from './lock'
@@ -87,7 +86,7 @@ export async function chooseSong(
   { songId, code, shownSong, unlessAsked }: SongChoice,
   isOwn: boolean,
 ): Promise<Pick<RequestRow, 'songId' | 'artist' | 'title' | 'code' | 'isNewSong'>> {
-  const song = await findSong(command.db, night.venue.hostId, songId)
+  const song = await findVenueSong(command.db, night.venue, songId)
   if (!song) throw notFound('song')
   if (shownSong && !isSameSong(shownSong, song)) {
     throw conflict(

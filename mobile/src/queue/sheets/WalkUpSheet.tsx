@@ -18,7 +18,6 @@ import { Sheet } from '@app/ui/kit/Sheet'
 import { Row } from '@app/ui/kit/Stack'
 import { Submit } from '@app/ui/kit/Submit'
 import { toast } from '@app/ui/kit/Toast'
-import { useHelpedVenueId } from '@app/venues/helpers/screen-venue'
 
 interface Props {
   session: Session
@@ -27,7 +26,6 @@ interface Props {
 }
 
 export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
-  const book = useHelpedVenueId() ?? 'mine'
   const [id] = useState(newId)
   const [song, setSong] = useState<BookSong | null>(null)
   const adding = useAddWalkUp()
@@ -125,7 +123,7 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
           />
         </>
       ) : (
-        !isClosed && <SongPicker source={book} onPick={setSong} />
+        !isClosed && <SongPicker source={session.venueId} onPick={setSong} />
       )}
     </Sheet>
   )

@@ -1,6 +1,7 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up'
 import Download from 'lucide-react-native/icons/download'
 import ListChecks from 'lucide-react-native/icons/list-checks'
+import Sparkles from 'lucide-react-native/icons/sparkles'
 import type { ReactElement } from 'react'
 import { Button } from '@app/ui/kit/Button'
 import { ErrorNotice } from '@app/ui/kit/Notice'
@@ -14,12 +15,18 @@ import { UndoDeletionButton, UndoImportButton } from './UndoButtons'
 
 interface Props {
   onSelect(): void
+  onTidy(): void
   /** Left out for a book without versions. */
   onOrderMakers?(): void
   onClose(): void
 }
 
-export function SongbookActionsSheet({ onSelect, onOrderMakers, onClose }: Props): ReactElement {
+export function SongbookActionsSheet({
+  onSelect,
+  onTidy,
+  onOrderMakers,
+  onClose,
+}: Props): ReactElement {
   const exporting = useExportSongbook()
   const last = useLastImport().data?.import
   const lastDeletion = useDeletions().data?.[0]
@@ -33,6 +40,12 @@ export function SongbookActionsSheet({ onSelect, onOrderMakers, onClose }: Props
   return (
     <Sheet title="Your songbook" onClose={onClose}>
       <Column gap="sm">
+        <Button
+          label="Merge twins or rename an artist"
+          icon={Sparkles}
+          look="secondary"
+          onPress={onTidy}
+        />
         <Button
           label="Select songs to delete"
           icon={ListChecks}

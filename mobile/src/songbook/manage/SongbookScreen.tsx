@@ -11,9 +11,10 @@ import { useSongbook } from '@app/songbook/hooks'
 import { SongList } from '@app/songbook/list/SongList'
 import { Button, IconButton } from '@app/ui/kit/Button'
 import { Screen } from '@app/ui/kit/Screen'
-import { Column, Row } from '@app/ui/kit/Stack'
+import { Column, MainAction, Row } from '@app/ui/kit/Stack'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
 import type { ScreenProps } from '@app/ui/routes'
+import { useIsWide } from '@app/ui/theme'
 import { SPACE } from '@app/ui/tokens'
 import { useDeletions } from './hooks'
 import { MakersSheet } from './makers/MakersSheet'
@@ -21,6 +22,7 @@ import { OwnSongRow } from './OwnSongRow'
 import { SelectSongs } from './SelectSongs'
 import { SongbookActionsSheet } from './SongbookActionsSheet'
 import { SongSheet } from './SongSheet'
+import { SongTable } from './table/SongTable'
 import { UndoDeletionButton } from './UndoButtons'
 import { PicksAndWishes } from './wishes/PicksAndWishes'
 
@@ -47,6 +49,7 @@ function EditSong({ book, opened, onClose }: EditProps): ReactElement {
 export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>): ReactElement {
   const query = useSongbook('mine', { watching: useIsFocused() })
   const [task, setTask] = useState<Task>(null)
+  const isWide = useIsWide()
   const search = useState('')
   const [deletionId, setDeletionId] = useState<string>()
   const justDeleted = useDeletions().data?.find(({ id }) => id === deletionId)
@@ -71,6 +74,7 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
       title="Songbook"
       subtitle="Shared by all your venues"
       scrolls={false}
+      wide={isWide}
       actions={
         query.data && (
           <IconButton
@@ -82,23 +86,25 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
         )
       }
       footer={
-        <Row gap="sm">
-          <Button
-            label="Add a song"
-            icon={Plus}
-            look="secondary"
-            writes
-            onPress={() => setTask('add')}
-            style={SHARE_OF_ROW}
-          />
-          <Button
-            label="Import"
-            icon={FileUp}
-            writes
-            onPress={() => navigation.navigate('Import')}
-            style={SHARE_OF_ROW}
-          />
-        </Row>
+        <MainAction>
+          <Row gap="sm">
+            <Button
+              label="Add a song"
+              icon={Plus}
+              look="secondary"
+              writes
+              onPress={() => setTask('add')}
+              style={SHARE_OF_ROW}
+            />
+            <Button
+              label="Import"
+              icon={FileUp}
+              writes
+              onPress={() => navigation.navigate('Import')}
+              style={SHARE_OF_ROW}
+            />
+          </Row>
+        </MainAction>
       }
     >
       {justDeleted && (
@@ -113,12 +119,21 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
       <Loaded query={query} loadingLabel="Loading your songbook">
         {book =>
           book.size > 0 ? (
-            <SongList
-              book={book}
-              renderSong={renderSong}
-              search={search}
-              toolbar={<PicksAndWishes book={book} />}
-            />
+            isWide ? (
+              <SongTable
+                book={book}
+                search={search}
+                toolbar={<PicksAndWishes book={book} />}
+                onOpen={setTask}
+              />
+            ) : (
+              <SongList
+                book={book}
+                renderSong={renderSong}
+                search={search}
+                toolbar={<PicksAndWishes book={book} />}
+              />
+            )
           ) : (
             <EmptyState
               icon={BookOpen}
@@ -131,6 +146,10 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
       {task === 'actions' && (
         <SongbookActionsSheet
           onSelect={() => setTask('select')}
+          onTidy={() => {
+            finish()
+            navigation.navigate('Tidy')
+          }}
           onOrderMakers={
             query.data && hasVersions(query.data) ? () => setTask('makers') : undefined
           }

@@ -8,6 +8,7 @@ import { Field } from '@app/ui/kit/Field'
 import { Fold } from '@app/ui/kit/Fold'
 import { SwitchRow } from '@app/ui/kit/SwitchRow'
 import { QueueSwitches } from './QueueSwitches'
+import { HiddenSongsLink } from './HiddenSongsLink'
 
 interface Props {
   settings: VenueSettings
@@ -49,6 +50,7 @@ export function MoreOptions({ settings, houseRulesError, onChange }: Props): Rea
         error={houseRulesError}
         onChangeText={houseRules => onChange({ houseRules })}
       />
+      <HiddenSongsLink />
     </Fold>
   )
 }
