@@ -58,6 +58,8 @@ export const TOUR = {
     ['Songbook', 'host/songbook', 'by artist'],
     ['Songbook', 'host/songbook', 'by artist', 'Add a song'],
     ['Songbook', 'host/songbook', 'by artist', 'Select, export or undo'],
+    ['Tidy', 'host/tidy', 'No likely twins'],
+    ['HiddenSongs', 'host/hidden/:venueId', 'Nothing is hidden'],
     ['Import', 'host/import', 'Choose a file'],
     ['Subscription', 'host/subscription', 'Restore'],
   ],
