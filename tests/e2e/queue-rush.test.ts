@@ -27,6 +27,12 @@ async function stopClock(page) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000)
 }
 
+const isDimmed = control =>
+  control.evaluate(element => {
+    const { opacity } = getComputedStyle(element.closest('[role=group]').parentElement)
+    return opacity < 1
+  })
+
 const loseReply = (page, url) =>
   page.route(url, route => route.fetch().then(() => route.abort()), { times: 1 })
 
@@ -48,6 +54,7 @@ test('Accept takes presses 300 ms apart but not 200, and the focus goes to the n
   const enter = () => page.keyboard.press('Enter')
   for (const press of [enter, enter, click, click]) {
     await press()
+    expect(await isDimmed(button(row(page, 'Singer 5'), 'Accept'))).toBe(true)
     await page.clock.runFor(200)
     await press()
     await page.clock.runFor(100)

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { boardOf, findItems } from '@app/queue/board'
+import { boardOf, findItems, hasNews } from '@app/queue/board'
 import { applyChange } from '@app/queue/changes'
 
 const at = minutes => new Date(minutes * 60_000).toISOString()
@@ -77,4 +77,10 @@ test('a search finds a singer whatever the accents, and a song only failing that
   )
   const found = query => findItems(board, query).map(item => item.request.id)
   expect(['ZOE ', 'ann', 'boy danny', 'xyz'].map(found)).toEqual([['1'], ['2'], ['3'], []])
+})
+
+test('a remark that follows from an accept is no news, and a cancel is', () => {
+  const [first, second] = queued('A', 'B')
+  expect(hasNews([first, second], [{ ...first, repeat: 'queued' }, second])).toBe(false)
+  expect(hasNews([first, second], [first, { ...second, status: 'cancelled' }])).toBe(true)
 })

@@ -54,10 +54,10 @@ export function QueueBoard({
   // The next rush must not push the queue away.
   if (inboxUnfolded && pending <= inboxRows) unfoldInbox(false)
   const { closesAt } = session
-  const rotation = venue?.rotation
+  const { rotation, autoAccept } = venue ?? {}
   const layout = useMemo(
-    () => ({ inboxRows, inboxUnfolded, closesAt, showsRounds: rotation }),
-    [inboxRows, inboxUnfolded, closesAt, rotation],
+    () => ({ inboxRows, inboxUnfolded, closesAt, showsRounds: rotation, autoAccept }),
+    [inboxRows, inboxUnfolded, closesAt, rotation, autoAccept],
   )
   const { board, shift, heldLabel, pointer, apply, setDragging } = useSteadyBoard(
     session.id,
@@ -177,7 +177,7 @@ export function QueueBoard({
             </View>
           )}
           {heldLabel !== null && (
-            <FloatingButton label={heldLabel} onPress={pointer.ignoreBriefly} />
+            <FloatingButton atStart={!wide} label={heldLabel} onPress={pointer.ignoreBriefly} />
           )}
         </GestureHandlerRootView>
         {task && <TaskSheet task={task} session={session} board={board} />}

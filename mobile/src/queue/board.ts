@@ -57,6 +57,7 @@ export interface Layout {
   inboxRows?: number
   inboxUnfolded?: boolean
   showsRounds?: boolean
+  autoAccept?: boolean
   closesAt?: Instant
 }
 
@@ -120,7 +121,7 @@ export function boardOf(requests: SongRequest[], sideBySide: boolean, layout: La
       'inboxHeading',
       inbox.length,
       sideBySide ? inbox : folded(inbox, layout),
-      'New requests arrive here.',
+      layout.autoAccept ? 'Requests go straight into the queue.' : 'New requests arrive here.',
     ),
     section(
       'queueHeading',
@@ -192,4 +193,15 @@ export function shiftedKeys(before: Board, after: Board): Set<string> {
       return [...standing.slice(from), ...newPane.slice(from)].map(entry => entry.key)
     }),
   )
+}
+
+/** Whether the lists differ in more than their remarks on repeats, which follow from any accept. */
+export function hasNews(shown: SongRequest[], fresh: SongRequest[]): boolean {
+  const plain = (requests: SongRequest[]): Board =>
+    boardOf(
+      requests.map(request => ({ ...request, repeat: null })),
+      false,
+    )
+  const [before, after] = [plain(shown), plain(fresh)]
+  return before.queue.length !== after.queue.length || shiftedKeys(before, after).size > 0
 }

@@ -22,7 +22,7 @@ function Line({ text, warns }: { text: string; warns?: boolean }): ReactElement 
 }
 
 export function RoundLine({ round }: { round: number }): ReactElement {
-  return <Line text={`Round ${round}`} />
+  return <Line text={['This round', 'Next round'][round - 1] ?? `In ${round - 1} rounds`} />
 }
 
 /** Where the night will end: under the last row, or above the `late` ones that will not fit. */

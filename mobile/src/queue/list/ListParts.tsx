@@ -76,12 +76,20 @@ export function Hint({ text }: { text: string }): ReactElement {
   )
 }
 
-/** Floats over the top of a list, so that it pushes no row. */
-export function FloatingButton(props: ComponentProps<typeof Button>): ReactElement {
+/** Floats over the top of a list, so that it pushes no row. `atStart` keeps it off a heading's tools. */
+export function FloatingButton({
+  atStart,
+  ...props
+}: ComponentProps<typeof Button> & { atStart?: boolean }): ReactElement {
   const styles = useStyles()
   return (
     <View style={styles.overList}>
-      <Button compact look="secondary" {...props} style={styles.floating} />
+      <Button
+        compact
+        look="secondary"
+        {...props}
+        style={[styles.floating, atStart && styles.atStart]}
+      />
     </View>
   )
 }
@@ -98,6 +106,7 @@ const useStyles = themed(colors => ({
     borderWidth: 1,
     borderColor: colors.accent,
   },
+  atStart: { alignSelf: 'flex-start', marginLeft: SPACE.md },
   hint: {
     padding: SPACE.lg,
     borderRadius: RADIUS.card,

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react'
 import type { SongRequest } from '@domain/request'
-import { boardOf, shiftedKeys, type Board, type Layout } from '@app/queue/board'
+import { boardOf, hasNews, shiftedKeys, type Board, type Layout } from '@app/queue/board'
 import { applyChange, type QueueChange } from '@app/queue/changes'
 import { sendQueueChange, type ChangeResult } from '@app/queue/hooks'
 import { describeHeldChanges } from '@app/queue/wording'
@@ -106,6 +106,9 @@ export function useSteadyBoard(
     [board, called],
   )
 
-  const heldLabel = held ? describeHeldChanges(shown, fresh) : null
+  const heldLabel = useMemo(
+    () => (held && hasNews(shown, fresh) ? describeHeldChanges(shown, fresh) : null),
+    [held, shown, fresh],
+  )
   return { board: current, shift, heldLabel, pointer, setDragging, apply }
 }
