@@ -30,7 +30,7 @@ test.each([
   'Ja',
   'Sí',
   'Да',
-  '1.0',
+  '1.0', '1.00E+00', '１',
 ])('"%s" is a yes', cell => {
   expect(tagsIn('DUET;explicit?', `${cell};${cell}`)).toMatchObject({ duet: true, explicit: true })
 })
@@ -46,6 +46,7 @@ test.each([
   ['1969-05-28', 1969],
   ['28/05/1969', 1969],
   ['28.12.1969', 1969],
+  ['１９６９', 1969],
   ['0', null],
   ['unknown', null],
   ['19690', null],

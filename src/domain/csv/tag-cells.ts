@@ -7,7 +7,7 @@ export type TagColumns = Partial<Record<TagName, number>>
 
 /** A spreadsheet writes TRUE in its own language, and a database may write -1. */
 const YES =
-  /^(-?1([.,]0+)?|[xyt*✓✔✅☑]\ufe0f?|yes|true|on|oui|vrai|ja|wahr|waar|s[iíì]m?|verdade(i?)ro|vero|tak|prawda|kyllä|tosi|sant|да|так|истина|是|はい|[○〇◯]|예)$/i
+  /^(-?1([.,]0+)?(e\+?0+)?|[xyt*✓✔✅☑]\ufe0f?|yes|true|on|oui|vrai|ja|wahr|waar|s[iíì]m?|verdade(i?)ro|vero|tak|prawda|kyllä|tosi|sant|да|так|истина|是|はい|[○〇◯]|예)$/i
 const OWN_NAME = { duet: /^(d|duo|duett?[eo]?)$/i, explicit: /^(e|explicit[eo]?)$/i }
 
 const isYes = (cell: string, tag: keyof typeof OWN_NAME): boolean =>
@@ -33,9 +33,11 @@ export function tagReader(
   columns: TagColumns,
   textOf: (cell: string) => string,
 ): (cells: string[]) => string | null | false {
-  const yearOf = remembering(cell => yearIn(textOf(cell)))
-  const isDuet = remembering(cell => isYes(textOf(cell), 'duet'))
-  const isExplicit = remembering(cell => isYes(textOf(cell), 'explicit'))
+  // East Asian keyboards type full-width digits and letters.
+  const plain = (cell: string): string => textOf(cell).normalize('NFKC')
+  const yearOf = remembering(cell => yearIn(plain(cell)))
+  const isDuet = remembering(cell => isYes(plain(cell), 'duet'))
+  const isExplicit = remembering(cell => isYes(plain(cell), 'explicit'))
   const namesOf = remembering(cell => {
     const names = splitNames(textOf(cell))
     return !tooLong(names) && names
