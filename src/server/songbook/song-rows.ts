@@ -86,18 +86,18 @@ export async function insertSongs(
   songs: readonly FingerprintedSong[],
 ): Promise<void> {
   // Most books have neither, and every parameter costs time in which nobody else can write.
-  const hasMore = songs.some(song => song.otherCodes || song.tags)
-  const moreNames = hasMore ? sql`, "otherCodes", "tags"` : sql``
-  const moreColumns = hasMore ? sql`, "column6", "column7"` : sql``
+  const more = (['otherCodes', 'tags'] as const).filter(name => songs.some(song => song[name]))
+  const names = ['songbookId', 'number', 'artist', 'title', 'code', 'addedAt', ...more]
+  const moreColumns = sql.raw(more.map((_name, at) => `, "column${6 + at}"`).join(''))
   await runInChunks(db, songbookId, songs, {
     build: rows =>
-      sql`insert into "songs" ("songbookId", "number", "artist", "title", "code", "addedAt"${moreNames})
+      sql`insert into "songs" (${sql.join(names.map(name => sql.id(name)))})
         select ${songbookId}, cast("column1" as integer), "column2", "column3", "column4",
           cast("column5" as bigint)${moreColumns} from (values ${rows}) as "added"`,
-    valuesOf({ number, artist, title, code, addedAt, otherCodes = null, tags = null }) {
-      return hasMore
-        ? [number, artist, title, code, addedAt, otherCodes, tags]
-        : [number, artist, title, code, addedAt]
+    valuesOf(song) {
+      const values = [song.number, song.artist, song.title, song.code, song.addedAt]
+      for (const name of more) values.push(song[name] ?? null)
+      return values
     },
   })
   await saveFingerprints(db, songbookId, songs)
