@@ -24,7 +24,7 @@ export function Fold({ title, detail, heldOpen = false, children }: Props): Reac
   const Chevron = open ? ChevronUp : ChevronDown
   return (
     <Card>
-      <Touchable aria-label={title} aria-expanded={open} onPress={() => setOpen(!open)}>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
         <Row>
           <Column gap="hair" grow>
             <Text kind="strong">{title}</Text>
