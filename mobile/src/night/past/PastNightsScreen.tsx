@@ -50,10 +50,10 @@ function Page({ venueId, from }: { venueId: string; from: number }): ReactNode {
                 <Column gap="hair" grow>
                   <Text kind="heading">{describePastDate(night.date)}</Text>
                   <Text kind="detail">{describeTurnout(night)}</Text>
+                  <Text kind="detail" color="dim">
+                    {describeSpan(night, venue)}
+                  </Text>
                 </Column>
-                <Text kind="detail" color="dim" style={{ flexShrink: 1 }}>
-                  {describeSpan(night, venue)}
-                </Text>
                 <ChevronRight size={SIZE.icon} color={colors.dim} />
               </Row>
             </TouchableCard>

@@ -6,7 +6,6 @@ import { HELPER_CODE_DAYS, type Helper } from '@domain/helper'
 import { helperLink } from '@domain/links'
 import { useAccount } from '@app/api/current-account'
 import { shareText } from '@app/platform/share-text'
-import { Artwork } from '@app/ui/kit/Artwork'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
 import { useConfirm } from '@app/ui/kit/Dialog'
@@ -90,9 +89,8 @@ function HelperCard({ venueId, helper: { id, name, expiresAt }, code }: CardProp
   })
   return (
     <Card role="group" aria-label={name ?? 'Invitation'}>
-      <Row>
-        <Artwork seed={name ?? id} />
-        <Column gap="hair" grow>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Column gap="hair" style={{ flexShrink: 1 }}>
           <Text kind="heading">{name ?? 'Invitation'}</Text>
           <Text kind="detail" color="dim">
             {expiresAt ? `Works until ${format(expiresAt, 'd MMM')}` : 'Can run nights here'}
