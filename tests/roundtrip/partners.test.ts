@@ -8,7 +8,7 @@ import {
   makePartnerLink,
 } from '@app/my-requests/partner/api'
 import { blockPatron, fetchSessionRequests, notifyNext, putBack } from '@app/queue/api'
-import { changeRequest, fetchMyRequests, fetchPastSongs } from '@app/requests/api'
+import { changeRequest, fetchMyRequests, fetchPastSongs, submitOrAmend } from '@app/requests/api'
 import { openEvents } from '../support/live'
 import { refused } from '../support/refusal'
 import { clientFor, newGuest, openNight } from '../support/scene'
@@ -134,4 +134,18 @@ test('a blocked patron cannot join, and a link ends with its request', async () 
   await refused(joinAsPartner(partner.http, secret), 409)
   await changeRequest(singer.http, duet.id, { status: 'cancelled' })
   await refused(fetchPartnerInvitation(stranger, secret), 404)
+})
+
+test('a second try that has gained a partner changes the request that the first one made', async () => {
+  const { session, songs, partner } = await setUp()
+  const sent = {
+    id: randomUUID(),
+    sessionId: session.id,
+    songId: songs[1].id,
+    keyChange: 0,
+    note: '',
+  }
+  await submitOrAmend(partner.http, sent)
+  const amended = await submitOrAmend(partner.http, { ...sent, partnerName: 'Jo' })
+  expect(amended).toMatchObject({ id: sent.id, partner: { name: 'Jo' } })
 })

@@ -87,7 +87,11 @@ async function editDetails(
   }
   const song = changesSong && (await changeSong(command, locked, caller, change))
   const details = { keyChange, note, ...renaming, ...partnering, ...song }
-  const edits = markEdits(request, { ...request, ...details }, byHost ? 'host' : 'patron')
+  const edits = markEdits(
+    request,
+    { ...request, ...details },
+    request.accountId === caller.id ? 'patron' : 'host',
+  )
   tellNight(command, locked)
   tellPatrons(command, [request])
   return updateRequest(command, request.id, { ...details, edits })

@@ -99,6 +99,7 @@ const insertPending = prepared((db, fields: Placeholders<NewRequest & { now: num
       partnerName: fields.partnerName,
       firstKeyChange: fields.keyChange,
       firstNote: fields.note,
+      firstPartnerName: fields.partnerName,
       firstSingerName: fields.singerName,
       status: 'pending',
       lastCallAtClose: 0,

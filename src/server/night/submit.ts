@@ -68,6 +68,7 @@ export async function earlierTry(
     (row.firstSongId !== null || row.code === (input.code ?? row.code)) &&
     row.firstKeyChange === input.keyChange &&
     row.firstNote === input.note &&
+    row.firstPartnerName === (input.partnerName || null) &&
     row.firstSingerName === (input.singerName ?? row.firstSingerName)
   if (!isSame) throw idTaken()
   return row

@@ -46,6 +46,7 @@ export interface RequestRow {
   firstKeyChange: number
   firstNote: string
   firstSingerName: string
+  firstPartnerName: string | null
   /** Null until the song is changed. */
   firstSongId: string | null
   /** `RequestEdits`, as JSON. */

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely'
 
 const TEXT_COLUMNS = [
   'firstSongId',
+  'firstPartnerName',
   'edits',
   'keyAnswer',
   'partnerName',
