@@ -41,3 +41,22 @@ test("Android opens the system's dialog on a tap", () => {
   dialog.onValueChange({}, new Date('2000-01-01T21:30Z'))
   expect(onChange).toHaveBeenCalledWith('21:30')
 })
+
+test("Android's dialog picks a date too, and follows the venue's clock style", () => {
+  jest.replaceProperty(Platform, 'OS', 'android')
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation()
+  const onChange = jest.fn()
+  const look = { onChange, twelveHour: true, scheme: 'dark', box: {} }
+  render(
+    <>
+      <TimePicker label="Date" mode="date" value="2028-02-28" {...look} />
+      <TimePicker label="Start" value="20:30" {...look} />
+    </>,
+  )
+  fireEvent.press(screen.getByText('Mon 28 Feb 2028'))
+  fireEvent.press(screen.getByText('8:30 pm'))
+  const [[date], [time]] = open.mock.calls
+  expect([date.mode, time.is24Hour]).toEqual(['date', false])
+  date.onValueChange({}, new Date('2028-02-29T12:00Z'))
+  expect(onChange).toHaveBeenCalledWith('2028-02-29')
+})

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { describeNight, hasUsualNight, nightsFrom, nightsOn } from '@domain/nights'
-import { describeSlot, describeTimes, fallsOn, inWeekOrder } from '@domain/slots'
-import { calendarDate, describeDate, describeInstant, SECOND, toInstant } from '@domain/time'
+import { describeDays, describeSlot, describeTimes, fallsOn, inWeekOrder } from '@domain/slots'
+import { calendarDate, describeDate, describeInstant, MINUTE, toInstant } from '@domain/time'
 import type { Night, Slot, Venue } from '@domain/venue'
 import { runningDate } from '@domain/venue-status'
 import { useNow } from '@app/lib/clock'
@@ -14,17 +14,20 @@ import { describeOffset } from './week'
 import { zoneTitle } from './zones'
 
 /** Weeks of the month take working out, and nobody can tell which weeks "every other" means. */
-function describeNext(slot: Slot, venue: Venue, today: string): string | null {
-  if (!slot.weeks && !slot.fortnightFrom) return null
+function lineOf(slot: Slot, venue: Venue, today: string): Omit<LineProps, 'children'> {
+  if (!slot.weeks && !slot.fortnightFrom) return { title: describeSlot(slot, venue), detail: null }
+  let next = today
   for (const { date, skipped } of nightsFrom(venue, today)) {
-    if (!skipped && fallsOn(slot, date)) return `Next: ${describeDate(date, today)}`
+    next = date
+    if (!skipped && fallsOn(slot, date)) break
   }
-  return null
+  const detail = `${describeTimes(slot, venue)} · Next: ${describeDate(next, today)}`
+  return { title: describeDays(slot), detail }
 }
 
 /** A venue's hours as patrons read them: the usual ones, then the dates that differ. */
 export function HoursCard({ venue }: { venue: Venue }): ReactElement {
-  const now = useNow(SECOND)
+  const now = useNow(MINUTE)
   const today = calendarDate(now, venue.utcOffsetMin)
   const marked = runningDate(venue, now) ?? today
   const markOf = (night: Night | undefined): ReactElement | false =>
@@ -38,7 +41,9 @@ export function HoursCard({ venue }: { venue: Venue }): ReactElement {
   const dated = [...nightsFrom({ ...venue, hours: [] }, today)].filter(night => !night.skipped)
   const usualNow = nightsOn(venue, marked).filter(night => !night.dated)
   const nightsOff = [
-    ...venue.skippedDates.map(date => describeDate(date, today)),
+    ...venue.skippedDates
+      .filter(date => nightsOn(venue, date).length > 0)
+      .map(date => describeDate(date, today)),
     ...venue.skippedSlots.map(night => describeNight(night, venue)),
   ]
   const clock = describeInstant(toInstant(now), venue.utcOffsetMin, venue)
@@ -47,11 +52,7 @@ export function HoursCard({ venue }: { venue: Venue }): ReactElement {
     <Section title="Karaoke hours">
       <Card>
         {inWeekOrder(venue.hours).map(slot => (
-          <HoursLine
-            key={slot.id}
-            title={describeSlot(slot, venue)}
-            detail={describeNext(slot, venue, today)}
-          >
+          <HoursLine key={slot.id} {...lineOf(slot, venue, today)}>
             {fallsOn(slot, marked) && markOf(usualNow.find(({ start }) => start === slot.start))}
           </HoursLine>
         ))}

@@ -3,7 +3,7 @@ import { GRACE_PERIOD } from '@domain/subscription'
 import { HOUR } from '@domain/time'
 import { readSubscription } from '../accounts'
 import type { Command } from '../db/context'
-import { isListed, scheduleOf, setDueAt, tellVenue, type VenueRow } from '../venues'
+import { isAvailable, scheduleOf, setDueAt, tellVenue, type VenueRow } from '../venues'
 import type { LockedNight } from './lock'
 import { coversOccurrence } from './opening-rules'
 import { changeStatus } from './positions'
@@ -132,7 +132,7 @@ export async function advanceVenue(command: Command, venue: VenueRow): Promise<V
   const { db, now } = command
   const sessions = await sessionsOf(db, venue.id)
   const { expiresAt } = await readSubscription(db, venue.hostId)
-  const mayOpen = isListed({ ...venue, expiresAt }, now)
+  const mayOpen = isAvailable({ ...venue, expiresAt }, now)
 
   await closeWhatEnded(command, venue, sessions)
   sessions.scheduled = await scheduleNext(command, venue, sessions, mayOpen)

@@ -7,7 +7,7 @@ import type { Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict, notFound, Refusal } from '../http/refusal'
-import { isListed, readVenue, type Actor } from '../venues'
+import { isAvailable, readVenue, type Actor } from '../venues'
 import { editionOf, type BookState } from './edits'
 import { hidingOf, withoutHidden } from './venue-book'
 
@@ -41,7 +41,7 @@ export async function findVenueBook(
 ): Promise<StoredBook> {
   const found = await bookOfVenue.first(context.db, { venueId })
   if (!found) throw notFound('venue')
-  if (!isListed(found, context.now())) await readVenue(context, actor, venueId)
+  if (!isAvailable(found, context.now())) await readVenue(context, actor, venueId)
   return { ...found, hiding: hidingOf(found) }
 }
 

@@ -30,14 +30,14 @@ export function calendarOf(venues: Venue[], now: number, days: number): Calendar
       .flatMap(venue => venue.datedNights)
       .flatMap(({ date }) => [-1, 0, 1].map(step => addDays(date, step))),
   )
-  const unlisted = new Set<string>()
+  const onlyIfClashing = new Set<string>()
   for (const venue of active) {
     const until = addDays(calendarDate(now, venue.utcOffsetMin), days - 1)
-    const listed = nightsAhead(venue, now, until)
-    const listedDates = new Set(listed.map(night => night.date))
-    const beyond = [...changedDates].filter(date => date > until && !listedDates.has(date))
-    for (const date of beyond) unlisted.add(`${venue.id} ${date}`)
-    for (const night of [...listed, ...beyond.flatMap(date => nightsOn(venue, date))]) {
+    const ahead = nightsAhead(venue, now, until)
+    const aheadDates = new Set(ahead.map(night => night.date))
+    const beyond = [...changedDates].filter(date => date > until && !aheadDates.has(date))
+    for (const date of beyond) onlyIfClashing.add(`${venue.id} ${date}`)
+    for (const night of [...ahead, ...beyond.flatMap(date => nightsOn(venue, date))]) {
       nights.push(timed(venue, night))
     }
     if (nights.length > MAX_NIGHTS) {
@@ -46,7 +46,7 @@ export function calendarOf(venues: Venue[], now: number, days: number): Calendar
   }
   return withClashes(nights).filter(
     ({ venueId, date, clashesWith }) =>
-      clashesWith.length > 0 || !unlisted.has(`${venueId} ${date}`),
+      clashesWith.length > 0 || !onlyIfClashing.has(`${venueId} ${date}`),
   )
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@domain/nights'
 import { localDate, occurrenceOf } from '@domain/opening-hours'
 import { sharedMinutes } from '@domain/slots'
-import { addDays, describeDate } from '@domain/time'
+import { addDays, describeDate, describeTime } from '@domain/time'
 import type { DatedNight, DatedNightInput, DatedTimes, Night, Session } from '@domain/venue'
 import type { Command } from '../db/context'
 import { badInput, conflict } from '../http/refusal'
@@ -113,7 +113,7 @@ export async function skipNight(
   if (start && !meant) {
     throw conflict(
       'no_such_night',
-      `No night starts at ${start} on ${describeDate(date)} any more.`,
+      `No night starts at ${describeTime(start, scheduleOf(venue))} on ${describeDate(date)} any more.`,
     )
   }
   if (skipped) {

@@ -77,7 +77,7 @@ export const obstacleAt = (
 ): Obstacle | null => obstacleOf(active === 1, subscriptionState(expiresAt, now))
 
 /** Whether the venue works for patrons. One that is unlisted does, through its link. */
-export const isListed = (
+export const isAvailable = (
   row: Pick<VenueRow, 'active'> & { expiresAt: number },
   now: number,
 ): boolean => obstacleAt(row, now) === null

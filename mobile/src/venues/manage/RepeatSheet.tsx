@@ -41,7 +41,7 @@ interface Props {
 
 export function RepeatSheet({ slot, onChange, onClose }: Props): ReactElement {
   const { weeks, fortnightFrom, ...weekly } = slot
-  const firstDates = nextDates(weekly, 4)
+  const firstDates = nextDates(weekly, 3)
   const dates = weeks?.length === 0 ? [] : nextDates(slot, 3)
   const repeated = {
     weekly,

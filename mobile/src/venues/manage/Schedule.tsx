@@ -34,7 +34,8 @@ export const Schedule = memo(function VenueSchedule({
       <Section title="Weekly hours">
         {hours.length === 0 && (
           <Text kind="detail" color="dim">
-            Tap each day that has karaoke. For a party, leave this empty: you add its date next.
+            Tap each day that has karaoke. For a party, leave this empty and add its date after
+            saving. Unlisted, under More options, keeps it off the map.
           </Text>
         )}
         <WeekEditor
