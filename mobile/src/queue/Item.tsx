@@ -52,7 +52,7 @@ export function ItemText({
   const { request } = item
   return (
     <Column gap="xs">
-      <View>
+      <Column gap="hair">
         <Row gap="sm" wrap style={styles.tags}>
           <Text kind="heading" style={styles.shrinks}>
             {whoSings(item)}
@@ -61,7 +61,7 @@ export function ItemText({
           {trailing && <View style={styles.trailing}>{trailing}</View>}
         </Row>
         <SongName request={request} />
-      </View>
+      </Column>
       <Row gap="sm" wrap style={styles.tags}>
         <Code request={request} />
         {request.isNewSong && <NewTag />}

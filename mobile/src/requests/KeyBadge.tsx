@@ -5,22 +5,16 @@ import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 
-/** A key change, to be read at arm's length. The original key stays quiet, so a change stands out. */
-export function KeyBadge({ keyChange }: { keyChange: number }): ReactElement {
+/** A key change, to be read at arm's length. The original key shows nothing, so a change stands out. */
+export function KeyBadge({ keyChange }: { keyChange: number }): ReactElement | null {
   const styles = useStyles()
-  const changed = keyChange !== 0
-  const color = changed ? 'ground' : 'dim'
+  if (keyChange === 0) return null
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Key: ${describeKey(keyChange)}`}
-      style={[styles.badge, changed && styles.changed]}
-    >
-      <Text kind="section" color={color}>
+    <View accessible role="img" aria-label={`Key: ${describeKey(keyChange)}`} style={styles.badge}>
+      <Text kind="section" color="ground">
         Key
       </Text>
-      <Text kind="figure" color={color} style={styles.figure}>
+      <Text kind="figure" color="ground" style={styles.figure}>
         {formatKey(keyChange)}
       </Text>
     </View>
@@ -34,9 +28,7 @@ const useStyles = themed(colors => ({
     paddingHorizontal: SPACE.sm,
     paddingTop: SPACE.xs,
     borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: colors.hairline,
+    backgroundColor: colors.text,
   },
-  changed: { backgroundColor: colors.text, borderColor: colors.text },
   figure: { marginTop: -SPACE.hair },
 }))
