@@ -193,6 +193,7 @@ function NoRequestsAt({ venueId, name }: { venueId: string; name: string }): Rea
         icon={BookOpen}
         onPress={() => navigation.popTo('SongbookBrowser', { venueId })}
       />
+      <SeeQueueButton venueId={venueId} />
       <FindVenue look="quiet" />
     </EmptyState>
   )

@@ -38,7 +38,7 @@ export function SlipSingers({ sessionId, singer, onChange }: Props): ReactElemen
       <Text kind="detail" color="dim">
         {singer.patronId
           ? 'It takes this singer’s turn, and counts towards their three.'
-          : 'Already singing tonight? Pick them, and it takes their turn.'}
+          : 'One of tonight’s singers? Type to find them, then tap.'}
       </Text>
       <Row gap="sm" wrap>
         {offered.map(request => {
