@@ -54,7 +54,7 @@ test('a patron searches, keeps a favourite and finds it again, offline after a r
   await expectAccessible(page)
 
   await page.getByRole('searchbox').fill('scarborugh')
-  await see(page, '1 match')
+  await see(page, 'No exact match')
   const saved = page.waitForResponse(/\/favourites\//)
   await toggle(page, 'Favourite: Scarborough Fair by Traditional').click()
   await saved

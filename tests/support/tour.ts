@@ -60,6 +60,7 @@ export const TOUR = {
     ['Poster', 'host/poster/:venueId', 'Blue Mic'],
     ['Songbook', 'host/songbook', 'by artist'],
     ['Songbook', 'host/songbook', 'by artist', 'Add a song'],
+    ['Songbook', 'host/songbook', 'by artist', 'Your picks'],
     ['Songbook', 'host/songbook', 'by artist', 'Select, export or undo'],
     ['Tidy', 'host/tidy', 'No likely twins'],
     ['HiddenSongs', 'host/hidden/:venueId', 'Nothing is hidden'],

@@ -69,6 +69,13 @@ describe('near misses', () => {
     expect(search(book, 'doctor moonshine', { among: [book.size - 1] }).near).toEqual([])
   })
 
+  test('reach an original whose words are all common, under a cover that matches', () => {
+    const filler = Array.from({ length: 2500 }, (_, at) => ['Choir', `Sun Rain ${at} n`])
+    const common = bookOf(numbered([...filler, ['Ada', "Sun 'n' Rain"], ['Kay', 'Sun and Rain']]))
+    const { matches, near } = search(common, 'sun and rain')
+    expect(artistsOf([...matches, near[0]])).toEqual(['Kay', 'Ada'])
+  })
+
   test('follow edits', () => {
     const songs = packSongs([{ ...numbered([['Ada Wren', 'Dr. Sunshine']])[0], number: 99 }])
     const edited = book.withEdits({ edition: 'second', numbers: [3, 99], songs })

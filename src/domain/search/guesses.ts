@@ -2,7 +2,7 @@
 import type { Job } from '../job'
 import { wordsLike } from './misspell'
 import { mayHaveTypo, nearSpellings, type QueryWords } from './query'
-import { respellingsOf, splitsOf } from './respell'
+import { respellingsOf, splitsOf, withRespelling } from './respell'
 import { inAnyScript, type CharacterForms } from './scripts'
 import { hitsOf, hitsOfAll, positionOf, wordsStartingWith, type WordIndex } from './word-index'
 import { HAS_UNSPACED } from './words'
@@ -68,6 +68,15 @@ export function* guessesFor(
   }
   return guesses
 }
+
+/** The whole search with one word respelt. It finds a title whose words are all common. */
+export const wholeGuessesFor = (index: WordIndex, reading: QueryWords): Guess[] =>
+  respellingsOf(index, reading).flatMap(respelling => {
+    const words = withRespelling(reading, respelling)
+    const hits = hitsOfAll(index, words)
+    const typed = 2 ** reading.length - 1
+    return hits.length > 0 ? { typed, text: words.join(''), isStart: false, likeness: 1, hits } : []
+  })
 
 /** Words that people type around a song's name. */
 const ASIDES =

@@ -4,7 +4,7 @@ import { EXACT_BONUS, matchSpelt } from './match'
 import { nearMissesOf } from './near'
 import { parseQuery, type QueryWords } from './query'
 import { BEST_SCORE, bestOfEach, inOrder, PLACE_BITS, standingsOf, type Selection } from './ranking'
-import { respellingsOf } from './respell'
+import { respellingsOf, withRespelling } from './respell'
 import { inAnyScript, type CharacterForms } from './scripts'
 import { marksOf, rankSongs, SCORE_SCALE, selectSongs } from './search'
 import type { Songbook } from './songbook'
@@ -75,8 +75,8 @@ function withRespelt(
   if (reading.join('').length < RESPELT.fromLetters || length > RESPELT.upToWords) return ranks
   const respelt: number[] = []
   for (const { index, places } of book.parts) {
-    for (const { from, to, words } of respellingsOf(index!, reading)) {
-      const other = [...reading.slice(0, from), ...words, ...reading.slice(to)]
+    for (const respelling of respellingsOf(index!, reading)) {
+      const other = withRespelling(reading, respelling)
       const bonus = EXACT_BONUS * length - TITLE_BONUS * (other.length - length)
       for (const hit of hitsOfAll(index!, other)) {
         const place = places ? places[hit >> WEIGHT_BITS] : hit >> WEIGHT_BITS

@@ -1,6 +1,6 @@
 // Near misses. The index gives the likeliest songs, and the first of those are then read closely.
 import type { Job } from '../job'
-import { guessesFor, shareOf, sharesOf, type Guess } from './guesses'
+import { guessesFor, shareOf, sharesOf, wholeGuessesFor, type Guess } from './guesses'
 import { likenessOf } from './misspell'
 import { plainName } from './normalise'
 import type { QueryWords } from './query'
@@ -28,6 +28,8 @@ const ENOUGH = 0.55
 const ENOUGH_WITH_TITLE = 0.3
 /** How far below the best near miss another may score. */
 const SCORE_RANGE = 0.4
+/** Under a real match, a vague likeness is only noise. */
+const LEAST_AFTER_A_MATCH = 0.95
 
 interface Scope {
   /** Places that are listed already. */
@@ -49,7 +51,10 @@ export function* nearMissesOf(book: Songbook, typed: QueryWords, scope: Scope): 
   const guesses = byPart.flat().sort(likeliestFirst)
   const shares = sharesOf(reading, guesses, book.size)
   yield
-  const quick = byPart.map(ofPart => quickest(ofPart, effort.hits))
+  const quick = book.parts.map(({ index }, part) => [
+    ...wholeGuessesFor(index!, reading),
+    ...quickest(byPart[part], effort.hits),
+  ])
   const { likely, hasEveryWord } = likelySongs(book, quick, shares, scope)
   yield
 
@@ -57,10 +62,11 @@ export function* nearMissesOf(book: Songbook, typed: QueryWords, scope: Scope): 
     const place = likely.placeAt(at)
     return { place, score: scoreOf(book.songAt(place), reading, guesses, shares) }
   })
-  const least = Math.max(...read.map(({ score }) => score)) - SCORE_RANGE
+  const floor = scope.matched.length > 0 ? LEAST_AFTER_A_MATCH : 0
+  const least = Math.max(floor, ...read.map(({ score }) => score - SCORE_RANGE))
   const { standings } = scope
   const best = read
-    .filter(({ score }) => score > Math.max(0, least))
+    .filter(({ score }) => score > least)
     .sort((one, other) => other.score - one.score || standings[one.place] - standings[other.place])
     .map(({ place }) => place)
   // A misspelt artist has more songs than were read.

@@ -86,26 +86,31 @@ export function respellingsOf(index: WordIndex, reading: QueryWords): Respelling
   return found
 }
 
-const MAX_SPLITS = 6
+export const withRespelling = (
+  reading: QueryWords,
+  { from, to, words }: Respelling,
+): QueryWords => [...reading.slice(0, from), ...words, ...reading.slice(to)]
+
+const MAX_SPLITS = 10
+const MAX_HEADS = 30
 
 /** The ways to read `typed` as up to `most` of the book's words with no spaces, fewest first. */
 export function splitsOf(index: WordIndex, typed: string, most: number): string[][] {
   const isWord = (word: string): boolean =>
     /^(..|[aino\d])/.test(word) && positionOf(index, word) >= 0
   const found: string[][] = []
-  /** By how much of `typed` they use up. */
-  let heads = new Map<number, string[]>([[0, []]])
-  for (let count = 1; count < most && found.length === 0; count++) {
-    const longer = new Map<number, string[]>()
-    for (const [from, head] of heads) {
-      for (let to = from + 1; to < typed.length; to++) {
-        const word = typed.slice(from, to)
-        if (!longer.has(to) && isWord(word)) longer.set(to, [...head, word])
+  let heads: string[][] = [[]]
+  for (let count = 1; count < most && found.length < MAX_SPLITS; count++) {
+    const longer: string[][] = []
+    for (const head of heads) {
+      const rest = typed.slice(head.join('').length)
+      for (let cut = rest.length - 1; cut > 0; cut--) {
+        if (!isWord(rest.slice(0, cut))) continue
+        longer.push([...head, rest.slice(0, cut)])
+        if (isWord(rest.slice(cut))) found.push([...head, rest.slice(0, cut), rest.slice(cut)])
       }
     }
-    heads = longer
-    for (const [to, head] of heads)
-      if (isWord(typed.slice(to))) found.push([...head, typed.slice(to)])
+    heads = longer.slice(0, MAX_HEADS)
   }
   return found.slice(0, MAX_SPLITS)
 }

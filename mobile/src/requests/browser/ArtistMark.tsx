@@ -4,7 +4,7 @@ import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { RADIUS } from '@app/ui/tokens'
 
-const initialsOf = (artist: string): string =>
+export const initialsOf = (artist: string): string =>
   (artist.replace(/^the |, the$/i, '').match(/(?:^|\s)[\p{L}\p{N}]/gu) ?? ['♪'])
     .slice(0, 2)
     .map(initial => initial.trim().toUpperCase())

@@ -9,7 +9,7 @@ import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { themed, useColors } from '@app/ui/theme'
 import { LARGE_TEXT, OPACITY, SIZE, SPACE } from '@app/ui/tokens'
-import { ArtistMark } from './ArtistMark'
+import { ArtistMark, initialsOf } from './ArtistMark'
 
 export interface RequestState {
   open: boolean
@@ -32,7 +32,7 @@ export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Pro
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`Songs by ${song.artist}`}
+        aria-label={`Songs by ${song.artist} (${initialsOf(song.artist)})`}
         onPress={() => on.onArtist(song.artist)}
         style={styles.artist}
       >
@@ -95,7 +95,7 @@ const RequestFace = memo(function RequestLabel({
 const useStyles = themed(colors => ({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.hairline },
   artist: { justifyContent: 'center', paddingRight: SPACE.md },
-  heart: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACE.sm },
+  heart: { alignItems: 'center', justifyContent: 'center', marginLeft: -SPACE.xs },
   song: {
     flex: 1,
     flexDirection: 'row',

@@ -7,7 +7,6 @@ import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { themed } from '@app/ui/theme'
 import { OPACITY, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
-import { ArtistMark } from './ArtistMark'
 import type { RequestState } from './PatronSongRow'
 import { SHELF_LENGTH, SHELF_NAMES, type BookShelves, type ShelfKind } from './shelves'
 
@@ -65,7 +64,7 @@ export function ShelfRows({ book, shelves, requests, ...on }: Props): ReactEleme
     <Pressable
       key={song.number}
       role="button"
-      aria-label={`${SHELF_NAMES[kind]}: ${song.title} by ${song.artist}`}
+      aria-label={`${SHELF_NAMES[kind]}: ${song.title}, ${song.artist}`}
       onPress={event => takeTap(event) && (requests.open ? on.onRequest(song) : on.onSeeAll(kind))}
       style={({ pressed }) => [styles.card, pressed && styles.pressed]}
     >
@@ -100,7 +99,6 @@ export function ShelfRows({ book, shelves, requests, ...on }: Props): ReactEleme
               onPress={() => on.onArtist(artist)}
               style={styles.artist}
             >
-              <ArtistMark artist={artist} />
               <Text kind="strong" numberOfLines={1} style={styles.name}>
                 {artist}
               </Text>
@@ -145,10 +143,8 @@ const useStyles = themed(colors => {
     artist: {
       ...panel,
       maxWidth: CARD_WIDTH,
-      gap: SPACE.sm,
-      padding: SPACE.xs,
-      paddingRight: SPACE.lg,
-      borderRadius: RADIUS.round,
+      paddingHorizontal: SPACE.lg,
+      borderRadius: RADIUS.control,
     },
   }
 })

@@ -67,7 +67,7 @@ export function PicksSheet({ book, onClose }: { book: Songbook; onClose(): void 
   )
 
   return (
-    <Sheet title="Your picks" subtitle="Singers see them above your songbook" onClose={onClose}>
+    <Sheet title="Your picks" subtitle="Singers see these first" onClose={onClose}>
       <View style={{ height: height * LIST_SHARE }}>
         <SongList
           book={book}

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus'
-import X from 'lucide-react-native/icons/x'
+import Trash2 from 'lucide-react-native/icons/trash-2'
 import Inbox from 'lucide-react-native/icons/inbox'
 import { useState, type ReactElement } from 'react'
 import type { Wish } from '@domain/highlights'
@@ -9,7 +9,6 @@ import { SongSheet } from '@app/songbook/manage/SongSheet'
 import { useDismissWish, useWishes } from '@app/songbook/wishes'
 import { Button, IconButton } from '@app/ui/kit/Button'
 import { ErrorNotice } from '@app/ui/kit/Notice'
-import { Pill } from '@app/ui/kit/Pill'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { Row } from '@app/ui/kit/Stack'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
@@ -35,12 +34,15 @@ export function WishesSheet({ onClose }: { onClose(): void }): ReactElement {
   }
   const row = (wish: Wish): ReactElement => (
     <Row key={wish.id} gap="sm">
-      <SongText title={wish.title} detail={wish.artist || 'No artist given'} isNew={false} />
-      <Pill label={counted(wish.count, 'person', 'people')} />
+      <SongText
+        title={wish.title}
+        detail={[counted(wish.count, 'person', 'people'), wish.artist].filter(Boolean).join(' · ')}
+        isNew={false}
+      />
       <IconButton label={`Add ${wish.title}`} icon={Plus} writes onPress={() => setAdding(wish)} />
       <IconButton
         label={`Dismiss ${wish.title}`}
-        icon={X}
+        icon={Trash2}
         look="bare"
         writes
         onPress={() => dismissing.mutate(wish.id)}
@@ -48,7 +50,7 @@ export function WishesSheet({ onClose }: { onClose(): void }): ReactElement {
     </Row>
   )
   return (
-    <Sheet title="Asked for" subtitle="Songs that your songbook lacks" onClose={onClose}>
+    <Sheet title="Asked for" subtitle="Not in your songbook" onClose={onClose}>
       <ErrorNotice error={dismissing.error} />
       <Loaded query={wishes}>
         {all => (
