@@ -24,17 +24,19 @@ export function Fold({ title, detail, heldOpen = false, children }: Props): Reac
   const Chevron = open ? ChevronUp : ChevronDown
   return (
     <Card>
-      <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
-        <Row>
-          <Column gap="hair" grow>
-            <Text kind="strong">{title}</Text>
-            <Text kind="detail" color="dim">
-              {detail}
+      <Column gap="hair">
+        <Touchable aria-expanded={open} onPress={() => setOpen(!open)}>
+          <Row style={{ flexGrow: 1 }}>
+            <Text kind="strong" style={{ flex: 1 }}>
+              {title}
             </Text>
-          </Column>
-          <Chevron size={SIZE.icon} color={colors.dim} />
-        </Row>
-      </Touchable>
+            <Chevron size={SIZE.icon} color={colors.dim} />
+          </Row>
+        </Touchable>
+        <Text kind="detail" color="dim">
+          {detail}
+        </Text>
+      </Column>
       {open && children}
     </Card>
   )
