@@ -67,6 +67,8 @@ const OPEN_TO_ANY_HOST = [
   'POST /subscription',
   'POST /venues',
   'POST /nights',
+  'GET /calendar',
+  'GET /calendar/export',
   'GET /songbook/songs',
   'GET /songbook/songs/packed',
   'GET /songbook/songs/edits',
