@@ -124,7 +124,7 @@ export function SongTable({
   const [chosen, setChosen] = useState<Sorting | null>(null)
   const query = typed.trim()
   const sorting = chosen ?? (query ? null : BY_ARTIST)
-  const { column, isReversed } = sorting ?? BY_ARTIST
+  const { column, isReversed: wantsReversed } = sorting ?? BY_ARTIST
 
   // Sorting a large book takes a moment, and until then the rows keep their last order.
   const counts = column === 'timesSung' ? timesSung : undefined
@@ -133,10 +133,12 @@ export function SongTable({
   )
   const sorted = column === 'artist' || !result ? { book, column: 'artist', order: null } : result
   const { book: listed, order } = sorted
+  const [isReversed, setReversed] = useState(false)
+  if (sorted.column === column && isReversed !== wantsReversed) setReversed(wantsReversed)
   const found = useMemo(() => selectSongs(listed, query), [listed, query])
   const selection = useMemo(
-    () => (found && sorting ? arrange(found, listed.size, order, sorting.isReversed) : found),
-    [found, sorting, listed, order],
+    () => (found && sorting ? arrange(found, listed.size, order, isReversed) : found),
+    [found, sorting, listed, order, isReversed],
   )
 
   const renderSong = useCallback(
