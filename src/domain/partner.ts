@@ -1,5 +1,3 @@
-import type { SongRequest } from './request'
-
 /** How many of one night's live requests an account can be the partner on. */
 export const MAX_SONGS_AS_PARTNER = 10
 
@@ -26,7 +24,7 @@ export interface PartnerInvitation {
 }
 
 /** The partner's name for the stage screen, and wherever else the room can see it. */
-export const approvedPartner = ({ partner }: Pick<SongRequest, 'partner'>): string | undefined =>
+export const approvedPartner = ({ partner }: { partner?: Partner }): string | undefined =>
   (partner?.answer !== 'declined' && partner?.approvedName) || undefined
 
 /** "Alex & Sam", or the singer alone. */
