@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest'
+import { expectAccessible } from '../support/accessibility'
+import { button, openApp, see } from '../support/browser'
+import { addSongs, newGuest, openNight } from '../support/scene'
+import { startServer } from '../support/server'
+
+test('a singer filters by a tag, and picks a version', async () => {
+  const server = await startServer()
+  const { host, venue } = await openNight(server)
+  await addSongs(host, [
+    { artist: 'Duo', title: 'Two Voices', versions: ['SC1', 'ZM2'], duet: true },
+  ])
+  const guest = await newGuest(server)
+  const page = await openApp(server, { as: guest, path: `v/${venue.id}` })
+
+  await page.getByRole('checkbox', { name: 'Filters' }).click()
+  await page.getByRole('checkbox', { name: 'Duets' }).click()
+  expect(await page.getByRole('group', { name: 'Decade' }).count()).toBe(0)
+  await expectAccessible(page)
+  await button(page, 'Show 1 song').click()
+
+  await page.getByRole('button', { name: /Two Voices.*Request$/ }).click()
+  await button(page, 'Choose another version').click()
+  await page.getByRole('radio', { name: 'ZM2' }).click()
+  await expectAccessible(page)
+  await button(page, 'Send request').click()
+  await see(page, 'Waiting for the host')
+  const { items } = await guest.http.get('/requests', { mine: 1 })
+  expect(items).toMatchObject([{ songSnapshot: { code: 'ZM2' } }])
+})
