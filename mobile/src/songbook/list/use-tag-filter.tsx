@@ -36,7 +36,7 @@ export function useTagFilter(book: Songbook, within: SongFilter | undefined): Ta
   const control = isOffered && (
     <>
       <TogglePill
-        label={chosenCount > 0 ? `Filters · ${chosenCount}` : 'Filters'}
+        label="Filters"
         icon={SlidersHorizontal}
         on={chosenCount > 0}
         onPress={() => setOpen(true)}
