@@ -65,8 +65,8 @@ const precompress = () => ({
 /** The screens that each role's browser fetches ahead, so that they open with no network. */
 const SCREENS_KEPT = {
   patron:
-    /mobile\/src\/(requests\/|my-requests\/|alerts\/|ui\/|settings\/Settings|venues\/(VenueDetail|finder\/MapScreen))/,
-  host: /mobile\/src\/(account|dashboard|night|plans|queue|settings|songbook|stage|venues)\//,
+    /search\/near|mobile\/src\/(requests\/|my-requests\/|alerts\/|ui\/|settings\/Settings|venues\/(VenueDetail|finder\/MapScreen))/,
+  host: /search\/near|mobile\/src\/(account|dashboard|night|plans|queue|settings|songbook|stage|venues)\//,
 }
 
 const offlineLists = () => ({

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest'
 import { runAtOnce } from '@domain/job'
 import { CHINESE_FORMS } from '@domain/search/chinese-forms'
 import { searchLeniently } from '@domain/search/lenient'
+import { nearMissesOf } from '@domain/search/near'
 import { packSongs } from '@domain/search/pack'
 import { DAY } from '@domain/time'
 import { shelvesOf } from '@app/requests/browser/shelves'
@@ -10,11 +11,14 @@ import { placesOfArtist } from '@app/songbook/list/artists'
 import { bookOf, numbered, songsIn } from '../support/books'
 
 function search(book, query, options = {}) {
-  const { matches, findNear } = searchLeniently(book, query, { chinese: CHINESE_FORMS, ...options })
+  const { matches, nearSearch } = searchLeniently(book, query, {
+    chinese: CHINESE_FORMS,
+    ...options,
+  })
   const songAt = place => book.songAt(place)
   return {
     matches: Array.from({ length: matches.length }, (_, at) => songAt(matches.placeAt(at))),
-    near: findNear ? runAtOnce(findNear()).map(songAt) : [],
+    near: nearSearch ? runAtOnce(nearMissesOf(nearSearch)).map(songAt) : [],
   }
 }
 const artistsOf = songs => songs.map(song => song.artist)

@@ -1,7 +1,6 @@
 // The search for someone who wants one song and may not know how it is written.
-import type { Job } from '../job'
 import { EXACT_BONUS, matchSpelt } from './match'
-import { nearMissesOf } from './near'
+import type { NearSearch } from './near'
 import { parseQuery, type QueryWords } from './query'
 import { BEST_SCORE, bestOfEach, inOrder, PLACE_BITS, standingsOf, type Selection } from './ranking'
 import { respellingsOf, withRespelling } from './respell'
@@ -24,8 +23,8 @@ export interface SearchOptions {
 
 export interface Found {
   matches: Selection
-  /** Gives the places that follow the matches. It takes longer than a frame on a phone. */
-  findNear: (() => Job<number[]>) | null
+  /** For `nearMissesOf`, when there are too few matches. A browser fetches that code later. */
+  nearSearch: NearSearch | null
 }
 
 /** As `selectSongs`, but in either script, with the most sung first, and with near misses. */
@@ -35,7 +34,7 @@ export function searchLeniently(
   { among, sung, chinese }: SearchOptions = {},
 ): Found | null {
   const readings = parseQuery(query)
-  if (readings.length === 0) return { matches: selectSongs(book, query, among)!, findNear: null }
+  if (readings.length === 0) return { matches: selectSongs(book, query, among)!, nearSearch: null }
   if (!book.canSearch) return null
   const [wanted, standings] = [marksOf(book, among), standingsOf(book, sung)]
   const match = matchSpelt((index, word) => inAnyScript(index, word, chinese))
@@ -43,12 +42,12 @@ export function searchLeniently(
   const [reading] = readings
   if (ranks.length >= ENOUGH_MATCHES) {
     const all = withRespelt(book, reading, ranks, wanted)
-    return { matches: inOrder(all, standings), findNear: null }
+    return { matches: inOrder(all, standings), nearSearch: null }
   }
   const matches = inOrder(ranks, standings)
   const matched = Array.from(ranks, (_, at) => matches.placeAt(at))
-  const scope = { matched, wanted, standings, chinese }
-  return { matches, findNear: () => nearMissesOf(book, readings[readings.length - 1], scope) }
+  const typed = readings[readings.length - 1]
+  return { matches, nearSearch: { book, typed, matched, wanted, standings, chinese } }
 }
 
 export const withNearMisses = (matches: Selection, near: readonly number[]): Selection => ({

@@ -23,7 +23,7 @@ const MAX_WORDS = 16
  * searches that have a match have found their song.
  */
 const EFFORT = { unmatched: { hits: 9000, songs: 30 }, matched: { hits: 2000, songs: 8 } }
-/** A near miss explains this much of the search, or less if its whole title was typed. */
+/** A near miss explains this much of the search, or less if that much more of its title was typed. */
 const ENOUGH = 0.55
 const ENOUGH_WITH_TITLE = 0.3
 /** How far below the best near miss another may score. */
@@ -31,7 +31,9 @@ const SCORE_RANGE = 0.4
 /** Under a real match, a vague likeness is only noise. */
 const LEAST_AFTER_A_MATCH = 0.95
 
-interface Scope {
+export interface NearSearch {
+  book: Songbook
+  typed: QueryWords
   /** Places that are listed already. */
   matched: readonly number[]
   wanted: Uint8Array | undefined
@@ -39,8 +41,9 @@ interface Scope {
   chinese: CharacterForms | undefined
 }
 
-/** Places, best first. */
-export function* nearMissesOf(book: Songbook, typed: QueryWords, scope: Scope): Job<number[]> {
+/** Places, best first. It takes longer than a frame on a phone. */
+export function* nearMissesOf(scope: NearSearch): Job<number[]> {
+  const { book, typed } = scope
   const reading = typed.flatMap(piecesOf).slice(0, MAX_WORDS)
   const findsTypos = scope.matched.length === 0 || reading.length === 1
   const effort = scope.matched.length > 0 ? EFFORT.matched : EFFORT.unmatched
@@ -102,7 +105,7 @@ function likelySongs(
   book: Songbook,
   byPart: Guess[][],
   shares: number[],
-  { matched, wanted, standings }: Scope,
+  { matched, wanted, standings }: NearSearch,
 ): { likely: Selection; hasEveryWord: number[] } {
   const ranks: number[] = []
   const complete: number[] = []
@@ -195,7 +198,7 @@ function scoreOf(song: SongName, reading: QueryWords, guesses: Guess[], shares: 
   const ofWholeTitle = typedOf(0, artistFrom)
   const ofTitle = Math.max(ofWholeTitle, 0.9 * typedOf(0, title.length) + 0.1 * ofWholeTitle)
   const ofArtist = typedOf(artistFrom, words.length)
-  if (explained < (ofTitle > 0.85 ? ENOUGH_WITH_TITLE : ENOUGH)) return 0
+  if (explained < Math.min(ENOUGH, Math.max(ENOUGH_WITH_TITLE, 1 - ofTitle))) return 0
   const inRow = ends.filter((end, at) => end >= 0 && end === starts[at + 1]).length / reading.length
   const ofName = 0.4 * Math.max(ofTitle, 0.95 * ofArtist) + 0.1 * Math.min(ofTitle, ofArtist)
   // Coarse, so that songs which are as good as each other go by their standing.

@@ -1,5 +1,6 @@
 import { CHINESE_FORMS } from '@domain/search/chinese-forms'
 import { searchLeniently, withNearMisses } from '@domain/search/lenient'
+import { nearMissesOf } from '@domain/search/near'
 import { selectWithTypo, type Selection } from '@domain/search/search'
 import { Songbook } from '@domain/search/songbook'
 import { buildWordIndex } from '@domain/search/word-index'
@@ -83,7 +84,7 @@ export const findOwnSongs = (book: Songbook, query: SongQuery): SongPage =>
 
 export async function findVenueSongs(db: Db, book: Songbook, query: SongQuery): Promise<SongPage> {
   const { sung } = await readSungCounts(db, book.pack.songbookId)
-  const { matches, findNear } = searchLeniently(book, query.q, { sung, chinese: CHINESE_FORMS })!
-  const near = findNear ? await runInBackground(findNear()) : []
+  const { matches, nearSearch } = searchLeniently(book, query.q, { sung, chinese: CHINESE_FORMS })!
+  const near = nearSearch ? await runInBackground(nearMissesOf(nearSearch)) : []
   return pageOf(book, withNearMisses(matches, near), query, matches.length)
 }

@@ -22,18 +22,25 @@ export interface SearchResults {
   isUnfinished: boolean
 }
 
-function useChineseForms(query: string): CharacterForms | undefined {
-  const [forms, setForms] = useState<CharacterForms>()
+const loadChinese = (): Promise<{ CHINESE_FORMS: CharacterForms }> =>
+  import('@domain/search/chinese-forms')
+const loadNear = (): Promise<typeof import('@domain/search/near')> => import('@domain/search/near')
+
+/** A part of the search that is kept out of a patron's first load. Null if it cannot be had. */
+function useSearchPart<Part>(
+  load: () => Promise<Part>,
+  isNeeded: boolean,
+): Part | null | undefined {
+  const [part, setPart] = useState<Part | null>()
   const online = useOnline()
-  const isNeeded = !forms && HAS_CHINESE.test(query)
   useEffect(() => {
     if (!isNeeded) return
-    import('@domain/search/chinese-forms').then(
-      table => setForms(table.CHINESE_FORMS),
-      error => log(`The table of Chinese characters was not loaded: ${String(error)}`),
-    )
-  }, [isNeeded, online])
-  return forms
+    load().then(setPart, error => {
+      log(`A part of the search was not loaded: ${String(error)}`)
+      setPart(null)
+    })
+  }, [load, isNeeded, online])
+  return part
 }
 
 function useDeviceSearch(
@@ -42,33 +49,41 @@ function useDeviceSearch(
   among: readonly number[] | undefined,
   sung: readonly number[] | undefined,
 ): SearchResults | null {
-  const chinese = useChineseForms(query)
+  const chinese = useSearchPart(loadChinese, HAS_CHINESE.test(query))?.CHINESE_FORMS
   // Worked out ahead, so that the first keystroke does not pay for it.
   useEffect(() => void (book.canSearch && standingsOf(book, sung)), [book, sung])
   const found = useMemo(
     () => searchLeniently(book, query, { among, sung, chinese }),
     [book, query, among, sung, chinese],
   )
-  const near = useJob(found?.findNear ?? null)
+  const nearCode = useSearchPart(loadNear, book.canSearch)
+  const nearSearch = found?.nearSearch
+  const near = useJob(
+    useMemo(
+      () => (nearSearch && nearCode ? () => nearCode.nearMissesOf(nearSearch) : null),
+      [nearSearch, nearCode],
+    ),
+  )
+  const isUnfinished = Boolean(nearSearch) && near === null && nearCode !== null
 
   // The last near misses stay until the next are found, or the list would blink at every key.
   const [last, setLast] = useState<{ book: Songbook; among: unknown; near: number[] } | null>(null)
   if (near && near !== last?.near) setLast({ book, among, near })
-  if (last && !found?.findNear) setLast(null)
+  if (last && !nearSearch) setLast(null)
   const stale = last?.book === book && last.among === among ? last.near : null
 
   return useMemo(() => {
     if (!found) return null
-    const { matches, findNear } = found
+    const { matches } = found
     const listed =
-      findNear && Array.from({ length: matches.length }, (_, at) => matches.placeAt(at))
+      found.nearSearch && Array.from({ length: matches.length }, (_, at) => matches.placeAt(at))
     const shown = listed && (near ?? stale)?.filter(place => !listed.includes(place))
     return {
       selection: shown ? withNearMisses(matches, shown) : matches,
       matchCount: matches.length,
-      isUnfinished: findNear !== null && near === null,
+      isUnfinished,
     }
-  }, [found, near, stale])
+  }, [found, near, stale, isUnfinished])
 }
 
 /** Searches on the device. Indexing a large book takes seconds, and until then the server answers. */
