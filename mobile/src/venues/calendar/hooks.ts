@@ -16,7 +16,7 @@ import {
   unskipNight,
 } from '@app/venues/api'
 import { venueKeys } from '@app/venues/keys'
-import { findChanged, REFRESHES, remember } from '@app/venues/manage/hooks'
+import { findChanged, REFRESHES, remember } from '@app/venues/saved-venue'
 
 export const useCalendar = ({
   days = CALENDAR_DAYS_AT_FIRST,

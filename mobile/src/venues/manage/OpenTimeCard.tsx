@@ -1,26 +1,18 @@
 import type { ReactElement } from 'react'
 import { describeTimes } from '@domain/slots'
 import { describeDate, describeTime } from '@domain/time'
-import {
-  MAX_OPEN_OFFSET,
-  MIN_OPEN_OFFSET,
-  type NightsQuery,
-  type Slot,
-  type Venue,
-} from '@domain/venue'
-import { signed } from '@domain/wording'
+import type { NightsQuery, Slot, Venue } from '@domain/venue'
 import { Card } from '@app/ui/kit/Card'
-import { MinusPlus } from '@app/ui/kit/MinusPlus'
 import { ErrorNotice } from '@app/ui/kit/Notice'
 import { Segments } from '@app/ui/kit/Segments'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { SPACE } from '@app/ui/tokens'
+import { OffsetStepper } from '@app/venues/TimeFields'
 import { describeOffset } from '@app/venues/week'
 import { useNightsPreview } from './hooks'
 
-const STEP_MINUTES = 5
 const NIGHTS_SHOWN = 4
 const PRESETS = [
   { value: -60, label: '−60' },
@@ -44,25 +36,6 @@ function whyNoPreview({ hours, hoursAreValid, timezone }: Props): string | null 
   if (hours.length === 0) return 'Add hours to see the next nights. Without any, you open by hand.'
   if (!hoursAreValid) return 'Fix the hours above to see the next nights.'
   return timezone ? null : 'Place the pin to see the next nights.'
-}
-
-export function OffsetStepper({
-  offsetMin,
-  onChange,
-}: Pick<Props, 'offsetMin' | 'onChange'>): ReactElement {
-  return (
-    <MinusPlus
-      value={offsetMin}
-      min={MIN_OPEN_OFFSET}
-      max={MAX_OPEN_OFFSET}
-      step={STEP_MINUTES}
-      lowerLabel="Open requests earlier"
-      raiseLabel="Open requests later"
-      onChange={onChange}
-    >
-      <Text kind="figure">{signed(offsetMin)} min</Text>
-    </MinusPlus>
-  )
 }
 
 export function OpenTimeCard(props: Props): ReactElement {

@@ -7,9 +7,9 @@ import { Button, IconButton } from '@app/ui/kit/Button'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { SPACE } from '@app/ui/tokens'
+import { OvernightPill, TimeFields } from '@app/venues/TimeFields'
 import { describeRepeat } from '@app/venues/week'
 import { RepeatSheet } from './RepeatSheet'
-import { OvernightPill, TimeFields } from './TimeFields'
 
 interface Props {
   /** "Friday", or "Friday slot 2". */

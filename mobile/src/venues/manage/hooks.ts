@@ -5,7 +5,6 @@ import { MINUTE } from '@domain/time'
 import type { ComingNight, NightsQuery, Venue, VenueInput } from '@domain/venue'
 import { http } from '@app/api/client'
 import { declareQuery, useDeclared } from '@app/api/declare-query'
-import { keyGroups } from '@app/api/keys'
 import { queryClient } from '@app/api/query-client'
 import { useWrite, type Write } from '@app/api/write'
 import { includesChanges } from '@app/lib/changes'
@@ -15,36 +14,14 @@ import {
   createVenue,
   deleteVenue,
   fetchMyVenues,
-  fetchVenue,
   previewNights,
 } from '@app/venues/api'
 import { venueKeys } from '@app/venues/keys'
-
-export const REFRESHES = [keyGroups.venues, keyGroups.nights]
-
-/** Puts a reply where the next screen reads it, so that it never shows the venue as it was. */
-export function remember(venue: Venue): Venue {
-  queryClient.setQueryData(venueKeys.venue(venue.id), venue)
-  queryClient.setQueryData<Venue[]>(venueKeys.myVenues, venues =>
-    venues?.some(({ id }) => id === venue.id)
-      ? venues.map(old => (old.id === venue.id ? venue : old))
-      : venues && [...venues, venue],
-  )
-  return venue
-}
+import { findChanged, REFRESHES, remember } from '@app/venues/saved-venue'
 
 function isSaved(venue: Venue, { hours, ...fields }: Partial<VenueInput>): boolean {
   const saved = { ...venue, hours: weekOf(venue.hours) }
   return includesChanges(saved, hours ? { ...fields, hours: weekOf(hours) } : fields)
-}
-
-/** After a lost reply: the venue, if the change shows in it. */
-export async function findChanged(
-  venueId: string,
-  isDone: (venue: Venue) => boolean,
-): Promise<Venue | undefined> {
-  const venue = await fetchVenue(http, venueId)
-  return isDone(venue) ? remember(venue) : undefined
 }
 
 /** One form adds one venue, however often it is sent. */

@@ -1,14 +1,16 @@
 import Moon from 'lucide-react-native/icons/moon'
 import type { ReactElement } from 'react'
-import type { Slot, Times } from '@domain/venue'
+import { MAX_OPEN_OFFSET, MIN_OPEN_OFFSET, type Slot, type Times } from '@domain/venue'
+import { signed } from '@domain/wording'
 import type { TimePickerProps } from '@app/platform/time-picker-props'
 import { TimePicker } from '@app/platform/TimePicker'
+import { MinusPlus } from '@app/ui/kit/MinusPlus'
 import { Pill } from '@app/ui/kit/Pill'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { useColors, useScheme } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE, TYPE } from '@app/ui/tokens'
-import { describeOvernight } from '@app/venues/week'
+import { describeOvernight } from './week'
 
 type FieldProps = Omit<TimePickerProps, 'scheme' | 'box'> & { caption: string }
 
@@ -72,4 +74,27 @@ export function TimeFields({ name, times, onChange, ...look }: TimesProps): Reac
 export function OvernightPill({ slot }: { slot: Slot }): ReactElement | null {
   const overnight = describeOvernight(slot)
   return overnight === null ? null : <Pill label={overnight} icon={Moon} />
+}
+
+const STEP_MINUTES = 5
+
+interface OffsetProps {
+  offsetMin: number
+  onChange(offsetMin: number): void
+}
+
+export function OffsetStepper({ offsetMin, onChange }: OffsetProps): ReactElement {
+  return (
+    <MinusPlus
+      value={offsetMin}
+      min={MIN_OPEN_OFFSET}
+      max={MAX_OPEN_OFFSET}
+      step={STEP_MINUTES}
+      lowerLabel="Open requests earlier"
+      raiseLabel="Open requests later"
+      onChange={onChange}
+    >
+      <Text kind="figure">{signed(offsetMin)} min</Text>
+    </MinusPlus>
+  )
 }
