@@ -40,8 +40,15 @@ test('a returning guest is not replaced by joining, and reaches the screen asked
   const { user } = await join(page, night, 'Alex')
 
   await clearStorage(page, night)
-  night.server.inject('error', /^POST \/auth\/resume/)
-  expect((await join(page, night, 'Alex')).user).toEqual(user)
+  night.server.inject('error', /^POST \/auth\/resume/, Infinity)
+  await page.goto(`${night.server.url}/app/v/${night.venue.id}`)
+  await page.getByLabel('Your name').fill('Alex')
+  await button(page, 'Open the songbook').click()
+  await see(page, 'The server had a fault')
+  night.server.clearFaults()
+  await button(page, 'Open the songbook').click()
+  await see(page, 'Amazing Grace')
+  expect((await storedAccount(page)).user).toEqual(user)
 
   await clearStorage(page, night)
   await page.goto(`${night.server.url}/app/requests`)
