@@ -5,7 +5,8 @@ import { confirm } from '@app/ui/kit/Dialog'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { toast } from '@app/ui/kit/Toast'
 import { useHelpedVenueId } from '@app/venues/helpers/screen-venue'
-import { useBlock, useIsBlocked } from './hooks'
+import { useBlock } from './hooks'
+import { useIsBlocked } from './use-blocked'
 
 interface Props {
   patronId: string

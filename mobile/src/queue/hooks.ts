@@ -15,7 +15,6 @@ import { queryClient } from '@app/api/query-client'
 import { sendWrite, useWrite, type Write } from '@app/api/write'
 import { createSerialRunner } from '@app/lib/async'
 import { changeRequest } from '@app/requests/api'
-import { useHelpedVenueId } from '@app/venues/helpers/screen-venue'
 import {
   addWalkUp,
   applyFairOrder,
@@ -74,15 +73,6 @@ export const useSessionRequests = (
 
 export const useSingers = (sessionId: string, visible: boolean): UseQueryResult<Singer[]> =>
   useDeclared(singersQuery(sessionId), { refetchInterval: visible && HOST_REFRESH_EVERY })
-
-/** Blocks hold at all of a host's venues, so a helper has none. */
-export function useBlocked(): UseQueryResult<BlockedPatron[]> {
-  const isOwn = useHelpedVenueId() === undefined
-  return useDeclared(blockedQuery, { enabled: isOwn, select: blocked => (isOwn ? blocked : []) })
-}
-
-export const useIsBlocked = (patronId: string): boolean =>
-  useBlocked().data?.some(blocked => blocked.patronId === patronId) ?? false
 
 export const useRestoreOffer = (sessionId: string): UseQueryResult<RestoreOffer> =>
   useDeclared(restoreOfferQuery(sessionId))

@@ -3,7 +3,8 @@ import { MAX_WAITING_REQUESTS, type RequestStatus, type SongRequest } from '@dom
 import type { Session } from '@domain/venue'
 import { newId } from '@app/lib/new-id'
 import { waitingOf, type Board, type CurrentItem, type QueueItem } from '@app/queue/board'
-import { useBlocked, usePutBack } from '@app/queue/hooks'
+import { usePutBack } from '@app/queue/hooks'
+import { useIsBlocked } from '@app/queue/use-blocked'
 import { ItemSheet } from '@app/queue/Item'
 import { placeWords, whyOver } from '@app/queue/wording'
 import { Button } from '@app/ui/kit/Button'
@@ -29,7 +30,7 @@ function useObstacle(
   item: CurrentItem,
   session: Session,
 ): { title?: string; message: string } | null {
-  const isBlocked = useBlocked().data?.some(({ patronId }) => patronId === item.request.patronId)
+  const isBlocked = useIsBlocked(item.request.patronId)
   if (item.isGone) return whyOver(item)
   if (session.state !== 'open')
     return { message: 'Requests are closed, so there is no queue to go back to.' }

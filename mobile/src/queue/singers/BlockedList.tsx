@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format'
 import type { ReactElement } from 'react'
-import { useBlocked, useUnblock } from '@app/queue/hooks'
+import { useUnblock } from '@app/queue/hooks'
+import { useBlocked } from '@app/queue/use-blocked'
 import { Button } from '@app/ui/kit/Button'
 import { Card, Section } from '@app/ui/kit/Card'
 import { ErrorNotice } from '@app/ui/kit/Notice'
