@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
+import { HOUR } from '@domain/time'
 import { closeSession, fetchTonight, openRequests } from '@app/night/api'
 import {
   acceptInvitation,
@@ -92,6 +93,28 @@ test('revoking ends it at once, on a live connection too', async () => {
   await helper.http.patch('/me', { displayName: 'Kat' })
   await eventually(() => app.count('profile')).toBe(2)
   expect(app.count('queue')).toBe(1)
+})
+
+test("six hours after its close, a night is its host's alone", async () => {
+  const { server, host, helper, session, request } = await setUp()
+  const { id } = await request(await newGuest(server), 0, { note: 'For my sister' })
+  const { closedAt } = await closeSession(helper.http, session.id)
+  const statusesFor = ({ http }) =>
+    Promise.all(
+      [
+        http.get(`/requests?sessionId=${session.id}`),
+        http.get(`/singers?sessionId=${session.id}`),
+        http.get(`/sessions/${session.id}/regulars`),
+        http.post(`/sessions/${session.id}/close`),
+        http.patch(`/requests/${id}`, { status: 'cancelled' }),
+      ].map(statusOf),
+    )
+
+  await server.setTime(Date.parse(closedAt) + 5.9 * HOUR)
+  expect(await statusesFor(helper)).toEqual([200, 200, 200, 200, 200])
+  await server.setTime(Date.parse(closedAt) + 6 * HOUR)
+  expect(await statusesFor(helper)).toEqual([404, 404, 404, 404, 404])
+  expect(await statusesFor(host)).toEqual([200, 200, 200, 200, 200])
 })
 
 test("a helper has no say at the host's other venue", async () => {

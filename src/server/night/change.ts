@@ -11,7 +11,7 @@ import type { Command } from '../db/context'
 import { conflict, forbidden, notFound } from '../http/refusal'
 import { may, type Actor } from '../venues'
 import { markEdits } from './edit-marks'
-import { lockRequest, type LockedRequest } from './lock'
+import { lockRequest, mayRunNight, type LockedRequest } from './lock'
 import { holdUnseenPartner, namePartner } from './partners'
 import { changeStatus, moveTo } from './positions'
 import { presentRequest } from './present'
@@ -21,9 +21,9 @@ import { checkMayAsk, chooseSong } from './submit'
 import type { RequestRow } from './tables'
 import { tellNight, tellPatrons } from './tell'
 
-function authorise({ venue, request }: LockedRequest, actor: Actor, change: RequestChange): void {
-  const isHost = may(actor, venue, 'runNights')
-  const isSinger = request.accountId === actor.id
+function authorise(locked: LockedRequest, actor: Actor, change: RequestChange, now: number): void {
+  const isHost = mayRunNight(actor, locked, now)
+  const isSinger = locked.request.accountId === actor.id
   if (!isHost && !isSinger) throw notFound('request')
 
   const runsQueue = (change.status ?? 'cancelled') !== 'cancelled' || change.position !== undefined
@@ -130,7 +130,7 @@ export async function changeRequest(
   change: RequestChange,
 ): Promise<SongRequest> {
   const locked = await lockRequest(command, requestId)
-  authorise(locked, caller, change)
+  authorise(locked, caller, change, command.now)
   const { status, reason, position, keyAnswer } = change
   let request = await editDetails(command, locked, caller, change)
 

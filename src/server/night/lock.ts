@@ -2,8 +2,17 @@ import type { Venue } from '@domain/venue'
 import type { Command, Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import { notFound } from '../http/refusal'
-import { advanceIfDue, may, readUpToDate, readVenue, type Actor, type VenueRow } from '../venues'
+import {
+  advanceIfDue,
+  may,
+  readUpToDate,
+  readVenue,
+  type Actor,
+  type VenueRef,
+  type VenueRow,
+} from '../venues'
 import { findRequest } from './requests'
+import { CLOSED_NIGHT_STAYS_FOR } from './sessions'
 import type { RequestRow, SessionRow } from './tables'
 
 /** A session with its venue, whose row the command has locked. */
@@ -14,6 +23,16 @@ export interface LockedNight {
 
 export interface LockedRequest extends LockedNight {
   request: RequestRow
+}
+
+/** A night stays a helper's for as long as it shows as tonight. After that it is its host's alone. */
+export function mayRunNight(
+  actor: Actor,
+  { venue, session: { closedAt } }: { venue: VenueRef; session: Pick<SessionRow, 'closedAt'> },
+  now: number,
+): boolean {
+  const isPast = closedAt !== null && closedAt <= now - CLOSED_NIGHT_STAYS_FOR
+  return may(actor, venue, isPast ? 'manage' : 'runNights')
 }
 
 const venueOfSessionForUpdate = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>) =>
@@ -48,7 +67,7 @@ export async function lockNightFor(
   sessionId: string,
 ): Promise<LockedNight> {
   const night = await lockNight(command, sessionId)
-  if (!may(actor, night.venue, 'runNights')) throw notFound('session')
+  if (!mayRunNight(actor, night, command.now)) throw notFound('session')
   return night
 }
 
@@ -67,7 +86,7 @@ export async function lockRequestFor(
   requestId: string,
 ): Promise<LockedRequest> {
   const locked = await lockRequest(command, requestId)
-  if (!may(actor, locked.venue, 'runNights')) throw notFound('request')
+  if (!mayRunNight(actor, locked, command.now)) throw notFound('request')
   return locked
 }
 
@@ -82,10 +101,12 @@ export async function readNightFor(
       .selectFrom('sessions')
       .innerJoin('venues', 'venues.id', 'sessions.venueId')
       .select(['venues.id', 'name', 'hostId', 'helperIds', 'venueId', 'dueAt', 'advancedAt'])
+      .select('closedAt')
       .where('sessions.id', '=', sessionId)
       .execute(),
   )
-  if (!venue || !may(actor, venue, 'runNights')) throw notFound('session')
+  if (!venue || !mayRunNight(actor, { venue, session: venue }, context.now()))
+    throw notFound('session')
   return venue
 }
 
