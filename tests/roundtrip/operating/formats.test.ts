@@ -58,3 +58,14 @@ describe.each(FORMATS)('a database of %s', format => {
     expect(await schemaIn(dataDir)).toEqual(await schemaIn(scratchFolder()))
   })
 })
+
+test('what was sung before songs were counted is counted', async () => {
+  const location = await newLocation()
+  await restore(`${FOLDER}format-1.sqlite`, location)
+  const { madeAt, views } = JSON.parse(readFileSync(`${FOLDER}format-1.json`))
+  const server = await startServer({ store: await openStore(location), time: madeAt })
+  expect(await clientFor(server, views[0].token).get('/songbook/songs/highlights')).toMatchObject({
+    sung: [1],
+    timesSung: [1],
+  })
+})
