@@ -162,7 +162,8 @@ test.for(['patron', 'host'])(
       const data = app.queryClient.getQueryData(queryKey)
       expect({ data }).toMatchObject({ data: state.data })
       const reply = replies[screens.findIndex(query => kindOf(query.queryKey) === kindOf(queryKey))]
-      const has = fieldsOf(data)
+      // A request's type says that it may lack this one, and the old copy cannot know it.
+      const has = [...fieldsOf(data), ...(queryKey.includes('requests') ? ['.closesAt'] : [])]
       expect(
         fieldsOf(reply).filter(field => !has.includes(field)),
         kindOf(queryKey),
