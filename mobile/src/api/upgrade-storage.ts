@@ -1,7 +1,7 @@
 // Format 1 kept one set of keys for whoever was signed in, and named the owner only in its queries.
 import type { QueryKey } from '@tanstack/react-query'
 import type { PersistedClient } from '@tanstack/react-query-persist-client'
-import type { SongRequest } from '@domain/request'
+import type { PastSong, SongRequest } from '@domain/request'
 import { planOffers, type SubscriptionStatus } from '@domain/subscription'
 import { toInstant } from '@domain/time'
 import type { Tonight, Venue } from '@domain/venue'
@@ -52,6 +52,8 @@ function upgradeReply(key: QueryKey, reply: unknown, storedAt: number): unknown 
   if (/^(requests mine|night session \S+ requests)$/.test(name)) {
     return (reply as SongRequest[]).map(upgradeRequest)
   }
+  if (name === 'requests history')
+    return (reply as PastSong[]).map(song => ({ ...song, code: null }))
   if (name.startsWith('night tonight')) return upgradeTonight(reply as Tonight, storedAt)
   if (name === 'venues mine') return (reply as Venue[]).map(upgradeOwnVenue)
   if (name.startsWith('venues one')) return upgradeVenue(reply as Venue)
