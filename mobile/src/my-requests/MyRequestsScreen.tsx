@@ -35,6 +35,9 @@ import { HostCodeButton, SeeQueueButton } from './tonight/TonightLinks'
 
 const PartnerLinkSheet = onDemand(() => import('./partner/PartnerLinkSheet'))
 
+/** Under the first request, since a singer's place matters more. */
+const BANNER = <AlertBanner key="banner" />
+
 export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests'>): ReactElement {
   const colors = useColors()
   const query = useMyRequests(useRequestPollInterval())
@@ -113,9 +116,10 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
           {() => (
             <>
               {query.error?.status !== null && <ErrorNotice error={query.error} />}
-              {live.length > 0 && cards(live.slice(0, 1))}
-              <AlertBanner />
-              {live.length > 1 && <Column>{cards(live.slice(1))}</Column>}
+              <Column>
+                {cards(live).flatMap((card, index) => (index === 0 ? [card, BANNER] : card))}
+                {live.length === 0 && BANNER}
+              </Column>
               {latest && <SeeQueueButton venueId={latest.venueId} />}
               {live.some(request => isWaiting(request.status)) && (
                 <Button
