@@ -10,6 +10,7 @@ import { SlipSingers, type SlipSinger } from '@app/queue/rotation/SlipSingers'
 import { NoteField } from '@app/requests/DraftFields'
 import { KeyStepper } from '@app/requests/KeyStepper'
 import { SongLine, SongPicker } from '@app/requests/SongPicker'
+import { versionAmong, VersionPicker } from '@app/requests/VersionPicker'
 import { Button } from '@app/ui/kit/Button'
 import { Field } from '@app/ui/kit/Field'
 import { useForm } from '@app/ui/kit/forms'
@@ -28,6 +29,8 @@ interface Props {
 export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
   const [id] = useState(newId)
   const [song, setSong] = useState<BookSong | null>(null)
+  const [picked, setPicked] = useState<string>()
+  const code = song ? versionAmong(song, picked) : undefined
   const adding = useAddWalkUp()
   const form = useForm({
     initialValues: {
@@ -42,6 +45,7 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
       id,
       sessionId: session.id,
       songId: song?.id,
+      code,
       shownSong: song ? { artist: song.artist, title: song.title } : undefined,
     }),
     onSubmit: request =>
@@ -82,7 +86,7 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
       {song ? (
         <>
           <Row>
-            <SongLine song={song} />
+            <SongLine song={{ ...song, code: code ?? song.code }} />
             <Button
               label="Change"
               aria-label="Change the song"
@@ -105,6 +109,7 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
             value={form.values.keyChange}
             onChange={keyChange => void form.setFieldValue('keyChange', keyChange)}
           />
+          <VersionPicker song={song} code={code} onChange={setPicked} />
           <NoteField {...form.field('note')} />
           {added && (
             <Notice
