@@ -1,8 +1,7 @@
 // Which songs a venue keeps from its singers. The server filters by this, and the host's preview too.
 import { hiddenWordFinder } from './hidden-words'
 import type { NumberedSong } from './search/pack'
-import { titleKeyOf } from './search/same-song'
-import { artistKeysOf } from './search/twins'
+import { artistKeysOf, twinKeyOf } from './search/twins'
 import { splitSongId } from './song'
 import { isExplicit } from './song-tags'
 
@@ -66,11 +65,11 @@ export function songFinder(songs: readonly HiddenSong[]): (song: NumberedSong) =
   const titles = new Map<string, Set<string>>()
   for (const { artist, title } of songs) {
     for (const key of artistKeysOf(artist))
-      titles.set(key, (titles.get(key) ?? new Set<string>()).add(titleKeyOf(title)))
+      titles.set(key, (titles.get(key) ?? new Set<string>()).add(twinKeyOf(title)))
   }
   const titlesOf = byArtist(artist => artistKeysOf(artist).flatMap(key => titles.get(key) ?? []))
   return ({ number, artist, title }) =>
-    numbers.has(number) || titlesOf(artist).some(hidden => hidden.has(titleKeyOf(title)))
+    numbers.has(number) || titlesOf(artist).some(hidden => hidden.has(twinKeyOf(title)))
 }
 
 /** Gives why a song is hidden, or null if singers see it. */

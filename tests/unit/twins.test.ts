@@ -102,3 +102,22 @@ test('the table sorts by each column, in both directions and within a search', (
   expect(listed('title', { query: 'song' })).toBe('Bo Ann')
   expect(listed('title', { query: 'song', isReversed: true })).toBe('Ann Bo')
 })
+
+test('a karaoke label makes a twin, which is hidden with its song', () => {
+  const titles = ['River [Z Karaoke]', 'River (Karaoke Version)', 'River [karaoke]', 'River']
+  const others = ['River (Live) [Karaoke]', 'River Karaoke', '[Karaoke]']
+  const names = [...titles, ...others].map(title => ['Ann Lee', title])
+  const [twins, ...more] = twinsIn(names).songs
+  expect(more).toEqual([])
+  expect(twins.map(({ title }) => title).sort()).toEqual([...titles].sort())
+  expect(twins[0].title).toBe('River')
+
+  const songId = songIdOf('22222222-2222-4222-8222-222200000000', 4)
+  const songs = [{ songId, artist: 'Ann Lee', title: 'River' }]
+  const hides = hidingTest({ hideExplicit: false, hiddenWords: [], artists: [], songs })
+  expect(
+    numbered(names)
+      .filter(hides)
+      .map(({ title }) => title),
+  ).toEqual(titles)
+})

@@ -23,6 +23,12 @@ export function artistKeysOf(artist: string): [string, string] {
   return [words.join(''), words.sort().join(' ')]
 }
 
+/** What a maker's file names add: "[Karaoke]", "[Z Karaoke]", "(Karaoke Version)". */
+const KARAOKE_LABEL = /\s[[(](\w{1,2} )?karaoke( version)?[\])]$/i
+
+/** Equal for the spellings of one artist's song. */
+export const twinKeyOf = (title: string): string => titleKeyOf(title.replace(KARAOKE_LABEL, ''))
+
 export interface Spelling {
   name: string
   songs: number
@@ -98,8 +104,11 @@ function likeliestFirst(spellings: Spelling[]): Spelling[] {
 
 const exactTitleOf = ({ title }: BookSong): string => duplicateKeyOf({ artist: '', title })
 
+const labelLengthOf = ({ title }: BookSong): number => KARAOKE_LABEL.exec(title)?.[0].length ?? 0
+
 /** Of two plain titles, the longer has its accents and punctuation. */
 const plainTitleFirst = (one: BookSong, other: BookSong): number =>
+  labelLengthOf(one) - labelLengthOf(other) ||
   Number(AWKWARD_END.test(one.title)) - Number(AWKWARD_END.test(other.title)) ||
   other.title.normalize('NFD').length - one.title.normalize('NFD').length
 
@@ -117,7 +126,7 @@ export function* findTwins(book: Songbook, places: ReadonlyMap<string, number[]>
     yield* inChunks(ofArtist.length, TEXT_STEPS, (from, to) => {
       for (const place of ofArtist.slice(from, to)) {
         const song = book.songAt(place)
-        addTo(byTitle, titleKeyOf(song.title), song)
+        addTo(byTitle, twinKeyOf(song.title), song)
       }
     })
 
