@@ -2,8 +2,10 @@
 import type { Instant } from './time'
 
 export const MAX_PICKS = 50
-/** Songs that were sung less often than these count as never sung. */
+/** For singers, songs that were sung less often than these count as never sung. */
 export const MAX_SUNG_SONGS = 5000
+/** The same for the host's own table. SQLite takes few more numbers in one query. */
+export const MAX_OWN_SUNG_SONGS = 30_000
 
 /** Songs by their numbers. */
 export interface Highlights {

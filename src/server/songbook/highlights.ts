@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto'
 import Joi from 'joi'
 import { LRUCache } from 'lru-cache'
-import { MAX_PICKS, type Highlights } from '@domain/highlights'
+import { MAX_OWN_SUNG_SONGS, MAX_PICKS, type Highlights } from '@domain/highlights'
 import { splitSongId } from '@domain/song'
 import { counted } from '@domain/wording'
 import type { Command } from '../db/context'
@@ -55,8 +55,8 @@ async function readPicks(
   return picks.map(({ songId }) => ({ songId, number: splitSongId(idNow(songId)).songNumber }))
 }
 
-async function readHighlights(db: Db, book: StoredBook): Promise<Highlights> {
-  const { sung, timesSung } = await readSungCounts(db, book.id)
+async function readHighlights(db: Db, book: StoredBook, sungLimit?: number): Promise<Highlights> {
+  const { sung, timesSung } = await readSungCounts(db, book.id, sungLimit)
   const picks = [...new Set((await readPicks(db, book.id)).map(({ number }) => number))]
   const present = await numbersIn(db, book, [...sung, ...picks])
   return {
@@ -118,7 +118,7 @@ export const highlightRoutes = defineRoutes(context => ({
     access: 'host',
     reply: highlightsReply,
     handle: async ({ caller }) =>
-      readHighlights(context.db, await readOwnBook(context.db, caller.id)),
+      readHighlights(context.db, await readOwnBook(context.db, caller.id), MAX_OWN_SUNG_SONGS),
   },
   'GET /venues/:id/songs/highlights': {
     summary: "The most sung songs of a venue's songbook, and its host's picks",

@@ -47,10 +47,15 @@ const versionOfBook = prepared((db, { songbookId }: Placeholders<{ songbookId: s
 )
 
 /** It is the same object until a count or the book changes. Deleted and hidden songs are in it too. */
-export async function readSungCounts(db: Db, songbookId: string): Promise<SungCounts> {
+export async function readSungCounts(
+  db: Db,
+  songbookId: string,
+  limit = MAX_SUNG_SONGS,
+): Promise<SungCounts> {
   const current = await versionOfBook.first(db, { songbookId })
   if (!current) return NEVER_SUNG
-  const known = kept.get(songbookId)
+  const key = `${songbookId} ${limit}`
+  const known = kept.get(key)
   // A merge adds one song's count to another's.
   const version = `${current.version}.${current.bookVersion}`
   if (known?.version === version) return known.counts
@@ -65,12 +70,12 @@ export async function readSungCounts(db: Db, songbookId: string): Promise<SungCo
     .having(total, '>', 0)
     .orderBy('total', 'desc')
     .orderBy('idNow')
-    .limit(MAX_SUNG_SONGS)
+    .limit(limit)
     .execute()
   const counts = {
     sung: rows.map(row => splitSongId(row.idNow).songNumber),
     timesSung: rows.map(row => Number(row.total)),
   }
-  kept.set(songbookId, { version, counts })
+  kept.set(key, { version, counts })
   return counts
 }
