@@ -17,6 +17,7 @@ import {
   undoImport,
 } from '@app/songbook/manage/api'
 import { sendImport } from '@app/songbook/manage/import/api'
+import { skippedFigures } from '@app/songbook/manage/import/summary'
 import { fetchMakers, orderMakers } from '@app/songbook/manage/makers/api'
 import { newGuest, newHost, openNight } from '../support/scene'
 import { startServer } from '../support/server'
@@ -62,6 +63,28 @@ test('a duplicate is counted and skipped, and its code is kept and found', async
   expect(summary).toEqual({ imported: 2, duplicates: 2, duplicateRows: [3, 4], rejected: [] })
   expect(await songsOf(http)).toMatchObject([DAISY, { versions: ['SF9-02'], explicit: true }])
   expect(await songsOf(http, 'zm7-11')).toMatchObject([DAISY])
+})
+
+test('a song is explicit if a version that it keeps is', async () => {
+  const csv = 'Artist,Title,Code,Explicit,Year\nDacre,Katie,SC1,0,1890\nDacre,Katie,ZM2,1,1999'
+  const kept = [{ versions: ['SC1', 'ZM2'], explicit: true, year: 1890 }]
+  const { server, http } = await start(csv)
+  expect(await songsOf(http)).toMatchObject(kept)
+
+  for (const versions of [true, false]) {
+    const other = await newHost(server)
+    await sendImport(other.http, await runOf(other.http, csv, { versions }))
+    expect(await songsOf(other.http)).toMatchObject(versions ? kept : [{ explicit: false }])
+  }
+})
+
+test('the summary tells rows kept as versions from rows that were only repeated', async () => {
+  const { http } = await newHost(await startServer())
+  const run = await runOf(http, BOOK, { versions: true })
+  expect(skippedFigures(run, await sendImport(http, run))).toEqual([
+    { label: 'Its code was kept as a version', count: 1 },
+    { label: 'The song is in the file twice', count: 1 },
+  ])
 })
 
 test('without the switches, a book has neither, in its download or its export', async () => {

@@ -1,6 +1,6 @@
 import { cleanSongText, MAX_SONG_TEXT_LENGTH, type SongInput } from '../song'
 import type { SkippedRow } from '../song-import'
-import type { Tagged } from '../song-tags'
+import { fillTags, type Tagged } from '../song-tags'
 import { codesFrom, MAX_VERSIONS, versionsOf, type SongCodes } from '../song-versions'
 import { isLongerThan } from '../wording'
 import { headerOf, tagColumnsOf, type Columns } from './columns'
@@ -31,12 +31,16 @@ export const skipped = ({ row, line, text }: SongLine, reason: string): SkippedR
 
 export const TOO_MANY_VERSIONS = `Its song already has ${MAX_VERSIONS} versions`
 
-/** Keeps the code of a row that repeats `first`. False if the song has no room for it. */
-export function addVersion(first: SongCodes, { code }: SongLine): boolean {
+/**
+ * Keeps the code of a row that repeats `first`, and the tags that `first` lacks, so that an explicit
+ * version is not offered as a clean song. False if the song has no room for the code.
+ */
+export function addVersion(first: SongCodes & Tagged, { code, tags }: SongLine): boolean {
   const versions = versionsOf(first)
   if (!code || versions.includes(code)) return true
   if (versions.length >= MAX_VERSIONS) return false
   Object.assign(first, codesFrom([...versions, code]))
+  if (tags) first.tags = fillTags(first, { tags })
   return true
 }
 
