@@ -24,9 +24,11 @@ async function pickSong(page, title) {
 const noteOf = page => page.getByLabel('Note for the host')
 
 test('the open sheet follows its song through a rename and a deletion', async () => {
-  const { host, songs, open, book } = await setUp()
+  const { server, host, songs, queueUp, open, book } = await setUp()
+  await queueUp(await newGuest(server), 5)
   const page = await open(book)
   await pickSong(page, 'Danny Boy')
+  await see(page, 'You can still ask for it')
   await host.http.patch(`/songbook/songs/${songs[5].id}`, { title: 'Roses of Picardy' })
   await see(page, 'You picked Danny Boy')
   await button(page, 'Request Roses of Picardy instead').waitFor()
@@ -34,6 +36,7 @@ test('the open sheet follows its song through a rename and a deletion', async ()
   await host.http.delete(`/songbook/songs/${songs[5].id}`)
   await see(page, 'taken this song out of the songbook')
   expect(await button(page, 'Send request').isDisabled()).toBe(true)
+  expect(await page.getByText('You can still ask for it').count()).toBe(0)
 })
 
 test('a song that is already accepted is asked for again only on purpose', async () => {

@@ -121,7 +121,9 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
     )
   }
 
-  const canSend = isOpen && place !== null && singerName.trim() !== ''
+  const isGone = place === null
+  const mayAsk = !isGone && !asked && !isSending
+  const canSend = isOpen && !isGone && singerName.trim() !== ''
   const canAskAgain = canSend && asked && asked.id !== id && asked.status !== 'pending'
   const metLimit = submitting.error?.code === 'request_limit'
   const isAtLimit = waiting.length >= MAX_WAITING_REQUESTS
@@ -133,7 +135,7 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
       title={song.title}
       subtitle={song.artist}
       leading={<Artwork seed={song.title} />}
-      unsaved={place !== null && changesOf(untouched, draft) !== null}
+      unsaved={!isGone && changesOf(untouched, draft) !== null}
       onClose={onClose}
     >
       <Row gap="sm" wrap>
@@ -153,7 +155,7 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
         remembered={asked ? undefined : lastVersion}
         onChange={picked => setDraft(earlier => ({ ...earlier, code: picked }))}
       />
-      {place === null && (
+      {isGone && (
         <Notice tone="danger" message="The host has taken this song out of the songbook." />
       )}
       {isAnotherSong && (
@@ -163,18 +165,20 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
           message={`You picked ${tapped.title} by ${tapped.artist}. It is now ${song.title} by ${song.artist}.`}
         />
       )}
-      {turnedDown && <Notice tone="danger" message={turnedDown} />}
-      {repeat && !asked && !turnedDown && !isSending && (
+      {turnedDown && !isGone && <Notice tone="danger" message={turnedDown} />}
+      {repeat && mayAsk && !turnedDown && (
         <Notice message={`${REPEAT_WARNINGS[repeat]} You can still ask for it.`} />
       )}
-      {venue.session && !asked && !isSending && <FitNotice session={venue.session} />}
+      {venue.session && mayAsk && <FitNotice session={venue.session} />}
       {!isOpen && status.detail !== null && <Notice message={status.detail} />}
       <SendProblem
         error={submitting.error}
-        isOver={(metLimit && !isAtLimit) || (!metLimit && (Boolean(asked) || isAnotherSong))}
+        isOver={
+          isGone || (metLimit && !isAtLimit) || (!metLimit && (Boolean(asked) || isAnotherSong))
+        }
         isPending={submitting.isPending}
       />
-      {isAtLimit && (metLimit || (!asked && !isSending)) && <MakeRoom waiting={waiting} />}
+      {isAtLimit && !isGone && (metLimit || mayAsk) && <MakeRoom waiting={waiting} />}
       {asked ? (
         <AlreadyAsked
           request={asked}
