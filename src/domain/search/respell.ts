@@ -16,7 +16,8 @@ const ALIKE = `mr/mister, mrs/missus/misses, ms/miss, dr/doctor, st/saint/street
   through/thru, little/lil, old/ol/ole, about/bout, around/round, because/cause/cuz/cos/coz,
   until/till/til, wanna/want to/want a, gonna/going to, gotta/got to/got a, gimme/give me,
   lemme/let me, outta/out of, kinda/kind of, lotta/lot of, cmon/come on, alright/all right,
-  cant/cannot, im/i am, its/it is, ill/i will, ive/i have, dont/do not, youre/you are`
+  cant/cannot, im/i am, its/it is, ill/i will, ive/i have, dont/do not, youre/you are,
+  boy/boi, boys/boyz, girl/gurl, girls/gurls/girlz, skater/sk8er/sk8r, later/l8r, great/gr8`
 
 const ALIKE_PHRASES = new Map<string, string[]>()
 for (const group of ALIKE.split(/,\s+/).map(phrases => phrases.split('/'))) {
