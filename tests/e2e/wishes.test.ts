@@ -19,6 +19,10 @@ test('a singer finds a pick and a near miss, and the host adds the song that the
   await phone.getByRole('button', { name: /^Songs by Traditional/ }).click()
   await see(phone, '1 song')
   await phone.getByRole('checkbox', { name: 'Traditional', exact: true }).click()
+  await phone.getByRole('checkbox', { name: 'Sing again' }).click()
+  await search.fill('daisy')
+  await button(phone, 'Search the whole songbook').click()
+  await see(phone, '1 match')
 
   await search.fill('Shenandoa')
   await button(phone, 'Ask the host for it').click()

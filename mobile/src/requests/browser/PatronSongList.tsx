@@ -19,7 +19,7 @@ import { onDemand } from '@app/ui/kit/on-demand'
 import { TogglePill } from '@app/ui/kit/Pill'
 import { EmptyState } from '@app/ui/kit/States'
 import { SPACE } from '@app/ui/tokens'
-import { AskTheHost } from './AskTheHost'
+import { AskTheHost, SearchEverything } from './AskTheHost'
 import { PatronSongRow, type RequestState } from './PatronSongRow'
 import { ShelfRows } from './ShelfRows'
 import { SHELF_NAMES, shelvesOf, type ShelfKind } from './shelves'
@@ -145,6 +145,10 @@ export const PatronSongList = memo(function SongsToRequest({
 
   const toggle = (kind: ShelfKind): void => setShown(shown === kind ? null : kind)
   const searched = typed.trim()
+  function clearFilters(): void {
+    setShown(null)
+    tags.clear()
+  }
   function ask(): void {
     Keyboard.dismiss()
     setWishing(searched)
@@ -158,7 +162,13 @@ export const PatronSongList = memo(function SongsToRequest({
         search={[typed, setTyped]}
         filter={tags.filter}
         intro={intro}
-        afterResults={<AskTheHost isAsked={wished.includes(searched)} onPress={ask} />}
+        afterResults={
+          tags.filter ? (
+            <SearchEverything onPress={clearFilters} />
+          ) : (
+            <AskTheHost isAsked={wished.includes(searched)} onPress={ask} />
+          )
+        }
         toolbar={
           <>
             <ScrollView

@@ -33,7 +33,7 @@ interface Props {
   toolbar?: ReactNode
   /** Above the A–Z list. Keep it stable. */
   intro?: ReactElement
-  /** Under the results of a search of the whole book. */
+  /** Under the results of a search. */
   afterResults?: ReactElement
   /** Inside something that has side margins of its own, such as a sheet. */
   flush?: boolean
@@ -70,11 +70,17 @@ export function SongList({
   const selection = found?.selection
   const sections = useMemo(() => book.sections(), [book])
   const gutter = flush ? 0 : SPACE.gutter
-  const ending = query && !filter ? afterResults : undefined
+  const ending = query ? afterResults : undefined
 
   function whyNone(): ReactNode {
     if (!selection) return <LoadingState label="Getting search ready" />
-    if (filter?.places.length === 0) return filter.empty
+    if (filter?.places.length === 0)
+      return (
+        <>
+          {filter.empty}
+          {ending}
+        </>
+      )
     if (found?.isUnfinished) return null
     return (
       <EmptyState

@@ -19,6 +19,7 @@ interface TagFiltering {
   filter: SongFilter | undefined
   /** For the list's toolbar. A book without tags has none. */
   control: ReactNode
+  clear(): void
 }
 
 export function useTagFilter(book: Songbook, within: SongFilter | undefined): TagFiltering {
@@ -52,5 +53,5 @@ export function useTagFilter(book: Songbook, within: SongFilter | undefined): Ta
       )}
     </>
   )
-  return { filter, control }
+  return { filter, control, clear: () => setChosen({}) }
 }
