@@ -5,6 +5,7 @@ import { useJoinAsGuest } from '@app/account/sign-in/hooks'
 import { useAccount } from '@app/api/current-account'
 import { Button } from '@app/ui/kit/Button'
 import { Field } from '@app/ui/kit/Field'
+import { Notice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column } from '@app/ui/kit/Stack'
 import { Submit } from '@app/ui/kit/Submit'
@@ -26,8 +27,28 @@ export default function AcceptScreen({ route }: ScreenProps<'HelperInvitation'>)
           singers at their venue.
         </Text>
       </Column>
+      {user?.helpsAt && <AlreadyHelping />}
       {user ? <CodeForm key={code} linked={code} name={user.displayName} /> : <NameForm />}
     </Screen>
+  )
+}
+
+/** The link in their chat is how a helper tries to come back, and its code is spent by then. */
+function AlreadyHelping(): ReactElement {
+  const navigation = useNavigation()
+  return (
+    <Notice
+      tone="accent"
+      title="You are already a helper"
+      message="You need a new code only for another venue."
+    >
+      <Button
+        label="Go to your nights"
+        look="secondary"
+        compact
+        onPress={() => navigation.navigate('Helping', undefined, { pop: true })}
+      />
+    </Notice>
   )
 }
 

@@ -9,7 +9,7 @@ import { shareText } from '@app/platform/share-text'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
 import { useConfirm } from '@app/ui/kit/Dialog'
-import { ErrorNotice } from '@app/ui/kit/Notice'
+import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { QrCode } from '@app/ui/kit/QrCode'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column, Row } from '@app/ui/kit/Stack'
@@ -19,7 +19,7 @@ import { Text } from '@app/ui/kit/Text'
 import { toast } from '@app/ui/kit/Toast'
 import type { ScreenProps } from '@app/ui/routes'
 import { useVenue } from '@app/venues/hooks'
-import { useHelpers, useInviteHelper, useRevokeHelper } from './hooks'
+import { useHelpers, useInviteHelper, useRevokeHelper, type NewInvitation } from './hooks'
 
 const QR_SIZE = 168
 
@@ -30,6 +30,8 @@ export default function HelpersScreen({ route }: ScreenProps<'Helpers'>): ReactE
   const { venueId } = route.params
   const query = useHelpers(venueId)
   const invite = useInviteHelper(venueId)
+  const [made, setMade] = useState<NewInvitation[]>([])
+  const onSuccess = (invitation: NewInvitation): void => setMade(before => [...before, invitation])
   return (
     <Screen
       title="Helpers"
@@ -40,7 +42,7 @@ export default function HelpersScreen({ route }: ScreenProps<'Helpers'>): ReactE
             label="Invite a helper"
             icon={UserPlus}
             write={invite}
-            onPress={() => invite.mutate()}
+            onPress={() => invite.mutate(query.data, { onSuccess })}
           />
         )
       }
@@ -57,7 +59,7 @@ export default function HelpersScreen({ route }: ScreenProps<'Helpers'>): ReactE
                   key={helper.id}
                   venueId={venueId}
                   helper={helper}
-                  code={invite.data?.id === helper.id ? invite.data.code : null}
+                  made={made.find(({ id }) => id === helper.id)}
                 />
               ))}
             </>
@@ -72,10 +74,10 @@ interface CardProps {
   venueId: string
   helper: Helper
   /** Known only on the device that has just made it. */
-  code: string | null
+  made: NewInvitation | undefined
 }
 
-function HelperCard({ venueId, helper: { id, name, expiresAt }, code }: CardProps): ReactElement {
+function HelperCard({ venueId, helper: { id, name, expiresAt }, made }: CardProps): ReactElement {
   const revoke = useRevokeHelper(venueId, id)
   const confirmRevoking = useConfirm({
     ...(expiresAt
@@ -107,8 +109,22 @@ function HelperCard({ venueId, helper: { id, name, expiresAt }, code }: CardProp
         />
       </Row>
       <ErrorNotice error={revoke.error} />
-      {expiresAt && code && <NewCode code={code} />}
+      {expiresAt && <InvitationCode made={made} />}
     </Card>
+  )
+}
+
+function InvitationCode({ made }: Pick<CardProps, 'made'>): ReactElement {
+  if (made?.code) return <NewCode code={made.code} />
+  return made ? (
+    <Notice
+      tone="danger"
+      message="Its code did not reach this device. Revoke it, and invite again."
+    />
+  ) : (
+    <Text kind="detail" color="dim">
+      Its code is shown only once. If it is lost, revoke this and invite again.
+    </Text>
   )
 }
 

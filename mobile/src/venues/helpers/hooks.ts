@@ -34,12 +34,19 @@ export const useHelpers = (venueId: string): UseQueryResult<Helper[]> =>
     }),
   )
 
-/** A code whose reply was lost is of no use to anyone, so that counts as not sent. */
-export const useInviteHelper = (venueId: string): Write<void, HelperInvitation> =>
-  useWrite(
+/** The code is null where the reply was lost: the server keeps only its hash. */
+export type NewInvitation = Pick<HelperInvitation, 'id'> & { code: string | null }
+
+/** Takes the list as it was, to tell the new invitation from those. */
+export const useInviteHelper = (venueId: string): Write<Helper[], NewInvitation> =>
+  useWrite<Helper[], NewInvitation>(
     () => inviteHelper(http, venueId),
     [helperKeys.helpers(venueId)],
-    async () => undefined,
+    async before => {
+      const helpers = await fetchHelpers(http, venueId)
+      const made = helpers.find(({ id }) => !before.some(known => known.id === id))
+      return made && { id: made.id, code: null }
+    },
   )
 
 export const useRevokeHelper = (venueId: string, helperId: string): Write<void, unknown> =>
