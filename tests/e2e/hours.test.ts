@@ -53,3 +53,14 @@ test('a party is added on the calendar, read by a guest in am and pm, and export
     'DTSTART:20270612T193000Z',
   )
 })
+
+test('with two venues on at once, the Dashboard leads from one to the other', async () => {
+  const server = await startServer()
+  const host = await newHost(server)
+  await host.http.post('/subscription', { productId: 'circuit' })
+  for (const name of ['Blue Mic', 'Red Lion']) await addVenue(host, { name })
+  const page = await openApp(server, { as: host })
+  await button(page, 'On now: Red Lion').click()
+  await button(page, 'Red Lion. Change venue').waitFor()
+  await button(page, 'On now: Blue Mic').waitFor()
+})

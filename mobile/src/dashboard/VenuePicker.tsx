@@ -5,6 +5,7 @@ import { MINUTE } from '@domain/time'
 import type { Venue } from '@domain/venue'
 import { useNow } from '@app/lib/clock'
 import { Artwork } from '@app/ui/kit/Artwork'
+import { Button } from '@app/ui/kit/Button'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
@@ -13,12 +14,14 @@ import { pickHostVenue } from '@app/ui/preferences'
 import { useColors } from '@app/ui/theme'
 import { SIZE } from '@app/ui/tokens'
 import { statusForHost } from '@app/venues/visibility'
+import { isOn } from './shown-venue'
 
 export function VenuePicker({ venues, picked }: { venues: Venue[]; picked: Venue }): ReactElement {
   const colors = useColors()
   const now = useNow(MINUTE)
   const [choosing, setChoosing] = useState(false)
   if (venues.length === 1) return <VenueLine venue={picked} detail={picked.addressText} />
+  const alsoOn = venues.filter(venue => venue.id !== picked.id && isOn(venue))
   return (
     <>
       <Touchable aria-label={`${picked.name}. Change venue`} onPress={() => setChoosing(true)}>
@@ -26,6 +29,18 @@ export function VenuePicker({ venues, picked }: { venues: Venue[]; picked: Venue
           <ChevronsUpDown size={SIZE.icon} color={colors.accentText} />
         </VenueLine>
       </Touchable>
+      {alsoOn.length > 0 && (
+        <Button
+          label={
+            alsoOn.length === 1
+              ? `On now: ${alsoOn[0].name}`
+              : `${alsoOn.length} other venues are on now`
+          }
+          look="secondary"
+          compact
+          onPress={() => (alsoOn.length === 1 ? pickHostVenue(alsoOn[0].id) : setChoosing(true))}
+        />
+      )}
       {choosing && (
         <Sheet title="Your venues" onClose={() => setChoosing(false)}>
           <Column role="radiogroup" aria-label="Your venues">
