@@ -1,18 +1,17 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { NameField } from '@app/account/fields'
 import { HouseRules, noteRulesRead } from '@app/account/house-rules'
 import { NAME_HINTS } from '@app/account/wording'
 import { Button } from '@app/ui/kit/Button'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column } from '@app/ui/kit/Stack'
 import { EmptyState } from '@app/ui/kit/States'
-import { Submit } from '@app/ui/kit/Submit'
 import { Text } from '@app/ui/kit/Text'
 import type { ScreenProps } from '@app/ui/routes'
 import { SIZE } from '@app/ui/tokens'
-import { useInvitation, useInvitedVenueId, useJoinAsGuest } from './hooks'
+import { GuestForm } from './GuestForm'
+import { useInvitation, useInvitedVenueId } from './hooks'
 import { Spotlight } from './Spotlight'
 
 /** Past this many characters, large type would push the form off a small screen. */
@@ -26,6 +25,7 @@ export default function JoinScreen({
   const { venueId } = route.params
   const { data: invitation, error } = useInvitation(venueId)
   const venueName = invitation?.venueName ?? 'Karaoke night'
+  const houseRules = invitation?.houseRules
   const isGone = error?.status === 404
   useEffect(() => useInvitedVenueId.setState(isGone ? null : venueId), [venueId, isGone])
 
@@ -60,43 +60,19 @@ export default function JoinScreen({
         </Text>
         <Text color="dim">{invitation ? `Hosted by ${invitation.hostName}` : ' '}</Text>
       </Column>
-      <GuestForm houseRules={invitation?.houseRules} />
+      <HouseRules rules={houseRules} />
+      <GuestForm
+        hint={NAME_HINTS.patron}
+        blankError="Type a name, so that the host can call you."
+        label="Open the songbook"
+        onJoin={() => houseRules && noteRulesRead(houseRules)}
+      />
       <Button
         label="I have an account"
         look="quiet"
         onPress={() => navigation.navigate('SignIn')}
       />
     </Screen>
-  )
-}
-
-// One field does not earn the form libraries a place in a patron's first download.
-function GuestForm({ houseRules }: { houseRules?: string }): ReactElement {
-  const join = useJoinAsGuest()
-  const [name, setName] = useState('')
-  const [tried, setTried] = useState(false)
-  const isBlank = name.trim() === ''
-
-  function submit(): void {
-    setTried(true)
-    if (isBlank || join.isPending) return
-    if (houseRules) noteRulesRead(houseRules)
-    join.mutate(name)
-  }
-
-  return (
-    <>
-      <HouseRules rules={houseRules} />
-      <NameField
-        value={name}
-        onChangeText={setName}
-        hint={NAME_HINTS.patron}
-        error={tried && isBlank && 'Type a name, so that the host can call you.'}
-        enterKeyHint="go"
-        onSubmitEditing={submit}
-      />
-      <Submit label="Open the songbook" write={join} onPress={submit} />
-    </>
   )
 }
 

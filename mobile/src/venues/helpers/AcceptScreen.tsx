@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect, useState, type ReactElement } from 'react'
-import { NameField } from '@app/account/fields'
-import { useJoinAsGuest } from '@app/account/sign-in/hooks'
+import { GuestForm } from '@app/account/sign-in/GuestForm'
 import { useAccount } from '@app/api/current-account'
 import { Button } from '@app/ui/kit/Button'
 import { Field } from '@app/ui/kit/Field'
@@ -91,26 +90,13 @@ function CodeForm({ linked, name }: { linked: string; name: string }): ReactElem
 
 function NameForm(): ReactElement {
   const navigation = useNavigation()
-  const join = useJoinAsGuest()
-  const [name, setName] = useState('')
-  const [tried, setTried] = useState(false)
-  const isBlank = name.trim() === ''
-
-  function submit(): void {
-    setTried(true)
-    if (!isBlank) join.mutate(name)
-  }
-
   return (
     <>
-      <NameField
-        value={name}
-        onChangeText={setName}
+      <GuestForm
         hint="Without an account, you can help only from this device."
-        error={tried && isBlank && 'Type a name, so that the host knows who you are.'}
-        onSubmitEditing={submit}
+        blankError="Type a name, so that the host knows who you are."
+        label="Continue"
       />
-      <Submit label="Continue" write={join} onPress={submit} />
       <Button
         label="I have an account"
         look="quiet"
