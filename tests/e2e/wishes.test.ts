@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { expectAccessible } from '../support/accessibility'
-import { button, openApp, see } from '../support/browser'
+import { button, openApp, see, SMALL_PHONE, text } from '../support/browser'
 import { newGuest, openNight } from '../support/scene'
 import { startServer } from '../support/server'
 
@@ -42,4 +42,17 @@ test('a singer finds a pick and a near miss, and the host adds the song that the
   await see(booth, 'Nothing is missing')
   await see(phone, '1 match')
   expect((await host.http.get('/songbook/wishes')).items).toEqual([])
+})
+
+test('a shelf that arrives after the book is shown, not put above the top of the list', async () => {
+  const server = await startServer()
+  const { host, venue, songs } = await openNight(server)
+  const as = await newGuest(server)
+  const phone = await openApp(server, { as, path: `v/${venue.id}`, viewport: SMALL_PHONE })
+  await see(phone, 'Danny Boy')
+  await host.http.put(`/songbook/songs/${songs[4].id}/pick`)
+  const pick = button(phone, 'The host’s picks: Daisy Bell, Harry Dacre')
+  await pick.waitFor()
+  const listTop = (await text(phone, 'by artist').boundingBox()).y
+  await expect.poll(async () => (await pick.boundingBox()).y).toBeGreaterThan(listTop)
 })

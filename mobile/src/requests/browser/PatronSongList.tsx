@@ -3,7 +3,7 @@ import Music from 'lucide-react-native/icons/music'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import X from 'lucide-react-native/icons/x'
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react'
-import { Keyboard, ScrollView, StyleSheet } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import type { BookSong, Songbook } from '@domain/search/songbook'
 import { isNewSong, NEW_SONG_PERIOD } from '@domain/song'
 import { DAY } from '@domain/time'
@@ -53,6 +53,9 @@ const NONE_LEFT = (
     message="Switch the filter off to see the whole songbook."
   />
 )
+
+/** The list holds its top row in place, so without this one late shelves would land out of sight. */
+const NO_SHELVES = <View style={{ height: 1 }} />
 
 interface Props {
   book: Songbook
@@ -108,7 +111,7 @@ export const PatronSongList = memo(function SongsToRequest({
   // Favourites are left off the shelf: a tap on a heart would move the list under the thumb.
   const intro = useMemo(() => {
     const shelves = { ...ofBook, again: [...past.keys()] }
-    if (Object.values(shelves).every(shelf => shelf.length === 0)) return undefined
+    if (Object.values(shelves).every(shelf => shelf.length === 0)) return NO_SHELVES
     return (
       <ShelfRows
         book={book}
