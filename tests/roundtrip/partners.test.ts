@@ -8,6 +8,7 @@ import {
   makePartnerLink,
 } from '@app/my-requests/partner/api'
 import { blockPatron, fetchSessionRequests, notifyNext, putBack } from '@app/queue/api'
+import { changeRemarks } from '@app/queue/change-remarks'
 import { changeRequest, fetchMyRequests, fetchPastSongs, submitOrAmend } from '@app/requests/api'
 import { openEvents } from '../support/live'
 import { refused } from '../support/refusal'
@@ -84,6 +85,8 @@ test('a partner gets the call, and answers for themself', async () => {
 
   await answerCall(singer.http, duet.id, 'coming')
   expect(await fetchMyRequests(partner.http)).toMatchObject([{ call: { answer: null } }])
+  await answerCall(partner.http, duet.id, 'coming')
+  expect(changeRemarks(await stored())).toEqual(['Sam is on the way'])
   await answerCall(partner.http, duet.id, 'declined')
   expect(await stored()).toMatchObject({
     status: 'upnext',
