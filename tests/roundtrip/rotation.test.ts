@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest'
 import { queueOf } from '@domain/queue'
 import { MINUTE } from '@domain/time'
 import { describeWait } from '@domain/wait'
-import { extendSession } from '@app/night/api'
+import { extendSession, setLastCall } from '@app/night/api'
 import {
   addWalkUp,
   blockPatron,
@@ -96,6 +96,14 @@ describe('with the rotation kept fair', () => {
     await changeVenue(http, venue.id, { rotation: false })
     const plain = await calls()
     expect(plain[2] - plain[1]).toBe(4.5 * MINUTE)
+  })
+
+  test('after Last call, the waits allow for no newcomer', async () => {
+    const { ask, stored, http, sessionId } = await nightWith(BOTH)
+    await ask('A1 A2 B1 B2')
+    await setLastCall(http, sessionId, true)
+    const calls = queueOf(await stored()).map(row => Date.parse(row.expectedAt))
+    expect(calls[3] - calls[0]).toBeCloseTo(3 * 4.5 * MINUTE, -1)
   })
 })
 

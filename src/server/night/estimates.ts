@@ -23,7 +23,7 @@ const nightOf = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>
   db
     .selectFrom('sessions')
     .innerJoin('venues', 'venues.id', 'sessions.venueId')
-    .select(['closesAt', 'rotation'])
+    .select(['closesAt', 'lastCall', 'rotation'])
     .where('sessions.id', '=', sessionId),
 )
 
@@ -90,10 +90,11 @@ export async function estimatorFor(
 ): Promise<(position: number) => Wait> {
   const night = await nightOf.first(reader.db, { sessionId })
   const turns = await latestTurns.all(reader.db, { sessionId })
+  const expectsNewcomers = night?.rotation && !night.lastCall
   const pace: Pace = {
     turnLength: averageTurn(turns.map(turn => turn.turnAt!)),
     currentTurnAt: turns.find(turn => turn.status === 'upnext')?.turnAt ?? null,
-    newcomers: night?.rotation ? await readNewcomers(reader, sessionId) : null,
+    newcomers: expectsNewcomers ? await readNewcomers(reader, sessionId) : null,
   }
   const closesAt = night && toInstant(night.closesAt)
   return position => ({ ...estimateWait(position, pace, reader.now), closesAt })
