@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest'
-import { button, openApp, see } from '../support/browser'
+import { MINUTE } from '@domain/time'
+import { notifyNext } from '@app/queue/api'
+import { changeVenue } from '@app/venues/api'
+import { button, openApp, see, SMALL_PHONE } from '../support/browser'
+import { row, topOf } from '../support/queue'
 import { expectQueue, nightWith } from '../support/queue-night'
 import { newGuest } from '../support/scene'
 
@@ -33,4 +37,29 @@ test('the queue runs itself, singers watch it, and a walk-up moves to a phone', 
   await button(phone, 'Move my requests here').click()
   await see(phone, 'Danny Boy')
   await see(host, 'Walt has their requests on that phone now.')
+})
+
+test('a small phone shows the first row on a full night, and no button covers a row', async () => {
+  const { server, session, request, openQueue, ...night } = await nightWith([...'ABCDEFGH'])
+  server.setTime(Date.parse(session.closesAt) - 20 * MINUTE)
+  await changeVenue(night.host.http, night.venue.id, { rotation: true })
+  await notifyNext(night.host.http, { sessionId: session.id })
+  await request(night.guests[2], 5)
+  const host = await openQueue({ viewport: SMALL_PHONE })
+  await see(host, 'Tonight is full')
+  const bottomOf = async locator => {
+    const { y, height } = await locator.boundingBox()
+    return y + height
+  }
+  const dockTop = await topOf(button(host, 'Last call'))
+  expect(await bottomOf(row(host, 'B').getByText('B', { exact: true }))).toBeLessThan(dockTop)
+
+  await host.mouse.move(160, 200)
+  await host.mouse.wheel(0, 5000)
+  const toInbox = button(host, '1 in the inbox')
+  await toInbox.waitFor()
+  await host.mouse.wheel(0, 5000)
+  await expect.poll(() => bottomOf(row(host, 'H'))).toBeLessThan(await topOf(toInbox))
+  await toInbox.click()
+  await expect.poll(() => topOf(button(host, 'Accept'))).toBeGreaterThan(0)
 })

@@ -21,10 +21,9 @@ import { RestoreOffer } from './RestoreOffer'
 import { useShortcut } from './shortcuts'
 import { UpNextCard } from './UpNextCard'
 import { useEndTurn } from './use-end-turn'
+import { useIsLow } from './use-is-low'
 import { mainAction } from './wording'
 
-/** On a phone or in a lower window, the up-next card is folded until the host says otherwise. */
-const ROOM_TO_UNFOLD = 700
 /** For the title, the main button and a row or two. What does not fit beside that scrolls. */
 const KEPT_CLEAR = 300
 const TALLEST = 420
@@ -46,12 +45,13 @@ export const Dock = memo(function QueueDock({
   onError,
 }: Props): ReactElement {
   const styles = useStyles()
-  const { height, fontScale } = useWindowDimensions()
+  const { height } = useWindowDimensions()
+  const isLow = useIsLow()
   const [folded, setFolded] = useState<boolean | null>(null)
   const endTurn = useEndTurn(board.upNext, useQueueActions().perform)
   const wide = useIsWide()
   const sharesColumn = !wide && session.state === 'open'
-  const isCramped = sharesColumn || height / fontScale < ROOM_TO_UNFOLD
+  const isCramped = sharesColumn || isLow
   return (
     <BarText>
       <Column gap="sm" style={styles.dock}>

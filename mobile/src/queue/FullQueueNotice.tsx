@@ -9,11 +9,13 @@ import { toast } from '@app/ui/kit/Toast'
 import { themed } from '@app/ui/theme'
 import { RADIUS, SPACE } from '@app/ui/tokens'
 import { forecastFor, timeAt, useTimes } from './times'
+import { useIsLow } from './use-is-low'
 
 /** Offers Last call once the queue runs to the night's end. Dismissed, it stays away until that moves. */
 export function FullQueueNotice(): ReactElement | null {
   const styles = useStyles()
   const times = useTimes()
+  const isLow = useIsLow()
   const { session } = times
   const lastCall = useLastCall(session)
   const [dismissedEnd, setDismissedEnd] = useState<string | null>(null)
@@ -24,9 +26,9 @@ export function FullQueueNotice(): ReactElement | null {
   return (
     <>
       <Row gap="xs" style={styles.notice}>
-        <Column gap="hair" grow role="status">
+        <Column gap="hair" grow role="status" style={styles.words}>
           <Text kind="strong">Tonight is full</Text>
-          <Text kind="detail">Ends around {timeAt(forecast.finishAt, times)}</Text>
+          {!isLow && <Text kind="detail">Ends around {timeAt(forecast.finishAt, times)}</Text>}
         </Column>
         <Button
           label="Last call"
@@ -53,8 +55,8 @@ export function FullQueueNotice(): ReactElement | null {
 const useStyles = themed(colors => ({
   notice: {
     paddingLeft: SPACE.lg,
-    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
     backgroundColor: colors.accentTint,
   },
+  words: { paddingVertical: SPACE.xs },
 }))

@@ -21,12 +21,10 @@ import { useSteadyBoard } from './list/use-steady-board'
 import { ClosedNight } from './NoSession'
 import { useShortcut } from './shortcuts'
 import { NightContext } from './times'
+import { useIsLow } from './use-is-low'
 
 const TaskSheet = onDemand(() => import('./sheets/TaskSheet'))
 const NEEDED_NEXT = [TaskSheet, Sheet]
-
-/** In a lower window, one list shows one request of the inbox above the queue instead of two. */
-const ROOM_FOR_TWO = 700
 
 interface Props {
   session: Session
@@ -47,8 +45,9 @@ export function QueueBoard({
 }: Props): ReactElement {
   const wide = useIsWide()
   usePreload(NEEDED_NEXT)
-  const { width, height, fontScale } = useWindowDimensions()
-  const inboxRows = height / fontScale < ROOM_FOR_TWO ? 1 : 2
+  const { width, fontScale } = useWindowDimensions()
+  const isLow = useIsLow()
+  const inboxRows = isLow ? 1 : 2
   const pending = requests.filter(({ status }) => status === 'pending').length
   const [inboxUnfolded, unfoldInbox] = useState(false)
   // The next rush must not push the queue away.
@@ -56,8 +55,8 @@ export function QueueBoard({
   const { closesAt } = session
   const { rotation, autoAccept } = venue ?? {}
   const layout = useMemo(
-    () => ({ inboxRows, inboxUnfolded, closesAt, showsRounds: rotation, autoAccept }),
-    [inboxRows, inboxUnfolded, closesAt, rotation, autoAccept],
+    () => ({ inboxRows, inboxUnfolded, closesAt, showsRounds: rotation, isLow, autoAccept }),
+    [inboxRows, inboxUnfolded, closesAt, rotation, isLow, autoAccept],
   )
   const { board, shift, heldLabel, pointer, apply, setDragging } = useSteadyBoard(
     session.id,
@@ -150,11 +149,7 @@ export function QueueBoard({
           <View style={wide && open ? styles.inbox : styles.fill}>
             {open ? (
               <View style={styles.fill} {...pointer.listeners}>
-                <Pane
-                  entries={board.panes[0]}
-                  shift={shift}
-                  pointsToInbox={!wide && heldLabel === null}
-                />
+                <Pane entries={board.panes[0]} shift={shift} pointsToInbox={!wide} />
               </View>
             ) : (
               <ClosedNight venueId={session.venueId} />

@@ -51,9 +51,12 @@ export function UpNextCard({
   if (folded) {
     return (
       <ItemCard item={item} style={[styles.card, styles.folded]}>
-        <Headline item={item} />
-        <KeyTag keyChange={item.request.keyChange} />
-        {foldButton}
+        <Row gap="hair">
+          <Headline item={item} />
+          <KeyTag keyChange={item.request.keyChange} />
+          {foldButton}
+        </Row>
+        <Progress item={item} />
       </ItemCard>
     )
   }
@@ -85,10 +88,7 @@ export function UpNextCard({
 }
 
 function Headline({ item }: { item: QueueItem }): ReactElement {
-  const { request } = item
-  const progress = callProgress(request, useNow(SECOND))
-  const { code, title } = request.songSnapshot
-  const needsHost = progress === 'unconfirmed' || progress === 'declined'
+  const { code, title } = item.request.songSnapshot
   return (
     <Column gap="hair" grow style={{ paddingRight: SPACE.sm }}>
       <Text kind="strong" numberOfLines={1}>
@@ -97,16 +97,23 @@ function Headline({ item }: { item: QueueItem }): ReactElement {
       <Text kind="detail" numberOfLines={1}>
         {code ? `${code} · ${title}` : title}
       </Text>
-      <Text kind="detail" role="status" color={needsHost ? 'danger' : 'dim'}>
-        {CALL_WORDS[progress]}
-      </Text>
     </Column>
+  )
+}
+
+function Progress({ item }: { item: QueueItem }): ReactElement {
+  const progress = callProgress(item.request, useNow(SECOND))
+  const needsHost = progress === 'unconfirmed' || progress === 'declined'
+  return (
+    <Text kind="detail" role="status" color={needsHost ? 'danger' : 'dim'}>
+      {CALL_WORDS[progress]}
+    </Text>
   )
 }
 
 const useStyles = themed(colors => ({
   card: { paddingLeft: SPACE.lg, borderColor: colors.accent },
-  folded: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.sm },
+  folded: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
   unfolded: { gap: SPACE.sm, paddingRight: SPACE.lg, paddingBottom: SPACE.md },
   top: { marginRight: -SPACE.lg, marginBottom: -SPACE.sm },
   label: { flexGrow: 1 },

@@ -57,6 +57,8 @@ export interface Layout {
   inboxRows?: number
   inboxUnfolded?: boolean
   showsRounds?: boolean
+  /** Leaves out the line above the first row. */
+  isLow?: boolean
   autoAccept?: boolean
   closesAt?: Instant
 }
@@ -85,12 +87,13 @@ function folded(inbox: ItemEntry[], { inboxRows = Infinity, inboxUnfolded }: Lay
 function withLines(
   queue: ItemEntry[],
   requests: SongRequest[],
-  { showsRounds, closesAt }: Layout,
+  { showsRounds, isLow, closesAt }: Layout,
 ): Entry[] {
   const rounds = showsRounds ? roundsOf(requests) : null
   const lines = queue.flatMap<Entry>((entry, index) => {
     const round = rounds?.get(entry.key)
     if (!round || round === rounds?.get(queue[index - 1]?.key)) return entry
+    if (isLow && index === 0) return entry
     return [{ kind: 'round', ...fixed(`round ${round}`), count: round }, entry]
   })
   if (!closesAt) return lines

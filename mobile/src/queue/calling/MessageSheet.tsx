@@ -10,6 +10,7 @@ import { Row } from '@app/ui/kit/Stack'
 import { Submit } from '@app/ui/kit/Submit'
 import { Text } from '@app/ui/kit/Text'
 import { toast } from '@app/ui/kit/Toast'
+import { useIsWide } from '@app/ui/theme'
 import { useSendMessage } from './hooks'
 import { describeGoneSinger, describeReceipt } from './wording'
 
@@ -25,6 +26,7 @@ interface Props {
 
 export function MessageSheet({ sessionId, singer, onClose }: Props): ReactElement {
   const [draft, setDraft] = useState('')
+  const wide = useIsWide()
   /** The same words keep their id, so that the server sends them once however often it is asked. */
   const [ids] = useState(() => new Map<string, string>())
   const sending = useSendMessage(sessionId)
@@ -68,6 +70,7 @@ export function MessageSheet({ sessionId, singer, onClose }: Props): ReactElemen
             onChangeText={setDraft}
             editable={!sending.isPending}
             maxLength={MAX_MESSAGE_LENGTH}
+            autoFocus={wide}
             counted
             multiline
           />

@@ -14,11 +14,12 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { ListCell } from '@app/platform/ListCell'
 import { useQueueActions } from '@app/queue/actions'
 import type { Entry } from '@app/queue/board'
+import { Button } from '@app/ui/kit/Button'
+import { BarText } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { SPACE } from '@app/ui/tokens'
 import { Cell } from './Cell'
 import { LiftedGrip } from './Grip'
-import { FloatingButton } from './ListParts'
 import { QueueRow } from './QueueRow'
 import { Motion, useRowDrag, type Drag, type DragControls } from './use-row-drag'
 import { useScrollAnchor } from './use-scroll-anchor'
@@ -66,12 +67,17 @@ export const Pane = memo(function ListPane({
           onPastInbox={setPastInbox}
         />
       </Motion>
-      {pointsToInbox && pastInbox && pending > 0 && !drag && (
-        <FloatingButton
-          label={`${pending} in the inbox`}
-          icon={ArrowUp}
-          onPress={() => list.current?.scrollToTop()}
-        />
+      {pointsToInbox && pastInbox && pending > 0 && (
+        <BarText>
+          <Button
+            label={`${pending} in the inbox`}
+            icon={ArrowUp}
+            look="quiet"
+            compact
+            onPress={() => list.current?.scrollToTop()}
+            style={styles.toInbox}
+          />
+        </BarText>
       )}
       {drag && <LiftedRow drag={drag} controls={controls} queueLength={queueLength} />}
     </View>
@@ -152,6 +158,8 @@ function LiftedRow({
 const useStyles = themed(colors => ({
   pane: { flex: 1, overflow: 'hidden' },
   content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.gutter },
+  // Under the list, where it neither covers a row nor pushes one.
+  toInbox: { borderRadius: 0, backgroundColor: colors.accentTint },
   floating: {
     position: 'absolute',
     top: 0,
