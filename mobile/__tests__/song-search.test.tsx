@@ -23,7 +23,8 @@ const pack = {
 
 test('the server answers a search until the device has its index, and never after', async () => {
   const song = { id: songIdOf(pack.songbookId, 3), artist: 'Traditional', title: 'Shenandoah' }
-  http.get.mockResolvedValue({ items: [song], total: 1 })
+  const search = jest.fn(async () => ({ items: [song], total: 1 }))
+  http.get.mockImplementation(async path => (path.endsWith('/highlights') ? { sung: [] } : search()))
   const client = new QueryClient()
   const unindexed = Songbook.of(pack)
   const { result, rerender } = renderHook(
@@ -38,5 +39,5 @@ test('the server answers a search until the device has its index, and never afte
 
   rerender({ book: unindexed.withIndex(runAtOnce(buildWordIndex(pack))), query: 'daisy' })
   expect(first()).toBe('Daisy Bell')
-  expect(http.get).toHaveBeenCalledTimes(1)
+  expect(search).toHaveBeenCalledTimes(1)
 })
