@@ -1,5 +1,5 @@
 import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native'
-import { useEffect, useMemo } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { Linking } from 'react-native'
 import type { User } from '@domain/account'
 import { isStaff } from '@domain/helper'
@@ -132,12 +132,15 @@ interface Opening {
 
 /** The navigation container's props. A link is followed once, however often the shell remounts. */
 export function useOpening(): Opening {
+  const [drawnFor] = useState(() => accountKey(useAccount.getState()))
   useEffect(() => {
-    nextOpening = undefined
+    // A guest's cookie can sign them in between the first drawing and this.
+    if (drawnFor === accountKey(useAccount.getState())) nextOpening = undefined
+    else planNextOpening()
     return useAccount.subscribe((account, before) => {
       if (accountKey(account) !== accountKey(before)) planNextOpening()
     })
-  }, [])
+  }, [drawnFor])
   return useMemo(
     () =>
       nextOpening
