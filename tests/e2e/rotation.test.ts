@@ -2,7 +2,7 @@ import { expect, test } from 'vitest'
 import { MINUTE } from '@domain/time'
 import { notifyNext } from '@app/queue/api'
 import { changeVenue } from '@app/venues/api'
-import { button, openApp, see, SMALL_PHONE } from '../support/browser'
+import { button, LAPTOP, openApp, see, SMALL_PHONE } from '../support/browser'
 import { row, topOf } from '../support/queue'
 import { expectQueue, nightWith } from '../support/queue-night'
 import { newGuest } from '../support/scene'
@@ -62,4 +62,18 @@ test('a small phone shows the first row on a full night, and no button covers a 
   await expect.poll(() => bottomOf(row(host, 'H'))).toBeLessThan(await topOf(toInbox))
   await toInbox.click()
   await expect.poll(() => topOf(button(host, 'Accept'))).toBeGreaterThan(0)
+})
+
+test('on a laptop, a walk-up is typed without a click on either field', async () => {
+  const host = await (await nightWith(['Ann'])).openQueue({ viewport: LAPTOP })
+  await expectQueue(host, ['Ann'])
+  await host.keyboard.press('w')
+  await host.locator('[role=searchbox]:focus').waitFor()
+  await host.keyboard.type('danny')
+  await see(host, '1 match')
+  await host.getByRole('dialog').getByText('Danny Boy').click()
+  await host.getByLabel('Singer name').and(host.locator(':focus')).waitFor()
+  await host.keyboard.type('Walt')
+  await host.keyboard.press('Enter')
+  await expectQueue(host, ['Ann', 'Walt'])
 })

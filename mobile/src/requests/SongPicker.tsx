@@ -8,6 +8,7 @@ import { SongText } from '@app/songbook/list/SongText'
 import { Artwork } from '@app/ui/kit/Artwork'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
 import { Touchable } from '@app/ui/kit/Touchable'
+import { useIsWide } from '@app/ui/theme'
 import { SPACE } from '@app/ui/tokens'
 
 /** Of the window's height. It leaves the sheet's title on screen. */
@@ -33,6 +34,7 @@ interface Props {
 export function SongPicker({ source, onPick }: Props): ReactElement {
   const songbook = useSongbook(source)
   const { height } = useWindowDimensions()
+  const wide = useIsWide()
   const latestOnPick = useRef(onPick)
   useEffect(() => {
     latestOnPick.current = onPick
@@ -55,6 +57,7 @@ export function SongPicker({ source, onPick }: Props): ReactElement {
               venueId={source === 'mine' ? undefined : source}
               renderSong={renderSong}
               flush
+              autoFocus={wide}
             />
           ) : (
             <EmptyState

@@ -19,6 +19,7 @@ import { Sheet } from '@app/ui/kit/Sheet'
 import { Row } from '@app/ui/kit/Stack'
 import { Submit } from '@app/ui/kit/Submit'
 import { toast } from '@app/ui/kit/Toast'
+import { useIsWide } from '@app/ui/theme'
 
 interface Props {
   session: Session
@@ -31,6 +32,7 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
   const [song, setSong] = useState<BookSong | null>(null)
   const [picked, setPicked] = useState<string>()
   const code = song ? versionAmong(song, picked) : undefined
+  const wide = useIsWide()
   const adding = useAddWalkUp()
   const form = useForm({
     initialValues: {
@@ -102,6 +104,7 @@ export function WalkUpSheet({ session, queue, onClose }: Props): ReactElement {
             maxLength={MAX_NAME_LENGTH}
             autoCapitalize="words"
             autoComplete="off"
+            autoFocus={wide}
             onSubmitEditing={form.submit}
           />
           <SlipSingers sessionId={session.id} singer={form.values} onChange={setSinger} />

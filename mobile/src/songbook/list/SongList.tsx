@@ -37,6 +37,7 @@ interface Props {
   afterResults?: ReactElement
   /** Inside something that has side margins of its own, such as a sheet. */
   flush?: boolean
+  autoFocus?: boolean
   /** For a parent that keeps the search when this list goes. */
   search?: [typed: string, setTyped: (typed: string) => void]
 }
@@ -60,6 +61,7 @@ export function SongList({
   intro,
   afterResults,
   flush,
+  autoFocus,
   search,
 }: Props): ReactElement {
   const ownSearch = useState('')
@@ -105,6 +107,7 @@ export function SongList({
           value={typed}
           onChangeText={setTyped}
           maxLength={MAX_QUERY_LENGTH}
+          autoFocus={autoFocus}
         />
         <BarText>
           {toolbar}
