@@ -77,7 +77,7 @@ test("a whole night on a venue's plain HTTP, with only what the oldest browsers 
   for (const [name, title] of Object.entries({ Ann: 'Daisy Bell', Bo: 'Danny Boy' })) {
     singers[name] = await open({ path: `v/${id}` })
     await joinAndAsk(singers[name], name, title)
-    await startingWith(host, 'Accept').click()
+    await button(host, 'Accept').click()
     await see(singers[name], 'Accepted')
   }
   const { Ann: ann, Bo: bo } = singers

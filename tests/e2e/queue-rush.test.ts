@@ -52,13 +52,15 @@ test('Accept takes presses 300 ms apart but not 200, and the focus goes to the n
 
   const click = () => page.mouse.click(x + 20, y + 20)
   const enter = () => page.keyboard.press('Enter')
+  const ignoresTaps = () => isDimmed(button(row(page, 'Singer 5'), 'Accept'))
   for (const press of [enter, enter, click, click]) {
     await press()
-    expect(await isDimmed(button(row(page, 'Singer 5'), 'Accept'))).toBe(true)
+    await expect.poll(ignoresTaps).toBe(true)
     await page.clock.runFor(200)
     await press()
     await page.clock.runFor(100)
-    await page.waitForTimeout(100)
+    // A slow machine draws late, and may not even have set the timer yet.
+    await expect.poll(() => page.clock.runFor(5).then(ignoresTaps)).toBe(false)
   }
   await page.clock.resume()
   await expect.poll(night.storedQueue).toEqual(singers(4))

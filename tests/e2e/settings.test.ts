@@ -15,7 +15,10 @@ test("the side menu has each role's items", async () => {
   for (const [as, items] of [
     [null, ['Sign in', 'Settings']],
     [await newGuest(server), forPatrons],
-    [await newHost(server), ['Dashboard', 'Venues', 'Songbooks', 'Subscription', ...forPatrons]],
+    [
+      await newHost(server),
+      ['Dashboard', 'Calendar', 'Venues', 'Songbooks', 'Subscription', ...forPatrons],
+    ],
   ]) {
     const page = await openApp(server, { as, path: 'settings', viewport: SMALL_PHONE })
     await see(page, 'Theme')
