@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { FastifyRequest } from 'fastify'
 import { KB } from '@domain/sizes'
+import { yieldToOthers } from '../common/background'
 import { KeyedQueue } from '../common/keyed-queue'
 import type { Api } from './api'
 import { badInput } from './refusal'
@@ -47,6 +48,7 @@ export function parseBodies(api: Api): void {
         const started = performance.now()
         parse(request, text, done)
         await sleep(performance.now() - started)
+        await yieldToOthers()
       })
     },
   )
