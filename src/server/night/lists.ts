@@ -6,11 +6,10 @@ import { readerOf, type Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import { followMerges } from '../songbook'
 import { readUpToDate, type Actor } from '../venues'
-import { readNightFor } from './lock'
+import { CLOSED_NIGHT_STAYS_FOR, readNightFor } from './lock'
 import { asSeenByPartner } from './partners'
 import { presentRequests } from './present'
 import { requestsIn } from './requests'
-import { CLOSED_NIGHT_STAYS_FOR } from './sessions'
 
 const HISTORY_LENGTH = 1000
 

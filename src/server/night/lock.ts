@@ -1,3 +1,4 @@
+import { HOUR } from '@domain/time'
 import type { Venue } from '@domain/venue'
 import type { Command, Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
@@ -12,8 +13,10 @@ import {
   type VenueRow,
 } from '../venues'
 import { findRequest } from './requests'
-import { CLOSED_NIGHT_STAYS_FOR } from './sessions'
 import type { RequestRow, SessionRow } from './tables'
+
+/** How long a closed session still counts as tonight, for the host and in My Requests. */
+export const CLOSED_NIGHT_STAYS_FOR = 6 * HOUR
 
 /** A session with its venue, whose row the command has locked. */
 export interface LockedNight {

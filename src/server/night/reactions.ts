@@ -6,11 +6,11 @@ import { DAY } from '@domain/time'
 import type { Command } from '../db/context'
 import { tellAtVenue, type VenueRow } from '../venues'
 import { advanceVenue, endSession } from './advance'
-import { lockNight } from './lock'
+import { CLOSED_NIGHT_STAYS_FOR, lockNight } from './lock'
 import { stretchedToSlots } from './opening-rules'
 import { withdrawPartner } from './partner-links'
 import { queueIn, renumber } from './positions'
-import { CLOSED_NIGHT_STAYS_FOR, saveSession, sessionsOf } from './sessions'
+import { saveSession, sessionsOf } from './sessions'
 import { PATRON_IDS, tellPatrons } from './tell'
 
 /** Long enough for a host to look back at the night. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { utcOffsetAt, type Occurrence } from '@domain/opening-hours'
-import { HOUR, toInstant, toInstantOrNull } from '@domain/time'
+import { toInstant, toInstantOrNull } from '@domain/time'
 import type { Session } from '@domain/venue'
 import type { Command } from '../db/context'
 import { toFlag, type Db } from '../db/store'
@@ -10,8 +10,6 @@ import type { LockedNight } from './lock'
 import type { SessionRow } from './tables'
 import { tellNight, tellQueued } from './tell'
 
-/** How long a closed session still counts as tonight, for the host and in My Requests. */
-export const CLOSED_NIGHT_STAYS_FOR = 6 * HOUR
 /** More than a venue can hold in the days that the clock still cares about. */
 const RECENT_SESSIONS = 30
 

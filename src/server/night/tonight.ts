@@ -12,7 +12,8 @@ import {
   openingOfVenue,
   type PlannedOpening,
 } from './opening-rules'
-import { CLOSED_NIGHT_STAYS_FOR, sessionsOf, toSession, type VenueSessions } from './sessions'
+import { CLOSED_NIGHT_STAYS_FOR } from './lock'
+import { sessionsOf, toSession, type VenueSessions } from './sessions'
 import type { SessionRow } from './tables'
 
 type OpeningOptions = Pick<
