@@ -24,7 +24,9 @@ const pack = {
 test('the server answers a search until the device has its index, and never after', async () => {
   const song = { id: songIdOf(pack.songbookId, 3), artist: 'Traditional', title: 'Shenandoah' }
   const search = jest.fn(async () => ({ items: [song], total: 1 }))
-  http.get.mockImplementation(async path => (path.endsWith('/highlights') ? { sung: [] } : search()))
+  http.get.mockImplementation(async path =>
+    path.endsWith('/highlights') ? { sung: [] } : search(),
+  )
   const client = new QueryClient()
   const unindexed = Songbook.of(pack)
   const { result, rerender } = renderHook(

@@ -30,7 +30,9 @@ test.each([
   'Ja',
   'Sí',
   'Да',
-  '1.0', '1.00E+00', '１',
+  '1.0',
+  '1.00E+00',
+  '１',
 ])('"%s" is a yes', cell => {
   expect(tagsIn('DUET;explicit?', `${cell};${cell}`)).toMatchObject({ duet: true, explicit: true })
 })
