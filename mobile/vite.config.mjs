@@ -91,6 +91,7 @@ export default defineConfig({
     extensions: EXTENSIONS,
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^react-native-svg$/, replacement: fromHere('web/svg.ts') },
       { find: '@domain', replacement: fromHere('../src/domain') },
       { find: '@app', replacement: fromHere('src') },
     ],

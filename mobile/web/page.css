@@ -14,15 +14,6 @@ body {
   display: flex;
 }
 
-/*
- * A covered screen keeps its size, as it does on a phone. With none, its list would measure every
- * row as 0 high, and draw them all.
- */
-#root [aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  visibility: hidden;
-}
-
 .cannot-run {
   position: fixed;
   top: 0;

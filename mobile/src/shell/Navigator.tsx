@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { Component, useEffect, type ReactElement, type ReactNode } from 'react'
 import { isStaff } from '@domain/helper'
@@ -7,6 +6,7 @@ import Welcome from '@app/account/sign-in/WelcomeScreen'
 import { useAccount } from '@app/api/current-account'
 import { log } from '@app/lib/log'
 import { restartPage } from '@app/platform/restart-page'
+import { createScreenStack } from '@app/platform/screen-stack'
 import { useStatusBarOptions } from '@app/platform/status-bar'
 import SongbookBrowser from '@app/requests/browser/SongbookBrowserScreen'
 import { Button } from '@app/ui/kit/Button'
@@ -58,7 +58,7 @@ const screens = {
   Import: onDemand(() => import('@app/songbook/manage/import/ImportScreen'), LOADING),
 }
 
-const Stack = createNativeStackNavigator<Routes>()
+const Stack = createScreenStack<Routes>()
 
 const withBoundary = ({ children }: { children: ReactElement }): ReactElement => (
   <ScreenBoundary>{children}</ScreenBoundary>
