@@ -84,7 +84,8 @@ const offlineLists = () => ({
 
 export default defineConfig({
   root: fromHere('web'),
-  base: '/app/',
+  // One build serves any sub-path. The server and the worker fit the page's links to its depth.
+  base: './',
   plugins: [worklets(), react(), offlineLists(), compileAhead(), precompress()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {

@@ -23,15 +23,21 @@ export const isLoopback = (serverUrl: string): boolean =>
 
 export const PHONE_LINK_ROOT = 'karaokerequest://'
 
-const ADDRESS = /^(?:(https?):\/\/)?([a-z\d][a-z\d.-]*|\[[a-f\d:]+\])(?::(\d{1,5}))?(?:[/?#].*)?$/
+const ADDRESS =
+  /^(?:(https?):\/\/)?([a-z\d][a-z\d.-]*|\[[a-f\d:]+\])(?::(\d{1,5}))?(\/[^?#\s]*)?(?:[?#].*)?$/i
 const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' }
 
-/** A server's origin from an address or a link, in one spelling. HTTPS unless it says otherwise. */
+/**
+ * A server's address from what was typed or from a link, in one spelling: its origin and any sub-path.
+ * HTTPS unless it says otherwise.
+ */
 export function serverOrigin(address: string): string | null {
-  const parts = ADDRESS.exec(address.trim().toLowerCase())
+  const parts = ADDRESS.exec(address.trim())
   if (!parts) return null
-  const [, scheme = 'https', host, port = DEFAULT_PORTS[scheme]] = parts
-  return `${scheme}://${host}${port === DEFAULT_PORTS[scheme] ? '' : `:${port}`}`
+  const scheme = parts[1]?.toLowerCase() ?? 'https'
+  const [, , host, port = DEFAULT_PORTS[scheme], path = ''] = parts
+  const subPath = path.replace(/^(.*)\/app(\/.*)?$/, '$1').replace(/\/+$/, '')
+  return `${scheme}://${host.toLowerCase()}${port === DEFAULT_PORTS[scheme] ? '' : `:${port}`}${subPath}`
 }
 
 export interface IncomingLink {
@@ -53,7 +59,7 @@ function canDecode(link: string): boolean {
 
 /** Reads `https://SERVER/app/…` or `karaokerequest://app/…?server=SERVER`; null for anything else. */
 export function readLink(link: string): IncomingLink | null {
-  const parts = /^(?:karaokerequest:\/\/|(https?:\/\/[^/]+)\/)(app(?:[/?][^#]*)?)(?:#.*)?$/i.exec(
+  const parts = /^(?:karaokerequest:\/\/|(https?:\/\/[^?#]+)\/)(app(?:[/?][^#]*)?)(?:#.*)?$/i.exec(
     link,
   )
   if (!parts || !canDecode(link)) return null

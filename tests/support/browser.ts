@@ -33,6 +33,8 @@ export async function openApp(
   server,
   { as = null, path = '', otherOrigins = [], prepare = null, ...options } = {},
 ) {
+  const { origin: ownOrigin } = new URL(server.url)
+  const subPath = server.url.slice(ownOrigin.length)
   const account = as && JSON.stringify({ serverUrl: server.url, token: as.token, user: as.user })
   const context = await (
     await launch()
@@ -42,7 +44,7 @@ export async function openApp(
     storageState: {
       cookies: [],
       origins: as
-        ? [{ origin: server.url, localStorage: [{ name: 'account', value: account }] }]
+        ? [{ origin: ownOrigin, localStorage: [{ name: `account${subPath}`, value: account }] }]
         : [],
     },
     ...options,
@@ -55,9 +57,13 @@ export async function openApp(
     if (message.text().includes('Content Security Policy')) problems.push(message.text())
   })
   context.on('request', request => {
-    const { protocol, origin } = new URL(request.url())
-    if (protocol.startsWith('http') && ![server.url, ...otherOrigins].includes(origin)) {
-      problems.push(`A call went to ${origin}`)
+    const { protocol, origin, href } = new URL(request.url())
+    if (
+      protocol.startsWith('http') &&
+      !href.startsWith(`${server.url}/`) &&
+      !otherOrigins.includes(origin)
+    ) {
+      problems.push(`A call went to ${href}`)
     }
   })
   onTestFinished(async () => {

@@ -16,6 +16,9 @@ test.each([
   ['https://karaoke.example@other.example', null],
   ['https://karaoke.example\\.other.example', null],
   ['ftp://karaoke.example', null],
+  ['Bar.example/Karaoke/', 'https://bar.example/Karaoke'],
+  ['https://bar.example/a/b/app/v/7?x=/app/', 'https://bar.example/a/b'],
+  ['https://bar.example/apples/app', 'https://bar.example/apples'],
   ['two words', null],
   ['', null],
 ])('the server of %j is %j', (address, origin) => {
@@ -34,6 +37,10 @@ test.each([
       serverUrl: 'http://bar.example:8080',
       path: 'app/v/7?server=http%3A%2F%2Fbar.example%3A8080',
     },
+  ],
+  [
+    'https://bar.example/karaoke/app/v/7',
+    { serverUrl: 'https://bar.example/karaoke', path: 'app/v/7' },
   ],
   ['karaokerequest://app/v/7?server=not%20one', null],
   ['karaokerequest://app/v/7?server=%E0', null],

@@ -1,6 +1,7 @@
 import { VIBRATIONS, type AlertDevice, type Permission } from './alert-device'
 import { chime, IS_MUTED_ON_SILENT, unlockChime } from './chime.web'
 import { showInTitle } from './page-title.web'
+import { appFile } from './server-address.web'
 import { HAS_WORKER, readyWorker } from './service-worker.web'
 
 const CAN_NOTIFY = HAS_WORKER && 'Notification' in window
@@ -38,7 +39,7 @@ export const alertDevice: AlertDevice = {
       body,
       tag: kind,
       timestamp: sentAt ? Date.parse(sentAt) : undefined,
-      icon: '/app/icon.svg',
+      icon: appFile('icon.svg'),
       renotify: true,
       requireInteraction: kind === 'call',
       vibrate: VIBRATIONS[kind],

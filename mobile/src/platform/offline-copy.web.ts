@@ -1,11 +1,12 @@
 import type { Role } from '@domain/account'
 import { log } from '@app/lib/log'
+import { appFile } from './server-address.web'
 import { HAS_WORKER, readyWorker } from './service-worker.web'
 
 async function fetchScreens(role: Role): Promise<void> {
-  const files: string[] = await (await fetch(`/app/offline-${role}.json`)).json()
+  const files: string[] = await (await fetch(appFile(`offline-${role}.json`))).json()
   // One at a time, so that they never crowd out a request on poor Wi-Fi.
-  for (const file of files) await (await fetch(`/app/${file}`, { priority: 'low' })).blob()
+  for (const file of files) await (await fetch(appFile(file), { priority: 'low' })).blob()
 }
 
 async function fetchAhead(role: Role): Promise<void> {

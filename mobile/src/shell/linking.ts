@@ -8,6 +8,7 @@ import { useInvitedVenueId } from '@app/account/sign-in/hooks'
 import { askToSwitchServer } from '@app/account/sign-out'
 import { leaveAccount } from '@app/account/this-device'
 import { accountKey, useAccount } from '@app/api/current-account'
+import { SUB_PATH } from '@app/platform/server-address'
 import { prefetchSongbook } from '@app/songbook/hooks'
 import { closeSideMenu, homeOf, type Routes } from '@app/ui/routes'
 
@@ -46,7 +47,7 @@ const PATHS: Record<keyof Routes, string> = {
   Subscription: 'host/subscription',
 }
 
-const config = { path: 'app', screens: PATHS }
+const config = { path: `${decodeURIComponent(SUB_PATH)}/app`, screens: PATHS }
 
 /** Where the next shell opens. Unset at launch, when the link that started the app decides. */
 let nextOpening: InitialState | undefined

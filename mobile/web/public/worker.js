@@ -1,13 +1,16 @@
 // Lets the page open with no network, and show notifications. It handles no pushes.
 // Scripts need no help: they never change, so the browser's own cache keeps them.
-const PAGE = '/app/'
+const PAGE = self.registration.scope
 const PATIENCE_MS = 3000
 
 async function fetchPage() {
   const response = await fetch(PAGE, { cache: 'no-cache', redirect: 'error' })
   if (!response.ok) throw new Error(`The page answered ${response.status}`)
-  await (await caches.open('page')).put(PAGE, response.clone())
-  return response
+  // Its links are relative to PAGE, and it is shown at every screen's address.
+  const html = (await response.text()).replaceAll('="./', `="${PAGE}`)
+  const page = new Response(html, { headers: response.headers })
+  await (await caches.open('page')).put(PAGE, page.clone())
+  return page
 }
 
 /** The server's page, or the last one that it sent if it is slow or out of reach. */
@@ -30,8 +33,10 @@ self.addEventListener('fetch', event => {
 self.addEventListener('notificationclick', event => {
   event.notification.close()
   event.waitUntil(
-    self.clients
-      .matchAll({ type: 'window', includeUncontrolled: true })
-      .then(([page]) => (page ? page.focus() : self.clients.openWindow('/app/requests'))),
+    self.clients.matchAll({ type: 'window', includeUncontrolled: true }).then(pages => {
+      // Under a sub-path, the site has pages that are not ours.
+      const page = pages.find(({ url }) => url.startsWith(PAGE))
+      return page ? page.focus() : self.clients.openWindow(`${PAGE}requests`)
+    }),
   )
 })

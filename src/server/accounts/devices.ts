@@ -85,8 +85,8 @@ export async function registerDevice(
 const DEVICE_COOKIE = 'karaoke-device'
 const GUEST_COOKIE = 'karaoke-guest'
 
+/** With no path, a browser keeps them for the caller's folder: /auth, under whatever sub-path. */
 const OPTIONS: CookieSerializeOptions = {
-  path: '/auth',
   httpOnly: true,
   sameSite: 'strict',
   // A browser drops a Secure cookie that comes over plain HTTP.

@@ -8,6 +8,7 @@ import type { Context } from '../db/context'
 import { replySchema } from '../http/api'
 import { notFound, Refusal } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
+import { rootOf } from '../http/sub-path'
 import { deviceKeyOf, keepOnDevice } from './devices'
 import { beginFlow, claimFlow, finishFlow, recordIdentity } from './flows'
 import { providerPage, readAnswer } from './provider'
@@ -77,7 +78,7 @@ export const federatedRoutes = defineRoutes(context => ({
       const { state } = request.query
       const flow = await context.command(command => claimFlow(command, state))
       const answer = new URLSearchParams(await answerFor(context, request, state, flow))
-      const root = flow?.returnTo === 'phone' ? PHONE_LINK_ROOT : '/'
+      const root = flow?.returnTo === 'phone' ? PHONE_LINK_ROOT : rootOf(request)
       return reply.header('cache-control', 'no-store').redirect(`${root}app/federated?${answer}`)
     },
   },

@@ -7,6 +7,7 @@ import {
   type AccountSettings,
   type Federation,
 } from '../common/settings'
+import { subPathOf } from '../http/sub-path'
 import { parsedBy, setting } from './options'
 
 export interface AccountOptions {
@@ -76,7 +77,7 @@ function federationOf(options: AccountOptions): Federation | null {
     issuer: oidcIssuer,
     clientId: oidcClientId,
     clientSecret: oidcClientSecret || null,
-    redirectUri: new URL(CALLBACK_PATH, publicUrl).href,
+    redirectUri: new URL(subPathOf(publicUrl) + CALLBACK_PATH, publicUrl).href,
   }
 }
 

@@ -1,9 +1,12 @@
 import { hash } from 'node:crypto'
+import { readFile } from 'node:fs/promises'
 import type { IncomingMessage } from 'node:http'
+import { join } from 'node:path'
 import helmet, { type FastifyHelmetOptions } from '@fastify/helmet'
 import fastifyStatic from '@fastify/static'
-import type { FastifyReply } from 'fastify'
+import type { FastifyReply, FastifyRequest } from 'fastify'
 import { UNMETERED, type Api } from './api'
+import { rootOf } from './sub-path'
 
 const SELF = "'self'"
 const NONE = "'none'"
@@ -47,15 +50,29 @@ export async function serveBrowserApp(api: Api, appDir: string): Promise<void> {
     await pages.register(helmet, PAGE_HEADERS)
     await pages.register(fastifyStatic, { root: appDir, serve: false, preCompressed: true })
 
-    const toApp = (_request: unknown, reply: FastifyReply): FastifyReply => reply.redirect('/app/')
+    const toApp = (request: FastifyRequest, reply: FastifyReply): FastifyReply =>
+      reply.redirect(`${rootOf(request)}app/`)
     pages.get('/', { config: UNMETERED }, toApp)
     pages.get('/app', { config: UNMETERED }, toApp)
 
-    pages.get<{ Params: { '*': string } }>('/app/*', { config: UNMETERED }, (request, reply) => {
-      const path = request.params['*']
-      // Assets carry a hash of their content in their names.
-      if (path.startsWith('assets/')) return reply.sendFile(path, { maxAge: '1y', immutable: true })
-      return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html')
-    })
+    pages.get<{ Params: { '*': string } }>(
+      '/app/*',
+      { config: UNMETERED },
+      async (request, reply) => {
+        const path = request.params['*']
+        // Assets carry a hash of their content in their names. They are found at any depth, because
+        // the worker of an earlier release shows the page of /app/ at a deeper address.
+        const asset = /(?:^|\/)(assets\/.*)/.exec(path)?.[1]
+        if (asset) return reply.sendFile(asset, { maxAge: '1y', immutable: true })
+        if (/\.\w+$/.test(path)) return reply.sendFile(path)
+
+        const page = await readFile(join(appDir, 'index.html'), 'utf8')
+        const toAppFolder = rootOf(request).replace('../', '') || './'
+        return reply
+          .type('text/html; charset=utf-8')
+          .header('cache-control', 'no-cache')
+          .send(page.replaceAll('="./', `="${toAppFolder}`))
+      },
+    )
   })
 }

@@ -75,5 +75,9 @@ export async function applySchemas(api: Api): Promise<void> {
       schema: schema ? documented(schema, route.config?.access === 'public') : { hide: true },
     }),
   })
-  api.get('/openapi.json', { config: { access: 'public' } }, async () => api.swagger())
+  api.get('/openapi.json', { config: { access: 'public' } }, async () => ({
+    ...api.swagger(),
+    // Beside this document, under whatever sub-path. The plugin itself takes no relative address.
+    servers: [{ url: '.' }],
+  }))
 }

@@ -75,20 +75,20 @@ test("a phone is sent to the app's own link, with a code and no token", async ()
   const { callback } = await reachCallback('member=m1', 'phone')
   expect(await landingOf(callback)).toMatch(/^karaokerequest:\/\/app\/federated\?code=[\w-]+$/)
   expect(await server.context.db.selectFrom('tokens').selectAll().execute()).toEqual([])
-  expect(await landingOf(callback)).toBe('/app/federated?problem=expired')
+  expect(await landingOf(callback)).toBe('../../app/federated?problem=expired')
 })
 
 test('a refusal, a mixed-up answer and a late one each lead back with the reason', async () => {
   const { server, reachCallback } = await setUp()
   const callbackFor = async query => new URL((await reachCallback(query)).callback)
-  expect(await landingOf(await callbackFor('deny=1'))).toBe('/app/federated?problem=cancelled')
+  expect(await landingOf(await callbackFor('deny=1'))).toBe('../../app/federated?problem=cancelled')
 
   const [mixed, late] = [await callbackFor('member=m1'), await callbackFor('member=m2')]
   mixed.searchParams.set('code', late.searchParams.get('code'))
-  expect(await landingOf(mixed)).toBe('/app/federated?problem=failed')
+  expect(await landingOf(mixed)).toBe('../../app/federated?problem=failed')
 
   server.setTime(server.context.now() + 10 * MINUTE)
-  expect(await landingOf(late)).toBe('/app/federated?problem=expired')
+  expect(await landingOf(late)).toBe('../../app/federated?problem=expired')
 })
 
 test('a provider that cannot be found is named in the error', async () => {
