@@ -4,12 +4,20 @@ import { loseAccount, useAccount } from './current-account'
 import { createHttp, type Http, type Outcome } from './http'
 import { useConnection } from './online'
 
-function recordOutcome({ method, path, status, token, serverTime, tookMs }: Outcome): void {
-  useConnection.setState({ serverAnswers: status !== null })
+function recordOutcome(outcome: Outcome): void {
+  const { method, path, status, proxyError, token, serverTime, tookMs } = outcome
+  // One refused write, such as an upload that is too large, says nothing of the connection.
+  if (method.toUpperCase() === 'GET' || proxyError?.code !== 'proxy_refused') {
+    useConnection.setState({
+      serverAnswers: status !== null,
+      proxyFault: proxyError?.message ?? null,
+    })
+  }
   if (serverTime !== null) noteServerTime(serverTime, tookMs)
   // A stage link's key is a credential, and users share the log.
   const loggedPath = path.replace(/^\/stage\/.*/, '/stage/…')
-  if (status === null || status >= 400) log(`${method} ${loggedPath}: ${status ?? 'no answer'}`)
+  if (status === null || status >= 400)
+    log(`${method} ${loggedPath}: ${status ?? proxyError?.message ?? 'no answer'}`)
   // A late 401 for an earlier account must not sign out the present one.
   if (status === 401 && token && token === useAccount.getState().token) void loseAccount()
 }

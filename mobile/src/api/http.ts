@@ -2,6 +2,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios'
 import { SERVER_TIME_HEADER, type ErrorBody, type List } from '@domain/api'
 import type { BodyOf, Endpoint, QueryOf, ReplyOf } from '@domain/endpoints'
 import { SECOND } from '@domain/time'
+import { describeProxyFault } from './proxy-faults'
 
 export const TIMEOUT_MS = 10 * SECOND
 
@@ -18,17 +19,28 @@ export class ApiError extends Error {
   }
 }
 
-export const offlineError = (): ApiError =>
-  new ApiError(null, 'offline', 'The server did not answer. Check your connection and try again.')
+export const offlineError = (
+  message = 'The server did not answer. Check your connection and try again.',
+): ApiError => new ApiError(null, 'offline', message)
 
+/** It may or may not have arrived. What a proxy refused did not. */
 export const gotNoAnswer = (error: unknown): boolean =>
-  error instanceof ApiError && error.status === null
+  error instanceof ApiError && error.status === null && error.code !== 'proxy_refused'
+
+/** It has no status, so that a proxy's 401 or 404 can never pass for the server's. */
+function proxyErrorOf({ status }: AxiosResponse): ApiError | null {
+  const message = describeProxyFault(status)
+  if (message === null) return null
+  return status < 500 ? new ApiError(null, 'proxy_refused', message) : offlineError(message)
+}
 
 export interface Outcome {
   method: string
   path: string
   /** Null when nothing came back from our server. */
   status: number | null
+  /** What answered in the server's place, if that was an error. */
+  proxyError: ApiError | null
   /** The token that was sent. */
   token: string | null
   serverTime: number | null
@@ -101,16 +113,18 @@ export function createHttp(
     // A proxy's error page or a Wi-Fi sign-in page lacks our header, and is no answer.
     const serverTime = Number(response?.headers[SERVER_TIME_HEADER]) || null
     const answer = serverTime === null ? null : response
+    const proxyError = response && !answer ? proxyErrorOf(response) : null
     onOutcome?.({
       method: config.method ?? 'GET',
       path: config.url ?? '',
       status: answer?.status ?? null,
+      proxyError,
       token,
       serverTime,
       tookMs: Date.now() - startedAt,
     })
 
-    if (!answer) throw offlineError()
+    if (!answer) throw proxyError ?? offlineError()
     // Work that outlives its account must not show the next one its reply, or go on in its name.
     if (answer.status < 400 && token && token !== target().token) {
       throw new ApiError(401, 'signed_out', 'You have signed out.')
@@ -145,7 +159,8 @@ export function createHttp(
       timeout: 0,
       signal: stalled.signal,
       responseType: 'text',
-      transformResponse: (text, _headers, status) => (status === 200 ? text : JSON.parse(text)),
+      transformResponse: (text, headers, status) =>
+        status === 200 || !headers[SERVER_TIME_HEADER] ? text : JSON.parse(text),
       onDownloadProgress: waitAgain,
     }
     waitAgain()

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react'
 import { isSame } from '@app/lib/changes'
 import { useAccount } from './current-account'
 import { ApiError, gotNoAnswer, offlineError } from './http'
-import { isOnline, whenOnline } from './online'
+import { isOnline, useConnection, whenOnline } from './online'
 import { queryClient } from './query-client'
 
 const NO_ANSWER = {
@@ -26,7 +26,7 @@ export async function sendWrite<Result>(
   findResult?: () => Promise<Result | undefined>,
   onUnanswered?: (unansweredError: ApiError) => void,
 ): Promise<Result> {
-  if (!isOnline()) throw offlineError()
+  if (!isOnline()) throw offlineError(useConnection.getState().proxyFault ?? undefined)
   const { token } = useAccount.getState()
   try {
     return await write()

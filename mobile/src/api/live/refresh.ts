@@ -53,3 +53,10 @@ export function refreshAfter(event: LiveEvent): void {
     else query.invalidate()
   }
 }
+
+/** Fetches what is on screen and would have been told by events of these types. */
+export function refreshListenersOf(types: LiveEvent['type'][]): void {
+  for (const { meta, queryKey } of queryClient.getQueryCache().findAll({ type: 'active' })) {
+    if (meta?.refresh?.on?.some(({ type }) => types.includes(type))) refresh(queryKey)
+  }
+}

@@ -1,17 +1,15 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import Menu from 'lucide-react-native/icons/menu'
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useOnline } from '@app/api/online'
 import { openSideMenu } from '@app/ui/routes'
 import { themed } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
 import { IconButton } from './Button'
+import { ConnectionNotice } from './ConnectionNotice'
 import { Glow } from './Glow'
-import { Notice } from './Notice'
 import { FormContext, useFormFrame } from './saving'
 import { Column, Row } from './Stack'
 import { BarText, Text } from './Text'
@@ -35,7 +33,6 @@ interface Props {
 export function Screen({ title, subtitle, scrolls = true, ...props }: Props): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const online = useOnline()
   const navigation = useNavigation()
   const { key } = useRoute()
   const isFirst = useNavigationState(state => state.routes[0].key === key)
@@ -75,16 +72,7 @@ export function Screen({ title, subtitle, scrolls = true, ...props }: Props): Re
             {props.actions}
             <IconButton label="Menu" icon={Menu} look="bare" onPress={openSideMenu} />
           </Row>
-          {!online && (
-            <View style={[column, styles.banner]}>
-              <Notice
-                tone="danger"
-                icon={WifiOff}
-                title="Offline"
-                message="Showing what was last saved. Nothing can be sent until you are back."
-              />
-            </View>
-          )}
+          <ConnectionNotice style={[column, styles.banner]} />
         </BarText>
         <FormContext value={form}>
           {scrolls ? (
