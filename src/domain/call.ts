@@ -27,6 +27,8 @@ export interface CallDetails {
   artist: string
   title: string
   keyChange: number
+  /** Set if somebody else is still singing. */
+  songAhead?: boolean
 }
 
 /** Names one call, which a device says that it has shown. */

@@ -16,7 +16,7 @@ import type { BulkAcceptance, ShownTurn } from './rotation'
 import type { BookEdits, PackedBook } from './search/pack'
 import type { Favourite, Song, SongFields, SongPage, SongQuery } from './song'
 import type * as imports from './song-import'
-import type { Stage, StageLink } from './stage'
+import type { CurrentTurns, Stage, StageLink } from './stage'
 import type { SubscriptionStatus } from './subscription'
 import type { PastTidying, Tidying, TidyingCounts } from './tidying'
 import type { Instant } from './time'
@@ -119,6 +119,8 @@ export interface Endpoints extends BookReads {
   'POST /sessions/:id/open': { reply: venue.Session }
   'POST /sessions/:id/close': { reply: venue.Session }
   'POST /sessions/:id/extend': { query: { from?: Instant }; reply: venue.Session }
+  'PUT /sessions/:id/break': { body: { endsAt: Instant }; reply: venue.Session }
+  'DELETE /sessions/:id/break': { reply: venue.Session }
   'PATCH /sessions/:id': { body: { lastCall: boolean }; reply: venue.Session }
 
   'POST /requests': { body: request.CheckedRequest; reply: SongRequest }
@@ -138,6 +140,7 @@ export interface Endpoints extends BookReads {
   'POST /queue/start-afresh': { body: SessionId; reply: List<SongRequest> }
   'GET /sessions/:id/restore-offer': { reply: RestoreOffer }
   'POST /queue/notify-next': { body: request.NotifyNextInput; reply: SongRequest }
+  'DELETE /requests/:id/on-stage': { reply: SongRequest }
   'POST /queue/walk-up': { body: request.WalkUpInput; reply: SongRequest }
   'PUT /queue/walk-up': { body: request.WalkUpInput; reply: SongRequest }
   'POST /requests/:id/move': { body: Move; reply: SongRequest }
@@ -170,6 +173,7 @@ export interface Endpoints extends BookReads {
   'GET /sessions/:id/export': { reply: string }
   'GET /sessions/:id/regulars': { reply: List<Regular> }
 
+  'GET /sessions/:id/current-turns': { reply: CurrentTurns }
   'GET /stage/:id': { reply: Stage }
   'GET /venues/:id/stage-link': { reply: StageLink }
   'POST /venues/:id/stage-link': { reply: StageLink }

@@ -45,6 +45,8 @@ export interface Call {
   answer: CallAnswer | null
   /** Once the night has closed: the time from which the call alerts no device. */
   ringsUntil: Instant | null
+  /** Set while somebody else is still singing. */
+  songAhead?: boolean
 }
 
 export type CancelledBy = 'patron' | 'host' | 'close'
@@ -102,6 +104,10 @@ export interface SongRequest extends Wait {
   /** For a waiting request: another one for this song is in the queue, or was sung, tonight. */
   repeat: 'queued' | 'sung' | null
   call: Call | null
+  /** It is sung, and its singer is singing it now. */
+  onStage?: boolean
+  /** While `onStage`: when that ends, if nothing ends it sooner. */
+  onStageUntil?: Instant
   /** The latest change to each field, for the other side to see. */
   edits?: RequestEdits
   keyAnswer?: KeyAnswer
@@ -179,6 +185,8 @@ export interface NotifyNextInput {
   requestId?: string
   /** The up-next request to mark sung in the same step. */
   sungRequestId?: string
+  /** The singer of `sungRequestId` is taking the stage, and whoever is called has their song to get ready. */
+  onStage?: boolean
 }
 
 export interface Singer {

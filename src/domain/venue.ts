@@ -134,6 +134,8 @@ export interface Session {
   closedAt: Instant | null
   /** Open, but taking no new requests. */
   lastCall: boolean
+  /** Left out unless a break is on. */
+  breakEndsAt?: Instant
 }
 
 /** What opening requests at this moment would do. */

@@ -48,6 +48,7 @@ const inputs = night => ({
   start: '19:00',
   end: '23:00',
   lastCall: true,
+  endsAt: new Date(Date.parse(night.upNext.updatedAt) + 600_000).toISOString(),
   calledAt: night.upNext.updatedAt,
   answer: 'coming',
   text: 'Hello',

@@ -91,5 +91,6 @@ export const reorderSchema = Joi.object<{ sessionId: string; requestIds: string[
 export const notifyNextSchema = Joi.object<NotifyNextInput, true>({
   sessionId: identifier().required(),
   requestId: identifier().empty(null),
-  sungRequestId: identifier().empty(null),
+  sungRequestId: identifier().empty(null).when('onStage', { is: true, then: Joi.required() }),
+  onStage: Joi.boolean().empty(null),
 })

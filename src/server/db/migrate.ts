@@ -16,6 +16,7 @@ import * as requestChanges from './migrations/013-request-changes'
 import * as rotation from './migrations/014-rotation'
 import * as hours from './migrations/015-hours'
 import * as hiddenSongs from './migrations/016-hidden-songs'
+import * as onStage from './migrations/018-on-stage'
 import type { Db } from './store'
 
 /** A released migration is never edited: add the next number. */
@@ -36,6 +37,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '014-rotation': rotation,
   '015-hours': hours,
   '016-hidden-songs': hiddenSongs,
+  '018-on-stage': onStage,
 }
 
 /** The migrations that this database still lacks. Refuses one that a later version has changed. */

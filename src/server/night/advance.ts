@@ -4,7 +4,9 @@ import { HOUR } from '@domain/time'
 import { readSubscription } from '../accounts'
 import type { Command } from '../db/context'
 import { isAvailable, scheduleOf, setDueAt, tellVenue, type VenueRow } from '../venues'
+import { endBreak } from './breaks'
 import type { LockedNight } from './lock'
+import { clearStage, expireStage } from './on-stage'
 import { coversOccurrence } from './opening-rules'
 import { changeStatus } from './positions'
 import { hasStatus } from './requests'
@@ -62,10 +64,11 @@ export async function endSession(
   closedAt: number,
 ): Promise<SessionRow> {
   await cancelWaiting(command, session, closedAt)
+  await clearStage(command, { venue, session })
   await tellCalledSinger(command, session.id)
   return saveSession(command, {
     venue,
-    session: { ...session, state: 'closed', closedAt, lastCall: 0 },
+    session: { ...session, state: 'closed', closedAt, lastCall: 0, breakEndsAt: null },
   })
 }
 
@@ -145,14 +148,20 @@ export async function advanceVenue(command: Command, venue: VenueRow): Promise<V
     sessions.scheduled = await scheduleNext(command, venue, sessions, mayOpen)
   }
 
+  const { open, closed } = sessions
+  if (open?.breakEndsAt && open.breakEndsAt <= now)
+    await endBreak(command, { venue, session: open })
+
   // A plan that lapses, or is granted from the command line, hides or shows the venue.
   if (venue.dueAt !== null && venue.dueAt <= now) tellVenue(command, venue)
   const coming = [
     expiresAt + GRACE_PERIOD,
-    sessions.open?.closesAt,
+    open?.closesAt,
+    open?.breakEndsAt,
     sessions.scheduled?.opensAt,
     sessions.scheduled?.closesAt,
-    ...(await expireCalls(command, venue, sessions.closed)),
-  ].filter((time): time is number => time !== undefined && time > now)
+    ...(await expireCalls(command, venue, closed)),
+    ...(await expireStage(command, venue, open ? [open, ...closed] : closed)),
+  ].filter((time): time is number => typeof time === 'number' && time > now)
   return setDueAt(command, venue, coming.length > 0 ? Math.min(...coming) : null)
 }

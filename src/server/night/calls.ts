@@ -80,6 +80,8 @@ export async function callAgain(command: Command, actor: Actor, requestId: strin
   const called = await updateRequest(command, requestId, {
     // Devices tell calls apart by their time, so it moves on even if the clock was set back.
     calledAt: Math.max(command.now, request.calledAt! + 1),
+    // A host who calls again is waiting for them.
+    calledAhead: null,
     deliveredAt: null,
     answer: null,
     ...beforeCall(request),

@@ -2,7 +2,7 @@ import { HOUR } from '@domain/time'
 import type { Venue } from '@domain/venue'
 import type { Command, Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
-import { notFound } from '../http/refusal'
+import { forbidden, notFound } from '../http/refusal'
 import {
   advanceIfDue,
   may,
@@ -125,4 +125,14 @@ export async function readVenueOfSession(
     .where('id', '=', sessionId)
     .executeTakeFirstOrThrow(() => notFound('session'))
   return readVenue(context, actor, venueId)
+}
+
+export async function readVenueShowingQueue(
+  context: Context,
+  actor: Actor,
+  sessionId: string,
+): Promise<Venue> {
+  const venue = await readVenueOfSession(context, actor, sessionId)
+  if (!venue.showQueue) throw forbidden('The host does not show the queue here.', 'queue_not_shown')
+  return venue
 }

@@ -8,6 +8,7 @@ import type { Db } from '../db/store'
 import { conflict } from '../http/refusal'
 import { countSung } from '../songbook'
 import type { LockedNight, LockedRequest } from './lock'
+import { clearStage } from './on-stage'
 import { updateRequest } from './requests'
 import { fairPositionIn } from './rotation'
 import type { RequestRow } from './tables'
@@ -120,7 +121,10 @@ export async function changeStatus(
   locked: LockedRequest,
   status: RequestStatus,
   details: Partial<
-    Pick<RequestRow, 'rejectReason' | 'cancelledBy' | 'turnAt' | 'calledAt' | 'addedByHost'>
+    Pick<
+      RequestRow,
+      'rejectReason' | 'cancelledBy' | 'turnAt' | 'calledAt' | 'calledAhead' | 'addedByHost'
+    >
   > = {},
 ): Promise<RequestRow> {
   const { request } = locked
@@ -133,7 +137,10 @@ export async function changeStatus(
   const position = status === 'accepted' ? await makePlace(command, locked) : null
   const changed = await updateRequest(command, request.id, { ...details, status, position })
   tellPatrons(command, [changed])
-  if (status === 'sung') await countSung(command, locked.venue.hostId, request.songId, 1)
+  if (status === 'sung') {
+    await countSung(command, locked.venue.hostId, request.songId, 1)
+    await clearStage(command, locked)
+  }
   if (request.position !== null) await closeGap(command, request.sessionId, request.position)
   // Every wait was counted from the end of this turn.
   if (request.status === 'upnext') await tellQueued(command, request.sessionId)

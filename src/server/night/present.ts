@@ -121,7 +121,10 @@ const toRequest = (
           deliveredAt: toInstantOrNull(row.deliveredAt),
           answer: row.answer,
           ringsUntil: toInstantOrNull(row.status === 'upnext' ? ringsUntil : null),
+          songAhead: (row.status === 'upnext' && row.calledAhead === 1) || undefined,
         },
+  onStage: row.onStageUntil !== null,
+  onStageUntil: toInstantOrNull(row.onStageUntil) ?? undefined,
 })
 
 /** Rows of one session as the API gives them, with what follows from the rest of the night. */

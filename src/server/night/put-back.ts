@@ -12,6 +12,7 @@ import { countSung } from '../songbook'
 import type { Actor } from '../venues'
 import { refuseBlockedSinger } from './blocks'
 import { lockRequestFor, type LockedRequest } from './lock'
+import { clearStage } from './on-stage'
 import { beforeCall, partnershipOf } from './partners'
 import { changeStatus, moveTo } from './positions'
 import { presentRequest } from './present'
@@ -96,6 +97,7 @@ export async function putBack(
     await changeStatus(command, locked, 'cancelled', { cancelledBy: 'host' })
   }
   if (original.status === 'sung') await countSung(command, venue.hostId, original.songId, -1)
+  if (original.onStageUntil !== null) await clearStage(command, locked)
   const successor = await replaceRequest(command, original, await insertLike(command, original, id))
   const accepted = await changeStatus(command, { ...locked, request: successor }, 'accepted')
   const placed =

@@ -19,7 +19,7 @@ import { lockNightFor, type LockedNight } from './lock'
 import { queueIn } from './positions'
 import { presentRequests } from './present'
 import { putBack } from './put-back'
-import { moveRequest, notifyNext, orderFairly, reorder } from './queue'
+import { finishSinging, moveRequest, notifyNext, orderFairly, reorder } from './queue'
 import { requestReply, singerReply } from './replies'
 import { readRestoreOffer, restoreQueue, startAfresh } from './restore'
 import { addWalkUp, saveWalkUp } from './walk-ups'
@@ -74,12 +74,18 @@ export const queueRoutes = defineRoutes(context => ({
     handle: ({ caller, params }) => readRestoreOffer(context, caller, params.id),
   },
   'POST /queue/notify-next': {
-    summary: 'Call the top singer',
+    summary: 'Call the top singer. With `onStage`, the one who was up next is singing now',
     access: 'staff',
     body: notifyNextSchema,
     reply: requestReply,
     command: async (command, { caller, body }) =>
       notifyNext(command, await lockNightFor(command, caller, body.sessionId), body),
+  },
+  'DELETE /requests/:id/on-stage': {
+    summary: 'Say that the singer on stage has finished',
+    access: 'staff',
+    reply: requestReply,
+    command: (command, { caller, params }) => finishSinging(command, caller, params.id),
   },
   'POST /queue/walk-up': {
     summary: 'Queue a singer who has no phone',

@@ -4,11 +4,14 @@ import { fairOrder } from '@domain/rotation'
 import type { Command } from '../db/context'
 import { conflict } from '../http/refusal'
 import type { Actor } from '../venues'
+import { endBreak } from './breaks'
 import { lockRequestFor, type LockedNight } from './lock'
+import { clearStage, singersOnStage, takeStage } from './on-stage'
 import { changeStatus, queueIn, renumber } from './positions'
 import { presentRequest } from './present'
 import { requestsIn } from './requests'
 import { withdrawOffer } from './restore'
+import type { RequestRow } from './tables'
 import { announceCall } from './tell'
 
 const queueChanged = (): Error =>
@@ -50,10 +53,53 @@ export async function orderFairly(command: Command, night: LockedNight): Promise
   await renumber(command, night, fairOrder(await requestsIn(command.db, night.session.id)))
 }
 
+/** Calls the top of the queue. Nobody else may be up next. */
+async function call(
+  command: Command,
+  night: LockedNight,
+  top: RequestRow,
+  latest: RequestRow | undefined,
+): Promise<RequestRow> {
+  const [singing] = await singersOnStage(command, [night.session.id])
+  const called = await changeStatus(command, { ...night, request: top }, 'upnext', {
+    // Turns stay in order even if the clock was set back between two of them.
+    turnAt: Math.max(command.now, (latest?.turnAt ?? 0) + 1),
+    calledAt: command.now,
+    calledAhead: singing ? 1 : null,
+  })
+  // A song that was asked for again after a close has now had its turn.
+  await withdrawOffer(command, night.session.id, { patronId: top.patronId, songId: top.songId })
+  announceCall(command, called)
+  return called
+}
+
+/** Marks whoever is up next sung. Returns their request if they are taking the stage. */
+async function endTurn(
+  command: Command,
+  night: LockedNight,
+  latest: RequestRow | undefined,
+  { sungRequestId, onStage }: NotifyNextInput,
+): Promise<RequestRow | undefined> {
+  if (latest?.status === 'upnext') {
+    if (latest.id !== sungRequestId) {
+      throw conflict(
+        'already_up_next',
+        `${latest.singerName} has been called and is up next, so nobody else was called.`,
+      )
+    }
+    const request = await changeStatus(command, { ...night, request: latest }, 'sung')
+    return onStage ? takeStage(command, { ...night, request }) : undefined
+  }
+  if (!onStage) return undefined
+  const [singing] = await singersOnStage(command, [night.session.id])
+  if (singing?.id === sungRequestId) return singing
+  throw conflict('not_up_next', 'That turn is no longer up next.')
+}
+
 export async function notifyNext(
   command: Command,
   night: LockedNight,
-  { requestId, sungRequestId }: NotifyNextInput,
+  input: NotifyNextInput,
 ): Promise<SongRequest> {
   const inSession = command.db
     .selectFrom('requests')
@@ -64,27 +110,23 @@ export async function notifyNext(
     .orderBy('turnAt', 'desc')
     .limit(1)
     .executeTakeFirst()
-  if (latest?.status === 'upnext') {
-    if (latest.id !== sungRequestId) {
-      throw conflict(
-        'already_up_next',
-        `${latest.singerName} has been called and is up next, so nobody else was called.`,
-      )
-    }
-    await changeStatus(command, { ...night, request: latest }, 'sung')
-  }
+  const singing = await endTurn(command, night, latest, input)
+  await endBreak(command, night)
 
   const top = await inSession.where('position', '=', 1).executeTakeFirst()
-  if (requestId !== undefined && requestId !== top?.id) throw queueChanged()
-  if (!top) throw conflict('queue_empty', 'Nobody is in the queue. Accept a request first.')
+  if (input.requestId !== undefined && input.requestId !== top?.id) throw queueChanged()
+  const reply = top ? await call(command, night, top, latest) : singing
+  if (!reply) throw conflict('queue_empty', 'Nobody is in the queue. Accept a request first.')
+  return presentRequest(command, night.venue, reply)
+}
 
-  const called = await changeStatus(command, { ...night, request: top }, 'upnext', {
-    // Turns stay in order even if the clock was set back between two of them.
-    turnAt: Math.max(command.now, (latest?.turnAt ?? 0) + 1),
-    calledAt: command.now,
-  })
-  // A song that was asked for again after a close has now had its turn.
-  await withdrawOffer(command, night.session.id, { patronId: top.patronId, songId: top.songId })
-  announceCall(command, called)
-  return presentRequest(command, night.venue, called)
+/** For a song that nobody follows. If it has already left the stage, nothing changes. */
+export async function finishSinging(
+  command: Command,
+  actor: Actor,
+  requestId: string,
+): Promise<SongRequest> {
+  const locked = await lockRequestFor(command, actor, requestId)
+  if (locked.request.onStageUntil !== null) await clearStage(command, locked)
+  return presentRequest(command, locked.venue, { ...locked.request, onStageUntil: null })
 }

@@ -65,7 +65,10 @@ export const requestReply = replySchema<SongRequest>({
     deliveredAt: instant.allow(null),
     answer: Joi.string().valid('coming', 'declined', null),
     ringsUntil: instant.allow(null),
+    songAhead: Joi.boolean().optional(),
   }).allow(null),
+  onStage: Joi.boolean().optional(),
+  onStageUntil: instant.optional(),
   edits: Joi.object({
     song: editOf(Joi.object({ artist: text.required(), title: text.required() })),
     keyChange: editOf(integer),

@@ -2,6 +2,7 @@ import Joi from 'joi'
 import { instant } from '../http/api'
 import { defineRoutes } from '../http/routes'
 import { lockVenueFor, readVenueFor, sessionReply } from '../venues'
+import { endBreak, setBreak } from './breaks'
 import { lockNightFor } from './lock'
 import { closeSession, extendSession, openNow, openSession } from './open-close'
 import { tonightReply } from './replies'
@@ -50,6 +51,23 @@ export const sessionRoutes = defineRoutes(context => ({
       const night = await lockNightFor(command, caller, params.id)
       return toSession(await extendSession(command, night, from ? Date.parse(from) : undefined))
     },
+  },
+  'PUT /sessions/:id/break': {
+    summary: 'Start a break, or move its end',
+    access: 'staff',
+    body: Joi.object<{ endsAt: string }, true>({ endsAt: instant.required() }),
+    reply: sessionReply,
+    async command(command, { caller, params, body }) {
+      const night = await lockNightFor(command, caller, params.id)
+      return toSession(await setBreak(command, night, Date.parse(body.endsAt)))
+    },
+  },
+  'DELETE /sessions/:id/break': {
+    summary: 'End the break, if one is on',
+    access: 'staff',
+    reply: sessionReply,
+    command: async (command, { caller, params }) =>
+      toSession(await endBreak(command, await lockNightFor(command, caller, params.id))),
   },
   'PATCH /sessions/:id': {
     summary: 'Switch last call on or off',

@@ -26,6 +26,7 @@ export const toSession = (row: SessionRow): Session => ({
   openedAt: toInstantOrNull(row.openedAt),
   closedAt: toInstantOrNull(row.closedAt),
   lastCall: row.lastCall === 1,
+  breakEndsAt: toInstantOrNull(row.breakEndsAt) ?? undefined,
 })
 
 /** The open and the scheduled sessions of some venues. */
@@ -108,6 +109,8 @@ export const draftSession = (
   openedAt: null,
   closedAt: null,
   lastCall: 0,
+  breakEndsAt: null,
+  resumedAt: null,
 })
 
 export function requireOpen(session: SessionRow): void {

@@ -1,17 +1,26 @@
 import { randomBytes } from 'node:crypto'
 import Joi from 'joi'
+import { namesakeNumbers } from '@domain/namesakes'
 import { approvedPartner } from '@domain/partner'
 import { queueOf } from '@domain/queue'
 import { approvedName, type SongRequest } from '@domain/request'
-import { STAGE_ROWS, type Stage, type StageLink, type StageTurn } from '@domain/stage'
+import {
+  STAGE_ROWS,
+  type CurrentTurns,
+  type Stage,
+  type StageLink,
+  type StageOpening,
+  type StageTurn,
+} from '@domain/stage'
 import { readerOf, type Command, type Context } from '../db/context'
 import type { Db } from '../db/store'
 import { instant, replySchema } from '../http/api'
 import { notFound } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
 import { lockVenueFor, may, readUpToDate, tellAtVenue, type Actor } from '../venues'
+import { readVenueShowingQueue } from './lock'
 import { presentRequests } from './present'
-import { requestsIn } from './requests'
+import { hasStatus, requestsIn } from './requests'
 import { readTonight } from './tonight'
 
 /** 96 bits cannot be guessed, and hex can still be typed with a TV's remote. */
@@ -65,56 +74,110 @@ export async function revokeStageLink(
   return { stageKey: null }
 }
 
-const toTurn = (request: SongRequest): StageTurn => ({
-  singerName: approvedName(request),
-  partnerName: approvedPartner(request),
-  artist: request.songSnapshot.artist,
-  title: request.songSnapshot.title,
-  expectedAt: request.expectedAt,
-  shortestWaitSec: request.shortestWaitSec,
-})
+/** A night's turns as the room may see them. */
+function turnsOf(requests: SongRequest[]): CurrentTurns & { queue: StageTurn[] } {
+  const approved = requests.map(request => ({ ...request, singerName: approvedName(request) }))
+  const numberOf = namesakeNumbers(approved)
+  const toTurn = (request: SongRequest): StageTurn => ({
+    singerName: request.singerName,
+    namesake: numberOf(request),
+    partnerName: approvedPartner(request),
+    artist: request.songSnapshot.artist,
+    title: request.songSnapshot.title,
+    expectedAt: request.expectedAt,
+    shortestWaitSec: request.shortestWaitSec,
+  })
+  const singing = approved.find(({ onStage }) => onStage)
+  const up = approved.find(({ status }) => status === 'upnext')
+  return {
+    singing: singing ? toTurn(singing) : null,
+    singingUntil: singing?.onStageUntil,
+    up: up ? toTurn(up) : null,
+    queue: queueOf(approved).map(toTurn),
+  }
+}
+
+/** The queue that singers are shown numbers no namesakes, so neither does this. */
+async function readCurrentTurns(
+  context: Context,
+  actor: Actor,
+  sessionId: string,
+): Promise<CurrentTurns> {
+  const venue = await readVenueShowingQueue(context, actor, sessionId)
+  const rows = await context.db
+    .selectFrom('requests')
+    .selectAll()
+    .where('sessionId', '=', sessionId)
+    .where(where => where('onStageUntil', 'is not', null).or(hasStatus('upnext')))
+    .execute()
+  const { singing, singingUntil, up } = turnsOf(
+    await presentRequests(readerOf(context), venue, rows),
+  )
+  const unnumbered = (turn: StageTurn | null): StageTurn | null =>
+    turn && { ...turn, namesake: undefined }
+  return { singing: unnumbered(singing), singingUntil, up: unnumbered(up) }
+}
 
 async function readStage(context: Context, stageKey: string): Promise<Stage> {
   const [venue] = await readUpToDate(context, () =>
     context.db
       .selectFrom('stageLinks')
       .innerJoin('venues', 'venues.id', 'stageLinks.venueId')
-      .select(['venueId', 'venues.id', 'name', 'houseRules', 'dueAt', 'advancedAt'])
+      .select(['venueId', 'venues.id', 'name', 'houseRules', 'twelveHour', 'dueAt', 'advancedAt'])
       .where('stageKey', '=', stageKey)
       .execute(),
   )
   if (!venue) throw notFound('stageLink')
 
-  const { session } = await readTonight(context, venue.venueId)
+  const { session, next, obstacle } = await readTonight(context, venue.venueId)
   const rows = session ? await requestsIn(context.db, session.id) : []
-  const requests = await presentRequests(readerOf(context), venue, rows)
-  const up = requests.find(({ status }) => status === 'upnext')
-  const queue = queueOf(requests)
+  const { queue, ...current } = turnsOf(await presentRequests(readerOf(context), venue, rows))
+  const coming = session?.state === 'open' || obstacle ? null : next
   return {
     venueId: venue.venueId,
     venueName: venue.name,
     ...(venue.houseRules && { houseRules: venue.houseRules }),
     takingRequests: session?.state === 'open' && !session.lastCall,
-    up: up ? toTurn(up) : null,
-    next: queue.slice(0, STAGE_ROWS).map(toTurn),
+    ...(coming && {
+      opens: {
+        at: coming.opensAt,
+        utcOffsetMin: coming.opensUtcOffsetMin,
+        twelveHour: venue.twelveHour === 1,
+      },
+    }),
+    breakEndsAt: session?.breakEndsAt,
+    ...current,
+    next: queue.slice(0, STAGE_ROWS),
     later: Math.max(0, queue.length - STAGE_ROWS),
   }
 }
 
 const turnReply = replySchema<StageTurn>({
   singerName: Joi.string(),
+  namesake: Joi.number().integer().optional(),
   partnerName: Joi.string().optional(),
   artist: Joi.string(),
   title: Joi.string(),
   expectedAt: instant.allow(null),
   shortestWaitSec: Joi.number().integer().allow(null),
 })
+const currentTurns = {
+  singing: turnReply.allow(null),
+  singingUntil: instant.optional(),
+  up: turnReply.allow(null),
+}
 const stageReply = replySchema<Stage>({
   venueId: Joi.string(),
   venueName: Joi.string(),
   houseRules: Joi.string().optional(),
   takingRequests: Joi.boolean(),
-  up: turnReply.allow(null),
+  opens: replySchema<StageOpening>({
+    at: instant,
+    utcOffsetMin: Joi.number(),
+    twelveHour: Joi.boolean(),
+  }).optional(),
+  breakEndsAt: instant.optional(),
+  ...currentTurns,
   next: Joi.array().items(turnReply),
   later: Joi.number(),
 })
@@ -127,6 +190,11 @@ export const stageRoutes = defineRoutes(context => ({
     access: 'public',
     reply: stageReply,
     handle: ({ params }) => readStage(context, params.id),
+  },
+  'GET /sessions/:id/current-turns': {
+    summary: 'Who is singing and who is up next, where the venue shows the queue to singers',
+    reply: replySchema<CurrentTurns>(currentTurns),
+    handle: ({ caller, params }) => readCurrentTurns(context, caller, params.id),
   },
   'GET /venues/:id/stage-link': {
     summary: "The venue's stage link",

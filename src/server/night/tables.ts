@@ -18,6 +18,10 @@ export interface SessionRow {
   openedAt: number | null
   closedAt: number | null
   lastCall: Flag
+  /** Null unless a break is on. */
+  breakEndsAt: number | null
+  /** When the latest break ended. */
+  resumedAt: number | null
 }
 
 export interface RequestRow {
@@ -73,6 +77,12 @@ export interface RequestRow {
   turnAt: number | null
   /** The latest call, which Call again moves. */
   calledAt: number | null
+  /** Set while the song during which it was called is still being sung. */
+  calledAhead: Flag | null
+  /** When its singer took the stage, if the host said so. */
+  onStageAt: number | null
+  /** Null once they have left it. */
+  onStageUntil: number | null
   deliveredAt: number | null
   answer: CallAnswer | null
   createdAt: number

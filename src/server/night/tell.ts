@@ -33,10 +33,11 @@ export function callEvent(request: RequestRow): LiveEvent {
   const { id: requestId, singerName, artist, title, keyChange } = request
   const partnerName = approvedPartner({ partner: presentPartner(request) })
   const calledAt = toInstant(request.calledAt!)
+  const songAhead = request.calledAhead === 1 || undefined
   return {
     type: 'upnext',
     requestId,
-    summons: { requestId, calledAt, singerName, partnerName, artist, title, keyChange },
+    summons: { requestId, calledAt, singerName, partnerName, artist, title, keyChange, songAhead },
   }
 }
 

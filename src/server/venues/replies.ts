@@ -19,6 +19,7 @@ export const sessionReply = replySchema<Session>({
   openedAt: instant.allow(null),
   closedAt: instant.allow(null),
   lastCall: Joi.boolean(),
+  breakEndsAt: instant.optional(),
 })
 
 const slotReply = replySchema<HoursSlot>({

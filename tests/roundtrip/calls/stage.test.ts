@@ -23,6 +23,7 @@ test('the stage shows the names and songs of accepted requests, and nothing else
     venueId: night.venue.id,
     venueName: 'Blue Mic',
     takingRequests: true,
+    singing: null,
     up: {
       singerName: 'Alex',
       artist: 'Traditional',
