@@ -82,7 +82,7 @@ export interface Endpoints extends BookReads {
   'GET /timezones': { reply: List<Timezone> }
 
   'GET /venues/:id/helpers': { reply: List<Helper> }
-  'POST /venues/:id/helpers': { reply: HelperInvitation }
+  'POST /venues/:id/helpers': { body: { forNight?: boolean }; reply: HelperInvitation }
   'DELETE /venues/:id/helpers/:helperId': {}
   'POST /helpers/accept': { body: { code: string }; reply: venue.Venue }
   'GET /helpers/venues': { reply: List<venue.Venue> }

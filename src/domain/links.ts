@@ -11,6 +11,9 @@ export const partnerLink = (serverUrl: string, secret: string): string =>
 export const helperLink = (serverUrl: string, code: string): string =>
   `${serverUrl}/app/helper/${code}`
 
+export const hostPhoneLink = (serverUrl: string, venueId: string, code: string): string =>
+  `${serverUrl}/app/phone/${venueId}/${code}`
+
 /** Shows a venue's poster, ready to print, with or without an account. */
 export const posterLink = (serverUrl: string, venueId: string): string =>
   `${serverUrl}/app/host/poster/${venueId}`

@@ -20,6 +20,7 @@ export const TOUR = {
   ],
   patron: [
     ['Map', 'map', 'Blue Mic'],
+    ['HostPhone', 'phone/:venueId/a-code', 'That code no longer works'],
     ['VenueDetail', 'venue/:venueId', 'Karaoke hours'],
     ['SongbookBrowser', 'v/:venueId', 'by artist'],
     ['SongbookBrowser', 'v/:venueId', 'by artist', /Request$/],

@@ -48,6 +48,7 @@ const screens = {
   VenueForm: onDemand(() => import('@app/venues/manage/VenueFormScreen'), LOADING),
   Helpers: onDemand(() => import('@app/venues/helpers/HelpersScreen'), LOADING),
   HelperInvitation: onDemand(() => import('@app/venues/helpers/AcceptScreen'), LOADING),
+  HostPhone: onDemand(() => import('@app/venues/helpers/HostPhoneScreen'), LOADING),
   Helping: onDemand(() => import('@app/dashboard/HelpingScreen'), LOADING),
   PastNights: onDemand(() => import('@app/night/past/PastNightsScreen'), LOADING),
   PastNight: onDemand(() => import('@app/night/past/PastNightScreen'), LOADING),
@@ -118,6 +119,7 @@ export function Navigator(): ReactElement {
         )}
         {user?.helpsAt && <Stack.Screen name="Helping" component={screens.Helping} />}
         <Stack.Screen name="HelperInvitation" component={screens.HelperInvitation} />
+        <Stack.Screen name="HostPhone" component={screens.HostPhone} />
         <Stack.Screen name="Settings" component={screens.Settings} />
         <Stack.Screen name="Diagnostics" component={screens.Diagnostics} />
         <Stack.Screen name="Poster" component={screens.Poster} />

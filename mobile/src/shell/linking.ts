@@ -36,6 +36,7 @@ const PATHS: Record<keyof Routes, string> = {
   VenueForm: 'host/venue/:venueId?',
   Helpers: 'host/helpers/:venueId',
   HelperInvitation: 'helper/:code?',
+  HostPhone: 'phone/:venueId/:code',
   Helping: 'helping',
   PastNights: 'host/past/:venueId',
   PastNight: 'host/past/:venueId/:sessionId',
@@ -63,6 +64,7 @@ const REMEMBERED: Partial<Record<string, 'anyone' | 'staff'>> = {
   ShownQueue: 'anyone',
   Partner: 'anyone',
   HelperInvitation: 'anyone',
+  HostPhone: 'anyone',
   Queue: 'staff',
   Singers: 'staff',
 }

@@ -29,6 +29,7 @@ export type Routes = {
   VenueForm: { venueId?: string } | undefined
   Helpers: { venueId: string }
   HelperInvitation: { code?: string } | undefined
+  HostPhone: { venueId: string; code: string }
   Helping: undefined
   PastNights: { venueId: string }
   PastNight: { venueId: string; sessionId: string }

@@ -3,7 +3,14 @@ import { GRACE_PERIOD } from '@domain/subscription'
 import { HOUR } from '@domain/time'
 import { readSubscription } from '../accounts'
 import type { Command } from '../db/context'
-import { isAvailable, scheduleOf, setDueAt, tellVenue, type VenueRow } from '../venues'
+import {
+  expireHostPhones,
+  isAvailable,
+  scheduleOf,
+  setDueAt,
+  tellVenue,
+  type VenueRow,
+} from '../venues'
 import { endBreak } from './breaks'
 import type { LockedNight } from './lock'
 import { clearStage, expireStage } from './on-stage'
@@ -138,6 +145,12 @@ export async function advanceVenue(command: Command, venue: VenueRow): Promise<V
   const mayOpen = isAvailable({ ...venue, expiresAt }, now)
 
   await closeWhatEnded(command, venue, sessions)
+  // Before the next night opens, so that after downtime it does not keep the last one's phones.
+  const phones = await expireHostPhones(command, venue, {
+    isOpen: sessions.open !== undefined,
+    lastClosedAt: sessions.closed.find(session => session.openedAt !== null)?.closedAt ?? null,
+  })
+  venue = phones.venue
   sessions.scheduled = await scheduleNext(command, venue, sessions, mayOpen)
   const due = sessions.scheduled
   if (due && due.opensAt <= now && !sessions.open) {
@@ -156,6 +169,7 @@ export async function advanceVenue(command: Command, venue: VenueRow): Promise<V
   if (venue.dueAt !== null && venue.dueAt <= now) tellVenue(command, venue)
   const coming = [
     expiresAt + GRACE_PERIOD,
+    ...phones.deadlines,
     open?.closesAt,
     open?.breakEndsAt,
     sessions.scheduled?.opensAt,

@@ -20,6 +20,7 @@ const helperReply = replySchema<Helper>({
   name: Joi.string().allow('', null),
   invitedAt: instant,
   expiresAt: instant.allow(null),
+  forNight: Joi.boolean(),
 })
 
 export const helperRoutes = defineRoutes(context => ({
@@ -35,9 +36,16 @@ export const helperRoutes = defineRoutes(context => ({
   'POST /venues/:id/helpers': {
     summary: "Invite someone to run the venue's nights. The code works once",
     access: 'host',
+    body: Joi.object<{ forNight?: boolean }, true>({
+      forNight: Joi.boolean().description("For the host's own phone, which helps for one night"),
+    }),
     reply: replySchema<HelperInvitation>({ id: Joi.string(), code: Joi.string() }),
-    command: async (command, { caller, params }) =>
-      inviteHelper(command, await lockVenueFor(command, caller, params.id, 'manage')),
+    command: async (command, { caller, params, body }) =>
+      inviteHelper(
+        command,
+        await lockVenueFor(command, caller, params.id, 'manage'),
+        body.forNight,
+      ),
   },
   'DELETE /venues/:id/helpers/:helperId': {
     summary: 'Revoke a helper or an invitation, at once',
@@ -45,7 +53,7 @@ export const helperRoutes = defineRoutes(context => ({
     params: Joi.object({ id: identifier().required(), helperId: identifier().required() }),
     async command(command, { caller, params }) {
       const venue = await lockVenueFor(command, caller, params.id, 'manage')
-      await revokeHelper(command, venue, 'id', params.helperId)
+      await revokeHelper(command, venue, 'id', params.helperId, 'host')
     },
   },
   'POST /helpers/accept': {

@@ -1,22 +1,28 @@
-// A helper runs one venue's nights for its host.
+// A helper runs one venue's nights for its host. A host's own phone is a helper for one night.
 import { randomUUID } from 'node:crypto'
 import {
   HELPER_CODE_DAYS,
   MAX_HELPERS_A_VENUE,
   MAX_VENUES_HELPED,
+  PHONE_CODE_MINUTES,
+  phoneEndsAt,
   type Helper,
   type HelperInvitation,
+  type PhoneEndedBy,
 } from '@domain/helper'
-import { DAY, toInstant } from '@domain/time'
+import { DAY, MINUTE, toInstant } from '@domain/time'
 import { changeUser, hashTypedCode, lockUser, newTypedCode } from '../accounts'
 import type { Command, Reader } from '../db/context'
-import type { Db } from '../db/store'
+import { toFlag, type Db, type Flag } from '../db/store'
 import { conflict, notFound } from '../http/refusal'
 import { helpersOf, may, tellAtVenue, type Actor } from './access'
 import { lockVenue } from './lock'
 import type { VenueRow } from './tables'
 
 const CODE_LIFETIME = HELPER_CODE_DAYS * DAY
+
+const codeEndsAt = ({ invitedAt, forNight }: { invitedAt: number; forNight: Flag }): number =>
+  invitedAt + (forNight ? PHONE_CODE_MINUTES * MINUTE : CODE_LIFETIME)
 
 export async function venuesHelpedBy(db: Db, userId: string): Promise<string[]> {
   const rows = await db
@@ -32,25 +38,32 @@ export async function readHelpers({ db, now }: Reader, venueId: string): Promise
   const rows = await db
     .selectFrom('helpers')
     .leftJoin('users', 'users.id', 'helpers.userId')
-    .select(['helpers.id', 'displayName', 'invitedAt'])
+    .select(['helpers.id', 'displayName', 'invitedAt', 'forNight'])
     .where('venueId', '=', venueId)
-    .where(where => where('userId', 'is not', null).or('invitedAt', '>', now - CODE_LIFETIME))
     .orderBy('invitedAt')
     .orderBy('helpers.id')
     .execute()
-  return rows.map(({ id, displayName, invitedAt }) => ({
-    id,
-    name: displayName,
-    invitedAt: toInstant(invitedAt),
-    expiresAt: displayName === null ? toInstant(invitedAt + CODE_LIFETIME) : null,
-  }))
+  return rows
+    .filter(row => row.displayName !== null || codeEndsAt(row) > now)
+    .map(row => ({
+      id: row.id,
+      name: row.displayName,
+      invitedAt: toInstant(row.invitedAt),
+      expiresAt: row.displayName === null ? toInstant(codeEndsAt(row)) : null,
+      forNight: row.forNight === 1,
+    }))
 }
 
 const tellStaff = (command: Command, venue: VenueRow): void =>
   tellAtVenue(command, venue, ['staff'], { type: 'venue', venueId: venue.id })
 
 /** After someone's row in `helpers` came or went, updates the copies on the venue and the user. */
-async function followHelper(command: Command, venue: VenueRow, userId: string): Promise<void> {
+async function followHelper(
+  command: Command,
+  venue: VenueRow,
+  userId: string,
+  phoneEndedBy?: PhoneEndedBy,
+): Promise<VenueRow> {
   const { db } = command
   // So that changes at two venues count this person's venues in turn.
   await lockUser(command, userId)
@@ -61,7 +74,11 @@ async function followHelper(command: Command, venue: VenueRow, userId: string): 
       `You can help at ${MAX_VENUES_HELPED} venues. Stop helping at one first.`,
     )
   }
-  await changeUser(command, userId, { helpsAt: helped.length > 0 ? JSON.stringify(helped) : null })
+  const change = {
+    helpsAt: helped.length > 0 ? JSON.stringify(helped) : null,
+    phoneEndedBy: phoneEndedBy ?? null,
+  }
+  await changeUser(command, userId, change)
 
   const accepted = await db
     .selectFrom('helpers')
@@ -71,16 +88,26 @@ async function followHelper(command: Command, venue: VenueRow, userId: string): 
     .execute()
   const helperIds = JSON.stringify(accepted.map(row => row.userId))
   await db.updateTable('venues').set({ helperIds }).where('id', '=', venue.id).execute()
-  for (const row of [venue, { ...venue, helperIds }]) tellStaff(command, row)
+  const changed = { ...venue, helperIds }
+  for (const row of [venue, changed]) tellStaff(command, row)
+  return changed
 }
 
-export async function inviteHelper(command: Command, venue: VenueRow): Promise<HelperInvitation> {
+/** A venue has one code for a phone at a time, so a new one ends the last. */
+export async function inviteHelper(
+  command: Command,
+  venue: VenueRow,
+  forNight = false,
+): Promise<HelperInvitation> {
   const { db, now, expiredBefore } = command
   await db
     .deleteFrom('helpers')
     .where('venueId', '=', venue.id)
     .where('userId', 'is', null)
-    .where('invitedAt', '<=', expiredBefore(CODE_LIFETIME))
+    .where(where => {
+      const isOld = where('invitedAt', '<=', expiredBefore(CODE_LIFETIME))
+      return forNight ? isOld.or('forNight', '=', 1) : isOld
+    })
     .execute()
   if ((await readHelpers(command, venue.id)).length >= MAX_HELPERS_A_VENUE) {
     throw conflict(
@@ -91,7 +118,14 @@ export async function inviteHelper(command: Command, venue: VenueRow): Promise<H
   const [id, code] = [randomUUID(), newTypedCode()]
   await db
     .insertInto('helpers')
-    .values({ id, venueId: venue.id, userId: null, codeHash: hashTypedCode(code), invitedAt: now })
+    .values({
+      id,
+      venueId: venue.id,
+      userId: null,
+      codeHash: hashTypedCode(code),
+      invitedAt: now,
+      forNight: toFlag(forNight),
+    })
     .execute()
   tellStaff(command, venue)
   return { id, code }
@@ -107,11 +141,11 @@ export async function acceptInvitation(
   const codeHash = hashTypedCode(code)
   const invitation = await db
     .selectFrom('helpers')
-    .select('venueId')
+    .select(['venueId', 'invitedAt', 'forNight'])
     .where('codeHash', '=', codeHash)
-    .where('invitedAt', '>', now - CODE_LIFETIME)
     .executeTakeFirst()
-  const venue = invitation && (await lockVenue(command, invitation.venueId))
+  const venue =
+    invitation && codeEndsAt(invitation) > now && (await lockVenue(command, invitation.venueId))
   if (!venue) throw notFound('helperCode')
   if (may(actor, venue, 'runNights')) {
     throw conflict(
@@ -125,7 +159,9 @@ export async function acceptInvitation(
     .where('codeHash', '=', codeHash)
     .returning('id')
     .executeTakeFirstOrThrow(() => notFound('helperCode'))
-  await followHelper(command, venue, actor.id)
+  const helped = await followHelper(command, venue, actor.id)
+  // So that the clock comes back when the phone's time is up.
+  if (invitation.forNight) await command.hooks.advanceVenue(command, helped)
   return venue.id
 }
 
@@ -135,16 +171,43 @@ export async function revokeHelper(
   venue: VenueRow,
   by: 'id' | 'userId',
   value: string,
-): Promise<void> {
+  endedBy?: PhoneEndedBy,
+): Promise<VenueRow> {
   const ended = await command.db
     .deleteFrom('helpers')
     .where('venueId', '=', venue.id)
     .where(by, '=', value)
-    .returning('userId')
+    .returning(['userId', 'forNight'])
     .executeTakeFirst()
-  if (!ended) return
-  if (ended.userId) await followHelper(command, venue, ended.userId)
-  else tellStaff(command, venue)
+  if (ended?.userId) {
+    return followHelper(command, venue, ended.userId, ended.forNight ? endedBy : undefined)
+  }
+  if (ended) tellStaff(command, venue)
+  return venue
+}
+
+/** Ends the hosts' phones whose night is over. Gives the venue without them, and when the others end. */
+export async function expireHostPhones(
+  command: Command,
+  venue: VenueRow,
+  night: Parameters<typeof phoneEndsAt>[1],
+): Promise<{ venue: VenueRow; deadlines: number[] }> {
+  const left = { venue, deadlines: [] as number[] }
+  if (helpersOf(venue).length === 0) return left
+  const phones = await command.db
+    .selectFrom('helpers')
+    .select(['id', 'invitedAt'])
+    .where('venueId', '=', venue.id)
+    .where('forNight', '=', 1)
+    .where('userId', 'is not', null)
+    .orderBy('userId')
+    .execute()
+  for (const { id, invitedAt } of phones) {
+    const endsAt = phoneEndsAt(invitedAt, night)
+    if (endsAt > command.now) left.deadlines.push(endsAt)
+    else left.venue = await revokeHelper(command, left.venue, 'id', id, 'clock')
+  }
+  return left
 }
 
 export async function revokeAllHelpers(command: Command, venue: VenueRow): Promise<void> {

@@ -2,7 +2,7 @@ export { may, tellAtVenue, tellVenue, type Actor, type VenueRef } from './access
 export { unskipOpened } from './dates'
 export { hoursRoutes } from './hours-routes'
 export { helperRoutes } from './helper-routes'
-export { stopHelpingEverywhere } from './helpers'
+export { expireHostPhones, stopHelpingEverywhere } from './helpers'
 export * from './lock'
 export { countActiveVenues, isAvailable, obstacleAt, readVenue, venuesOwnedBy } from './read'
 export { obstacleReply, sessionReply } from './replies'

@@ -42,6 +42,8 @@ interface HelperRow {
   userId: string | null
   codeHash: string | null
   invitedAt: number
+  /** The host's own phone, which helps for one night. */
+  forNight: Flag
 }
 
 declare module '../db/store' {

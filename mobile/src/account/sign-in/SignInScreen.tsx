@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react'
+import { isLoopback } from '@domain/links'
 import { signInSchema } from '@domain/schemas/account'
 import { EmailField, PasswordField } from '@app/account/fields'
+import { useAccount } from '@app/api/current-account'
 import { Button } from '@app/ui/kit/Button'
 import { useForm } from '@app/ui/kit/forms'
+import { Notice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column } from '@app/ui/kit/Stack'
 import { Submit } from '@app/ui/kit/Submit'
@@ -12,6 +15,7 @@ import { ProviderButton } from './ProviderButton'
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const signIn = useSignIn()
+  const serverUrl = useAccount(account => account.serverUrl)
   const form = useForm({
     initialValues: { email: '', password: '' },
     schema: signInSchema,
@@ -19,6 +23,13 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
   })
   return (
     <Screen title="Sign in">
+      {serverUrl.startsWith('http:') && !isLoopback(serverUrl) && (
+        <Notice
+          tone="accent"
+          title="Others on this Wi-Fi could read your password"
+          message="Hosts need not type it here: on your laptop’s Dashboard, press Use my phone and scan the code. Singers need only the poster."
+        />
+      )}
       <EmailField {...form.field('email')} onSubmitEditing={form.submit} />
       <PasswordField {...form.field('password')} enterKeyHint="go" onSubmitEditing={form.submit} />
       <Column gap="sm">

@@ -5,8 +5,11 @@ import { itemsOf, pathTo, type Http } from '@app/api/http'
 export const fetchHelpers = (http: Http, venueId: string): Promise<Helper[]> =>
   itemsOf(http.get(pathTo('/venues/:id/helpers', venueId)))
 
-export const inviteHelper = (http: Http, venueId: string): Promise<HelperInvitation> =>
-  http.post(pathTo('/venues/:id/helpers', venueId))
+export const inviteHelper = (
+  http: Http,
+  venueId: string,
+  forNight = false,
+): Promise<HelperInvitation> => http.post(pathTo('/venues/:id/helpers', venueId), { forNight })
 
 export const revokeHelper = (http: Http, venueId: string, helperId: string): Promise<unknown> =>
   http.delete(pathTo('/venues/:id/helpers/:helperId', venueId, helperId))

@@ -49,6 +49,14 @@ export const useInviteHelper = (venueId: string): Write<Helper[], NewInvitation>
     },
   )
 
+/** A code whose reply was lost is of no use, and the next one ends it. */
+export const useInvitePhone = (venueId: string): Write<void, HelperInvitation> =>
+  useWrite(
+    () => inviteHelper(http, venueId, true),
+    [helperKeys.helpers(venueId)],
+    async () => undefined,
+  )
+
 export const useRevokeHelper = (venueId: string, helperId: string): Write<void, unknown> =>
   useWrite(
     () => revokeHelper(http, venueId, helperId),
