@@ -1,3 +1,4 @@
+import { describeBreak } from './on-stage'
 import { calendarDate, DAY, describeComingDay, describeInstant, type TimeStyle } from './time'
 import type { Session, Venue } from './venue'
 
@@ -5,7 +6,7 @@ export interface VenueStatus {
   kind: 'open' | 'soon' | 'closed'
   /** "Requests open", "Opens at 19:30" or "Closed". */
   label: string
-  /** More to say about a closed venue, such as "Next: Friday at 19:30". */
+  /** More to say, such as "Next: Friday at 19:30". */
   detail: string | null
 }
 
@@ -38,7 +39,8 @@ export function venueStatus(
   const nightOff = skippedDates.includes(today) ? 'No karaoke tonight' : null
   if (hiddenBy && session?.state !== 'open') return closed('Hidden from singers')
   if (!session) return closed(nightOff)
-  if (takesRequests(session, now)) return { kind: 'open', label: 'Requests open', detail: null }
+  const onBreak = describeBreak({ session, utcOffsetMin, twelveHour }, now)
+  if (takesRequests(session, now)) return { kind: 'open', label: 'Requests open', detail: onBreak }
   if (now >= Date.parse(session.closesAt)) return closed(null)
   if (session.state === 'open') return closed('Last call: the queue is being sung out')
 

@@ -4,6 +4,7 @@ import { describeTime, SECOND } from '@domain/time'
 import type { Session, Tonight, Venue } from '@domain/venue'
 import { useAccount } from '@app/api/current-account'
 import { useNow } from '@app/lib/clock'
+import { BreakPanel } from '@app/night/Break'
 import { ClosingSoonNotice, ExtendButton } from '@app/night/Closing'
 import { useCloseSession, useLastCall, useOpenRequests } from '@app/night/hooks'
 import {
@@ -184,6 +185,7 @@ export function OpenNightControls({
         onChange={lastCall.mutate}
       />
       <ErrorNotice error={close.error ?? lastCall.error} />
+      <BreakPanel session={session} />
       <Row gap="sm" wrap style={{ alignItems: 'flex-start' }}>
         {!closingSoon && (
           <Column gap="sm" style={{ flexGrow: 1, flexShrink: 1 }}>

@@ -20,3 +20,10 @@ export const extendSession = (http: Http, sessionId: string, from?: Instant): Pr
 
 export const setLastCall = (http: Http, sessionId: string, lastCall: boolean): Promise<Session> =>
   http.patch(pathTo('/sessions/:id', sessionId), { lastCall })
+
+/** Starts a break, or moves the end of the one that is on. */
+export const setBreak = (http: Http, sessionId: string, endsAt: Instant): Promise<Session> =>
+  http.put(pathTo('/sessions/:id/break', sessionId), { endsAt })
+
+export const endBreak = (http: Http, sessionId: string): Promise<Session> =>
+  http.delete(pathTo('/sessions/:id/break', sessionId))

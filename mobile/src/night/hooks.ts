@@ -13,10 +13,12 @@ import { queryClient } from '@app/api/query-client'
 import { useWrite, type Write } from '@app/api/write'
 import {
   closeSession,
+  endBreak,
   extendSession,
   fetchTonight,
   openRequests,
   openSession,
+  setBreak,
   setLastCall,
 } from './api'
 import { nightKeys } from './keys'
@@ -91,4 +93,19 @@ export const useLastCall = ({ id, venueId }: Session): Write<boolean, Session> =
     venueId,
     (lastCall: boolean) => setLastCall(http, id, lastCall),
     (found, lastCall) => found.lastCall === lastCall,
+  )
+
+/** Takes the time at which the break is to end. */
+export const useSetBreak = ({ id, venueId }: Session): Write<Instant, Session> =>
+  useSessionWrite(
+    venueId,
+    (endsAt: Instant) => setBreak(http, id, endsAt),
+    (found, endsAt) => found.breakEndsAt === endsAt,
+  )
+
+export const useEndBreak = ({ id, venueId }: Session): Write<void, Session> =>
+  useSessionWrite(
+    venueId,
+    () => endBreak(http, id),
+    found => !found.breakEndsAt,
   )

@@ -1,28 +1,28 @@
-import BellRing from 'lucide-react-native/icons/bell-ring'
-import Check from 'lucide-react-native/icons/check'
 import X from 'lucide-react-native/icons/x'
-import { memo, useEffect, useState, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { Platform, ScrollView, useWindowDimensions } from 'react-native'
+import { isOnStage } from '@domain/on-stage'
+import { SECOND } from '@domain/time'
 import type { Session } from '@domain/venue'
+import { useNow } from '@app/lib/clock'
+import { RunningBreak } from '@app/night/Break'
 import { ClosingSoonNotice } from '@app/night/Closing'
-import { Button, IconButton } from '@app/ui/kit/Button'
+import { IconButton } from '@app/ui/kit/Button'
 import { ErrorNotice } from '@app/ui/kit/Notice'
 import { Column, Row } from '@app/ui/kit/Stack'
-import { GUARD_MS } from '@app/ui/kit/tap-guard'
 import { BarText } from '@app/ui/kit/Text'
 import { themed, useIsWide } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
 import { useQueueActions } from './actions'
 import type { Board } from './board'
-import type { QueueChange } from './changes'
 import { FullQueueNotice } from './FullQueueNotice'
 import { KeyHints } from './KeyHints'
+import { MainButtons } from './MainButtons'
 import { RestoreOffer } from './RestoreOffer'
-import { useShortcut } from './shortcuts'
+import { SingingCard } from './SingingCard'
 import { UpNextCard } from './UpNextCard'
 import { useEndTurn } from './use-end-turn'
 import { useIsLow } from './use-is-low'
-import { mainAction } from './wording'
 
 /** For the title, the main button and a row or two. What does not fit beside that scrolls. */
 const KEPT_CLEAR = 300
@@ -48,7 +48,9 @@ export const Dock = memo(function QueueDock({
   const { height } = useWindowDimensions()
   const isLow = useIsLow()
   const [folded, setFolded] = useState<boolean | null>(null)
-  const endTurn = useEndTurn(board.upNext, useQueueActions().perform)
+  const now = useNow(15 * SECOND)
+  const singing = board.finished.find(({ request }) => isOnStage(request, now))
+  const endTurn = useEndTurn(board.upNext, singing !== undefined, useQueueActions().perform)
   const wide = useIsWide()
   const sharesColumn = !wide && session.state === 'open'
   const isCramped = sharesColumn || isLow
@@ -73,6 +75,8 @@ export const Dock = memo(function QueueDock({
           <ClosingSoonNotice session={session} />
           <FullQueueNotice />
           {session.state === 'open' && restorable > 0 && <RestoreOffer session={session} />}
+          <RunningBreak session={session} />
+          {singing && <SingingCard item={singing} />}
           {board.upNext && (
             <UpNextCard
               item={board.upNext}
@@ -84,7 +88,7 @@ export const Dock = memo(function QueueDock({
             />
           )}
         </ScrollView>
-        <MainButton board={board} endTurn={endTurn} />
+        <MainButtons board={board} isStageTaken={singing !== undefined} endTurn={endTurn} />
         {wide && Platform.OS === 'web' && <KeyHints />}
       </Column>
     </BarText>
@@ -102,32 +106,3 @@ const useStyles = themed(colors => ({
   above: { flexGrow: 0 },
   stack: { gap: SPACE.sm },
 }))
-
-/** It rests for a moment whenever its singer changes, so that a double tap skips nobody. */
-function MainButton({
-  board,
-  endTurn,
-}: {
-  board: Board
-  endTurn(change: QueueChange): void
-}): ReactElement {
-  const { label, change } = mainAction(board)
-  const target = JSON.stringify(change)
-  const [settledOn, setSettledOn] = useState(target)
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledOn(target), GUARD_MS)
-    return () => clearTimeout(timer)
-  }, [target])
-  const press = change && settledOn === target ? () => endTurn(change) : undefined
-  useShortcut('next', () => press?.())
-
-  return (
-    <Button
-      label={label}
-      icon={change?.kind === 'status' ? Check : BellRing}
-      writes
-      disabled={!press}
-      onPress={press}
-    />
-  )
-}

@@ -10,6 +10,7 @@ import { SHORTCUTS, type Shortcut } from './shortcuts'
 
 const HINTS: [Shortcut, string][] = [
   ['next', 'Next'],
+  ['onStage', 'On stage'],
   ['accept', 'Accept'],
   ['find', 'Find'],
   ['shortcuts', 'Shortcuts'],
@@ -55,7 +56,7 @@ const useStyles = themed(colors => ({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'center',
-    columnGap: SPACE.lg,
+    columnGap: SPACE.md,
     marginVertical: -SPACE.sm,
   },
   cap: {

@@ -137,6 +137,7 @@ export function QueueBoard({
   useShortcut('accept', () => isFirstSteady && actions.accept(first))
   useShortcut('reject', () => isFirstSteady && onTask({ kind: 'reject', item: first }))
   useShortcut('walkUp', () => open && onTask({ kind: 'walkUp' }))
+  useShortcut('break', () => open && onTask({ kind: 'break' }))
   useShortcut('find', () => onTask({ kind: 'find' }))
   useShortcut('finished', () => onTask({ kind: 'finished' }))
   useShortcut('messageAll', () => onTask({ kind: 'messageAll' }))

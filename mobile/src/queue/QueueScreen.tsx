@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
+import Coffee from 'lucide-react-native/icons/coffee'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Megaphone from 'lucide-react-native/icons/megaphone'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
@@ -35,6 +36,15 @@ export default function QueueScreen({ route, navigation }: ScreenProps<'Queue'>)
   const tool = { look: 'bare', ...(wide && { compact: true }) } as const
   const tools = (
     <>
+      {wide && session?.state === 'open' && (
+        <Tool
+          {...tool}
+          label="Break"
+          icon={Coffee}
+          writes
+          onPress={() => setTask({ kind: 'break' })}
+        />
+      )}
       {wide && (
         <Tool
           {...tool}

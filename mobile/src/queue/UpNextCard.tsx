@@ -52,7 +52,7 @@ export function UpNextCard({
     return (
       <ItemCard item={item} style={[styles.card, styles.folded]}>
         <Row gap="hair">
-          <Headline item={item} />
+          <Headline title={`Up next: ${whoSings(item)}`} item={item} />
           <KeyTag keyChange={item.request.keyChange} />
           {foldButton}
         </Row>
@@ -87,15 +87,15 @@ export function UpNextCard({
   )
 }
 
-function Headline({ item }: { item: QueueItem }): ReactElement {
-  const { code, title } = item.request.songSnapshot
+export function Headline({ title, item }: { title: string; item: QueueItem }): ReactElement {
+  const song = item.request.songSnapshot
   return (
     <Column gap="hair" grow style={{ paddingRight: SPACE.sm }}>
       <Text kind="strong" numberOfLines={1}>
-        Up next: {whoSings(item)}
+        {title}
       </Text>
       <Text kind="detail" numberOfLines={1}>
-        {code ? `${code} · ${title}` : title}
+        {song.code ? `${song.code} · ${song.title}` : song.title}
       </Text>
     </Column>
   )

@@ -6,7 +6,10 @@ import type { QueueChange } from './changes'
 
 /** What a sheet over the queue is open for. */
 export type Task =
-  | { kind: 'actions' | 'edit' | 'reject' | 'putBack' | 'message' | 'handOver'; item: QueueItem }
+  | {
+      kind: 'actions' | 'edit' | 'reject' | 'putBack' | 'message' | 'handOver' | 'singing'
+      item: QueueItem
+    }
   | {
       kind:
         | 'walkUp'
@@ -17,6 +20,7 @@ export type Task =
         | 'find'
         | 'shortcuts'
         | 'options'
+        | 'break'
     }
 
 export interface QueueActions {

@@ -41,6 +41,9 @@ export const startAfresh = (http: Http, sessionId: string): Promise<SongRequest[
 export const notifyNext = (http: Http, input: NotifyNextInput): Promise<SongRequest> =>
   http.post('/queue/notify-next', input)
 
+export const finishSinging = (http: Http, requestId: string): Promise<SongRequest> =>
+  http.delete(pathTo('/requests/:id/on-stage', requestId))
+
 export const putBack = (http: Http, requestId: string, input: PutBackInput): Promise<SongRequest> =>
   http.post(pathTo('/requests/:id/put-back', requestId), input)
 

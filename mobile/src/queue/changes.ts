@@ -31,7 +31,12 @@ export type QueueChange =
       position?: number
     }
   | { kind: 'move'; requestId: string; move: Move }
-  | { kind: 'notify'; requestId: string; sungRequestId?: string }
+  | { kind: 'notify'; requestId: string; sungRequestId?: string; onStage?: true }
+  /** `onStage` is for a singer whom nobody follows. */
+  | { kind: 'onStage' | 'offStage'; requestId: string }
+
+export const putsOnStage = (change: QueueChange): boolean =>
+  change.kind === 'onStage' || (change.kind === 'notify' && change.onStage === true)
 
 const orderOf = (requests: SongRequest[]): string[] => queueOf(requests).map(({ id }) => id)
 
@@ -56,11 +61,27 @@ const withStatus = (
       : request,
   )
 
+const offStage = (request: SongRequest): SongRequest =>
+  request.onStage ? { ...request, onStage: false, onStageUntil: undefined } : request
+
+/** Whoever was on stage has finished by the time that the next has sung, or is singing. */
+function withSung(
+  requests: SongRequest[],
+  requestId: string | undefined,
+  onStage = false,
+): SongRequest[] {
+  if (!requests.some(({ id, status }) => id === requestId && status === 'upnext')) return requests
+  return requests.map(request =>
+    request.id === requestId ? { ...request, status: 'sung', onStage } : offStage(request),
+  )
+}
+
 /** The requests as they will be after `change`. It leaves alone what has already happened. */
 export function applyChange(requests: SongRequest[], change: QueueChange): SongRequest[] {
   switch (change.kind) {
     case 'status': {
       const { requestId, status, reason, position } = change
+      if (status === 'sung') return withSung(requests, requestId)
       const changed = withStatus(requests, requestId, status, reason)
       const joins = position && !orderOf(requests).includes(requestId)
       const order = orderOf(changed)
@@ -70,7 +91,17 @@ export function applyChange(requests: SongRequest[], change: QueueChange): SongR
       return renumbered(requests, afterMove(orderOf(requests), change.requestId, change.move))
     case 'notify':
       return renumbered(
-        withStatus(withStatus(requests, change.sungRequestId, 'sung'), change.requestId, 'upnext'),
+        withStatus(
+          withSung(requests, change.sungRequestId, change.onStage),
+          change.requestId,
+          'upnext',
+        ),
+      )
+    case 'onStage':
+      return withSung(requests, change.requestId, true)
+    case 'offStage':
+      return requests.map(request =>
+        request.id === change.requestId ? offStage(request) : request,
       )
   }
 }
@@ -90,6 +121,10 @@ export function hasHappened(requests: SongRequest[], change: QueueChange): boole
       )
     case 'notify':
       return wasCalled
+    case 'onStage':
+      return request.onStage === true
+    case 'offStage':
+      return !request.onStage
   }
 }
 

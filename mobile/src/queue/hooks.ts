@@ -23,6 +23,7 @@ import {
   fetchRestoreOffer,
   fetchSessionRequests,
   fetchSingers,
+  finishSinging,
   moveRequest,
   notifyNext,
   putBack,
@@ -88,9 +89,13 @@ function send(sessionId: string, change: QueueChange): Promise<unknown> {
     case 'move':
       return moveRequest(http, change.requestId, change.move)
     case 'notify': {
-      const { requestId, sungRequestId } = change
-      return notifyNext(http, { sessionId, requestId, sungRequestId })
+      const { requestId, sungRequestId, onStage } = change
+      return notifyNext(http, { sessionId, requestId, sungRequestId, onStage })
     }
+    case 'onStage':
+      return notifyNext(http, { sessionId, sungRequestId: change.requestId, onStage: true })
+    case 'offStage':
+      return finishSinging(http, change.requestId)
   }
 }
 

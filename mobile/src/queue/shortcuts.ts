@@ -7,9 +7,11 @@ import { usePreferences } from '@app/ui/preferences'
 
 export const SHORTCUTS = {
   next: { key: 'n', does: 'Call the next singer, and mark the last one sung', writes: true },
+  onStage: { key: 's', does: 'Put the called singer on stage, and call the next', writes: true },
   accept: { key: 'a', does: 'Accept the first request in the inbox', writes: true },
   reject: { key: 'r', does: 'Reject the first request in the inbox', writes: true },
   walkUp: { key: 'w', does: 'Add a walk-up', writes: true },
+  break: { key: 'b', does: 'Take a break', writes: true },
   find: { key: '/', does: 'Find when a singer is up', writes: false },
   finished: { key: 'f', does: 'Show what is finished', writes: false },
   messageAll: { key: 'm', does: 'Message everyone', writes: true },

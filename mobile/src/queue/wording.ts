@@ -38,6 +38,30 @@ export function mainAction({ upNext, queue }: Board): { label: string; change?: 
   }
 }
 
+/** Two longer names would make a button of half a phone's width too tall. */
+const ROOM_FOR_NAMES = 28
+
+/** The main button's twin, for when whoever is up next takes the stage. */
+export function stageAction(board: Board): { label: string; change: QueueChange } | null {
+  const { upNext, queue } = board
+  if (!upNext) return null
+  const { change } = mainAction(board)
+  const next = queue.find(({ key }) => key === change?.requestId)
+  if (!next || change?.kind !== 'notify') {
+    return {
+      label: `${upNext.singer} on stage`,
+      change: { kind: 'onStage', requestId: upNext.request.id },
+    }
+  }
+  return {
+    label:
+      upNext.singer.length + next.singer.length > ROOM_FOR_NAMES
+        ? 'On stage, notify next'
+        : `${upNext.singer} on stage, notify ${next.singer}`,
+    change: { ...change, onStage: true },
+  }
+}
+
 /** Nobody sings a song in less, so the tap was probably meant for the turn before. */
 const SHORTEST_TURN = 20 * SECOND
 
@@ -53,8 +77,8 @@ export function remarksOn(request: SongRequest): { changes: string[]; repeat: st
   }
 }
 
-export function outcomeOf({ status, cancelledBy, rejectReason }: SongRequest): string {
-  if (status === 'sung') return 'Sung'
+export function outcomeOf({ status, onStage, cancelledBy, rejectReason }: SongRequest): string {
+  if (status === 'sung') return onStage ? 'Singing now' : 'Sung'
   if (status === 'rejected') return rejectReason ? `Rejected: ${rejectReason}` : 'Rejected'
   if (cancelledBy === 'patron') return 'Cancelled by the singer'
   return cancelledBy === 'close' ? 'Cancelled at closing' : 'Removed'

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import type { Session } from '@domain/venue'
+import { BreakSheet } from '@app/night/Break'
 import { useQueueActions, type Task } from '@app/queue/actions'
 import { currentItem, hasSinger, type Board } from '@app/queue/board'
 import { MessageSheet } from '@app/queue/calling/MessageSheet'
@@ -13,6 +14,7 @@ import { AcceptAllSheet, RejectManySheet } from './InboxSheets'
 import { PutBackSheet } from './PutBackSheet'
 import { RejectSheet } from './RejectSheet'
 import { ShortcutsSheet } from './ShortcutsSheet'
+import { SingingSheet } from './SingingSheet'
 import { WalkUpSheet } from './WalkUpSheet'
 
 interface Props {
@@ -50,7 +52,13 @@ export default function TaskSheet({ task, session, board }: Props): ReactElement
     case 'handOver':
       return <HandOverSheet item={currentItem(board, task.item)} onClose={onClose} />
     case 'options':
-      return <RotationSheet venueId={session.venueId} onClose={onClose} />
+      return <RotationSheet session={session} onClose={onClose} />
+    case 'break':
+      return <BreakSheet session={session} onClose={onClose} />
+    case 'singing':
+      return (
+        <SingingSheet item={currentItem(board, task.item)} session={session} onClose={onClose} />
+      )
     case 'find':
       return <FindSheet board={board} onClose={onClose} />
     case 'shortcuts':
