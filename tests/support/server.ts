@@ -11,6 +11,10 @@ export async function startServer(options: StandInOptions = {}) {
   const store =
     options.store ?? (POSTGRES_URL ? await openPostgresStore(await createDatabase()) : undefined)
   const server = await startStandIn({ time: FRIDAY_EVENING, ...options, store })
+  // Links never name loopback, and yet tests must follow them. `sharedUrl: null` opts out.
+  const { settings } = server.context
+  if (options.settings?.sharedUrl === undefined)
+    settings.sharedUrl = settings.publicUrl ?? server.url
   onTestFinished(() => server.close())
   return server
 }

@@ -1,4 +1,4 @@
-import type { Command } from 'commander'
+import { InvalidArgumentError, type Command } from 'commander'
 import Joi from 'joi'
 import { OperatorError } from '../common/operator-error'
 import {
@@ -7,7 +7,6 @@ import {
   type AccountSettings,
   type Federation,
 } from '../common/settings'
-import { subPathOf } from '../http/sub-path'
 import { parsedBy, setting } from './options'
 
 export interface AccountOptions {
@@ -25,6 +24,15 @@ const parseUrl = parsedBy(
     .uri({ scheme: ['https', 'http'] })
     .allow(''),
 )
+
+function parsePublicUrl(text: string): string {
+  if (parseUrl(text) === '') return ''
+  const { href, origin, pathname } = new URL(text)
+  if (href !== origin + pathname)
+    throw new InvalidArgumentError('It must hold no password, query or fragment.')
+  // People paste the address of the app's first page.
+  return origin + pathname.replace(/(\/app)?\/*$/, '')
+}
 
 /** Adds the options that make `AccountOptions`. */
 export const withAccountOptions = (command: Command): Command =>
@@ -45,8 +53,8 @@ export const withAccountOptions = (command: Command): Command =>
     .addOption(
       setting(
         '--public-url <url>',
-        "this server's address, for the provider to return to",
-      ).argParser(parseUrl),
+        "this server's address, for posters, shared links and the sign-in provider",
+      ).argParser(parsePublicUrl),
     )
     .addOption(
       setting('--oidc-issuer <url>', 'offer sign-in at this OpenID Connect provider').argParser(
@@ -77,7 +85,7 @@ function federationOf(options: AccountOptions): Federation | null {
     issuer: oidcIssuer,
     clientId: oidcClientId,
     clientSecret: oidcClientSecret || null,
-    redirectUri: new URL(subPathOf(publicUrl) + CALLBACK_PATH, publicUrl).href,
+    redirectUri: publicUrl + CALLBACK_PATH,
   }
 }
 

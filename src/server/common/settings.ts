@@ -32,6 +32,10 @@ export const LOG_LEVELS = ['silent', 'error', 'warn', 'info'] as const
 export interface Settings extends AccountSettings {
   /** The folder of the built browser app; null serves the API alone. */
   appDir: string | null
+  /** Where everyone reaches the server, with its sub-path and no last slash. */
+  publicUrl: string | null
+  /** The address for posters and links: `publicUrl`, unless that is loopback. */
+  sharedUrl: string | null
   logLevel: (typeof LOG_LEVELS)[number]
   /** A certificate chain and its key, in PEM; null serves plain HTTP. */
   tls: { cert: Buffer; key: Buffer } | null
@@ -48,6 +52,8 @@ export const DEFAULT_SETTINGS: Settings = {
   newHosts: 'open',
   federation: null,
   appDir: null,
+  publicUrl: null,
+  sharedUrl: null,
   logLevel: 'warn',
   tls: null,
   trustProxy: [],
