@@ -1,6 +1,7 @@
 // The HTTP API as types. The server's routes and the app's client are both checked against it.
 import type * as account from './account'
 import type { Done, List } from './api'
+import type { LaterInput, Skipped, StepBackInput } from './away'
 import type { CalendarNight } from './calendar'
 import type * as call from './call'
 import type { HandOverCode } from './hand-over'
@@ -146,6 +147,13 @@ export interface Endpoints extends BookReads {
   'POST /requests/:id/move': { body: Move; reply: SongRequest }
   'POST /requests/:id/put-back': { body: request.PutBackInput; reply: SongRequest }
   'GET /singers': { query: SessionId; reply: List<request.Singer> }
+
+  'POST /requests/:id/later': { body: LaterInput; reply: SongRequest }
+  'POST /requests/:id/step-back': { body: StepBackInput; reply: SongRequest }
+  'POST /requests/:id/skip': { reply: Skipped }
+  'PUT /sessions/:id/away/:patronId': {}
+  'DELETE /sessions/:id/away/:patronId': {}
+  'POST /sessions/:id/left/:patronId': { reply: { cancelled: number } }
 
   'POST /queue/accept': { body: BulkAcceptance; reply: { accepted: number } }
   'GET /sessions/:id/queue': { reply: List<ShownTurn> }

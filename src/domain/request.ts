@@ -78,6 +78,13 @@ export interface Renaming {
   awaitsApproval: boolean
 }
 
+/** An earlier call for a song, after which it went back into the queue. */
+export interface MissedCall {
+  calledAt: Instant
+  /** The singer who could not make it, or the host who skipped them. */
+  putOffBy: Editor
+}
+
 export interface SongRequest extends Wait {
   id: string
   sessionId: string
@@ -108,6 +115,11 @@ export interface SongRequest extends Wait {
   onStage?: boolean
   /** While `onStage`: when that ends, if nothing ends it sooner. */
   onStageUntil?: Instant
+  /** Set on a live request whose singer is away, so that Notify next passes over it. */
+  away?: boolean
+  missedCall?: MissedCall
+  /** The id of its singer's latest move down, by which a client learns that it got through. */
+  laterId?: string
   /** The latest change to each field, for the other side to see. */
   edits?: RequestEdits
   keyAnswer?: KeyAnswer
@@ -181,7 +193,7 @@ export interface PutBackInput {
 
 export interface NotifyNextInput {
   sessionId: string
-  /** The request that the host's screen showed on top. */
+  /** The request that the host's screen showed as next: the first that is not away, or the top. */
   requestId?: string
   /** The up-next request to mark sung in the same step. */
   sungRequestId?: string
@@ -195,6 +207,8 @@ export interface Singer {
   walkUp: boolean
   requestCount: number
   sungCount: number
+  /** Set while they are away. */
+  away?: boolean
 }
 
 /** A song that a patron has asked for before, with the latest key. Cancelled requests do not count. */

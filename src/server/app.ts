@@ -93,6 +93,7 @@ export async function buildApp(context: Context): Promise<Api> {
     ...night.requestRoutes(context),
     ...night.partnerRoutes(context),
     ...night.queueRoutes(context),
+    ...night.awayRoutes(context),
     ...night.rotationRoutes(context),
     ...night.moderationRoutes(context),
     ...night.callRoutes(context),

@@ -56,6 +56,8 @@ const inputs = night => ({
   platform: 'ios',
   productId: 'solo',
   helperId: 'a-guess',
+  patronId: night.patron.user.id,
+  places: 2,
 })
 
 const queryNames = ({ parameters = [] }) =>

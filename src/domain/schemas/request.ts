@@ -1,5 +1,6 @@
 import Joi from 'joi'
 import { MAX_NAME_LENGTH } from '../account'
+import { MAX_PLACES_LATER, type LaterInput, type StepBackInput } from '../away'
 import type { Move } from '../queue'
 import {
   KEY_ANSWERS,
@@ -74,6 +75,18 @@ export const swapSchema = Joi.object<SwapInput, true>({
 export const putBackSchema = Joi.object<PutBackInput, true>({
   id: clientId,
   position,
+  givesWayId: identifier().empty(null),
+})
+
+export const laterSchema = Joi.object<LaterInput, true>({
+  places: Joi.number().integer().min(1).max(MAX_PLACES_LATER).required().label('Places'),
+  id: clientId.optional(),
+  othersOnly: Joi.boolean(),
+})
+
+export const stepBackSchema = Joi.object<StepBackInput, true>({
+  id: clientId,
+  away: Joi.boolean(),
   givesWayId: identifier().empty(null),
 })
 

@@ -17,6 +17,7 @@ import * as rotation from './migrations/014-rotation'
 import * as hours from './migrations/015-hours'
 import * as hiddenSongs from './migrations/016-hidden-songs'
 import * as onStage from './migrations/018-on-stage'
+import * as away from './migrations/019-away'
 import * as hostPhones from './migrations/024-host-phones'
 import type { Db } from './store'
 
@@ -39,6 +40,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '015-hours': hours,
   '016-hidden-songs': hiddenSongs,
   '018-on-stage': onStage,
+  '019-away': away,
   '024-host-phones': hostPhones,
 }
 

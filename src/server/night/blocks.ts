@@ -21,7 +21,7 @@ const blockOf = prepared(
       .where('patronId', '=', patronId),
 )
 
-const isBlocked = async (db: Db, ownerId: string, patronId: string): Promise<boolean> =>
+export const isBlocked = async (db: Db, ownerId: string, patronId: string): Promise<boolean> =>
   (await blockOf.first(db, { ownerId, patronId })) !== undefined
 
 /** For what a host does on a singer's behalf. */

@@ -6,6 +6,7 @@ import type { Command, Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import { conflict, notFound } from '../http/refusal'
 import { readUpToDate, tellAtVenue, type Actor } from '../venues'
+import { markBack } from './away-marks'
 import { lockRequest, lockRequestFor } from './lock'
 import { answerAsPartner } from './partner-links'
 import { beforeCall } from './partners'
@@ -61,6 +62,7 @@ export async function answerCall(
     answer,
     deliveredAt: request.deliveredAt ?? command.now,
   })
+  if (answer === 'coming') await markBack(command, locked, request.patronId)
   tellNight(command, locked)
   // Their other devices stop alerting.
   tellPatrons(command, [request])

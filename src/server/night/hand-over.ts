@@ -9,6 +9,7 @@ import type { Command, Context } from '../db/context'
 import type { Db } from '../db/store'
 import { conflict, forbidden, Refusal } from '../http/refusal'
 import type { Actor } from '../venues'
+import { markBack } from './away-marks'
 import { refuseBlocked, refuseBlockedSinger } from './blocks'
 import { lockNight, lockRequestFor, type LockedNight } from './lock'
 import { UNLINKED } from './partners'
@@ -127,6 +128,8 @@ async function moveRequests(
   if (theirs.length === 0) throw wrongCode()
   await refuseBlockedSinger(db, venue, theirs[0])
   await makeOneList(command, night, [patronId, caller.id])
+  // Whoever has just been shown a code by the host is here.
+  for (const id of [patronId, caller.id]) await markBack(command, night, id)
 
   const updating = db
     .updateTable('requests')

@@ -1,4 +1,5 @@
 export { advanceVenue } from './advance'
+export { awayRoutes } from './away-routes'
 export { deleteExpiredBlocks, refuseBlocked } from './blocks'
 export { callRoutes } from './call-routes'
 export { markDelivered, missedEvents } from './calls'

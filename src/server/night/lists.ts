@@ -6,6 +6,7 @@ import { readerOf, type Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import { followMerges } from '../songbook'
 import { readUpToDate, type Actor } from '../venues'
+import { awayIn } from './away-marks'
 import { CLOSED_NIGHT_STAYS_FOR, readNightFor } from './lock'
 import { asSeenByPartner } from './partners'
 import { presentRequests } from './present'
@@ -30,7 +31,10 @@ export async function readSingers(
 ): Promise<Singer[]> {
   await readNightFor(context, actor, sessionId)
   const rows = await requestsIn(context.db, sessionId)
-  return singersInTurnOrder(rows.map(row => ({ ...row, walkUp: row.accountId === null })))
+  const away = await awayIn(context.db, sessionId)
+  return singersInTurnOrder(rows.map(row => ({ ...row, walkUp: row.accountId === null }))).map(
+    singer => ({ ...singer, away: away.has(singer.patronId) || undefined }),
+  )
 }
 
 const requestsOfTonight = prepared(

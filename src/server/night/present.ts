@@ -1,11 +1,12 @@
 import { RINGS_AFTER_CLOSE_FOR } from '@domain/call'
-import { isSameChoice, isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
+import { isLive, isSameChoice, isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
 import { toInstant, toInstantOrNull } from '@domain/time'
 import { NO_ESTIMATE, type Wait } from '@domain/wait'
 import type { Reader } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import type { Db } from '../db/store'
 import type { VenueRow } from '../venues'
+import { awayIn } from './away-marks'
 import { editsOf } from './edit-marks'
 import { estimatorFor } from './estimates'
 import { sessionById } from './lock'
@@ -85,6 +86,7 @@ const toRequest = (
   repeat: SongRequest['repeat'],
   estimate: Wait,
   ringsUntil: number | null,
+  away: Set<string>,
 ): SongRequest => ({
   id: row.id,
   sessionId: row.sessionId,
@@ -108,6 +110,11 @@ const toRequest = (
     row.keyChange === row.firstKeyChange && row.note === row.firstNote
       ? null
       : { keyChange: row.firstKeyChange, note: row.firstNote },
+  away: (isLive(row.status) && away.has(row.patronId)) || undefined,
+  missedCall: row.putOffBy
+    ? { calledAt: toInstant(row.missedCallAt!), putOffBy: row.putOffBy }
+    : undefined,
+  laterId: row.laterId ?? undefined,
   edits: editsOf(row),
   keyAnswer: row.keyAnswer ?? undefined,
   partner: presentPartner(row),
@@ -142,6 +149,7 @@ export async function presentRequests(
   const ringsUntil = rows.some(row => row.status === 'upnext')
     ? await readRingsUntil(reader.db, sessionId)
     : null
+  const away = await awayIn(reader.db, sessionId)
 
   function repeatOf(row: RequestRow): SongRequest['repeat'] {
     const { status, songId } = row
@@ -158,6 +166,7 @@ export async function presentRequests(
       repeatOf(row),
       estimate && row.position ? estimate(row.position) : NO_ESTIMATE,
       ringsUntil,
+      away,
     ),
   )
 }

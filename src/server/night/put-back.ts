@@ -3,6 +3,7 @@ import { sql } from 'kysely'
 import {
   isWaiting,
   MAX_WAITING_REQUESTS,
+  type Editor,
   type PutBackInput,
   type SongRequest,
 } from '@domain/request'
@@ -57,6 +58,7 @@ async function makeRoom(
   command: Command,
   locked: LockedRequest,
   givesWayId: string | undefined,
+  cancelledBy: Editor,
 ): Promise<void> {
   const { session, request } = locked
   const waiting = await waitingFor(command.db, session.id, request)
@@ -69,37 +71,47 @@ async function makeRoom(
       `${request.singerName} has reached the limit of ${MAX_WAITING_REQUESTS} requests at a time. Pick one to give way.`,
     )
   }
-  await changeStatus(command, { ...locked, request: givesWay }, 'cancelled', {
-    cancelledBy: 'host',
-  })
+  await changeStatus(command, { ...locked, request: givesWay }, 'cancelled', { cancelledBy })
 }
 
-export async function putBack(
+/** Makes the accepted request that takes the place of `locked.request`. */
+export async function requeue(
   command: Command,
-  actor: Actor,
-  requestId: string,
-  { id, position, givesWayId }: PutBackInput,
-): Promise<SongRequest> {
-  const locked = await lockRequestFor(command, actor, requestId)
+  locked: LockedRequest,
+  { id, givesWayId }: Omit<PutBackInput, 'position'>,
+  by: Editor,
+): Promise<RequestRow> {
   const { venue, session, request: original } = locked
-  const earlier = original.replacedBy === id && (await findRequest(command.db, id))
-  if (earlier) return presentRequest(command, venue, earlier)
-
   if (original.replacedBy) throw conflict('put_back', 'That request has already been put back.')
   if (isWaiting(original.status)) {
     throw conflict('invalid_transition', 'That request is still waiting, so it cannot be put back.')
   }
   requireOpen(session)
   await refuseBlockedSinger(command.db, venue, original)
-  await makeRoom(command, locked, givesWayId)
+  await makeRoom(command, locked, givesWayId, by)
 
   if (original.status === 'upnext') {
-    await changeStatus(command, locked, 'cancelled', { cancelledBy: 'host' })
+    await changeStatus(command, locked, 'cancelled', { cancelledBy: by })
   }
   if (original.status === 'sung') await countSung(command, venue.hostId, original.songId, -1)
   if (original.onStageUntil !== null) await clearStage(command, locked)
   const successor = await replaceRequest(command, original, await insertLike(command, original, id))
-  const accepted = await changeStatus(command, { ...locked, request: successor }, 'accepted')
+  return changeStatus(command, { ...locked, request: successor }, 'accepted')
+}
+
+export async function putBack(
+  command: Command,
+  actor: Actor,
+  requestId: string,
+  input: PutBackInput,
+): Promise<SongRequest> {
+  const locked = await lockRequestFor(command, actor, requestId)
+  const { venue, request: original } = locked
+  const earlier = original.replacedBy === input.id && (await findRequest(command.db, input.id))
+  if (earlier) return presentRequest(command, venue, earlier)
+
+  const accepted = await requeue(command, locked, input, 'host')
+  const { position } = input
   const placed =
     position === undefined ? accepted : await moveTo(command, locked, accepted, position)
   return presentRequest(command, venue, placed)

@@ -74,7 +74,8 @@ export const queueRoutes = defineRoutes(context => ({
     handle: ({ caller, params }) => readRestoreOffer(context, caller, params.id),
   },
   'POST /queue/notify-next': {
-    summary: 'Call the top singer. With `onStage`, the one who was up next is singing now',
+    summary:
+      'Call the first singer who is not away. With `onStage`, the one who was up next is singing now',
     access: 'staff',
     body: notifyNextSchema,
     reply: requestReply,

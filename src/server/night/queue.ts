@@ -4,6 +4,7 @@ import { fairOrder } from '@domain/rotation'
 import type { Command } from '../db/context'
 import { conflict } from '../http/refusal'
 import type { Actor } from '../venues'
+import { firstNotAway } from './away-marks'
 import { endBreak } from './breaks'
 import { lockRequestFor, type LockedNight } from './lock'
 import { clearStage, singersOnStage, takeStage } from './on-stage'
@@ -53,22 +54,22 @@ export async function orderFairly(command: Command, night: LockedNight): Promise
   await renumber(command, night, fairOrder(await requestsIn(command.db, night.session.id)))
 }
 
-/** Calls the top of the queue. Nobody else may be up next. */
+/** Calls a request from the queue. Nobody else may be up next. */
 async function call(
   command: Command,
   night: LockedNight,
-  top: RequestRow,
+  next: RequestRow,
   latest: RequestRow | undefined,
 ): Promise<RequestRow> {
   const [singing] = await singersOnStage(command, [night.session.id])
-  const called = await changeStatus(command, { ...night, request: top }, 'upnext', {
+  const called = await changeStatus(command, { ...night, request: next }, 'upnext', {
     // Turns stay in order even if the clock was set back between two of them.
     turnAt: Math.max(command.now, (latest?.turnAt ?? 0) + 1),
     calledAt: command.now,
     calledAhead: singing ? 1 : null,
   })
   // A song that was asked for again after a close has now had its turn.
-  await withdrawOffer(command, night.session.id, { patronId: top.patronId, songId: top.songId })
+  await withdrawOffer(command, night.session.id, { patronId: next.patronId, songId: next.songId })
   announceCall(command, called)
   return called
 }
@@ -114,9 +115,16 @@ export async function notifyNext(
   await endBreak(command, night)
 
   const top = await inSession.where('position', '=', 1).executeTakeFirst()
-  if (input.requestId !== undefined && input.requestId !== top?.id) throw queueChanged()
-  const reply = top ? await call(command, night, top, latest) : singing
-  if (!reply) throw conflict('queue_empty', 'Nobody is in the queue. Accept a request first.')
+  // A host who names the top row means it, even if its singer is away.
+  const next =
+    top && (top.id === input.requestId ? top : await firstNotAway(command.db, night.session.id))
+  if (input.requestId !== undefined && input.requestId !== next?.id) throw queueChanged()
+  const reply = next ? await call(command, night, next, latest) : singing
+  if (!reply) {
+    throw top
+      ? conflict('everyone_away', 'Everyone in the queue is away. Mark a singer back to call them.')
+      : conflict('queue_empty', 'Nobody is in the queue. Accept a request first.')
+  }
   return presentRequest(command, night.venue, reply)
 }
 

@@ -5,6 +5,7 @@ import {
   REQUEST_STATUSES,
   type BlockedPatron,
   type Call,
+  type MissedCall,
   type PastSong,
   type Renaming,
   type Singer,
@@ -69,6 +70,9 @@ export const requestReply = replySchema<SongRequest>({
   }).allow(null),
   onStage: Joi.boolean().optional(),
   onStageUntil: instant.optional(),
+  away: Joi.boolean().optional(),
+  missedCall: replySchema<MissedCall>({ calledAt: instant, putOffBy: editor }).optional(),
+  laterId: text.optional(),
   edits: Joi.object({
     song: editOf(Joi.object({ artist: text.required(), title: text.required() })),
     keyChange: editOf(integer),
@@ -90,6 +94,7 @@ export const singerReply = replySchema<Singer>({
   walkUp: Joi.boolean(),
   requestCount: integer,
   sungCount: integer,
+  away: Joi.boolean().optional(),
 })
 
 export const pastSongReply = replySchema<PastSong>({

@@ -93,7 +93,9 @@ function turnsOf(requests: SongRequest[]): CurrentTurns & { queue: StageTurn[] }
     singing: singing ? toTurn(singing) : null,
     singingUntil: singing?.onStageUntil,
     up: up ? toTurn(up) : null,
-    queue: queueOf(approved).map(toTurn),
+    queue: queueOf(approved)
+      .filter(({ away }) => !away)
+      .map(toTurn),
   }
 }
 

@@ -15,6 +15,7 @@ import { toFlag, type Db } from '../db/store'
 import { badInput, conflict, notFound } from '../http/refusal'
 import { findVenueSong } from '../songbook'
 import { acceptByItself } from './auto-accept'
+import { markBack } from './away-marks'
 import { refuseBlocked } from './blocks'
 import { lockNight, type LockedNight } from './lock'
 import { refusePausedNewcomer } from './newcomers'
@@ -139,9 +140,12 @@ export async function addRequest(
   isOwn: boolean,
 ): Promise<RequestRow> {
   const song = await chooseSong(command, night, { ...input, ...requester }, input, isOwn)
-  if ((await waitingFor(command.db, input.sessionId, requester)).length >= MAX_WAITING_REQUESTS) {
+  const waiting = await waitingFor(command.db, input.sessionId, requester)
+  if (waiting.length >= MAX_WAITING_REQUESTS) {
     throw conflict('request_limit', (isOwn ? TO_SINGER : aboutSinger(input.singerName)).atLimit)
   }
+  // A mark that is left over from earlier songs would have this one passed over all night.
+  if (waiting.length === 0) await markBack(command, night, requester.patronId)
 
   const partnerName = input.partnerName || null
   const request = await insertRequest(command, { ...input, ...requester, ...song, partnerName })

@@ -1,5 +1,12 @@
 import type { PartnerAnswer } from '@domain/partner'
-import type { CallAnswer, CancelledBy, KeyAnswer, Renaming, RequestStatus } from '@domain/request'
+import type {
+  CallAnswer,
+  CancelledBy,
+  Editor,
+  KeyAnswer,
+  Renaming,
+  RequestStatus,
+} from '@domain/request'
 import type { SessionState } from '@domain/venue'
 import type { Flag } from '../db/store'
 
@@ -85,6 +92,11 @@ export interface RequestRow {
   onStageUntil: number | null
   deliveredAt: number | null
   answer: CallAnswer | null
+  /** For a song that went back into the queue after a call: that call, and who sent it back. */
+  missedCallAt: number | null
+  putOffBy: Editor | null
+  /** The id of its singer's latest move down. */
+  laterId: string | null
   createdAt: number
   updatedAt: number
 }
@@ -93,6 +105,7 @@ declare module '../db/store' {
   interface Tables {
     sessions: SessionRow
     requests: RequestRow
+    awaySingers: { sessionId: string; patronId: string; accountId: string | null }
     blocks: { hostId: string; patronId: string; singerName: string; blockedAt: number }
     blockedDevices: {
       hostId: string

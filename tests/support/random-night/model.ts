@@ -33,11 +33,14 @@ export class NightModel {
     this.now = now
     if (this.night?.open && now >= this.night.closesAt) this.close(this.night.closesAt)
     if (this.night && !this.night.open && now >= this.night.closedAt + 2 * HOUR) this.dropCall()
+    if (now >= this.night?.singing?.until) this.night.singing = undefined
+    if (now >= this.night?.breakEndsAt) this.night.breakEndsAt = undefined
 
     const slot = this.slotInProgress()
     if (slot && !this.night?.open && !this.nights.has(slot.date)) {
       if (this.night) this.dropCall()
       this.night = { ...slot, open: true, lastCall: false, requests: [], queue: [], lost: [] }
+      this.night.away = new Set()
       this.nights.set(slot.date, this.night)
     }
   }
@@ -58,6 +61,7 @@ export class NightModel {
     this.night.queue = this.night.queue.filter(other => other !== request)
     if (status === 'accepted') this.night.queue.splice(this.placeFor(request), 0, request)
     if (status === 'upnext') request.turn = ++this.turnsTaken
+    if (status === 'sung') this.night.singing = undefined
     return true
   }
 
@@ -112,6 +116,8 @@ export class NightModel {
     if (both.length - askedAgain.length > 3) return false
     askedAgain.forEach(request => this.move(request, 'cancelled'))
     for (const request of night.requests) if (request.patron === from) request.patron = to
+    night.away.delete(from)
+    night.away.delete(to)
     return true
   }
 
@@ -127,6 +133,7 @@ export class NightModel {
     const wasRejected = this.night.requests.some(
       other => other.status === 'rejected' && isSameWish(other, request),
     )
+    if (waiting.length === 0) this.night.away.delete(request.patron)
     const stored = { ...request, status: 'pending' }
     this.night.requests.push(stored)
     if (isSlip || (this.switches.autoAccept && !wasRejected)) this.move(stored, 'accepted')
@@ -187,12 +194,96 @@ export class NightModel {
     return true
   }
 
-  notifyNext(requestId) {
+  nextToCall = () => this.night.queue.find(({ patron }) => !this.night.away.has(patron))
+
+  notifyNext({ requestId, sungRequestId, onStage }) {
     const { night } = this
-    const [top] = night.queue
-    if (this.upNext() || top?.id !== requestId) return false
-    night.lost = night.lost.filter(({ request }) => !isSameWish(request, top))
-    return this.move(top, 'upnext')
+    const up = this.upNext()
+    const ending = up ?? (onStage && night.singing?.request)
+    if ((up || onStage) && (!ending || ending.id !== sungRequestId)) return false
+    const next = requestId && requestId === night.queue[0]?.id ? night.queue[0] : this.nextToCall()
+    if (requestId ? requestId !== next?.id : !next && !onStage) return false
+
+    if (up) this.move(up, 'sung')
+    if (up && onStage) night.singing = { request: up, until: this.now + 15 * MINUTE }
+    night.breakEndsAt = undefined
+    if (!next) return true
+    night.lost = night.lost.filter(({ request }) => !isSameWish(request, next))
+    return this.move(next, 'upnext')
+  }
+
+  finishSinging(request) {
+    if (this.night.singing?.request === request) this.night.singing = undefined
+    return true
+  }
+
+  setBreak(endsAt) {
+    const { night } = this
+    if (endsAt && (!night.open || endsAt >= night.closesAt)) return false
+    if (endsAt) night.singing = undefined
+    night.breakEndsAt = endsAt ?? undefined
+    return true
+  }
+
+  setAway(patron, isAway) {
+    if (isAway && !this.night.open) return false
+    if (isAway) this.night.away.add(patron)
+    else this.night.away.delete(patron)
+    return true
+  }
+
+  leave(patron) {
+    const { night } = this
+    for (const request of [...this.waiting(), this.upNext()])
+      if (request?.patron === patron) this.move(request, 'cancelled')
+    night.lost = night.lost.filter(({ request }) => request.patron !== patron)
+    return this.setAway(patron, false)
+  }
+
+  /** The first song behind `place` of another singer who is here. */
+  nextOther = (patron, place = -1) =>
+    this.night.queue
+      .slice(place + 1)
+      .find(other => other.patron !== patron && !this.night.away.has(other.patron))
+
+  /** One at a time: it goes behind the next such song, with those of its singer that it meets. */
+  letAhead(request, count) {
+    const { night } = this
+    const hadAnyone = this.nextOther(request.patron, night.queue.indexOf(request))
+    for (let passed = 0; passed < count; passed++) {
+      const from = night.queue.indexOf(request)
+      const other = this.nextOther(request.patron, from)
+      if (!other) break
+      const own = night.queue
+        .slice(from, night.queue.indexOf(other))
+        .filter(({ patron }) => patron === request.patron)
+      night.queue = night.queue.filter(each => !own.includes(each))
+      night.queue.splice(night.queue.indexOf(other) + 1, 0, ...own)
+    }
+    return Boolean(hadAnyone)
+  }
+
+  later(request, { places, othersOnly }) {
+    const from = this.night.queue.indexOf(request)
+    if (from === -1) return false
+    if (othersOnly) return this.letAhead(request, places)
+    this.night.queue.splice(from + places, 0, ...this.night.queue.splice(from, 1))
+    return true
+  }
+
+  stepBack(request, { id, away }, givesWay) {
+    if (request.status !== 'upnext' || (!away && !this.nextOther(request.patron))) return false
+    if (!this.putBack(request, id, 1, givesWay)) return false
+    return away ? this.setAway(request.patron, true) : this.letAhead(this.night.queue[0], 2)
+  }
+
+  skip(request) {
+    const { patron, status } = request
+    if (status !== 'upnext' || !this.night.open) return false
+    const furthest = this.waiting().findLast(other => other.patron === patron)
+    if (this.putBack(request, null, 1, furthest)) this.letAhead(this.night.queue[0], 3)
+    else this.move(request, 'cancelled')
+    return !this.nextOther(patron) || this.notifyNext({})
   }
 
   replace(original, successor) {
@@ -217,7 +308,7 @@ export class NightModel {
       this.replace(request, { ...request, id, status: 'accepted' }),
     )
     night.lost = night.lost.filter(lost => lost.request !== request)
-    return true
+    return this.finishSinging(request)
   }
 
   setBlocked(patron, isBlocked) {
@@ -294,6 +385,7 @@ export class NightModel {
       night.lost = night.lost.filter(each => each !== dropped)
     }
     Object.assign(this.night, { open: false, lastCall: false, closedAt })
+    night.singing = night.breakEndsAt = undefined
     return true
   }
 
