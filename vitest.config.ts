@@ -33,6 +33,16 @@ export default defineConfig({
       },
       {
         extends: true,
+        test: {
+          name: 'proxies',
+          include: ['tests/proxies/*.test.ts'],
+          testTimeout: 180_000,
+          expect: { poll: { timeout: 30_000 } },
+          fileParallelism: false,
+        },
+      },
+      {
+        extends: true,
         // Where npm finds no ready-made SQLite module, each install compiles one.
         test: { name: 'package', include: ['tests/package/*.test.ts'], testTimeout: 1_200_000 },
       },

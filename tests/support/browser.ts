@@ -10,18 +10,21 @@ export const LAPTOP = { width: 1280, height: 800 }
 /** Chromium takes this name to loopback, and yet does not count it as secure, as it does localhost. */
 export const PLAIN_HOST = 'venue.test'
 
+/** A test file can add to these before it opens its first page. */
+export const BROWSER_FLAGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--disable-background-networking',
+  `--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1`,
+]
+
 let launching
 afterAll(async () => (await launching)?.close())
 
 const launch = () =>
   (launching ??= chromium.launch({
     executablePath: findBrowser(),
-    args: [
-      '--disable-gpu',
-      '--disable-quic',
-      '--disable-background-networking',
-      `--host-resolver-rules=MAP ${PLAIN_HOST} 127.0.0.1`,
-    ],
+    args: BROWSER_FLAGS,
   }))
 
 /**
@@ -60,7 +63,7 @@ export async function openApp(
     const { protocol, origin, href } = new URL(request.url())
     if (
       protocol.startsWith('http') &&
-      !href.startsWith(`${server.url}/`) &&
+      !`${href}/`.startsWith(`${server.url}/`) &&
       !otherOrigins.includes(origin)
     ) {
       problems.push(`A call went to ${href}`)

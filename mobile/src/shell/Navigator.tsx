@@ -15,6 +15,7 @@ import { onDemand, OnDemandScreens } from '@app/ui/kit/on-demand'
 import { EmptyState, LoadingState } from '@app/ui/kit/States'
 import { homeOf, navigationRef, type Routes } from '@app/ui/routes'
 import { watchEndOfHelping } from './end-of-helping'
+import { watchMissingSocket } from './missing-socket'
 
 const LOADING = (
   <>
@@ -69,6 +70,7 @@ export function Navigator(): ReactElement {
   const user = useAccount(account => account.user)
   const statusBar = useStatusBarOptions()
   useEffect(watchEndOfHelping, [])
+  useEffect(watchMissingSocket, [])
   return (
     <OnDemandScreens value={screens}>
       <Stack.Navigator
