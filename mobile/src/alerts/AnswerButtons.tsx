@@ -25,7 +25,7 @@ interface Props {
   requestId: string
   /** The answer that the host has now. Only the other one is offered. */
   given?: CallAnswer | null
-  onAnswered?(): void
+  onAnswered?(answer: CallAnswer): void
 }
 
 export function AnswerButtons({ requestId, given, onAnswered }: Props): ReactElement {
@@ -35,7 +35,7 @@ export function AnswerButtons({ requestId, given, onAnswered }: Props): ReactEle
     void answering.mutateAsync(answer).then(
       () => {
         toast(ANSWERS[answer].told)
-        onAnswered?.()
+        onAnswered?.(answer)
       },
       () => undefined,
     )

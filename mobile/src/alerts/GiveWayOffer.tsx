@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { songThatMakesRoom } from '@domain/away'
+import { isLive } from '@domain/request'
 import { useLatest } from '@app/lib/use-latest'
 import { ownInNight, useStepBack } from '@app/requests/away/hooks'
 import {
@@ -55,5 +56,12 @@ export default function GiveWayOffer({ requestId, onClose }: Props): null {
   useEffect(() => {
     if (isCalled) void offer.current()
   }, [isCalled, offer])
+
+  const isPointless =
+    mine?.some(({ id, status, asPartner }) => id === requestId && isLive(status) && !asPartner) ===
+    false
+  useEffect(() => {
+    if (isPointless) onClose()
+  }, [isPointless, onClose])
   return null
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { DeclinedCall } from './DeclinedCall'
 import { usePush } from './hooks'
 import { NoteBar } from './NoteBar'
 import { UpNextAlert } from './UpNextAlert'
@@ -10,6 +11,7 @@ export function LiveAlerts(): ReactElement {
   return (
     <>
       <NoteBar alerts={alerts} />
+      <DeclinedCall />
       {call && <UpNextAlert key={call.key} alert={call} />}
     </>
   )

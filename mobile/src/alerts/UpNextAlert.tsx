@@ -17,6 +17,7 @@ import { Touchable } from '@app/ui/kit/Touchable'
 import { themed, useColors } from '@app/ui/theme'
 import { FIXED, OPACITY, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { AnswerButtons } from './AnswerButtons'
+import { offerToGiveWay } from './DeclinedCall'
 import { closeAlert } from './listening'
 
 const SHORT_SCREEN = 700
@@ -96,7 +97,13 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
         </View>
         <Column style={[styles.actions, { marginBottom: insets.bottom }]}>
           {summons ? (
-            <AnswerButtons requestId={summons.requestId} onAnswered={close} />
+            <AnswerButtons
+              requestId={summons.requestId}
+              onAnswered={answer => {
+                close()
+                if (answer === 'declined') offerToGiveWay(summons.requestId)
+              }}
+            />
           ) : (
             <Button label="Got it" onPress={close} />
           )}

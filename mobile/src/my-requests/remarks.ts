@@ -26,9 +26,13 @@ function partnerRemark({ partner, edits, asPartner }: SongRequest): string | fal
 
 /** What the host has changed in a singer's request, and what still awaits the host. */
 export function remarksFor(request: SongRequest): string[] {
-  const { edits, keyChange, note } = request
+  const { edits, keyChange, note, status, missedCall, asPartner, away, singerName } = request
   const [song, key, oldNote] = [byHost(edits?.song), byHost(edits?.keyChange), byHost(edits?.note)]
   return [
+    status === 'accepted' &&
+      missedCall?.putOffBy === 'host' &&
+      'This song was called and missed, so the host put it back a few places.',
+    asPartner === true && away === true && `${singerName} is away, so this song waits for them.`,
     song && `The host changed your song from ${song.from.title}.`,
     key && `The host changed your key from ${formatKey(key.from)} to ${formatKey(keyChange)}.`,
     oldNote && (note ? 'The host changed your note.' : 'The host removed your note.'),

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x'
 import { memo, useState, type ReactElement } from 'react'
 import { Platform, ScrollView, useWindowDimensions } from 'react-native'
+import { nextToCall } from '@domain/away'
 import { isOnStage } from '@domain/on-stage'
 import { SECOND } from '@domain/time'
 import type { Session } from '@domain/venue'
@@ -8,12 +9,14 @@ import { useNow } from '@app/lib/clock'
 import { RunningBreak } from '@app/night/Break'
 import { ClosingSoonNotice } from '@app/night/Closing'
 import { IconButton } from '@app/ui/kit/Button'
-import { ErrorNotice } from '@app/ui/kit/Notice'
+import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { BarText } from '@app/ui/kit/Text'
 import { themed, useIsWide } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
 import { useQueueActions } from './actions'
+import { SkipButton } from './away/SkipButton'
+import { describeStepBack } from './away/wording'
 import type { Board } from './board'
 import { FullQueueNotice } from './FullQueueNotice'
 import { KeyHints } from './KeyHints'
@@ -54,6 +57,7 @@ export const Dock = memo(function QueueDock({
   const wide = useIsWide()
   const sharesColumn = !wide && session.state === 'open'
   const isCramped = sharesColumn || isLow
+  const steppedBack = describeStepBack(board)
   return (
     <BarText>
       <Column gap="sm" style={styles.dock}>
@@ -77,11 +81,21 @@ export const Dock = memo(function QueueDock({
           {session.state === 'open' && restorable > 0 && <RestoreOffer session={session} />}
           <RunningBreak session={session} />
           {singing && <SingingCard item={singing} />}
+          {steppedBack !== null && <Notice tone="accent" message={steppedBack} />}
           {board.upNext && (
             <UpNextCard
               item={board.upNext}
-              isLast={board.queue.length === 0}
+              isLast={!nextToCall(board.queue.map(({ request }) => request))}
               canPutBack={session.state === 'open'}
+              skipButton={
+                session.state === 'open' && (
+                  <SkipButton
+                    key={board.upNext.request.id}
+                    item={board.upNext}
+                    tonight={board.requests}
+                  />
+                )
+              }
               folded={folded ?? isCramped}
               onFold={setFolded}
               endTurn={endTurn}

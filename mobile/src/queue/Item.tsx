@@ -1,3 +1,4 @@
+import DoorOpen from 'lucide-react-native/icons/door-open'
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement, ReactNode } from 'react'
@@ -118,12 +119,14 @@ export function Code({ request }: { request: SongRequest }): ReactElement | null
   ) : null
 }
 
-/** What only some requests have, for a row that wraps: changes, a repeat and the note. */
+/** What only some requests have, for a row that wraps: absence, changes, a repeat and the note. */
 export function Remarks({ request }: { request: SongRequest }): ReactElement {
   const styles = useStyles()
   const { changes, repeat } = remarksOn(request)
   return (
     <>
+      {request.away && <Pill label="Away" tone="danger" icon={DoorOpen} />}
+      {request.missedCall && <Pill label="Missed a call" />}
       {changes.map(change => (
         <Pill key={change} label={change} tone="accent" icon={Pencil} />
       ))}

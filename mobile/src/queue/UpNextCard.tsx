@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { callProgress } from '@domain/call'
 import { SECOND } from '@domain/time'
 import { useNow } from '@app/lib/clock'
@@ -22,6 +22,7 @@ interface Props {
   /** Nobody follows, so the main button is already Mark sung. */
   isLast: boolean
   canPutBack: boolean
+  skipButton: ReactNode
   /** A few lines, which leaves the room to the lists. */
   folded: boolean
   onFold(folded: boolean): void
@@ -32,6 +33,7 @@ export function UpNextCard({
   item,
   isLast,
   canPutBack,
+  skipButton,
   folded,
   onFold,
   endTurn,
@@ -56,7 +58,12 @@ export function UpNextCard({
           <KeyTag keyChange={item.request.keyChange} />
           {foldButton}
         </Row>
-        <Progress item={item} />
+        <Row gap="sm" style={styles.progress}>
+          <Column grow>
+            <Progress item={item} />
+          </Column>
+          {skipButton}
+        </Row>
       </ItemCard>
     )
   }
@@ -81,6 +88,7 @@ export function UpNextCard({
       <ItemText item={item} />
       <CallStatus
         request={item.request}
+        skipButton={skipButton}
         onPutBack={canPutBack ? () => open({ kind: 'putBack', item }) : undefined}
       />
     </ItemCard>
@@ -114,6 +122,7 @@ function Progress({ item }: { item: QueueItem }): ReactElement {
 const useStyles = themed(colors => ({
   card: { paddingLeft: SPACE.lg, borderColor: colors.accent },
   folded: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  progress: { paddingRight: SPACE.sm },
   unfolded: { gap: SPACE.sm, paddingRight: SPACE.lg, paddingBottom: SPACE.md },
   top: { marginRight: -SPACE.lg, marginBottom: -SPACE.sm },
   label: { flexGrow: 1 },

@@ -1,3 +1,4 @@
+import { nextToCall } from '@domain/away'
 import { singersOf } from '@domain/partner'
 import type { RestoreOffer } from '@domain/queue'
 import { isLive, type SongRequest } from '@domain/request'
@@ -27,11 +28,12 @@ export const whoSings = ({ request: { partner }, singer }: QueueItem): string =>
 
 /** The screen's one main button. With no `change` it is disabled. */
 export function mainAction({ upNext, queue }: Board): { label: string; change?: QueueChange } {
-  const top = queue.at(0)
+  const next = nextToCall(queue.map(({ request }) => request))
+  const top = queue.find(({ request }) => request === next)
   if (!top)
     return upNext
       ? { label: 'Mark sung', change: changeStatus(upNext, 'sung') }
-      : { label: 'Notify next' }
+      : { label: queue.length > 0 ? 'Everyone is away' : 'Notify next' }
   return {
     label: upNext ? `Mark sung and notify ${top.singer}` : `Notify next: ${top.singer}`,
     change: { kind: 'notify', requestId: top.request.id, sungRequestId: upNext?.request.id },

@@ -1,6 +1,5 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward'
 import type { ReactElement } from 'react'
-import type { ViewProps } from 'react-native'
 import { songThatMakesRoom } from '@domain/away'
 import type { SongRequest } from '@domain/request'
 import { serverNow } from '@app/lib/clock'
@@ -12,13 +11,13 @@ import { useConfirm } from '@app/ui/kit/Dialog'
 import { useSkip } from './hooks'
 import { describeSkip } from './wording'
 
-interface Props extends Pick<ViewProps, 'style'> {
+interface Props {
   item: QueueItem
   tonight: SongRequest[]
 }
 
 /** Give it the request's id as its key, so that its question goes when that singer does. */
-export function SkipButton({ item: { request, singer }, tonight, style }: Props): ReactElement {
+export function SkipButton({ item: { request, singer }, tonight }: Props): ReactElement {
   const skipping = useSkip()
   const makesRoom = songThatMakesRoom(tonight, request.patronId)
   const skip = useListWrite(skipping, skipped => describeSkip(singer, skipped, makesRoom))
@@ -46,7 +45,6 @@ export function SkipButton({ item: { request, singer }, tonight, style }: Props)
       disabled={request.call === null}
       busy={skipping.isPending}
       onPress={press}
-      style={style}
     />
   )
 }

@@ -4,7 +4,7 @@ import CircleX from 'lucide-react-native/icons/circle-x'
 import Footprints from 'lucide-react-native/icons/footprints'
 import Megaphone from 'lucide-react-native/icons/megaphone'
 import Send from 'lucide-react-native/icons/send'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { callProgress, stillRings, type CallProgress } from '@domain/call'
 import type { SongRequest } from '@domain/request'
@@ -33,10 +33,11 @@ interface Props {
   request: SongRequest
   /** Left out once requests have closed, when there is no queue to go back to. */
   onPutBack?(): void
+  skipButton: ReactNode
 }
 
 /** What came of calling the singer who is up next. Its buttons stay put as the status changes. */
-export function CallStatus({ request, onPutBack }: Props): ReactElement {
+export function CallStatus({ request, onPutBack, skipButton }: Props): ReactElement {
   const now = useNow(SECOND / 2)
   const progress = callProgress(request, now)
   const canRing = progress !== 'aloud' && (!request.call || stillRings(request.call, now))
@@ -52,7 +53,7 @@ export function CallStatus({ request, onPutBack }: Props): ReactElement {
         </Text>
       </Row>
       <ErrorNotice error={calling.error} />
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         {canRing && (
           <Button
             label="Call again"
@@ -62,7 +63,7 @@ export function CallStatus({ request, onPutBack }: Props): ReactElement {
             disabled={progress === 'sending'}
             busy={calling.isPending}
             onPress={() => calling.mutate()}
-            style={styles.grow}
+            style={styles.button}
           />
         )}
         {onPutBack && (
@@ -72,9 +73,10 @@ export function CallStatus({ request, onPutBack }: Props): ReactElement {
             compact
             writes
             onPress={onPutBack}
-            style={styles.grow}
+            style={styles.button}
           />
         )}
+        {skipButton}
       </Row>
     </Column>
   )
@@ -88,4 +90,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   grow: { flex: 1 },
+  button: { flexGrow: 1 },
 })

@@ -10,6 +10,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { describeKey } from '@domain/key-change'
 import { useQueueActions } from '@app/queue/actions'
+import { PresenceButtons } from '@app/queue/away/PresenceButtons'
 import { BlockButton } from '@app/queue/BlockButton'
 import type { CurrentItem, QueueItem } from '@app/queue/board'
 import { changeStatus } from '@app/queue/changes'
@@ -63,6 +64,7 @@ export function ActionsSheet({ item, queue, onClose }: Props): ReactElement {
       </Column>
       {!over && status === 'accepted' && <Mover requestId={id} queue={queue} />}
       <Column gap="sm">
+        {!over && <PresenceButtons singer={item.request} name={item.singer} onDone={onClose} />}
         {!over && (
           <Button
             {...ACTION}

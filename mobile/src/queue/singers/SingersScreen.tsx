@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users'
 import { useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useTonight } from '@app/night/hooks'
+import { PresenceButtons } from '@app/queue/away/PresenceButtons'
 import { BlockButton } from '@app/queue/BlockButton'
 import { MessageSheet } from '@app/queue/calling/MessageSheet'
 import { describeGoneSinger } from '@app/queue/calling/wording'
@@ -130,6 +131,7 @@ function SingerCard({ row, visits, onPress }: CardProps): ReactElement {
             {row.name}
           </Text>
           {row.upNext && <Pill label="Up next" tone="accent" />}
+          {row.away && <Pill label="Away" tone="danger" />}
           {row.walkUp && <Pill label="Walk-up" />}
           {blocked && <Pill label="Blocked" tone="danger" />}
         </Row>
@@ -173,6 +175,11 @@ function SingerSheet({ sessionId, row, isGone, onClose }: SheetProps): ReactElem
       leading={<Artwork seed={row.patronId} />}
       onClose={onClose}
     >
+      <PresenceButtons
+        singer={{ sessionId, patronId: row.patronId }}
+        name={row.name}
+        onDone={onClose}
+      />
       {isGone ? (
         <Notice tone="accent" message={describeGoneSinger(row.name)} />
       ) : row.walkUp ? (

@@ -35,6 +35,8 @@ export function singerRows(singers: Singer[], requests: SongRequest[]): SingerRo
       name: nameOf(singer),
       counts: `${counted(singer.requestCount, 'request')} · ${singer.sungCount} sung`,
       next: nextWords(next),
+      // With nothing waiting, the mark holds nothing up.
+      away: next?.away,
       upNext: next?.status === 'upnext',
     }
   })
