@@ -34,6 +34,8 @@ export interface Listening {
   urgent: boolean
   /** A call would be seen or heard on this device now. */
   canAlert: boolean
+  /** Its pocket ring has stopped or failed, so it is about to sleep and counts as not connected. */
+  outOfReach?: boolean
   venueIds: string[]
   /** From `areaOf`, while the map is on screen. */
   mapArea?: string

@@ -81,7 +81,7 @@ test("a whole night on a venue's plain HTTP, with only what the oldest browsers 
     await see(singers[name], 'Accepted')
   }
   const { Ann: ann, Bo: bo } = singers
-  await see(ann, 'No notifications in this browser')
+  await see(ann, 'Ring in my pocket')
 
   await expectQueue(host, ['Ann', 'Bo'])
   const finger = await fingerOf(host)

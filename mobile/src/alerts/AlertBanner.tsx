@@ -7,6 +7,8 @@ import { Button } from '@app/ui/kit/Button'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { useAlertObstacle, usePush } from './hooks'
 import { askPermission } from './listening'
+import { PocketCard } from './pocket/PocketCard'
+import { pocket } from './pocket/this-pocket'
 import { OBSTACLES, type Obstacle } from './wording'
 
 /** What stands in the way of a call, with the one thing that removes it. */
@@ -38,10 +40,22 @@ export function ObstacleNotice({ obstacle }: { obstacle: NonNullable<Obstacle> }
   )
 }
 
-/** For My Requests. Permission is asked for only once there is a request to be called for. */
-export function AlertBanner(): ReactElement | null {
+/** For My Requests. Nothing is asked for or offered until there is a request to be called for. */
+export function AlertBanner(): ReactElement {
   const obstacle = useAlertObstacle()
-  const waiting = usePush(push => push.waiting)
-  if (!obstacle || (obstacle === 'unasked' && !waiting)) return null
-  return <ObstacleNotice obstacle={obstacle} />
+  const waiting = usePush(push => Boolean(push.awaited))
+  const isPocketOn = usePush(push => push.pocketState.playback !== 'off')
+  const offered = waiting && obstacle !== 'switchedOff' ? pocket : null
+  const matters = {
+    unasked: waiting,
+    denied: !isPocketOn,
+    unavailable: !offered,
+    switchedOff: true,
+  }
+  return (
+    <>
+      {offered && <PocketCard pocket={offered} />}
+      {obstacle && matters[obstacle] && <ObstacleNotice obstacle={obstacle} />}
+    </>
+  )
 }

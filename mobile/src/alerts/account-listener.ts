@@ -15,6 +15,7 @@ import { queryClient } from '@app/api/query-client'
 import { serverNow } from '@app/lib/clock'
 import { log } from '@app/lib/log'
 import { newId } from '@app/lib/new-id'
+import type { Alert, AlertKind } from '@app/platform/alert-device'
 import { alertDevice } from '@app/platform/alerts'
 import { storage } from '@app/platform/storage'
 import { myRequestsQuery } from '@app/requests/hooks'
@@ -39,6 +40,18 @@ const logFailure = (error: unknown): false => {
 
 export const readPermission = (): Promise<unknown> =>
   alertDevice.readPermission().then(permission => usePush.setState({ permission }), logFailure)
+
+/** Resolves to whether someone who is not looking could notice the alert. */
+async function raise(alert: Alert): Promise<boolean> {
+  const { pocket } = usePush.getState()
+  const raising = alertDevice.raise(alert, { isSilent: pocket?.isPlaying }).catch(logFailure)
+  return (alert.kind === 'call' && (await pocket?.ring())) || raising
+}
+
+function withdraw(kind: AlertKind): void {
+  if (kind === 'call') usePush.getState().pocket?.stopRinging()
+  void alertDevice.withdraw(kind).catch(logFailure)
+}
 
 /** Everything that listens for one signed-in account: its connection, its requests and its alerts. */
 export class AccountListener {
@@ -67,8 +80,8 @@ export class AccountListener {
       now: serverNow,
       isSwitchedOn,
       isInFront,
-      raise: alert => alertDevice.raise(alert).catch(logFailure),
-      withdraw: kind => void alertDevice.withdraw(kind).catch(logFailure),
+      raise,
+      withdraw,
       show: alerts => usePush.setState({ alerts }),
       acknowledge: this.push.acknowledge,
     })
@@ -104,7 +117,7 @@ export class AccountListener {
     this.stopped = true
     this.push.connection.stop()
     this.presenter.clear()
-    usePush.setState({ connected: false, waiting: false })
+    usePush.setState({ connected: false, awaited: undefined })
     void alertDevice.showWait(null).catch(logFailure)
   }
 
@@ -158,8 +171,8 @@ export class AccountListener {
   }
 
   private tick(): void {
-    const { connected, waiting } = usePush.getState()
-    if (waiting && !connected) refresh(requestKeys.myRequests)
+    const { connected, awaited } = usePush.getState()
+    if (awaited && !connected) refresh(requestKeys.myRequests)
     this.presenter.followClock()
     this.update()
   }
@@ -167,16 +180,18 @@ export class AccountListener {
   /** Brings the server and the system up to date with this device's state. */
   private update(): void {
     if (this.stopped) return
-    const { permission, connected, waiting } = usePush.getState()
+    const { permission, connected, awaited, pocket, pocketState } = usePush.getState()
     const hasGivenUp = !connected && Date.now() - this.heardAt > GIVE_UP_AFTER
     const request = hasGivenUp ? undefined : soonestRequest(this.requests, serverNow())
     // This comes straight back here, through the subscription.
-    if (waiting !== Boolean(request)) return usePush.setState({ waiting: Boolean(request) })
+    if (awaited !== request) return usePush.setState({ awaited: request })
 
     const canNotify = isSwitchedOn() && permission === 'granted'
+    const canAlert = canNotify || (isSwitchedOn() && (isInFront() || Boolean(pocket?.canAlert)))
     this.push.connection.listen({
-      urgent: waiting || (isStaff(useAccount.getState().user) && isInFront()),
-      canAlert: canNotify || (isSwitchedOn() && isInFront()),
+      urgent: Boolean(request) || (isStaff(useAccount.getState().user) && isInFront()),
+      canAlert,
+      outOfReach: (!canAlert && pocketState.playback !== 'off') || undefined,
       ...useWatched.getState(),
     })
 

@@ -1,5 +1,5 @@
 import { create } from 'zustand'
-import type { CallAnswer } from '@domain/request'
+import type { CallAnswer, SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
 import { http } from '@app/api/client'
 import { useAccount } from '@app/api/current-account'
@@ -8,6 +8,8 @@ import type { Alert, Permission } from '@app/platform/alert-device'
 import { fetchMyRequests } from '@app/requests/api'
 import { requestKeys } from '@app/requests/keys'
 import { answerCall } from './api'
+import type { PocketRing } from './pocket/pocket-ring'
+import { POCKET_OFF, type PocketState } from './pocket/state'
 import { obstacleOf, type Obstacle } from './wording'
 
 interface PushState {
@@ -17,8 +19,11 @@ interface PushState {
   /** A browser makes no sound on a page that has not been tapped since it loaded. */
   soundNeedsTap: boolean
   alerts: Alert[]
-  /** The singer has a live request. */
-  waiting: boolean
+  /** The singer's live request that will be called first. */
+  awaited: SongRequest | undefined
+  /** Null until its script, which comes with My Requests, has been used. */
+  pocket: PocketRing | null
+  pocketState: PocketState
 }
 
 export const usePush = create<PushState>(() => ({
@@ -26,7 +31,9 @@ export const usePush = create<PushState>(() => ({
   connected: false,
   soundNeedsTap: false,
   alerts: [],
-  waiting: false,
+  awaited: undefined,
+  pocket: null,
+  pocketState: POCKET_OFF,
 }))
 
 const POLL_EVERY = 30 * SECOND

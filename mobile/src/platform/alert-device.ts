@@ -11,8 +11,11 @@ export interface AlertDevice {
   requestPermission(): Promise<Permission>
   /** Null where the app cannot open them. */
   openSettings: (() => void) | null
-  /** Resolves to whether the system is showing a notification for it. */
-  raise(alert: Alert): Promise<boolean>
+  /**
+   * Resolves to whether the system is showing a notification for it. It `isSilent` while the pocket
+   * ring has the speaker.
+   */
+  raise(alert: Alert, options?: { isSilent?: boolean }): Promise<boolean>
   withdraw(kind: AlertKind): Promise<void>
   /** Null when there is nothing to wait for. */
   showWait(wait: Wait | null): Promise<void>
@@ -42,6 +45,10 @@ export const VIBRATIONS: Record<AlertKind, number[]> = {
   top: [200],
   message: [200, 120, 200],
 }
+
+/** A call's tune in hertz, with 0 for a rest. High notes carry over a crowd from a small speaker. */
+export const FANFARE: number[] = [784, 988, 1175, 1568, 0, 0]
+export const NOTE_SECONDS = 0.18
 
 /** Where a singer stands, for what the system shows while the app is out of sight. */
 export interface Wait {

@@ -29,11 +29,11 @@ export const alertDevice: AlertDevice = {
     return permission()
   },
 
-  async raise({ kind, title, body, sentAt }) {
+  async raise({ kind, title, body, sentAt }, { isSilent } = {}) {
     if (kind === 'call') showInTitle({ call: title })
     navigator.vibrate?.(VIBRATIONS[kind])
     // Starting the audio can take a while, so the alert is drawn first.
-    setTimeout(() => void chime(kind).catch(() => undefined), 50)
+    if (!isSilent) setTimeout(() => void chime(kind).catch(() => undefined), 50)
     if (permission() !== 'granted' || (kind !== 'call' && !document.hidden)) return false
     const options = {
       body,

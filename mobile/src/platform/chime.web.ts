@@ -1,16 +1,13 @@
 import { SECOND } from '@domain/time'
 import { pause } from '@app/lib/async'
-import type { AlertKind } from './alert-device'
+import { FANFARE, NOTE_SECONDS, type AlertKind } from './alert-device'
 import { onTap } from './taps.web'
 
-const FANFARE = [784, 988, 1175, 1568, 0, 0]
-/** In hertz, with 0 for a rest. High notes carry over a crowd from a small speaker. */
 const TUNES: Record<AlertKind, number[]> = {
   call: [...FANFARE, ...FANFARE, ...FANFARE],
   top: [784, 988],
   message: [988, 784],
 }
-const NOTE_SECONDS = 0.18
 const TOO_LATE_MS = 2000
 
 const IS_SAFARI = 'GestureEvent' in window

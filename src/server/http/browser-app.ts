@@ -31,7 +31,8 @@ const PAGE_HEADERS: FastifyHelmetOptions = {
       imgSrc: [SELF, 'data:'],
       connectSrc: [ownSockets],
       manifestSrc: [SELF],
-      mediaSrc: [SELF],
+      // The pocket ring's track is made in the page.
+      mediaSrc: ['blob:'],
       baseUri: [NONE],
       formAction: [NONE],
       frameAncestors: [NONE],

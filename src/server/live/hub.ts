@@ -170,7 +170,7 @@ export class Hub {
     peer.listening = listening
     for (const watched of watchedTopics(listening)) this.topics.add(watched, peer)
     if (!accountId) return
-    const devices = [...this.topics.of(topic)]
+    const devices = [...this.topics.of(topic)].filter(device => !device.listening?.outOfReach)
     const canAlert = devices.some(device => device.listening?.canAlert ?? true)
     this.presence.set(accountId, devices.length > 0 ? canAlert : undefined)
   }

@@ -118,6 +118,7 @@ export class Peer {
 const listening = Joi.object<Listening, true>({
   urgent: Joi.boolean().required(),
   canAlert: Joi.boolean().required(),
+  outOfReach: Joi.boolean(),
   venueIds: Joi.array().items(identifier()).max(MAX_WATCHED_VENUES).required(),
   mapArea: identifier(),
 })
