@@ -1,11 +1,11 @@
 // Imports run one way. docs/ARCHITECTURE.md has the layers.
-const SERVER_FEATURES = ['accounts', 'venues', 'connect', 'songbook', 'night']
+const SERVER_FEATURES = ['accounts', 'venues', 'connect', 'songbook', 'night', 'openkj']
 const SERVER_LAYERS = ['common', 'db', 'http', 'live', ...SERVER_FEATURES]
 
 // prettier-ignore
 const APP_LAYERS = [
   'lib', 'platform', 'api', 'ui', 'connect', 'account', 'plans', 'map', 'venues', 'songbook', 'requests',
-  'alerts', 'my-requests', 'night', 'stage', 'queue', 'dashboard', 'settings', 'shell',
+  'alerts', 'my-requests', 'night', 'stage', 'openkj', 'queue', 'dashboard', 'settings', 'shell',
 ]
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to })

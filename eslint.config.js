@@ -84,7 +84,7 @@ const onlyTheAppsOwnWays = {
 }
 
 /** Lowest first. Each owns the tables that its tables.ts declares. */
-const TABLE_OWNERS = ['live', 'accounts', 'venues', 'songbook', 'night']
+const TABLE_OWNERS = ['live', 'accounts', 'venues', 'songbook', 'night', 'openkj']
 const tablesOf = owner =>
   readFileSync(new URL(`src/server/${owner}/tables.ts`, import.meta.url), 'utf8')
     .split('interface Tables')[1]

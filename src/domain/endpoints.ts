@@ -9,6 +9,7 @@ import type { Helper, HelperInvitation } from './helper'
 import type { Highlights, Wish, WishInput } from './highlights'
 import type { HiddenList, HiddenListChange } from './hiding'
 import type { BulkRejection, NewcomerPause } from './moderation'
+import type * as openkj from './openkj'
 import type { PartnerInvitation } from './partner'
 import type { NightRecord, PastNight, Regular } from './past-night'
 import type { Move, RestoreOffer } from './queue'
@@ -182,6 +183,13 @@ export interface Endpoints extends BookReads {
   'GET /sessions/:id/regulars': { reply: List<Regular> }
 
   'GET /sessions/:id/current-turns': { reply: CurrentTurns }
+  'GET /me/openkj-key': { reply: openkj.OpenkjStatus }
+  'POST /me/openkj-key': { reply: openkj.NewOpenkjKey }
+  'DELETE /me/openkj-key': {}
+  'POST /openkj': { body: openkj.OpenkjCall; reply: openkj.OpenkjReply }
+  'GET /sessions/:id/in-openkj': { reply: List<openkj.TakenRequest> }
+  'DELETE /requests/:id/in-openkj': {}
+
   'GET /stage/:id': { reply: Stage }
   'GET /venues/:id/stage-link': { reply: StageLink }
   'POST /venues/:id/stage-link': { reply: StageLink }

@@ -15,6 +15,7 @@ import { budgetTransfers } from './http/transfers'
 import { limitWritesAtOnce } from './http/writes-at-once'
 import { serveEvents } from './live/hub'
 import * as night from './night'
+import * as openkj from './openkj'
 import * as songbook from './songbook'
 import * as venues from './venues'
 import { keepSweeping } from './wiring'
@@ -99,6 +100,8 @@ export async function buildApp(context: Context): Promise<Api> {
     ...night.callRoutes(context),
     ...night.pastNightRoutes(context),
     ...night.stageRoutes(context),
+    ...openkj.hostRoutes(context),
+    ...openkj.protocolRoute(context),
   })
   return api
 }

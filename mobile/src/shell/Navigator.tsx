@@ -57,6 +57,7 @@ const screens = {
   Songbook: onDemand(() => import('@app/songbook/manage/SongbookScreen'), LOADING),
   Tidy: onDemand(() => import('@app/songbook/manage/tidying/TidyScreen'), LOADING),
   HiddenSongs: onDemand(() => import('@app/songbook/manage/hiding/HiddenSongsScreen'), LOADING),
+  Openkj: onDemand(() => import('@app/openkj/OpenkjScreen'), LOADING),
   Import: onDemand(() => import('@app/songbook/manage/import/ImportScreen'), LOADING),
 }
 
@@ -110,6 +111,7 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="Tidy" component={screens.Tidy} />
             <Stack.Screen name="HiddenSongs" component={screens.HiddenSongs} />
             <Stack.Screen name="Import" component={screens.Import} />
+            <Stack.Screen name="Openkj" component={screens.Openkj} />
             <Stack.Screen name="Subscription" component={screens.Subscription} />
           </>
         )}

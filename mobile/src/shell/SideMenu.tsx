@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native'
 import BookOpen from 'lucide-react-native/icons/book-open'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import CreditCard from 'lucide-react-native/icons/credit-card'
+import Disc3 from 'lucide-react-native/icons/disc-3'
 import HandHelping from 'lucide-react-native/icons/hand-helping'
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard'
 import ListMusic from 'lucide-react-native/icons/list-music'
@@ -45,6 +46,7 @@ const FOR_HOSTS: Destination[] = [
   ['Calendar', CalendarDays, 'Calendar'],
   ['Venues', Store, 'Venues'],
   ['Songbooks', BookOpen, 'Songbook'],
+  ['OpenKJ', Disc3, 'Openkj'],
   ['Subscription', CreditCard, 'Subscription'],
 ]
 

@@ -45,6 +45,7 @@ const PATHS: Record<keyof Routes, string> = {
   Import: 'host/import',
   Tidy: 'host/tidy',
   HiddenSongs: 'host/hidden/:venueId',
+  Openkj: 'host/openkj',
   Subscription: 'host/subscription',
 }
 

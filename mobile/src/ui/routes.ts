@@ -38,6 +38,7 @@ export type Routes = {
   Import: { settingUp?: boolean } | undefined
   Tidy: undefined
   HiddenSongs: { venueId: string }
+  Openkj: undefined
   Subscription: undefined
 }
 

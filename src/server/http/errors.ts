@@ -15,7 +15,7 @@ const STORAGE_MESSAGES: Record<StorageFault, string> = {
 
 const NO_SUCH_ROUTE = new Refusal(404, 'not_found', 'That address was not found.')
 
-function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
+export function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error
   if (error.statusCode === 413) {
     const limit = describeSize(request.routeOptions.bodyLimit)

@@ -9,25 +9,36 @@ import type { VenueRow } from './tables'
 /** Whoever asks for something at a venue. */
 export type Actor = Pick<UserRow, 'id' | 'role'>
 
-/** `manage` changes the venue itself. `runNights` covers its sessions, queue, calls and messages. */
-export type Ability = 'manage' | 'runNights'
+/** A host's OpenKJ key. It is no `Actor`, so nothing that is meant for people takes it. */
+export interface KeyActor {
+  /** The host's id. */
+  openkjOf: string
+}
+
+/**
+ * `manage` changes the venue itself. `runNights` covers its sessions, queue, calls and messages.
+ * `playTracks` reads the queue, opens requests and sets Last call.
+ */
+export type Ability = 'playTracks' | 'manage' | 'runNights'
 
 export type VenueRef = Pick<VenueRow, 'id' | 'hostId' | 'helperIds'>
 
-const ABILITIES: Record<'owner' | 'helper' | 'visitor', readonly Ability[]> = {
+const ABILITIES: Record<'owner' | 'helper' | 'openkj' | 'visitor', readonly Ability[]> = {
   owner: ['manage', 'runNights'],
   helper: ['runNights'],
+  openkj: ['playTracks'],
   visitor: [],
 }
 
 export const helpersOf = (venue: VenueRef): string[] => JSON.parse(venue.helperIds)
 
-function standingOf(actor: Actor | null, venue: VenueRef): keyof typeof ABILITIES {
+function standingOf(actor: Actor | KeyActor | null, venue: VenueRef): keyof typeof ABILITIES {
+  if (actor && 'openkjOf' in actor) return actor.openkjOf === venue.hostId ? 'openkj' : 'visitor'
   if (actor?.id === venue.hostId) return 'owner'
   return actor && helpersOf(venue).includes(actor.id) ? 'helper' : 'visitor'
 }
 
-export const may = (actor: Actor | null, venue: VenueRef, ability: Ability): boolean =>
+export const may = (actor: Actor | KeyActor | null, venue: VenueRef, ability: Ability): boolean =>
   ABILITIES[standingOf(actor, venue)].includes(ability)
 
 /** `staff` run its nights, `stage` are its stage screens, and `viewers` have it on screen. */

@@ -1,4 +1,4 @@
-export { may, tellAtVenue, tellVenue, type Actor, type VenueRef } from './access'
+export { may, tellAtVenue, tellVenue, type Actor, type KeyActor, type VenueRef } from './access'
 export { unskipOpened } from './dates'
 export { hoursRoutes } from './hours-routes'
 export { helperRoutes } from './helper-routes'

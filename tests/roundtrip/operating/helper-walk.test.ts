@@ -47,6 +47,8 @@ const RUNS_NIGHTS = [
   'GET /sessions/{id}/messages',
   'POST /sessions/{id}/messages',
   'GET /sessions/{id}/regulars',
+  'GET /sessions/{id}/in-openkj',
+  'DELETE /requests/{id}/in-openkj',
 ]
 
 /** These answer a helper as they answer anybody else: their own data, what is public, or a refusal. */
@@ -147,6 +149,10 @@ const GAINS_NOTHING = [
   'POST /requests/{id}/answer',
   'GET /sessions/{id}/record',
   'GET /sessions/{id}/export',
+  'GET /me/openkj-key',
+  'POST /me/openkj-key',
+  'DELETE /me/openkj-key',
+  'POST /openkj',
   'GET /stage/{id}',
   'GET /venues/{id}/stage-link',
   'POST /venues/{id}/stage-link',

@@ -19,6 +19,7 @@ const NEEDS_NO_TOKEN = [
   'POST /auth/federated/start',
   'GET /auth/federated/callback',
   'POST /auth/federated',
+  'POST /openkj',
   'GET /stage/{id}',
   'GET /partner-links/{id}',
   'POST /partner-links/{id}/decline',
@@ -88,6 +89,9 @@ const OPEN_TO_ANY_HOST = [
   'GET /songbook/export',
   'GET /songbook/makers',
   'PUT /songbook/makers',
+  'GET /me/openkj-key',
+  'POST /me/openkj-key',
+  'DELETE /me/openkj-key',
   'GET /blocks',
   'DELETE /blocks/{id}',
 ]

@@ -1,0 +1,4 @@
+export const openkjKeys = {
+  status: ['openkj'],
+  taken: (sessionId: string) => ['in-openkj', sessionId],
+} as const

@@ -1,0 +1,2 @@
+export { hostRoutes } from './host-routes'
+export { protocolRoute } from './protocol-route'
