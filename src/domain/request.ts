@@ -47,6 +47,8 @@ export interface Call {
   ringsUntil: Instant | null
   /** Set while somebody else is still singing. */
   songAhead?: boolean
+  /** Set while a break stands between the call and the song. */
+  breakEndsAt?: Instant
 }
 
 export type CancelledBy = 'patron' | 'host' | 'close'

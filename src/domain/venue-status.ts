@@ -23,6 +23,10 @@ export function runningDate({ session }: Pick<Venue, 'session'>, now: number): s
   return session.state === 'open' || now >= Date.parse(session.opensAt) ? session.date : null
 }
 
+/** A night that opens just after midnight is still "tonight" to someone who is out. */
+export const opensTonight = (day: string, today: string, opensIn: number): boolean =>
+  day === today || opensIn < DAY / 4
+
 const closed = (detail: string | null): VenueStatus => ({ kind: 'closed', label: 'Closed', detail })
 
 export function venueStatus(
@@ -47,8 +51,7 @@ export function venueStatus(
   const opensAt = Date.parse(session.opensAt)
   const time = describeInstant(session.opensAt, session.opensUtcOffsetMin, { twelveHour })
   const day = calendarDate(opensAt, session.opensUtcOffsetMin)
-  // A night that opens just after midnight is still "tonight" to someone who is out.
-  if (day === today || opensAt - now < DAY / 4) {
+  if (opensTonight(day, today, opensAt - now)) {
     return { kind: 'soon', label: `Opens at ${time}`, detail: null }
   }
   const next = `Next: ${describeComingDay(day, today)} at ${time}`

@@ -7,6 +7,7 @@ import type { LockedNight } from './lock'
 import { clearStage } from './on-stage'
 import { requireOpen, saveSession } from './sessions'
 import type { SessionRow } from './tables'
+import { tellCalledSinger } from './tell'
 
 /** Starts a break, or moves the end of the one that is on. */
 export async function setBreak(
@@ -27,6 +28,7 @@ export async function setBreak(
     )
   }
   await clearStage(command, night)
+  await tellCalledSinger(command, session.id)
   await setDueAt(command, venue, Math.min(venue.dueAt ?? Infinity, breakEndsAt))
   return saveSession(command, { venue, session: { ...session, breakEndsAt } })
 }
@@ -36,6 +38,7 @@ export async function endBreak(
   { venue, session }: LockedNight,
 ): Promise<SessionRow> {
   if (session.breakEndsAt === null) return session
+  await tellCalledSinger(command, session.id)
   const resumedAt = Math.min(session.breakEndsAt, command.now)
   return saveSession(command, { venue, session: { ...session, breakEndsAt: null, resumedAt } })
 }

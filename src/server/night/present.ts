@@ -1,5 +1,12 @@
 import { RINGS_AFTER_CLOSE_FOR } from '@domain/call'
-import { isLive, isSameChoice, isWaiting, type SongRepeat, type SongRequest } from '@domain/request'
+import {
+  isLive,
+  isSameChoice,
+  isWaiting,
+  type Call,
+  type SongRepeat,
+  type SongRequest,
+} from '@domain/request'
 import { toInstant, toInstantOrNull } from '@domain/time'
 import { NO_ESTIMATE, type Wait } from '@domain/wait'
 import type { Reader } from '../db/context'
@@ -85,7 +92,7 @@ const toRequest = (
   venue: VenueName,
   repeat: SongRequest['repeat'],
   estimate: Wait,
-  ringsUntil: number | null,
+  callTimes: CallTimes | null,
   away: Set<string>,
 ): SongRequest => ({
   id: row.id,
@@ -127,7 +134,8 @@ const toRequest = (
           calledAt: toInstant(row.calledAt),
           deliveredAt: toInstantOrNull(row.deliveredAt),
           answer: row.answer,
-          ringsUntil: toInstantOrNull(row.status === 'upnext' ? ringsUntil : null),
+          ringsUntil: null,
+          ...(row.status === 'upnext' && callTimes),
           songAhead: (row.status === 'upnext' && row.calledAhead === 1) || undefined,
         },
   onStage: row.onStageUntil !== null,
@@ -146,8 +154,8 @@ export async function presentRequests(
   const plays = await queuedAndSungIn(reader.db, sessionId, new Set(waitingSongs))
   const estimate =
     rows.some(row => row.position !== null) && (await estimatorFor(reader, sessionId))
-  const ringsUntil = rows.some(row => row.status === 'upnext')
-    ? await readRingsUntil(reader.db, sessionId)
+  const callTimes = rows.some(row => row.status === 'upnext')
+    ? await readCallTimes(reader.db, sessionId)
     : null
   const away = await awayIn(reader.db, sessionId)
 
@@ -165,7 +173,7 @@ export async function presentRequests(
       venue,
       repeatOf(row),
       estimate && row.position ? estimate(row.position) : NO_ESTIMATE,
-      ringsUntil,
+      callTimes,
       away,
     ),
   )
@@ -180,8 +188,13 @@ export const presentRequest = async (
 export const hasRungOut = (closedAt: number | null, now: number): boolean =>
   closedAt !== null && now >= closedAt + RINGS_AFTER_CLOSE_FOR
 
-/** Null while the session is open. */
-async function readRingsUntil(db: Db, sessionId: string): Promise<number | null> {
-  const session = await sessionById.first(db, { sessionId })
-  return session?.closedAt ? session.closedAt + RINGS_AFTER_CLOSE_FOR : null
+type CallTimes = Pick<Call, 'ringsUntil' | 'breakEndsAt'>
+
+/** What the session means for a call that still stands. */
+async function readCallTimes(db: Db, sessionId: string): Promise<CallTimes> {
+  const { closedAt, breakEndsAt } = (await sessionById.first(db, { sessionId })) ?? {}
+  return {
+    ringsUntil: closedAt ? toInstant(closedAt + RINGS_AFTER_CLOSE_FOR) : null,
+    breakEndsAt: breakEndsAt ? toInstant(breakEndsAt) : undefined,
+  }
 }

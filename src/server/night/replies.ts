@@ -67,6 +67,7 @@ export const requestReply = replySchema<SongRequest>({
     answer: Joi.string().valid('coming', 'declined', null),
     ringsUntil: instant.allow(null),
     songAhead: Joi.boolean().optional(),
+    breakEndsAt: instant.optional(),
   }).allow(null),
   onStage: Joi.boolean().optional(),
   onStageUntil: instant.optional(),

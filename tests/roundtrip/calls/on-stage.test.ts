@@ -104,20 +104,21 @@ test.each([
 })
 
 test('a break shows to singers and the stage, can be moved, and ends by the clock', async () => {
-  const { server, venue, singers, stageKey, look, inMinutes, takeBreak } = await setUp()
+  const { server, venue, singers, stageKey, look, mine, inMinutes, takeBreak } = await setUp()
   const seen = async () => [
     (await look()).breakEndsAt,
     (await singers.C.http.get(`/venues/${venue.id}`)).session.breakEndsAt,
+    (await mine('A')).call.breakEndsAt,
   ]
   await takeBreak(10)
   const { breakEndsAt } = await takeBreak(15)
   server.setTime(inMinutes(14))
-  expect(await seen()).toEqual([breakEndsAt, breakEndsAt])
+  expect(await seen()).toEqual([breakEndsAt, breakEndsAt, breakEndsAt])
 
   const { events } = await openEvents(server, { stageKey })
   server.setTime(inMinutes(1))
   await soon(() => events.map(({ type }) => type)).toContain('queue')
-  expect(await seen()).toEqual([undefined, undefined])
+  expect(await seen()).toEqual([undefined, undefined, undefined])
 })
 
 test.each([

@@ -1,32 +1,42 @@
-import type { UseQueryResult } from '@tanstack/react-query'
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query'
 import type { SongRequest } from '@domain/request'
 import type { ShownTurn } from '@domain/rotation'
+import type { CurrentTurns } from '@domain/stage'
 import { SECOND } from '@domain/time'
 import type { Session } from '@domain/venue'
 import { http } from '@app/api/client'
-import { declareQuery, useDeclared } from '@app/api/declare-query'
+import { declareQuery, useDeclared, type DeclaredQuery } from '@app/api/declare-query'
+import type { Http } from '@app/api/http'
 import { useWrite, type Write } from '@app/api/write'
 import { fetchMyRequests } from '@app/requests/api'
 import { requestKeys } from '@app/requests/keys'
-import { fetchShownQueue, redeemHandOverCode } from './api'
+import { fetchCurrentTurns, fetchShownQueue, redeemHandOverCode } from './api'
 import { tonightKeys } from './keys'
 
 /** The interval is for when events cannot get through. */
-export const useShownQueue = ({ id, venueId }: Session): UseQueryResult<ShownTurn[]> =>
-  useDeclared(
-    declareQuery({
-      key: tonightKeys.shownQueue(id),
-      fetch: () => fetchShownQueue(http, id),
-      refresh: {
-        on: [
-          { type: 'queue', sessionId: id },
-          { type: 'venue', venueId },
-        ],
-        everyMs: 30 * SECOND,
-      },
-      stored: false,
-    }),
-  )
+const declareWithQueue = <Data>(
+  { id, venueId }: Session,
+  keyOf: (sessionId: string) => QueryKey,
+  read: (client: Http, sessionId: string) => Promise<Data>,
+): DeclaredQuery<Data> =>
+  declareQuery({
+    key: keyOf(id),
+    fetch: () => read(http, id),
+    refresh: {
+      on: [
+        { type: 'queue', sessionId: id },
+        { type: 'venue', venueId },
+      ],
+      everyMs: 30 * SECOND,
+    },
+    stored: false,
+  })
+
+export const useShownQueue = (session: Session): UseQueryResult<ShownTurn[]> =>
+  useDeclared(declareWithQueue(session, tonightKeys.shownQueue, fetchShownQueue))
+
+export const useCurrentTurns = (session: Session): UseQueryResult<CurrentTurns> =>
+  useDeclared(declareWithQueue(session, tonightKeys.currentTurns, fetchCurrentTurns))
 
 /** `known` are the requests that this phone had before. */
 export const useRedeemCode = (known: SongRequest[]): Write<string, SongRequest[]> =>
