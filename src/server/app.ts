@@ -11,6 +11,7 @@ import { answerErrors, answersBeforeRouting } from './http/errors'
 import { finishReplies } from './http/replies'
 import { addRoutes } from './http/routes'
 import { applySchemas } from './http/schemas'
+import { refuseClashes, subPathOf, withoutSubPath } from './http/sub-path'
 import { budgetTransfers } from './http/transfers'
 import { limitWritesAtOnce } from './http/writes-at-once'
 import { serveEvents } from './live/hub'
@@ -34,7 +35,9 @@ const loggerOptions = (level: Settings['logLevel']): FastifyServerOptions['logge
 
 export async function buildApp(context: Context): Promise<Api> {
   const { settings } = context
+  const subPath = subPathOf(settings.publicUrl)
   const api: Api = Fastify({
+    rewriteUrl: ({ url = '' }) => withoutSubPath(url, subPath),
     https: settings.tls,
     trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
     bodyLimit: BODY_LIMIT,
@@ -50,6 +53,7 @@ export async function buildApp(context: Context): Promise<Api> {
   })
   api.server.maxConnections = settings.maxConnections
 
+  refuseClashes(api, subPath)
   finishReplies(api, context.now)
   answerErrors(api)
   accounts.guardRoutes(api, context)
