@@ -47,6 +47,7 @@ export const TOUR = {
     ['Queue', 'host/queue/:venueId', 'Noor', 'Walk-up'],
     ['Queue', 'host/queue/:venueId', 'Noor', 'Finished'],
     ['Queue', 'host/queue/:venueId', 'Noor', 'Find a singer'],
+    ['Dashboard', 'host', 'Go to the queue', 'Take a break'],
     ['Singers', 'host/singers/:venueId', 'Marco'],
     ['Singers', 'host/singers/:venueId', 'Marco', 'Message everyone'],
   ],

@@ -19,6 +19,7 @@ import { FIXED, OPACITY, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { AnswerButtons } from './AnswerButtons'
 import { offerToGiveWay } from './DeclinedCall'
 import { closeAlert } from './listening'
+import { WhenWanted } from './WhenWanted'
 
 const SHORT_SCREEN = 700
 
@@ -70,6 +71,7 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
               <Text role="heading" aria-level={1} kind="hero" color="onAccent" centered>
                 {title}
               </Text>
+              {summons && <WhenWanted summons={summons} />}
             </Column>
             {summons ? (
               <CalledSong summons={summons} hasRoom={hasRoom} />
