@@ -8,6 +8,9 @@ export const MIN_PASSWORD_LENGTH = 8
 /** How an account gets back in. A guest cannot: its one token, on one device, is all that it has. */
 export type SignInMethod = 'guest' | 'password' | 'federated'
 
+export const USUAL_HEADS_UP = 1
+export const EARLIEST_HEADS_UP = 5
+
 export interface User {
   id: string
   role: Role
@@ -16,6 +19,8 @@ export interface User {
   email: string | null
   signInMethod: SignInMethod
   pushEnabled: boolean
+  /** The place in line at which the heads-up comes. Left out until they choose one. */
+  headsUpAt?: number
   createdAt: Instant
   /** The ids of the venues where they are a helper. Left out where there is none. */
   helpsAt?: string[]
@@ -44,7 +49,7 @@ export interface SignUpInput extends Credentials {
   displayName?: string
 }
 
-export type ProfileChange = Partial<Pick<User, 'displayName' | 'pushEnabled'>>
+export type ProfileChange = Partial<Pick<User, 'displayName' | 'pushEnabled' | 'headsUpAt'>>
 
 export interface PasswordChange {
   currentPassword: string

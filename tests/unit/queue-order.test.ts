@@ -2,7 +2,8 @@ import { expect, test } from 'vitest'
 import { describeKey } from '@domain/key-change'
 import { MINUTE, toInstant } from '@domain/time'
 import { fairOrder } from '@domain/rotation'
-import { describeWait, averageTurn, USUAL_TURN } from '@domain/wait'
+import { averageTurn } from '@domain/estimate'
+import { describeWait, USUAL_TURN } from '@domain/wait'
 
 const entries = (names, entry) =>
   names

@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest'
 import { queueOf } from '@domain/queue'
 import { fairOrder, fairPositionAmong, roundsOf } from '@domain/rotation'
 import { HOUR, MINUTE, toInstant } from '@domain/time'
-import { describeWait, estimateWait, forecastOf } from '@domain/wait'
+import { estimateWait } from '@domain/estimate'
+import { describeWait, forecastOf } from '@domain/wait'
 
 const split = names => names.split(' ').filter(Boolean)
 

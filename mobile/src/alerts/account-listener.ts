@@ -23,7 +23,7 @@ import { requestKeys } from '@app/requests/keys'
 import { AlertPresenter, type AlertMemory } from './alert-presenter'
 import { usePush } from './hooks'
 import { createSocketPushService, type SocketPushService } from './push-service'
-import { planWait, soonestRequest } from './wait'
+import { planWait, soonestRequest, useToldTimes } from './wait'
 
 /** Some networks let no WebSocket through. The call is then found by asking. */
 const ASK_EVERY = 5 * SECOND
@@ -32,6 +32,8 @@ const GIVE_UP_AFTER = 30 * MINUTE
 
 const isInFront = (): boolean => AppState.currentState === 'active'
 const isSwitchedOn = (): boolean => useAccount.getState().user?.pushEnabled ?? false
+
+const showTimes = ({ told = {} }: AlertMemory): void => useToldTimes.setState(told, true)
 
 const logFailure = (error: unknown): false => {
   log(`Alerts: ${String(error)}`)
@@ -74,9 +76,14 @@ export class AccountListener {
       requestPermission: alertDevice.requestPermission,
       onDown: reason => this.noteDown(reason),
     })
+    showTimes(memory)
     this.presenter = new AlertPresenter({
       memory,
-      saveMemory: saveAlertMemory,
+      saveMemory: changed => {
+        showTimes(changed)
+        saveAlertMemory(changed)
+      },
+      headsUpAt: () => useAccount.getState().user?.headsUpAt,
       now: serverNow,
       isSwitchedOn,
       isInFront,
@@ -96,6 +103,7 @@ export class AccountListener {
       usePush.subscribe(() => this.update()),
       useWatched.subscribe(() => this.update()),
       useAccount.subscribe(({ user }, before) => {
+        if (user && user.headsUpAt !== before.user?.headsUpAt) refresh(requestKeys.myRequests)
         if (user?.pushEnabled === before.user?.pushEnabled || !user) return
         this.update()
         // A new connection is sent the calls and messages that came while alerts were off.

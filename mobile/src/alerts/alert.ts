@@ -30,9 +30,7 @@ export const messageAlert = ({ id, venueName, text, sentAt }: HostMessage): Aler
   sentAt,
 })
 
-export const headsUpKey = (requestId: string): string => `top ${requestId}`
-
-/** What a request calls for as it stands, if anything. */
+/** The call that a request is ringing with, if any. */
 export function alertFor(request: SongRequest, now: number): Alert | null {
   const { id: requestId, singerName, keyChange, call } = request
   const { artist, title } = request.songSnapshot
@@ -48,11 +46,5 @@ export function alertFor(request: SongRequest, now: number): Alert | null {
       keyChange,
     })
   }
-  if (request.position !== 1) return null
-  return {
-    key: headsUpKey(requestId),
-    kind: 'top',
-    title: 'Nearly your turn',
-    body: `${title} is at the top of the queue. Stay close.`,
-  }
+  return null
 }

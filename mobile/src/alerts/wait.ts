@@ -1,8 +1,9 @@
+import { create } from 'zustand'
 import { stillRings } from '@domain/call'
 import { soonestFirst } from '@domain/queue'
 import type { SongRequest } from '@domain/request'
-import { MINUTE, SECOND } from '@domain/time'
-import { expectedCall } from '@domain/wait'
+import { describeInstant, MINUTE, SECOND, toInstant } from '@domain/time'
+import { describeWait, expectedCall, expectedSong, mayNotFit, NEAR, steadyTime } from '@domain/wait'
 import type { Wait } from '@app/platform/alert-device'
 
 const REMIND_AHEAD = 2 * MINUTE
@@ -17,11 +18,44 @@ export function describePlace({ status, position }: SongRequest): string {
   return position === null ? 'Waiting for the host' : `Position ${position} in the queue`
 }
 
+/** The times that this device has given its singer, by request. Every screen and card shows these. */
+export const useToldTimes = create<Record<string, number>>(() => ({}))
+
+/** Whether this device writes 23:00 as 11. A phone may have no `Intl` to ask. */
+const twelveHour = new Date(2000, 0, 1, 23).toLocaleTimeString().includes('11')
+
+/** By the venue's clock, written as the reader's device writes times. */
+export const describeClock = (time: number, { utcOffsetMin }: SongRequest): string =>
+  describeInstant(toInstant(time), utcOffsetMin ?? -new Date(time).getTimezoneOffset(), {
+    twelveHour,
+  })
+
+const toldTime = (request: SongRequest, now: number): number | null =>
+  steadyTime(request, now, useToldTimes.getState()[request.id])
+
+/** "About 20 min". A long wait counts to the time that the singer was given, so that the two agree. */
+export function describeMyWait(request: SongRequest, now: number): string | null {
+  const time = toldTime(request, now)
+  return describeWait(request, now, time !== null && time - now >= NEAR ? time : undefined)
+}
+
+/** "You sing around 22:40". Null when there is no time to give, or it is any moment. */
+export function describeSongTime(request: SongRequest, now: number): string | null {
+  const time = toldTime(request, now)
+  if (time === null || expectedSong(request, now)! - now < MINUTE || mayNotFit(request, now))
+    return null
+  return `You sing around ${describeClock(time, request)}`
+}
+
+/** Under that time, where the host calls each singer as the one before takes the stage. */
+export const describeLead = (request: SongRequest, now: number): string | null =>
+  request.leadSec && describeSongTime(request, now) ? 'Your call comes a song before that.' : null
+
 export function planWait(request: SongRequest, connected: boolean, now: number): Wait {
   const songTitle = request.songSnapshot.title
-  const expected = expectedCall(request, now) ?? 0
+  const expected = expectedSong(request, now) === null ? 0 : expectedCall(request, now)!
   return {
-    title: describePlace(request),
+    title: [describePlace(request), describeSongTime(request, now)].filter(Boolean).join(' · '),
     body: connected
       ? `${songTitle} at ${request.venueName}`
       : 'No connection. Listen for your name.',

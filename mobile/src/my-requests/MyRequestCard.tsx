@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { singersOf } from '@domain/partner'
 import { isLive, isWaiting, type RequestStatus, type SongRequest } from '@domain/request'
 import { CallAnswerButtons } from '@app/alerts/AnswerButtons'
+import { describeLead, describeSongTime } from '@app/alerts/wait'
 import { useOnline } from '@app/api/online'
 import { useSwapMyRequests } from '@app/requests/hooks'
 import { KeyBadge } from '@app/requests/KeyBadge'
@@ -48,6 +49,8 @@ export function MyRequestCard({
   const canChange = isWaiting(status) && !asPartner
   const { title, artist } = request.songSnapshot
   const progress = progressOf(request, now)
+  const songTime = describeSongTime(request, now)
+  const lead = describeLead(request, now)
 
   return (
     <SwipeToCancel enabled={online && canChange} onSwiped={askToCancel}>
@@ -85,6 +88,16 @@ export function MyRequestCard({
             </Text>
           )}
         </Row>
+        {songTime !== null && (
+          <Column gap="hair" aria-live="polite">
+            <Text kind="strong">{songTime}</Text>
+            {lead !== null && (
+              <Text kind="detail" color="dim">
+                {lead}
+              </Text>
+            )}
+          </Column>
+        )}
         {note !== '' && (
           <Text kind="detail" color="dim">
             “{note}”

@@ -11,6 +11,7 @@ import { finishedRequests, queueOf, soonestFirst } from '@domain/queue'
 import { isLive, isWaiting, type SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
 import { AlertBanner } from '@app/alerts/AlertBanner'
+import { HeadsUpButton } from '@app/alerts/HeadsUpChoice'
 import { useRequestPollInterval } from '@app/alerts/hooks'
 import { useAccount } from '@app/api/current-account'
 import { isGone } from '@app/api/declare-query'
@@ -120,6 +121,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
                 {cards(live).flatMap((card, index) => (index === 0 ? [card, BANNER] : card))}
                 {live.length === 0 && BANNER}
               </Column>
+              {live.some(request => isWaiting(request.status)) && <HeadsUpButton />}
               {latest && <SeeQueueButton venueId={latest.venueId} />}
               {live.some(request => isWaiting(request.status)) && (
                 <Button

@@ -8,10 +8,16 @@ import { describeKey } from '@domain/key-change'
 import { finishedRequests } from '@domain/queue'
 import type { SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
-import { describeWait } from '@domain/wait'
 import { CallAnswerButtons } from '@app/alerts/AnswerButtons'
+import { HeadsUpButton } from '@app/alerts/HeadsUpChoice'
 import { useAlertObstacle, usePush, useRequestPollInterval } from '@app/alerts/hooks'
-import { describePlace, soonestRequest } from '@app/alerts/wait'
+import {
+  describeLead,
+  describeMyWait,
+  describePlace,
+  describeSongTime,
+  soonestRequest,
+} from '@app/alerts/wait'
 import { isGone, useDeclared } from '@app/api/declare-query'
 import { useOnline } from '@app/api/online'
 import { useNow } from '@app/lib/clock'
@@ -101,6 +107,7 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
               </DarkText>
             )}
             <Place request={request} now={now} />
+            {request.status !== 'upnext' && <HeadsUpButton />}
             {isFocused && <Listening />}
           </>
         ) : (
@@ -128,7 +135,11 @@ function NoWait(props: { title: string; message: string; onLeave?(): void }): Re
 }
 
 function Place({ request, now }: { request: SongRequest; now: number }): ReactElement {
-  const { position, expectedAt, songSnapshot, status, call } = request
+  const { position, songSnapshot, status, call } = request
+  const songTime = describeSongTime(request, now)
+  const details = [describeLead(request, now), describeMyWait(request, now)].filter(
+    line => line !== null,
+  )
   return (
     <Column gap="xl" style={styles.place}>
       <Column gap="xs" role="status">
@@ -149,11 +160,16 @@ function Place({ request, now }: { request: SongRequest; now: number }): ReactEl
             {describeCall(call, now)}
           </DarkText>
         )}
-        {expectedAt !== null && (
-          <DarkText color="dim" centered>
-            {describeWait(request, now)}
+        {songTime !== null && (
+          <DarkText kind="heading" centered>
+            {songTime}
           </DarkText>
         )}
+        {details.map(line => (
+          <DarkText key={line} color="dim" centered>
+            {line}
+          </DarkText>
+        ))}
       </Column>
       <Column gap="hair">
         <DarkText kind="heading" color="dim" centered numberOfLines={3}>

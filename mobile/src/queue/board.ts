@@ -44,6 +44,9 @@ const OUTSIDE_SHAPE = {
   expectedAt: 0,
   closesAt: 0,
   shortestWaitSec: 0,
+  leadSec: 0,
+  turnsAhead: 0,
+  utcOffsetMin: 0,
   updatedAt: 0,
   call: 0,
 } satisfies Partial<Record<keyof SongRequest, 0>>

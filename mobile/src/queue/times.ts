@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react'
 import type { SongRequest } from '@domain/request'
 import { describeInstant, MINUTE, SECOND, toInstant, type TimeStyle } from '@domain/time'
 import type { Session } from '@domain/venue'
-import { describeWait, expectedCall, forecastOf, type NightForecast } from '@domain/wait'
+import { describeWait, expectedSong, forecastOf, type NightForecast } from '@domain/wait'
 import { describeMinutes } from '@domain/wording'
 import { useNow } from '@app/lib/clock'
 import type { QueueItem } from './board'
@@ -29,10 +29,10 @@ export const timeAt = (epochMs: number, { session, timeStyle }: Night): string =
 
 /** "12 min" and "21:40". Null until the server has given the request an estimate. */
 export function waitOf(request: SongRequest, times: Times): { wait: string; time: string } | null {
-  const callAt = expectedCall(request, times.now)
-  if (callAt === null) return null
-  const minutes = Math.round((callAt - times.now) / MINUTE)
-  return { wait: minutes < 1 ? 'Now' : describeMinutes(minutes), time: timeAt(callAt, times) }
+  const songAt = expectedSong(request, times.now)
+  if (songAt === null) return null
+  const minutes = Math.round((songAt - times.now) / MINUTE)
+  return { wait: minutes < 1 ? 'Now' : describeMinutes(minutes), time: timeAt(songAt, times) }
 }
 
 export function forecastFor({ queue, session: { closesAt }, now }: Times): NightForecast | null {
@@ -48,9 +48,9 @@ export function describeTurn(request: SongRequest, times: Times): string {
   if (request.status === 'upnext') return 'Up next'
   if (request.status === 'pending') return 'In the inbox, not yet accepted'
   if (request.status !== 'accepted') return outcomeOf(request)
-  const callAt = expectedCall(request, times.now)
+  const songAt = expectedSong(request, times.now)
   const position = `Position ${request.position}`
-  if (callAt === null) return position
+  if (songAt === null) return position
   const wait = describeWait({ ...request, closesAt: times.session.closesAt }, times.now)
-  return `${position} · ${wait} · ${timeAt(callAt, times)}`
+  return `${position} · ${wait} · ${timeAt(songAt, times)}`
 }

@@ -6,7 +6,7 @@ import {
   type RequestStatus,
   type SongRequest,
 } from '@domain/request'
-import { describeWait } from '@domain/wait'
+import { describeMyWait } from '@app/alerts/wait'
 
 /** What a singer who is up next should do. */
 export function describeCall(call: Call | null, now: number): string {
@@ -71,7 +71,7 @@ export function progressOf(request: SongRequest, now: number): string | null {
     case 'pending':
       return 'Waiting for the host'
     case 'accepted':
-      return describeWait(request, now)
+      return describeMyWait(request, now)
     case 'upnext':
       return describeCall(request.call, now)
     case 'rejected':

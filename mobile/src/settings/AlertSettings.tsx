@@ -2,6 +2,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring'
 import type { ReactElement } from 'react'
 import { useUpdateProfile } from '@app/account/hooks'
 import { ObstacleNotice } from '@app/alerts/AlertBanner'
+import { HeadsUpChoice } from '@app/alerts/HeadsUpChoice'
 import { useAlertObstacle } from '@app/alerts/hooks'
 import { sendTestAlert } from '@app/alerts/listening'
 import { alertDevice } from '@app/platform/alerts'
@@ -32,6 +33,7 @@ export function AlertSettings(): ReactElement {
           {alertDevice.limit}
         </Text>
       )}
+      {on && <HeadsUpChoice />}
       <Button
         label="Send a test alert"
         look="secondary"

@@ -1,5 +1,6 @@
 import Joi from 'joi'
 import {
+  EARLIEST_HEADS_UP,
   MAX_NAME_LENGTH,
   MIN_PASSWORD_LENGTH,
   type Credentials,
@@ -45,6 +46,7 @@ export const signUpSchema = Joi.object<SignUpInput, true>({
 export const profileSchema = Joi.object<ProfileChange, true>({
   displayName,
   pushEnabled: Joi.boolean(),
+  headsUpAt: Joi.number().integer().min(1).max(EARLIEST_HEADS_UP),
 })
 
 export const passwordChangeSchema = Joi.object<PasswordChange, true>({

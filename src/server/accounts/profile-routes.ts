@@ -25,12 +25,12 @@ export const profileRoutes = defineRoutes(context => ({
     body: profileSchema,
     reply: userReply,
     async command(command, { caller, body }) {
-      const { displayName, pushEnabled } = {
+      const { displayName, pushEnabled, headsUpAt } = {
         ...toUser(await lockUser(command, caller.id)),
         ...body,
       }
       if (caller.role === 'host') await command.hooks.hostChanged(command, caller.id)
-      const change = { displayName, pushEnabled: toFlag(pushEnabled) }
+      const change = { displayName, headsUpAt, pushEnabled: toFlag(pushEnabled) }
       return toUser(await changeUser(command, caller.id, change))
     },
   },

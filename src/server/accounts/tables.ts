@@ -11,6 +11,7 @@ export interface UserRow {
   subject: string | null
   displayName: string
   pushEnabled: Flag
+  headsUpAt: number | null
   /** JSON: the ids of the venues where they are a helper, or null. A copy that venues keep. */
   helpsAt: string | null
   createdAt: number

@@ -39,6 +39,7 @@ export const toUser = (row: UserRow): User => ({
   email: row.email,
   signInMethod: signInMethodOf(row),
   pushEnabled: row.pushEnabled === 1,
+  ...(row.headsUpAt !== null && { headsUpAt: row.headsUpAt }),
   createdAt: toInstant(row.createdAt),
   ...(row.helpsAt !== null && { helpsAt: JSON.parse(row.helpsAt) }),
 })
@@ -119,6 +120,7 @@ export const userReply = replySchema<User>({
   email: Joi.string().allow(null),
   signInMethod: Joi.string().valid('guest', 'password', 'federated'),
   pushEnabled: Joi.boolean(),
+  headsUpAt: Joi.number().integer().optional(),
   createdAt: instant,
   helpsAt: Joi.array().items(Joi.string()).optional(),
 })

@@ -18,6 +18,7 @@ import * as hours from './migrations/015-hours'
 import * as hiddenSongs from './migrations/016-hidden-songs'
 import * as onStage from './migrations/018-on-stage'
 import * as away from './migrations/019-away'
+import * as waits from './migrations/020-waits'
 import * as openkj from './migrations/021-openkj'
 import * as hostPhones from './migrations/024-host-phones'
 import type { Db } from './store'
@@ -42,6 +43,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '016-hidden-songs': hiddenSongs,
   '018-on-stage': onStage,
   '019-away': away,
+  '020-waits': waits,
   '021-openkj': openkj,
   '024-host-phones': hostPhones,
 }

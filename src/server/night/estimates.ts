@@ -7,9 +7,10 @@ import {
   estimateWait,
   NEWCOMERS_COUNTED_FOR,
   TURNS_TO_LEARN_FROM,
+  turnsAheadOf,
   type Pace,
-  type Wait,
-} from '@domain/wait'
+} from '@domain/estimate'
+import type { Wait } from '@domain/wait'
 import { readerOf, type Context, type Reader } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import type { Actor } from '../venues'
@@ -23,18 +24,31 @@ const nightOf = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>
   db
     .selectFrom('sessions')
     .innerJoin('venues', 'venues.id', 'sessions.venueId')
-    .select(['closesAt', 'lastCall', 'rotation'])
+    .select(['closesAt', 'closesUtcOffsetMin', 'lastCall', 'breakEndsAt', 'resumedAt', 'rotation'])
     .where('sessions.id', '=', sessionId),
 )
 
 const latestTurns = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>) =>
   db
     .selectFrom('requests')
-    .select(['turnAt', 'status'])
+    .select(['turnAt', 'status', 'onStageAt', 'onStageUntil'])
     .where('sessionId', '=', sessionId)
     .where('turnAt', 'is not', null)
     .orderBy('turnAt', 'desc')
     .limit(TURNS_TO_LEARN_FROM),
+)
+
+const awaySongs = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>) =>
+  db
+    .selectFrom('requests')
+    .select('position')
+    .where('sessionId', '=', sessionId)
+    .where(hasStatus('pending', 'accepted'))
+    .where(
+      'patronId',
+      'in',
+      db.selectFrom('awaySingers').select('patronId').where('sessionId', '=', sessionId),
+    ),
 )
 
 /** How many in the queue have yet to sing, and how many singers first got into it since a time. */
@@ -91,13 +105,27 @@ export async function estimatorFor(
   const night = await nightOf.first(reader.db, { sessionId })
   const turns = await latestTurns.all(reader.db, { sessionId })
   const expectsNewcomers = night?.rotation && !night.lastCall
+  const latestSung = turns.find(turn => turn.status === 'sung')
+  const callsAhead = Boolean(latestSung?.onStageAt)
+  const starts = turns.flatMap(turn => (callsAhead ? turn.onStageAt : turn.turnAt) ?? [])
   const pace: Pace = {
-    turnLength: averageTurn(turns.map(turn => turn.turnAt!)),
+    turnLength: averageTurn(starts, night?.resumedAt),
     currentTurnAt: turns.find(turn => turn.status === 'upnext')?.turnAt ?? null,
     newcomers: expectsNewcomers ? await readNewcomers(reader, sessionId) : null,
+    callsAhead,
+    singingSince: (latestSung?.onStageUntil ?? 0) > reader.now ? latestSung!.onStageAt : null,
+    breakEndsAt: night?.breakEndsAt,
+    awayPositions: (await awaySongs.all(reader.db, { sessionId })).flatMap(
+      song => song.position ?? [],
+    ),
   }
   const closesAt = night && toInstant(night.closesAt)
-  return position => ({ ...estimateWait(position, pace, reader.now), closesAt })
+  return position => ({
+    ...estimateWait(position, pace, reader.now),
+    closesAt,
+    turnsAhead: turnsAheadOf(position, pace),
+    utcOffsetMin: night?.closesUtcOffsetMin,
+  })
 }
 
 /** The wait for a song that the actor asks for now, if it and the rest of the inbox are accepted. */

@@ -25,6 +25,15 @@ const keyAnswer = Joi.string().valid(...KEY_ANSWERS)
 const editOf = (from: Joi.Schema): Joi.ObjectSchema =>
   Joi.object({ from: from.required(), by: editor.required() })
 
+export const waitFields = {
+  expectedAt: instant.allow(null),
+  shortestWaitSec: integer.allow(null),
+  leadSec: integer.optional(),
+  closesAt: instant.optional(),
+  turnsAhead: integer.optional(),
+  utcOffsetMin: integer.optional(),
+}
+
 export const requestReply = replySchema<SongRequest>({
   id: text,
   sessionId: text,
@@ -58,9 +67,7 @@ export const requestReply = replySchema<SongRequest>({
     note: text,
   }).allow(null),
   repeat: repeat.allow(null),
-  expectedAt: instant.allow(null),
-  shortestWaitSec: integer.allow(null),
-  closesAt: instant.optional(),
+  ...waitFields,
   call: replySchema<Call>({
     calledAt: instant,
     deliveredAt: instant.allow(null),

@@ -12,7 +12,7 @@ import { acceptAll } from './accept-all'
 import { readWaitForNewSong } from './estimates'
 import { issueHandOverCode, redeemHandOverCode } from './hand-over'
 import { readVenueOfSession } from './lock'
-import { requestReply } from './replies'
+import { requestReply, waitFields } from './replies'
 
 async function readShownQueue(
   context: Context,
@@ -63,11 +63,7 @@ export const rotationRoutes = defineRoutes(context => ({
   },
   'GET /sessions/:id/wait': {
     summary: 'When a song that the caller asked for now could expect its call',
-    reply: replySchema<Wait>({
-      expectedAt: instant.allow(null),
-      shortestWaitSec: integer.allow(null),
-      closesAt: instant.optional(),
-    }),
+    reply: replySchema<Wait>(waitFields),
     handle: ({ caller, params }) => readWaitForNewSong(context, caller, params.id),
   },
   'POST /requests/:id/hand-over': {

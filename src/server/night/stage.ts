@@ -86,6 +86,7 @@ function turnsOf(requests: SongRequest[]): CurrentTurns & { queue: StageTurn[] }
     title: request.songSnapshot.title,
     expectedAt: request.expectedAt,
     shortestWaitSec: request.shortestWaitSec,
+    leadSec: request.leadSec,
   })
   const singing = approved.find(({ onStage }) => onStage)
   const up = approved.find(({ status }) => status === 'upnext')
@@ -162,6 +163,7 @@ const turnReply = replySchema<StageTurn>({
   title: Joi.string(),
   expectedAt: instant.allow(null),
   shortestWaitSec: Joi.number().integer().allow(null),
+  leadSec: Joi.number().integer().optional(),
 })
 const currentTurns = {
   singing: turnReply.allow(null),

@@ -8,8 +8,8 @@ import type { SongRequest } from '@domain/request'
 import type { ShownTurn } from '@domain/rotation'
 import { SECOND } from '@domain/time'
 import type { Session, Venue } from '@domain/venue'
-import { describeWait } from '@domain/wait'
 import { counted } from '@domain/wording'
+import { describeMyWait, describeSongTime } from '@app/alerts/wait'
 import { useNow } from '@app/lib/clock'
 import { useMyRequests } from '@app/requests/hooks'
 import { Button } from '@app/ui/kit/Button'
@@ -131,7 +131,7 @@ function TurnRow({ turn, own, now }: RowProps): ReactElement {
         </Text>
         {own && (
           <Text kind="strong" color="accentText">
-            {describeWait(own, now)}
+            {describeSongTime(own, now) ?? describeMyWait(own, now)}
           </Text>
         )}
       </Column>

@@ -1,0 +1,18 @@
+import type { Kysely } from 'kysely'
+
+export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  await schema.alterTable('users').addColumn('headsUpAt', 'integer').execute()
+
+  await schema
+    .createIndex('latest_requests_by_account')
+    .on('requests')
+    .columns(['accountId', 'createdAt'])
+    .execute()
+  await schema.dropIndex('requests_by_partner').execute()
+  await schema
+    .createIndex('requests_by_partner')
+    .on('requests')
+    .columns(['partnerAccountId', 'createdAt'])
+    .where('partnerAccountId', 'is not', null)
+    .execute()
+}
