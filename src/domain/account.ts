@@ -11,6 +11,8 @@ export type SignInMethod = 'guest' | 'password' | 'federated'
 export const USUAL_HEADS_UP = 1
 export const EARLIEST_HEADS_UP = 5
 
+export type PhoneEndedBy = 'clock' | 'host'
+
 export interface User {
   id: string
   role: Role
@@ -24,6 +26,8 @@ export interface User {
   createdAt: Instant
   /** The ids of the venues where they are a helper. Left out where there is none. */
   helpsAt?: string[]
+  /** Why they last stopped helping, if that was as a host's phone. */
+  phoneEndedBy?: PhoneEndedBy
 }
 
 export interface SignIn {

@@ -13,8 +13,6 @@ const PHONE_OUTLIVES_CLOSE_BY = HOUR
 /** The phone can extend and reopen the night itself, and anyone on the Wi-Fi can copy its token. */
 const PHONE_LASTS_AT_MOST = 24 * HOUR
 
-export type PhoneEndedBy = 'clock' | 'host'
-
 /** When a host's phone stops being a helper, as things stand at its venue. */
 export function phoneEndsAt(
   invitedAt: number,

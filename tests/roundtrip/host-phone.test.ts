@@ -54,7 +54,9 @@ test('a phone that joins in the afternoon lasts until an hour after the close, a
   expect(await worksAt('2027-01-09T01:59:00Z')).toBe(true)
   expect(await worksAt('2027-01-09T02:00:00Z')).toBe(false)
   expect(await list()).toMatchObject([{ name: 'Kit' }])
-  expect(await phone.http.get('/me')).not.toHaveProperty('helpsAt')
+  expect(await phone.http.get('/me')).toMatchObject({ phoneEndedBy: 'clock' })
+  await join()
+  expect(await phone.http.get('/me')).not.toHaveProperty('phoneEndedBy')
 })
 
 test('it follows an extension and a reopening', async () => {
@@ -95,7 +97,8 @@ test('it cannot keep itself going past a day', async () => {
 })
 
 test('the host revokes it at once', async () => {
-  const { server, host, venue, join, worksAt } = await setUp()
+  const { server, host, venue, phone, join, worksAt } = await setUp()
   await revokeHelper(host.http, venue.id, (await join()).id)
   expect(await worksAt(server.context.now())).toBe(false)
+  expect(await phone.http.get('/me')).toMatchObject({ phoneEndedBy: 'host' })
 })

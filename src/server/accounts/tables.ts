@@ -1,4 +1,4 @@
-import type { ReturnTarget, Role } from '@domain/account'
+import type { PhoneEndedBy, ReturnTarget, Role } from '@domain/account'
 import type { Flag } from '../db/store'
 
 export interface UserRow {
@@ -14,6 +14,7 @@ export interface UserRow {
   headsUpAt: number | null
   /** JSON: the ids of the venues where they are a helper, or null. A copy that venues keep. */
   helpsAt: string | null
+  phoneEndedBy: PhoneEndedBy | null
   createdAt: number
 }
 

@@ -42,6 +42,7 @@ export const toUser = (row: UserRow): User => ({
   ...(row.headsUpAt !== null && { headsUpAt: row.headsUpAt }),
   createdAt: toInstant(row.createdAt),
   ...(row.helpsAt !== null && { helpsAt: JSON.parse(row.helpsAt) }),
+  ...(row.phoneEndedBy !== null && { phoneEndedBy: row.phoneEndedBy }),
 })
 
 export const findByEmail = (db: Db, email: string): Promise<UserRow | undefined> =>
@@ -123,6 +124,7 @@ export const userReply = replySchema<User>({
   headsUpAt: Joi.number().integer().optional(),
   createdAt: instant,
   helpsAt: Joi.array().items(Joi.string()).optional(),
+  phoneEndedBy: Joi.string().valid('clock', 'host').optional(),
 })
 
 export const signInReply = replySchema<DeviceSignIn>({

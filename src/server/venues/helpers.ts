@@ -1,5 +1,6 @@
 // A helper runs one venue's nights for its host. A host's own phone is a helper for one night.
 import { randomUUID } from 'node:crypto'
+import type { PhoneEndedBy } from '@domain/account'
 import {
   HELPER_CODE_DAYS,
   MAX_HELPERS_A_VENUE,
@@ -8,7 +9,6 @@ import {
   phoneEndsAt,
   type Helper,
   type HelperInvitation,
-  type PhoneEndedBy,
 } from '@domain/helper'
 import { DAY, MINUTE, toInstant } from '@domain/time'
 import { changeUser, hashTypedCode, lockUser, newTypedCode } from '../accounts'
