@@ -117,6 +117,7 @@ test('a host opens every one of their screens', async () => {
   await visit('Venues', undefined, 'Venues')
   await visit('VenueForm', venue, '51.51360, -0.13180')
   await visit('Poster', venue, 'Poster')
+  await visit('ConnectPhones', undefined, 'Connect phones')
   await visit('Songbook', undefined, /Songbook/)
   await visit('Import', undefined, /Import/)
   await visit('Subscription', undefined, 'Subscription')

@@ -18,6 +18,8 @@ export type MissingThing =
   | 'singer'
   | 'song'
   | 'songbook'
+  | 'shortCode'
+  | 'phoneCheck'
   | 'stageLink'
   | 'helperCode'
   | 'partnerLink'

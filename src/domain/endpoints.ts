@@ -1,5 +1,6 @@
 // The HTTP API as types. The server's routes and the app's client are both checked against it.
 import type * as account from './account'
+import type { ServerAddress } from './address'
 import type { Done, List } from './api'
 import type { LaterInput, Skipped, StepBackInput } from './away'
 import type { CalendarNight } from './calendar'
@@ -12,6 +13,8 @@ import type { BulkRejection, NewcomerPause } from './moderation'
 import type * as openkj from './openkj'
 import type { PartnerInvitation } from './partner'
 import type { NightRecord, PastNight, Regular } from './past-night'
+import type { PhoneCheck, PhoneReport } from './phone-check'
+import type { PosterRecord } from './poster'
 import type { Move, RestoreOffer } from './queue'
 import type * as request from './request'
 import type { BulkAcceptance, ShownTurn } from './rotation'
@@ -89,6 +92,15 @@ export interface Endpoints extends BookReads {
   'POST /helpers/accept': { body: { code: string }; reply: venue.Venue }
   'GET /helpers/venues': { reply: List<venue.Venue> }
   'DELETE /helpers/venues/:id': {}
+
+  'GET /address': { reply: ServerAddress }
+  'GET /venues/:id/poster': { reply: PosterRecord }
+  'PUT /venues/:id/poster': { body: { printedUrl: string }; reply: PosterRecord }
+  'GET /venues/:id/short-code': { reply: { shortCode: string | null } }
+  'GET /short-codes/:id': { reply: { venueId: string } }
+  'POST /phone-checks': { reply: PhoneCheck }
+  'GET /phone-checks/:id': { reply: PhoneCheck }
+  'PUT /phone-checks/:id': { body: PhoneReport }
 
   'POST /songbook/songs': { body: SongFields; reply: Song }
   'PATCH /songbook/songs/:id': { body: Partial<SongFields>; reply: Song }

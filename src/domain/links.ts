@@ -14,6 +14,9 @@ export const helperLink = (serverUrl: string, code: string): string =>
 export const hostPhoneLink = (serverUrl: string, venueId: string, code: string): string =>
   `${serverUrl}/app/phone/${venueId}/${code}`
 
+export const phoneCheckLink = (serverUrl: string, checkId: string): string =>
+  `${serverUrl}/app/check/${checkId}`
+
 /** Shows a venue's poster, ready to print, with or without an account. */
 export const posterLink = (serverUrl: string, venueId: string): string =>
   `${serverUrl}/app/host/poster/${venueId}`

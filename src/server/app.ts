@@ -3,6 +3,7 @@ import Fastify, { type FastifyServerOptions } from 'fastify'
 import { MINUTE } from '@domain/time'
 import * as accounts from './accounts'
 import type { Settings } from './common/settings'
+import * as connect from './connect'
 import type { Context } from './db/context'
 import { UNMETERED, type Api } from './http/api'
 import { BODY_LIMIT, parseBodies } from './http/bodies'
@@ -63,6 +64,7 @@ export async function buildApp(context: Context): Promise<Api> {
   await applySchemas(api)
   if (settings.appDir) await serveBrowserApp(api, settings.appDir)
 
+  connect.serveShortAddresses(api)
   await api.register(cookies)
   await serveEvents(api, context)
   venues.watchClock(api, context)
@@ -86,6 +88,9 @@ export async function buildApp(context: Context): Promise<Api> {
     ...venues.hoursRoutes(context),
     ...venues.helperRoutes(context),
     ...venues.townRoutes(context),
+    ...connect.addressRoutes(context),
+    ...connect.posterRoutes(context),
+    ...connect.phoneCheckRoutes(context),
     ...songbook.bookRoutes(context),
     ...songbook.songRoutes(context),
     ...songbook.importRoutes(context),

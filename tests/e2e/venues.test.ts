@@ -18,7 +18,7 @@ test('acceptance check 1: a new host adds a venue with Friday hours and an offse
   const server = await startServer({ time: WEDNESDAY })
   const host = await newHost(server)
   const page = await openApp(server, { as: host, viewport: NARROW_PHONE, timezoneId: 'Asia/Tokyo' })
-  await see(page, 'Setting up · 0 of 3 done')
+  await see(page, 'Setting up · 0 of 4 done')
   await expectAccessible(page)
   await button(page, 'Add your venue').click()
 

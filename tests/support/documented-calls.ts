@@ -16,6 +16,8 @@ const pathIds = night => ({
   tidyings: night.importId,
   blocks: night.prankster.user.id,
   stage: 'a-guess',
+  codes: 'a-guess',
+  checks: 'a-guess',
   links: 'a-guess',
 })
 
@@ -54,6 +56,10 @@ const inputs = night => ({
   text: 'Hello',
   pushId: 'device-2',
   platform: 'ios',
+  printedUrl: 'https://karaoke.example',
+  live: 'works',
+  notifications: 'works',
+  location: 'works',
   productId: 'solo',
   helperId: 'a-guess',
   patronId: night.patron.user.id,

@@ -128,9 +128,17 @@ test.each([
 test('setting up lists only the steps that are left', () => {
   const venue = { id: 'blue', createdAt: '2027-01-08T12:00:00Z' }
   const left = progress =>
-    stepsLeft({ venue, songCount: 0, postersSeen: [], now: at(venue.createdAt), ...progress })
-  expect(left({ venue: undefined })).toEqual(['venue', 'songs', 'poster'])
-  expect(left({ venue: undefined, songCount: 9 })).toEqual(['venue', 'poster'])
-  expect(left({ songCount: 9, postersSeen: ['blue'] })).toEqual([])
+    stepsLeft({
+      venue,
+      songCount: 0,
+      postersSeen: [],
+      isPhonesStepOver: false,
+      now: at(venue.createdAt),
+      ...progress,
+    })
+  expect(left({ venue: undefined })).toEqual(['venue', 'songs', 'poster', 'phones'])
+  expect(left({ venue: undefined, songCount: 9 })).toEqual(['venue', 'poster', 'phones'])
+  expect(left({ songCount: 9, postersSeen: ['blue'] })).toEqual(['phones'])
+  expect(left({ songCount: 9, postersSeen: ['blue'], isPhonesStepOver: true })).toEqual([])
   expect(left({ now: at(venue.createdAt) + 8 * DAY })).toEqual(['songs'])
 })

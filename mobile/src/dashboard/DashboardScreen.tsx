@@ -4,6 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import History from 'lucide-react-native/icons/history'
 import ListOrdered from 'lucide-react-native/icons/list-ordered'
 import Printer from 'lucide-react-native/icons/printer'
+import Smartphone from 'lucide-react-native/icons/smartphone'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
 import { useState, type ReactElement, type ReactNode } from 'react'
@@ -26,6 +27,7 @@ import { Text } from '@app/ui/kit/Text'
 import { usePreferences } from '@app/ui/preferences'
 import { ComingNightsSection } from '@app/venues/calendar/ComingNights'
 import { useMyVenues } from '@app/venues/hooks'
+import { OldPosterNotice } from '@app/venues/poster/OldPosterNotice'
 import { SetupCard, useStepsLeft } from './SetupCard'
 import { isOn, stillHolds, venueToShow, type VenueChoice } from './shown-venue'
 import { TonightCard } from './TonightCard'
@@ -113,6 +115,14 @@ export function VenueDashboard({
           />
         </Notice>
       )}
+      <OldPosterNotice venueId={venue.id}>
+        <Button
+          label="Print new posters"
+          look="secondary"
+          compact
+          onPress={() => navigation.navigate('Poster', params)}
+        />
+      </OldPosterNotice>
       {settingUp && <SetupCard left={left} venueId={venue.id} />}
       <Loaded query={query}>
         {tonight => (
@@ -157,6 +167,11 @@ export function VenueDashboard({
           label="Helpers"
           icon={UserPlus}
           onPress={() => navigation.navigate('Helpers', params)}
+        />
+        <ActionTile
+          label="Connect phones"
+          icon={Smartphone}
+          onPress={() => navigation.navigate('ConnectPhones')}
         />
       </Row>
       <StageLinkCard venueId={venue.id} />

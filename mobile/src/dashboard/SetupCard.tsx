@@ -34,13 +34,19 @@ const STEPS: Record<StepName, { title: string; detail: string; action: string }>
     detail: 'Singers scan its code to request. They install nothing.',
     action: 'Print your poster',
   },
+  phones: {
+    title: 'Connect phones',
+    detail: 'Optional: scan a code with your phone, and see that singers can get in.',
+    action: 'Test with your phone',
+  },
 }
 
 export function useStepsLeft(venue: Venue | undefined): StepName[] {
   const postersSeen = usePreferences(preferences => preferences.postersSeen)
+  const isPhonesStepOver = usePreferences(preferences => preferences.isPhonesStepOver)
   // Until the count arrives, a host who has a venue most likely has songs too.
   const songCount = useSongCount().data ?? (venue ? 1 : 0)
-  return stepsLeft({ venue, songCount, postersSeen, now: serverNow() })
+  return stepsLeft({ venue, songCount, postersSeen, isPhonesStepOver, now: serverNow() })
 }
 
 export function SetupCard({ left, venueId }: { left: StepName[]; venueId?: string }): ReactElement {
@@ -53,6 +59,7 @@ export function SetupCard({ left, venueId }: { left: StepName[]; venueId?: strin
   function start(): void {
     if (!venueId) navigation.navigate('VenueForm')
     else if (current === 'songs') navigation.navigate('Import', { settingUp: true })
+    else if (current === 'phones') navigation.navigate('ConnectPhones')
     else navigation.navigate('Poster', { venueId })
   }
 
@@ -93,6 +100,14 @@ export function SetupCard({ left, venueId }: { left: StepName[]; venueId?: strin
           look="quiet"
           compact
           onPress={() => navigation.navigate('Songbook')}
+        />
+      )}
+      {current === 'phones' && (
+        <Button
+          label="Skip this step"
+          look="quiet"
+          compact
+          onPress={() => usePreferences.setState({ isPhonesStepOver: true })}
         />
       )}
       {venueId !== undefined && <QueueOffer venueId={venueId} />}

@@ -1,27 +1,29 @@
 import { DAY } from '@domain/time'
 import type { Venue } from '@domain/venue'
 
-/** The poster is suggested only to a new venue: another device cannot know that it was printed. */
-const POSTER_SUGGESTED_FOR = 7 * DAY
+/** The last two steps are suggested only to a new venue: another device cannot know of them. */
+const SUGGESTED_FOR = 7 * DAY
 
-export const STEP_NAMES = ['venue', 'songs', 'poster'] as const
+export const STEP_NAMES = ['venue', 'songs', 'poster', 'phones'] as const
 export type StepName = (typeof STEP_NAMES)[number]
 
 interface Progress {
   venue: Pick<Venue, 'id' | 'createdAt'> | undefined
   songCount: number
   postersSeen: string[]
+  isPhonesStepOver: boolean
   now: number
 }
 
 /** What a new host has still to do, in the order to do it. */
-export function stepsLeft({ venue, songCount, postersSeen, now }: Progress): StepName[] {
+export function stepsLeft(progress: Progress): StepName[] {
+  const { venue, songCount, postersSeen, isPhonesStepOver, now } = progress
+  const isSettled = venue !== undefined && now - Date.parse(venue.createdAt) > SUGGESTED_FOR
   const done: Record<StepName, boolean> = {
     venue: venue !== undefined,
     songs: songCount > 0,
-    poster:
-      venue !== undefined &&
-      (postersSeen.includes(venue.id) || now - Date.parse(venue.createdAt) > POSTER_SUGGESTED_FOR),
+    poster: isSettled || (venue !== undefined && postersSeen.includes(venue.id)),
+    phones: isSettled || (venue !== undefined && isPhonesStepOver),
   }
   return STEP_NAMES.filter(step => !done[step])
 }

@@ -53,6 +53,12 @@ const screens = {
   Helping: onDemand(() => import('@app/dashboard/HelpingScreen'), LOADING),
   PastNights: onDemand(() => import('@app/night/past/PastNightsScreen'), LOADING),
   PastNight: onDemand(() => import('@app/night/past/PastNightScreen'), LOADING),
+  ShortCode: onDemand(() => import('@app/connect/ShortCodeScreen'), LOADING),
+  PhoneCheck: onDemand(() => import('@app/connect/PhoneCheckScreen'), LOADING),
+  ConnectPhones: onDemand(
+    () => import('@app/dashboard/connect-phones/ConnectPhonesScreen'),
+    LOADING,
+  ),
   Poster: onDemand(() => import('@app/venues/poster/PosterScreen'), LOADING),
   Songbook: onDemand(() => import('@app/songbook/manage/SongbookScreen'), LOADING),
   Tidy: onDemand(() => import('@app/songbook/manage/tidying/TidyScreen'), LOADING),
@@ -101,6 +107,7 @@ export function Navigator(): ReactElement {
         {user?.role === 'host' && (
           <>
             <Stack.Screen name="Dashboard" component={screens.Dashboard} />
+            <Stack.Screen name="ConnectPhones" component={screens.ConnectPhones} />
             <Stack.Screen name="Calendar" component={screens.Calendar} />
             <Stack.Screen name="Venues" component={screens.Venues} />
             <Stack.Screen name="VenueForm" component={screens.VenueForm} />
@@ -126,6 +133,8 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="HostPhone" component={screens.HostPhone} />
         <Stack.Screen name="Settings" component={screens.Settings} />
         <Stack.Screen name="Diagnostics" component={screens.Diagnostics} />
+        <Stack.Screen name="ShortCode" component={screens.ShortCode} />
+        <Stack.Screen name="PhoneCheck" component={screens.PhoneCheck} />
         <Stack.Screen name="Poster" component={screens.Poster} />
         <Stack.Screen name="Partner" component={screens.Partner} />
         <Stack.Screen name="Stage" component={screens.Stage} />

@@ -5,7 +5,7 @@ import { singersOf } from '@domain/partner'
 import { STAGE_ROWS, type Stage, type StageTurn } from '@domain/stage'
 import { SECOND } from '@domain/time'
 import { describeWait } from '@domain/wait'
-import { useAccount } from '@app/api/current-account'
+import { useSharedAddress } from '@app/connect/shared-address'
 import { useNow } from '@app/lib/clock'
 import { Logo } from '@app/ui/kit/Logo'
 import { QrCode } from '@app/ui/kit/QrCode'
@@ -14,6 +14,7 @@ import { DARK, DarkText } from '@app/ui/kit/Text'
 import { RADIUS, SPACE, STAGE } from '@app/ui/tokens'
 
 const PADDING = 2 * SPACE.gutter
+const CODE_SIZE = STAGE.side - 2 * PADDING
 const LONG_NAME = 16
 /** About as much of the house rules as takes the room of one singer's row. */
 const RULES_A_ROW = 150
@@ -99,7 +100,7 @@ function ComingUp(props: { turn: StageTurn; position: number; now: number }): Re
 }
 
 function VenuePreview({ stage, isStale }: { stage: Stage; isStale: boolean }): ReactElement {
-  const serverUrl = useAccount(account => account.serverUrl)
+  const address = useSharedAddress()
   return (
     <Column gap="xl" style={styles.invitation}>
       <Column gap="lg" style={styles.centred}>
@@ -115,11 +116,22 @@ function VenuePreview({ stage, isStale }: { stage: Stage; isStale: boolean }): R
           {stage.venueName}
         </StageText>
       </Column>
-      <QrCode
-        text={venueLink(serverUrl, stage.venueId)}
-        label="QR code that opens the songbook"
-        size={STAGE.side - 2 * PADDING}
-      />
+      {address?.url ? (
+        <QrCode
+          text={venueLink(address.url, stage.venueId)}
+          label="QR code that opens the songbook"
+          size={CODE_SIZE}
+        />
+      ) : (
+        <View style={styles.noCode}>
+          {address && (
+            <StageText size="small" color="dim" centered numberOfLines={6}>
+              Phones cannot reach this server yet. Connect phones, on the Dashboard, says what to
+              do.
+            </StageText>
+          )}
+        </View>
+      )}
       <Column gap="sm">
         <StageText size="heading" kind="title" color="accentText" centered>
           {stage.takingRequests ? 'Scan to sing' : 'The songbook'}
@@ -148,6 +160,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: SPACE.xs,
     borderColor: DARK.accent,
   },
+  noCode: { height: CODE_SIZE, justifyContent: 'center' },
   whole: { flexShrink: 0 },
   singer: { maxWidth: '45%' },
   song: { flex: 1 },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { Linking } from 'react-native'
 import { stageLink } from '@domain/links'
 import { useAccount } from '@app/api/current-account'
+import { useSharedAddress } from '@app/connect/shared-address'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
 import { useConfirm } from '@app/ui/kit/Dialog'
@@ -26,8 +27,9 @@ export function StageLinkCard({ venueId }: { venueId: string }): ReactElement {
   const { data, isPending } = useStageLink(venueId)
   const creating = useCreateStageLink(venueId)
   const revoking = useRevokeStageLink(venueId)
-  const link = data?.stageKey ? stageLink(serverUrl, data.stageKey) : null
-  const confirmRevoking = useConfirm(link !== null && REVOKE)
+  const address = useSharedAddress()
+  const stageKey = data?.stageKey
+  const confirmRevoking = useConfirm(Boolean(stageKey) && REVOKE)
 
   return (
     <Card>
@@ -41,17 +43,21 @@ export function StageLinkCard({ venueId }: { venueId: string }): ReactElement {
         </Column>
       </Row>
       <ErrorNotice error={creating.error ?? revoking.error} />
-      {link ? (
+      {stageKey ? (
         <>
-          <Text kind="detail" selectable>
-            {link}
-          </Text>
+          {address && (
+            <Text kind="detail" selectable>
+              {address.url === null
+                ? 'It opens on this computer only, until you connect phones.'
+                : stageLink(address.url, stageKey)}
+            </Text>
+          )}
           <Row gap="sm">
             <Button
               label="Open stage screen"
               look="secondary"
               compact
-              onPress={() => Linking.openURL(link)}
+              onPress={() => Linking.openURL(stageLink(serverUrl, stageKey))}
               style={{ flex: 1 }}
             />
             <Button

@@ -14,6 +14,8 @@ interface Preferences {
   distanceUnit: DistanceUnit
   /** The venues whose poster has been opened here, which ticks off a step of setting up. */
   postersSeen: string[]
+  /** Whether a phone has passed Connect phones here, or the host has skipped it. */
+  isPhonesStepOver: boolean
   /** Whether single keys work the queue. */
   shortcuts: boolean
 }
@@ -27,6 +29,7 @@ export const usePreferences = create<Preferences>()(
       hostVenuePickedAt: 0,
       distanceUnit: 'km',
       postersSeen: [],
+      isPhonesStepOver: false,
       shortcuts: true,
     }),
     {

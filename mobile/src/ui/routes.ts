@@ -11,6 +11,8 @@ export type Routes = {
   Federated: { code?: string; problem?: FederatedProblem } | undefined
   Settings: undefined
   Diagnostics: undefined
+  ShortCode: { code?: string } | undefined
+  PhoneCheck: { checkId: string }
   Stage: { stageKey: string }
 
   Map: undefined
@@ -33,6 +35,7 @@ export type Routes = {
   Helping: undefined
   PastNights: { venueId: string }
   PastNight: { venueId: string; sessionId: string }
+  ConnectPhones: undefined
   Poster: { venueId: string }
   Songbook: undefined
   Import: { settingUp?: boolean } | undefined

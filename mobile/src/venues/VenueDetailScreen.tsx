@@ -8,6 +8,7 @@ import type { Venue } from '@domain/venue'
 import { venueStatus } from '@domain/venue-status'
 import { HouseRules } from '@app/account/house-rules'
 import { useAccount } from '@app/api/current-account'
+import { WithSharedUrl } from '@app/connect/shared-address'
 import { useNow } from '@app/lib/clock'
 import { shareText } from '@app/platform/share-text'
 import { Artwork } from '@app/ui/kit/Artwork'
@@ -95,28 +96,32 @@ function Summary({ venue }: { venue: Venue }): ReactElement {
 }
 
 function Invite({ venue }: { venue: Venue }): ReactElement {
-  const link = venueLink(
-    useAccount(account => account.serverUrl),
-    venue.id,
+  return (
+    <Section title="Bring a friend">
+      <WithSharedUrl>
+        {url => <InviteCard venue={venue} link={venueLink(url, venue.id)} />}
+      </WithSharedUrl>
+    </Section>
   )
+}
+
+function InviteCard({ venue, link }: { venue: Venue; link: string }): ReactElement {
   const [error, setError] = useState<Error | null>(null)
   const share = (): Promise<void> =>
     shareText(link).then(outcome => {
       if (outcome === 'copied') toast('Link copied')
     }, setError)
   return (
-    <Section title="Bring a friend">
-      <Card style={{ alignItems: 'center' }}>
-        <QrCode text={link} label={`QR code for ${venue.name}`} size={QR_SIZE} />
-        <Text kind="detail" centered>
-          {linkProblemOf(venue) ?? 'Scanning this opens the songbook. There is nothing to install.'}
-        </Text>
-        <Text kind="detail" color="dim" centered selectable style={{ alignSelf: 'stretch' }}>
-          {link}
-        </Text>
-        <Button label="Share link" icon={Share2} look="secondary" compact onPress={share} />
-        <ErrorNotice error={error} />
-      </Card>
-    </Section>
+    <Card style={{ alignItems: 'center' }}>
+      <QrCode text={link} label={`QR code for ${venue.name}`} size={QR_SIZE} />
+      <Text kind="detail" centered>
+        {linkProblemOf(venue) ?? 'Scanning this opens the songbook. There is nothing to install.'}
+      </Text>
+      <Text kind="detail" color="dim" centered selectable style={{ alignSelf: 'stretch' }}>
+        {link}
+      </Text>
+      <Button label="Share link" icon={Share2} look="secondary" compact onPress={share} />
+      <ErrorNotice error={error} />
+    </Card>
   )
 }

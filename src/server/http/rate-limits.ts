@@ -20,6 +20,8 @@ export const RATE_LIMITS = {
   signIns: 1200,
   /** By account, from its own devices, once their address has none left. */
   returningSignIns: 30,
+  /** By address: two tries each for 300 people. Right ones count too, or guessing would go on. */
+  shortCodes: 600,
   /** By address: any other call without a valid token. */
   strangers: 3000,
 } as const

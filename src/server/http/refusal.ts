@@ -30,6 +30,8 @@ const NOT_FOUND: Record<MissingThing, string> = {
   singer: 'That singer was not found.',
   song: 'That song was not found.',
   songbook: 'That songbook was not found.',
+  shortCode: 'No venue has that code. Check it against the poster.',
+  phoneCheck: 'That test code is out of date. Show a new one under Connect phones.',
   partnerLink: 'That link has been used, or its request is over.',
   helperCode: 'That code is wrong, used or out of date. Ask the host for a new invitation.',
   stageLink: 'That stage link was not found.',

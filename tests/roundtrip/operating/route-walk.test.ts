@@ -9,6 +9,10 @@ import { startServer } from '../../support/server'
 
 const NEEDS_NO_TOKEN = [
   'GET /health',
+  'GET /address',
+  'GET /venues/{id}/short-code',
+  'GET /short-codes/{id}',
+  'PUT /phone-checks/{id}',
   'GET /auth/options',
   'GET /auth/invitations/{id}',
   'POST /auth/signup',
@@ -26,7 +30,7 @@ const NEEDS_NO_TOKEN = [
 ]
 
 /** Not in the document, and also without a token. */
-const UNDOCUMENTED = ['/', '/app', '/app/*', '/events', '/openapi.json']
+const UNDOCUMENTED = ['/', '/app', '/app/*', '/j/*', '/J/*', '/events', '/openapi.json']
 
 /** These name nothing of anyone else's, or only what every patron may see. */
 const OPEN_TO_ANY_ACCOUNT = [
@@ -68,6 +72,8 @@ const OPEN_TO_ANY_HOST = [
   'POST /subscription',
   'POST /venues',
   'POST /nights',
+  'POST /phone-checks',
+  'GET /phone-checks/{id}',
   'GET /calendar',
   'GET /calendar/export',
   'GET /songbook/songs',

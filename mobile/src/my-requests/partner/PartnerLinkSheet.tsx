@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { partnerLink } from '@domain/links'
 import type { Partner } from '@domain/partner'
 import type { SongRequest } from '@domain/request'
-import { useAccount } from '@app/api/current-account'
+import { WithSharedUrl } from '@app/connect/shared-address'
 import { shareText } from '@app/platform/share-text'
 import { Button } from '@app/ui/kit/Button'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
@@ -27,7 +27,6 @@ interface Props {
 
 /** The partner is often at the same table, so the link is a code to scan as well. */
 export default function PartnerLinkSheet({ request, partner, onClose }: Props): ReactElement {
-  const serverUrl = useAccount(account => account.serverUrl)
   const linking = usePartnerLink(request.id)
   const { mutate: makeLink, data: secret } = linking
   useEffect(() => makeLink(), [makeLink])
@@ -48,7 +47,13 @@ export default function PartnerLinkSheet({ request, partner, onClose }: Props): 
         </>
       )
     }
-    if (secret) return <Link link={partnerLink(serverUrl, secret)} name={partner.name} />
+    if (secret) {
+      return (
+        <WithSharedUrl>
+          {url => <Link link={partnerLink(url, secret)} name={partner.name} />}
+        </WithSharedUrl>
+      )
+    }
     if (linking.error)
       return <Submit label="Try again" write={linking} onPress={() => makeLink()} />
     return <LoadingState label="Making the link" />

@@ -4,7 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useState, type ReactElement } from 'react'
 import { HELPER_CODE_DAYS, type Helper } from '@domain/helper'
 import { helperLink } from '@domain/links'
-import { useAccount } from '@app/api/current-account'
+import { NoAddressNotice, useSharedAddress } from '@app/connect/shared-address'
 import { shareText } from '@app/platform/share-text'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
@@ -129,18 +129,16 @@ function InvitationCode({ made }: Pick<CardProps, 'made'>): ReactElement {
 }
 
 function NewCode({ code }: { code: string }): ReactElement {
-  const link = helperLink(
-    useAccount(account => account.serverUrl),
-    code,
-  )
+  const address = useSharedAddress()
+  const link = address?.url ? helperLink(address.url, code) : null
   const [error, setError] = useState<Error | null>(null)
-  const share = (): Promise<void> =>
-    shareText(link).then(outcome => {
+  const share = (text: string): Promise<void> =>
+    shareText(text).then(outcome => {
       if (outcome === 'copied') toast('Link copied')
     }, setError)
   return (
     <Column style={{ alignItems: 'center' }}>
-      <QrCode text={link} label="QR code of the invitation" size={QR_SIZE} />
+      {link !== null && <QrCode text={link} label="QR code of the invitation" size={QR_SIZE} />}
       <Text kind="heading" centered selectable>
         {code}
       </Text>
@@ -148,7 +146,16 @@ function NewCode({ code }: { code: string }): ReactElement {
         They scan this, open the link, or type the code in Settings. It works once, within{' '}
         {HELPER_CODE_DAYS} days, and is not shown again.
       </Text>
-      <Button label="Share link" icon={Share2} look="secondary" compact onPress={share} />
+      {link !== null && (
+        <Button
+          label="Share link"
+          icon={Share2}
+          look="secondary"
+          compact
+          onPress={() => share(link)}
+        />
+      )}
+      {address?.url === null && <NoAddressNotice problem={address.problem} />}
       <ErrorNotice error={error} />
     </Column>
   )

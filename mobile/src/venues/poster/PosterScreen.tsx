@@ -1,24 +1,29 @@
 import { useIsFocused } from '@react-navigation/native'
 import Printer from 'lucide-react-native/icons/printer'
 import Share2 from 'lucide-react-native/icons/share-2'
-import { useEffect, useState, type ReactElement } from 'react'
-import { Linking, Text, useWindowDimensions, View, type TextStyle } from 'react-native'
-import { isLoopback, posterLink, venueLink } from '@domain/links'
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { Linking, useWindowDimensions, View } from 'react-native'
+import { posterLink } from '@domain/links'
+import type { Venue } from '@domain/venue'
 import { useInvitation } from '@app/account/sign-in/hooks'
 import { useAccount } from '@app/api/current-account'
+import { useNotePrinted, usePoster, useShortCode } from '@app/connect/hooks'
+import { useSharedAddress, WithSharedUrl } from '@app/connect/shared-address'
 import { PrintedPage, printPage } from '@app/platform/printing'
 import { shareText } from '@app/platform/share-text'
 import { Button } from '@app/ui/kit/Button'
-import { Logo } from '@app/ui/kit/Logo'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
-import { QrCode } from '@app/ui/kit/QrCode'
 import { Screen } from '@app/ui/kit/Screen'
 import { Loaded } from '@app/ui/kit/States'
+import { Text } from '@app/ui/kit/Text'
 import { usePreferences } from '@app/ui/preferences'
 import type { ScreenProps } from '@app/ui/routes'
-import { FIXED, SIZE, SPACE } from '@app/ui/tokens'
+import { SIZE, SPACE } from '@app/ui/tokens'
 import { useMyVenues } from '@app/venues/hooks'
 import { linkProblemOf } from '@app/venues/visibility'
+import { OldPosterNotice } from './OldPosterNotice'
+import { Poster, type PosterContent } from './Poster'
+import { NO_WIFI, WifiFields, wifiProblems } from './WifiFields'
 
 /** In CSS pixels, of which US Letter is 816 by 1,056 and A4 is 794 by 1,123. */
 const PRINTED_WIDTH = 740
@@ -27,11 +32,13 @@ const PRINTED_WIDTH = 740
 export default function PosterScreen({ route }: ScreenProps<'Poster'>): ReactElement {
   const { venueId } = route.params
   const isHost = useAccount(account => account.user?.role === 'host')
+  const hasAddress = Boolean(useSharedAddress()?.url)
   useEffect(() => {
+    if (!hasAddress) return
     usePreferences.setState(({ postersSeen }) => ({
       postersSeen: [...new Set([...postersSeen, venueId])],
     }))
-  }, [venueId])
+  }, [venueId, hasAddress])
   return isHost ? <HostsPoster venueId={venueId} /> : <PublicPoster venueId={venueId} />
 }
 
@@ -39,7 +46,7 @@ export default function PosterScreen({ route }: ScreenProps<'Poster'>): ReactEle
 function HostsPoster({ venueId }: { venueId: string }): ReactElement {
   const venues = useMyVenues()
   const own = venues.data?.find(({ id }) => id === venueId)
-  if (own) return <PosterPage venueId={venueId} name={own.name} linkProblem={linkProblemOf(own)} />
+  if (own) return <OwnPoster venue={own} />
   if (venues.data) return <PublicPoster venueId={venueId} />
   return (
     <Screen title="Poster">
@@ -48,9 +55,27 @@ function HostsPoster({ venueId }: { venueId: string }): ReactElement {
   )
 }
 
+function OwnPoster({ venue }: { venue: Venue }): ReactElement {
+  const shortCode = usePoster(venue.id).data?.shortCode ?? null
+  const noting = useNotePrinted(venue.id)
+  return (
+    <PosterPage
+      venueId={venue.id}
+      name={venue.name}
+      shortCode={shortCode}
+      linkProblem={linkProblemOf(venue)}
+      onPrint={noting.mutate}
+    >
+      <OldPosterNotice venueId={venue.id} />
+    </PosterPage>
+  )
+}
+
 function PublicPoster({ venueId }: { venueId: string }): ReactElement {
   const invitation = useInvitation(venueId)
-  if (invitation.data) return <PosterPage venueId={venueId} name={invitation.data.venueName} />
+  const shortCode = useShortCode(venueId)
+  if (invitation.data)
+    return <PosterPage venueId={venueId} name={invitation.data.venueName} shortCode={shortCode} />
   return (
     <Screen title="Poster">
       <Loaded query={invitation}>{() => null}</Loaded>
@@ -58,50 +83,67 @@ function PublicPoster({ venueId }: { venueId: string }): ReactElement {
   )
 }
 
-interface PageProps {
-  venueId: string
-  name: string
+interface PageProps extends Pick<PosterContent, 'venueId' | 'name' | 'shortCode'> {
   linkProblem?: string | null
+  onPrint?(url: string): void
+  children?: ReactNode
 }
 
-function PosterPage({ venueId, name, linkProblem }: PageProps): ReactElement {
-  const serverUrl = useAccount(account => account.serverUrl)
+function PosterPage({ linkProblem, onPrint, children, ...venue }: PageProps): ReactElement {
+  const url = useSharedAddress()?.url
   const focused = useIsFocused()
   const width = Math.min(SIZE.dialog, useWindowDimensions().width - 2 * SPACE.gutter)
-  const link = venueLink(serverUrl, venueId)
+  // Held here alone: what is never stored or sent cannot leak.
+  const [wifi, setWifi] = useState(NO_WIFI)
+  if (!url) {
+    return (
+      <Screen title="Poster">
+        <WithSharedUrl>{() => null}</WithSharedUrl>
+        <Text color="dim">Your poster appears here as soon as it has an address to lead to.</Text>
+      </Screen>
+    )
+  }
+
+  const isWifiRight = Object.keys(wifiProblems(wifi)).length === 0
+  const content = { ...venue, url, wifi: isWifiRight && wifi.name !== '' ? wifi : null }
   return (
     <Screen
       title="Poster"
       subtitle="One for each table, and one for the door"
       footer={
         printPage ? (
-          <Button label="Print" icon={Printer} onPress={printPage} />
+          <Button label="Print" icon={Printer} disabled={!isWifiRight} onPress={printPage} />
         ) : (
-          <HandOver link={posterLink(serverUrl, venueId)} disabled={Boolean(linkProblem)} />
+          <HandOver
+            link={posterLink(url, venue.venueId)}
+            disabled={Boolean(linkProblem)}
+            onHandedOver={() => onPrint?.(url)}
+          />
         )
       }
     >
       {linkProblem ? <Notice tone="accent" message={linkProblem} /> : null}
-      {isLoopback(serverUrl) && (
-        <Notice
-          tone="accent"
-          title="Phones cannot follow this code"
-          message={`${serverUrl} works on this device only. Open the app at the server’s network address, and print from there.`}
-        />
-      )}
+      {children}
+      {printPage && <WifiFields wifi={wifi} onChange={setWifi} />}
       <View role="group" aria-label="Preview" tabIndex={0} style={{ alignItems: 'center' }}>
-        <Poster name={name} link={link} width={width} />
+        <Poster {...content} width={width} />
       </View>
       {focused && (
-        <PrintedPage>
-          <Poster name={name} link={link} width={PRINTED_WIDTH} />
+        <PrintedPage onPrint={() => onPrint?.(url)}>
+          <Poster {...content} width={PRINTED_WIDTH} />
         </PrintedPage>
       )}
     </Screen>
   )
 }
 
-function HandOver({ link, disabled }: { link: string; disabled: boolean }): ReactElement {
+interface HandOverProps {
+  link: string
+  disabled: boolean
+  onHandedOver(): void
+}
+
+function HandOver({ link, disabled, onHandedOver }: HandOverProps): ReactElement {
   const [error, setError] = useState<Error | null>(null)
   return (
     <>
@@ -110,78 +152,15 @@ function HandOver({ link, disabled }: { link: string; disabled: boolean }): Reac
         label="Print from the browser"
         icon={Printer}
         disabled={disabled}
-        onPress={() => Linking.openURL(link).catch(setError)}
+        onPress={() => Linking.openURL(link).then(onHandedOver, setError)}
       />
       <Button
         label="Send the poster’s link"
         icon={Share2}
         look="secondary"
         disabled={disabled}
-        onPress={() => shareText(link).catch(setError)}
+        onPress={() => shareText(link).then(onHandedOver, setError)}
       />
     </>
-  )
-}
-
-/** Upright, and squat enough for both A4 and US Letter. */
-const POSTER_ASPECT = 1.36
-const LONG_NAME = 24
-const STEPS = ['Scan the code', 'Pick a song and a key', 'Your phone says when you’re next']
-
-interface PosterProps {
-  name: string
-  link: string
-  width: number
-}
-
-/** Black on white, and drawn in hundredths of its width, so that preview and page agree. */
-export function Poster({ name, link, width }: PosterProps): ReactElement {
-  const unit = width / 100
-  const words = (content: string, size: number, weight: TextStyle['fontWeight']): ReactElement => (
-    <Text
-      allowFontScaling={false}
-      style={{
-        maxWidth: '100%',
-        color: FIXED.ink,
-        textAlign: 'center',
-        fontSize: size * unit,
-        lineHeight: size * unit * 1.2,
-        fontWeight: weight,
-      }}
-    >
-      {content}
-    </Text>
-  )
-  return (
-    <View
-      style={{
-        width,
-        height: width * POSTER_ASPECT,
-        padding: 6 * unit,
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        borderRadius: 2 * unit,
-        backgroundColor: FIXED.paper,
-      }}
-    >
-      <View style={{ alignItems: 'center', alignSelf: 'stretch', gap: 1.5 * unit }}>
-        <Logo size={9 * unit} />
-        {words('Sing tonight', 13, '800')}
-        {words(name, name.length > LONG_NAME ? 4 : 6, '700')}
-      </View>
-      <QrCode text={link} label={`QR code for ${name}`} size={56 * unit} />
-      <View style={{ flexDirection: 'row', alignSelf: 'stretch', gap: 4 * unit }}>
-        {STEPS.map((step, index) => (
-          <View key={step} style={{ flex: 1 }}>
-            {words(String(index + 1), 5.5, '800')}
-            {words(step, 3.4, '600')}
-          </View>
-        ))}
-      </View>
-      <View style={{ alignSelf: 'stretch', gap: unit }}>
-        {words('No app to install. Just your name.', 3.4, '700')}
-        {words(link, 2.1, '400')}
-      </View>
-    </View>
   )
 }

@@ -1,0 +1,3 @@
+export { addressRoutes } from './address'
+export { phoneCheckRoutes } from './phone-checks'
+export { posterRoutes, serveShortAddresses } from './posters'
