@@ -22,6 +22,10 @@ export type LiveEvent =
   | { type: 'profile' | 'favourites' | 'wishes' | 'plan' | 'blocks' }
   /** To the host, when one of a session's singers came within reach or left it. */
   | { type: 'reach'; sessionId: string }
+  /** To the host, when OpenKJ called or its key changed. */
+  | { type: 'openkj' }
+  /** To a venue's staff, when a request was taken off OpenKJ's list or put on it again. */
+  | { type: 'taken'; sessionId: string }
   | { type: 'message'; message: HostMessage }
   /** The client answers in kind. Unlike a protocol ping, it shows that the app itself is running. */
   | { type: 'beat' }

@@ -25,9 +25,6 @@ export interface Track extends SongName {
   keyChange: number
 }
 
-export const isSameTrack = (one: Track, other: Track): boolean =>
-  one.artist === other.artist && one.title === other.title && one.keyChange === other.keyChange
-
 /** A request as it was when the host took it off OpenKJ's list. */
 export interface TakenRequest extends Track {
   requestId: string

@@ -13,7 +13,7 @@ export const useOpenkjStatus = (): UseQueryResult<OpenkjStatus> =>
     declareQuery({
       key: openkjKeys.status,
       fetch: () => fetchOpenkjStatus(http),
-      refresh: { on: [{ type: 'profile' }], everyMs: HOST_REFRESH_EVERY },
+      refresh: { on: [{ type: 'openkj' }], everyMs: HOST_REFRESH_EVERY },
       stored: false,
     }),
   )
@@ -47,7 +47,7 @@ export const useTaken = ({ id, sessionId }: RequestRef): TakenRequest | undefine
     declareQuery({
       key: openkjKeys.taken(sessionId),
       fetch: () => fetchTaken(http, sessionId),
-      refresh: { on: [{ type: 'queue', sessionId }], everyMs: MINUTE },
+      refresh: { on: [{ type: 'taken', sessionId }], everyMs: MINUTE },
       // Each row asks, and rows come and go as the queue scrolls.
       staleTime: MINUTE,
       stored: true,

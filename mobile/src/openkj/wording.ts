@@ -1,5 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
-import type { OpenkjStatus } from '@domain/openkj'
+import { formatKey } from '@domain/key-change'
+import type { OpenkjStatus, Track } from '@domain/openkj'
+import { isLive, type SongRequest } from '@domain/request'
 import { MINUTE, type Instant } from '@domain/time'
 import type { Tone } from '@app/ui/theme'
 
@@ -27,6 +29,30 @@ export function describeContact({ lastCalledAt }: OpenkjStatus, now: number): Co
   return {
     label: 'Not calling',
     tone: 'neutral',
-    detail: `OpenKJ last called ${when}. If it is running, move its mouse: it stops calling after an hour untouched.`,
+    detail: `OpenKJ last called ${when}. If it is running, press Test in its network settings to see why.`,
   }
+}
+
+const isSameSong = ({ songSnapshot }: SongRequest, taken: Track): boolean =>
+  songSnapshot.artist === taken.artist && songSnapshot.title === taken.title
+
+export const isAsTaken = (request: SongRequest, taken: Track): boolean =>
+  isSameSong(request, taken) && request.keyChange === taken.keyChange
+
+/** Nothing here reaches OpenKJ's rotation, so the host is told where the two now differ. */
+export function describeTaken(
+  request: SongRequest,
+  taken: Track,
+): { label: string; tone: Tone } | null {
+  if (!isLive(request.status)) {
+    const isDropped = request.status !== 'sung' && request.cancelledBy !== 'close'
+    return isDropped ? { label: 'Remove it in OpenKJ too', tone: 'accent' } : null
+  }
+  if (isAsTaken(request, taken)) return { label: 'In OpenKJ', tone: 'success' }
+  if (!isSameSong(request, taken)) return { label: 'OpenKJ has the old song', tone: 'danger' }
+  const label =
+    taken.keyChange === 0
+      ? 'OpenKJ has the original key'
+      : `OpenKJ has key ${formatKey(taken.keyChange)}`
+  return { label, tone: 'danger' }
 }

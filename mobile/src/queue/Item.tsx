@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
 import { describeKey, formatKey } from '@domain/key-change'
 import type { SongRequest } from '@domain/request'
+import { OpenkjMark } from '@app/openkj/InOpenkj'
 import { Artwork } from '@app/ui/kit/Artwork'
 import { IconButton } from '@app/ui/kit/Button'
 import { NewTag, Pill } from '@app/ui/kit/Pill'
@@ -127,6 +128,7 @@ export function Remarks({ request }: { request: SongRequest }): ReactElement {
     <>
       {request.away && <Pill label="Away" tone="danger" icon={DoorOpen} />}
       {request.missedCall && <Pill label="Missed a call" />}
+      {request.status !== 'pending' && <OpenkjMark request={request} />}
       {changes.map(change => (
         <Pill key={change} label={change} tone="accent" icon={Pencil} />
       ))}

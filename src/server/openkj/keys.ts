@@ -23,7 +23,7 @@ export const wrongKey = (): Refusal =>
   )
 
 const tellHost = ({ tell }: Command, hostId: string): void =>
-  tell(userTopic(hostId), { type: 'profile' })
+  tell(userTopic(hostId), { type: 'openkj' })
 
 /** Replaces the host's key, if they have one. */
 export async function issueKey(command: Command, hostId: string): Promise<NewOpenkjKey> {

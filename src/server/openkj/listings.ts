@@ -32,7 +32,7 @@ const listingsIn = (db: Db, sessionId: string): Promise<NightListing[]> =>
     .execute()
 
 const tellTaken = (command: Command, { venue, session }: LockedNight): void =>
-  tellAtVenue(command, venue, ['staff'], { type: 'queue', sessionId: session.id })
+  tellAtVenue(command, venue, ['staff'], { type: 'taken', sessionId: session.id })
 
 /** Notes what OpenKJ is given of each request. */
 async function updateListings(

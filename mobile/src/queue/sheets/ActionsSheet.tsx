@@ -9,6 +9,7 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { describeKey } from '@domain/key-change'
+import { ListAgainButton } from '@app/openkj/InOpenkj'
 import { useQueueActions } from '@app/queue/actions'
 import { PresenceButtons } from '@app/queue/away/PresenceButtons'
 import { BlockButton } from '@app/queue/BlockButton'
@@ -89,6 +90,7 @@ export function ActionsSheet({ item, queue, onClose }: Props): ReactElement {
             onPress={() => open({ kind: 'handOver', item })}
           />
         )}
+        {!over && <ListAgainButton request={item.request} />}
         {!over && status === 'accepted' && !walkUp && (
           <Button
             {...ACTION}

@@ -1,6 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import { useState, type ReactElement } from 'react'
 import type { Session } from '@domain/venue'
+import { OpenkjMark } from '@app/openkj/InOpenkj'
 import { useQueueActions } from '@app/queue/actions'
 import type { QueueItem } from '@app/queue/board'
 import { describeItem, outcomeOf } from '@app/queue/wording'
@@ -32,7 +33,7 @@ export function FinishedSheet({ items, session, onClose }: Props): ReactElement 
       )}
       {items.slice(0, count).map(item => (
         <Row key={item.request.id} role="group" aria-label={describeItem(item)}>
-          <Column gap="hair" grow>
+          <Column gap="hair" grow style={{ alignItems: 'flex-start' }}>
             <Text kind="heading">{item.singer}</Text>
             <Text kind="detail" numberOfLines={2}>
               {item.request.songSnapshot.title}
@@ -40,6 +41,7 @@ export function FinishedSheet({ items, session, onClose }: Props): ReactElement 
             <Text kind="detail" color={item.request.status === 'sung' ? 'success' : 'dim'}>
               {outcomeOf(item.request)}
             </Text>
+            <OpenkjMark request={item.request} />
           </Column>
           {session.state === 'open' && (
             <Button
