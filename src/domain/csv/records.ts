@@ -71,18 +71,23 @@ export function readRecords(text: string, delimiter: string): NextRecord {
     return errors.length === 0 ? (data[0] ?? []) : null
   }
 
+  /** Some programs quote every cell and leave the quotes inside one as they are. */
+  function splitAtQuotes(source: string): string[] | null {
+    if (source.length < 2 || source[0] !== '"' || !source.endsWith('"')) return null
+    const cells = source.slice(1, -1).split(`"${delimiter}"`)
+    return cells.map(cell => cell.replace(/""/g, '"'))
+  }
+
   const firstRows = text
     .slice(0, LENGTH_SAMPLED)
     .split(LINE_END, LINES_SAMPLED)
-    .map(source => ({ cells: cellsOf(source) ?? [] }))
+    .map(source => ({ cells: cellsOf(source) ?? splitAtQuotes(source) ?? [] }))
     .filter(({ cells }) => cells.some(isFilled))
   const width = commonest(typicalRows(firstRows).map(({ cells }) => cells.length))
 
-  /** Some programs quote every cell and leave the quotes inside one as they are. */
   function quotedCells(source: string): string[] | null {
-    if (source.length < 2 || source[0] !== '"' || !source.endsWith('"')) return null
-    const cells = source.slice(1, -1).split(`"${delimiter}"`)
-    return cells.length === width ? cells.map(cell => cell.replace(/""/g, '"')) : null
+    const cells = splitAtQuotes(source)
+    return cells?.length === width ? cells : null
   }
 
   /**
@@ -123,7 +128,7 @@ export function readRecords(text: string, delimiter: string): NextRecord {
     }
     const cells = cellsOf(first.text)
     if (cells) {
-      const asQuoted = cells.length > width ? quotedCells(first.text) : null
+      const asQuoted = cells.length !== width ? quotedCells(first.text) : null
       return { line: first.line, text: first.text, cells: asQuoted ?? cells }
     }
     const afterFirst = cursor

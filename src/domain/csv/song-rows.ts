@@ -7,6 +7,7 @@ import { headerOf, tagColumnsOf, type Columns } from './columns'
 import { unescapeFormula } from './write'
 import { commonest, isBlank, readRecords, type CsvRecord } from './records'
 import { filledWidthOf, PLAIN_WIDTH, type CsvLayout } from './layout'
+import { markIn } from './openkj'
 import { tagReader, TAGS_TOO_LONG } from './tag-cells'
 
 const MAX_QUOTED_TEXT = 1000
@@ -68,7 +69,7 @@ function splitAtDash(cell: string, titleFirst = false): [artist: string, title: 
   return titleFirst ? [after, before] : [before, after]
 }
 
-function problemIn(artist: string, title: string, code: string): string | null {
+export function problemIn(artist: string, title: string, code: string): string | null {
   if (!artist) return title ? 'The artist is empty' : 'The artist and the title are empty'
   if (!title) return 'The title is empty'
   const limit = MAX_SONG_TEXT_LENGTH
@@ -114,7 +115,7 @@ export function* readSongRows(
       else reason ??= 'It has no " - " between the artist and the title'
     }
     const code = columns.code === null ? '' : cellText(cells[columns.code])
-    reason ??= problemIn(artist, title, code)
+    reason ??= markIn(cells) ?? problemIn(artist, title, code)
     if (reason) return { row, line, text: quoted, reason }
     if (!readTags) return { row, line, text: quoted, artist, title, code: code || null }
     const tags = readTags(cells)

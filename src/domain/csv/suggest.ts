@@ -13,6 +13,7 @@ import {
 import { FileProblem } from './file-text'
 import { mayNameMakersCodes, namedColumns } from './header-names'
 import { filledWidthOf, PLAIN_WIDTH, type CsvLayout } from './layout'
+import { isOpenkjExport, OPENKJ_COLUMNS } from './openkj'
 import { hasDoubtfulCode, mayHaveWiderRows } from './wider-rows'
 
 const MAX_CODE_LENGTH = 24
@@ -52,6 +53,7 @@ function seemsToHaveHeader(layout: CsvLayout): boolean {
 
 function guessColumns(layout: CsvLayout): Columns {
   const header = seemsToHaveHeader(layout)
+  if (!header && isOpenkjExport(layout)) return OPENKJ_COLUMNS
   const all = columnsOf(layout, header)
   const fullest = Math.max(...all.map(({ values }) => values.length))
   const filled = all.filter(({ values }) => values.length * 2 > fullest)
