@@ -21,6 +21,7 @@ import type { BulkAcceptance, ShownTurn } from './rotation'
 import type { BookEdits, PackedBook } from './search/pack'
 import type { Favourite, Song, SongFields, SongPage, SongQuery } from './song'
 import type * as imports from './song-import'
+import type { UploadReview, Uploads, UploadSettings } from './song-upload'
 import type { CurrentTurns, Stage, StageLink } from './stage'
 import type { SubscriptionStatus } from './subscription'
 import type { PastTidying, Tidying, TidyingCounts } from './tidying'
@@ -111,6 +112,10 @@ export interface Endpoints extends BookReads {
   'POST /songbook/import': { query: imports.ImportQuery; body: string; reply: imports.ImportSummary }
   'GET /songbook/last-import': { reply: imports.LastImport }
   'POST /songbook/imports/:id/undo': {}
+  'GET /songbook/uploads': { reply: Uploads }
+  'PATCH /songbook/uploads': { body: UploadSettings }
+  'DELETE /songbook/uploads/:id': {}
+  'GET /songbook/upload-review': { reply: UploadReview }
   'GET /songbook/makers': { reply: { makers: string[] } }
   'PUT /songbook/makers': { body: { makers: string[] } }
   'GET /songbook/export': { reply: string }

@@ -13,7 +13,15 @@ export type LiveEvent =
   /** To a venue's host and stage, and those looking at it, when it or its session changed. */
   | { type: 'venue'; venueId: string }
   /** To the host, and with its `venueId` to those who are looking at a venue, when songs changed. */
-  | { type: 'songbook'; venueId?: string; songsToDownload?: number }
+  | {
+      type: 'songbook'
+      venueId?: string
+      songsToDownload?: number
+      /** Never forwarded: it waits for the change's last step. */
+      moreToCome?: true
+    }
+  /** To a host, when an upload from OpenKJ has moved on. */
+  | { type: 'uploads' }
   /** To the host, and with its `venueId` to those who are looking at a venue. */
   | { type: 'picks'; venueId?: string }
   /** To those whose map is in an area, when a venue near it changed. */

@@ -97,6 +97,7 @@ export async function buildApp(context: Context): Promise<Api> {
     ...songbook.favouriteRoutes(context),
     ...songbook.hiddenListRoutes(context),
     ...songbook.tidyRoutes(context),
+    ...songbook.uploadRoutes(context),
     ...songbook.highlightRoutes(context),
     ...songbook.wishRoutes(context),
     ...night.sessionRoutes(context),

@@ -8,6 +8,8 @@ export const songKeys = {
   makers: [...keyGroups.songs, 'makers'],
   deletions: [...keyGroups.songs, 'deletions'],
   tidyings: [...keyGroups.songs, 'tidyings'],
+  uploads: [...keyGroups.songs, 'uploads'],
+  uploadReview: (states: string[]) => [...keyGroups.songs, 'upload-review', ...states],
   hiddenList: (venueId: string) => [...keyGroups.songs, 'hidden', venueId],
   currentBook: ['current-songbook'],
   songSearch: (venueId: string | undefined, words: string | false) => [

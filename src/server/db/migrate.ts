@@ -20,6 +20,7 @@ import * as onStage from './migrations/018-on-stage'
 import * as away from './migrations/019-away'
 import * as waits from './migrations/020-waits'
 import * as openkj from './migrations/021-openkj'
+import * as uploads from './migrations/022-uploads'
 import * as posters from './migrations/023-posters'
 import * as hostPhones from './migrations/024-host-phones'
 import type { Db } from './store'
@@ -46,6 +47,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '019-away': away,
   '020-waits': waits,
   '021-openkj': openkj,
+  '022-uploads': uploads,
   '023-posters': posters,
   '024-host-phones': hostPhones,
 }

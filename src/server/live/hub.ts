@@ -7,6 +7,7 @@ import type { Notice } from '../db/store'
 import { UNMETERED, type Api } from '../http/api'
 import { networkOf } from '../http/rate-limits'
 import { CrowdSender } from './crowds'
+import { HeldNotices } from './held-notices'
 import { LIMITS, Peer, PULSE_MS, readHello, readMessage } from './peer'
 import { Presence } from './presence'
 import { SetMap } from './set-map'
@@ -48,7 +49,8 @@ export class Hub {
     this.pulsing = setInterval(() => {
       for (const [peer, listener] of this.peers) if (listener) peer.pulse()
     }, PULSE_MS).unref()
-    context.store.onNotice(notice => this.forward(notice))
+    const held = new HeldNotices(notice => this.forward(notice))
+    context.store.onNotice(notice => held.pass(notice))
     context.store.onGap(() => this.closeAll('Events may have been missed.'))
   }
 

@@ -1,16 +1,17 @@
 // What each of OpenKJ's commands does.
 import { hash } from 'node:crypto'
 import type { OpenkjCall, OpenkjReply, OpenkjRequest, OpenkjVenue } from '@domain/openkj'
+import { MAX_RIGS } from '@domain/song-upload'
 import type { Command, Context } from '../db/context'
 import type { Db } from '../db/store'
 import { badInput, notFound } from '../http/refusal'
 import { openNow, sessionsOf, setLastCall, type SessionRow } from '../night'
+import { addUploadBatch, beginUpload } from '../songbook'
 import { lockVenue, may, readUpToDate, venuesOwnedBy, type VenueRow } from '../venues'
 import { lockKey, updateKey, type KeyHolder } from './keys'
 import { listRequests, takeOffList } from './listings'
 import { numberFor } from './numbers'
 import type { KeyRow } from './tables'
-import { addSongs, clearDatabase } from './upload'
 
 type Answer = Omit<OpenkjReply, 'command' | 'error'> | void
 type Handler = (context: Context, holder: KeyHolder, call: OpenkjCall) => Promise<Answer>
@@ -151,8 +152,12 @@ export const COMMANDS = new Map<string, Handler>(
     clearRequests: withKey(removeRequests),
     setAccepting: withKey(setAccepting),
     getAlert: noted(async () => ({ alert: false })),
-    getEntitledSystemCount: noted(async () => ({ count: 10 })),
-    clearDatabase: noted(clearDatabase),
-    addSongs: noted(addSongs),
+    getEntitledSystemCount: noted(async () => ({ count: MAX_RIGS })),
+    clearDatabase: noted((context, { openkjOf }, { system_id: rig = 1 }) =>
+      beginUpload(context, openkjOf, rig),
+    ),
+    addSongs: noted((context, { openkjOf }, call) =>
+      addUploadBatch(context, openkjOf, call.system_id ?? 1, needed(call, 'songs')),
+    ),
   }),
 )

@@ -8,10 +8,10 @@ import { SECOND, toInstant } from '@domain/time'
 import type { Command } from '../db/context'
 import type { Db } from '../db/store'
 import { presentPartner, requestsIn, type LockedNight, type RequestRow } from '../night'
+import { findUploadedNames } from '../songbook'
 import { tellAtVenue } from '../venues'
 import { numberFor } from './numbers'
 import type { ListingRow } from './tables'
-import { uploadedNames } from './upload'
 
 const trackOf = ({ artist, title, keyChange }: Track): string =>
   JSON.stringify({ artist, title, keyChange })
@@ -72,7 +72,7 @@ export async function listRequests(command: Command, night: LockedNight): Promis
     .map((request, at) => ({ request, listing: listings[at] }))
     .filter(({ listing }) => isOnList(listing))
   const requests = shown.map(({ request }) => request)
-  const songs = await uploadedNames(command.db, night.venue.hostId, requests)
+  const songs = await findUploadedNames(command.db, night.venue.hostId, requests)
 
   const numberOf = namesakeNumbers(
     tonight.map(row => ({ ...row, createdAt: toInstant(row.createdAt) })),

@@ -17,6 +17,7 @@ const MAX_BLOCKS = 4096
 /**
  * Raise it with any change to `fingerprintOf` or `duplicateKeyOf`. The songs of a block that another
  * version wrote are then all compared in full. A block without a version is of version 1.
+ * Former names store theirs too, and need a migration.
  */
 const VERSION = 1
 /** No fingerprint is negative. */

@@ -65,7 +65,7 @@ export async function readPack(db: Db, book: BookState): Promise<PackedBook> {
 const SONGS_A_PAGE = 1000
 
 /** A whole book in the order in which its songs were added. Others are answered between pages. */
-async function* songPages(db: Db, songbookId: string): AsyncGenerator<NumberedSong[]> {
+export async function* songPages(db: Db, songbookId: string): AsyncGenerator<NumberedSong[]> {
   for (let after = 0; ;) {
     const page = await db
       .selectFrom('songs')

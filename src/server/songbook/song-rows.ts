@@ -17,7 +17,7 @@ interface BulkStatement<Item> {
 }
 
 /** Building a statement costs more than running it, so one serves every chunk of its size. */
-async function runInChunks<Item>(
+export async function runInChunks<Item>(
   db: Db,
   songbookId: string,
   items: readonly Item[],

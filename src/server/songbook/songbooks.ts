@@ -23,6 +23,7 @@ export async function createSongbook({ db, now }: Command, ownerId: string): Pro
       textBytes: 0,
       makers: null,
       lastImportId: null,
+      uploadsNotNew: 0,
       updatedAt: now,
     })
     .execute()
@@ -74,11 +75,25 @@ function growthOf(change: BookChange): { songs: number; bytes: number } {
   return { songs: gained.length - lost.length, bytes: bytesOf(gained) - bytesOf(lost) }
 }
 
+/** With `moreToCome`, devices hear only once the changes have ended, and download the book once. */
+export async function tellBookChanged(
+  command: Command,
+  ownerId: string,
+  songsToDownload: number,
+  moreToCome = false,
+): Promise<void> {
+  const event = { type: 'songbook', ...(moreToCome && { moreToCome }) } as const
+  command.tell(userTopic(ownerId), event)
+  for (const venue of await venuesOwnedBy(command.db, ownerId))
+    tellAtVenue(command, venue, ['viewers'], { ...event, venueId: venue.id, songsToDownload })
+}
+
 /** Every change to a locked book ends here. */
 export async function saveBook(
   command: Command,
   book: SongbookRow,
   change: BookChange,
+  { moreToCome = false } = {},
 ): Promise<void> {
   const { db, now } = command
   const growth = growthOf(change)
@@ -97,15 +112,7 @@ export async function saveBook(
   if (change.removed?.length) await dropEmptyBlocks(db, book.id)
   // Devices catch up on one song at a time, and after anything more download the book again.
   const changed = Object.values(change).reduce((sum, songs) => sum + songs.length, 0)
-  const songsToDownload = changed > 1 ? songCount : 0
-  command.tell(userTopic(book.hostId), { type: 'songbook' })
-  for (const venue of await venuesOwnedBy(db, book.hostId)) {
-    tellAtVenue(command, venue, ['viewers'], {
-      type: 'songbook',
-      venueId: venue.id,
-      songsToDownload,
-    })
-  }
+  await tellBookChanged(command, book.hostId, changed > 1 ? songCount : 0, moreToCome)
 }
 
 export function checkRoom(book: SongbookRow, change: BookChange): void {

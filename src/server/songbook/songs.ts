@@ -7,6 +7,7 @@ import type { Command } from '../db/context'
 import { conflict, notFound } from '../http/refusal'
 import { logEdit } from './edits'
 import { saveFingerprints } from './fingerprints'
+import { keepFormerNames } from './former-names'
 import {
   deleteByNumber,
   findAlike,
@@ -102,6 +103,7 @@ export async function changeSong(
     .where('songbookId', '=', book.id)
     .where('number', '=', song.number)
     .execute()
+  await keepFormerNames(command.db, book, edited)
   await saveBook(command, book, { edited })
   await logEdit(command, book, song.number)
   return song

@@ -1,5 +1,6 @@
 import type { WishInput } from '@domain/highlights'
 import type { NumberedSong } from '@domain/search/pack'
+import type { SongName } from '@domain/search/same-song'
 import type { Favourite } from '@domain/song'
 
 export interface SongbookRow {
@@ -16,6 +17,8 @@ export interface SongbookRow {
   makers: string | null
   /** The import that can be undone. */
   lastImportId: string | null
+  /** The next upload's songs are to be dated back. */
+  uploadsNotNew: 0 | 1
   updatedAt: number
 }
 
@@ -127,6 +130,43 @@ export interface SongEditRow {
   songNumber: number
 }
 
+/** A name that a song had until the book's `version`. */
+export interface FormerNameRow extends SongName {
+  songbookId: string
+  fingerprint: number
+  songNumber: number
+  version: number
+}
+
+/** A rig's latest upload. */
+export interface UploadRow {
+  importId: string
+  songbookId: string
+  rig: number
+  state: 'arriving' | 'finished'
+  isUndone: 0 | 1
+  notNew: 0 | 1
+  batches: number
+  received: number
+  added: number
+  rejectedCount: number
+  /** The book's, when the upload began. */
+  lastSongNumber: number
+  lastBatchAt: number
+}
+
+export interface UploadBatchRow {
+  importId: string
+  batch: number
+  checksum: number
+  /** From `uploadOrderOf`. An empty batch has neither. */
+  first: string | null
+  last: string | null
+  /** These two are JSON lists. */
+  songNumbers: string
+  rejected: string
+}
+
 declare module '../db/store' {
   interface Tables {
     songbooks: SongbookRow
@@ -144,6 +184,10 @@ declare module '../db/store' {
     /** One row for each person who asked. */
     wishes: WishInput & { hostId: string; id: string; accountId: string; askedAt: number }
     mergedSongs: Redirect & { songbookId: string }
+    formerNames: FormerNameRow
+    uploads: UploadRow
+    uploadBatches: UploadBatchRow
+    uploadedNames: { songbookId: string; songNumber: number; name: string }
     /** A HiddenList as JSON. An empty list has no row. */
     hiddenLists: { venueId: string; entries: string }
   }

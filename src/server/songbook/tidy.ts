@@ -12,6 +12,7 @@ import { yieldToOthers } from '../common/background'
 import type { Command, Context } from '../db/context'
 import type { Db } from '../db/store'
 import { venuesOwnedBy } from '../venues'
+import { keepFormerNames } from './former-names'
 import { asHiddenSong, editHiddenList } from './hidden-lists'
 import { redirectMerged } from './merged-songs'
 import { findAlike, findByNumber, replaceSongs, withFingerprint } from './song-rows'
@@ -120,6 +121,7 @@ async function tidyPiece(
   checkRoom(book, change)
   const marks = await keepHidden(command, book, songs, newArtists)
   const redirects = await redirectMerged(db, book.id, songs)
+  await keepFormerNames(db, book, songs)
   await replaceSongs(
     db,
     book.id,

@@ -2,6 +2,7 @@ import { duplicateKeyOf } from '@domain/song'
 import { codesFrom, haveSameVersions, versionsOf } from '@domain/song-versions'
 import type { Command, Context } from '../db/context'
 import { conflict } from '../http/refusal'
+import { userTopic } from '../live/topics'
 import {
   deleteByRange,
   findAlike,
@@ -10,10 +11,18 @@ import {
   setDetails,
   withFingerprint,
 } from './song-rows'
-import { checkRoom, lockBook, makersOf, saveBook, type BookChange } from './songbooks'
+import {
+  checkRoom,
+  lockBook,
+  makersOf,
+  saveBook,
+  tellBookChanged,
+  type BookChange,
+} from './songbooks'
 import type { RecodedSong, RemovedSong, SongbookRow } from './tables'
 import { keyOf, type ChangeName } from './undo-log'
 import { restoreTidied } from './undo-tidying'
+import { forgetStaleNames } from './uploads/names'
 
 const SONGS_A_PIECE = 5000
 
@@ -35,7 +44,7 @@ const removeAddedPart: Step = async (command, book, key) => {
     .where('importKey', '=', key)
     .where('part', '=', part.part)
     .execute()
-  await saveBook(command, book, { removed })
+  await saveBook(command, book, { removed }, { moreToCome: true })
   return true
 }
 
@@ -101,8 +110,20 @@ const restoreReplacedBatch: Step = async (command, book, key) => {
     .where('importKey', '=', key)
     .where('batch', '=', replaced.batch)
     .execute()
-  await saveBook(command, book, change)
+  await saveBook(command, book, change, { moreToCome: true })
   return true
+}
+
+/** If the import is an upload, the batches that are still to come are dropped. */
+async function markUndone(command: Command, book: SongbookRow, importId: string): Promise<void> {
+  const { numUpdatedRows } = await command.db
+    .updateTable('uploads')
+    .set({ isUndone: 1 })
+    .where('songbookId', '=', book.id)
+    .where('importId', '=', importId)
+    .where('isUndone', '=', 0)
+    .executeTakeFirst()
+  if (numUpdatedRows > 0) command.tell(userTopic(book.hostId), { type: 'uploads' })
 }
 
 async function undoNextPiece(
@@ -122,6 +143,7 @@ async function undoNextPiece(
       'Only the last import can be undone, and there is a newer one.',
     )
   }
+  if (isImport) await markUndone(command, book, change.id)
   for (const step of [removeAddedPart, restoreReplacedBatch]) {
     if (await step(command, book, key)) return true
   }
@@ -133,6 +155,7 @@ async function undoNextPiece(
       .where('id', '=', book.id)
       .execute()
   }
+  await tellBookChanged(command, ownerId, book.songCount)
   return false
 }
 
@@ -187,4 +210,5 @@ async function deleteNextPiece(command: Command, ownerId: string): Promise<boole
 export async function emptyBook(context: Context, ownerId: string): Promise<void> {
   let isLeft = true
   while (isLeft) isLeft = await context.command(command => deleteNextPiece(command, ownerId))
+  await forgetStaleNames(context, ownerId)
 }

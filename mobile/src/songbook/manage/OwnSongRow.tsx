@@ -2,22 +2,27 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import type { ReactElement } from 'react'
-import type { BookSong } from '@domain/search/songbook'
-import { isNewSong } from '@domain/song'
+import { isNewSong, type SongInput } from '@domain/song'
 import { serverNow } from '@app/lib/clock'
 import { SongText } from '@app/songbook/list/SongText'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { themed, useColors } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
 
-interface Props {
-  song: BookSong
+type ShownSong = SongInput & { addedAt?: number }
+
+interface Props<Song> {
+  song: Song
   /** Given, the row is a checkbox. Left out, it opens the song for editing. */
   isSelected?: boolean
-  onPress(song: BookSong): void
+  onPress(song: NoInfer<Song>): void
 }
 
-export function OwnSongRow({ song, isSelected, onPress }: Props): ReactElement {
+export function OwnSongRow<Song extends ShownSong>({
+  song,
+  isSelected,
+  onPress,
+}: Props<Song>): ReactElement {
   const styles = useRowStyles()
   const colors = useColors()
   const isCheckbox = isSelected !== undefined
@@ -35,7 +40,7 @@ export function OwnSongRow({ song, isSelected, onPress }: Props): ReactElement {
       <SongText
         title={song.title}
         detail={song.code ? `${song.artist} · ${song.code}` : song.artist}
-        isNew={isNewSong(song.addedAt, serverNow())}
+        isNew={song.addedAt !== undefined && isNewSong(song.addedAt, serverNow())}
       />
       {!isCheckbox && <Pencil size={SIZE.smallIcon} color={colors.dim} />}
     </Touchable>

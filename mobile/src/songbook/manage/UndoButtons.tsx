@@ -12,10 +12,11 @@ import { undoMessage } from './import/wording'
 interface ImportProps {
   /** Offers nothing unless this is the last import. Left out, it offers whichever is. */
   importId?: string
-  onUndone(): void
+  label?: string
+  onUndone?(): void
 }
 
-export function UndoImportButton({ importId, onUndone }: ImportProps): ReactElement | null {
+export function UndoImportButton({ importId, label, onUndone }: ImportProps): ReactElement | null {
   const last = useLastImport().data?.import
   const undo = useUndoImport()
   if (!last || (importId && importId !== last.id)) return null
@@ -31,7 +32,7 @@ export function UndoImportButton({ importId, onUndone }: ImportProps): ReactElem
     undo.mutate(last.id, {
       onSuccess() {
         toast('Import undone')
-        onUndone()
+        onUndone?.()
       },
     })
   }
@@ -39,7 +40,7 @@ export function UndoImportButton({ importId, onUndone }: ImportProps): ReactElem
   return (
     <>
       <Button
-        label={importId ? 'Undo this import' : 'Undo the last import'}
+        label={label ?? (importId ? 'Undo this import' : 'Undo the last import')}
         icon={Undo2}
         look="secondary"
         compact={importId !== undefined}

@@ -32,19 +32,45 @@ export const DuplicateItem = ({ row }: { row: DuplicateRow }): ReactElement => (
   <SkippedItem row={{ ...row, text: `${row.title} by ${row.artist}` }} isFault={false} />
 )
 
-export function SkippedItem({ row, isFault }: { row: SkippedRow; isFault: boolean }): ReactElement {
+export const SkippedItem = ({
+  row,
+  isFault,
+}: {
+  row: SkippedRow
+  isFault: boolean
+}): ReactElement => (
+  <ReasonItem
+    reason={row.reason}
+    text={withoutPaths(row.text)}
+    place={`Row ${row.row} · line ${row.line}`}
+    isFault={isFault}
+  />
+)
+
+interface ReasonProps {
+  reason: string
+  text: string
+  /** Where it stands in its file. */
+  place?: string
+  isFault: boolean
+}
+
+/** Something that was left out, and why. */
+export function ReasonItem({ reason, text, place, isFault }: ReasonProps): ReactElement {
   return (
     <Column gap="hair">
       <Row style={{ alignItems: 'flex-start' }}>
         <Text kind="strong" color={isFault ? 'danger' : 'text'} style={{ flex: 1 }}>
-          {row.reason}
+          {reason}
         </Text>
-        <Text kind="detail" color="dim">
-          Row {row.row} · line {row.line}
-        </Text>
+        {place !== undefined && (
+          <Text kind="detail" color="dim">
+            {place}
+          </Text>
+        )}
       </Row>
       <Text kind="detail" color="dim" numberOfLines={2}>
-        {withoutPaths(row.text)}
+        {text}
       </Text>
     </Column>
   )

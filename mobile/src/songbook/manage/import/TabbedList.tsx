@@ -15,6 +15,10 @@ export interface Tab {
   name: string
   items: readonly unknown[]
   draw(item: unknown): ReactElement
+  /** When `items` are only the first. */
+  total?: number
+  /** Its items have their own padding and line. */
+  drawsRows?: boolean
 }
 
 export const tabOf = <Item,>(
@@ -32,9 +36,9 @@ export function TabbedList({ tabs, children }: { tabs: Tab[]; children: ReactNod
     filled.find(tab => tab.value === chosen) ?? filled[0]
   const [length, setLength] = useState(PAGE)
   const listed = useMemo(() => shown?.items.slice(0, length) ?? [], [shown?.items, length])
-  const options = filled.map(({ name, items, value }) => ({
+  const options = filled.map(({ name, items, total = items.length, value }) => ({
     value,
-    label: `${name} ${formatCount(items.length)}`,
+    label: `${name} ${formatCount(total)}`,
   }))
   return (
     <FlashList
@@ -45,7 +49,9 @@ export function TabbedList({ tabs, children }: { tabs: Tab[]; children: ReactNod
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      renderItem={({ item }) => <View style={styles.item}>{shown?.draw(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={!shown?.drawsRows && styles.item}>{shown?.draw(item)}</View>
+      )}
       ListHeaderComponent={
         <Column gap="lg" style={styles.header}>
           {children}
