@@ -72,6 +72,7 @@ export const TOUR = {
     ['HiddenSongs', 'host/hidden/:venueId', 'Nothing is hidden'],
     ['Import', 'host/import', 'Choose a file'],
     ['Subscription', 'host/subscription', 'Restore'],
+    ['Openkj', 'host/openkj', 'Stop retyping requests'],
   ],
   'host after the night': [
     ['PastNights', 'host/past/:venueId', 'still waiting at the close'],
@@ -79,15 +80,17 @@ export const TOUR = {
     ['Helpers', 'host/helpers/:venueId', 'Can run nights here'],
     ['HelperInvitation', 'helper', 'Invitation code'],
     ['Helping', 'helping', 'Go to the queue'],
+    ['Openkj', 'host/openkj', 'Server URL'],
   ],
 }
 
 const IN_SOHO = { permissions: ['geolocation'], geolocation: { latitude: 51.51, longitude: -0.13 } }
 
-/** Closes the host's night, and has them and another host help each other. */
+/** Closes the host's night, gives them an OpenKJ key, and has them and another host help each other. */
 async function endNight(server, http, venueId) {
   const { session } = await http.get(`/venues/${venueId}`)
   await http.post(`/sessions/${session.id}/close`)
+  await http.post('/me/openkj-key')
   const other = await openNight(server)
   await other.host.http.post('/helpers/accept', await http.post(`/venues/${venueId}/helpers`))
   await http.post(
