@@ -26,6 +26,7 @@ import { Loaded } from '@app/ui/kit/States'
 import { Text } from '@app/ui/kit/Text'
 import { usePreferences } from '@app/ui/preferences'
 import { ComingNightsSection } from '@app/venues/calendar/ComingNights'
+import { HostPhoneCard } from '@app/venues/helpers/HostPhoneCard'
 import { useMyVenues } from '@app/venues/hooks'
 import { OldPosterNotice } from '@app/venues/poster/OldPosterNotice'
 import { SetupCard, useStepsLeft } from './SetupCard'
@@ -174,6 +175,7 @@ export function VenueDashboard({
           onPress={() => navigation.navigate('ConnectPhones')}
         />
       </Row>
+      <HostPhoneCard venueId={venue.id} />
       <StageLinkCard venueId={venue.id} />
     </>
   )

@@ -77,7 +77,19 @@ interface CardProps {
   made: NewInvitation | undefined
 }
 
-function HelperCard({ venueId, helper: { id, name, expiresAt }, made }: CardProps): ReactElement {
+function describeTerm(expiresAt: Helper['expiresAt'], forNight: boolean): string {
+  if (forNight)
+    return expiresAt
+      ? 'A code for your phone, not yet scanned'
+      : 'Your phone, until the night is over'
+  return expiresAt ? `Works until ${format(expiresAt, 'd MMM')}` : 'Can run nights here'
+}
+
+function HelperCard({
+  venueId,
+  helper: { id, name, expiresAt, forNight },
+  made,
+}: CardProps): ReactElement {
   const revoke = useRevokeHelper(venueId, id)
   const confirmRevoking = useConfirm({
     ...(expiresAt
@@ -95,7 +107,7 @@ function HelperCard({ venueId, helper: { id, name, expiresAt }, made }: CardProp
         <Column gap="hair" style={{ flexShrink: 1 }}>
           <Text kind="heading">{name ?? 'Invitation'}</Text>
           <Text kind="detail" color="dim">
-            {expiresAt ? `Works until ${format(expiresAt, 'd MMM')}` : 'Can run nights here'}
+            {describeTerm(expiresAt, forNight)}
           </Text>
         </Column>
         <Button
@@ -109,7 +121,7 @@ function HelperCard({ venueId, helper: { id, name, expiresAt }, made }: CardProp
         />
       </Row>
       <ErrorNotice error={revoke.error} />
-      {expiresAt && <InvitationCode made={made} />}
+      {expiresAt && !forNight && <InvitationCode made={made} />}
     </Card>
   )
 }
