@@ -37,11 +37,13 @@ export function describeBreak(
 export const describeReturn = (breakEndsAt: Instant, now: number): string =>
   `Back in ${describeMinutes(Math.ceil((Date.parse(breakEndsAt) - now) / MINUTE))}`
 
+export const AFTER_THIS_SONG = 'You sing after this song.'
+
 /** What a called singer still has to wait for. Null when they are wanted now. */
 export function describeDelay(
   call: Pick<Call, 'calledAt' | 'songAhead' | 'breakEndsAt'> | null,
   now: number,
 ): string | null {
   if (isStillAhead(call?.breakEndsAt, now)) return 'You sing first after the break.'
-  return isSongAhead(call, now) ? 'You sing after this song.' : null
+  return isSongAhead(call, now) ? AFTER_THIS_SONG : null
 }

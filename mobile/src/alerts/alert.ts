@@ -1,17 +1,21 @@
 import { stillRings, type CallDetails, type HostMessage } from '@domain/call'
 import { formatKey } from '@domain/key-change'
+import { AFTER_THIS_SONG } from '@domain/on-stage'
 import { approvedPartner } from '@domain/partner'
 import type { SongRequest } from '@domain/request'
+import { sentences } from '@app/lib/sentences'
 import type { Alert } from '@app/platform/alert-device'
 
 export const callAlert = (summons: CallDetails): Alert => ({
   key: `call ${summons.requestId} ${summons.calledAt}`,
   kind: 'call',
   title: "You're up next",
-  body:
+  body: sentences(
+    summons.songAhead === true && AFTER_THIS_SONG,
     summons.keyChange === 0
       ? `${summons.title}, original key`
       : `${summons.title}, key ${formatKey(summons.keyChange)}`,
+  ),
   summons,
 })
 
@@ -44,6 +48,7 @@ export function alertFor(request: SongRequest, now: number): Alert | null {
       artist,
       title,
       keyChange,
+      songAhead: call.songAhead,
     })
   }
   return null

@@ -1,5 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down'
 import type { ReactElement } from 'react'
+import { isOnStage } from '@domain/on-stage'
 import { singersOf } from '@domain/partner'
 import { isLive, isWaiting, type RequestStatus, type SongRequest } from '@domain/request'
 import { CallAnswerButtons } from '@app/alerts/AnswerButtons'
@@ -21,6 +22,7 @@ import { KeyQuestion } from './KeyQuestion'
 import { DeclineButton, PartnerStatus } from './partner/PartnerActions'
 import { remarksFor } from './remarks'
 import { SwipeToCancel } from './SwipeToCancel'
+import { CurrentSingers } from './tonight/OnStage'
 
 interface Props {
   request: SongRequest
@@ -29,6 +31,8 @@ interface Props {
   namesVenue: boolean
   /** For a phone that several singers share. */
   namesSinger: boolean
+  /** For the first card, which also says who is singing and who is up next. */
+  namesOthers: boolean
   /** The singer's own song that is next ahead of this one in the queue. */
   earlier?: SongRequest
   onChange(): void
@@ -48,13 +52,18 @@ export function MyRequestCard({
   const { status, position, note, repeat, partner, asPartner } = request
   const canChange = isWaiting(status) && !asPartner
   const { title, artist } = request.songSnapshot
+  const isSinging = isOnStage(request, now)
   const progress = progressOf(request, now)
   const songTime = describeSongTime(request, now)
   const lead = describeLead(request, now)
 
   return (
     <SwipeToCancel enabled={online && canChange} onSwiped={askToCancel}>
-      <Card role="group" aria-label={title} style={status === 'upnext' && styles.called}>
+      <Card
+        role="group"
+        aria-label={title}
+        style={(status === 'upnext' || isSinging) && styles.called}
+      >
         <Row>
           <Artwork seed={title} />
           <Column gap="hair" grow>
@@ -76,7 +85,7 @@ export function MyRequestCard({
           <KeyBadge keyChange={request.keyChange} />
         </Row>
         <Row gap="sm" wrap aria-live="polite">
-          <StatusPill status={status} />
+          {isSinging ? <Pill label="Singing now" tone="accent" /> : <StatusPill status={status} />}
           {position !== null && <Text kind="heading">Position {position}</Text>}
           {progress !== null && (
             <Text
@@ -98,6 +107,7 @@ export function MyRequestCard({
             )}
           </Column>
         )}
+        {props.namesOthers && <CurrentSingers venueId={request.venueId} own={request} />}
         {note !== '' && (
           <Text kind="detail" color="dim">
             “{note}”
@@ -119,7 +129,7 @@ export function MyRequestCard({
           <PartnerStatus partner={partner} onInvite={props.onInvite} />
         )}
         {asPartner && isWaiting(status) && <DeclineButton request={request} />}
-        {status === 'sung' && !asPartner && <KeyQuestion request={request} />}
+        {status === 'sung' && !isSinging && !asPartner && <KeyQuestion request={request} />}
         {canChange && (
           <>
             <ErrorNotice error={cancelling.error} />

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useState, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { isOnStage } from '@domain/on-stage'
 import { finishedRequests, queueOf, soonestFirst } from '@domain/queue'
 import { isLive, isWaiting, type SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
@@ -32,6 +33,7 @@ import { useVenue } from '@app/venues/hooks'
 import { useLastVenue, useNoteVenue } from '@app/venues/last-venue'
 import { ChangeRequestSheet } from './ChangeRequestSheet'
 import { MyRequestCard } from './MyRequestCard'
+import { BreakNotice } from './tonight/OnStage'
 import { HostCodeButton, SeeQueueButton } from './tonight/TonightLinks'
 
 const PartnerLinkSheet = onDemand(() => import('./partner/PartnerLinkSheet'))
@@ -48,8 +50,9 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
   const [refreshing, setRefreshing] = useState(false)
 
   const requests = query.data ?? []
-  const live = soonestFirst(requests)
-  const over = finishedRequests(requests)
+  const singing = requests.filter(request => isOnStage(request, now))
+  const live = [...singing, ...soonestFirst(requests)]
+  const over = finishedRequests(requests).filter(request => !singing.includes(request))
   const latest = requests.at(-1)
   const atOneVenue = requests.every(request => request.venueId === latest?.venueId)
   const changing = requests.find(({ id }) => id === changingId)
@@ -76,6 +79,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
         now={now}
         namesVenue={!atOneVenue}
         namesSinger={names.length > 1}
+        namesOthers={request === live[0]}
         earlier={aheadOf(request)}
         onChange={() => setChangingId(request.id)}
         onInvite={() => setInvitingId(request.id)}
@@ -117,6 +121,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
           {() => (
             <>
               {query.error?.status !== null && <ErrorNotice error={query.error} />}
+              {latest && <BreakNotice venueId={latest.venueId} />}
               <Column>
                 {cards(live).flatMap((card, index) => (index === 0 ? [card, BANNER] : card))}
                 {live.length === 0 && BANNER}

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { describeKey } from '@domain/key-change'
+import { isOnStage } from '@domain/on-stage'
 import { finishedRequests } from '@domain/queue'
 import type { SongRequest } from '@domain/request'
 import { SECOND } from '@domain/time'
@@ -34,7 +35,8 @@ import { openSideMenu, type ScreenProps } from '@app/ui/routes'
 import { FIXED, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { venueQuery } from '@app/venues/hooks'
 import { useLastVenue, useNoteVenue } from '@app/venues/last-venue'
-import { describeEnding, describeListening, SCREEN_WORDS } from './wording'
+import { DarkBreakLine } from './tonight/OnStage'
+import { describeEnding, describeListening, describeSinging, SCREEN_WORDS } from './wording'
 
 const NOTHING_ASKED = {
   title: 'Nothing to wait for',
@@ -69,6 +71,8 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
 
   function whyNoWait(): { title: string; message: string } {
     if (requests.some(({ status }) => status === 'upnext')) return CALLED_AT_CLOSE
+    const singing = requests.find(mine => isOnStage(mine, now))
+    if (singing) return describeSinging(singing)
     if (ended) return describeEnding(ended)
     if (!data && error) {
       return {
@@ -106,6 +110,7 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
                 {describeEnding(ended).message}
               </DarkText>
             )}
+            <DarkBreakLine venueId={request.venueId} />
             <Place request={request} now={now} />
             {request.status !== 'upnext' && <HeadsUpButton />}
             {isFocused && <Listening />}

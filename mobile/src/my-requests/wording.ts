@@ -1,6 +1,13 @@
 import type { SongRequest } from '@domain/request'
 import type { ScreenState } from '@app/platform/screen-state'
 
+export const describeSinging = ({
+  songSnapshot,
+}: SongRequest): { title: string; message: string } => ({
+  title: 'The stage is yours',
+  message: `You are singing ${songSnapshot.title}.`,
+})
+
 /** How a request that was being waited for came to its end. */
 export function describeEnding(request: SongRequest): { title: string; message: string } {
   const { status, cancelledBy, rejectReason } = request

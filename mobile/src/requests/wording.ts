@@ -1,5 +1,6 @@
 import { stillRings } from '@domain/call'
 import { describeKey } from '@domain/key-change'
+import { describeDelay } from '@domain/on-stage'
 import {
   MAX_WAITING_REQUESTS,
   type Call,
@@ -7,14 +8,16 @@ import {
   type SongRequest,
 } from '@domain/request'
 import { describeMyWait } from '@app/alerts/wait'
+import { sentences } from '@app/lib/sentences'
 
 /** What a singer who is up next should do. */
 export function describeCall(call: Call | null, now: number): string {
   if (call && !stillRings(call, now))
     return 'The night has closed. Ask the host if you can still sing.'
   if (call?.answer === 'declined') return "You told the host that you can't make it"
-  if (call?.answer === 'coming') return 'Head for the stage. The host knows you are coming.'
-  return 'Head for the stage'
+  const delay = describeDelay(call, now)
+  if (call?.answer !== 'coming') return delay ?? 'Head for the stage'
+  return sentences(delay ?? 'Head for the stage.', 'The host knows you are coming.')
 }
 
 export const STATUS_LABELS: Record<RequestStatus, string> = {

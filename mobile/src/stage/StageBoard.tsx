@@ -1,7 +1,7 @@
-import type { ComponentProps, ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { venueLink } from '@domain/links'
-import { singersOf } from '@domain/partner'
+import { isStillAhead } from '@domain/on-stage'
 import { STAGE_ROWS, type Stage, type StageTurn } from '@domain/stage'
 import { SECOND } from '@domain/time'
 import { describeWait } from '@domain/wait'
@@ -10,24 +10,40 @@ import { useNow } from '@app/lib/clock'
 import { Logo } from '@app/ui/kit/Logo'
 import { QrCode } from '@app/ui/kit/QrCode'
 import { Column, Row } from '@app/ui/kit/Stack'
-import { DARK, DarkText } from '@app/ui/kit/Text'
+import { DARK } from '@app/ui/kit/Text'
 import { RADIUS, SPACE, STAGE } from '@app/ui/tokens'
+import { FollowingTurn, MainTurn, OnBreak } from './Headlines'
+import { PADDING, StageMessage, StageText } from './StageText'
+import { describeOpening, whoSings } from './wording'
 
-const PADDING = 2 * SPACE.gutter
 const CODE_SIZE = STAGE.side - 2 * PADDING
-const LONG_NAME = 16
 /** About as much of the house rules as takes the room of one singer's row. */
 const RULES_A_ROW = 150
+const ROWS_FOR_FOLLOWING_TURN = 2
 
 export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean }): ReactElement {
-  const { up, takingRequests, houseRules = '' } = stage
-  const next = stage.next.slice(0, STAGE_ROWS - Math.ceil(houseRules.length / RULES_A_ROW))
+  const { up, houseRules = '' } = stage
+  const now = useNow(5 * SECOND)
+  const singing = isStillAhead(stage.singingUntil, now) && stage.singing
+  const breakEndsAt = isStillAhead(stage.breakEndsAt, now) && stage.breakEndsAt
+  const following = (singing || breakEndsAt) && up
+  const rowsTaken =
+    Math.ceil(houseRules.length / RULES_A_ROW) + (following ? ROWS_FOR_FOLLOWING_TURN : 0)
+  const next = stage.next.slice(0, STAGE_ROWS - rowsTaken)
   const later = stage.later + stage.next.length - next.length
-  const now = useNow(15 * SECOND)
   return (
     <Row style={styles.board}>
       <Column grow gap="xl">
-        {up && <NowUp turn={up} />}
+        {singing && <MainTurn label="Singing now" turn={singing} />}
+        {breakEndsAt && <OnBreak endsAt={breakEndsAt} now={now} />}
+        {following ? (
+          <FollowingTurn
+            label={breakEndsAt ? 'First after the break' : 'Up next'}
+            turn={following}
+          />
+        ) : (
+          up && <MainTurn label="Up next" turn={up} />
+        )}
         {next.length > 0 ? (
           <Column gap="hair">
             <Row style={styles.spread}>
@@ -42,10 +58,8 @@ export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean 
               <ComingUp key={index} turn={turn} position={index + 1} now={now} />
             ))}
           </Column>
-        ) : takingRequests ? (
-          <StageMessage title="The queue is empty" message="Scan the code, and the mic is yours." />
         ) : (
-          <StageMessage title="Requests are closed" message="Pick a song for next time." />
+          <NobodyWaiting stage={stage} now={now} />
         )}
         {houseRules !== '' && (
           <StageText size="small" numberOfLines={5} style={styles.rules}>
@@ -58,39 +72,33 @@ export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean 
   )
 }
 
-function NowUp({ turn }: { turn: StageTurn }): ReactElement {
-  const singers = singersOf(turn.singerName, turn.partnerName)
-  const isLong = singers.length > LONG_NAME
-  return (
-    <View role="status" style={styles.nowUp}>
-      <StageText size="small" kind="section" color="onAccent">
-        Up next
-      </StageText>
-      <StageText size={isLong ? 'title' : 'name'} kind="hero" color="onAccent">
-        {singers}
-      </StageText>
-      <StageText size="heading" kind="heading" color="onAccent">
-        {turn.title}
-      </StageText>
-      <StageText size="body" color="onAccent">
-        {turn.artist}
-      </StageText>
-    </View>
+function NobodyWaiting({ stage, now }: { stage: Stage; now: number }): ReactElement {
+  if (stage.takingRequests) {
+    return (
+      <StageMessage title="The queue is empty" message="Scan the code, and the mic is yours." />
+    )
+  }
+  return stage.opens ? (
+    <StageMessage
+      title={describeOpening(stage.opens, now)}
+      message="Scan the code to look through the songs."
+    />
+  ) : (
+    <StageMessage title="Requests are closed" message="Pick a song for next time." />
   )
 }
 
 function ComingUp(props: { turn: StageTurn; position: number; now: number }): ReactElement {
-  const { singerName, partnerName, title } = props.turn
   return (
     <Row gap="xl" style={styles.row}>
       <StageText size="body" kind="figure" color="accentText" style={styles.whole}>
         {props.position}
       </StageText>
       <StageText size="heading" kind="title" style={styles.singer}>
-        {singersOf(singerName, partnerName)}
+        {whoSings(props.turn)}
       </StageText>
       <StageText size="body" color="dim" style={styles.song}>
-        {title}
+        {props.turn.title}
       </StageText>
       <StageText size="small" kind="strong" color="accentText" style={styles.whole}>
         {describeWait(props.turn, props.now)}
@@ -152,7 +160,6 @@ const styles = StyleSheet.create({
   board: { flex: 1, alignItems: 'stretch', gap: STAGE.margin },
   spread: { justifyContent: 'space-between' },
   centred: { alignItems: 'center' },
-  nowUp: { padding: PADDING, borderRadius: 2 * RADIUS.sheet, backgroundColor: DARK.accent },
   row: { paddingVertical: SPACE.lg, borderBottomWidth: 2, borderColor: DARK.hairline },
   rules: {
     marginTop: 'auto',
@@ -172,33 +179,3 @@ const styles = StyleSheet.create({
     backgroundColor: DARK.panel,
   },
 })
-
-interface TextProps extends ComponentProps<typeof DarkText> {
-  size: keyof typeof STAGE.text
-}
-
-/** One line, unless told otherwise: a TV cannot be scrolled. */
-export function StageText({ size, style, ...text }: TextProps): ReactElement {
-  const fontSize = STAGE.text[size]
-  return (
-    <DarkText
-      numberOfLines={1}
-      allowFontScaling={false}
-      {...text}
-      style={[{ fontSize, lineHeight: Math.round(fontSize * 1.25) }, style]}
-    />
-  )
-}
-
-export function StageMessage({ title, message }: { title: string; message: string }): ReactElement {
-  return (
-    <Column grow gap="gutter" style={{ justifyContent: 'center' }}>
-      <StageText size="title" kind="title" centered>
-        {title}
-      </StageText>
-      <StageText size="body" color="dim" centered numberOfLines={2}>
-        {message}
-      </StageText>
-    </Column>
-  )
-}

@@ -8,7 +8,8 @@ import { DARK, DarkText } from '@app/ui/kit/Text'
 import type { ScreenProps } from '@app/ui/routes'
 import { SPACE, STAGE } from '@app/ui/tokens'
 import { useStage } from './hooks'
-import { StageBoard, StageMessage } from './StageBoard'
+import { StageBoard } from './StageBoard'
+import { StageMessage } from './StageText'
 
 export default function StageScreen({ route }: ScreenProps<'Stage'>): ReactElement {
   const { data, error } = useStage(route.params.stageKey)

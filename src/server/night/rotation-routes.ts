@@ -5,13 +5,12 @@ import { acceptanceSchema, handOverSchema } from '@domain/schemas/rotation'
 import type { Wait } from '@domain/wait'
 import type { Context } from '../db/context'
 import { instant, listOf, replySchema } from '../http/api'
-import { forbidden } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
 import type { Actor } from '../venues'
 import { acceptAll } from './accept-all'
 import { readWaitForNewSong } from './estimates'
 import { issueHandOverCode, redeemHandOverCode } from './hand-over'
-import { readVenueOfSession } from './lock'
+import { readVenueShowingQueue } from './lock'
 import { requestReply, waitFields } from './replies'
 
 async function readShownQueue(
@@ -19,8 +18,7 @@ async function readShownQueue(
   actor: Actor,
   sessionId: string,
 ): Promise<ShownTurn[]> {
-  const venue = await readVenueOfSession(context, actor, sessionId)
-  if (!venue.showQueue) throw forbidden('The host does not show the queue here.', 'queue_not_shown')
+  await readVenueShowingQueue(context, actor, sessionId)
   const rows = await context.db
     .selectFrom('requests')
     .select(['position', 'singerName', 'partnerName', 'partnerAnswer', 'artist', 'title'])

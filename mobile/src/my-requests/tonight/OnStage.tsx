@@ -2,6 +2,7 @@ import Coffee from 'lucide-react-native/icons/coffee'
 import type { ReactElement } from 'react'
 import { describeBreak, describeReturn, isStillAhead } from '@domain/on-stage'
 import { singersOf } from '@domain/partner'
+import type { SongRequest } from '@domain/request'
 import type { StageTurn } from '@domain/stage'
 import { SECOND } from '@domain/time'
 import type { Session } from '@domain/venue'
@@ -39,22 +40,30 @@ export function DarkBreakLine({ venueId }: { venueId: string }): ReactElement | 
   )
 }
 
+interface Props {
+  venueId: string
+  /** The request on whose card this stands, which has already said so if it is one of the two. */
+  own?: SongRequest
+}
+
 /** Who is singing and who is up next. Other people's names show only where the venue shows its queue. */
-export function CurrentSingers({ venueId }: { venueId: string }): ReactElement | null {
+export function CurrentSingers({ venueId, own }: Props): ReactElement | null {
   const venue = useVenue(venueId).data
   return venue?.showQueue && venue.session?.state === 'open' ? (
-    <Turns session={venue.session} />
+    <Turns session={venue.session} own={own} />
   ) : null
 }
 
-function Turns({ session }: { session: Session }): ReactElement | null {
+function Turns({ session, own }: { session: Session; own?: SongRequest }): ReactElement | null {
   const styles = useStyles()
-  const { singing, singingUntil, up } = useCurrentTurns(session).data ?? {}
-  const isSinging = isStillAhead(singingUntil, useNow(15 * SECOND))
-  if (!isSinging && !up) return null
+  const turns = useCurrentTurns(session).data
+  const now = useNow(15 * SECOND)
+  const singing = !own?.onStage && isStillAhead(turns?.singingUntil, now) && turns.singing
+  const up = own?.status !== 'upnext' && turns?.up
+  if (!singing && !up) return null
   return (
     <Column gap="sm" style={styles.turns}>
-      {isSinging && singing && <Turn label="Singing now" color="success" turn={singing} />}
+      {singing && <Turn label="Singing now" color="success" turn={singing} />}
       {up && <Turn label="Up next" color="accentText" turn={up} />}
     </Column>
   )

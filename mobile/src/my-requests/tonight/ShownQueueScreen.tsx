@@ -25,6 +25,7 @@ import { themed } from '@app/ui/theme'
 import { RADIUS, SPACE } from '@app/ui/tokens'
 import { useVenue } from '@app/venues/hooks'
 import { useShownQueue } from './hooks'
+import { BreakNotice, CurrentSingers } from './OnStage'
 
 export default function ShownQueueScreen({
   route,
@@ -70,7 +71,13 @@ function QueueAt({ venue }: { venue: Venue }): ReactElement {
       />
     )
   }
-  return <Turns session={venue.session} takesTurns={venue.rotation} />
+  return (
+    <>
+      <BreakNotice venueId={venue.id} />
+      <CurrentSingers venueId={venue.id} />
+      <Turns session={venue.session} takesTurns={venue.rotation} />
+    </>
+  )
 }
 
 function Turns({ session, takesTurns }: { session: Session; takesTurns: boolean }): ReactElement {
