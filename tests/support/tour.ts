@@ -81,16 +81,19 @@ export const TOUR = {
     ['HelperInvitation', 'helper', 'Invitation code'],
     ['Helping', 'helping', 'Go to the queue'],
     ['Openkj', 'host/openkj', 'Server URL'],
+    ['UploadReview', 'host/upload', 'were not in OpenKJ'],
   ],
 }
 
 const IN_SOHO = { permissions: ['geolocation'], geolocation: { latitude: 51.51, longitude: -0.13 } }
 
-/** Closes the host's night, gives them an OpenKJ key, and has them and another host help each other. */
+/** Closes the host's night, gives them an OpenKJ key and upload, and has them and another host help each other. */
 async function endNight(server, http, venueId) {
   const { session } = await http.get(`/venues/${venueId}`)
   await http.post(`/sessions/${session.id}/close`)
-  await http.post('/me/openkj-key')
+  const { key } = await http.post('/me/openkj-key')
+  const songs = [{ artist: '', title: 'Track 01' }]
+  await http.post('/openkj', { api_key: key, command: 'addSongs', songs })
   const other = await openNight(server)
   await other.host.http.post('/helpers/accept', await http.post(`/venues/${venueId}/helpers`))
   await http.post(

@@ -19,6 +19,7 @@ import { Text } from '@app/ui/kit/Text'
 import { useVenue } from '@app/venues/hooks'
 import { CopyRow } from './CopyRow'
 import { useMakeKey, useOpenkjStatus, useRevokeKey, type NewKey } from './hooks'
+import { UploadCard } from './upload/UploadCard'
 import { describeContact, timeSince } from './wording'
 
 const REFUSAL_SHOWN_FOR = HOUR
@@ -57,15 +58,20 @@ export default function OpenkjScreen(): ReactElement {
       <Loaded query={query}>
         {loaded =>
           loaded.createdAt === null ? (
-            <EmptyState
-              icon={Disc3}
-              title="Stop retyping requests"
-              message="If OpenKJ plays your tracks, each request that you accept appears there with its singer and key. It can upload your songbook too."
-            />
+            <>
+              {' '}
+              <EmptyState
+                icon={Disc3}
+                title="Stop retyping requests"
+                message="If OpenKJ plays your tracks, each request that you accept appears there with its singer and key. It can upload your songbook too."
+              />
+              <UploadCard hasKey={false} />
+            </>
           ) : (
             <>
               <ContactCard status={loaded} />
               <SetupCard status={loaded} making={making} />
+              <UploadCard hasKey />
               <Text kind="detail" color="dim">
                 OpenKJ never says who is singing, so keep calling singers from your queue here.
               </Text>

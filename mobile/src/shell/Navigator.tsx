@@ -64,6 +64,7 @@ const screens = {
   Tidy: onDemand(() => import('@app/songbook/manage/tidying/TidyScreen'), LOADING),
   HiddenSongs: onDemand(() => import('@app/songbook/manage/hiding/HiddenSongsScreen'), LOADING),
   Openkj: onDemand(() => import('@app/openkj/OpenkjScreen'), LOADING),
+  UploadReview: onDemand(() => import('@app/openkj/upload/UploadReviewScreen'), LOADING),
   Import: onDemand(() => import('@app/songbook/manage/import/ImportScreen'), LOADING),
 }
 
@@ -119,6 +120,7 @@ export function Navigator(): ReactElement {
             <Stack.Screen name="HiddenSongs" component={screens.HiddenSongs} />
             <Stack.Screen name="Import" component={screens.Import} />
             <Stack.Screen name="Openkj" component={screens.Openkj} />
+            <Stack.Screen name="UploadReview" component={screens.UploadReview} />
             <Stack.Screen name="Subscription" component={screens.Subscription} />
           </>
         )}

@@ -49,6 +49,7 @@ const PATHS: Record<keyof Routes, string> = {
   Tidy: 'host/tidy',
   HiddenSongs: 'host/hidden/:venueId',
   Openkj: 'host/openkj',
+  UploadReview: 'host/upload',
   Subscription: 'host/subscription',
 }
 

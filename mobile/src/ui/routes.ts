@@ -42,6 +42,7 @@ export type Routes = {
   Tidy: undefined
   HiddenSongs: { venueId: string }
   Openkj: undefined
+  UploadReview: undefined
   Subscription: undefined
 }
 
