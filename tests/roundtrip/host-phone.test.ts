@@ -79,6 +79,16 @@ test('an early close ends it an hour later, and a later reopening does not bring
   expect(await worksAt('2027-01-08T21:32:00Z')).toBe(false)
 })
 
+test('a phone that scans again after a close is listed once, and waits for the next night', async () => {
+  const { host, join, worksAt, list, sessionId } = await setUp()
+  await join()
+  await closeSession(host.http, await sessionId())
+  expect(await worksAt('2027-01-08T21:00:00Z')).toBe(true)
+  await join()
+  expect(await list()).toHaveLength(1)
+  expect(await worksAt('2027-01-08T23:00:00Z')).toBe(true)
+})
+
 test('with no night, it ends after 12 hours', async () => {
   const { join, worksAt } = await setUp('2027-01-07T12:00:00Z')
   await join()

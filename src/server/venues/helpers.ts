@@ -147,7 +147,17 @@ export async function acceptInvitation(
   const venue =
     invitation && codeEndsAt(invitation) > now && (await lockVenue(command, invitation.venueId))
   if (!venue) throw notFound('helperCode')
-  if (may(actor, venue, 'runNights')) {
+  // A phone that scans a new code starts its night afresh.
+  const renewed =
+    invitation.forNight &&
+    (await db
+      .deleteFrom('helpers')
+      .where('venueId', '=', venue.id)
+      .where('userId', '=', actor.id)
+      .where('forNight', '=', 1)
+      .returning('id')
+      .executeTakeFirst())
+  if (!renewed && may(actor, venue, 'runNights')) {
     throw conflict(
       'already_runs_nights',
       `You can already run nights at ${venue.name}. This code still works for someone else.`,
