@@ -77,6 +77,29 @@ test('a call that another device made first, or whose reply is lost, is no error
   expect(await statuses(night)).toEqual(['sung', 'upnext', 'accepted'])
 })
 
+test('a singer goes on stage despite a lost reply, can be put back, and a break follows', async () => {
+  const night = await nightWith(['Ann', 'Bo'])
+  await callElsewhere(night)
+  const page = await night.openQueue({ viewport: LAPTOP })
+  await loseReply(page, /notify-next/)
+  await button(page, 'Ann on stage, notify Bo').click()
+  await see(page, 'The call to Bo went through')
+  await see(page, 'Singing now: Ann')
+  await expectAccessible(page)
+
+  await openMore(page, 'Ann')
+  await button(page, 'Not on stage: put back').click()
+  await button(page, 'Put back in the queue').click()
+  await text(page, 'Singing now').waitFor({ state: 'detached' })
+  expect(await statuses(night)).toEqual(['accepted', 'upnext'])
+
+  await button(page, 'Break').click()
+  await button(page, 'Start the break').click()
+  await see(page, 'On a break until')
+  night.server.setTime(night.server.context.now() + 11 * MINUTE)
+  await text(page, 'On a break until').waitFor({ state: 'detached' })
+})
+
 test('a call that never arrived is taken back', async () => {
   const night = await nightWith(['Ann'])
   const page = await night.openQueue()

@@ -4,7 +4,7 @@ import { boardOf } from '@app/queue/board'
 import { applyChange } from '@app/queue/changes'
 import { stageAction } from '@app/queue/wording'
 import { describeCall } from '@app/requests/wording'
-import { describeOpening, whoSings } from '@app/stage/wording'
+import { describeNoQueue, whoSings } from '@app/stage/wording'
 import { describeBreak, isOnStage } from '@domain/on-stage'
 
 const instant = time => `2027-01-08T${time}:00.000Z`
@@ -62,8 +62,9 @@ test('a screen that hears nothing more ends the song and the break by its own cl
 test('the stage screen words a namesake, and the next opening', () => {
   expect(whoSings({ singerName: 'John', namesake: 2, partnerName: 'Sam' })).toBe('John (2) & Sam')
   const opens = { at: instant('19:30'), utcOffsetMin: 0, twelveHour: false }
-  expect(describeOpening(opens, at('10:00'))).toBe('Requests open at 19:30')
-  expect(describeOpening(opens, Date.parse('2027-01-06T22:00Z'))).toBe(
-    'Requests open on Friday at 19:30',
-  )
+  expect(describeNoQueue({ opens }, at('10:00')).title).toBe('Requests open at 19:30')
+  expect(describeNoQueue({ opens }, Date.parse('2027-01-06T22:00Z'))).toEqual({
+    title: 'Requests are closed',
+    message: 'They open on Friday at 19:30.',
+  })
 })

@@ -14,7 +14,7 @@ import { DARK } from '@app/ui/kit/Text'
 import { RADIUS, SPACE, STAGE } from '@app/ui/tokens'
 import { FollowingTurn, MainTurn, OnBreak } from './Headlines'
 import { PADDING, StageMessage, StageText } from './StageText'
-import { describeOpening, whoSings } from './wording'
+import { describeNoQueue, whoSings } from './wording'
 
 const CODE_SIZE = STAGE.side - 2 * PADDING
 /** About as much of the house rules as takes the room of one singer's row. */
@@ -59,7 +59,7 @@ export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean 
             ))}
           </Column>
         ) : (
-          <NobodyWaiting stage={stage} now={now} />
+          <StageMessage {...describeNoQueue(stage, now)} />
         )}
         {houseRules !== '' && (
           <StageText size="small" numberOfLines={5} style={styles.rules}>
@@ -69,22 +69,6 @@ export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean 
       </Column>
       <VenuePreview stage={stage} isStale={isStale} />
     </Row>
-  )
-}
-
-function NobodyWaiting({ stage, now }: { stage: Stage; now: number }): ReactElement {
-  if (stage.takingRequests) {
-    return (
-      <StageMessage title="The queue is empty" message="Scan the code, and the mic is yours." />
-    )
-  }
-  return stage.opens ? (
-    <StageMessage
-      title={describeOpening(stage.opens, now)}
-      message="Scan the code to look through the songs."
-    />
-  ) : (
-    <StageMessage title="Requests are closed" message="Pick a song for next time." />
   )
 }
 

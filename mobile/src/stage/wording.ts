@@ -1,19 +1,29 @@
 import { numberedName } from '@domain/namesakes'
 import { singersOf } from '@domain/partner'
-import type { StageOpening, StageTurn } from '@domain/stage'
+import type { Stage, StageTurn } from '@domain/stage'
 import { calendarDate, describeComingDay, describeInstant } from '@domain/time'
 import { opensTonight } from '@domain/venue-status'
 
 export const whoSings = ({ singerName, namesake, partnerName }: StageTurn): string =>
   singersOf(numberedName(singerName, namesake), partnerName)
 
-export function describeOpening(
-  { at, utcOffsetMin, twelveHour }: StageOpening,
+const CLOSED = 'Requests are closed'
+
+/** What stands in place of an empty queue. */
+export function describeNoQueue(
+  { takingRequests, opens }: Pick<Stage, 'takingRequests' | 'opens'>,
   now: number,
-): string {
-  const time = describeInstant(at, utcOffsetMin, { twelveHour })
-  const [day, today] = [calendarDate(Date.parse(at), utcOffsetMin), calendarDate(now, utcOffsetMin)]
-  return opensTonight(day, today, Date.parse(at) - now)
-    ? `Requests open at ${time}`
-    : `Requests open on ${describeComingDay(day, today)} at ${time}`
+): { title: string; message: string } {
+  if (takingRequests) {
+    return { title: 'The queue is empty', message: 'Scan the code, and the mic is yours.' }
+  }
+  if (!opens) return { title: CLOSED, message: 'Pick a song for next time.' }
+
+  const opensAt = Date.parse(opens.at)
+  const time = describeInstant(opens.at, opens.utcOffsetMin, opens)
+  const day = calendarDate(opensAt, opens.utcOffsetMin)
+  const today = calendarDate(now, opens.utcOffsetMin)
+  return opensTonight(day, today, opensAt - now)
+    ? { title: `Requests open at ${time}`, message: 'Scan the code to look through the songs.' }
+    : { title: CLOSED, message: `They open on ${describeComingDay(day, today)} at ${time}.` }
 }

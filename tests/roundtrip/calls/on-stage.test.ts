@@ -62,6 +62,20 @@ test('with nobody to call it succeeds, twice over, and a later call is still a s
   expect(await onStage()).toEqual(['A1'])
 })
 
+test('a partner is called a song ahead, and is on stage, with their singer', async () => {
+  const { server, singers, ids, putOnStage } = await setUp()
+  const partner = await newGuest(server, 'Kim')
+  await singers.B.http.patch(`/requests/${ids.B1}`, { partnerName: 'Kim' })
+  const { secret } = await singers.B.http.post(`/requests/${ids.B1}/partner-link`)
+  await partner.http.post(`/partner-links/${secret}/join`)
+  const shared = async () => (await partner.http.get('/requests', { mine: 1 })).items[0]
+
+  await putOnStage('A1')
+  expect((await shared()).call.songAhead).toBe(true)
+  await putOnStage('B1')
+  expect(await shared()).toMatchObject({ status: 'sung', onStage: true })
+})
+
 test('a tap from a screen that is behind changes nothing', async () => {
   const { http, sessionId, ids, putOnStage, onStage, order } = await setUp()
   await expect(notifyNext(http, { sessionId, onStage: true })).rejects.toMatchObject({
