@@ -138,4 +138,6 @@ export interface ShownTurn {
   partnerName?: string
   artist: string
   title: string
+  /** Set while its singer is away. */
+  away?: boolean
 }

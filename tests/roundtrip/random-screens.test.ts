@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto'
 import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
-import { queueOf } from '@domain/queue'
+import { queueOf, soonestFirst } from '@domain/queue'
 import { searchSongs } from '@app/songbook/api'
 import { moveTo } from '@app/queue/changes'
 import { newPhone, startApp } from '../support/app-device'
@@ -44,6 +44,12 @@ function hostActions(app, { venue, session }) {
       const order = queueOf(requests('accepted')).map(({ id }) => id)
       const requestId = oneOf(order, n)
       return requestId && change(moveTo(order, requestId, 1))
+    },
+    () => requests('upnext')[0] && write(app, app.useSkip, requests('upnext')[0]),
+    n => {
+      const singer = oneOf(requests('pending', 'accepted'), n)
+      const useMark = n % 4 ? app.useSingerAway : app.useMarkLeft
+      return singer && write(app, () => useMark(singer), !singer.away)
     },
     n => write(app, app.useAddSong, { artist: 'Traditional', title: `Reel ${n}`, code: null }),
     n => write(app, app.useChangeSong, { songId: song(n).id, changes: { title: `Jig ${n}` } }),
@@ -99,6 +105,13 @@ function singerActions(app, { venue, session }) {
     submit,
     change(n => ({ keyChange: n % 5, note: `Note ${n}` })),
     change(() => ({ status: 'cancelled' })),
+    n => {
+      const [request] = soonestFirst(shown(app, app.myRequestsQuery))
+      if (!request) return
+      if (request.call) return write(app, () => app.useStepBack(request.id), { away: n % 2 === 0 })
+      const useGiveWay = n % 2 ? app.useLetTwoAhead : app.useMyAway
+      return write(app, () => useGiveWay(request), !request.away)
+    },
     n => write(app, app.useUpdateProfile, { displayName: `Singer ${n}`, pushEnabled: n % 2 === 0 }),
     n => {
       if (!song(n)) return

@@ -18,6 +18,7 @@ import { Pill } from '@app/ui/kit/Pill'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
 import { themed, type Tone } from '@app/ui/theme'
+import { AwayButtons } from './AwayButtons'
 import { KeyQuestion } from './KeyQuestion'
 import { DeclineButton, PartnerStatus } from './partner/PartnerActions'
 import { remarksFor } from './remarks'
@@ -26,6 +27,8 @@ import { CurrentSingers } from './tonight/OnStage'
 
 interface Props {
   request: SongRequest
+  /** All that the singer's phone lists. */
+  mine: SongRequest[]
   now: number
   /** For a patron who has been to more than one venue tonight. */
   namesVenue: boolean
@@ -124,6 +127,7 @@ export function MyRequestCard({
             {REPEAT_WARNINGS[repeat]}
           </Text>
         )}
+        <AwayButtons request={request} mine={props.mine} />
         <CallAnswerButtons request={request} now={now} />
         {partner && isLive(status) && !asPartner && (
           <PartnerStatus partner={partner} onInvite={props.onInvite} />

@@ -76,6 +76,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
       <MyRequestCard
         key={request.id}
         request={request}
+        mine={requests}
         now={now}
         namesVenue={!atOneVenue}
         namesSinger={names.length > 1}

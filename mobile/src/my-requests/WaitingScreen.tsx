@@ -36,6 +36,7 @@ import { FIXED, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { venueQuery } from '@app/venues/hooks'
 import { useLastVenue, useNoteVenue } from '@app/venues/last-venue'
 import { DarkBreakLine } from './tonight/OnStage'
+import { AwayButtons } from './AwayButtons'
 import { describeEnding, describeListening, describeSinging, SCREEN_WORDS } from './wording'
 
 const NOTHING_ASKED = {
@@ -112,6 +113,7 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
             )}
             <DarkBreakLine venueId={request.venueId} />
             <Place request={request} now={now} />
+            <AwayButtons request={request} mine={requests} sparing />
             {request.status !== 'upnext' && <HeadsUpButton />}
             {isFocused && <Listening />}
           </>

@@ -8,6 +8,7 @@ import { instant, listOf, replySchema } from '../http/api'
 import { defineRoutes } from '../http/routes'
 import type { Actor } from '../venues'
 import { acceptAll } from './accept-all'
+import { awayIn } from './away-marks'
 import { readWaitForNewSong } from './estimates'
 import { issueHandOverCode, redeemHandOverCode } from './hand-over'
 import { readVenueShowingQueue } from './lock'
@@ -22,14 +23,17 @@ async function readShownQueue(
   const rows = await context.db
     .selectFrom('requests')
     .select(['position', 'singerName', 'partnerName', 'partnerAnswer', 'artist', 'title'])
+    .select('patronId')
     .where('sessionId', '=', sessionId)
     .where('position', '<=', MAX_SHOWN_TURNS)
     .orderBy('position')
     .execute()
-  return rows.map(({ partnerName, partnerAnswer, ...row }) => ({
+  const away = await awayIn(context.db, sessionId)
+  return rows.map(({ patronId, partnerName, partnerAnswer, ...row }) => ({
     ...row,
     position: row.position!,
     partnerName: (partnerAnswer !== 'declined' && partnerName) || undefined,
+    away: away.has(patronId) || undefined,
   }))
 }
 
@@ -53,6 +57,7 @@ export const rotationRoutes = defineRoutes(context => ({
         partnerName: Joi.string().optional(),
         artist: Joi.string(),
         title: Joi.string(),
+        away: Joi.boolean().optional(),
       }),
     ),
     handle: async ({ caller, params }) => ({

@@ -142,6 +142,7 @@ function TurnRow({ turn, own, now }: RowProps): ReactElement {
           </Text>
         )}
       </Column>
+      {turn.away && <Pill label="Away" />}
       {own && <Pill label="You" tone="accent" />}
     </Row>
   )
