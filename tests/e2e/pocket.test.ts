@@ -36,7 +36,7 @@ test('a locked phone with no notifications rings, and the host sees when it woul
 
   await see(phone, 'It pauses other audio')
   await button(phone, 'Ring in my pocket').click()
-  await see(phone, 'On, not tested')
+  await see(phone, 'Untested')
   await expect.poll(isRinging).toBe(false)
   await expect.poll(card).toContain('Position 1')
 

@@ -23,7 +23,7 @@ export const OBSTACLES: Record<NonNullable<Obstacle>, { title: string; message: 
   unavailable: {
     title: 'No notifications in this browser',
     message:
-      'The up-next alert will not arrive unless this page is on screen. Keep it open while you wait.',
+      'The up-next alert will not arrive unless this page is on screen. Keep it open while you wait, or try Ring in my pocket on My Requests.',
   },
   switchedOff: {
     title: 'Alerts are switched off',

@@ -24,7 +24,7 @@ const WORDING: { [Part in keyof PhoneReport]: Record<PhoneReport[Part], Wording>
     works: ['Notifications are available', 'Each singer is asked to allow them.'],
     needs_https: [
       'Notifications need HTTPS',
-      'Singers are still called on the page while it is open, and on the stage screen. For notifications, give the server a name and a certificate: see HTTPS in the operating guide.',
+      'Singers are still called on the page while it is open, by Ring in my pocket where their phone allows it, and on the stage screen. For notifications, give the server a name and a certificate: see HTTPS in the operating guide.',
     ],
     denied: [
       'Notifications are switched off on this phone',

@@ -13,8 +13,8 @@ function permission(): Permission {
 
 export const alertDevice: AlertDevice = {
   limit: IS_MUTED_ON_SILENT
-    ? 'This browser can alert you only while this page is on screen, and makes no sound on silent.'
-    : 'A browser can alert you only while this page is open, and a locked phone may put it to sleep.',
+    ? 'This browser makes no sound on silent, and may miss a call unless this page is on screen. Try Ring in my pocket on My Requests.'
+    : 'A browser can alert you only while this page is open, and a locked phone may put it to sleep. Try Ring in my pocket on My Requests.',
 
   install(onSoundNeedsTap) {
     onSoundNeedsTap(true)

@@ -10,16 +10,26 @@ const REWIND_AT = (TRACK.quietFrom + TRACK.end) / 2
 const REWIND_TO = TRACK.quietFrom + 1
 /** As long as the ring. */
 const VIBRATION = Array.from({ length: 5 }, () => [...VIBRATIONS.call, 400]).flat()
+const MAX_ARGUMENTS = 8192
 
 const mediaSession = navigator.mediaSession as MediaSession | undefined
+
+/** Not a blob: after a seek in one, WebKitGTK reports the ring's time and plays on in the quiet. */
+function trackUrl(): string {
+  const bytes = new Uint8Array(makeTrack())
+  let text = ''
+  for (let at = 0; at < bytes.length; at += MAX_ARGUMENTS) {
+    text += Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + MAX_ARGUMENTS))
+  }
+  return `data:audio/wav;base64,${btoa(text)}`
+}
 
 /**
  * One element and one source, in which ringing is a seek. A new source would stop the playback for
  * a moment, and a browser may refuse to start it again behind a locked screen.
  */
 class TrackPlayer implements PocketPlayer {
-  private readonly source = URL.createObjectURL(new Blob([makeTrack()], { type: 'audio/wav' }))
-  private readonly audio = new Audio(this.source)
+  private readonly audio = new Audio(trackUrl())
   private readonly closing = new AbortController()
   private movedAt = 0
   private isRinging = false
@@ -88,7 +98,6 @@ class TrackPlayer implements PocketPlayer {
     this.closing.abort()
     this.audio.removeAttribute('src')
     this.audio.load()
-    URL.revokeObjectURL(this.source)
     if (!mediaSession) return
     mediaSession.metadata = null
     for (const action of Object.keys(this.buttons)) {

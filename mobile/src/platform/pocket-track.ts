@@ -4,9 +4,9 @@ import { FANFARE, NOTE_SECONDS } from './alert-device'
  * In seconds. The quiet comes last and the track does not loop, so if the page's script is stopped
  * the track runs out, and never into the ring. The lead-in covers the time to the first seek.
  */
-export const TRACK = { ringFrom: 5, quietFrom: 35, end: 95 }
+export const TRACK = { ringFrom: 5, quietFrom: 35, end: 60 }
 
-const RATE = 16_000
+const RATE = 12_000
 const FULL_SCALE = 0x7fff
 /** Below hearing, at -63 dBFS. Chromium takes anything under -72 dBFS for silence. */
 const QUIET = { hertz: 16, level: 0.001 }
@@ -19,7 +19,7 @@ function fanfareAt(sample: number): number {
   const notes = sample / RATE / NOTE_SECONDS
   const hertz = FANFARE[Math.floor(notes)]
   const withinNote = notes % 1
-  const volume = 0.95 * Math.min(1, 40 * withinNote, 10 * (1 - withinNote))
+  const volume = 0.9 * Math.min(1, 40 * withinNote, 10 * (1 - withinNote))
   // A squarer wave is louder from a small speaker than a sine of the same height.
   return volume * Math.tanh(3 * wave(hertz, sample))
 }

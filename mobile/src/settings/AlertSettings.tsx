@@ -5,7 +5,7 @@ import { ObstacleNotice } from '@app/alerts/AlertBanner'
 import { HeadsUpChoice } from '@app/alerts/HeadsUpChoice'
 import { useAlertObstacle } from '@app/alerts/hooks'
 import { sendTestAlert } from '@app/alerts/listening'
-import { alertDevice } from '@app/platform/alerts'
+import { useAlertLimit } from '@app/alerts/use-alert-limit'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
 import { ErrorNotice } from '@app/ui/kit/Notice'
@@ -14,6 +14,7 @@ import { Text } from '@app/ui/kit/Text'
 
 export function AlertSettings(): ReactElement {
   const obstacle = useAlertObstacle()
+  const limit = useAlertLimit()
   const updating = useUpdateProfile()
   const on = obstacle !== 'switchedOff'
   return (
@@ -30,7 +31,7 @@ export function AlertSettings(): ReactElement {
       {on && obstacle && <ObstacleNotice obstacle={obstacle} />}
       {!obstacle && (
         <Text kind="detail" color="dim">
-          {alertDevice.limit}
+          {limit}
         </Text>
       )}
       {on && <HeadsUpChoice />}

@@ -32,7 +32,7 @@ const PAGE_HEADERS: FastifyHelmetOptions = {
       connectSrc: [ownSockets],
       manifestSrc: [SELF],
       // The pocket ring's track is made in the page.
-      mediaSrc: ['blob:'],
+      mediaSrc: ['data:'],
       baseUri: [NONE],
       formAction: [NONE],
       frameAncestors: [NONE],

@@ -16,9 +16,9 @@ function statusOf({ playback, step, result }: PocketState): { label: string; ton
   if (playback === 'off') return { label: 'Off', tone: 'neutral' }
   if (step) return { label: 'Testing', tone: 'accent' }
   if (playback === 'paused') return { label: 'Paused', tone: 'danger' }
-  if (!result) return { label: 'On, not tested', tone: 'accent' }
+  if (!result) return { label: 'Untested', tone: 'accent' }
   return result === 'passed'
-    ? { label: 'On, tested', tone: 'success' }
+    ? { label: 'Tested', tone: 'success' }
     : { label: 'Test failed', tone: 'danger' }
 }
 
@@ -67,5 +67,5 @@ function actionsOf(pocket: PocketRing, { playback, step, result }: PocketState):
   if (step === 'cutShort') return [['Test again', () => pocket.beginProof()], cancel]
   if (step) return [cancel]
   if (playback === 'paused') return [['Resume', () => pocket.start()], switchOff]
-  return [[result ? 'Test again' : 'Test my phone', () => pocket.beginProof()], switchOff]
+  return [[result ? 'Test again' : 'Test it', () => pocket.beginProof()], switchOff]
 }

@@ -16,7 +16,7 @@ export const PROOF_CARDS: Partial<Record<Proof['step'], MediaCard>> = {
 }
 
 export const OFFER =
-  'A locked phone can sleep through your call. This keeps the page listening, silent until it rings. It pauses other audio.'
+  'A locked phone can sleep through your call. This tries to keep it awake, silent until it rings. It pauses other audio.'
 
 const PAUSED = 'Something paused it, so this phone may not ring while it is locked.'
 
