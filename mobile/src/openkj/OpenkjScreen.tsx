@@ -1,10 +1,12 @@
 import Disc3 from 'lucide-react-native/icons/disc-3'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import type { ReactElement } from 'react'
+import { isLoopback } from '@domain/links'
 import { openkjAddress, type OpenkjStatus } from '@domain/openkj'
 import { HOUR, SECOND } from '@domain/time'
 import { useAccount } from '@app/api/current-account'
 import type { Write } from '@app/api/write'
+import { useSharedAddress } from '@app/connect/shared-address'
 import { useNow } from '@app/lib/clock'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
@@ -59,7 +61,6 @@ export default function OpenkjScreen(): ReactElement {
         {loaded =>
           loaded.createdAt === null ? (
             <>
-              {' '}
               <EmptyState
                 icon={Disc3}
                 title="Stop retyping requests"
@@ -72,9 +73,6 @@ export default function OpenkjScreen(): ReactElement {
               <ContactCard status={loaded} />
               <SetupCard status={loaded} making={making} />
               <UploadCard hasKey />
-              <Text kind="detail" color="dim">
-                OpenKJ never says who is singing, so keep calling singers from your queue here.
-              </Text>
             </>
           )
         }
@@ -94,6 +92,9 @@ function ContactCard({ status }: { status: OpenkjStatus }): ReactElement {
       </Row>
       <Text role="status">{detail}</Text>
       {venueId !== null && <PickedVenue venueId={venueId} />}
+      <Text kind="detail" color="dim">
+        It never says who is singing, so keep calling singers from your queue here.
+      </Text>
       {refusal && now - Date.parse(refusal.at) < REFUSAL_SHOWN_FOR && (
         <Notice
           tone="danger"
@@ -122,6 +123,7 @@ interface SetupProps {
 
 function SetupCard({ status, making }: SetupProps): ReactElement {
   const serverUrl = useAccount(account => account.serverUrl)
+  const sharedUrl = useSharedAddress()?.url
   const revoking = useRevokeKey()
   const confirmReplacing = useConfirm(REPLACE)
   const confirmRevoking = useConfirm(REVOKE)
@@ -131,9 +133,13 @@ function SetupCard({ status, making }: SetupProps): ReactElement {
     <Card>
       <Text kind="heading">Paste these into OpenKJ</Text>
       <Text kind="detail" color="dim">
-        Open Tools, Settings, Network. Tick the request server, paste both, and press Test.
+        Under Tools, Settings, Network, tick “Use request server”. Paste the URL, then the key, and
+        press Test.
       </Text>
       <CopyRow label="Server URL" value={openkjAddress(serverUrl)} />
+      {sharedUrl && isLoopback(serverUrl) && !isLoopback(sharedUrl) && (
+        <CopyRow label="Server URL for another computer" value={openkjAddress(sharedUrl)} />
+      )}
       {made?.key && <CopyRow label="API Key" value={made.key} />}
       {made?.key === null ? (
         <Notice tone="danger" message="The key did not reach this device. Make a new one." />

@@ -136,6 +136,7 @@ async function setAccepting(turn: Turn): Promise<void> {
   await setLastCall(turn.command, { venue, session }, !accepting)
 }
 
+/** Only notes the call, for a command that runs its own transactions or needs none. */
 const noted =
   (handle: Handler): Handler =>
   async (context, holder, call) => {
