@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest'
 import { isNewSong, MAX_BOOK_SONGS } from '@domain/song'
 import { UPLOAD_SILENCE } from '@domain/song-upload'
-import { changeSong, deleteSongs, fetchLastImport, undoImport } from '@app/songbook/manage/api'
+import {
+  changeSong,
+  deleteSongs,
+  fetchLastImport,
+  importCsv,
+  undoImport,
+} from '@app/songbook/manage/api'
 import { tidySongbook, undoTidying } from '@app/songbook/manage/tidying/api'
 import { findUploadedNames } from '../../src/server/songbook'
 import { openEvents } from '../support/live'
@@ -221,4 +227,33 @@ test('phones are told once of an upload, and once of its undoing', async () => {
   await expect.poll(told).toEqual([event(songCount + 3000)])
   await undoImport(host.http, (await uploads()).items[0].importId)
   await expect.poll(told).toEqual([event(songCount + 3000), event(songCount)])
+})
+
+test('a request reaches OpenKJ as it spelt the song', async () => {
+  const server = await startServer()
+  const { host, songs, request } = await openNight(server)
+  const { upload, send } = await rigOf(server, host)
+  const spelt = song(songs[0].artist.toUpperCase(), `${songs[0].title}  `)
+  await upload([spelt])
+  await changeSong(host.http, songs[0].id, { title: 'Retitled' })
+  const { id } = await request(await newGuest(server), 0)
+  await host.http.patch(`/requests/${id}`, { status: 'accepted' })
+  expect((await send('getRequests', { venue_id: 0 })).requests).toMatchObject([spelt])
+})
+
+test('its CSV export imports through the API, without the paths', async () => {
+  const { http } = await start()
+  const csv =
+    '""Doc" Lee","12" Mix","SC1-01","C:\\Tracks\\a.zip"\r\n' +
+    '"Bo Day","Say "Hi", Joe","!!BAD!!","C:\\Tracks\\b.zip"\r\n' +
+    '"Bo Day","Say "Hi", Joe","","C:\\Tracks\\c.zip"\r\n'
+  expect(await importCsv(http, csv, { artist: 0, title: 1, code: 2 })).toMatchObject({
+    imported: 2,
+    rejected: [{ row: 2, reason: 'OpenKJ has marked this track as bad' }],
+  })
+  expect((await http.get('/songbook/export')).split('\r\n').slice(1)).toEqual([
+    '"""Doc"" Lee","12"" Mix","SC1-01"',
+    '"Bo Day","Say ""Hi"", Joe",""',
+    '',
+  ])
 })

@@ -21,4 +21,4 @@ export const isOpenkjExport = ({ sample }: CsvLayout): boolean =>
 
 /** Why the row's track cannot be asked for, if OpenKJ says so. */
 export const markIn = (cells: readonly string[]): string | undefined =>
-  MARKS.get(cells[CODE_COLUMN])
+  MARKS.get(cells[CODE_COLUMN]?.trim())

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import type { ReactElement } from 'react'
 import type { Upload } from '@domain/song-upload'
-import { SECOND } from '@domain/time'
+import { MINUTE, SECOND } from '@domain/time'
 import { useNow } from '@app/lib/clock'
 import { timeSince } from '@app/openkj/wording'
 import { UndoImportButton } from '@app/songbook/manage/UndoButtons'
@@ -25,7 +25,8 @@ const FORGET = {
 
 function RigUpload({ upload, isAlone }: { upload: Upload; isAlone: boolean }): ReactElement {
   const { rig, importId, state, skippedCount, lastBatchAt } = upload
-  const when = timeSince(lastBatchAt, useNow(10 * SECOND))
+  const now = useNow(10 * SECOND)
+  const when = now - Date.parse(lastBatchAt) < MINUTE ? 'just now' : timeSince(lastBatchAt, now)
   const forgetting = useForgetUpload()
   const confirmForgetting = useConfirm(FORGET)
   return (

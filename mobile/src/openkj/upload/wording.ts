@@ -31,5 +31,5 @@ export function unsureLine({ total }: AbsentSongs, isCutShort: boolean): string 
   const songs = counted(total, 'other song')
   return isCutShort
     ? `The upload stopped early, so it says nothing of ${songs}, under Unsure. Upload again before you remove any of those.`
-    : `OpenKJ skips a song after every 1,000, so it may still have ${songs}, under Unsure. Look there before you remove any.`
+    : `OpenKJ skips a song after every 1,000, so it may still have ${songs}, under Unsure. Check its library before you remove any.`
 }
