@@ -15,15 +15,18 @@ function ScreenStack(props: Parameters<typeof useNavigationBuilder>[1]): ReactEl
   const { state, descriptors, render } = useNavigationBuilder(StackRouter, props)
   const ground = { backgroundColor: useTheme().colors.background }
   return render(
-    state.routes.map(({ key }, index) => (
-      <View
-        key={key}
-        aria-hidden={index !== state.index}
-        style={[StyleSheet.absoluteFill, ground, index !== state.index && COVERED]}
-      >
-        {descriptors[key].render()}
-      </View>
-    )),
+    // It takes up the room, so that a note docks under the screens and not over them.
+    <View style={{ flex: 1 }}>
+      {state.routes.map(({ key }, index) => (
+        <View
+          key={key}
+          aria-hidden={index !== state.index}
+          style={[StyleSheet.absoluteFill, ground, index !== state.index && COVERED]}
+        >
+          {descriptors[key].render()}
+        </View>
+      ))}
+    </View>,
   )
 }
 
