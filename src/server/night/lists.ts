@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import { singersInTurnOrder } from '@domain/queue'
 import type { PastSong, Singer, SongRequest } from '@domain/request'
-import { toInstant } from '@domain/time'
+import { DAY, toInstant } from '@domain/time'
 import { readerOf, type Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import { followMerges } from '../songbook'
@@ -37,8 +37,18 @@ export async function readSingers(
   )
 }
 
+/** Far longer than any night. It keeps a regular's history out of the read of tonight. */
+const LOOKS_BACK = 7 * DAY
+
 const requestsOfTonight = prepared(
-  (db, { userId, since }: Placeholders<{ userId: string; since: number }>) =>
+  (
+    db,
+    {
+      userId,
+      since,
+      askedSince,
+    }: Placeholders<{ userId: string; since: number; askedSince: number }>,
+  ) =>
     db
       .selectFrom('requests')
       .innerJoin('sessions', 'sessions.id', 'requests.sessionId')
@@ -46,13 +56,13 @@ const requestsOfTonight = prepared(
       .selectAll('requests')
       .select(['sessions.venueId', 'venues.name as venueName', 'dueAt', 'advancedAt'])
       .where(where =>
-        where('accountId', '=', userId).or(
-          where('partnerAccountId', '=', userId).and(
-            'partnerAnswer',
-            '!=',
-            sql.lit('declined' as const),
-          ),
-        ),
+        // The date is in each half, so that each is one range of an index.
+        where.or([
+          where('accountId', '=', userId).and('requests.createdAt', '>', askedSince),
+          where('partnerAccountId', '=', userId)
+            .and('requests.createdAt', '>', askedSince)
+            .and('partnerAnswer', '!=', sql.lit('declined' as const)),
+        ]),
       )
       .where('replacedBy', 'is', null)
       .where(where => where('closedAt', 'is', null).or('closedAt', '>', since))
@@ -65,7 +75,11 @@ export async function readMyRequests(context: Context, userId: string): Promise<
   const { db } = context
   const now = context.now()
   const rows = await readUpToDate(context, () =>
-    requestsOfTonight.all(db, { userId, since: now - CLOSED_NIGHT_STAYS_FOR }),
+    requestsOfTonight.all(db, {
+      userId,
+      since: now - CLOSED_NIGHT_STAYS_FOR,
+      askedSince: now - LOOKS_BACK,
+    }),
   )
   const nights = [...new Set(rows.map(row => row.sessionId))].map(sessionId => {
     const mine = rows.filter(row => row.sessionId === sessionId)

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely'
+import { sql, type Kysely } from 'kysely'
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema.alterTable('users').addColumn('headsUpAt', 'integer').execute()
@@ -7,6 +7,12 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .createIndex('latest_requests_by_account')
     .on('requests')
     .columns(['accountId', 'createdAt'])
+    .execute()
+  await schema
+    .createIndex('calls_by_account')
+    .on('requests')
+    .columns(['accountId', 'calledAt'])
+    .where(sql<boolean>`"status" = 'upnext'`)
     .execute()
   await schema.dropIndex('requests_by_partner').execute()
   await schema
