@@ -2,7 +2,7 @@
 import { HOUR, MINUTE, SECOND, toInstant } from './time'
 import { USUAL_TURN, type WaitEstimate } from './wait'
 
-export const TURNS_TO_LEARN_FROM = 9
+export const TURNS_TO_LEARN_FROM = 20
 
 /** Shorter is a host catching up on taps, and longer is a break that nobody announced. */
 const isRealTurn = (length: number): boolean => length >= MINUTE && length <= 15 * MINUTE
@@ -43,6 +43,9 @@ export const NEWCOMERS_COUNTED_FOR = HOUR
 /** The rush when the doors open does not last, so no more of the turns than this are set aside. */
 const MAX_NEWCOMER_SHARE = 1 / 5
 
+/** A time that proves too late loses a singer their turn, so the allowance for a guess stays small. */
+const MAX_NEWCOMER_TURNS = 3
+
 /** The turns of singers yet to come who will go ahead of this position. */
 function newcomerTurns(position: number, pace: Pace): number {
   const { turnLength, newcomers } = pace
@@ -52,7 +55,18 @@ function newcomerTurns(position: number, pace: Pace): number {
     (newcomers.lately * turnLength) / NEWCOMERS_COUNTED_FOR,
   )
   // More arrive while the first of them sing.
-  return (turnsAheadOf(position, pace) * share) / (1 - share)
+  return Math.min(MAX_NEWCOMER_TURNS, (turnsAheadOf(position, pace) * share) / (1 - share))
+}
+
+const SURE_TURNS = 3
+/** Of the songs further down. A pace learnt from calls has the no-shows in it already. */
+const DROP_OUT = { byCalls: 0.05, byStage: 0.1 }
+
+/** How many of the songs ahead will be sung first, once some have cancelled, left or not shown. */
+function likelyTurns(position: number, pace: Pace): number {
+  const ahead = turnsAheadOf(position, pace)
+  const share = pace.callsAhead ? DROP_OUT.byStage : DROP_OUT.byCalls
+  return ahead - Math.max(0, ahead - SURE_TURNS) * share
 }
 
 export function estimateWait(position: number, pace: Pace, now: number): WaitEstimate {
@@ -69,7 +83,7 @@ export function estimateWait(position: number, pace: Pace, now: number): WaitEst
         ? stageFreeAt + turnLength
         : endOf(currentTurnAt)
 
-  const ahead = turnsAheadOf(position, pace) * turnLength
+  const ahead = likelyTurns(position, pace) * turnLength
   const songAt = firstSongAt + ahead + newcomerTurns(position, pace) * turnLength
   const lead = callsAhead ? Math.min(turnLength, songAt - resumesAt) : 0
   // With nobody up, the first call is one song nearer.

@@ -70,7 +70,7 @@ test('Accept takes presses 300 ms apart but not 200, and the focus goes to the n
 test('a laptop shows twelve rows and where the night ends, and is worked by keys', async () => {
   const night = await nightWith(singers(14))
   await fillInbox(night, ['Ann', 'Bo', 'Cy'])
-  night.server.setTime(Date.parse(night.session.closesAt) - 40 * MINUTE)
+  night.server.setTime(Date.parse(night.session.closesAt) - 38 * MINUTE)
   const page = await night.openQueue({ viewport: { width: 1366, height: 768 } })
   await see(page, 'Closes at 01:00: 5 songs below may not fit')
   const twelfth = await row(page, 'Singer 12').boundingBox()

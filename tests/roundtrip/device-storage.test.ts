@@ -162,8 +162,9 @@ test.for(['patron', 'host'])(
       const data = app.queryClient.getQueryData(queryKey)
       expect({ data }).toMatchObject({ data: state.data })
       const reply = replies[screens.findIndex(query => kindOf(query.queryKey) === kindOf(queryKey))]
-      // A request's type says that it may lack this one, and the old copy cannot know it.
-      const has = [...fieldsOf(data), ...(queryKey.includes('requests') ? ['.closesAt'] : [])]
+      // A request's type says that it may lack these, and the old copy cannot know them.
+      const optional = ['.closesAt', '.onStage', '.turnsAhead', '.utcOffsetMin']
+      const has = [...fieldsOf(data), ...(queryKey.includes('requests') ? optional : [])]
       expect(
         fieldsOf(reply).filter(field => !has.includes(field)),
         kindOf(queryKey),

@@ -29,6 +29,7 @@ export const TOUR = {
     ['MyRequests', 'requests', 'Danny Boy', 'Change', 'Change song'],
     ['MyRequests', 'requests', 'Danny Boy', 'Invite Sam to get the call'],
     ['MyRequests', 'requests', 'Danny Boy', 'I have a code from the host'],
+    ['MyRequests', 'requests', 'Danny Boy', /^Heads-up/],
     ['ShownQueue', 'queue/:venueId', 'songs waiting'],
     ['Waiting', 'waiting', 'Danny Boy'],
     ['Settings', 'settings', 'Theme'],

@@ -92,22 +92,30 @@ test('whoever is up has had their turn in the first round', () => {
 
 describe('waits', () => {
   const pace = { turnLength: 5 * MINUTE, currentTurnAt: null, newcomers: null }
-  const minutesTo = (position, newcomers) =>
-    Date.parse(estimateWait(position, { ...pace, newcomers }, 0).expectedAt) / MINUTE
+  const minutesTo = (position, change) =>
+    Date.parse(estimateWait(position, { ...pace, ...change }, 0).expectedAt) / MINUTE
+  const allowance = (position, newcomers) =>
+    minutesTo(position, { newcomers }) - minutesTo(position, {})
+
+  test('count on the next three songs, and on a few of the rest dropping out', () => {
+    expect([minutesTo(4, {}), minutesTo(24, {})]).toEqual([15, 110])
+    expect(minutesTo(24, { callsAhead: true })).toBe(100)
+  })
 
   test('allow for newcomers only behind the place where they would join', () => {
     const newcomers = { position: 6, lately: 2 }
-    expect([minutesTo(5, newcomers), minutesTo(11, newcomers)]).toEqual([20, 60])
-    expect(minutesTo(11, null)).toBe(50)
+    expect([allowance(5, newcomers), allowance(11, newcomers)]).toEqual([0, 10])
   })
 
   test('do not take the opening rush to last all night', () => {
-    expect(minutesTo(13, { position: 1, lately: 40 })).toBe(75)
+    const rush = { position: 1, lately: 40 }
+    expect([allowance(9, rush), allowance(40, rush)]).toEqual([10, 15])
   })
 
   const queueFor = length =>
     Array.from({ length }, (_song, index) => ({
-      ...estimateWait(index + 1, pace, 0),
+      expectedAt: toInstant(index * 5 * MINUTE),
+      shortestWaitSec: index * 5 * 60,
       closesAt: toInstant(HOUR),
     }))
 

@@ -8,7 +8,8 @@ import { ErrorNotice } from '@app/ui/kit/Notice'
 import { Segments } from '@app/ui/kit/Segments'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { Column } from '@app/ui/kit/Stack'
-import { Text } from '@app/ui/kit/Text'
+import { DarkText, Text } from '@app/ui/kit/Text'
+import { Touchable } from '@app/ui/kit/Touchable'
 
 const OPTIONS = Array.from({ length: EARLIEST_HEADS_UP }, (_option, index) => ({
   value: index + 1,
@@ -19,8 +20,8 @@ const useHeadsUpAt = (): number => useAccount(({ user }) => user?.headsUpAt ?? U
 
 const describeChoice = (place: number): string =>
   place === 1
-    ? 'Your phone buzzes when you reach the top of the queue. The call itself follows.'
-    : `Your phone buzzes when you are number ${place} in line. Singers who are away are not counted.`
+    ? 'The heads-up comes when you reach the top of the queue. The call itself follows.'
+    : `The heads-up comes when you are number ${place} in line. Singers who are away are not counted.`
 
 /** How early the singer's heads-up comes. It is saved to their account at a tap. */
 export function HeadsUpChoice(): ReactElement {
@@ -44,18 +45,28 @@ export function HeadsUpChoice(): ReactElement {
   )
 }
 
-export function HeadsUpButton(): ReactElement {
+/** `onBlack` is for the waiting view, which is dark in either theme. */
+export function HeadsUpButton({ onBlack }: { onBlack?: boolean }): ReactElement {
   const [open, setOpen] = useState(false)
   const place = useHeadsUpAt()
+  const label = place === 1 ? 'Heads-up: 1 singer ahead' : `Heads-up: ${place} singers ahead`
   return (
     <>
-      <Button
-        label={place === 1 ? 'Heads-up: 1 singer ahead' : `Heads-up: ${place} singers ahead`}
-        icon={BellRing}
-        look="secondary"
-        compact
-        onPress={() => setOpen(true)}
-      />
+      {onBlack ? (
+        <Touchable onPress={() => setOpen(true)} style={{ justifyContent: 'center' }}>
+          <DarkText kind="strong" color="accentText" centered>
+            {label}
+          </DarkText>
+        </Touchable>
+      ) : (
+        <Button
+          label={label}
+          icon={BellRing}
+          look="secondary"
+          compact
+          onPress={() => setOpen(true)}
+        />
+      )}
       {open && (
         <Sheet title="Heads-up before your call" onClose={() => setOpen(false)}>
           <HeadsUpChoice />

@@ -49,7 +49,9 @@ export function describeSongTime(request: SongRequest, now: number): string | nu
 
 /** Under that time, where the host calls each singer as the one before takes the stage. */
 export const describeLead = (request: SongRequest, now: number): string | null =>
-  request.leadSec && describeSongTime(request, now) ? 'Your call comes a song before that.' : null
+  request.leadSec && describeSongTime(request, now)
+    ? 'You are called one song before you sing.'
+    : null
 
 export function planWait(request: SongRequest, connected: boolean, now: number): Wait {
   const songTitle = request.songSnapshot.title

@@ -114,7 +114,7 @@ export default function WaitingScreen({ navigation }: ScreenProps<'Waiting'>): R
             <DarkBreakLine venueId={request.venueId} />
             <Place request={request} now={now} />
             <AwayButtons request={request} mine={requests} sparing />
-            {request.status !== 'upnext' && <HeadsUpButton />}
+            {request.status !== 'upnext' && <HeadsUpButton onBlack />}
             {isFocused && <Listening />}
           </>
         ) : (
@@ -144,7 +144,7 @@ function NoWait(props: { title: string; message: string; onLeave?(): void }): Re
 function Place({ request, now }: { request: SongRequest; now: number }): ReactElement {
   const { position, songSnapshot, status, call } = request
   const songTime = describeSongTime(request, now)
-  const details = [describeLead(request, now), describeMyWait(request, now)].filter(
+  const details = [describeMyWait(request, now), describeLead(request, now)].filter(
     line => line !== null,
   )
   return (

@@ -1,5 +1,28 @@
 import type { SongRequest } from '@domain/request'
+import { describeMyWait } from '@app/alerts/wait'
 import type { ScreenState } from '@app/platform/screen-state'
+import { describeCall } from '@app/requests/wording'
+
+/** The line under a request's status. */
+export function progressOf(request: SongRequest, now: number): string | null {
+  switch (request.status) {
+    case 'pending':
+      return 'Waiting for the host'
+    case 'accepted':
+      return describeMyWait(request, now)
+    case 'upnext':
+      return describeCall(request.call, now)
+    case 'rejected':
+      return request.asPartner ? null : (request.rejectReason ?? 'The host gave no reason')
+    case 'cancelled':
+      if (request.asPartner && request.cancelledBy === 'patron') return `By ${request.singerName}`
+      return { patron: 'By you', host: 'By the host', close: 'The night closed' }[
+        request.cancelledBy ?? 'close'
+      ]
+    case 'sung':
+      return null
+  }
+}
 
 export const describeSinging = ({
   songSnapshot,

@@ -7,7 +7,6 @@ import {
   type RequestStatus,
   type SongRequest,
 } from '@domain/request'
-import { describeMyWait } from '@app/alerts/wait'
 import { sentences } from '@app/lib/sentences'
 
 /** What a singer who is up next should do. */
@@ -66,25 +65,4 @@ export function describeTurnedDown({
   return rejectReason
     ? `The host rejected your request for this song: “${rejectReason}”`
     : 'The host rejected your request for this song.'
-}
-
-/** The line under a request's status. */
-export function progressOf(request: SongRequest, now: number): string | null {
-  switch (request.status) {
-    case 'pending':
-      return 'Waiting for the host'
-    case 'accepted':
-      return describeMyWait(request, now)
-    case 'upnext':
-      return describeCall(request.call, now)
-    case 'rejected':
-      return request.asPartner ? null : (request.rejectReason ?? 'The host gave no reason')
-    case 'cancelled':
-      if (request.asPartner && request.cancelledBy === 'patron') return `By ${request.singerName}`
-      return { patron: 'By you', host: 'By the host', close: 'The night closed' }[
-        request.cancelledBy ?? 'close'
-      ]
-    case 'sung':
-      return null
-  }
 }
