@@ -51,6 +51,7 @@ const OPEN_TO_ANY_ACCOUNT = [
   'POST /venues/{id}/wishes',
   'GET /sessions/{id}/repeats',
   'GET /sessions/{id}/queue',
+  'GET /sessions/{id}/current-turns',
   'GET /sessions/{id}/wait',
   'POST /hand-overs/accept',
   'POST /helpers/accept',
