@@ -23,7 +23,7 @@ export const posterLink = (serverUrl: string, venueId: string): string =>
 
 /** Whether an address means "this device", so that no other phone can follow a link to it. */
 export const isLoopback = (serverUrl: string): boolean =>
-  /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\]|0\.0\.0\.0)(:|\/|$)/i.test(serverUrl)
+  /^https?:\/\/(([^/:]+\.)?localhost|127(\.\d+){3}|\[::1\]|0\.0\.0\.0)(:|\/|$)/i.test(serverUrl)
 
 // React Native's URL class is a loose stand-in for the standard one, so these use patterns.
 

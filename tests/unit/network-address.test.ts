@@ -48,6 +48,8 @@ describe('who is told the network address', () => {
   test.each([
     ['the machine itself', here],
     ['the machine itself, over IPv6', asker('::1', '[::1]:8080')],
+    ['the machine itself, by its name', asker('192.168.1.20', 'laptop.local:8080')],
+    ['the machine itself, under localhost', asker('127.0.0.1', 'songs.localhost:8080')],
     ['a device that came by a VPN', asker('100.101.1.3', '100.101.1.2:8080')],
   ])('%s is', (_who, who) =>
     expect(addressFor(who, EVERYWHERE, LAPTOP)).toEqual({ url: 'http://192.168.1.20:8080' }),
@@ -59,7 +61,8 @@ describe('who is told the network address', () => {
     ['a stranger who names a bridge', asker('8.8.8.8', '172.17.0.1')],
     ['one behind a proxy', asker('127.0.0.1', 'localhost', { 'x-forwarded-for': '8.8.8.8' })],
     ['one behind nginx at its defaults', asker('127.0.0.1', '127.0.0.1:8080', {}, '1.0')],
-    ['one at a published port', asker('172.17.0.1', 'localhost:8080')],
+    ['one at a published port', asker('172.18.0.1', 'localhost:8080')],
+    ['one at a published port, by name', asker('192.168.1.33', 'nas.local:8080')],
     ['a phone that has it', asker('192.168.1.33', '192.168.1.20:8080')],
   ])('%s is not', (_who, who) =>
     expect(addressFor(who, EVERYWHERE, LAPTOP)).toEqual({ reason: 'use_own' }),

@@ -21,11 +21,11 @@ export function useSharedAddress(): SharedAddress | undefined {
     : { url: serverUrl }
 }
 
-const FIXES: Record<NoAddressReason, { message: string; command?: string }> = {
+const FIXES: Record<NoAddressReason, { message: string; commands?: string[] }> = {
   loopback_only: {
     message:
-      'The server is open to this computer only. Stop it with Ctrl-C, and start it with the command below. If you installed it as a package, add --lan to its serve command.',
-    command: 'npm run lan',
+      'The server is open to this computer only. Stop it with Ctrl-C, and start it with the first command below, or the second if you installed it as a package.',
+    commands: ['npm run lan', 'karaoke-request serve --lan'],
   },
   no_network: {
     message: 'The server’s computer is on no local network. Connect it to the venue’s Wi-Fi.',
@@ -37,14 +37,14 @@ const FIXES: Record<NoAddressReason, { message: string; command?: string }> = {
 }
 
 export function NoAddressNotice({ problem }: { problem: NoAddressReason }): ReactElement {
-  const { message, command } = FIXES[problem]
+  const { message, commands } = FIXES[problem]
   return (
     <Notice tone="accent" title="Phones cannot reach this server yet" message={message}>
-      {command !== undefined && (
-        <Text kind="heading" selectable>
+      {commands?.map(command => (
+        <Text key={command} kind="strong" selectable>
           {command}
         </Text>
-      )}
+      ))}
     </Notice>
   )
 }

@@ -23,6 +23,9 @@ interface Asker {
   headers: IncomingHttpHeaders
 }
 
+/** Such as "laptop" or "laptop.local", which many phones cannot look up. */
+const COMPUTER_NAME = /^[\w-]+(\.local)?$/i
+
 /** At its defaults nginx adds no header, but it speaks HTTP/1.0, which no browser does. */
 const cameThroughProxy = ({ headers, httpVersion }: Asker): boolean =>
   httpVersion === '1.0' ||
@@ -32,14 +35,16 @@ const cameThroughProxy = ({ headers, httpVersion }: Asker): boolean =>
  * Whether the asker is nearby, and came by an address that a patron's phone could not use. Nobody
  * else is told the network address: they have one that works, and may be strangers.
  */
-function needsNetworkAddress(asker: Asker, interfaces: Interfaces): boolean {
+function needsNetworkAddress(asker: Asker, { isHttps }: Listener, interfaces: Interfaces): boolean {
   const { peer, headers } = asker
   if (cameThroughProxy(asker) || rangeOf(peer) === 'unicast') return false
   const host = (headers.host ?? '').replace(/:\d+$/, '')
+  const isOwn = (address: string): boolean =>
+    Object.values(interfaces).some(infos => infos?.some(info => info.address === address))
   // From any other peer, this is a container's published port, and its own address is no use.
-  if (isLoopback(`http://${host}`)) return rangeOf(peer) === 'loopback'
-  const isOwn = Object.values(interfaces).some(infos => infos?.some(it => it.address === host))
-  return isOwn && !networkAddresses(interfaces).includes(host)
+  if (isLoopback(`http://${host}`) || (!isHttps && COMPUTER_NAME.test(host)))
+    return rangeOf(peer) === 'loopback' || isOwn(peer)
+  return isOwn(host) && !networkAddresses(interfaces).includes(host)
 }
 
 export function addressFor(
@@ -47,7 +52,7 @@ export function addressFor(
   listener: Listener,
   interfaces: Interfaces,
 ): ServerAddress {
-  if (!needsNetworkAddress(asker, interfaces)) return { reason: 'use_own' }
+  if (!needsNetworkAddress(asker, listener, interfaces)) return { reason: 'use_own' }
   if (isLoopbackOnly(listener)) return { reason: 'loopback_only' }
   const [url] = networkUrls(listener, interfaces)
   return url ? { url } : { reason: 'no_network' }

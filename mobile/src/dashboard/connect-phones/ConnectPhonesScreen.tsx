@@ -106,7 +106,7 @@ function RunningTest({ url, checkId, onRestart }: RunningProps): ReactElement {
           {url}
         </Text>
         <Text kind="detail" color="dim" centered>
-          Put it on the network that your singers will use. The result appears here.
+          Put the phone on the network that your singers will use. The result appears here.
         </Text>
       </Card>
       <ErrorNotice error={error} />

@@ -12,7 +12,7 @@ const POSTER_ASPECT = 1.36
 const LONG_NAME = 24
 const LONG_ADDRESS = 48
 const LONG_WIFI = 24
-const LATER_STEPS = ['Pick a song and a key', 'Watch your place in the queue']
+const LATER_STEPS = ['Pick a song\nand a key', 'Watch your place in the queue']
 
 export interface PosterContent {
   venueId: string
