@@ -203,3 +203,18 @@ test('Left cancels a singer’s call and songs, and each can be put back', async
   await queue.putBack(http, ids.A2, { id: randomUUID() })
   expect(await order()).toBe('B1 C1 A2')
 })
+
+test('a partner can neither move nor hold up the song that they share', async () => {
+  const { singers, singer, ids, away, notify } = await nightOf('A1 B1 C1')
+  await changeRequest(singers.A.http, ids.A1, { partnerName: 'B' })
+  const { secret } = await singers.A.http.post(`/requests/${ids.A1}/partner-link`)
+  await singers.B.http.post(`/partner-links/${secret}/join`)
+  await away('B')
+
+  const mine = await fetchMyRequests(singers.B.http)
+  expect(mine.map(request => request.away)).toEqual([undefined, true])
+  await refused(moveLater(singers.B.http, ids.A1, { places: 2 }), 404)
+  await refused(setAway(singers.B.http, singer('A'), true), 404)
+  expect(await notify()).toMatchObject({ id: ids.A1 })
+  await refused(stepBack(singers.B.http, ids.A1, { id: randomUUID() }), 404)
+})

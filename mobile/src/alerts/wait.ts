@@ -13,8 +13,9 @@ const SOONEST_REMINDER = 10 * SECOND
 export const soonestRequest = (requests: SongRequest[], now: number): SongRequest | undefined =>
   soonestFirst(requests).find(({ call }) => !call || stillRings(call, now))
 
-export function describePlace({ status, position }: SongRequest): string {
+export function describePlace({ status, position, away }: SongRequest): string {
   if (status === 'upnext') return "You're up next"
+  if (away) return 'On hold while away'
   return position === null ? 'Waiting for the host' : `Position ${position} in the queue`
 }
 

@@ -50,7 +50,7 @@ export function describeTurn(request: SongRequest, times: Times): string {
   if (request.status !== 'accepted') return outcomeOf(request)
   const songAt = expectedSong(request, times.now)
   const position = `Position ${request.position}`
-  if (songAt === null) return position
+  if (songAt === null) return request.away ? `${position} · Away` : position
   const wait = describeWait({ ...request, closesAt: times.session.closesAt }, times.now)
   return `${position} · ${wait} · ${timeAt(songAt, times)}`
 }

@@ -1,4 +1,3 @@
-import SkipForward from 'lucide-react-native/icons/skip-forward'
 import type { ReactElement } from 'react'
 import { songThatMakesRoom } from '@domain/away'
 import type { SongRequest } from '@domain/request'
@@ -38,7 +37,6 @@ export function SkipButton({ item: { request, singer }, tonight }: Props): React
     <Button
       label="Skip"
       aria-label={`Skip ${singer}`}
-      icon={SkipForward}
       look="secondary"
       compact
       writes

@@ -10,7 +10,7 @@ export function describeSkip(
   madeRoom: SongRequest | undefined,
 ): string {
   return sentences(
-    putBack?.position ? `${name} is back at position ${putBack.position}.` : `${name} was skipped.`,
+    putBack?.position ? `${name} moved to position ${putBack.position}.` : `${name} was skipped.`,
     putBack &&
       madeRoom &&
       `${madeRoom.songSnapshot.title} was removed, to keep them to ${MAX_WAITING_REQUESTS} songs.`,

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   grow: { flex: 1 },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACE.xs },
 })
