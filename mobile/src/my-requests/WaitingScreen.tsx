@@ -12,6 +12,7 @@ import { SECOND } from '@domain/time'
 import { CallAnswerButtons } from '@app/alerts/AnswerButtons'
 import { HeadsUpButton } from '@app/alerts/HeadsUpChoice'
 import { useAlertObstacle, usePush, useRequestPollInterval } from '@app/alerts/hooks'
+import { useAlertLimit } from '@app/alerts/use-alert-limit'
 import {
   describeLead,
   describeMyWait,
@@ -22,7 +23,6 @@ import {
 import { isGone, useDeclared } from '@app/api/declare-query'
 import { useOnline } from '@app/api/online'
 import { useNow } from '@app/lib/clock'
-import { alertDevice } from '@app/platform/alerts'
 import { useKeepAwake } from '@app/platform/keep-awake'
 import { StatusBar } from '@app/platform/status-bar'
 import { useMyRequests } from '@app/requests/hooks'
@@ -194,6 +194,7 @@ function Place({ request, now }: { request: SongRequest; now: number }): ReactEl
 /** Keeps the screen on, and says whether that and the call will work. */
 function Listening(): ReactElement {
   const screen = useKeepAwake()
+  const limit = useAlertLimit()
   const { words, isSound } = describeListening({
     online: useOnline(),
     connected: usePush(push => push.connected),
@@ -213,7 +214,7 @@ function Listening(): ReactElement {
         {SCREEN_WORDS[screen]}
       </DarkText>
       <DarkText kind="detail" color="dim" centered>
-        {alertDevice.limit}
+        {limit}
       </DarkText>
     </Column>
   )
