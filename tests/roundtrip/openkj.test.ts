@@ -15,6 +15,7 @@ import {
   putBack,
   restoreQueue,
 } from '@app/queue/api'
+import { skipNoShow } from '@app/queue/away/api'
 import { changeRequest } from '@app/requests/api'
 import { buildApp } from '../../src/server/app'
 import { RATE_LIMITS } from '../../src/server/http/rate-limits'
@@ -177,6 +178,27 @@ describe('the list', () => {
     expect(await list()).toEqual([])
     await changeRequest(patron.http, id, { songId: songs[3].id })
     expect(await list()).toMatchObject([{ title: 'Amazing Grace', singer: 'Alexa' }])
+  })
+
+  test('a clear does not count one that had left the list, and a late delete does', async () => {
+    const { host, send, join, list, taken } = await startRig()
+    const [alex, bo] = [await join('Alex'), await join('Bo', 1)]
+    const [, boListed] = await list()
+    for (const { id } of [alex, bo]) await changeRequest(host.http, id, { status: 'cancelled' })
+    await send('deleteRequest', boListed)
+    await send('clearRequests')
+    expect(await taken()).toMatchObject([{ requestId: bo.id }])
+  })
+
+  test('a skipped singer is not sent twice', async () => {
+    const { host, session, send, join, list, singers, taken } = await startRig()
+    const alex = await join('Alex')
+    await join('Bo', 1)
+    await send('deleteRequest', (await list())[0])
+    await notifyNext(host.http, { sessionId: session.id })
+    const { putBack: again } = await skipNoShow(host.http, alex.id)
+    expect(await singers()).toEqual(['Bo'])
+    expect(await taken()).toContainEqual(expect.objectContaining({ requestId: again.id }))
   })
 
   test('Put back lists a request again, and a restored queue is as OpenKJ had it', async () => {

@@ -4,6 +4,7 @@ import { namesakeNumbers, numberedName } from '@domain/namesakes'
 import type { OpenkjRequest, TakenRequest, Track } from '@domain/openkj'
 import { approvedPartner, singersOf } from '@domain/partner'
 import { soonestFirst } from '@domain/queue'
+import { isLive } from '@domain/request'
 import { SECOND, toInstant } from '@domain/time'
 import type { Command } from '../db/context'
 import type { Db } from '../db/store'
@@ -21,13 +22,13 @@ const idOf = ({ requestId, listed }: ListingRow): number => numberFor(requestId 
 
 const isOnList = ({ listed, taken }: ListingRow): boolean => listed !== taken
 
-type NightListing = ListingRow & Pick<RequestRow, 'replacedBy' | 'cancelledBy'>
+type NightListing = ListingRow & Pick<RequestRow, 'status' | 'replacedBy' | 'cancelledBy'>
 
 const listingsIn = (db: Db, sessionId: string): Promise<NightListing[]> =>
   db
     .selectFrom('openkjRequests')
     .innerJoin('requests', 'requests.id', 'openkjRequests.requestId')
-    .select(['requestId', 'listed', 'taken', 'replacedBy', 'cancelledBy'])
+    .select(['requestId', 'listed', 'taken', 'status', 'replacedBy', 'cancelledBy'])
     .where('sessionId', '=', sessionId)
     .execute()
 
@@ -42,14 +43,17 @@ async function updateListings(
 ): Promise<ListingRow[]> {
   const stored = await listingsIn(command.db, night.session.id)
   const own = new Map(stored.map(listing => [listing.requestId, listing]))
-  // What is restored after a mistaken close never left OpenKJ's rotation.
-  const restored = new Map(
-    stored.filter(old => old.cancelledBy === 'close').map(old => [old.replacedBy, old]),
-  )
+  const predecessors = new Map(stored.map(listing => [listing.replacedBy, listing]))
+  function takenOf({ id, putOffBy }: RequestRow): string | null {
+    const earlier = predecessors.get(id)
+    // A missed call or a mistaken close makes a new request, of a song that OpenKJ has not played.
+    const isCarried = putOffBy !== null || earlier?.cancelledBy === 'close'
+    return (own.get(id) ?? (isCarried ? earlier : undefined))?.taken ?? null
+  }
   const listings = queue.map(request => ({
     requestId: request.id,
     listed: trackOf(request),
-    taken: (own.get(request.id) ?? restored.get(request.id))?.taken ?? null,
+    taken: takenOf(request),
   }))
   const changed = listings.filter(({ requestId, listed }) => own.get(requestId)?.listed !== listed)
   if (changed.length === 0) return listings
@@ -101,7 +105,8 @@ export async function takeOffList(
   id?: number,
 ): Promise<void> {
   const taken = (await listingsIn(command.db, night.session.id))
-    .filter(listing => isOnList(listing) && (id === undefined || idOf(listing) === id))
+    .filter(isOnList)
+    .filter(listing => (id === undefined ? isLive(listing.status) : idOf(listing) === id))
     .map(({ requestId }) => requestId)
   if (taken.length === 0) return
   await command.db
