@@ -93,3 +93,9 @@ test('a phone with no account reports to the host alone, who keeps five tests', 
   for (let more = 0; more < 5; more += 1) await startPhoneCheck(host.http)
   await expect(sendPhoneReport(stranger, id, report)).rejects.toMatchObject(NOT_FOUND)
 })
+
+test('the short address stays under a sub-path', async () => {
+  const server = await startServer({ settings: { publicUrl: 'https://bar.example/karaoke' } })
+  const { url } = await fetch(`${server.url}/karaoke/j/K7M2-9QXD`)
+  expect(url).toBe(`${server.url}/karaoke/app/code/k7m29qxd`)
+})
