@@ -60,7 +60,7 @@ function newcomerTurns(position: number, pace: Pace): number {
 
 const SURE_TURNS = 3
 /** Of the songs further down. A pace learnt from calls has the no-shows in it already. */
-const DROP_OUT = { byCalls: 0.05, byStage: 0.1 }
+const DROP_OUT = { byCalls: 0.05, byStage: 0.15 }
 
 /** How many of the songs ahead will be sung first, once some have cancelled, left or not shown. */
 function likelyTurns(position: number, pace: Pace): number {

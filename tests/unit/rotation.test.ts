@@ -99,7 +99,7 @@ describe('waits', () => {
 
   test('count on the next three songs, and on a few of the rest dropping out', () => {
     expect([minutesTo(4, {}), minutesTo(24, {})]).toEqual([15, 110])
-    expect(minutesTo(24, { callsAhead: true })).toBe(100)
+    expect(minutesTo(24, { callsAhead: true })).toBe(95)
   })
 
   test('allow for newcomers only behind the place where they would join', () => {
