@@ -32,7 +32,7 @@ if (!(process.argv.includes('--if-stale') && isCurrent())) {
   rmSync('dist/server', { recursive: true, force: true })
   await vite.build({ configFile: 'mobile/vite.config.mjs', logLevel: 'warn' })
   await esbuild.build({
-    entryPoints: { cli: 'src/server/cli/main.ts' },
+    entryPoints: { cli: 'src/server/cli/main.ts', worker: 'src/server/songbook/worker.ts' },
     outdir: 'dist/server',
     bundle: true,
     splitting: true,

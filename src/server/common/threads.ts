@@ -1,0 +1,65 @@
+// Runs pure functions on other threads, so that long work holds up no call.
+import { once } from 'node:events'
+import { parentPort, Worker } from 'node:worker_threads'
+import { SECOND } from '@domain/time'
+
+/** Each takes and gives plain data. */
+type Tasks = Record<string, (input: never) => unknown>
+
+export type RunTask<All extends Tasks> = <Name extends keyof All>(
+  name: Name,
+  input: Parameters<All[Name]>[0],
+) => Promise<Awaited<ReturnType<All[Name]>>>
+
+/** Long enough for an import's next part. Then the thread ends, and gives its memory back. */
+const IDLE_TIME = 3 * SECOND
+/** Node's default would let each thread's short-lived objects take 48 MB. */
+const resourceLimits = { maxYoungGenerationSizeMb: 12 }
+
+/** Those of the typed arrays in a value's fields that have their memory to themselves. */
+function buffersIn(value: unknown): ArrayBuffer[] {
+  if (ArrayBuffer.isView(value)) {
+    return value.byteLength === value.buffer.byteLength ? [value.buffer as ArrayBuffer] : []
+  }
+  if (typeof value !== 'object' || value === null) return []
+  // A list may be very long, and its first item tells what it holds.
+  if (Array.isArray(value) && !ArrayBuffer.isView(value[0])) return []
+  return [...new Set(Object.values(value).flatMap(buffersIn))]
+}
+
+function startThread(entry: URL): Worker {
+  if (!import.meta.url.endsWith('.ts')) return new Worker(entry, { resourceLimits })
+  // The tests and the demo run from source, and a thread does not inherit their loader.
+  const load = `import('tsx/esm/api').then(tsx => (tsx.register(), import(${JSON.stringify(entry)})))`
+  return new Worker(load, { eval: true, resourceLimits })
+}
+
+/**
+ * `entry` is a module that calls `serveTasks`. A task gets a thread to itself, so its caller bounds
+ * how many run at once. Typed arrays are moved, not copied, which leaves the sender's empty.
+ */
+export function threadsOf<All extends Tasks>(entry: URL): RunTask<All> {
+  const idle: { thread: Worker; timer: NodeJS.Timeout }[] = []
+
+  return async (name, input) => {
+    const warm = idle.pop()
+    clearTimeout(warm?.timer)
+    const thread = warm?.thread ?? startThread(entry)
+    thread.ref()
+    thread.postMessage({ name, input }, buffersIn(input))
+    // A task that throws or runs out of memory ends its thread, and this rejects.
+    const [result] = await once(thread, 'message')
+    thread.unref()
+    const timer = setTimeout(() => void idle.shift()!.thread.terminate(), IDLE_TIME).unref()
+    idle.push({ thread, timer })
+    return result
+  }
+}
+
+export function serveTasks(tasks: Tasks): void {
+  const port = parentPort!
+  port.on('message', async ({ name, input }: { name: string; input: never }) => {
+    const result = await tasks[name](input)
+    port.postMessage(result, buffersIn(result))
+  })
+}
