@@ -17,7 +17,7 @@ test("the side menu has each role's items", async () => {
     [await newGuest(server), forPatrons],
     [
       await newHost(server),
-      ['Dashboard', 'Calendar', 'Venues', 'Songbooks', 'Subscription', ...forPatrons],
+      ['Dashboard', 'Calendar', 'Venues', 'Songbooks', 'OpenKJ', 'Subscription', ...forPatrons],
     ],
   ]) {
     const page = await openApp(server, { as, path: 'settings', viewport: SMALL_PHONE })

@@ -9,7 +9,9 @@ import type { Tone } from '@app/ui/theme'
 const QUIET_AFTER = 3 * MINUTE
 
 export const timeSince = (instant: Instant, now: number): string =>
-  formatDistanceStrict(Math.min(Date.parse(instant), now - 1), now, { addSuffix: true })
+  now - Date.parse(instant) < MINUTE
+    ? 'less than a minute ago'
+    : formatDistanceStrict(Date.parse(instant), now, { addSuffix: true })
 
 export interface Contact {
   label: string
@@ -22,7 +24,7 @@ export function describeContact({ lastCalledAt }: OpenkjStatus, now: number): Co
     return { label: 'Waiting', tone: 'accent', detail: 'OpenKJ has not called with this key yet.' }
   }
   const silence = now - Date.parse(lastCalledAt)
-  const when = silence < MINUTE ? 'less than a minute ago' : timeSince(lastCalledAt, now)
+  const when = timeSince(lastCalledAt, now)
   if (silence < QUIET_AFTER) {
     return { label: 'Connected', tone: 'success', detail: `OpenKJ last called ${when}.` }
   }
