@@ -36,6 +36,29 @@ export function typicalRows<Row extends Pick<CsvRecord, 'cells'>>(rows: Row[]): 
   return split.length * 2 >= rows.length ? split : rows
 }
 
+/**
+ * The cells of a line whose quotes only ever wrap a whole cell, or null for any other. Nearly every
+ * line is one, and the library takes longer to set itself up for a line than this takes to split it.
+ */
+export function plainCells(line: string, delimiter: string): string[] | null {
+  if (line === '') return []
+  const cells: string[] = []
+  for (let start = 0, end = 0; end < line.length; start = end + 1) {
+    const quote = line.indexOf('"', start)
+    if (quote === start) {
+      end = line.indexOf('"', start + 1) + 1
+      if (end === 0 || (end < line.length && line[end] !== delimiter)) return null
+      cells.push(line.slice(start + 1, end - 1))
+    } else {
+      end = line.indexOf(delimiter, start)
+      if (end < 0) end = line.length
+      if (quote > start && quote < end) return null
+      cells.push(line.slice(start, end))
+    }
+  }
+  return cells
+}
+
 const BROKEN_QUOTE = 'A quote mark is out of place or never closed'
 
 /**
@@ -44,16 +67,17 @@ const BROKEN_QUOTE = 'A quote mark is out of place or never closed'
  */
 export function readRecords(text: string, delimiter: string): NextRecord {
   const parser = new Papa.Parser({ delimiter, newline: '\n' })
-  const lineEnd = new RegExp(LINE_END, 'g')
+  const restOfLine = /[^\r\n]*/y
   const spaceBeforeQuote = new RegExp(`(^|[${delimiter}]) +"`, 'g')
   let cursor = 0
   let line = 1
 
   function takeLine(): string {
     const start = cursor
-    lineEnd.lastIndex = start
-    const end = lineEnd.exec(text)?.index ?? text.length
-    cursor = end < text.length ? lineEnd.lastIndex : end
+    restOfLine.lastIndex = start
+    restOfLine.test(text)
+    const end = restOfLine.lastIndex
+    cursor = end + (text[end] === '\r' && text[end + 1] === '\n' ? 2 : 1)
     line += 1
     return text.slice(start, end)
   }
@@ -67,6 +91,8 @@ export function readRecords(text: string, delimiter: string): NextRecord {
   }
 
   function cellsOf(source: string): string[] | null {
+    const plain = plainCells(source, delimiter)
+    if (plain) return plain
     const { data, errors } = parse(source)
     return errors.length === 0 ? (data[0] ?? []) : null
   }

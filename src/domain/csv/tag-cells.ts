@@ -60,8 +60,9 @@ export function tagReader(
 function remembering<Value>(read: (cell: string) => Value): (cell: string) => Value {
   const known = new Map<string, Value>()
   return cell => {
-    if (!known.has(cell)) known.set(cell, read(cell))
-    return known.get(cell)!
+    let value = known.get(cell)
+    if (value === undefined) known.set(cell, (value = read(cell)))
+    return value
   }
 }
 
