@@ -29,6 +29,11 @@ export interface StepBackInput {
   givesWayId?: string
 }
 
+export interface SkipInput {
+  /** The no-show's waiting request to cancel, should they be at the limit. */
+  givesWayId?: string
+}
+
 export interface Skipped {
   /** The no-show's new request. Null for a singer who is blocked. */
   putBack: SongRequest | null

@@ -2,7 +2,7 @@
 import type * as account from './account'
 import type { ServerAddress } from './address'
 import type { Done, List } from './api'
-import type { LaterInput, Skipped, StepBackInput } from './away'
+import type { LaterInput, SkipInput, Skipped, StepBackInput } from './away'
 import type { CalendarNight } from './calendar'
 import type * as call from './call'
 import type { HandOverCode } from './hand-over'
@@ -168,7 +168,7 @@ export interface Endpoints extends BookReads {
 
   'POST /requests/:id/later': { body: LaterInput; reply: SongRequest }
   'POST /requests/:id/step-back': { body: StepBackInput; reply: SongRequest }
-  'POST /requests/:id/skip': { reply: Skipped }
+  'POST /requests/:id/skip': { body: SkipInput; reply: Skipped }
   'PUT /sessions/:id/away/:patronId': {}
   'DELETE /sessions/:id/away/:patronId': {}
   'POST /sessions/:id/left/:patronId': { reply: { cancelled: number } }

@@ -2,10 +2,10 @@ import { singerNameKey, type SongRequest } from './request'
 
 export type Named = Pick<SongRequest, 'patronId' | 'singerName'>
 
+export type NumberOf = (singer: Named) => number | undefined
+
 /** People who share a name are numbered from 1, in the order that they first asked. */
-export function namesakeNumbers(
-  requests: (Named & Pick<SongRequest, 'createdAt'>)[],
-): (singer: Named) => number | undefined {
+export function namesakeNumbers(requests: (Named & { createdAt: string | number })[]): NumberOf {
   const namesakes = new Map<string, string[]>()
   const oldestFirst = [...requests].sort(
     (first, second) =>

@@ -135,6 +135,8 @@ export const MAX_SHOWN_TURNS = 500
 export interface ShownTurn {
   position: number
   singerName: string
+  /** Their number among tonight's singers of that name, if there are several. */
+  namesake?: number
   partnerName?: string
   artist: string
   title: string

@@ -189,10 +189,12 @@ describe('what the screen says', () => {
     expect(action([])).toEqual({ label: 'Notify next' })
     expect(action(queued('Ann', 'Bo'))).toEqual({
       label: 'Notify next: Ann',
+      next: 'Ann',
       change: { kind: 'notify', requestId: 'Ann' },
     })
     expect(action([slip('Cy', 'upnext'), ...queued('Ann')])).toEqual({
       label: 'Mark sung and notify Ann',
+      next: 'Ann',
       change: { kind: 'notify', requestId: 'Ann', sungRequestId: 'Cy' },
     })
     expect(action([slip('Cy', 'upnext')])).toEqual({

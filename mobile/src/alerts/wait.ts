@@ -23,7 +23,7 @@ export function describePlace({ status, position, away }: SongRequest): string {
 export const useToldTimes = create<Record<string, number>>(() => ({}))
 
 /** Whether this device writes 23:00 as 11. A phone may have no `Intl` to ask. */
-const twelveHour = new Date(2000, 0, 1, 23).toLocaleTimeString().includes('11')
+export const twelveHour = new Date(2000, 0, 1, 23).toLocaleTimeString().includes('11')
 
 /** By the venue's clock, written as the reader's device writes times. */
 export const describeClock = (time: number, { utcOffsetMin }: SongRequest): string =>

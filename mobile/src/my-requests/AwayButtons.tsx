@@ -54,6 +54,7 @@ function WaitingButtons({ request }: { request: SongRequest }): ReactElement {
           <Button
             {...ACTION}
             label={LET_TWO_AHEAD}
+            look="quiet"
             busy={lettingAhead.isPending}
             onPress={() => lettingAhead.mutate(undefined, { onSuccess: sayPlace })}
             style={styles.grows}
@@ -62,6 +63,7 @@ function WaitingButtons({ request }: { request: SongRequest }): ReactElement {
         <Button
           {...ACTION}
           label={GO_AWAY}
+          look="quiet"
           busy={goingAway.isPending}
           onPress={() => goingAway.mutate(true)}
           style={styles.grows}

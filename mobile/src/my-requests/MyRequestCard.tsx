@@ -60,6 +60,7 @@ export function MyRequestCard({
   const progress = progressOf(request, now)
   const songTime = describeSongTime(request, now)
   const lead = describeLead(request, now)
+  const awayButtons = <AwayButtons request={request} mine={props.mine} />
 
   return (
     <SwipeToCancel enabled={online && canChange} onSwiped={askToCancel}>
@@ -111,6 +112,7 @@ export function MyRequestCard({
             )}
           </Column>
         )}
+        {request.away && awayButtons}
         {props.namesOthers && <CurrentSingers venueId={request.venueId} own={request} />}
         {note !== '' && (
           <Text kind="detail" color="dim">
@@ -128,7 +130,7 @@ export function MyRequestCard({
             {REPEAT_WARNINGS[repeat]}
           </Text>
         )}
-        <AwayButtons request={request} mine={props.mine} />
+        {!request.away && awayButtons}
         <CallAnswerButtons request={request} now={now} />
         {partner && isLive(status) && !asPartner && (
           <PartnerStatus partner={partner} onInvite={props.onInvite} />

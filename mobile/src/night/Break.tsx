@@ -1,18 +1,22 @@
 import Coffee from 'lucide-react-native/icons/coffee'
-import { useState, type ReactElement } from 'react'
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical'
+import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { describeReturn, isStillAhead } from '@domain/on-stage'
 import { describeInstant, MINUTE, SECOND, toInstant, type Instant } from '@domain/time'
 import type { Session } from '@domain/venue'
 import { describeMinutes } from '@domain/wording'
 import { serverNow, useNow } from '@app/lib/clock'
-import { Button } from '@app/ui/kit/Button'
+import { useLatest } from '@app/lib/use-latest'
+import { Button, IconButton } from '@app/ui/kit/Button'
 import { MinusPlus } from '@app/ui/kit/MinusPlus'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Sheet } from '@app/ui/kit/Sheet'
-import { Row } from '@app/ui/kit/Stack'
+import { Column, Row } from '@app/ui/kit/Stack'
 import { Submit } from '@app/ui/kit/Submit'
 import { Text } from '@app/ui/kit/Text'
+import { useColors } from '@app/ui/theme'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { useVenue } from '@app/venues/hooks'
 import { useEndBreak, useSetBreak } from './hooks'
 
@@ -65,6 +69,37 @@ function BreakControls(props: { session: Session; endsAt: Instant; now: number }
   )
 }
 
+/** The break in one row, for under the queue. It draws nothing unless one is on. */
+export function BreakStrip(props: { session: Session; onMore(): void }): ReactElement | null {
+  const now = useNow(SECOND)
+  const { breakEndsAt } = props.session
+  return isStillAhead(breakEndsAt, now) ? <Strip {...props} endsAt={breakEndsAt} now={now} /> : null
+}
+
+function Strip(props: {
+  session: Session
+  endsAt: Instant
+  now: number
+  onMore(): void
+}): ReactElement {
+  const { session, endsAt, now, onMore } = props
+  const colors = useColors()
+  return (
+    <Row gap="hair" style={[styles.strip, { backgroundColor: colors.accentTint }]}>
+      <Coffee size={SIZE.icon} color={colors.accentText} style={styles.icon} />
+      <Column gap="hair" grow>
+        <Text kind="strong" role="status" numberOfLines={1}>
+          {`On a break until ${useBackAt(session, endsAt)}`}
+        </Text>
+        <Text kind="detail" numberOfLines={1}>
+          {describeReturn(endsAt, now)}
+        </Text>
+      </Column>
+      <IconButton label="End or lengthen the break" icon={Ellipsis} look="bare" onPress={onMore} />
+    </Row>
+  )
+}
+
 const endAfter = (steps: number, now: number): Instant => toInstant(now + steps * STEP_MIN * MINUTE)
 
 export function BreakSheet({
@@ -78,10 +113,17 @@ export function BreakSheet({
   const starting = useSetBreak(session)
   const now = useNow(SECOND)
   const backAt = useBackAt(session, endAfter(steps, now))
+  const isOn = isStillAhead(session.breakEndsAt, now)
+  // Opened on a running break, it goes when that ends, rather than offer another.
+  const [wasOn] = useState(isOn)
+  const close = useLatest(onClose)
+  useEffect(() => {
+    if (wasOn && !isOn) close.current()
+  }, [wasOn, isOn, close])
 
   function content(): ReactElement {
     if (session.state !== 'open') return <Notice tone="accent" message="The night has closed." />
-    if (isStillAhead(session.breakEndsAt, now) && !starting.isPending && !starting.isSuccess) {
+    if ((isOn || wasOn) && !starting.isPending && !starting.isSuccess) {
       return <RunningBreak session={session} />
     }
     return (
@@ -107,7 +149,11 @@ export function BreakSheet({
   }
 
   return (
-    <Sheet title="Take a break" subtitle="Every phone and the TV will show it" onClose={onClose}>
+    <Sheet
+      title={wasOn ? 'The break' : 'Take a break'}
+      subtitle="Phones and the TV show it"
+      onClose={onClose}
+    >
       {content()}
     </Sheet>
   )
@@ -135,4 +181,8 @@ export function BreakButton({ onPress }: { onPress(): void }): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ grows: { flexGrow: 1 } })
+const styles = StyleSheet.create({
+  grows: { flexGrow: 1 },
+  strip: { paddingLeft: SPACE.md, paddingVertical: SPACE.hair, borderRadius: RADIUS.card },
+  icon: { flexShrink: 0, marginRight: SPACE.sm },
+})

@@ -6,7 +6,7 @@ import { isOnStage } from '@domain/on-stage'
 import { SECOND } from '@domain/time'
 import type { Session } from '@domain/venue'
 import { useNow } from '@app/lib/clock'
-import { RunningBreak } from '@app/night/Break'
+import { BreakStrip } from '@app/night/Break'
 import { ClosingSoonNotice } from '@app/night/Closing'
 import { IconButton } from '@app/ui/kit/Button'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
@@ -17,7 +17,7 @@ import { SIZE, SPACE } from '@app/ui/tokens'
 import { useQueueActions } from './actions'
 import { SkipButton } from './away/SkipButton'
 import { describeStepBack } from './away/wording'
-import type { Board } from './board'
+import { waitingOf, type Board } from './board'
 import { FullQueueNotice } from './FullQueueNotice'
 import { KeyHints } from './KeyHints'
 import { MainButtons } from './MainButtons'
@@ -53,7 +53,8 @@ export const Dock = memo(function QueueDock({
   const [folded, setFolded] = useState<boolean | null>(null)
   const now = useNow(15 * SECOND)
   const singing = board.finished.find(({ request }) => isOnStage(request, now))
-  const endTurn = useEndTurn(board.upNext, singing !== undefined, useQueueActions().perform)
+  const { perform, open } = useQueueActions()
+  const endTurn = useEndTurn(board.upNext, singing !== undefined, perform)
   const wide = useIsWide()
   const sharesColumn = !wide && session.state === 'open'
   const isCramped = sharesColumn || isLow
@@ -79,7 +80,7 @@ export const Dock = memo(function QueueDock({
           <ClosingSoonNotice session={session} />
           <FullQueueNotice />
           {session.state === 'open' && restorable > 0 && <RestoreOffer session={session} />}
-          <RunningBreak session={session} />
+          <BreakStrip session={session} onMore={() => open({ kind: 'break' })} />
           {singing && <SingingCard item={singing} />}
           {steppedBack !== null && <Notice tone="accent" message={steppedBack} />}
           {board.upNext && (
@@ -92,7 +93,7 @@ export const Dock = memo(function QueueDock({
                   <SkipButton
                     key={board.upNext.request.id}
                     item={board.upNext}
-                    tonight={board.requests}
+                    waiting={waitingOf(board, board.upNext.request.patronId)}
                   />
                 )
               }

@@ -40,11 +40,15 @@ export function MainButtons({ board, isStageTaken, endTurn }: Props): ReactEleme
   const callsAhead = isStageTaken || (lastSungId !== undefined && lastSungId === lastOnStageId)
 
   const icon = main.change?.kind === 'status' ? Check : BellRing
+  // Side by side, each shows a short verb over the name, so that no name makes them taller.
+  const detail = stage && main.next !== undefined ? `and notify ${main.next}` : undefined
   return (
     <Row gap="sm" style={styles.row}>
       {stage && (
         <Button
-          label={stage.label}
+          label="On stage"
+          detail={detail}
+          aria-label={stage.label}
           look={callsAhead ? 'primary' : 'secondary'}
           compact
           writes
@@ -54,7 +58,9 @@ export function MainButtons({ board, isStageTaken, endTurn }: Props): ReactEleme
         />
       )}
       <Button
-        label={main.label}
+        label={stage ? 'Mark sung' : main.label}
+        detail={detail}
+        aria-label={main.label}
         icon={stage ? undefined : icon}
         look={stage && callsAhead ? 'secondary' : 'primary'}
         compact={stage !== null}
@@ -72,7 +78,7 @@ const styles = StyleSheet.create({
   button: {
     flex: 1,
     minHeight: SIZE.button,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.xs,
   },
 })

@@ -8,6 +8,7 @@ import { usePreferences } from '@app/ui/preferences'
 export const SHORTCUTS = {
   next: { key: 'n', does: 'Call the next singer, and mark the last one sung', writes: true },
   onStage: { key: 's', does: 'Put the called singer on stage, and call the next', writes: true },
+  skip: { key: 'k', does: 'Skip the called singer, and call the next', writes: true },
   accept: { key: 'a', does: 'Accept the first request in the inbox', writes: true },
   reject: { key: 'r', does: 'Reject the first request in the inbox', writes: true },
   walkUp: { key: 'w', does: 'Add a walk-up', writes: true },

@@ -26,8 +26,12 @@ export const describeItem = ({ request, singer }: QueueItem): string =>
 export const whoSings = ({ request: { partner }, singer }: QueueItem): string =>
   singersOf(singer, partner?.answer === 'declined' ? null : partner?.name)
 
-/** The screen's one main button. With no `change` it is disabled. */
-export function mainAction({ upNext, queue }: Board): { label: string; change?: QueueChange } {
+/** The screen's one main button. With no `change` it is disabled. `next` is whom it calls. */
+export function mainAction({ upNext, queue }: Board): {
+  label: string
+  change?: QueueChange
+  next?: string
+} {
   const next = nextToCall(queue.map(({ request }) => request))
   const top = queue.find(({ request }) => request === next)
   if (!top)
@@ -37,29 +41,23 @@ export function mainAction({ upNext, queue }: Board): { label: string; change?: 
   return {
     label: upNext ? `Mark sung and notify ${top.singer}` : `Notify next: ${top.singer}`,
     change: { kind: 'notify', requestId: top.request.id, sungRequestId: upNext?.request.id },
+    next: top.singer,
   }
 }
 
-/** Two longer names would make a button of half a phone's width too tall. */
-const ROOM_FOR_NAMES = 28
-
 /** The main button's twin, for when whoever is up next takes the stage. */
 export function stageAction(board: Board): { label: string; change: QueueChange } | null {
-  const { upNext, queue } = board
+  const { upNext } = board
   if (!upNext) return null
-  const { change } = mainAction(board)
-  const next = queue.find(({ key }) => key === change?.requestId)
-  if (!next || change?.kind !== 'notify') {
+  const { change, next } = mainAction(board)
+  if (change?.kind !== 'notify') {
     return {
       label: `${upNext.singer} on stage`,
       change: { kind: 'onStage', requestId: upNext.request.id },
     }
   }
   return {
-    label:
-      upNext.singer.length + next.singer.length > ROOM_FOR_NAMES
-        ? 'On stage, notify next'
-        : `${upNext.singer} on stage, notify ${next.singer}`,
+    label: `${upNext.singer} on stage, notify ${next}`,
     change: { ...change, onStage: true },
   }
 }

@@ -4,7 +4,11 @@ import type { Stage, StageTurn } from '@domain/stage'
 import { calendarDate, describeComingDay, describeInstant } from '@domain/time'
 import { opensTonight } from '@domain/venue-status'
 
-export const whoSings = ({ singerName, namesake, partnerName }: StageTurn): string =>
+export const whoSings = ({
+  singerName,
+  namesake,
+  partnerName,
+}: Pick<StageTurn, 'singerName' | 'namesake' | 'partnerName'>): string =>
   singersOf(numberedName(singerName, namesake), partnerName)
 
 const CLOSED = 'Requests are closed'

@@ -1,6 +1,6 @@
 import Joi from 'joi'
 import { MAX_NAME_LENGTH } from '../account'
-import { MAX_PLACES_LATER, type LaterInput, type StepBackInput } from '../away'
+import { MAX_PLACES_LATER, type LaterInput, type SkipInput, type StepBackInput } from '../away'
 import type { Move } from '../queue'
 import {
   KEY_ANSWERS,
@@ -89,6 +89,8 @@ export const stepBackSchema = Joi.object<StepBackInput, true>({
   away: Joi.boolean(),
   givesWayId: identifier().empty(null),
 })
+
+export const skipSchema = Joi.object<SkipInput, true>({ givesWayId: identifier().empty(null) })
 
 export const moveSchema = Joi.object<Move, true>({
   position: position.default(1),

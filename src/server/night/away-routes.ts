@@ -1,7 +1,7 @@
 import Joi from 'joi'
 import type { Skipped } from '@domain/away'
 import { identifier } from '@domain/schemas/common'
-import { laterSchema, stepBackSchema } from '@domain/schemas/request'
+import { laterSchema, skipSchema, stepBackSchema } from '@domain/schemas/request'
 import { replySchema } from '../http/api'
 import { defineRoutes } from '../http/routes'
 import { markLeft, setAway } from './away'
@@ -26,11 +26,12 @@ export const awayRoutes = defineRoutes(() => ({
   'POST /requests/:id/skip': {
     summary: 'Put an up-next singer back a few places, and call the next',
     access: 'staff',
+    body: skipSchema,
     reply: replySchema<Skipped>({
       putBack: requestReply.allow(null),
       called: requestReply.allow(null),
     }),
-    command: (command, { caller, params }) => skipNoShow(command, caller, params.id),
+    command: (command, { caller, params, body }) => skipNoShow(command, caller, params.id, body),
   },
   'PUT /sessions/:id/away/:patronId': {
     summary: 'Mark a singer away, so that Notify next passes over them',

@@ -4,8 +4,8 @@ import {
   letAhead,
   SINGER_LETS_AHEAD,
   SKIP_LETS_AHEAD,
-  songThatMakesRoom,
   type LaterInput,
+  type SkipInput,
   type Skipped,
   type StepBackInput,
 } from '@domain/away'
@@ -147,6 +147,7 @@ export async function skipNoShow(
   command: Command,
   actor: Actor,
   requestId: string,
+  { givesWayId }: SkipInput,
 ): Promise<Skipped> {
   const locked = await lockRequestFor(command, actor, requestId)
   const { request, session, venue } = locked
@@ -158,9 +159,7 @@ export async function skipNoShow(
   if (await isBlocked(command.db, venue.hostId, request.patronId)) {
     await changeStatus(command, locked, 'cancelled', { cancelledBy: 'host' })
   } else {
-    const givesWay = songThatMakesRoom(await requestsIn(command.db, session.id), request.patronId)
-    const input = { id: randomUUID(), givesWayId: givesWay?.id }
-    successor = await putCallOff(command, locked, input, 'host')
+    successor = await putCallOff(command, locked, { id: randomUUID(), givesWayId }, 'host')
     await moveBehindOthers(command, locked, successor, SKIP_LETS_AHEAD)
   }
 

@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely'
+import { namesakeNumbers, type NumberOf } from '@domain/namesakes'
 import { isSameChoice, type RequestStatus } from '@domain/request'
 import type { Command } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
@@ -30,6 +31,18 @@ export const requestsIn = (db: Db, sessionId: string): Promise<RequestRow[]> =>
     .where('replacedBy', 'is', null)
     .orderBy('arrival')
     .execute()
+
+/** The numbers of a night's namesakes, by the names that the room may see. */
+export async function namesakesIn(db: Db, sessionId: string): Promise<NumberOf> {
+  const rows = await db
+    .selectFrom('requests')
+    .select(['patronId', 'singerName', 'createdAt'])
+    .where('sessionId', '=', sessionId)
+    .where('replacedBy', 'is', null)
+    .orderBy('arrival')
+    .execute()
+  return namesakeNumbers(rows)
+}
 
 const rejectedForAccount = prepared(
   (db, singer: Placeholders<Pick<RequestRow, 'accountId' | 'sessionId'>>) =>

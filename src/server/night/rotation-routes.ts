@@ -13,6 +13,7 @@ import { readWaitForNewSong } from './estimates'
 import { issueHandOverCode, redeemHandOverCode } from './hand-over'
 import { readVenueShowingQueue } from './lock'
 import { requestReply, waitFields } from './replies'
+import { namesakesIn } from './requests'
 
 async function readShownQueue(
   context: Context,
@@ -29,9 +30,11 @@ async function readShownQueue(
     .orderBy('position')
     .execute()
   const away = await awayIn(context.db, sessionId)
+  const numberOf = await namesakesIn(context.db, sessionId)
   return rows.map(({ patronId, partnerName, partnerAnswer, ...row }) => ({
     ...row,
     position: row.position!,
+    namesake: numberOf({ patronId, singerName: row.singerName }),
     partnerName: (partnerAnswer !== 'declined' && partnerName) || undefined,
     away: away.has(patronId) || undefined,
   }))
@@ -54,6 +57,7 @@ export const rotationRoutes = defineRoutes(context => ({
       replySchema<ShownTurn>({
         position: integer,
         singerName: Joi.string(),
+        namesake: integer.optional(),
         partnerName: Joi.string().optional(),
         artist: Joi.string(),
         title: Joi.string(),

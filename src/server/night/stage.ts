@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import Joi from 'joi'
-import { namesakeNumbers } from '@domain/namesakes'
+import { namesakeNumbers, type NumberOf } from '@domain/namesakes'
 import { approvedPartner } from '@domain/partner'
 import { queueOf } from '@domain/queue'
 import { approvedName, type SongRequest } from '@domain/request'
@@ -20,7 +20,7 @@ import { defineRoutes } from '../http/routes'
 import { lockVenueFor, may, readUpToDate, tellAtVenue, type Actor } from '../venues'
 import { readVenueShowingQueue } from './lock'
 import { presentRequests } from './present'
-import { hasStatus, requestsIn } from './requests'
+import { hasStatus, namesakesIn, requestsIn } from './requests'
 import { readTonight } from './tonight'
 
 /** 96 bits cannot be guessed, and hex can still be typed with a TV's remote. */
@@ -74,10 +74,13 @@ export async function revokeStageLink(
   return { stageKey: null }
 }
 
-/** A night's turns as the room may see them. */
-function turnsOf(requests: SongRequest[]): CurrentTurns & { queue: StageTurn[] } {
+/** A night's turns as the room may see them. Give `numbers` with only some of its requests. */
+function turnsOf(
+  requests: SongRequest[],
+  numbers?: NumberOf,
+): CurrentTurns & { queue: StageTurn[] } {
   const approved = requests.map(request => ({ ...request, singerName: approvedName(request) }))
-  const numberOf = namesakeNumbers(approved)
+  const numberOf = numbers ?? namesakeNumbers(approved)
   const toTurn = (request: SongRequest): StageTurn => ({
     singerName: request.singerName,
     namesake: numberOf(request),
@@ -100,7 +103,6 @@ function turnsOf(requests: SongRequest[]): CurrentTurns & { queue: StageTurn[] }
   }
 }
 
-/** The queue that singers are shown numbers no namesakes, so neither does this. */
 async function readCurrentTurns(
   context: Context,
   actor: Actor,
@@ -115,10 +117,9 @@ async function readCurrentTurns(
     .execute()
   const { singing, singingUntil, up } = turnsOf(
     await presentRequests(readerOf(context), venue, rows),
+    await namesakesIn(context.db, sessionId),
   )
-  const unnumbered = (turn: StageTurn | null): StageTurn | null =>
-    turn && { ...turn, namesake: undefined }
-  return { singing: unnumbered(singing), singingUntil, up: unnumbered(up) }
+  return { singing, singingUntil, up }
 }
 
 async function readStage(context: Context, stageKey: string): Promise<Stage> {

@@ -225,10 +225,11 @@ export function plan(
     skip() {
       const target = model.upNext() ?? request
       if (!target) return null
-      const allowed = model.skip(target)
+      const givesWay = model.waitingOf(target.patron)[third % 4]
+      const allowed = model.skip(target, givesWay)
       return [
         allowed,
-        host => skipNoShow(host, target.id),
+        host => skipNoShow(host, target.id, { givesWayId: givesWay?.id }),
         allowed && !model.blocked.has(target.patron),
       ]
     },

@@ -277,12 +277,12 @@ export class NightModel {
     return away ? this.setAway(request.patron, true) : this.letAhead(this.night.queue[0], 2)
   }
 
-  skip(request) {
+  skip(request, givesWay) {
     const { patron, status } = request
     if (status !== 'upnext' || !this.night.open) return false
-    const furthest = this.waiting().findLast(other => other.patron === patron)
-    if (this.putBack(request, null, 1, furthest)) this.letAhead(this.night.queue[0], 3)
-    else this.move(request, 'cancelled')
+    if (this.blocked.has(patron)) this.move(request, 'cancelled')
+    else if (this.putBack(request, null, 1, givesWay)) this.letAhead(this.night.queue[0], 3)
+    else return false
     return !this.nextOther(patron) || this.notifyNext({})
   }
 

@@ -1,12 +1,13 @@
 import Coffee from 'lucide-react-native/icons/coffee'
 import type { ReactElement } from 'react'
 import { describeBreak, describeReturn, isStillAhead } from '@domain/on-stage'
-import { singersOf } from '@domain/partner'
 import type { SongRequest } from '@domain/request'
 import type { StageTurn } from '@domain/stage'
 import { SECOND } from '@domain/time'
 import type { Session } from '@domain/venue'
+import { twelveHour } from '@app/alerts/wait'
 import { useNow } from '@app/lib/clock'
+import { whoSings } from '@app/stage/wording'
 import { Notice } from '@app/ui/kit/Notice'
 import { Column } from '@app/ui/kit/Stack'
 import { DarkText, Text } from '@app/ui/kit/Text'
@@ -18,7 +19,8 @@ import { useCurrentTurns } from './hooks'
 function useBreak(venueId: string): { title: string; message: string } | null {
   const venue = useVenue(venueId).data
   const now = useNow(5 * SECOND)
-  const title = venue && describeBreak(venue, now)
+  // Written like the singer's own time, which stands right under it.
+  const title = venue && describeBreak({ ...venue, twelveHour }, now)
   return title ? { title, message: describeReturn(venue.session!.breakEndsAt!, now) } : null
 }
 
@@ -82,7 +84,7 @@ function Turn({ label, color, turn }: TurnProps): ReactElement {
         {label}
       </Text>
       <Text kind="detail" color="dim" numberOfLines={2}>
-        <Text kind="strong">{singersOf(turn.singerName, turn.partnerName)}</Text> · {turn.title}
+        <Text kind="strong">{whoSings(turn)}</Text> · {turn.title}
       </Text>
     </Column>
   )

@@ -3,7 +3,6 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered'
 import Moon from 'lucide-react-native/icons/moon'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
-import { singersOf } from '@domain/partner'
 import type { SongRequest } from '@domain/request'
 import type { ShownTurn } from '@domain/rotation'
 import { SECOND } from '@domain/time'
@@ -12,6 +11,7 @@ import { counted } from '@domain/wording'
 import { describeMyWait, describeSongTime } from '@app/alerts/wait'
 import { useNow } from '@app/lib/clock'
 import { useMyRequests } from '@app/requests/hooks'
+import { whoSings } from '@app/stage/wording'
 import { Button } from '@app/ui/kit/Button'
 import { Section } from '@app/ui/kit/Card'
 import { Notice } from '@app/ui/kit/Notice'
@@ -131,7 +131,7 @@ function TurnRow({ turn, own, now }: RowProps): ReactElement {
       </Text>
       <Column gap="hair" grow>
         <Text kind="heading" numberOfLines={2}>
-          {singersOf(turn.singerName, turn.partnerName)}
+          {whoSings(turn)}
         </Text>
         <Text kind="detail" color="dim" numberOfLines={2}>
           {`${turn.title} · ${turn.artist}`}

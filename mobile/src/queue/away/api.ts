@@ -1,8 +1,11 @@
-import type { SingerOfNight, Skipped } from '@domain/away'
+import type { SingerOfNight, SkipInput, Skipped } from '@domain/away'
 import { pathTo, type Http } from '@app/api/http'
 
-export const skipNoShow = (http: Http, requestId: string): Promise<Skipped> =>
-  http.post(pathTo('/requests/:id/skip', requestId))
+export const skipNoShow = (
+  http: Http,
+  requestId: string,
+  input: SkipInput = {},
+): Promise<Skipped> => http.post(pathTo('/requests/:id/skip', requestId), input)
 
 export const markLeft = (
   http: Http,

@@ -29,12 +29,17 @@ export const useMarkLeft = (singer: SingerOfNight): Write<void, unknown> =>
     async () => ((await fetchLive(singer)).length === 0 ? null : undefined),
   )
 
-/** Takes the up-next request. */
-export const useSkip = (): Write<SongRequest, Skipped> =>
+/** Takes the id of the waiting song that makes room, for a singer at the limit. */
+export const useSkip = ({
+  id,
+  sessionId,
+  patronId,
+  call,
+}: SongRequest): Write<string | undefined, Skipped> =>
   useWrite(
-    ({ id }: SongRequest) => skipNoShow(http, id),
+    (givesWayId: string | undefined) => skipNoShow(http, id, { givesWayId }),
     [keyGroups.nights],
-    async ({ id, sessionId, patronId, call }) => {
+    async () => {
       const tonight = await fetchSessionRequests(http, sessionId)
       const called = tonight.find(({ status }) => status === 'upnext') ?? null
       if (called?.id === id) return undefined

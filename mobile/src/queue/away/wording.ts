@@ -1,19 +1,10 @@
 import type { Skipped } from '@domain/away'
-import { MAX_WAITING_REQUESTS, type SongRequest } from '@domain/request'
 import { sentences } from '@app/lib/sentences'
 import type { Board } from '@app/queue/board'
 
-/** `madeRoom` is the song that the skip cancelled, for a singer at the limit. */
-export function describeSkip(
-  name: string,
-  { putBack, called }: Skipped,
-  madeRoom: SongRequest | undefined,
-): string {
+export function describeSkip(name: string, { putBack, called }: Skipped): string {
   return sentences(
     putBack?.position ? `${name} moved to position ${putBack.position}.` : `${name} was skipped.`,
-    putBack &&
-      madeRoom &&
-      `${madeRoom.songSnapshot.title} was removed, to keep them to ${MAX_WAITING_REQUESTS} songs.`,
     !called && 'Nobody else is here to call.',
   )
 }

@@ -1,6 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line'
+import BellRing from 'lucide-react-native/icons/bell-ring'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Smartphone from 'lucide-react-native/icons/smartphone'
@@ -13,7 +14,7 @@ import { ListAgainButton } from '@app/openkj/InOpenkj'
 import { useQueueActions } from '@app/queue/actions'
 import { PresenceButtons } from '@app/queue/away/PresenceButtons'
 import { BlockButton } from '@app/queue/BlockButton'
-import type { CurrentItem, QueueItem } from '@app/queue/board'
+import type { Board, CurrentItem, QueueItem } from '@app/queue/board'
 import { changeStatus } from '@app/queue/changes'
 import { ItemSheet } from '@app/queue/Item'
 import { whyOver } from '@app/queue/wording'
@@ -28,12 +29,12 @@ const ACTION = { look: 'secondary', compact: true, writes: true } as const
 
 interface Props {
   item: CurrentItem
-  queue: QueueItem[]
+  board: Board
   onClose(): void
 }
 
 /** Everything that can be done with one request, beyond the buttons on its row. */
-export function ActionsSheet({ item, queue, onClose }: Props): ReactElement {
+export function ActionsSheet({ item, board, onClose }: Props): ReactElement {
   const { perform, open } = useQueueActions()
   const { id, status, walkUp, patronId, keyChange, edits, note } = item.request
 
@@ -45,7 +46,13 @@ export function ActionsSheet({ item, queue, onClose }: Props): ReactElement {
     onClose()
   }
 
+  function callAnyway(): void {
+    void perform({ kind: 'notify', requestId: id })
+    onClose()
+  }
+
   const over = whyOver(item)
+  const isPassedOver = item.request.away && item.request.position === 1 && !board.upNext
 
   return (
     <ItemSheet title={item.singer} item={item} onClose={onClose}>
@@ -63,8 +70,11 @@ export function ActionsSheet({ item, queue, onClose }: Props): ReactElement {
           </Text>
         ) : null}
       </Column>
-      {!over && status === 'accepted' && <Mover requestId={id} queue={queue} />}
+      {!over && status === 'accepted' && <Mover requestId={id} queue={board.queue} />}
       <Column gap="sm">
+        {!over && isPassedOver && (
+          <Button {...ACTION} label="Notify anyway" icon={BellRing} onPress={callAnyway} />
+        )}
         {!over && <PresenceButtons singer={item.request} name={item.singer} onDone={onClose} />}
         {!over && (
           <Button

@@ -31,9 +31,7 @@ export default function TaskSheet({ task, session, board }: Props): ReactElement
   }
   switch (task.kind) {
     case 'actions':
-      return (
-        <ActionsSheet item={currentItem(board, task.item)} queue={board.queue} onClose={onClose} />
-      )
+      return <ActionsSheet item={currentItem(board, task.item)} board={board} onClose={onClose} />
     case 'edit':
       return <EditRequestSheet item={currentItem(board, task.item)} onClose={onClose} />
     case 'reject':

@@ -19,6 +19,8 @@ const LOOKS = {
 
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string
+  /** A lighter second line. Both lines are then cut short rather than wrapped. */
+  detail?: string
   look?: keyof typeof LOOKS
   icon?: LucideIcon
   /** For a row of actions, where a full-height button would shout. */
@@ -30,6 +32,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 export function Button({
   label,
+  detail,
   look = 'primary',
   icon: Icon,
   compact,
@@ -52,6 +55,7 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
+        detail !== undefined && styles.twoLines,
         justChanged && styles.untouchable,
         fill && { backgroundColor: colors[fill] },
         style,
@@ -59,9 +63,20 @@ export function Button({
     >
       {busy && <ActivityIndicator color={colors[ink]} aria-hidden />}
       {Icon && !busy && <Icon size={SIZE.icon} color={colors[ink]} style={styles.icon} />}
-      <Text kind={compact ? 'strong' : 'heading'} color={ink} centered style={styles.label}>
+      <Text
+        kind={compact ? 'strong' : 'heading'}
+        color={ink}
+        centered
+        numberOfLines={detail === undefined ? undefined : 1}
+        style={styles.label}
+      >
         {label}
       </Text>
+      {detail !== undefined && (
+        <Text kind="detail" color={ink} centered numberOfLines={1}>
+          {detail}
+        </Text>
+      )}
     </Touchable>
   )
 }
@@ -73,7 +88,7 @@ export function IconButton({
   icon: Icon,
   style,
   ...touchable
-}: Omit<Props, 'compact' | 'busy' | 'saves'> & { icon: LucideIcon }): ReactElement {
+}: Omit<Props, 'detail' | 'compact' | 'busy' | 'saves'> & { icon: LucideIcon }): ReactElement {
   const colors = useColors()
   const { fill, ink } = LOOKS[look]
   return (
@@ -100,6 +115,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   compact: { minHeight: SIZE.target, paddingHorizontal: SPACE.md },
+  twoLines: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   untouchable: { pointerEvents: 'none' },
   icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
