@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import {
   useCallback,
   useEffect,
@@ -8,11 +7,10 @@ import {
   useState,
   type ReactElement,
 } from 'react'
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native'
-import { firstWhere } from '@domain/arrays'
+import { View } from 'react-native'
 import type { Selection } from '@domain/search/search'
 import type { BookSong, Section, Songbook } from '@domain/search/songbook'
-import { ListCell, type ListCellProps } from '@app/platform/ListCell'
+import { LongList } from '@app/platform/LongList'
 import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { MOTION_MS, SPACE } from '@app/ui/tokens'
@@ -21,10 +19,6 @@ import { INTRO_ROW, NEAR_ROW, rowsOf, sectionOfRow, type ListRow } from './rows'
 
 const FIRST_ROWS = 40
 const MORE_ROWS = 200
-/** In screens from either end. */
-const GROW_WITHIN = 1.5
-/** In points. Each row drawn ahead is drawn again on every keystroke. */
-const DRAW_AHEAD = 80
 
 interface Props {
   book: Songbook
@@ -45,12 +39,6 @@ interface Props {
   nearFrom?: number
 }
 
-/**
- * Leaves out the list's `onLayout`, which a browser calls late, for a row that a keystroke has
- * removed. The list measures its rows whenever it draws them anyway.
- */
-const Cell = (cell: ListCellProps): ReactElement => <ListCell {...cell} onLayout={undefined} />
-
 const typeOfRow = (row: ListRow): string =>
   row === INTRO_ROW || row === NEAR_ROW ? row : typeof row
 
@@ -67,7 +55,6 @@ export function SongRows({
   nearFrom,
 }: Props): ReactElement {
   const styles = useStyles()
-  const list = useRef<FlashListRef<ListRow>>(null)
   const [section, setSection] = useState(0)
   const [grown, setStretch] = useState({ subject, jumps: 0, from: 0, to: FIRST_ROWS })
   const isCurrent = grown.subject === subject && grown.from < selection.length
@@ -106,7 +93,6 @@ export function SongRows({
   const settled = useRef(true)
   useLayoutEffect(() => {
     settled.current = false
-    list.current?.scrollToOffset({ offset: 0, animated: false })
   }, [subject, jumps])
   useEffect(() => {
     // What lies above is added once the finger rests, and the list holds its place.
@@ -117,10 +103,8 @@ export function SongRows({
     return () => clearTimeout(timer)
   }, [subject, jumps, growUp])
 
-  function followScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const top = nativeEvent.contentOffset.y + SPACE.sm
-    const below = firstWhere(0, rows.length, row => (list.current?.getLayout(row)?.y ?? 0) > top)
-    if (settled.current && below > 0) setSection(sectionOfRow(sections, rows[below - 1]))
+  function followTopRow(row: ListRow): void {
+    if (settled.current) setSection(sectionOfRow(sections, row))
   }
 
   // A key is new after a jump or a keystroke, or the list would follow a row to its new place.
@@ -131,7 +115,7 @@ export function SongRows({
   )
 
   const renderRow = useCallback(
-    ({ item }: { item: ListRow }) => {
+    (item: ListRow) => {
       if (typeof item === 'number') return renderSong(book.songAt(item))
       if (item === INTRO_ROW) return intro ?? null
       return item === NEAR_ROW ? (
@@ -159,25 +143,19 @@ export function SongRows({
 
   return (
     <View style={styles.fill}>
-      <FlashList
-        ref={list}
-        data={rows}
-        keyExtractor={keyOf}
-        getItemType={typeOfRow}
-        renderItem={renderRow}
-        ListEmptyComponent={empty}
-        ListFooterComponent={stretch.to >= selection.length ? ending : undefined}
-        onStartReached={() => settled.current && growUp()}
-        onStartReachedThreshold={GROW_WITHIN}
-        onEndReached={growDown}
-        onEndReachedThreshold={GROW_WITHIN}
-        onScroll={hasRail ? followScroll : undefined}
-        CellRendererComponent={Cell}
-        drawDistance={DRAW_AHEAD}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={!hasRail}
-        nestedScrollEnabled
-        contentContainerStyle={padding}
+      <LongList
+        rows={rows}
+        subject={`${subject} ${jumps}`}
+        keyOf={keyOf}
+        typeOf={typeOfRow}
+        renderRow={renderRow}
+        empty={empty}
+        ending={stretch.to >= selection.length ? ending : undefined}
+        onNearStart={stretch.from > 0 ? () => settled.current && growUp() : undefined}
+        onNearEnd={growDown}
+        onTopRow={hasRail ? followTopRow : undefined}
+        showsScrollBar={!hasRail}
+        contentStyle={padding}
       />
       {hasRail && (
         <JumpRail
