@@ -84,7 +84,9 @@ export function estimateWait(position: number, pace: Pace, now: number): WaitEst
         : endOf(currentTurnAt)
 
   const ahead = likelyTurns(position, pace) * turnLength
-  const songAt = firstSongAt + ahead + newcomerTurns(position, pace) * turnLength
+  const dropOutSec = Math.round((turnsAheadOf(position, pace) * turnLength - ahead) / SECOND)
+  const newcomers = newcomerTurns(position, pace)
+  const songAt = firstSongAt + ahead + newcomers * turnLength
   const lead = callsAhead ? Math.min(turnLength, songAt - resumesAt) : 0
   // With nobody up, the first call is one song nearer.
   const shortestWait =
@@ -93,5 +95,7 @@ export function estimateWait(position: number, pace: Pace, now: number): WaitEst
     expectedAt: toInstant(Math.round(songAt - lead)),
     shortestWaitSec: Math.round(shortestWait / SECOND),
     ...(lead > 0 && { leadSec: Math.round(lead / SECOND) }),
+    ...(dropOutSec > 0 && { dropOutSec }),
+    ...(newcomers > 0 && { maySlip: true }),
   }
 }

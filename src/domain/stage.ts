@@ -3,7 +3,7 @@ import type { WaitEstimate } from './wait'
 
 export const STAGE_ROWS = 5
 
-export interface StageTurn extends WaitEstimate {
+export interface StageTurn extends Omit<WaitEstimate, 'dropOutSec' | 'maySlip'> {
   singerName: string
   /** Their number among tonight's singers of that name, if there are several. */
   namesake?: number

@@ -12,6 +12,10 @@ export interface WaitEstimate {
   shortestWaitSec: number | null
   /** From the call to the stage. Left out unless the host calls each singer a song ahead. */
   leadSec?: number
+  /** What the wait leaves out for songs ahead that are likely to drop out, if anything. */
+  dropOutSec?: number
+  /** Set where the rotation lets singers who have yet to come go ahead. */
+  maySlip?: boolean
 }
 
 /** A wait that knows whether it fits into the night. */
@@ -62,10 +66,13 @@ export function steadyTime(estimate: WaitEstimate, now: number, told?: number): 
 export const comesForward = (estimate: WaitEstimate, now: number, told: number): boolean =>
   told - (expectedSong(estimate, now) ?? told) > MOVE_WORTH_TELLING
 
-/** Whether the call is not expected before the night ends. */
+/** A singer's time leans early, so that they miss no turn. What fits is judged with every song sung. */
+const callIfAllSing = (estimate: WaitEstimate, now: number): number =>
+  (expectedCall(estimate, now) ?? 0) + (estimate.dropOutSec ?? 0) * SECOND
+
+/** Whether the call may not come before the night ends. */
 export const mayNotFit = (estimate: Wait, now: number): boolean =>
-  estimate.closesAt !== undefined &&
-  (expectedCall(estimate, now) ?? 0) >= Date.parse(estimate.closesAt)
+  estimate.closesAt !== undefined && callIfAllSing(estimate, now) >= Date.parse(estimate.closesAt)
 
 export interface NightForecast {
   /** When the last song in the queue is expected to end. */
@@ -83,11 +90,11 @@ export function forecastOf(queue: Wait[], now: number): NightForecast | null {
   if (!last) return null
   const turnsAhead = last.turnsAhead ?? known.length - 1
   const lead = (last.leadSec ?? 0) * SECOND
-  const turnLength =
-    lead || (turnsAhead > 0 ? ((last.shortestWaitSec ?? 0) * SECOND) / turnsAhead : USUAL_TURN)
+  const ahead = ((last.shortestWaitSec ?? 0) + (last.dropOutSec ?? 0)) * SECOND
+  const turnLength = lead || (turnsAhead > 0 ? ahead / turnsAhead : USUAL_TURN)
   // Away singers are ahead of nobody, but their songs are still to come.
   const songsLeft = known.length - turnsAhead
-  const finishAt = Math.round(expectedCall(last, now)! + lead + songsLeft * turnLength)
+  const finishAt = Math.round(callIfAllSing(last, now) + lead + songsLeft * turnLength)
   const firstLate = queue.findIndex(estimate => mayNotFit(estimate, now))
   return {
     finishAt,

@@ -8,6 +8,8 @@ import type { Wait } from '@app/platform/alert-device'
 
 const REMIND_AHEAD = 2 * MINUTE
 const SOONEST_REMINDER = 10 * SECOND
+/** In a shorter wait, too few newcomers arrive to matter. */
+const SLIPS_BEYOND = 30 * MINUTE
 
 /** The live request that will be called first. After the close, a call is not waited for long. */
 export const soonestRequest = (requests: SongRequest[], now: number): SongRequest | undefined =>
@@ -45,7 +47,10 @@ export function describeSongTime(request: SongRequest, now: number): string | nu
   const time = toldTime(request, now)
   if (time === null || expectedSong(request, now)! - now < MINUTE || mayNotFit(request, now))
     return null
-  return `You sing around ${describeClock(time, request)}`
+  const clock = describeClock(time, request)
+  return request.maySlip && time - now > SLIPS_BEYOND
+    ? `You sing around ${clock} or later`
+    : `You sing around ${clock}`
 }
 
 /** Under that time, where the host calls each singer as the one before takes the stage. */

@@ -45,6 +45,8 @@ const OUTSIDE_SHAPE = {
   closesAt: 0,
   shortestWaitSec: 0,
   leadSec: 0,
+  dropOutSec: 0,
+  maySlip: 0,
   turnsAhead: 0,
   utcOffsetMin: 0,
   updatedAt: 0,

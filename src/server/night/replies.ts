@@ -29,6 +29,8 @@ export const waitFields = {
   expectedAt: instant.allow(null),
   shortestWaitSec: integer.allow(null),
   leadSec: integer.optional(),
+  dropOutSec: integer.optional(),
+  maySlip: Joi.boolean().optional(),
   closesAt: instant.optional(),
   turnsAhead: integer.optional(),
   utcOffsetMin: integer.optional(),
