@@ -39,7 +39,7 @@ test('the server answers a search until the device has its index, and never afte
   const first = () => unindexed.songAt(result.current.selection.placeAt(0)).title
   await waitFor(() => expect(first()).toBe('Shenandoah'))
 
-  rerender({ book: unindexed.withIndex(runAtOnce(buildWordIndex(pack))), query: 'daisy' })
+  rerender({ book: unindexed.withIndex(runAtOnce(buildWordIndex(unindexed.pack))), query: 'daisy' })
   expect(first()).toBe('Daisy Bell')
   expect(search).toHaveBeenCalledTimes(1)
 })

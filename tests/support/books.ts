@@ -17,7 +17,8 @@ export const numbered = names =>
 export function bookOf(songs) {
   const songbookId = '22222222-2222-4222-8222-222200000000'
   const pack = { songbookId, edition: 'first', ...packSongs(songs) }
-  return Songbook.of(pack).withIndex(runAtOnce(buildWordIndex(pack)))
+  const book = Songbook.of(pack)
+  return book.withIndex(runAtOnce(buildWordIndex(book.pack)))
 }
 
 const songsOf = (book, { length, placeAt }) =>

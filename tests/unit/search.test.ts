@@ -107,7 +107,7 @@ describe('a search', () => {
   })
 
   test('waits for the index, though the list does not', () => {
-    const unindexed = Songbook.of(book.pack)
+    const unindexed = Songbook.ofCompact(book.pack)
     expect(selectSongs(unindexed, 'rain')).toBeNull()
     expect(selectSongs(unindexed, ' ').length).toBe(book.size)
   })

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import { useEffect, useMemo, useState } from 'react'
-import type { PackedBook } from '@domain/search/pack'
+import type { CompactBook } from '@domain/search/compact'
 import type { Songbook } from '@domain/search/songbook'
 import type { WordIndex } from '@domain/search/word-index'
 import { MINUTE } from '@domain/time'
@@ -63,7 +63,7 @@ export function useSongbook(source: BookSource, { watching = true } = {}): Songb
   const { data, error, refetch } = useDeclared(bookQuery(source), { enabled: watching })
 
   const pack = data?.pack
-  const [indexed, setIndexed] = useState<{ pack: PackedBook; index: WordIndex }>()
+  const [indexed, setIndexed] = useState<{ pack: CompactBook; index: WordIndex }>()
   useEffect(() => {
     let wanted = true
     if (pack) void indexBook(source, pack).then(index => wanted && setIndexed({ pack, index }))

@@ -1,5 +1,6 @@
 // Songbooks on the device. They are too large for the query cache, which is rewritten whole.
 import { runInSlices, type Job } from '@domain/job'
+import type { CompactBook } from '@domain/search/compact'
 import { jsonPieces } from '@domain/search/json-pieces'
 import type { BookEdits, PackedBook } from '@domain/search/pack'
 import { Songbook } from '@domain/search/songbook'
@@ -117,7 +118,8 @@ export async function syncBook(
 
 interface StoredIndex {
   madeFrom: string
-  words: string[]
+  text: string
+  ends: number[]
   starts: number[]
   hits: number[]
 }
@@ -128,25 +130,27 @@ function* toJsonText(fields: object): Job<string> {
   return pieces.join('')
 }
 
-async function restoreOrBuild(source: BookSource, pack: PackedBook): Promise<WordIndex> {
+async function restoreOrBuild(source: BookSource, pack: CompactBook): Promise<WordIndex> {
   const onDevice = storedBook(source)
   const madeFrom = `${INDEX_FORMAT}.${pack.edition}`
   const stored = await onDevice.read<StoredIndex>('index')
   if (stored?.madeFrom === madeFrom) {
-    const { words, starts, hits } = stored
+    const { text, ends, starts, hits } = stored
+    const words = { text, ends: new Int32Array(ends) }
     return { words, starts: new Int32Array(starts), hits: new Int32Array(hits) }
   }
   const index = await runInSlices(buildWordIndex(pack), BETWEEN_FRAMES)
-  void runInSlices(toJsonText({ madeFrom, ...index }), BETWEEN_FRAMES).then(json =>
+  const { words, starts, hits } = index
+  void runInSlices(toJsonText({ madeFrom, ...words, starts, hits }), BETWEEN_FRAMES).then(json =>
     onDevice.write('index', json),
   )
   return index
 }
 
-const indexes = new WeakMap<PackedBook, Promise<WordIndex>>()
+const indexes = new WeakMap<CompactBook, Promise<WordIndex>>()
 
 /** Indexing a large book takes a phone seconds, so it is done once and kept. */
-export function indexBook(source: BookSource, pack: PackedBook): Promise<WordIndex> {
+export function indexBook(source: BookSource, pack: CompactBook): Promise<WordIndex> {
   if (!indexes.has(pack)) indexes.set(pack, restoreOrBuild(source, pack))
   return indexes.get(pack)!
 }

@@ -71,11 +71,12 @@ export const hasVersions = (book: Songbook): boolean =>
 export function makersIn(book: Songbook): Counted[] {
   const makers = new Tally()
   for (const { reader, places } of book.parts) {
-    reader.pack.otherCodes?.forEach((otherCodes, song) => {
-      if (!otherCodes || places?.[song] === -1) return
-      const versions = versionsOf({ code: reader.pack.codes[song], otherCodes })
+    for (let song = 0; song < reader.size; song++) {
+      const otherCodes = reader.otherCodesAt(song)
+      if (!otherCodes || places?.[song] === -1) continue
+      const versions = versionsOf({ code: reader.codeAt(song), otherCodes })
       for (const maker of new Set(versions.map(makerOf))) if (maker) makers.add(maker, 1)
-    })
+    }
   }
   return makers.commonestFirst()
 }

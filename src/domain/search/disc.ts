@@ -23,22 +23,23 @@ function placesMatching(book: Songbook, pattern: RegExp): number[] {
   const found: number[] = []
   const matches = (code: string): boolean => pattern.test(code)
   for (const { reader, places } of book.parts) {
-    const { codes, otherCodes } = reader.pack
-    codes.forEach((code, song) => {
+    for (let song = 0; song < reader.size; song++) {
       const place = places ? places[song] : song
-      if (place < 0 || !matches(code)) return
-      if (!otherCodes?.[song] || otherCodes[song].split('\n').every(matches)) found.push(place)
-    })
+      if (place < 0 || !matches(reader.codeAt(song) ?? '')) continue
+      if (reader.otherCodesAt(song)?.split('\n').every(matches) ?? true) found.push(place)
+    }
   }
   return found.sort((one, other) => one - other)
 }
 
 const hasCodeMatching = (book: Songbook, pattern: RegExp): boolean =>
-  book.parts.some(({ reader: { pack }, places }) =>
-    pack.codes.some(
-      (code, song) =>
+  book.parts.some(({ reader, places }) =>
+    reader.numbers.some(
+      (_number, song) =>
         places?.[song] !== -1 &&
-        versionsOf({ code, otherCodes: pack.otherCodes?.[song] }).some(one => pattern.test(one)),
+        versionsOf({ code: reader.codeAt(song), otherCodes: reader.otherCodesAt(song) }).some(one =>
+          pattern.test(one),
+        ),
     ),
   )
 

@@ -1,5 +1,6 @@
 // Finds and scores the songs of one pack.
 import { mayHaveTypo, missedSpaces, nearSpellings, type QueryWords } from './query'
+import { textAt } from './text-list'
 import { wordsStartingWith, type WordIndex } from './word-index'
 import { POINT_BITS, WEIGHT_BITS } from './words'
 
@@ -38,7 +39,7 @@ function termOf(index: WordIndex, spellings: readonly string[], timesTyped: numb
   let hitCount = 0
   for (const spelling of spellings) {
     const [first, end] = wordsStartingWith(index, spelling)
-    const longer = words[first] === spelling ? first + 1 : first
+    const longer = first < end && textAt(words, first) === spelling ? first + 1 : first
     spans.push(
       { from: starts[first], to: starts[longer], bonus: EXACT_BONUS },
       { from: starts[longer], to: starts[end], bonus: 0 },

@@ -1,5 +1,6 @@
 // How far a typed word is from one in the book.
 import { inChunks, type Job } from '../job'
+import { textAt } from './text-list'
 import { wordsStartingWith, type WordIndex } from './word-index'
 import { MAX_WORD_LENGTH } from './words'
 
@@ -85,9 +86,9 @@ const knownConsonants = new WeakMap<WordIndex, Int32Array>()
 
 function* consonantsIn(index: WordIndex): Job<Int32Array> {
   const { words } = index
-  const all = new Int32Array(words.length)
-  yield* inChunks(words.length, WORDS_A_STEP, (from, to) => {
-    for (let at = from; at < to; at++) all[at] = consonantsOf(words[at])
+  const all = new Int32Array(words.ends.length)
+  yield* inChunks(words.ends.length, WORDS_A_STEP, (from, to) => {
+    for (let at = from; at < to; at++) all[at] = consonantsOf(textAt(words, at))
   })
   knownConsonants.set(index, all)
   return all
@@ -116,8 +117,9 @@ export function* wordsLike(index: WordIndex, typed: string): Job<[string, number
       const extra = consonants[at] & ~own
       const beyondOne = extra & (extra - 1)
       if (beyondOne & (beyondOne - 1) || (beyondOne && lacking)) continue
-      const likeness = likenessOf(typed, words[at], allowed)
-      if (likeness > 0 && words[at] !== typed) found.push([words[at], likeness])
+      const word = textAt(words, at)
+      const likeness = likenessOf(typed, word, allowed)
+      if (likeness > 0 && word !== typed) found.push([word, likeness])
     }
   }
   return found.sort((one, other) => other[1] - one[1]).slice(0, MAX_LIKE_WORDS)

@@ -1,6 +1,7 @@
 // What typed text may mean.
 import { foldText, letterRunsOf } from './normalise'
-import { wordsStartingWith, type WordIndex, type WordRange } from './word-index'
+import { textAt } from './text-list'
+import { positionOf, wordsStartingWith, type WordIndex, type WordRange } from './word-index'
 import { splitAtSpaces, MAX_WORD_LENGTH } from './words'
 
 export const MAX_QUERY_LENGTH = 300
@@ -34,7 +35,7 @@ export const mayHaveTypo = (word: string, reading: QueryWords): boolean =>
 /** Beginnings of the book's words that are one letter added, dropped, changed or swapped away. */
 export function nearSpellings(index: WordIndex, typed: string): string[] {
   const spellings = new Set<string>()
-  let range: WordRange = [0, index.words.length]
+  let range: WordRange = [0, index.words.ends.length]
   const offer = (spelling: string, within: WordRange): void => {
     const [from, to] = wordsStartingWith(index, spelling, within)
     if (from < to) spellings.add(spelling)
@@ -46,7 +47,7 @@ export function nearSpellings(index: WordIndex, typed: string): string[] {
     if (tail) offer(head + tail[0] + typed[at] + tail.slice(1), range)
     // Only letters that follow `head` somewhere in the book are tried.
     for (let word = range[0]; word < range[1];) {
-      const start = index.words[word].slice(0, at + 1)
+      const start = textAt(index.words, word).slice(0, at + 1)
       // Thousands of characters start a word here, and `tail` is a word by itself anyway.
       if (at === 0 && start >= FIRST_IDEOGRAPH) break
       if (start === head) {
@@ -68,9 +69,7 @@ export function missedSpaces(index: WordIndex, typed: string): QueryWords[] {
   const readings: QueryWords[] = []
   for (let at = 2; at < typed.length - 1; at++) {
     const head = typed.slice(0, at)
-    if (index.words[wordsStartingWith(index, head)[0]] === head) {
-      readings.push([head, typed.slice(at)])
-    }
+    if (positionOf(index, head) >= 0) readings.push([head, typed.slice(at)])
   }
   return readings
 }

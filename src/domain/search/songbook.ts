@@ -1,10 +1,10 @@
 import { isNewSong, songIdOf, splitSongId } from '../song'
 import { firstWhere } from '../arrays'
 import { runAtOnce } from '../job'
+import { compactBook, compactSongs, PackReader, type CompactBook } from './compact'
 import {
   artistSortKey,
   OTHER_INITIALS,
-  PackReader,
   sortKeyOf,
   type BookEdits,
   type NumberedSong,
@@ -43,7 +43,7 @@ export class Songbook {
   readonly size: number
 
   private constructor(
-    readonly pack: PackedBook,
+    readonly pack: CompactBook,
     readonly edition: string,
     readonly parts: readonly Part[],
     /** For each place, an index in the first pack, or the complement of one in the second. */
@@ -52,7 +52,11 @@ export class Songbook {
     this.size = sources?.length ?? parts[0].reader.size
   }
 
-  static of(pack: PackedBook): Songbook {
+  static of(download: PackedBook): Songbook {
+    return Songbook.ofCompact(compactBook(download))
+  }
+
+  static ofCompact(pack: CompactBook): Songbook {
     const part = { reader: new PackReader(pack), index: null, places: null }
     return new Songbook(pack, pack.edition, [part], null)
   }
@@ -70,8 +74,8 @@ export class Songbook {
   withEdits(edits: BookEdits): Songbook {
     if (edits.edition === this.edition) return this
     const packed = { ...this.parts[0], places: new Int32Array(this.parts[0].reader.size) }
-    const reader = new PackReader(edits.songs)
-    const index = runAtOnce(buildWordIndex(edits.songs))
+    const reader = new PackReader(compactSongs(edits.songs))
+    const index = runAtOnce(buildWordIndex(reader.pack))
     const edited = { reader, index, places: new Int32Array(reader.size) }
 
     const { numbers, size } = packed.reader

@@ -1,110 +1,101 @@
 import { firstWhere } from '../arrays'
-import { inChunks, NUMBER_STEPS, sortedOrder, type Job } from '../job'
-import type { PackedSongs } from './pack'
-import { forEachWord, POINT_BITS, WEIGHT_BITS } from './words'
+import { inChunks, NUMBER_STEPS, type Job } from '../job'
+import type { CompactSongs } from './compact'
+import { NameWords } from './name-words'
+import { compareStart, textAt, type TextList } from './text-list'
+import { WordTable } from './word-table'
+import { POINT_BITS, WEIGHT_BITS } from './words'
 
 /** Every word of a book in order, so that the words with one beginning are side by side. */
 export interface WordIndex {
-  words: string[]
-  /** The hits of `words[n]` run from `starts[n]` up to `starts[n + 1]`. */
+  words: TextList
+  /** The hits of word `n` run from `starts[n]` up to `starts[n + 1]`. */
   starts: Int32Array
   /** A song's index in its pack, above the word's weight in that song. */
   hits: Int32Array
 }
 
 /** Raise it with any change to words or weights: devices keep the indexes that they built. */
-export const INDEX_FORMAT = 1
+export const INDEX_FORMAT = 2
 
 export const TITLE_BONUS = 4
 /** Long names have many words, so a step is counted in those and not in songs. */
 const HITS_A_STEP = 2000
-/** One map of a million words would stall everything for half a second each time that it grew. */
-const ID_MAPS = 64
 
 type CheckSize = (words: number, hits: number) => void
 
 /** `checkSize` is told how many words and hits there are so far, and may throw to give up. */
-export function* buildWordIndex(pack: PackedSongs, checkSize?: CheckSize): Job<WordIndex> {
-  const { spellings, batches } = yield* collectHits(pack, checkSize)
-  const order = yield* sortedOrder(spellings)
+export function* buildWordIndex(songs: CompactSongs, checkSize?: CheckSize): Job<WordIndex> {
+  const table = new WordTable()
+  const batches = yield* collectHits(songs, table, checkSize)
+  const { order, words } = yield* table.sorted()
 
-  const nextSlot = new Int32Array(spellings.length)
-  for (const pairs of batches) {
+  const nextSlot = new Int32Array(order.length)
+  yield* inChunks(batches.length, 1, batch => {
+    const pairs = batches[batch]
     for (let at = 0; at < pairs.length; at += 2) nextSlot[pairs[at]] += 1
-    yield
-  }
+  })
 
-  const words: string[] = []
-  const starts = new Int32Array(spellings.length + 1)
+  const starts = new Int32Array(order.length + 1)
   yield* inChunks(order.length, NUMBER_STEPS, (from, to) => {
     for (let rank = from; rank < to; rank++) {
       const wordId = order[rank]
-      words.push(spellings[wordId])
       starts[rank + 1] = starts[rank] + nextSlot[wordId]
       nextSlot[wordId] = starts[rank]
     }
   })
 
-  const hits = new Int32Array(starts[words.length])
-  for (const pairs of batches) {
+  const hits = new Int32Array(starts[order.length])
+  yield* inChunks(batches.length, 1, batch => {
+    const pairs = batches[batch]
     for (let at = 0; at < pairs.length; at += 2) hits[nextSlot[pairs[at]]++] = pairs[at + 1]
-    yield
-  }
+  })
   return { words, starts, hits }
 }
 
-/** Each batch holds pairs: a word's index in `spellings`, then a hit. */
+/** Each batch holds pairs: a word's id in `table`, then a hit. */
 function* collectHits(
-  pack: PackedSongs,
+  { artists, artistEnds, titles, codes, otherCodes, numbers }: CompactSongs,
+  table: WordTable,
   checkSize?: CheckSize,
-): Job<{ spellings: string[]; batches: Int32Array[] }> {
-  const spellings: string[] = []
-  const idMaps = Array.from({ length: ID_MAPS }, () => new Map<string, number>())
+): Job<Int32Array[]> {
   const batches: Int32Array[] = []
-
-  /** The words of the song in hand and their weights, in pairs, the artist's first. */
-  const weighted: number[] = []
-  let filled = 0
-  const note = (word: string, weight: number): void => {
-    const last = word.length - 1
-    const wordIds = idMaps[(word.charCodeAt(last) + 7 * word.charCodeAt(last >> 1)) & (ID_MAPS - 1)]
-    let wordId = wordIds.get(word)
-    if (wordId === undefined) wordIds.set(word, (wordId = spellings.push(word) - 1))
-    weighted[filled++] = wordId
-    weighted[filled++] = weight
-  }
-
+  /** Those of the song in hand, the artist's first. */
+  const words = new NameWords(table)
+  const pairs: number[] = []
   let [run, runEnd, artistLength, nextSong, hitCount] = [0, 0, 0, 0, 0]
+
   function nextBatch(): Int32Array {
-    const pairs: number[] = []
-    while (nextSong < pack.titles.length && pairs.length < 2 * HITS_A_STEP) {
+    const [{ weighted }, shift] = [words, WEIGHT_BITS]
+    let filled = 0
+    while (nextSong < numbers.length && filled < 2 * HITS_A_STEP) {
       const song = nextSong++
       if (song === runEnd) {
-        filled = 0
-        forEachWord(pack.artists[run], 0, note)
-        artistLength = filled
-        runEnd += pack.artistRuns[run++]
+        words.length = 0
+        words.add(textAt(artists, run), 0)
+        artistLength = words.length
+        runEnd = artistEnds[run++]
       }
-      filled = artistLength
-      forEachWord(pack.titles[song], TITLE_BONUS, note)
-      if (pack.codes[song]) forEachWord(pack.codes[song], 0, note)
-      if (pack.otherCodes?.[song]) {
-        for (const code of pack.otherCodes[song].split('\n')) forEachWord(code, 0, note)
-      }
-      for (let at = 0; at < filled; at += 2) {
-        pairs.push(weighted[at], (song << WEIGHT_BITS) | weighted[at + 1])
+      words.length = artistLength
+      words.add(textAt(titles, song), TITLE_BONUS)
+      words.add(textAt(codes, song), 0)
+      if (otherCodes) for (const code of textAt(otherCodes, song).split('\n')) words.add(code, 0)
+      for (let at = 0, end = words.length; at < end; at += 2) {
+        pairs[filled++] = weighted[at]
+        pairs[filled++] = (song << shift) | weighted[at + 1]
       }
     }
-    hitCount += pairs.length / 2
+    hitCount += filled / 2
+    pairs.length = filled
     return new Int32Array(pairs)
   }
 
-  while (nextSong < pack.titles.length) {
+  while (nextSong < numbers.length) {
     batches.push(nextBatch())
-    checkSize?.(spellings.length, hitCount)
+    checkSize?.(table.size, hitCount)
     yield
   }
-  return { spellings, batches }
+  return batches
 }
 
 /** Indexes into `words`, from the first that has a beginning up to the first that is past it. */
@@ -115,9 +106,9 @@ export function wordsStartingWith(
   prefix: string,
   within?: WordRange,
 ): WordRange {
-  const high = within?.[1] ?? words.length
-  const isPast = (word: number): boolean => !words[word].startsWith(prefix)
-  const from = firstWhere(within?.[0] ?? 0, high, word => words[word] >= prefix)
+  const high = within?.[1] ?? words.ends.length
+  const isPast = (word: number): boolean => compareStart(words, word, prefix) !== 0
+  const from = firstWhere(within?.[0] ?? 0, high, word => compareStart(words, word, prefix) >= 0)
   if (from === high || isPast(from)) return [from, from]
   // Few words share most beginnings, so the end is looked for nearby first.
   let reach = 1
@@ -127,8 +118,8 @@ export function wordsStartingWith(
 
 /** Where a whole word is in `words`, or -1. */
 export function positionOf({ words }: WordIndex, word: string): number {
-  const at = firstWhere(0, words.length, other => words[other] >= word)
-  return words[at] === word ? at : -1
+  const at = firstWhere(0, words.ends.length, other => compareStart(words, other, word) >= 0)
+  return word !== '' && textAt(words, at) === word ? at : -1
 }
 
 /** In the order of their songs. */

@@ -45,11 +45,12 @@ export function threadsOf<All extends Tasks>(entry: URL): RunTask<All> {
     const warm = idle.pop()
     clearTimeout(warm?.timer)
     const thread = warm?.thread ?? startThread(entry)
-    thread.ref()
     thread.postMessage({ name, input }, buffersIn(input))
     // A task that throws or runs out of memory ends its thread, and this rejects.
-    const [result] = await once(thread, 'message')
+    const replied = once(thread, 'message')
+    // A call that waits keeps the server running by itself. Nothing else should delay its stop.
     thread.unref()
+    const [result] = await replied
     const timer = setTimeout(() => void idle.shift()!.thread.terminate(), IDLE_TIME).unref()
     idle.push({ thread, timer })
     return result

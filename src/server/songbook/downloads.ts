@@ -1,43 +1,29 @@
-import type { Transform } from 'node:stream'
-import { buffer } from 'node:stream/consumers'
-import { pipeline } from 'node:stream/promises'
-import { constants, createBrotliCompress, createGunzip, createGzip } from 'node:zlib'
+import { createGunzip } from 'node:zlib'
 import { negotiate } from '@fastify/accept-negotiator'
 import type { FastifyReply } from 'fastify'
-import { jsonPieces } from '@domain/search/json-pieces'
-import type { PackedBook } from '@domain/search/pack'
 import { MB } from '@domain/sizes'
 import type { Db } from '../db/store'
 import { BookCache } from './book-cache'
+import { gzipBook, gzipToBrotli } from './book-tasks'
 import { editedSince } from './edits'
-import { readPack } from './read-book'
+import { inWorker } from './in-worker'
+import { isSmall, readRows, tooLargeToRead } from './read-book'
 import { visibleSongs } from './venue-book'
 
-/** Browsers offer Brotli only over HTTPS, and Android's client never does. */
 interface Download {
   edition: string
-  br: Buffer
-  gzip: Buffer
+  gzip: Uint8Array
+  /**
+   * A tenth smaller, and slow to make, so nobody waits for it. Browsers offer it only over HTTPS, and
+   * Android's client never does.
+   */
+  br?: Uint8Array
 }
-
-const TYPICAL_SONG_BYTES = 40
-
-/** Higher qualities gain little until 10, which takes ten times as long. */
-const brotliFor = (pack: PackedBook): Transform =>
-  createBrotliCompress({
-    params: {
-      [constants.BROTLI_PARAM_QUALITY]: 6,
-      [constants.BROTLI_PARAM_SIZE_HINT]: pack.titles.length * TYPICAL_SONG_BYTES,
-    },
-  })
-
-const compress = (pack: PackedBook, compressor: Transform): Promise<Buffer> =>
-  pipeline(jsonPieces(pack), compressor, buffer)
 
 export const createDownloads = (db: Db): BookCache<Download> =>
   new BookCache<Download>({
     maxBytes: 128 * MB,
-    bytesOf: download => download.br.length + download.gzip.length,
+    bytesOf: download => 2 * download.gzip.length,
     // A device asks for the edits next, so a download serves for as long as they reach back to it.
     async catchUp(download, book) {
       const edited = await editedSince(db, book, download.edition)
@@ -47,18 +33,33 @@ export const createDownloads = (db: Db): BookCache<Download> =>
       return isSafe ? download : null
     },
     async make(book) {
-      const pack = await readPack(db, book)
-      const [br, gzip] = await Promise.all([
-        compress(pack, brotliFor(pack)),
-        compress(pack, createGzip()),
-      ])
-      return { edition: pack.edition, br, gzip }
+      const rows = await readRows(db, book)
+      const gzip = await (isSmall(book) ? gzipBook(rows) : inWorker('gzipBook', rows))
+      if (!gzip) throw tooLargeToRead()
+      const br = isSmall(book) ? await gzipToBrotli(gzip) : undefined
+      return { edition: rows.edition, gzip, br }
     },
   })
 
+let isMakingBrotli = false
+
+/** For later readers. One is made at a time, and a book that misses its turn is asked for again. */
+async function addBrotli(download: Download): Promise<void> {
+  if (download.br || isMakingBrotli) return
+  isMakingBrotli = true
+  try {
+    // A copy, since the worker takes what it is given.
+    download.br = await inWorker('gzipToBrotli', new Uint8Array(download.gzip))
+  } finally {
+    isMakingBrotli = false
+  }
+}
+
 /** Every reader shares the kept bytes, which are unzipped only as fast as they are read. */
 export function sendDownload(reply: FastifyReply, download: Download): FastifyReply {
-  const encoding = negotiate(reply.request.headers['accept-encoding'] ?? '', ['br', 'gzip'])
+  const accepted = reply.request.headers['accept-encoding'] ?? ''
+  if (negotiate(accepted, ['br'])) addBrotli(download).catch(error => reply.log.error(error))
+  const encoding = negotiate(accepted, download.br ? ['br', 'gzip'] : ['gzip'])
   // The app keeps its own copy.
   reply.type('application/json; charset=utf-8').header('cache-control', 'no-store')
   return encoding

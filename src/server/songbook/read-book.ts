@@ -1,20 +1,19 @@
+import { sql } from 'kysely'
 import { songLines, songsHeader } from '@domain/csv/write'
-import { Packer, type NumberedSong, type PackedBook } from '@domain/search/pack'
-import { MAX_BOOK_BYTES } from '@domain/song'
+import type { NumberedSong } from '@domain/search/pack'
+import { KB } from '@domain/sizes'
 import { TAG_NAMES } from '@domain/song-tags'
-import { runInBackground, yieldToOthers } from '../common/background'
+import { yieldToOthers } from '../common/background'
 import type { Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict, notFound, Refusal } from '../http/refusal'
 import { isAvailable, readVenue, type Actor } from '../venues'
+import { ROW_COLUMNS, type BookRows } from './book-tasks'
 import { editionOf, type BookState } from './edits'
-import { hidingOf, withoutHidden } from './venue-book'
+import { hidingOf } from './venue-book'
 
 export type StoredBook = BookState & { textBytes: number }
-
-/** Sort keys double a book's text. Some rare characters make them many times as long. */
-const MAX_PACKER_CHARACTERS = 3 * MAX_BOOK_BYTES
 
 export const tooLargeToRead = (): Refusal =>
   conflict(
@@ -45,24 +44,48 @@ export async function findVenueBook(
   return { ...found, hiding: hidingOf(found) }
 }
 
-/**
- * The book may change while it is read, and the pack is then newer than its edition says. That is
- * safe: edits replace whole songs, and any other change makes the edition stale.
- */
-export async function readPack(db: Db, book: BookState): Promise<PackedBook> {
-  const packer = new Packer()
-  for await (const songs of songPages(db, book.id)) {
-    packer.add(withoutHidden(book, songs))
-    if (packer.characters > MAX_PACKER_CHARACTERS) throw tooLargeToRead()
-  }
-  return {
-    songbookId: book.id,
-    edition: editionOf(book),
-    ...(await runInBackground(packer.finish())),
-  }
-}
+/** It is packed and indexed in about 20 ms, which is less than a thread takes to start. */
+export const isSmall = (book: StoredBook): boolean => book.textBytes < 64 * KB
 
 const SONGS_A_PAGE = 1000
+
+/** The database joins a page into one text, in a quarter of the time that its rows take to read. */
+const joinedPage = prepared(
+  (db, { songbookId, after }: Placeholders<{ songbookId: string; after: number }>) => {
+    const tab = sql.lit('\t')
+    const cells = ROW_COLUMNS.map(name => sql`coalesce(cast(${sql.ref(name)} as text), '')`)
+    const row = sql`concat_ws(${tab}, ${sql.join(cells)})`
+    const page = db
+      .selectFrom('songs')
+      .select(ROW_COLUMNS)
+      .where('songbookId', '=', songbookId)
+      .where('number', '>', after)
+      .orderBy('number')
+      .limit(sql.lit(SONGS_A_PAGE))
+    return db
+      .selectFrom(page.as('page'))
+      .select([
+        sql<string | null>`string_agg(${row}, ${tab} order by "number")`.as('text'),
+        sql<number>`max("number")`.as('last'),
+      ])
+  },
+)
+
+/**
+ * The book may change while it is read, and its rows are then newer than their edition says. That is
+ * safe: edits replace whole songs, and any other change makes the edition stale.
+ */
+export async function readRows(db: Db, book: BookState): Promise<BookRows> {
+  const pages: Uint8Array[] = []
+  for (let after = 0; ;) {
+    const { text, last } = (await joinedPage.first(db, { songbookId: book.id, after }))!
+    if (text === null) break
+    pages.push(Buffer.from(text))
+    after = last
+    await yieldToOthers()
+  }
+  return { songbookId: book.id, edition: editionOf(book), pages, hiding: book.hiding?.rules() }
+}
 
 /** A whole book in the order in which its songs were added. Others are answered between pages. */
 export async function* songPages(db: Db, songbookId: string): AsyncGenerator<NumberedSong[]> {

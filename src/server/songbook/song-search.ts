@@ -3,40 +3,33 @@ import { searchLeniently, withNearMisses } from '@domain/search/lenient'
 import { nearMissesOf } from '@domain/search/near'
 import { selectWithTypo, type Selection } from '@domain/search/search'
 import { Songbook } from '@domain/search/songbook'
-import { buildWordIndex } from '@domain/search/word-index'
 import { MB } from '@domain/sizes'
 import type { Song, SongPage, SongQuery } from '@domain/song'
 import { runInBackground } from '../common/background'
 import type { Db } from '../db/store'
 import { BookCache } from './book-cache'
+import { indexBook } from './book-tasks'
 import { readEdits } from './edits'
-import { readPack, tooLargeToRead } from './read-book'
+import { inWorker } from './in-worker'
+import { isSmall, readRows, tooLargeToRead } from './read-book'
 import { toSong } from './song-reply'
 import { readSungCounts } from './sung-counts'
 
 const KEPT_BYTES = 256 * MB
-const MAX_BYTES_INDEXING = 320 * MB
 
-/** Estimates of memory. While an index is built, each word is in a map too, and each hit in a pair. */
-const BYTES = { song: 40, text: 24, character: 2, word: 60, hit: 4, newWord: 112, newHit: 12 }
+/** Once searched, a book also has its songs' standings and its words' consonants. */
+const EXTRA_BYTES = { song: 16, word: 4 }
 
-function checkIndexSize(words: number, hits: number): void {
-  if (words * BYTES.newWord + hits * BYTES.newHit > MAX_BYTES_INDEXING) throw tooLargeToRead()
+/** A string with any character beyond Latin-1 takes two bytes for each, so all are taken to. */
+function bytesIn(value: unknown): number {
+  if (typeof value === 'string') return 2 * value.length
+  if (ArrayBuffer.isView(value)) return value.byteLength
+  if (typeof value !== 'object' || value === null) return 0
+  return Object.values(value).reduce((sum: number, part) => sum + 8 + bytesIn(part), 0)
 }
 
-const bytesOfTexts = (texts: readonly string[]): number =>
-  texts.reduce((sum, text) => sum + (text ? BYTES.text + text.length * BYTES.character : 0), 0)
-
-function bytesOf({ pack, size, parts: [{ index }] }: Songbook): number {
-  const { artists, titles, codes, otherCodes = [], tagSets = [] } = pack
-  const texts = [artists, titles, codes, otherCodes, tagSets].reduce(
-    (sum, column) => sum + bytesOfTexts(column),
-    0,
-  )
-  return (
-    size * BYTES.song + texts + index!.words.length * BYTES.word + index!.hits.length * BYTES.hit
-  )
-}
+const bytesOf = ({ pack, size, parts: [{ index }] }: Songbook): number =>
+  bytesIn([pack, index]) + size * EXTRA_BYTES.song + index!.starts.length * EXTRA_BYTES.word
 
 const createSearchableBooks = (db: Db): BookCache<Songbook> =>
   new BookCache<Songbook>({
@@ -47,10 +40,10 @@ const createSearchableBooks = (db: Db): BookCache<Songbook> =>
       return edits && value.withEdits(edits)
     },
     async make(book) {
-      const pack = await readPack(db, book)
-      return Songbook.of(pack).withIndex(
-        await runInBackground(buildWordIndex(pack, checkIndexSize)),
-      )
+      const rows = await readRows(db, book)
+      const made = isSmall(book) ? indexBook(rows) : await inWorker('indexBook', rows)
+      if (!made) throw tooLargeToRead()
+      return Songbook.ofCompact(made.pack).withIndex(made.index)
     },
   })
 

@@ -12,6 +12,7 @@ import type { SongRow } from './tables'
 export interface Hiding {
   /** Venues that hide the same share one download and one index. */
   key: string
+  rules(): HidingRules
   hides(song: NumberedSong): boolean
 }
 
@@ -33,11 +34,12 @@ export function hidingOf(stored: StoredRules): Hiding | null {
   let test: ReturnType<typeof hidingTest> | undefined
   return {
     key: hash('sha256', `${hideExplicit}${hiddenWords}${entries}`).slice(0, 16),
+    rules: () => parseRules(stored),
     hides: song => (test ??= hidingTest(parseRules(stored)))(song) !== null,
   }
 }
 
-export const withoutHidden = <Song extends NumberedSong>(
+const withoutHidden = <Song extends NumberedSong>(
   { hiding }: { hiding?: Hiding | null },
   songs: Song[],
 ): Song[] => (hiding ? songs.filter(song => !hiding.hides(song)) : songs)

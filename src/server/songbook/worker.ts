@@ -1,9 +1,11 @@
 // What a worker thread does for songbooks. Every import here is loaded again at each thread's start.
-import { packSongs } from '@domain/search/pack'
 import { serveTasks } from '../common/threads'
+import { gzipBook, gzipToBrotli, indexBook } from './book-tasks'
 
 const TASKS = {
-  packSongs,
+  indexBook,
+  gzipBook,
+  gzipToBrotli,
 }
 
 export type Tasks = typeof TASKS

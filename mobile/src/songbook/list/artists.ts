@@ -1,6 +1,7 @@
 import { firstWhere } from '@domain/arrays'
 import { artistSortKey } from '@domain/search/pack'
 import type { Songbook } from '@domain/search/songbook'
+import { textAt } from '@domain/search/text-list'
 
 /** From A to Z. "The Beatles" and "Beatles" are one artist, as they are in the list. */
 export function placesOfArtist(book: Songbook, artist: string): number[] {
@@ -13,17 +14,16 @@ export function placesOfArtist(book: Songbook, artist: string): number[] {
 
 /** Those with the most songs first. An artist with one song is left out. */
 export function biggestArtists(
-  { pack: { artists, artistRuns } }: Songbook,
+  { pack: { artists, artistEnds } }: Songbook,
   count: number,
 ): string[] {
+  const songsOf = (run: number): number => artistEnds[run] - (run > 0 ? artistEnds[run - 1] : 0)
   let biggest: number[] = []
   let least = 1
-  for (let run = 0; run < artistRuns.length; run++) {
-    if (artistRuns[run] <= least) continue
-    biggest = [...biggest, run]
-      .sort((one, other) => artistRuns[other] - artistRuns[one])
-      .slice(0, count)
-    if (biggest.length === count) least = artistRuns[biggest[count - 1]]
+  for (let run = 0; run < artistEnds.length; run++) {
+    if (songsOf(run) <= least) continue
+    biggest = [...biggest, run].sort((one, other) => songsOf(other) - songsOf(one)).slice(0, count)
+    if (biggest.length === count) least = songsOf(biggest[count - 1])
   }
-  return [...new Set(biggest.map(run => artists[run]))]
+  return [...new Set(biggest.map(run => textAt(artists, run)))]
 }

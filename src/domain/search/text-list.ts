@@ -1,0 +1,30 @@
+/** Many texts as one. It takes a third of an array's memory, and is stored or posted in one copy. */
+export interface TextList {
+  text: string
+  /** Where each ends in `text`. */
+  ends: Int32Array
+}
+
+export function textListOf(texts: readonly string[]): TextList {
+  const ends = new Int32Array(texts.length)
+  for (let index = 0, end = 0; index < texts.length; index++) {
+    ends[index] = end += texts[index].length
+  }
+  return { text: texts.join(''), ends }
+}
+
+/** Empty past the last. */
+export const textAt = ({ text, ends }: TextList, index: number): string =>
+  index < ends.length ? text.slice(index > 0 ? ends[index - 1] : 0, ends[index]) : ''
+
+/** 0 if the text at `index` starts with `prefix`, and otherwise below 0 if it sorts before it. */
+export function compareStart({ text, ends }: TextList, index: number, prefix: string): number {
+  const start = index > 0 ? ends[index - 1] : 0
+  const length = ends[index] - start
+  for (let at = 0; at < prefix.length; at++) {
+    if (at === length) return -1
+    const difference = text.charCodeAt(start + at) - prefix.charCodeAt(at)
+    if (difference !== 0) return difference
+  }
+  return 0
+}
