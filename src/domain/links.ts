@@ -37,7 +37,7 @@ const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' }
  * A server's address from what was typed or from a link, in one spelling: its origin and any sub-path.
  * HTTPS unless it says otherwise.
  */
-export function serverOrigin(address: string): string | null {
+export function readServerUrl(address: string): string | null {
   const parts = ADDRESS.exec(address.trim())
   if (!parts) return null
   const scheme = parts[1]?.toLowerCase() ?? 'https'
@@ -72,6 +72,6 @@ export function readLink(link: string): IncomingLink | null {
   const [, site, path] = parts
   const named = site ?? new URLSearchParams(path.split('?')[1]).get('server')
   if (named === null) return { serverUrl: null, path }
-  const serverUrl = serverOrigin(named)
+  const serverUrl = readServerUrl(named)
   return serverUrl === null ? null : { serverUrl, path }
 }

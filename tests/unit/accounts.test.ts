@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest'
-import { readLink, serverOrigin } from '@domain/links'
+import { readLink, readServerUrl } from '@domain/links'
 import { signUpSchema } from '@domain/schemas/account'
 import { GRACE_PERIOD, planOffers, subscriptionState } from '@domain/subscription'
 import { describeOffer, planStanding, suggestedPlan } from '@app/plans/wording'
@@ -21,8 +21,8 @@ test.each([
   ['https://bar.example/apples/app', 'https://bar.example/apples'],
   ['two words', null],
   ['', null],
-])('the server of %j is %j', (address, origin) => {
-  expect(serverOrigin(address)).toBe(origin)
+])('the server of %j is %j', (address, serverUrl) => {
+  expect(readServerUrl(address)).toBe(serverUrl)
 })
 
 test.each([

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
-import { serverOrigin } from '@domain/links'
+import { readServerUrl } from '@domain/links'
 import { VERBATIM } from '@app/account/fields'
 import { checkServer, leaveAccount } from '@app/account/this-device'
 import { useAccount } from '@app/api/current-account'
@@ -9,7 +9,7 @@ import { Field } from '@app/ui/kit/Field'
 import { Sheet } from '@app/ui/kit/Sheet'
 
 async function moveTo(address: string): Promise<void> {
-  const serverUrl = serverOrigin(address)
+  const serverUrl = readServerUrl(address)
   if (!serverUrl) throw new Error('An address looks like karaoke.example.com.')
   await checkServer(serverUrl)
   await leaveAccount(serverUrl)
