@@ -1,4 +1,6 @@
-/** Many desktop browsers have no share sheet, and plain HTTP has no clipboard either. */
+import { copyText } from './copy-text.web'
+
+/** Many desktop browsers have no share sheet, and on plain HTTP no browser has. */
 export async function shareText(text: string): Promise<'offered' | 'copied'> {
   if (navigator.share) {
     await navigator.share({ text }).catch((error: Error) => {
@@ -6,8 +8,5 @@ export async function shareText(text: string): Promise<'offered' | 'copied'> {
     })
     return 'offered'
   }
-  if (!navigator.clipboard)
-    throw new Error('This browser cannot share. Select the text and copy it.')
-  await navigator.clipboard.writeText(text)
-  return 'copied'
+  return copyText(text)
 }
