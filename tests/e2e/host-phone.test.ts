@@ -38,6 +38,11 @@ test("a host's phone scans its way onto the queue, and is told when that ends", 
   await phone.goto(link)
   await see(phone, 'That code no longer works')
 
+  const latecomer = await openApp(site, { path: link.split('/app/')[1] })
+  await see(latecomer, 'That code no longer works')
+  await latecomer.goto(`${site.url}/app/v/${night.venue.id}`)
+  await latecomer.getByLabel('Your name').waitFor()
+
   await scan()
   server.setTime('2027-01-09T02:00:00Z')
   await see(phone, 'This phone’s night is over')

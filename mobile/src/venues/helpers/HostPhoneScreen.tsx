@@ -1,16 +1,13 @@
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import { useEffect, type ReactElement } from 'react'
 import { PHONE_CODE_MINUTES } from '@domain/helper'
-import { useJoinAsGuest } from '@app/account/sign-in/hooks'
 import { useAccount } from '@app/api/current-account'
 import { isGone } from '@app/api/declare-query'
 import { Button } from '@app/ui/kit/Button'
 import { Screen } from '@app/ui/kit/Screen'
 import { EmptyState, LoadingState } from '@app/ui/kit/States'
 import { homeOf, type ScreenProps } from '@app/ui/routes'
-import { useAcceptInvitation } from './hooks'
-
-const GUEST_NAME = 'Host’s phone'
+import { useAcceptInvitation, useJoinAsPhone } from './hooks'
 
 /** Spends its code as it opens: this link is only ever scanned, so no chat app previews it. */
 export default function HostPhoneScreen({
@@ -19,12 +16,11 @@ export default function HostPhoneScreen({
 }: ScreenProps<'HostPhone'>): ReactElement {
   const { venueId, code } = route.params
   const isSignedIn = useAccount(account => account.user !== null)
-  const join = useJoinAsGuest()
+  const join = useJoinAsPhone()
   const accept = useAcceptInvitation()
-  // Joining opens this screen again, signed in.
+  // Joining opens this screen again, signed in, which tries the code again in case that call failed.
   const { mutate, error, isPending } = isSignedIn ? accept : join
-  const input = isSignedIn ? code : GUEST_NAME
-  useEffect(() => mutate(input), [mutate, input])
+  useEffect(() => mutate(code), [mutate, code])
 
   const helpsHere = useAccount(account => account.user?.helpsAt?.includes(venueId) ?? false)
   const isIn = helpsHere || error?.code === 'already_runs_nights'
@@ -51,7 +47,7 @@ export default function HostPhoneScreen({
         />
       ) : (
         <EmptyState icon={Smartphone} title="This phone has not joined" message={error.message}>
-          <Button label="Try again" look="secondary" onPress={() => mutate(input)} />
+          <Button label="Try again" look="secondary" onPress={() => mutate(code)} />
         </EmptyState>
       )}
     </Screen>

@@ -3,11 +3,13 @@ import { useState } from 'react'
 import type { Helper, HelperInvitation } from '@domain/helper'
 import { MINUTE } from '@domain/time'
 import type { Venue } from '@domain/venue'
-import { fetchProfile } from '@app/account/api'
+import { deleteAccount, fetchProfile, joinAsGuest } from '@app/account/api'
 import { accountKeys } from '@app/account/keys'
+import { settleDevice, withDeviceKey } from '@app/account/this-device'
 import { http } from '@app/api/client'
-import { updateUser, useAccount } from '@app/api/current-account'
-import { declareQuery, useDeclared } from '@app/api/declare-query'
+import { startAccount, updateUser, useAccount } from '@app/api/current-account'
+import { declareQuery, isGone, useDeclared } from '@app/api/declare-query'
+import { createHttp, type ApiError } from '@app/api/http'
 import { keyGroups } from '@app/api/keys'
 import { useWrite, type Write } from '@app/api/write'
 import {
@@ -89,6 +91,28 @@ export function useAcceptInvitation(): Write<string, Venue> {
       withProfile((await fetchHelpedVenues(http)).find(({ id }) => !helpedBefore.includes(id))),
   )
 }
+
+const PHONE_NAME = 'Host’s phone'
+
+/** Only an account can try a code. The device keeps the guest made for that unless the code is dead. */
+async function joinAsPhone(code: string): Promise<null> {
+  await settleDevice()
+  const { serverUrl, token } = useAccount.getState()
+  if (token) return null
+  const signIn = await withDeviceKey(deviceKey => joinAsGuest(http, PHONE_NAME, deviceKey))
+  const asGuest = createHttp(() => ({ serverUrl, token: signIn.token }))
+  await acceptInvitation(asGuest, code).catch(async (error: ApiError) => {
+    if (!isGone(error)) return
+    await deleteAccount(asGuest)
+    throw error
+  })
+  const user = await fetchProfile(asGuest).catch(() => signIn.user)
+  await startAccount({ ...signIn, user }, serverUrl)
+  return null
+}
+
+export const useJoinAsPhone = (): Write<string, null> =>
+  useWrite(joinAsPhone, [], async () => undefined)
 
 export const useStopHelping = (venueId: string): Write<void, unknown> =>
   useWrite(
