@@ -2,7 +2,7 @@
 export const FINDINGS = {
   live: ['checking', 'works', 'blocked'],
   notifications: ['works', 'needs_https', 'denied', 'unsupported'],
-  location: ['works', 'needs_https'],
+  location: ['works', 'needs_https', 'denied'],
 } as const
 
 /** What a phone found when it opened the host's test code. */

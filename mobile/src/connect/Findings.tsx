@@ -41,6 +41,10 @@ const WORDING: { [Part in keyof PhoneReport]: Record<PhoneReport[Part], Wording>
       'Location needs HTTPS',
       'Only the map uses it, and there singers can search for a town. The poster’s code does not need it. A certificate fixes this too.',
     ],
+    denied: [
+      'Location is switched off on this phone',
+      'Allow it in its settings for this site. Only the map uses it, and other phones are not affected.',
+    ],
   },
 }
 

@@ -1,11 +1,15 @@
 // Whatever another device will open gets its address here, and never from `account.serverUrl`.
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import type { NoAddressReason } from '@domain/address'
 import { isLoopback } from '@domain/links'
 import { useAccount } from '@app/api/current-account'
-import { Notice } from '@app/ui/kit/Notice'
+import { copyText } from '@app/platform/copy-text'
+import { Button } from '@app/ui/kit/Button'
+import { Card } from '@app/ui/kit/Card'
+import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { LoadingState } from '@app/ui/kit/States'
 import { Text } from '@app/ui/kit/Text'
+import { toast } from '@app/ui/kit/Toast'
 import { useServerAddress } from './hooks'
 
 export type SharedAddress = { url: string } | { url: null; problem: NoAddressReason }
@@ -49,13 +53,45 @@ export function NoAddressNotice({ problem }: { problem: NoAddressReason }): Reac
   )
 }
 
+/** Makes a link from a server's address. */
+type LinkAt = (serverUrl: string) => string
+
+/** While no phone can get in, a second browser can. It is never a code, which would be scanned. */
+export function OwnComputerLink({ linkAt }: { linkAt: LinkAt }): ReactElement {
+  const link = linkAt(useAccount(account => account.serverUrl))
+  const [error, setError] = useState<Error | null>(null)
+  const copy = (): void =>
+    void copyText(link).then(how => how === 'copied' && toast('Link copied'), setError)
+  return (
+    <Card style={{ alignSelf: 'stretch' }}>
+      <Text kind="heading">Try it on this computer</Text>
+      <Text kind="detail" color="dim">
+        Open this link in a private window or another browser. It does not work on a phone.
+      </Text>
+      <Text kind="detail" selectable>
+        {link}
+      </Text>
+      <Button label="Copy link" look="secondary" compact onPress={copy} />
+      <ErrorNotice error={error} />
+    </Card>
+  )
+}
+
+interface WithUrlProps {
+  /** The link to offer for this computer while there is no address. */
+  linkAt?: LinkAt
+  children(url: string): ReactNode
+}
+
 /** Draws what needs an address for other devices, or else says how to get one. */
-export function WithSharedUrl({ children }: { children(url: string): ReactNode }): ReactNode {
+export function WithSharedUrl({ linkAt, children }: WithUrlProps): ReactNode {
   const address = useSharedAddress()
   if (!address) return <LoadingState label="Finding the address" />
-  return address.url === null ? (
-    <NoAddressNotice problem={address.problem} />
-  ) : (
-    children(address.url)
+  if (address.url !== null) return children(address.url)
+  return (
+    <>
+      <NoAddressNotice problem={address.problem} />
+      {linkAt && <OwnComputerLink linkAt={linkAt} />}
+    </>
   )
 }

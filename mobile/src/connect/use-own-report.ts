@@ -7,7 +7,7 @@ import { LiveConnection } from '@app/api/live/connection'
 import { openSocket } from '@app/api/live/open-socket'
 import type { Permission } from '@app/platform/alert-device'
 import { alertDevice } from '@app/platform/alerts'
-import { hasPositions } from '@app/platform/geolocation'
+import { arePositionsDenied, hasPositions } from '@app/platform/geolocation'
 import { sendPhoneReport } from './api'
 
 const LIVE_WITHIN = 6 * SECOND
@@ -44,7 +44,10 @@ const BY_PERMISSION: Record<Permission, PhoneReport['notifications']> = {
 /** Asks the phone's owner for nothing. A page that lacks positions lacks them for want of HTTPS. */
 async function readAbilities(): Promise<Omit<PhoneReport, 'live'>> {
   if (!hasPositions) return { notifications: 'needs_https', location: 'needs_https' }
-  return { notifications: BY_PERMISSION[await alertDevice.readPermission()], location: 'works' }
+  return {
+    notifications: BY_PERMISSION[await alertDevice.readPermission()],
+    location: (await arePositionsDenied()) ? 'denied' : 'works',
+  }
 }
 
 interface OwnReport {

@@ -30,3 +30,6 @@ export const geolocation: Pick<typeof Geolocation, 'getCurrentPosition'> = {
 }
 
 export const hasPositions = true
+
+/** A phone tells this only by asking its owner. */
+export const arePositionsDenied = async (): Promise<boolean> => false

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { venueLink } from '@domain/links'
 import { isStillAhead } from '@domain/on-stage'
+import { shortAddress } from '@domain/poster'
 import { STAGE_ROWS, type Stage, type StageTurn } from '@domain/stage'
 import { SECOND } from '@domain/time'
 import { describeWait } from '@domain/wait'
+import { useAccount } from '@app/api/current-account'
+import { useShortCode } from '@app/connect/hooks'
 import { useSharedAddress } from '@app/connect/shared-address'
 import { useNow } from '@app/lib/clock'
 import { Logo } from '@app/ui/kit/Logo'
@@ -116,17 +119,12 @@ function VenuePreview({ stage, isStale }: { stage: Stage; isStale: boolean }): R
         />
       ) : (
         <View style={styles.noCode}>
-          {address && (
-            <StageText size="small" color="dim" centered numberOfLines={6}>
-              Phones cannot reach this server yet. Connect phones, on the Dashboard, says what to
-              do.
-            </StageText>
-          )}
+          {address && <OwnComputerAddress venueId={stage.venueId} />}
         </View>
       )}
       <Column gap="sm">
         <StageText size="heading" kind="title" color="accentText" centered>
-          {stage.takingRequests ? 'Scan to sing' : 'The songbook'}
+          {stage.takingRequests && address?.url !== null ? 'Scan to sing' : 'The songbook'}
         </StageText>
         <StageText size="small" color={isStale ? 'danger' : 'dim'} centered numberOfLines={2}>
           {isStale
@@ -136,6 +134,21 @@ function VenuePreview({ stage, isStale }: { stage: Stage; isStale: boolean }): R
               : 'No new requests for now'}
         </StageText>
       </Column>
+    </Column>
+  )
+}
+
+function OwnComputerAddress({ venueId }: { venueId: string }): ReactElement {
+  const serverUrl = useAccount(account => account.serverUrl)
+  const shortCode = useShortCode(venueId)
+  return (
+    <Column gap="lg">
+      <StageText size="small" color="dim" centered numberOfLines={4}>
+        Phones cannot reach this server yet. On this computer only, open:
+      </StageText>
+      <StageText size="small" kind="strong" centered numberOfLines={4}>
+        {shortCode ? shortAddress(serverUrl, shortCode) : venueLink(serverUrl, venueId)}
+      </StageText>
     </Column>
   )
 }

@@ -96,10 +96,11 @@ function Summary({ venue }: { venue: Venue }): ReactElement {
 }
 
 function Invite({ venue }: { venue: Venue }): ReactElement {
+  const linkAt = (url: string): string => venueLink(url, venue.id)
   return (
     <Section title="Bring a friend">
-      <WithSharedUrl>
-        {url => <InviteCard venue={venue} link={venueLink(url, venue.id)} />}
+      <WithSharedUrl linkAt={linkAt}>
+        {url => <InviteCard venue={venue} link={linkAt(url)} />}
       </WithSharedUrl>
     </Section>
   )

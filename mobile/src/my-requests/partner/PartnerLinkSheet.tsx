@@ -48,9 +48,10 @@ export default function PartnerLinkSheet({ request, partner, onClose }: Props): 
       )
     }
     if (secret) {
+      const linkAt = (url: string): string => partnerLink(url, secret)
       return (
-        <WithSharedUrl>
-          {url => <Link link={partnerLink(url, secret)} name={partner.name} />}
+        <WithSharedUrl linkAt={linkAt}>
+          {url => <Link link={linkAt(url)} name={partner.name} />}
         </WithSharedUrl>
       )
     }

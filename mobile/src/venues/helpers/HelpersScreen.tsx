@@ -4,7 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useState, type ReactElement } from 'react'
 import { HELPER_CODE_DAYS, type Helper } from '@domain/helper'
 import { helperLink } from '@domain/links'
-import { NoAddressNotice, useSharedAddress } from '@app/connect/shared-address'
+import { useSharedAddress, WithSharedUrl } from '@app/connect/shared-address'
 import { shareText } from '@app/platform/share-text'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
@@ -167,7 +167,7 @@ function NewCode({ code }: { code: string }): ReactElement {
           onPress={() => share(link)}
         />
       )}
-      {address?.url === null && <NoAddressNotice problem={address.problem} />}
+      <WithSharedUrl linkAt={url => helperLink(url, code)}>{() => null}</WithSharedUrl>
       <ErrorNotice error={error} />
     </Column>
   )

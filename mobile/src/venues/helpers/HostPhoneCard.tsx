@@ -57,16 +57,13 @@ export function HostPhoneCard({ venueId }: { venueId: string }): ReactElement {
 
 function PhoneCode({ venueId, id, code }: Record<'venueId' | 'id' | 'code', string>): ReactElement {
   const revoke = useRevokeHelper(venueId, id)
+  const linkAt = (url: string): string => hostPhoneLink(url, venueId, code)
   return (
     <Column style={{ alignItems: 'center' }}>
-      <WithSharedUrl>
+      <WithSharedUrl linkAt={linkAt}>
         {url => (
           <>
-            <QrCode
-              text={hostPhoneLink(url, venueId, code)}
-              label="QR code for your phone"
-              size={QR_SIZE}
-            />
+            <QrCode text={linkAt(url)} label="QR code for your phone" size={QR_SIZE} />
             <Text kind="detail" color="dim" centered>
               Scan this with your phone's camera. It works once, within {PHONE_CODE_MINUTES}{' '}
               minutes, for whoever scans it first.

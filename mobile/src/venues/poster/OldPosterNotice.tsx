@@ -8,6 +8,8 @@ import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 /** Draws nothing while the posters that were printed still lead here. */
 export function OldPosterNotice(props: {
   venueId: string
+  /** The address that the host has just sent to a printer. */
+  triedUrl?: string
   children?: ReactNode
 }): ReactElement | null {
   const address = useSharedAddress()
@@ -19,6 +21,7 @@ export function OldPosterNotice(props: {
     return isOnLocalNetwork(printedUrl) ? <NoAddressNotice problem={address.problem} /> : null
   }
   const { url } = address
+  const hasTried = props.triedUrl === url
   return (
     <Notice
       tone="danger"
@@ -27,8 +30,8 @@ export function OldPosterNotice(props: {
     >
       {props.children}
       <Button
-        label="The old ones still work"
-        look="quiet"
+        label={hasTried ? 'The new ones are printed' : 'The old ones still work'}
+        look={hasTried ? 'secondary' : 'quiet'}
         compact
         writes
         busy={noting.isPending}

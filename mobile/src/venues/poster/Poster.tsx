@@ -17,7 +17,8 @@ const LATER_STEPS = ['Pick a song\nand a key', 'Watch your place in the queue']
 export interface PosterContent {
   venueId: string
   name: string
-  url: string
+  /** Null makes a sample, with a blank for its code. */
+  url: string | null
   shortCode: string | null
   wifi: Wifi | null
 }
@@ -26,10 +27,11 @@ export interface PosterContent {
 export function Poster(props: PosterContent & { width: number }): ReactElement {
   const { venueId, name, url, shortCode, wifi, width } = props
   const unit = width / 100
-  const link = venueLink(url, venueId)
-  const typed = shortCode === null ? link : `Or type ${shortAddress(url, shortCode)}`
+  const link = url && venueLink(url, venueId)
+  const typed = url && shortCode ? `Or type ${shortAddress(url, shortCode)}` : link
+  const codeSize = (wifi ? 46 : 54) * unit
   const firstStep =
-    isOnLocalNetwork(url) && !wifi ? 'Join our Wi-Fi, and scan the code' : 'Scan the code'
+    url && isOnLocalNetwork(url) && !wifi ? 'Join our Wi-Fi, and scan the code' : 'Scan the code'
   const words = (
     content: string,
     size: number,
@@ -90,7 +92,24 @@ export function Poster(props: PosterContent & { width: number }): ReactElement {
           </View>
         </View>
       )}
-      <QrCode text={link} label={`QR code for ${name}`} size={(wifi ? 46 : 54) * unit} />
+      {link ? (
+        <QrCode text={link} label={`QR code for ${name}`} size={codeSize} />
+      ) : (
+        <View
+          style={{
+            width: codeSize,
+            height: codeSize,
+            justifyContent: 'center',
+            padding: 6 * unit,
+            borderWidth: 0.3 * unit,
+            borderStyle: 'dashed',
+            borderRadius: 2 * unit,
+            borderColor: FIXED.ink,
+          }}
+        >
+          {words('Your code appears here once phones can reach the server', 4, '600')}
+        </View>
+      )}
       <View style={{ flexDirection: 'row', alignSelf: 'stretch', gap: 3 * unit }}>
         {[firstStep, ...LATER_STEPS].map((step, index) => (
           <View key={step} style={{ flex: 1 }}>
@@ -101,7 +120,7 @@ export function Poster(props: PosterContent & { width: number }): ReactElement {
       </View>
       <View style={{ alignSelf: 'stretch', gap: unit }}>
         {words('No app to install. Just your name.', 3.4, '700')}
-        {words(typed, typed.length > LONG_ADDRESS ? 2.1 : 3.2, '500')}
+        {typed !== null && words(typed, typed.length > LONG_ADDRESS ? 2.1 : 3.2, '500')}
       </View>
     </View>
   )

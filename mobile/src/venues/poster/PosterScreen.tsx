@@ -3,7 +3,7 @@ import Printer from 'lucide-react-native/icons/printer'
 import Share2 from 'lucide-react-native/icons/share-2'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { Linking, useWindowDimensions, View } from 'react-native'
-import { posterLink } from '@domain/links'
+import { posterLink, venueLink } from '@domain/links'
 import type { Venue } from '@domain/venue'
 import { useInvitation } from '@app/account/sign-in/hooks'
 import { useAccount } from '@app/api/current-account'
@@ -15,7 +15,6 @@ import { Button } from '@app/ui/kit/Button'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
 import { Loaded } from '@app/ui/kit/States'
-import { Text } from '@app/ui/kit/Text'
 import { usePreferences } from '@app/ui/preferences'
 import type { ScreenProps } from '@app/ui/routes'
 import { SIZE, SPACE } from '@app/ui/tokens'
@@ -56,17 +55,21 @@ function HostsPoster({ venueId }: { venueId: string }): ReactElement {
 }
 
 function OwnPoster({ venue }: { venue: Venue }): ReactElement {
-  const shortCode = usePoster(venue.id).data?.shortCode ?? null
+  const poster = usePoster(venue.id).data
   const noting = useNotePrinted(venue.id)
+  const [triedUrl, setTriedUrl] = useState<string>()
+  // No browser says whether a print was cancelled, so only the host can end a warning of old posters.
+  const onPrint = (url: string): void =>
+    poster?.printedUrl ? setTriedUrl(url) : noting.mutate(url)
   return (
     <PosterPage
       venueId={venue.id}
       name={venue.name}
-      shortCode={shortCode}
+      shortCode={poster?.shortCode ?? null}
       linkProblem={linkProblemOf(venue)}
-      onPrint={noting.mutate}
+      onPrint={onPrint}
     >
-      <OldPosterNotice venueId={venue.id} />
+      <OldPosterNotice venueId={venue.id} triedUrl={triedUrl} />
     </PosterPage>
   )
 }
@@ -90,16 +93,16 @@ interface PageProps extends Pick<PosterContent, 'venueId' | 'name' | 'shortCode'
 }
 
 function PosterPage({ linkProblem, onPrint, children, ...venue }: PageProps): ReactElement {
-  const url = useSharedAddress()?.url
+  const address = useSharedAddress()
+  const url = address?.url
   const focused = useIsFocused()
-  const width = Math.min(SIZE.dialog, useWindowDimensions().width - 2 * SPACE.gutter)
   // Held here alone: what is never stored or sent cannot leak.
   const [wifi, setWifi] = useState(NO_WIFI)
   if (!url) {
     return (
       <Screen title="Poster">
-        <WithSharedUrl>{() => null}</WithSharedUrl>
-        <Text color="dim">Your poster appears here as soon as it has an address to lead to.</Text>
+        <WithSharedUrl linkAt={own => venueLink(own, venue.venueId)}>{() => null}</WithSharedUrl>
+        {address && <Preview {...venue} url={null} wifi={null} />}
       </Screen>
     )
   }
@@ -125,15 +128,22 @@ function PosterPage({ linkProblem, onPrint, children, ...venue }: PageProps): Re
       {linkProblem ? <Notice tone="accent" message={linkProblem} /> : null}
       {children}
       {printPage && <WifiFields wifi={wifi} onChange={setWifi} />}
-      <View role="group" aria-label="Preview" tabIndex={0} style={{ alignItems: 'center' }}>
-        <Poster {...content} width={width} />
-      </View>
+      <Preview {...content} />
       {focused && (
         <PrintedPage onPrint={() => onPrint?.(url)}>
           <Poster {...content} width={PRINTED_WIDTH} />
         </PrintedPage>
       )}
     </Screen>
+  )
+}
+
+function Preview(content: PosterContent): ReactElement {
+  const width = Math.min(SIZE.dialog, useWindowDimensions().width - 2 * SPACE.gutter)
+  return (
+    <View role="group" aria-label="Preview" tabIndex={0} style={{ alignItems: 'center' }}>
+      <Poster {...content} width={width} />
+    </View>
   )
 }
 
