@@ -20,7 +20,7 @@ import { lockRequest, lockRequestFor, type LockedNight, type LockedRequest } fro
 import { changeStatus, moveTo, queueIn, renumber } from './positions'
 import { presentRequest } from './present'
 import { requeue } from './put-back'
-import { notifyNext } from './queue'
+import { callNext } from './queue'
 import { findRequest, requestsIn, updateRequest } from './requests'
 import { requireOpen } from './sessions'
 import type { RequestRow } from './tables'
@@ -165,6 +165,6 @@ export async function skipNoShow(
 
   const queue = await markedQueue(command, locked)
   const hasNext = queue.some(({ away, patronId }) => !away && patronId !== request.patronId)
-  const called = hasNext ? await notifyNext(command, locked, { sessionId: session.id }) : null
+  const called = hasNext ? await callNext(command, locked, { sessionId: session.id }) : null
   return { putBack: successor ? await presentById(command, locked, successor.id) : null, called }
 }

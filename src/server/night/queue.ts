@@ -102,6 +102,16 @@ export async function notifyNext(
   night: LockedNight,
   input: NotifyNextInput,
 ): Promise<SongRequest> {
+  await endBreak(command, night)
+  return callNext(command, night, input)
+}
+
+/** Notify next, but a break goes on. */
+export async function callNext(
+  command: Command,
+  night: LockedNight,
+  input: NotifyNextInput,
+): Promise<SongRequest> {
   const inSession = command.db
     .selectFrom('requests')
     .selectAll()
@@ -112,7 +122,6 @@ export async function notifyNext(
     .limit(1)
     .executeTakeFirst()
   const singing = await endTurn(command, night, latest, input)
-  await endBreak(command, night)
 
   const top = await inSession.where('position', '=', 1).executeTakeFirst()
   // A host who names the top row means it, even if its singer is away.

@@ -283,7 +283,10 @@ export class NightModel {
     if (this.blocked.has(patron)) this.move(request, 'cancelled')
     else if (this.putBack(request, null, 1, givesWay)) this.letAhead(this.night.queue[0], 3)
     else return false
-    return !this.nextOther(patron) || this.notifyNext({})
+    const { breakEndsAt } = this.night
+    if (this.nextOther(patron)) this.notifyNext({})
+    this.night.breakEndsAt = breakEndsAt
+    return true
   }
 
   replace(original, successor) {
