@@ -16,9 +16,7 @@ export const HOOKS: Hooks = {
     for (const venue of await venues.venuesOwnedBy(command.db, accountId))
       venues.tellVenue(command, venue)
   },
-  async beforeDeletion(context, { id, role }) {
-    if (role === 'host') await songbook.emptyBook(context, id)
-  },
+  eraseHostData: songbook.eraseBook,
   async accountDeleted(command, { id, role }) {
     if (role === 'host') await venues.removeHostVenues(command, id)
     await venues.stopHelpingEverywhere(command, id)
@@ -60,6 +58,11 @@ export function keepSweeping(api: Api, context: Context): void {
     context
       .command(sweepAccounts)
       .catch((error: unknown) => api.log.error({ err: error }, 'Old sign-ins were not cleared'))
-  const timer = setInterval(sweep, SWEEP_EVERY).unref()
+  const finishDeletions = (): Promise<void> =>
+    accounts
+      .finishDeletions(context)
+      .catch((error: unknown) => api.log.error({ err: error }, 'A deleted account was not erased'))
+  const timer = setInterval(() => sweep().then(finishDeletions), SWEEP_EVERY).unref()
+  api.addHook('onReady', async () => void finishDeletions())
   api.addHook('onClose', async () => clearInterval(timer))
 }

@@ -4,16 +4,41 @@ import { forgetAllWrongPasswords } from './attempts'
 import type { UserRow } from './tables'
 import { IDLE_LIFETIME, revokeTokens } from './tokens'
 
+/** From here on no patron sees the host's book, and the deletion is finished even after a crash. */
+async function beginHostDeletion(command: Command, user: UserRow): Promise<void> {
+  const { db } = command
+  await command.hooks.accountDeleted(command, user)
+  await db
+    .insertInto('accountDeletions')
+    .columns(['userId'])
+    .expression(db.selectFrom('users').select('id').where('id', '=', user.id))
+    .onConflict(begun => begun.doNothing())
+    .execute()
+}
+
 /** Every other row of theirs refers to the user, and goes with it. */
 export async function deleteAccount(context: Context, user: UserRow): Promise<void> {
   const { id, email } = user
-  await context.hooks.beforeDeletion(context, user)
+  if (user.role === 'host') {
+    await context.command(command => beginHostDeletion(command, user))
+    await context.hooks.eraseHostData(context, id)
+  }
   await context.command(async command => {
     await command.hooks.accountDeleted(command, user)
     await revokeTokens(command, id)
     if (email !== null) await forgetAllWrongPasswords(command, id, email)
     await command.db.deleteFrom('users').where('id', '=', id).execute()
   })
+}
+
+/** Those that a crash or a fault cut short. It does no harm to one that is still under way. */
+export async function finishDeletions(context: Context): Promise<void> {
+  const users = await context.db
+    .selectFrom('accountDeletions')
+    .innerJoin('users', 'users.id', 'userId')
+    .selectAll('users')
+    .execute()
+  for (const user of users) await deleteAccount(context, user)
 }
 
 const EXPIRING = ['signInFlows', 'resetCodes', 'wrongPasswords', 'knownDevices'] as const

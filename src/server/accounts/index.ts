@@ -1,4 +1,9 @@
-export { deleteAbandonedGuests, deleteAccount, deleteExpiredSignIns } from './deletion'
+export {
+  deleteAbandonedGuests,
+  deleteAccount,
+  deleteExpiredSignIns,
+  finishDeletions,
+} from './deletion'
 export { devicesOf } from './devices'
 export { federatedRoutes } from './federated-routes'
 export { guardRoutes, isStaff } from './guard'

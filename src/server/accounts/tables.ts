@@ -43,6 +43,8 @@ export interface SignInFlowRow {
 declare module '../db/store' {
   interface Tables {
     users: UserRow
+    /** Those that have begun. A row goes with its account. */
+    accountDeletions: { userId: string }
     tokens: { hash: string; userId: string; lastUsedAt: number; deviceHash: string | null }
     knownDevices: { userId: string; deviceHash: string; expiresAt: number }
     subscriptions: SubscriptionRow

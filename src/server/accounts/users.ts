@@ -18,7 +18,8 @@ declare module '../db/context' {
     hostCreated(command: Command, accountId: string): Promise<void>
     hostChanged(command: Command, accountId: string): Promise<void>
     /** Removes, in commands of its own, what is too much for one. */
-    beforeDeletion(context: Context, user: UserRow): Promise<void>
+    eraseHostData(context: Context, accountId: string): Promise<void>
+    /** For a host it comes twice: when the deletion begins, and when it ends. */
     accountDeleted(command: Command, user: UserRow): Promise<void>
   }
 }

@@ -23,6 +23,7 @@ import * as openkj from './migrations/021-openkj'
 import * as uploads from './migrations/022-uploads'
 import * as posters from './migrations/023-posters'
 import * as hostPhones from './migrations/024-host-phones'
+import * as deletions from './migrations/026-deletions'
 import type { Db } from './store'
 
 /** A released migration is never edited: add the next number. */
@@ -50,6 +51,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '022-uploads': uploads,
   '023-posters': posters,
   '024-host-phones': hostPhones,
+  '026-deletions': deletions,
 }
 
 /** The migrations that this database still lacks. Refuses one that a later version has changed. */

@@ -7,6 +7,8 @@
  */
 import { crc32 } from 'node:zlib'
 import { sql } from 'kysely'
+import type { SongName } from '@domain/search/same-song'
+import { duplicateKeyOf } from '@domain/song'
 import type { Db } from '../db/store'
 import { conflict } from '../http/refusal'
 
@@ -22,9 +24,56 @@ const MAX_BLOCKS = 4096
 const VERSION = 1
 /** No fingerprint is negative. */
 const UNKNOWN = -1
+const ENDINGS = 2 ** 18
 
-/** Thirty bits, which the engine holds without allocating. */
-export const fingerprintOf = (duplicateKey: string): number => crc32(duplicateKey) >>> 2
+/** Zlib's table for CRC-32, read back from it. */
+const CRC_TABLE = Int32Array.from(
+  { length: 256 },
+  (_entry, byte) => ~crc32(Uint8Array.of(byte), 0xffffffff),
+)
+
+const addByte = (crc: number, byte: number): number => CRC_TABLE[(crc ^ byte) & 0xff] ^ (crc >>> 8)
+
+/** Adds the text in lower case. Null unless it is printable ASCII. */
+function addLowerCase(crc: number, text: string): number | null {
+  for (let at = 0; at < text.length; at++) {
+    const byte = text.charCodeAt(at)
+    if (byte < 0x20 || byte > 0x7e) return null
+    crc = addByte(crc, byte >= 0x41 && byte <= 0x5a ? byte + 0x20 : byte)
+  }
+  return crc
+}
+
+/**
+ * Thirty bits of the CRC-32 of the song's duplicate key, which the engine holds without allocating.
+ * Making the keys took a third of the time of reading a file, so an ASCII name does without one.
+ */
+export function fingerprintOf(song: SongName): number {
+  const afterArtist = addLowerCase(~0, song.artist)
+  const crc = afterArtist === null ? null : addLowerCase(addByte(afterArtist, 0x0a), song.title)
+  return (crc === null ? crc32(duplicateKeyOf(song)) : ~crc) >>> 2
+}
+
+const areDuplicates = (one: SongName, other: SongName): boolean =>
+  (one.artist === other.artist && one.title === other.title) ||
+  duplicateKeyOf(one) === duplicateKeyOf(other)
+
+/** Finds a song's duplicate among many. Only names that share a fingerprint are compared. */
+export class SongsByName<Song extends SongName> {
+  private readonly byFingerprint = new Map<number, Song>()
+  /** The few whose fingerprint another song had first. */
+  private readonly byKey = new Map<string, Song>()
+
+  get(song: SongName, fingerprint: number): Song | undefined {
+    const first = this.byFingerprint.get(fingerprint)
+    return !first || areDuplicates(first, song) ? first : this.byKey.get(duplicateKeyOf(song))
+  }
+
+  add(song: Song, fingerprint: number): void {
+    if (this.byFingerprint.has(fingerprint)) this.byKey.set(duplicateKeyOf(song), song)
+    else this.byFingerprint.set(fingerprint, song)
+  }
+}
 
 const encode = (block: Int32Array): string =>
   `${Buffer.from(block.buffer).toString('base64')}:${VERSION}`
@@ -40,18 +89,27 @@ function decode(text: string): Int32Array {
 export async function numbersMatching(
   db: Db,
   songbookId: string,
-  fingerprints: ReadonlySet<number>,
+  wanted: readonly { fingerprint: number }[],
 ): Promise<number[]> {
   const stored = await db
     .selectFrom('fingerprintBlocks')
     .select(['firstNumber', 'fingerprints'])
     .where('songbookId', '=', songbookId)
     .execute()
+  if (stored.length === 0) return []
+  const fingerprints = new Set<number>()
+  // The last bits rule out most of a large book, many times faster than the set can.
+  const endings = new Uint8Array(ENDINGS)
+  for (const { fingerprint } of wanted) {
+    fingerprints.add(fingerprint)
+    endings[fingerprint % ENDINGS] = 1
+  }
   const numbers: number[] = []
   for (const row of stored) {
     const block = decode(row.fingerprints)
     for (let slot = 0; slot < BLOCK_SIZE; slot++) {
-      if (block[slot] === UNKNOWN || fingerprints.has(block[slot]))
+      const found = block[slot]
+      if (found === UNKNOWN || (endings[found % ENDINGS] && fingerprints.has(found)))
         numbers.push(row.firstNumber + slot)
     }
   }

@@ -25,7 +25,7 @@ export async function keepFormerNames(
     )
     .map(({ number, artist, title }) => ({
       songbookId: book.id,
-      fingerprint: fingerprintOf(duplicateKeyOf({ artist, title })),
+      fingerprint: fingerprintOf({ artist, title }),
       songNumber: number,
       artist,
       title,

@@ -2,10 +2,11 @@
 import { codesFrom, versionsOf } from '@domain/song-versions'
 import type { Command, Context } from '../db/context'
 import { userTopic } from '../live/topics'
+import { restBetweenPieces } from './changes'
 import { setDetails } from './song-rows'
-import { lockBook, makersOf, saveBook } from './songbooks'
+import { lockBook, makersOf, saveBook, sizeOf } from './songbooks'
 
-const NUMBERS_A_PIECE = 5000
+const NUMBERS_A_PIECE = 2500
 
 /** Answers false once it has passed the book's last song. */
 async function reorderPiece(command: Command, ownerId: string, after: number): Promise<boolean> {
@@ -28,7 +29,7 @@ async function reorderPiece(command: Command, ownerId: string, after: number): P
       book.id,
       edited.map(song => song.after),
     )
-    await saveBook(command, book, { edited })
+    await saveBook(command, book, sizeOf({ edited }))
   }
   return after + NUMBERS_A_PIECE < book.lastSongNumber
 }
@@ -49,6 +50,7 @@ export async function orderMakers(
     command.tell(userTopic(ownerId), { type: 'songbook' })
   })
   for (let after = 0, isLeft = true; isLeft; after += NUMBERS_A_PIECE) {
+    await restBetweenPieces()
     isLeft = await context.command(command => reorderPiece(command, ownerId, after))
   }
 }

@@ -1,25 +1,19 @@
 import { resolveColumns, tagNamesOf } from '@domain/csv/columns'
 import { emptyFile, FileProblem, SIGNATURE_LENGTH, textOfFile } from '@domain/csv/file-text'
 import { detectLayout, type CsvLayout } from '@domain/csv/layout'
-import {
-  addVersion,
-  isSong,
-  readSongRows,
-  skipped,
-  TOO_MANY_VERSIONS,
-  type SongLine,
-} from '@domain/csv/song-rows'
+import { addVersion, isSong, readSongRows, skipped, TOO_MANY_VERSIONS } from '@domain/csv/song-rows'
 import { findWiderRows } from '@domain/csv/wider-rows'
-import { duplicateKeyOf, MAX_IMPORT_ROWS } from '@domain/song'
+import type { SongName } from '@domain/search/same-song'
+import { MAX_IMPORT_ROWS } from '@domain/song'
 import type { ImportQuery, SkippedRow } from '@domain/song-import'
-import type { TagName } from '@domain/song-tags'
+import type { Tagged, TagName } from '@domain/song-tags'
+import type { SongCodes } from '@domain/song-versions'
 import { counted } from '@domain/wording'
 import { runInBackground, yieldToOthers } from '../common/background'
-import { fingerprintOf } from './fingerprints'
+import { fingerprintOf, SongsByName } from './fingerprints'
 
-export interface UploadedSong {
-  song: SongLine
-  duplicateKey: string
+export interface UploadedSong extends SongName, SongCodes, Tagged {
+  row: number
   fingerprint: number
 }
 
@@ -58,7 +52,7 @@ export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upl
     rejected: [],
     tagNames: tagNamesOf(layout, columns),
   }
-  const seen = new Map<string, SongLine>()
+  const seen = new SongsByName<UploadedSong>()
   let rowCount = 0
 
   for (const slice of readSongRows(text, layout, columns)) {
@@ -75,11 +69,13 @@ export async function readUpload(bytes: Buffer, query: ImportQuery): Promise<Upl
         upload.rejected.push(row)
         continue
       }
-      const duplicateKey = duplicateKeyOf(row)
-      const first = seen.get(duplicateKey)
+      const fingerprint = fingerprintOf(row)
+      const first = seen.get(row, fingerprint)
       if (!first) {
-        seen.set(duplicateKey, row)
-        upload.songs.push({ song: row, duplicateKey, fingerprint: fingerprintOf(duplicateKey) })
+        const { artist, title, code, tags } = row
+        const song = { row: row.row, artist, title, code, tags, fingerprint }
+        seen.add(song, fingerprint)
+        upload.songs.push(song)
       } else if (query.versions && !addVersion(first, row)) {
         upload.rejected.push(skipped(row, TOO_MANY_VERSIONS))
       } else upload.repeatedRows.push(row.row)

@@ -53,8 +53,8 @@ export const songRoutes = defineRoutes(context => ({
     options: { bodyLimit: MAX_SONGS_A_DELETE * BYTES_AN_ID },
     body: songDeletionSchema,
     reply: replySchema<{ deleted: number }>({ deleted: Joi.number() }),
-    command: async (command, { caller, body }) => ({
-      deleted: await deleteSongs(command, caller.id, body),
+    handle: async ({ caller, body }) => ({
+      deleted: await deleteSongs(context, caller.id, body),
     }),
   },
   'GET /songbook/makers': {

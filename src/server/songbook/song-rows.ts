@@ -4,7 +4,9 @@ import { chunksOf } from '@domain/arrays'
 import type { NumberedSong } from '@domain/search/pack'
 import { duplicateKeyOf } from '@domain/song'
 import type { Db } from '../db/store'
+import { noPause } from './changes'
 import { fingerprintOf, numbersMatching, saveFingerprints } from './fingerprints'
+import type { ChangeSize } from './songbooks'
 import type { SongDetails, SongRow } from './tables'
 
 const ROWS_A_STATEMENT = 250
@@ -50,34 +52,37 @@ export const findByNumber = async (
         .orderBy('number')
         .execute()
 
-/**
- * The book's songs that share a fingerprint with any of these, by duplicate key. Outside a transaction,
- * `pause` lets other calls in between reads.
- */
+/** As `findByNumber`, for any number of songs. */
+export async function findMany(
+  db: Db,
+  songbookId: string,
+  numbers: readonly number[],
+  pause: () => Promise<void>,
+): Promise<SongRow[]> {
+  const songs: SongRow[] = []
+  for (const some of chunksOf(numbers, ROWS_A_READ)) {
+    await pause()
+    songs.push(...(await findByNumber(db, songbookId, some)))
+  }
+  return songs
+}
+
+/** The book's songs that share a fingerprint with any of these, by duplicate key. */
 export async function findAlike(
   db: Db,
   songbookId: string,
   wanted: readonly { fingerprint: number }[],
-  pause?: () => Promise<unknown>,
+  pause = noPause,
 ): Promise<Map<string, SongRow>> {
-  const fingerprints = new Set(wanted.map(song => song.fingerprint))
-  const found = new Map<string, SongRow>()
-  for (const numbers of chunksOf(
-    await numbersMatching(db, songbookId, fingerprints),
-    ROWS_A_READ,
-  )) {
-    for (const song of await findByNumber(db, songbookId, numbers))
-      found.set(duplicateKeyOf(song), song)
-    await pause?.()
-  }
-  return found
+  const songs = await findMany(db, songbookId, await numbersMatching(db, songbookId, wanted), pause)
+  return new Map(songs.map(song => [duplicateKeyOf(song), song]))
 }
 
 export type FingerprintedSong = NumberedSong & { fingerprint: number }
 
 export const withFingerprint = (song: NumberedSong): FingerprintedSong => ({
   ...song,
-  fingerprint: fingerprintOf(duplicateKeyOf(song)),
+  fingerprint: fingerprintOf(song),
 })
 
 export async function insertSongs(
@@ -119,34 +124,56 @@ export async function setDetails(
   })
 }
 
-export const deleteByRange = (
+/** The songs above `afterNumber`, up to `lastNumber`. */
+export interface NumberRange {
+  afterNumber: number
+  lastNumber: number
+}
+
+const inRange = (
+  songbookId: string,
+  { afterNumber, lastNumber }: NumberRange,
+): RawBuilder<boolean> =>
+  sql`"songbookId" = ${songbookId} and "number" > ${afterNumber} and "number" <= ${lastNumber}`
+
+const TEXT_BYTES = sql<number>`coalesce(sum(${sql.join(
+  ['artist', 'title', 'code', 'otherCodes', 'tags'].map(
+    name => sql`coalesce(octet_length(${sql.ref(name)}), 0)`,
+  ),
+  sql` + `,
+)}), 0)`
+
+/** What `sizeOf` would give for removing these songs, without reading them. */
+export async function sizeOfRemoving(
   db: Db,
   songbookId: string,
-  afterNumber: number,
-  lastNumber: number,
-): Promise<SongRow[]> =>
-  db
+  range: NumberRange,
+): Promise<ChangeSize> {
+  const { count, bytes } = await db
+    .selectFrom('songs')
+    .select([sql<number>`count(*)`.as('count'), TEXT_BYTES.as('bytes')])
+    .where(inRange(songbookId, range))
+    .executeTakeFirstOrThrow()
+  return { songs: -count, bytes: -bytes, numbered: 0, removed: count, touched: count }
+}
+
+export async function deleteByRange(db: Db, songbookId: string, range: NumberRange): Promise<void> {
+  await db.deleteFrom('songs').where(inRange(songbookId, range)).execute()
+}
+
+export async function deleteByNumber(
+  db: Db,
+  songbookId: string,
+  songs: readonly { number: number }[],
+): Promise<void> {
+  if (songs.length === 0) return
+  const numbers = songs.map(({ number }) => number)
+  await db
     .deleteFrom('songs')
     .where('songbookId', '=', songbookId)
-    .where('number', '>', afterNumber)
-    .where('number', '<=', lastNumber)
-    .returningAll()
+    .where('number', 'in', numbers)
     .execute()
-
-/** Gives the songs that were there to delete. */
-export const deleteByNumber = async (
-  db: Db,
-  songbookId: string,
-  numbers: readonly number[],
-): Promise<SongRow[]> =>
-  numbers.length === 0
-    ? []
-    : db
-        .deleteFrom('songs')
-        .where('songbookId', '=', songbookId)
-        .where('number', 'in', numbers)
-        .returningAll()
-        .execute()
+}
 
 /** Writes `songs` in place of `old`, whose numbers they may have. */
 export async function replaceSongs(
@@ -155,7 +182,6 @@ export async function replaceSongs(
   old: readonly SongRow[],
   songs: readonly SongRow[],
 ): Promise<void> {
-  const numbers = old.map(({ number }) => number)
-  await deleteByNumber(db, songbookId, numbers)
+  await deleteByNumber(db, songbookId, old)
   await insertSongs(db, songbookId, songs.map(withFingerprint))
 }

@@ -68,11 +68,30 @@ const bytesOf = (songs: readonly SongText[]): number =>
     0,
   )
 
-function growthOf(change: BookChange): { songs: number; bytes: number } {
+export interface ChangeSize {
+  /** What the book gains, or below zero loses. */
+  songs: number
+  bytes: number
+  /** How many songs take new numbers, how many are removed, and how many change in any way. */
+  numbered: number
+  removed: number
+  touched: number
+}
+
+export function sizeOf(change: BookChange): ChangeSize {
   const { added = [], restored = [], removed = [], edited = [] } = change
-  const gained = [...added, ...restored, ...edited.map(({ after }) => after)]
-  const lost = [...removed, ...edited.map(({ before }) => before)]
-  return { songs: gained.length - lost.length, bytes: bytesOf(gained) - bytesOf(lost) }
+  const gained = added.concat(
+    restored,
+    edited.map(({ after }) => after),
+  )
+  const lost = removed.concat(edited.map(({ before }) => before))
+  return {
+    songs: gained.length - lost.length,
+    bytes: bytesOf(gained) - bytesOf(lost),
+    numbered: added.length,
+    removed: removed.length,
+    touched: gained.length + removed.length,
+  }
 }
 
 /** With `moreToCome`, devices hear only once the changes have ended, and download the book once. */
@@ -92,31 +111,28 @@ export async function tellBookChanged(
 export async function saveBook(
   command: Command,
   book: SongbookRow,
-  change: BookChange,
+  size: ChangeSize,
   { moreToCome = false } = {},
 ): Promise<void> {
   const { db, now } = command
-  const growth = growthOf(change)
-  const songCount = book.songCount + growth.songs
+  const songCount = book.songCount + size.songs
   await db
     .updateTable('songbooks')
     .set({
       version: book.version + 1,
-      lastSongNumber: book.lastSongNumber + (change.added?.length ?? 0),
+      lastSongNumber: book.lastSongNumber + size.numbered,
       songCount,
-      textBytes: book.textBytes + growth.bytes,
+      textBytes: book.textBytes + size.bytes,
       updatedAt: now,
     })
     .where('id', '=', book.id)
     .execute()
-  if (change.removed?.length) await dropEmptyBlocks(db, book.id)
+  if (size.removed > 0) await dropEmptyBlocks(db, book.id)
   // Devices catch up on one song at a time, and after anything more download the book again.
-  const changed = Object.values(change).reduce((sum, songs) => sum + songs.length, 0)
-  await tellBookChanged(command, book.hostId, changed > 1 ? songCount : 0, moreToCome)
+  await tellBookChanged(command, book.hostId, size.touched > 1 ? songCount : 0, moreToCome)
 }
 
-export function checkRoom(book: SongbookRow, change: BookChange): void {
-  const { songs, bytes } = growthOf(change)
+export function checkRoom(book: SongbookRow, { songs, bytes }: ChangeSize): void {
   if (songs > 0 && book.songCount + songs > MAX_BOOK_SONGS) {
     throw conflict(
       'songbook_full',

@@ -3,21 +3,32 @@ import { duplicateKeyOf, type SongFields } from '@domain/song'
 import type { SongDeletion } from '@domain/song-import'
 import { tagsOf, tagText } from '@domain/song-tags'
 import { codesFrom, MAX_VERSIONS, versionsOf, withFirstCode } from '@domain/song-versions'
-import type { Command } from '../db/context'
+import type { Command, Context } from '../db/context'
 import { conflict, notFound } from '../http/refusal'
+import { changeBook } from './changes'
 import { logEdit } from './edits'
+import { eraseForgotten } from './erase'
 import { saveFingerprints } from './fingerprints'
 import { keepFormerNames } from './former-names'
 import {
   deleteByNumber,
   findAlike,
+  findMany,
   insertSongs,
   withFingerprint,
   type FingerprintedSong,
 } from './song-rows'
-import { checkRoom, findSong, lockBook, makersOf, saveBook, songNumberIn } from './songbooks'
+import {
+  checkRoom,
+  findSong,
+  lockBook,
+  makersOf,
+  saveBook,
+  sizeOf,
+  songNumberIn,
+} from './songbooks'
 import type { SongbookRow, SongDetails, SongRow } from './tables'
-import { logChange } from './undo-log'
+import { logChange, logEntryOf } from './undo-log'
 
 /** Refuses a song that another in its book already is. */
 async function checkUnique({ db }: Command, song: SongRow): Promise<FingerprintedSong> {
@@ -75,9 +86,10 @@ export async function addSong(
   }
   checkVersions(song)
   const fingerprinted = await checkUnique(command, song)
-  checkRoom(book, { added: [song] })
+  const size = sizeOf({ added: [song] })
+  checkRoom(book, size)
   await insertSongs(command.db, book.id, [fingerprinted])
-  await saveBook(command, book, { added: [song] })
+  await saveBook(command, book, size)
   await logEdit(command, book, song.number)
   return song
 }
@@ -95,7 +107,8 @@ export async function changeSong(
   const song = { ...before, ...fields }
   checkVersions(song)
   const edited = [{ before, after: fields }]
-  checkRoom(book, { edited })
+  const size = sizeOf({ edited })
+  checkRoom(book, size)
   await saveFingerprints(command.db, book.id, [await checkUnique(command, song)])
   await command.db
     .updateTable('songs')
@@ -104,7 +117,7 @@ export async function changeSong(
     .where('number', '=', song.number)
     .execute()
   await keepFormerNames(command.db, book, edited)
-  await saveBook(command, book, { edited })
+  await saveBook(command, book, size)
   await logEdit(command, book, song.number)
   return song
 }
@@ -116,24 +129,33 @@ export async function deleteSong(
 ): Promise<SongRow> {
   const book = await lockBook(command, ownerId)
   const song = await requireSong(command, ownerId, songId)
-  await deleteByNumber(command.db, book.id, [song.number])
-  await saveBook(command, book, { removed: [song] })
+  await deleteByNumber(command.db, book.id, [song])
+  await saveBook(command, book, sizeOf({ removed: [song] }))
   await logEdit(command, book, song.number)
   return song
 }
 
 /** Ids that are not in the book are passed over, so a retry succeeds. Gives the number deleted. */
 export async function deleteSongs(
-  command: Command,
+  context: Context,
   ownerId: string,
   { ids, importId, fileName, deletionId = randomUUID() }: SongDeletion,
 ): Promise<number> {
-  const book = await lockBook(command, ownerId)
-  const numbers = ids.flatMap(id => songNumberIn(book.id, id) ?? [])
-  const removed = await deleteByNumber(command.db, book.id, numbers)
-  if (removed.length === 0) return 0
-  await saveBook(command, book, { removed })
-  const kind = importId ? 'import' : 'deletion'
-  await logChange(command, book, { kind, id: importId ?? deletionId, fileName, removed })
-  return removed.length
+  const name = { kind: importId ? 'import' : 'deletion', id: importId ?? deletionId } as const
+  const deleted = await changeBook(context, ownerId, async ({ db, book, pause }) => {
+    const numbers = new Set(ids.flatMap(id => songNumberIn(book.id, id) ?? []))
+    const removed = await findMany(db, book.id, [...numbers], pause)
+    await pause()
+    const size = sizeOf({ removed })
+    const entry = logEntryOf({ ...name, fileName, removed })
+    return async command => {
+      if (removed.length === 0) return 0
+      await deleteByNumber(command.db, book.id, removed)
+      await saveBook(command, book, size)
+      await logChange(command, book, entry)
+      return removed.length
+    }
+  })
+  await eraseForgotten(context, ownerId)
+  return deleted
 }

@@ -50,7 +50,8 @@ export type ChangeKind = 'import' | 'deletion' | 'tidying'
 export interface ImportRow {
   /** The songbook's id and the change's, which a client may have chosen. */
   key: string
-  kind: ChangeKind
+  /** A forgotten one is no longer on offer, and waits to be erased. */
+  kind: ChangeKind | 'forgotten'
   songbookId: string
   fileName: string | null
   added: number

@@ -12,14 +12,24 @@ import { yieldToOthers } from '../common/background'
 import type { Command, Context } from '../db/context'
 import type { Db } from '../db/store'
 import { venuesOwnedBy } from '../venues'
+import { restBetweenPieces } from './changes'
+import { eraseForgotten } from './erase'
 import { keepFormerNames } from './former-names'
 import { asHiddenSong, editHiddenList } from './hidden-lists'
 import { redirectMerged } from './merged-songs'
 import { findAlike, findByNumber, replaceSongs, withFingerprint } from './song-rows'
-import { checkRoom, lockBook, makersOf, readOwnBook, saveBook, songNumberIn } from './songbooks'
+import {
+  checkRoom,
+  lockBook,
+  makersOf,
+  readOwnBook,
+  saveBook,
+  sizeOf,
+  songNumberIn,
+} from './songbooks'
 import { checkVersions } from './songs'
 import type { AddedMarks, SongbookRow, SongRow, TidiedSong } from './tables'
-import { logChange } from './undo-log'
+import { logChange, logEntryOf } from './undo-log'
 import { parseRules, readEntries } from './venue-book'
 
 const SONGS_A_PIECE = 250
@@ -117,8 +127,8 @@ async function tidyPiece(
   const counts = { renamed: songs.filter(isRenamed).length, merged: removed.length }
   if (songs.length === 0) return counts
 
-  const change = { edited: songs, removed }
-  checkRoom(book, change)
+  const size = sizeOf({ edited: songs, removed })
+  checkRoom(book, size)
   const marks = await keepHidden(command, book, songs, newArtists)
   const redirects = await redirectMerged(db, book.id, songs)
   await keepFormerNames(db, book, songs)
@@ -128,9 +138,9 @@ async function tidyPiece(
     [...songs.map(({ before }) => before), ...removed],
     songs.map(({ after }) => after),
   )
-  await saveBook(command, book, change)
+  await saveBook(command, book, size)
   const tidied = { batch: { songs, redirects, marks }, ...counts }
-  await logChange(command, book, { kind: 'tidying', id: tidyingId, tidied })
+  await logChange(command, book, logEntryOf({ kind: 'tidying', id: tidyingId, tidied }))
   return counts
 }
 
@@ -185,6 +195,8 @@ export async function tidyBook(
     })
     total.renamed += renamed
     total.merged += merged
+    await eraseForgotten(context, ownerId)
+    await restBetweenPieces()
   }
 
   for (const some of chunksOf(merges, MERGES_A_PIECE))

@@ -1,6 +1,6 @@
 // What each import, bulk deletion and tidying changed, kept to recognise a retry and to undo it.
 import { sql } from 'kysely'
-import { describeSize, MB } from '@domain/sizes'
+import { describeSize, KB, MB } from '@domain/sizes'
 import type { PastDeletion, PastImport } from '@domain/song-import'
 import { haveSameVersions } from '@domain/song-versions'
 import type { PastTidying, TidyingCounts } from '@domain/tidying'
@@ -10,8 +10,10 @@ import type { Db } from '../db/store'
 import { conflict } from '../http/refusal'
 import type {
   ChangeKind,
+  ImportRow,
   RecodedSong,
   RemovedSong,
+  ReplacedSongsRow,
   SongbookRow,
   SongDetails,
   SongRow,
@@ -25,6 +27,8 @@ export const CHANGES_KEPT = 20
 const KEEP_EARLIER_FOR = DAY
 /** What a batch takes on disk besides its songs. */
 const BATCH_BYTES = 256
+/** A larger change is only marked as forgotten, for `eraseForgotten`. */
+const MOST_ERASED_AT_ONCE = 100 * KB
 
 /** An import, a bulk deletion or a tidying, however many calls it came in. A client may have chosen its id. */
 export interface ChangeName {
@@ -46,6 +50,16 @@ interface Change extends ChangeName {
   tidied?: TidyingCounts & { batch: TidiedBatch }
 }
 
+async function forget(
+  db: Db,
+  { key, undoBytes }: Pick<ImportRow, 'key' | 'undoBytes'>,
+): Promise<void> {
+  if (undoBytes > MOST_ERASED_AT_ONCE) {
+    await db.updateTable('imports').set({ kind: 'forgotten' }).where('key', '=', key).execute()
+    await db.deleteFrom('importParts').where('importKey', '=', key).execute()
+  } else await db.deleteFrom('imports').where('key', '=', key).execute()
+}
+
 /** Forgets earlier changes until this one fits. The last of each kind is the last to go. */
 async function makeRoom(
   { db, expiredBefore }: Command,
@@ -53,12 +67,16 @@ async function makeRoom(
   change: ChangeName,
   bytes: number,
 ): Promise<void> {
-  const logged = await db
+  const stored = await db
     .selectFrom('imports')
     .select(['key', 'kind', 'undoBytes', 'changedAt'])
     .where('songbookId', '=', book.id)
     .orderBy('changedAt', 'desc')
     .execute()
+  const logged = stored.filter(({ kind }) => kind !== 'forgotten')
+  // A client may use the id of a forgotten change again before that has been erased.
+  const reused = stored.find(({ key, kind }) => kind === 'forgotten' && key === keyOf(book, change))
+  if (reused) await db.deleteFrom('imports').where('key', '=', reused.key).execute()
   const own = logged.find(({ key }) => key === keyOf(book, change))
   let room = MAX_UNDO_BYTES - bytes - (own?.undoBytes ?? 0)
   if (room < 0) {
@@ -76,7 +94,7 @@ async function makeRoom(
   for (const other of [...stillOffered, ...earlier]) {
     const isExpired = earlier.includes(other) && other.changedAt < expiredBefore(KEEP_EARLIER_FOR)
     if (isExpired || places === 0 || other.undoBytes > room) {
-      await db.deleteFrom('imports').where('key', '=', other.key).execute()
+      await forget(db, other)
     } else {
       places -= 1
       room -= other.undoBytes
@@ -105,28 +123,43 @@ const asRecoded = ({ before, after }: { before: SongRow; after: SongDetails }): 
   givenTags: after.tags ?? undefined,
 })
 
-/** Makes this the book's last change of its kind, and adds to what undoing it must take back. */
-export async function logChange(
-  command: Command,
-  book: SongbookRow,
-  change: Change,
-): Promise<void> {
-  const { db, now } = command
+/** A change as the log keeps it. */
+export interface LogEntry extends ChangeName {
+  fileName: string | null
+  counts: Pick<ImportRow, 'added' | 'removed' | 'recoded' | 'retagged' | 'undoBytes'>
+  replaced: Pick<ReplacedSongsRow, 'change' | 'songs'> | null
+}
+
+export function logEntryOf(change: Change): LogEntry {
   const { kind, id, fileName = null, added = 0, removed = [], edited = [], tidied } = change
-  const key = keyOf(book, change)
   const batch = removed.length > 0 ? removed.map(asRemoved) : edited.map(asRecoded)
   const songs = JSON.stringify(tidied?.batch ?? batch)
-  const undoBytes = Buffer.byteLength(songs) + BATCH_BYTES
-  await makeRoom(command, book, change, undoBytes)
-
   const counts = {
     added,
     removed: removed.length,
     recoded: edited.filter(({ before, after }) => !haveSameVersions(before, after)).length,
     retagged: edited.filter(({ before, after }) => before.tags !== after.tags).length,
-    undoBytes,
+    undoBytes: Buffer.byteLength(songs) + BATCH_BYTES,
     ...(tidied && { removed: tidied.merged, recoded: tidied.renamed }),
   }
+  const how = tidied ? 'tidied' : removed.length > 0 ? 'removed' : 'recoded'
+  const replaced = tidied || batch.length > 0 ? ({ change: how, songs } as const) : null
+  return { kind, id, fileName, counts, replaced }
+}
+
+/**
+ * Makes this the book's last change of its kind, and adds to what undoing it must take back. Call
+ * `eraseForgotten` after the command.
+ */
+export async function logChange(
+  command: Command,
+  book: SongbookRow,
+  entry: LogEntry,
+): Promise<void> {
+  const { db, now } = command
+  const { kind, id, fileName, counts, replaced } = entry
+  const key = keyOf(book, entry)
+  await makeRoom(command, book, entry, counts.undoBytes)
   await db
     .insertInto('imports')
     .values({ key, kind, songbookId: book.id, fileName, ...counts, changedAt: now })
@@ -136,20 +169,15 @@ export async function logChange(
         removed: sql`"imports"."removed" + ${counts.removed}`,
         recoded: sql`"imports"."recoded" + ${counts.recoded}`,
         retagged: sql`"imports"."retagged" + ${counts.retagged}`,
-        undoBytes: sql`"imports"."undoBytes" + ${undoBytes}`,
+        undoBytes: sql`"imports"."undoBytes" + ${counts.undoBytes}`,
         changedAt: now,
       }),
     )
     .execute()
-  if (tidied || batch.length > 0) {
+  if (replaced) {
     await db
       .insertInto('replacedSongs')
-      .values({
-        importKey: key,
-        batch: book.version,
-        change: tidied ? 'tidied' : removed.length > 0 ? 'removed' : 'recoded',
-        songs,
-      })
+      .values({ importKey: key, batch: book.version, ...replaced })
       .execute()
   }
   if (kind !== 'import' || book.lastImportId === id) return

@@ -5,7 +5,7 @@ import { venuesOwnedBy } from '../venues'
 import { editHiddenList } from './hidden-lists'
 import { undoRedirects } from './merged-songs'
 import { findAlike, findByNumber, replaceSongs, withFingerprint } from './song-rows'
-import { checkRoom, makersOf, type BookChange } from './songbooks'
+import { checkRoom, makersOf, sizeOf, type ChangeSize } from './songbooks'
 import type { SongbookRow, SongRow, TidiedBatch, TidiedSong } from './tables'
 
 /** Those that still have the name that they were given, and whose old name is free or about to be. */
@@ -34,7 +34,7 @@ export async function restoreTidied(
   command: Command,
   book: SongbookRow,
   { songs, redirects, marks }: TidiedBatch,
-): Promise<BookChange> {
+): Promise<ChangeSize> {
   const { db } = command
   const codesOf = (song: SongRow): Partial<SongRow> => codesFrom(versionsOf(song), makersOf(book))
   const numbers = songs.map(({ after }) => after.number)
@@ -68,8 +68,8 @@ export async function restoreTidied(
     edited.push({ before: now, after })
   }
 
-  const change = { edited, restored }
-  checkRoom(book, change)
+  const size = sizeOf({ edited, restored })
+  checkRoom(book, size)
   await replaceSongs(
     db,
     book.id,
@@ -84,5 +84,5 @@ export async function restoreTidied(
     if (!added) continue
     await editHiddenList(command, venue, { showArtists: added.artists, showSongIds: added.songIds })
   }
-  return change
+  return size
 }

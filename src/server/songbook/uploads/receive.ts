@@ -18,9 +18,11 @@ import { counted } from '@domain/wording'
 import type { Command, Context } from '../../db/context'
 import { badInput, conflict, Refusal } from '../../http/refusal'
 import { userTopic } from '../../live/topics'
+import { changeBook } from '../changes'
+import { eraseForgotten } from '../erase'
 import { fingerprintOf } from '../fingerprints'
 import { numbersByName } from '../former-names'
-import { applyPart } from '../import'
+import { partWriter } from '../import'
 import { lockBook, tellBookChanged } from '../songbooks'
 import type { SongbookRow, UploadRow } from '../tables'
 import { cleanName, forgetStaleNames, saveUploadedNames } from './names'
@@ -64,7 +66,7 @@ function readBatch(rows: readonly unknown[]): Batch {
         sent,
         song,
         duplicateKey,
-        fingerprint: fingerprintOf(duplicateKey),
+        fingerprint: fingerprintOf(song),
       })
   }
   orders.sort()
@@ -133,38 +135,45 @@ async function uploadTaking(
   )
 }
 
-/** With `noRoom`, the songs that the book lacks are rejected for that reason. */
+/**
+ * `known` has the numbers of the batch's songs that are in the book. With `noRoom`, the others are
+ * rejected for that reason.
+ */
 async function storeBatch(
   command: Command,
-  ownerId: string,
+  book: SongbookRow,
   rig: number,
   batch: Batch,
+  known: ReadonlyMap<string, number>,
   noRoom?: string,
 ): Promise<void> {
   const { db, now } = command
-  const book = await lockBook(command, ownerId)
   const upload = await uploadTaking(command, book, rig, batch)
   if (!upload) return
   const { importId, notNew } = upload
   const { checksum, first, last } = batch
   const part = upload.batches + 1
 
-  const numbers = await numbersByName(db, book.id, batch.songs)
+  const numbers = new Map(known)
   const unknown = batch.songs.filter(({ duplicateKey }) => !numbers.has(duplicateKey))
   const fresh = noRoom ? [] : unknown
   const rejected = batch.rejected.concat(
     noRoom ? unknown.map(({ song }) => ({ ...song, reason: noRoom })) : [],
   )
   if (fresh.length > 0) {
-    await applyPart(
-      command,
-      book,
+    const write = partWriter(
       {
-        fresh: fresh.map(entry => ({ ...entry, song: { ...entry.song, code: null } })),
+        fresh: fresh.map(({ song: { artist, title }, fingerprint }) => ({
+          artist,
+          title,
+          code: null,
+          fingerprint,
+        })),
         edited: [],
       },
       { importId, part, checksum, fileName: UPLOAD_SOURCE, notNew, moreToCome: true },
     )
+    await write(command, book)
     fresh.forEach(({ duplicateKey }, at) => numbers.set(duplicateKey, book.lastSongNumber + at + 1))
   }
   const names = new Map(
@@ -204,8 +213,8 @@ async function storeBatch(
   if (isLast && notNew)
     await db.updateTable('songbooks').set({ uploadsNotNew: 0 }).where('id', '=', book.id).execute()
   // Even a batch that adds nothing says that the upload goes on, or has ended.
-  if (added > 0) await tellBookChanged(command, ownerId, book.songCount + fresh.length, !isLast)
-  command.tell(userTopic(ownerId), { type: 'uploads' })
+  if (added > 0) await tellBookChanged(command, book.hostId, book.songCount + fresh.length, !isLast)
+  command.tell(userTopic(book.hostId), { type: 'uploads' })
 }
 
 export async function beginUpload(context: Context, ownerId: string, rig: number): Promise<void> {
@@ -221,11 +230,15 @@ export async function addUploadBatch(
 ): Promise<void> {
   const batch = readBatch(rows)
   const store = (noRoom?: string): Promise<void> =>
-    context.command(command => storeBatch(command, ownerId, rig, batch, noRoom))
+    changeBook(context, ownerId, async ({ db, book: { id } }) => {
+      const known = await numbersByName(db, id, batch.songs)
+      return (command, book) => storeBatch(command, book, rig, batch, known, noRoom)
+    })
   try {
     await store()
   } catch (error) {
     if (!(error instanceof Refusal && error.code === 'songbook_full')) throw error
     await store('Your songbook is full')
   }
+  await eraseForgotten(context, ownerId)
 }
