@@ -1,5 +1,5 @@
 import { runAtOnce } from '@domain/job'
-import { packSongs } from '@domain/search/pack'
+import { packSongs } from '@domain/search/packer'
 import { selectSongs, selectWithTypo } from '@domain/search/search'
 import { Songbook } from '@domain/search/songbook'
 import { buildWordIndex } from '@domain/search/word-index'

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { placesOnDisc } from '@domain/search/disc'
-import { packSongs } from '@domain/search/pack'
+import { packSongs } from '@domain/search/packer'
 import { bookOf, numbered } from '../support/books'
 
 const CODES = ['MK-100-01', 'mk100-02', 'MK-1001-01', 'MK-10-01', 'MK-691-100', 'XMK-100-1', '75-6']

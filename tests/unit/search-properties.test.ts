@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { packSongs } from '@domain/search/pack'
+import { packSongs } from '@domain/search/packer'
 import { DAY } from '@domain/time'
 import { bookOf, numbered, songsIn, songsWithTypo } from '../support/books'
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 import { makersIn, tagChoicesIn } from '@domain/search/book-details'
 import { placesOnDisc } from '@domain/search/disc'
-import { packSongs } from '@domain/search/pack'
+import { packSongs } from '@domain/search/packer'
 import { Songbook } from '@domain/search/songbook'
 import { hasTags, placesTagged } from '@domain/search/tag-filter'
 import { tagText } from '@domain/song-tags'

@@ -21,3 +21,14 @@ test('a task that throws fails alone', async () => {
   await expect(run('fail', null)).rejects.toThrow('The task failed.')
   expect([...(await run('double', { numbers: Int32Array.of(5) })).doubled]).toEqual([10])
 })
+
+test('a task gets its own parts, whatever became of those before', async () => {
+  expect(await run('firstByte', null, [Uint8Array.of(1), Uint8Array.of(2)])).toBe(1)
+  expect(await run('firstByte', null, [Uint8Array.of(3)])).toBe(3)
+  function* failing() {
+    yield Uint8Array.of(4)
+    throw new Error('The read failed.')
+  }
+  await expect(run('firstByte', null, failing())).rejects.toThrow('The read failed.')
+  expect(await run('firstByte', null, [Uint8Array.of(5)])).toBe(5)
+})

@@ -1,7 +1,7 @@
 // The form in which a songbook is held in memory: a few long strings and typed arrays.
 import { firstWhere } from '../arrays'
 import type { NumberedSong, PackedBook, PackedSongs } from './pack'
-import { textAt, textListOf, type TextList } from './text-list'
+import { textAt, textListOf, textsOf, type TextList } from './text-list'
 
 /** The columns of `PackedSongs`, with its runs and steps added up. */
 export interface CompactSongs extends Pick<PackedSongs, 'dateNumbers' | 'dates' | 'tagSets'> {
@@ -37,6 +37,31 @@ export const compactBook = (pack: PackedBook): CompactBook => ({
   edition: pack.edition,
   ...compactSongs(pack),
 })
+
+/** The way back, to the form that travels. */
+export function expandSongs(songs: CompactSongs): PackedSongs {
+  const { otherCodes, years, tags, tagSets } = songs
+  return {
+    artists: textsOf(songs.artists),
+    artistRuns: stepsOf(songs.artistEnds),
+    titles: textsOf(songs.titles),
+    codes: textsOf(songs.codes),
+    numberSteps: stepsOf(songs.numbers),
+    dateNumbers: songs.dateNumbers,
+    dates: songs.dates,
+    ...(otherCodes && { otherCodes: textsOf(otherCodes) }),
+    ...(years && tags && { years: [...years], tags: [...tags], tagSets }),
+  }
+}
+
+export const expandBook = (book: CompactBook): PackedBook => ({
+  songbookId: book.songbookId,
+  edition: book.edition,
+  ...expandSongs(book),
+})
+
+const stepsOf = (totals: Int32Array): number[] =>
+  Array.from(totals, (total, index) => total - (index > 0 ? totals[index - 1] : 0))
 
 function runningTotals(steps: readonly number[]): Int32Array {
   const totals = new Int32Array(steps)

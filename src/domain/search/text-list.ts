@@ -13,6 +13,27 @@ export function textListOf(texts: readonly string[]): TextList {
   return { text: texts.join(''), ends }
 }
 
+const TEXTS_A_PIECE = 1000
+
+/** Joins texts as they come, so that the garbage collector never has to move them one by one. */
+export class TextListBuilder {
+  private readonly pieces: string[] = []
+  private waiting: string[] = []
+  private readonly ends: number[] = []
+  private end = 0
+
+  add(text: string): void {
+    this.ends.push((this.end += text.length))
+    if (text === '' || this.waiting.push(text) < TEXTS_A_PIECE) return
+    this.pieces.push(this.waiting.join(''))
+    this.waiting = []
+  }
+
+  finish(): TextList {
+    return { text: [...this.pieces, ...this.waiting].join(''), ends: new Int32Array(this.ends) }
+  }
+}
+
 /** Empty past the last. */
 export const textAt = ({ text, ends }: TextList, index: number): string =>
   index < ends.length ? text.slice(index > 0 ? ends[index - 1] : 0, ends[index]) : ''
@@ -27,4 +48,10 @@ export function compareStart({ text, ends }: TextList, index: number, prefix: st
     if (difference !== 0) return difference
   }
   return 0
+}
+
+export function textsOf(list: TextList): string[] {
+  const texts = new Array<string>(list.ends.length)
+  for (let index = 0; index < texts.length; index++) texts[index] = textAt(list, index)
+  return texts
 }

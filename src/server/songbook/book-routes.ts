@@ -111,11 +111,7 @@ export const bookRoutes = defineRoutes(context => {
       summary: "Search a venue's songbook, or list it from A to Z",
       ...search,
       handle: async ({ caller, params, query }) =>
-        findVenueSongs(
-          db,
-          await searchable.get(await findVenueBook(context, caller, params.id)),
-          query,
-        ),
+        findVenueSongs(db, await findVenueBook(context, caller, params.id), query),
     },
     'GET /venues/:id/songs/packed': {
       summary: "Download a venue's songbook",

@@ -4,22 +4,25 @@ import { pipeline } from 'node:stream/promises'
 import { constants, createBrotliCompress, createGunzip } from 'node:zlib'
 import { hidingTest, type HidingRules } from '@domain/hiding'
 import { runAtOnce } from '@domain/job'
-import { compactBook, type CompactBook } from '@domain/search/compact'
-import { Packer, type NumberedSong, type PackedBook } from '@domain/search/pack'
+import { expandBook, type CompactBook } from '@domain/search/compact'
+import type { NumberedSong } from '@domain/search/pack'
+import { Packer } from '@domain/search/packer'
 import { buildWordIndex, type WordIndex } from '@domain/search/word-index'
 import { MB } from '@domain/sizes'
 import { MAX_BOOK_BYTES } from '@domain/song'
+import type { Parts } from '../common/threads'
 import { gzipPack } from './gzip-pack'
 
-export interface BookRows {
+export interface BookToPack {
   songbookId: string
   edition: string
-  /** Songs in the order of their numbers, as UTF-8: each one's `ROW_COLUMNS`, all between tabs. */
-  pages: Uint8Array[]
   hiding: HidingRules | undefined
 }
 
-/** None holds a tab: a song's text is made one line, with plain spaces, before it is stored. */
+/**
+ * A page is UTF-8: these for each song, in the order of their numbers, all between tabs. No song's
+ * text holds a tab, since `cleanSongText` makes it a space.
+ */
 export const ROW_COLUMNS = [
   'number',
   'addedAt',
@@ -60,35 +63,31 @@ function checkIndexSize(words: number, hits: number): void {
   if (words * BYTES.word + hits * BYTES.hit > MAX_BYTES_INDEXING) throw new TooLarge()
 }
 
-function unlessTooLarge<Result>(work: () => Result): Result | null {
-  try {
-    return work()
-  } catch (error) {
-    if (error instanceof TooLarge) return null
-    throw error
-  }
+function nullIfTooLarge(error: unknown): null {
+  if (error instanceof TooLarge) return null
+  throw error
 }
 
-function packOf({ songbookId, edition, pages, hiding }: BookRows): PackedBook {
+async function packOf({ hiding, ...names }: BookToPack, pages: Parts): Promise<CompactBook> {
   let characters = 0
   const packer = new Packer(key => {
     if ((characters += key.length) > MAX_KEY_CHARACTERS) throw new TooLarge()
   })
   const hiddenFor = hiding && hidingTest(hiding)
-  for (const page of pages) packer.add(songsIn(page).filter(song => !hiddenFor?.(song)))
-  return { songbookId, edition, ...packer.finish() }
+  for await (const page of pages) packer.add(songsIn(page).filter(song => !hiddenFor?.(song)))
+  return { ...names, ...packer.finish() }
 }
 
-/** Null for a book that is too large. */
-export const indexBook = (rows: BookRows): { pack: CompactBook; index: WordIndex } | null =>
-  unlessTooLarge(() => {
-    const pack = compactBook(packOf(rows))
-    return { pack, index: runAtOnce(buildWordIndex(pack, checkIndexSize)) }
-  })
+export const indexBook = (
+  book: BookToPack,
+  pages: Parts,
+): Promise<{ pack: CompactBook; index: WordIndex } | null> =>
+  packOf(book, pages)
+    .then(pack => ({ pack, index: runAtOnce(buildWordIndex(pack, checkIndexSize)) }))
+    .catch(nullIfTooLarge)
 
-/** Null for a book that is too large. */
-export const gzipBook = (rows: BookRows): Promise<Uint8Array> | null =>
-  unlessTooLarge(() => gzipPack(packOf(rows)))
+export const gzipBook = (book: BookToPack, pages: Parts): Promise<Uint8Array | null> =>
+  packOf(book, pages).then(expandBook).then(gzipPack, nullIfTooLarge)
 
 const TYPICAL_GZIP_RATIO = 3
 

@@ -5,9 +5,9 @@ import { MB } from '@domain/sizes'
 import type { Db } from '../db/store'
 import { BookCache } from './book-cache'
 import { gzipBook, gzipToBrotli } from './book-tasks'
-import { editedSince } from './edits'
+import { editedSince, editionOf } from './edits'
 import { inWorker } from './in-worker'
-import { isSmall, readRows, tooLargeToRead } from './read-book'
+import { isSmall, readToPack, tooLargeToRead } from './read-book'
 import { visibleSongs } from './venue-book'
 
 interface Download {
@@ -33,11 +33,11 @@ export const createDownloads = (db: Db): BookCache<Download> =>
       return isSafe ? download : null
     },
     async make(book) {
-      const rows = await readRows(db, book)
-      const gzip = await (isSmall(book) ? gzipBook(rows) : inWorker('gzipBook', rows))
+      const input = readToPack(db, book)
+      const gzip = await (isSmall(book) ? gzipBook(...input) : inWorker('gzipBook', ...input))
       if (!gzip) throw tooLargeToRead()
       const br = isSmall(book) ? await gzipToBrotli(gzip) : undefined
-      return { edition: rows.edition, gzip, br }
+      return { edition: editionOf(book), gzip, br }
     },
   })
 

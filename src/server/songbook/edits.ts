@@ -1,5 +1,6 @@
 // A short log of one-song changes, so that a copy of a book catches up without being made again.
-import { packSongs, type BookEdits } from '@domain/search/pack'
+import type { BookEdits } from '@domain/search/pack'
+import { packSongs } from '@domain/search/packer'
 import type { Command } from '../db/context'
 import type { Db } from '../db/store'
 import type { SongbookRow } from './tables'

@@ -4,13 +4,15 @@ import type { NumberedSong } from '@domain/search/pack'
 import { KB } from '@domain/sizes'
 import { TAG_NAMES } from '@domain/song-tags'
 import { yieldToOthers } from '../common/background'
+import type { Parts } from '../common/threads'
 import type { Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
 import type { Db } from '../db/store'
 import { conflict, notFound, Refusal } from '../http/refusal'
 import { isAvailable, readVenue, type Actor } from '../venues'
-import { ROW_COLUMNS, type BookRows } from './book-tasks'
+import { ROW_COLUMNS, type BookToPack } from './book-tasks'
 import { editionOf, type BookState } from './edits'
+import type { SungState } from './sung-counts'
 import { hidingOf } from './venue-book'
 
 export type StoredBook = BookState & { textBytes: number }
@@ -27,8 +29,17 @@ const bookOfVenue = prepared((db, { venueId }: Placeholders<{ venueId: string }>
     .innerJoin('songbooks', 'songbooks.hostId', 'venues.hostId')
     .innerJoin('subscriptions', 'subscriptions.hostId', 'venues.hostId')
     .leftJoin('hiddenLists', 'hiddenLists.venueId', 'venues.id')
-    .select(['songbooks.id', 'version', 'songbooks.updatedAt', 'textBytes', 'active', 'expiresAt'])
+    .leftJoin('sungVersions', 'sungVersions.hostId', 'venues.hostId')
+    .select([
+      'songbooks.id',
+      'songbooks.version',
+      'songbooks.updatedAt',
+      'textBytes',
+      'active',
+      'expiresAt',
+    ])
     .select(['hideExplicit', 'hiddenWords', 'entries'])
+    .select(['venues.hostId', 'sungVersions.version as sungVersion'])
     .where('venues.id', '=', venueId),
 )
 
@@ -37,7 +48,7 @@ export async function findVenueBook(
   context: Context,
   actor: Actor,
   venueId: string,
-): Promise<StoredBook> {
+): Promise<StoredBook & SungState> {
   const found = await bookOfVenue.first(context.db, { venueId })
   if (!found) throw notFound('venue')
   if (!isAvailable(found, context.now())) await readVenue(context, actor, venueId)
@@ -72,19 +83,22 @@ const joinedPage = prepared(
 )
 
 /**
- * The book may change while it is read, and its rows are then newer than their edition says. That is
- * safe: edits replace whole songs, and any other change makes the edition stale.
+ * What a task packs a book from. The book may change while it is read, and the pack is then newer than
+ * its edition says. That is safe: edits replace whole songs, and any other change makes the edition stale.
  */
-export async function readRows(db: Db, book: BookState): Promise<BookRows> {
-  const pages: Uint8Array[] = []
+export const readToPack = (db: Db, book: BookState): [BookToPack, Parts] => [
+  { songbookId: book.id, edition: editionOf(book), hiding: book.hiding?.rules() },
+  joinedPages(db, book.id),
+]
+
+async function* joinedPages(db: Db, songbookId: string): AsyncGenerator<Uint8Array> {
   for (let after = 0; ;) {
-    const { text, last } = (await joinedPage.first(db, { songbookId: book.id, after }))!
-    if (text === null) break
-    pages.push(Buffer.from(text))
+    const { text, last } = (await joinedPage.first(db, { songbookId, after }))!
+    if (text === null) return
+    yield Buffer.from(text)
     after = last
     await yieldToOthers()
   }
-  return { songbookId: book.id, edition: editionOf(book), pages, hiding: book.hiding?.rules() }
 }
 
 /** A whole book in the order in which its songs were added. Others are answered between pages. */

@@ -11,9 +11,9 @@ import { BookCache } from './book-cache'
 import { indexBook } from './book-tasks'
 import { readEdits } from './edits'
 import { inWorker } from './in-worker'
-import { isSmall, readRows, tooLargeToRead } from './read-book'
+import { isSmall, readToPack, tooLargeToRead, type StoredBook } from './read-book'
 import { toSong } from './song-reply'
-import { readSungCounts } from './sung-counts'
+import { sungCountsAt, type SungState } from './sung-counts'
 
 const KEPT_BYTES = 256 * MB
 
@@ -40,8 +40,8 @@ const createSearchableBooks = (db: Db): BookCache<Songbook> =>
       return edits && value.withEdits(edits)
     },
     async make(book) {
-      const rows = await readRows(db, book)
-      const made = isSmall(book) ? indexBook(rows) : await inWorker('indexBook', rows)
+      const input = readToPack(db, book)
+      const made = await (isSmall(book) ? indexBook(...input) : inWorker('indexBook', ...input))
       if (!made) throw tooLargeToRead()
       return Songbook.ofCompact(made.pack).withIndex(made.index)
     },
@@ -75,8 +75,13 @@ function pageOf(
 export const findOwnSongs = (book: Songbook, query: SongQuery): SongPage =>
   pageOf(book, selectWithTypo(book, query.q), query)
 
-export async function findVenueSongs(db: Db, book: Songbook, query: SongQuery): Promise<SongPage> {
-  const { sung } = await readSungCounts(db, book.pack.songbookId)
+export async function findVenueSongs(
+  db: Db,
+  stored: StoredBook & SungState,
+  query: SongQuery,
+): Promise<SongPage> {
+  const book = await searchableBooks(db).get(stored)
+  const { sung } = await sungCountsAt(db, stored)
   const { matches, nearSearch } = searchLeniently(book, query.q, { sung, chinese: CHINESE_FORMS })!
   const near = nearSearch ? await runInBackground(nearMissesOf(nearSearch)) : []
   return pageOf(book, withNearMisses(matches, near), query, matches.length)

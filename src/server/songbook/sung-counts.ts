@@ -42,22 +42,35 @@ const versionOfBook = prepared((db, { songbookId }: Placeholders<{ songbookId: s
   db
     .selectFrom('songbooks')
     .innerJoin('sungVersions', 'sungVersions.hostId', 'songbooks.hostId')
-    .select(['sungVersions.hostId', 'sungVersions.version', 'songbooks.version as bookVersion'])
+    .select(['sungVersions.hostId', 'sungVersions.version as sungVersion', 'songbooks.version'])
     .where('songbooks.id', '=', songbookId),
 )
 
+/** What a book's counts depend on. A host with whom nothing was sung has no `sungVersion`. */
+export interface SungState {
+  hostId: string
+  sungVersion: number | null
+  version: number
+}
+
 /** It is the same object until a count or the book changes. Deleted and hidden songs are in it too. */
-export async function readSungCounts(
+export const readSungCounts = async (
   db: Db,
   songbookId: string,
+  limit?: number,
+): Promise<SungCounts> => sungCountsAt(db, await versionOfBook.first(db, { songbookId }), limit)
+
+/** As `readSungCounts`, for a caller that read the state along with something else. */
+export async function sungCountsAt(
+  db: Db,
+  current: SungState | undefined,
   limit = MAX_SUNG_SONGS,
 ): Promise<SungCounts> {
-  const current = await versionOfBook.first(db, { songbookId })
-  if (!current) return NEVER_SUNG
-  const key = `${songbookId} ${limit}`
+  if (!current?.sungVersion) return NEVER_SUNG
+  const key = `${current.hostId} ${limit}`
   const known = kept.get(key)
   // A merge adds one song's count to another's.
-  const version = `${current.version}.${current.bookVersion}`
+  const version = `${current.sungVersion}.${current.version}`
   if (known?.version === version) return known.counts
   const idNow = sql<string>`coalesce("intoSongId", "sungCounts"."songId")`
   const total = sql<number>`sum("times")`

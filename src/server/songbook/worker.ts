@@ -10,4 +10,4 @@ const TASKS = {
 
 export type Tasks = typeof TASKS
 
-serveTasks(TASKS)
+await serveTasks(TASKS)
