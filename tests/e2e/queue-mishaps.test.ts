@@ -82,7 +82,7 @@ test('a singer goes on stage despite a lost reply, can be put back, and a break 
   await callElsewhere(night)
   const page = await night.openQueue({ viewport: LAPTOP })
   await loseReply(page, /notify-next/)
-  await button(page, 'Ann on stage, notify Bo').click()
+  await button(page, 'Ann on stage and notify Bo').click()
   await see(page, 'The call to Bo went through')
   await see(page, 'Singing now: Ann')
   await expectAccessible(page)

@@ -28,7 +28,7 @@ test('the stage button shows its outcome at once, and again changes nothing', ()
   const onStage = requests => requests.filter(request => request.onStage).map(({ id }) => id)
   const first = stageAction(boardOf(night, false))
   const after = applyChange(night, first.change)
-  expect([first.label, onStage(after)]).toEqual(['Bo on stage, notify Cy', ['Bo']])
+  expect([first.label, onStage(after)]).toEqual(['Bo on stage and notify Cy', ['Bo']])
 
   const second = stageAction(boardOf(after, false))
   const last = applyChange(after, second.change)

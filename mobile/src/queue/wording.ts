@@ -57,7 +57,7 @@ export function stageAction(board: Board): { label: string; change: QueueChange 
     }
   }
   return {
-    label: `${upNext.singer} on stage, notify ${next}`,
+    label: `${upNext.singer} on stage and notify ${next}`,
     change: { ...change, onStage: true },
   }
 }
