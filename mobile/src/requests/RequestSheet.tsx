@@ -50,7 +50,8 @@ import {
 
 interface Props {
   venue: Venue
-  book: Songbook
+  /** Undefined while it is still being fetched. */
+  book: Songbook | undefined
   /** The song as it was when tapped. The sheet follows what the host does to it. */
   tapped: BookSong
   onClose(): void
@@ -66,8 +67,11 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
   const isOpen = status.kind === 'open'
   const submitting = useSubmitRequest(venue.id)
 
-  const place = useMemo(() => book.placeOf({ ...tapped, songId: tapped.id }), [book, tapped])
-  const song = useMemo(() => (place === null ? tapped : book.songAt(place)), [book, place, tapped])
+  const place = useMemo(() => book?.placeOf({ ...tapped, songId: tapped.id }), [book, tapped])
+  const song = useMemo(
+    () => (book && typeof place === 'number' ? book.songAt(place) : tapped),
+    [book, place, tapped],
+  )
   const isAnotherSong = !isSameSong(song, tapped)
   const choice = { ...song, songId: song.id }
   const repeats = useRepeats(isOpen ? venue.session?.id : undefined).data

@@ -14,14 +14,15 @@ import MicVocal from 'lucide-react-native/icons/mic-vocal'
 import Settings from 'lucide-react-native/icons/settings'
 import Store from 'lucide-react-native/icons/store'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, useState, type ReactElement } from 'react'
-import { Animated, Platform, ScrollView } from 'react-native'
+import type { ReactElement } from 'react'
+import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Role, User } from '@domain/account'
 import { askToSignOut } from '@app/account/sign-out'
 import { describeAccount } from '@app/account/wording'
 import { useAccount } from '@app/api/current-account'
 import { isSame } from '@app/lib/changes'
+import { SlideIn } from '@app/platform/SlideIn'
 import { IconButton } from '@app/ui/kit/Button'
 import { mayLeave } from '@app/ui/kit/leave-guard'
 import { Logo } from '@app/ui/kit/Logo'
@@ -31,7 +32,7 @@ import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { closeSideMenu, homeOf, navigationRef, useSideMenuOpen, type Routes } from '@app/ui/routes'
 import { themed, useColors } from '@app/ui/theme'
-import { MOTION_MS, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { useLastVenue } from '@app/venues/last-venue'
 
 type Destination = [label: string, icon: LucideIcon, route: keyof Routes]
@@ -79,11 +80,6 @@ function OpenMenu({ venueId }: { venueId?: string }): ReactElement {
   const insets = useSafeAreaInsets()
   const user = useAccount(account => account.user)
   const current = navigationRef.getCurrentRoute()?.name
-  const [slide] = useState(() => new Animated.Value(SIZE.menu))
-  useEffect(() => {
-    const useNativeDriver = Platform.OS !== 'web'
-    Animated.timing(slide, { toValue: 0, duration: MOTION_MS, useNativeDriver }).start()
-  }, [slide])
 
   function go(name: keyof Routes): void {
     closeSideMenu()
@@ -106,13 +102,7 @@ function OpenMenu({ venueId }: { venueId?: string }): ReactElement {
   return (
     <Overlay label="Menu" onClose={closeSideMenu}>
       <Scrim onPress={closeSideMenu} />
-      <Animated.View
-        style={[
-          styles.panel,
-          { paddingTop: insets.top, paddingBottom: insets.bottom },
-          { transform: [{ translateX: slide }] },
-        ]}
-      >
+      <SlideIn style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <ScrollView contentContainerStyle={styles.items}>
           <Row style={styles.who}>
             <Logo size={SIZE.target} />
@@ -147,7 +137,7 @@ function OpenMenu({ venueId }: { venueId?: string }): ReactElement {
             />
           )}
         </ScrollView>
-      </Animated.View>
+      </SlideIn>
     </Overlay>
   )
 }

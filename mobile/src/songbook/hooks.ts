@@ -74,5 +74,5 @@ export function useSongbook(source: BookSource, { watching = true } = {}): Songb
     () => (data && indexed?.pack === data.pack ? data.withIndex(indexed.index) : data),
     [data, indexed],
   )
-  return { data: book, error, refetch }
+  return useMemo(() => ({ data: book, error, refetch }), [book, error, refetch])
 }

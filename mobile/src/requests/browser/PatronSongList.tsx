@@ -4,20 +4,22 @@ import Sparkles from 'lucide-react-native/icons/sparkles'
 import X from 'lucide-react-native/icons/x'
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react'
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
-import type { BookSong, Songbook } from '@domain/search/songbook'
+import type { BookSong } from '@domain/search/songbook'
 import { isNewSong, NEW_SONG_PERIOD } from '@domain/song'
 import { DAY } from '@domain/time'
 import { serverNow } from '@app/lib/clock'
 import { usePastSongs } from '@app/requests/hooks'
 import { useChangeFavourites, useFavourites } from '@app/songbook/favourites'
 import { useHighlights } from '@app/songbook/highlights'
+import type { SongbookQuery } from '@app/songbook/hooks'
 import { placesOfArtist } from '@app/songbook/list/artists'
 import { SongList, type SongFilter } from '@app/songbook/list/SongList'
+import { useBookOrFound } from '@app/songbook/list/use-server-search'
 import { useTagFilter } from '@app/songbook/list/use-tag-filter'
 import { ErrorNotice } from '@app/ui/kit/Notice'
 import { onDemand } from '@app/ui/kit/on-demand'
 import { TogglePill } from '@app/ui/kit/Pill'
-import { EmptyState } from '@app/ui/kit/States'
+import { EmptyState, Loaded } from '@app/ui/kit/States'
 import { SPACE } from '@app/ui/tokens'
 import { AskTheHost, SearchEverything } from './AskTheHost'
 import { PatronSongRow, type RequestState } from './PatronSongRow'
@@ -58,20 +60,23 @@ const NONE_LEFT = (
 const NO_SHELVES = <View style={{ height: 1 }} />
 
 interface Props {
-  book: Songbook
+  /** It can be searched before it has come. */
+  songbook: SongbookQuery
   venueId: string
   requests: RequestState
   onRequest(song: BookSong): void
 }
 
 export const PatronSongList = memo(function SongsToRequest({
-  book,
+  songbook,
   venueId,
   requests,
   onRequest,
 }: Props): ReactElement {
   const [shown, setShown] = useState<Shown>(null)
   const [typed, setTyped] = useState('')
+  const searched = typed.trim()
+  const book = useBookOrFound(songbook.data, venueId, searched)
   const [wishing, setWishing] = useState<string | null>(null)
   const [wished, setWished] = useState<string[]>([])
   const { data: highlights } = useHighlights(venueId)
@@ -147,7 +152,6 @@ export const PatronSongList = memo(function SongsToRequest({
   )
 
   const toggle = (kind: ShelfKind): void => setShown(shown === kind ? null : kind)
-  const searched = typed.trim()
   function clearFilters(): void {
     setShown(null)
     tags.clear()
@@ -165,6 +169,13 @@ export const PatronSongList = memo(function SongsToRequest({
         search={[typed, setTyped]}
         filter={tags.filter}
         intro={intro}
+        awaitingBook={
+          songbook.data ? undefined : (
+            <Loaded query={songbook} loadingLabel="Fetching the songbook">
+              {() => null}
+            </Loaded>
+          )
+        }
         afterResults={
           tags.filter ? (
             <SearchEverything onPress={clearFilters} />
@@ -199,7 +210,7 @@ export const PatronSongList = memo(function SongsToRequest({
                   />
                 </>
               )}
-              {tags.control}
+              {songbook.data && tags.control}
             </ScrollView>
             <ErrorNotice error={error} />
           </>

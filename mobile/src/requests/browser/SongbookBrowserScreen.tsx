@@ -13,7 +13,7 @@ import { Notice } from '@app/ui/kit/Notice'
 import { onDemand, usePreload } from '@app/ui/kit/on-demand'
 import { Screen } from '@app/ui/kit/Screen'
 import { Sheet } from '@app/ui/kit/Sheet'
-import { EmptyState, Loaded } from '@app/ui/kit/States'
+import { EmptyState } from '@app/ui/kit/States'
 import type { ScreenProps } from '@app/ui/routes'
 import { SPACE } from '@app/ui/tokens'
 import { useVenue } from '@app/venues/hooks'
@@ -68,39 +68,28 @@ export default function SongbookBrowserScreen({
       }
     >
       {venue && <UnreadRules rules={venue.houseRules} />}
-      <Loaded query={songbook} loadingLabel="Fetching the songbook">
-        {book => (
-          <>
-            {!venue && venueError?.status && (
-              <View style={styles.notice}>
-                <Notice tone="danger" message={venueError.message}>
-                  <Button
-                    label="Try again"
-                    look="secondary"
-                    compact
-                    onPress={() => refetchVenue()}
-                  />
-                </Notice>
-              </View>
-            )}
-            {book.size > 0 ? (
-              <PatronSongList
-                book={book}
-                venueId={venueId}
-                requests={requests}
-                onRequest={choose}
-              />
-            ) : (
-              <EmptyState
-                icon={BookOpen}
-                title="No songs yet"
-                message="The host has not filled this songbook. Ask them what they have tonight."
-              />
-            )}
-          </>
-        )}
-      </Loaded>
-      {venue && songbook.data && chosen && (
+      {songbook.data && !venue && venueError?.status && (
+        <View style={styles.notice}>
+          <Notice tone="danger" message={venueError.message}>
+            <Button label="Try again" look="secondary" compact onPress={() => refetchVenue()} />
+          </Notice>
+        </View>
+      )}
+      {songbook.data?.size === 0 ? (
+        <EmptyState
+          icon={BookOpen}
+          title="No songs yet"
+          message="The host has not filled this songbook. Ask them what they have tonight."
+        />
+      ) : (
+        <PatronSongList
+          songbook={songbook}
+          venueId={venueId}
+          requests={requests}
+          onRequest={choose}
+        />
+      )}
+      {venue && chosen && (
         <RequestSheet
           venue={venue}
           book={songbook.data}

@@ -38,6 +38,8 @@ interface Props {
   /** Inside something that has side margins of its own, such as a sheet. */
   flush?: boolean
   autoFocus?: boolean
+  /** Set while `book` is only what the server found. It is shown in place of any other list. */
+  awaitingBook?: ReactElement
   /** For a parent that keeps the search when this list goes. */
   search?: [typed: string, setTyped: (typed: string) => void]
 }
@@ -62,20 +64,29 @@ export function SongList({
   afterResults,
   flush,
   autoFocus,
+  awaitingBook,
   search,
 }: Props): ReactElement {
   const ownSearch = useState('')
   const [typed, setTyped] = search ?? ownSearch
   const query = typed.trim()
   const places = filter?.places
-  const found = useSongSearch(book, query, places, venueId)
+  const results = useSongSearch(book, query, places, venueId)
+  const found = awaitingBook && (!query || filter) ? null : results
   const selection = found?.selection
   const sections = useMemo(() => book.sections(), [book])
   const gutter = flush ? 0 : SPACE.gutter
   const ending = query ? afterResults : undefined
 
+  function describeList(): string {
+    if (query && found) return describeResults(found)
+    if (awaitingBook) return ' '
+    if (filter) return counted(filter.places.length, 'song')
+    return `${counted(book.size, 'song')} · by artist`
+  }
+
   function whyNone(): ReactNode {
-    if (!selection) return <LoadingState label="Getting search ready" />
+    if (!selection) return awaitingBook ?? <LoadingState label="Getting search ready" />
     if (filter?.places.length === 0)
       return (
         <>
@@ -112,11 +123,7 @@ export function SongList({
         <BarText>
           {toolbar}
           <Text kind="section" color="dim" aria-live="polite" style={styles.count}>
-            {query && found
-              ? describeResults(found)
-              : filter
-                ? counted(filter.places.length, 'song')
-                : `${counted(book.size, 'song')} · by artist`}
+            {describeList()}
           </Text>
         </BarText>
       </Column>
@@ -127,7 +134,7 @@ export function SongList({
         subject={`${filter?.name ?? ''}:${query}`}
         gutter={gutter}
         renderSong={renderSong}
-        intro={query || filter ? undefined : intro}
+        intro={query || filter || awaitingBook ? undefined : intro}
         ending={selection?.length ? ending : undefined}
         nearFrom={found?.matchCount || undefined}
         empty={selection?.length ? undefined : <>{whyNone()}</>}

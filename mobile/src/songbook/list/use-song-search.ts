@@ -1,17 +1,13 @@
-import { keepPreviousData } from '@tanstack/react-query'
 import { useEffect, useMemo, useState } from 'react'
 import { searchLeniently, withNearMisses } from '@domain/search/lenient'
 import { selectionOf, standingsOf, type Selection } from '@domain/search/ranking'
 import { HAS_CHINESE, type CharacterForms } from '@domain/search/scripts'
 import type { Songbook } from '@domain/search/songbook'
-import { http } from '@app/api/client'
-import { declareQuery, useDeclared } from '@app/api/declare-query'
 import { useOnline } from '@app/api/online'
 import { log } from '@app/lib/log'
-import { searchSongs } from '@app/songbook/api'
 import { useJob } from '@app/songbook/between-frames'
 import { useHighlights } from '@app/songbook/highlights'
-import { songKeys } from '@app/songbook/keys'
+import { useServerSearch } from './use-server-search'
 
 export interface SearchResults {
   /** The matches, and then the near misses. */
@@ -96,16 +92,7 @@ export function useSongSearch(
   const sung = useHighlights(venueId ?? 'mine').data?.sung
   const onDevice = useDeviceSearch(book, query, among, sung)
   const asksServer = !onDevice && !among && venueId !== undefined
-  const { data: page } = useDeclared(
-    declareQuery({
-      key: songKeys.songSearch(venueId, asksServer && query),
-      fetch: () => searchSongs(http, venueId!, query),
-      refresh: { on: [{ type: 'songbook' }] },
-      stored: false,
-      gcTime: 0,
-    }),
-    { enabled: asksServer, placeholderData: asksServer ? keepPreviousData : undefined },
-  )
+  const page = useServerSearch(venueId, asksServer && query)
 
   return useMemo(() => {
     if (onDevice || !page) return onDevice
