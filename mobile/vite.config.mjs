@@ -11,6 +11,10 @@ const OUT_DIR = fromHere('../dist/app')
 const OLDEST_BROWSERS = JSON.parse(readFileSync(fromHere('web/oldest-browsers.json'), 'utf8'))
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json']
 const USES_WORKLETS = /worklet|reanimated|gesture-handler|@gorhom/
+const FROM_REACT_NATIVE = /import \{([\w\s,]*)\} from ['"]react-native['"];?/
+const NATIVE_WEB_FILES = new Set(
+  readdirSync(fromHere('../node_modules/react-native-web/dist/exports')),
+)
 
 /** Reanimated finds a hook's dependencies through its Babel plugin, on the web too. */
 const worklets = () => ({
@@ -30,6 +34,30 @@ const worklets = () => ({
       plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
     })
     return { code: result.code, map: null }
+  },
+})
+
+/**
+ * Points each import from `react-native` at its own file. Through the library's index, what any
+ * screen uses (Animated, and the lists that it brings) would be in the first load.
+ */
+const nativeWebByFile = () => ({
+  name: 'native-web-by-file',
+  enforce: 'post',
+  transform: {
+    filter: { code: FROM_REACT_NATIVE },
+    handler: code => ({
+      code: code.replace(new RegExp(FROM_REACT_NATIVE, 'g'), (_import, names) =>
+        [...names.matchAll(/(\w+)(?: as (\w+))?/g)]
+          .map(([, name, alias = name]) =>
+            NATIVE_WEB_FILES.has(name)
+              ? `import ${alias} from 'react-native-web/dist/exports/${name}';`
+              : `import { ${name} as ${alias} } from 'react-native-web';`,
+          )
+          .join(''),
+      ),
+      map: null,
+    }),
   },
 })
 
@@ -86,7 +114,7 @@ export default defineConfig({
   root: fromHere('web'),
   // One build serves any sub-path. The server and the worker fit the page's links to its depth.
   base: './',
-  plugins: [worklets(), react(), offlineLists(), compileAhead(), precompress()],
+  plugins: [worklets(), react(), nativeWebByFile(), offlineLists(), compileAhead(), precompress()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     extensions: EXTENSIONS,
