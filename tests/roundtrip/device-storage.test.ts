@@ -174,6 +174,18 @@ test.for(['patron', 'host'])(
     app.show(book)
     await soon(() => app.queryClient.getQueryData(book.queryKey)?.size).toBe(6)
     await soon(() => [...phone.files.keys()].filter(key => key in files)).toEqual(['push-id'])
+
+    // From now on it opens from today's form, with its index.
+    await soon(() => [...phone.files.keys()].join()).toMatch(/-words/)
+    expect([...phone.files.keys()].join()).not.toMatch(/-(pack|index)\b/)
+    const upgraded = { ...phone, files: new Map(phone.files) }
+    app.quit()
+    const again = await startApp(server, upgraded)
+    again.show(again.bookQuery(book.queryKey.at(-1)))
+    await soon(() => again.queryClient.getQueryData(book.queryKey)).toMatchObject({
+      size: 6,
+      canSearch: true,
+    })
   },
 )
 

@@ -5,7 +5,7 @@ import { itemsOf, pathTo, type Http } from '@app/api/http'
 /** A venue's id, or 'mine' for a host's own book. */
 export type BookSource = string
 
-/** A PackedBook as JSON text, which is how the device keeps it. */
+/** A PackedBook as JSON text. */
 export const downloadBook = (http: Http, source: BookSource): Promise<string> =>
   http.download(
     source === 'mine' ? '/songbook/songs/packed' : pathTo('/venues/:id/songs/packed', source),

@@ -23,7 +23,7 @@ export function refreshBook(source: BookSource): Promise<Songbook> {
   const show = (book: Songbook): void => {
     if (useAccount.getState().user?.id !== userId) return
     queryClient.setQueryData(songKeys.book(source), book)
-    void indexBook(source, book.pack)
+    if (!book.canSearch) void indexBook(source, book.pack)
   }
   const runSerially = syncRunners.get(line) ?? createSerialRunner()
   syncRunners.set(line, runSerially)
@@ -62,7 +62,8 @@ export const prefetchSongbook = (source: BookSource): void =>
 export function useSongbook(source: BookSource, { watching = true } = {}): SongbookQuery {
   const { data, error, refetch } = useDeclared(bookQuery(source), { enabled: watching })
 
-  const pack = data?.pack
+  // A book from the device's storage has its index already.
+  const pack = data?.canSearch ? undefined : data?.pack
   const [indexed, setIndexed] = useState<{ pack: CompactBook; index: WordIndex }>()
   useEffect(() => {
     let wanted = true

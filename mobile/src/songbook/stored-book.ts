@@ -1,7 +1,6 @@
 // Songbooks on the device. They are too large for the query cache, which is rewritten whole.
-import { runInSlices, type Job } from '@domain/job'
-import type { CompactBook } from '@domain/search/compact'
-import { jsonPieces } from '@domain/search/json-pieces'
+import { runInSlices } from '@domain/job'
+import { compactBook, type CompactBook } from '@domain/search/compact'
 import type { BookEdits, PackedBook } from '@domain/search/pack'
 import { Songbook } from '@domain/search/songbook'
 import { buildWordIndex, INDEX_FORMAT, type WordIndex } from '@domain/search/word-index'
@@ -10,19 +9,36 @@ import { accountStorage } from '@app/api/current-account'
 import { isGone } from '@app/api/declare-query'
 import type { ApiError } from '@app/api/http'
 import { log } from '@app/lib/log'
+import { fromStorable, toStorable } from '@app/platform/storable'
 import { downloadBook, fetchBookEdits, type BookSource } from './api'
 import { BETWEEN_FRAMES } from './between-frames'
 
-const PARTS = ['pack', 'edits', 'index'] as const
-type Part = (typeof PARTS)[number]
+/** Kept as they are held in memory. A change to the shape of `songs` needs an upgrade step. */
+interface Tables {
+  songs: CompactBook
+  words: WordIndex & { madeFrom: string }
+}
+
+/** Kept as JSON. Version 0.1.0 stored the download as `pack`, and an `index` that is made again. */
+interface Texts {
+  edits: (BookEdits & { since: string }) | null
+  pack: PackedBook
+  index: unknown
+}
+
+type Part = keyof Tables | keyof Texts
+const PARTS: Part[] = ['songs', 'words', 'edits', 'pack', 'index']
 
 const BOOKS_STORED = 8
 const RECENT_KEY = 'books'
 
-export interface StoredBook {
-  /** Null if it is not there, or cannot be read. */
-  read<Value>(part: Part): Promise<Value | null>
-  write(part: Part, json: string): void
+/** A read gives null for what is not there, or cannot be read. */
+interface StoredBook {
+  readTable<Name extends keyof Tables>(part: Name): Promise<Tables[Name] | null>
+  readText<Name extends keyof Texts>(part: Name): Promise<Texts[Name] | null>
+  writeSongs(songs: CompactBook): Promise<unknown>
+  writeWords(words: Tables['words']): void
+  writeEdits(edits: Texts['edits']): void
   /** Forgets the book that was opened longest ago, if there are too many. */
   markUsed(): void
   forget(): Promise<unknown>
@@ -36,41 +52,61 @@ function failed(error: unknown): null {
   return null
 }
 
-export function storedBook(source: BookSource): StoredBook {
+function storedBook(source: BookSource): StoredBook {
   const storage = accountStorage()
-  const store = (key: string, json: string): void => void storage.setItem(key, json).catch(failed)
-  const remove = (book: BookSource): Promise<unknown> =>
-    Promise.all(PARTS.map(part => storage.removeItem(keyOf(book, part))))
-  const readJson = <Value>(key: string): Promise<Value | null> =>
+  const read = <Value>(key: string, parse: (stored: string) => Value): Promise<Value | null> =>
     storage
       .getItem(key)
-      .then(text => (text === null ? null : (JSON.parse(text) as Value)))
+      .then(stored => (stored === null ? null : parse(stored)))
       .catch(failed)
+  const writeJson = (key: string, value: unknown): void =>
+    void storage.setItem(key, JSON.stringify(value)).catch(failed)
+  const writeTable = async (part: keyof Tables, table: object): Promise<void> =>
+    storage.setItem(keyOf(source, part), await runInSlices(toStorable(table), BETWEEN_FRAMES))
+  const remove = (book: BookSource, parts = PARTS): Promise<unknown> =>
+    Promise.all(parts.map(part => storage.removeItem(keyOf(book, part))))
 
   async function markUsed(): Promise<void> {
-    const recent = [...new Set([source, ...((await readJson<string[]>(RECENT_KEY)) ?? [])])]
-    store(RECENT_KEY, JSON.stringify(recent.slice(0, BOOKS_STORED)))
-    await Promise.all(recent.slice(BOOKS_STORED).map(remove))
+    const recent = [...new Set([source, ...((await read<string[]>(RECENT_KEY, JSON.parse)) ?? [])])]
+    writeJson(RECENT_KEY, recent.slice(0, BOOKS_STORED))
+    await Promise.all(recent.slice(BOOKS_STORED).map(book => remove(book)))
   }
 
   return {
-    read: part => readJson(keyOf(source, part)),
-    write: (part, json) => store(keyOf(source, part), json),
+    readTable: part => read(keyOf(source, part), fromStorable<Tables[typeof part]>),
+    readText: part => read(keyOf(source, part), JSON.parse),
+    writeSongs: songs =>
+      writeTable('songs', songs)
+        .then(() => remove(source, ['pack', 'index']))
+        .catch(failed),
+    writeWords: words => void writeTable('words', words).catch(failed),
+    writeEdits: edits => writeJson(keyOf(source, 'edits'), edits),
     markUsed: () => void markUsed().catch(failed),
     forget: () => remove(source).catch(failed),
   }
 }
 
-type StoredEdits = BookEdits & { since: string }
+async function upgradeSongs(onDevice: StoredBook): Promise<CompactBook | null> {
+  const pack = await onDevice.readText('pack')
+  const songs = pack && compactBook(pack)
+  if (songs) await onDevice.writeSongs(songs)
+  return songs
+}
+
+const indexNameOf = ({ edition }: CompactBook): string => `${INDEX_FORMAT}.${edition}`
 
 async function restore(onDevice: StoredBook): Promise<Songbook | undefined> {
-  const [pack, edits] = await Promise.all([
-    onDevice.read<PackedBook>('pack'),
-    onDevice.read<StoredEdits>('edits'),
+  const [stored, words, edits] = await Promise.all([
+    onDevice.readTable('songs'),
+    onDevice.readTable('words'),
+    onDevice.readText('edits'),
   ])
-  if (!pack) return undefined
+  const songs = stored ?? (await upgradeSongs(onDevice))
+  if (!songs) return undefined
   onDevice.markUsed()
-  return edits?.since === pack.edition ? Songbook.of(pack).withEdits(edits) : Songbook.of(pack)
+  const packed = Songbook.ofCompact(songs)
+  const book = words?.madeFrom === indexNameOf(songs) ? packed.withIndex(words) : packed
+  return edits?.since === songs.edition ? book.withEdits(edits) : book
 }
 
 /** Null when the book must be downloaded again. */
@@ -82,7 +118,7 @@ async function catchUp(
   const since = book.pack.edition
   const edits = await fetchBookEdits(http, source, since)
   if (!edits) return null
-  if (edits.edition !== book.edition) onDevice.write('edits', JSON.stringify({ ...edits, since }))
+  if (edits.edition !== book.edition) onDevice.writeEdits({ ...edits, since })
   return book.withEdits(edits)
 }
 
@@ -102,12 +138,11 @@ export async function syncBook(
     const current = known && (await catchUp(source, onDevice, known))
     if (current) return current
 
-    const json = await downloadBook(http, source)
-    const downloaded = Songbook.of(JSON.parse(json) as PackedBook)
+    const downloaded = Songbook.of(JSON.parse(await downloadBook(http, source)) as PackedBook)
     show(downloaded)
-    onDevice.write('pack', json)
     // The old ones may name a song that the venue has since hidden.
-    onDevice.write('edits', 'null')
+    onDevice.writeEdits(null)
+    await onDevice.writeSongs(downloaded.pack)
     onDevice.markUsed()
     return (await catchUp(source, onDevice, downloaded)) ?? downloaded
   } catch (error) {
@@ -116,41 +151,17 @@ export async function syncBook(
   }
 }
 
-interface StoredIndex {
-  madeFrom: string
-  text: string
-  ends: number[]
-  starts: number[]
-  hits: number[]
-}
-
-function* toJsonText(fields: object): Job<string> {
-  const pieces: string[] = []
-  for (const piece of jsonPieces(fields)) yield void pieces.push(piece)
-  return pieces.join('')
-}
-
-async function restoreOrBuild(source: BookSource, pack: CompactBook): Promise<WordIndex> {
+async function buildAndStore(source: BookSource, songs: CompactBook): Promise<WordIndex> {
   const onDevice = storedBook(source)
-  const madeFrom = `${INDEX_FORMAT}.${pack.edition}`
-  const stored = await onDevice.read<StoredIndex>('index')
-  if (stored?.madeFrom === madeFrom) {
-    const { text, ends, starts, hits } = stored
-    const words = { text, ends: new Int32Array(ends) }
-    return { words, starts: new Int32Array(starts), hits: new Int32Array(hits) }
-  }
-  const index = await runInSlices(buildWordIndex(pack), BETWEEN_FRAMES)
-  const { words, starts, hits } = index
-  void runInSlices(toJsonText({ madeFrom, ...words, starts, hits }), BETWEEN_FRAMES).then(json =>
-    onDevice.write('index', json),
-  )
+  const index = await runInSlices(buildWordIndex(songs), BETWEEN_FRAMES)
+  onDevice.writeWords({ ...index, madeFrom: indexNameOf(songs) })
   return index
 }
 
 const indexes = new WeakMap<CompactBook, Promise<WordIndex>>()
 
 /** Indexing a large book takes a phone seconds, so it is done once and kept. */
-export function indexBook(source: BookSource, pack: CompactBook): Promise<WordIndex> {
-  if (!indexes.has(pack)) indexes.set(pack, restoreOrBuild(source, pack))
-  return indexes.get(pack)!
+export function indexBook(source: BookSource, songs: CompactBook): Promise<WordIndex> {
+  if (!indexes.has(songs)) indexes.set(songs, buildAndStore(source, songs))
+  return indexes.get(songs)!
 }

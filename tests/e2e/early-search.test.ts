@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest'
+import { button, openApp, see } from '../support/browser'
+import { newGuest, openNight } from '../support/scene'
+import { startServer } from '../support/server'
+
+test('a song is found and chosen before the book has come, and its coming disturbs nothing', async () => {
+  const server = await startServer()
+  const { venue } = await openNight(server)
+  const page = await openApp(server, { as: await newGuest(server), path: 'settings' })
+  let letBookCome
+  const held = new Promise(resolve => (letBookCome = resolve))
+  await page.route('**/songs/packed', route => held.then(() => route.continue()))
+  await page.goto(`${server.url}/app/v/${venue.id}`)
+
+  await see(page, 'Fetching the songbook')
+  const field = await page.getByRole('searchbox').elementHandle()
+  await field.fill('danny')
+  await see(page, '1 match')
+  await field.fill('')
+  await see(page, 'Fetching the songbook')
+  expect(await page.getByText('Danny Boy').count()).toBe(0)
+
+  await field.fill('daisy')
+  await page.getByRole('button', { name: /^Daisy Bell/ }).click()
+  await button(page, 'Send request').waitFor()
+  const caughtUp = page.waitForResponse(/\/songs\/edits/)
+  letBookCome()
+  await caughtUp
+  expect(await field.evaluate(input => input.isConnected && input.value)).toBe('daisy')
+  await button(page, 'Send request').click()
+  await see(page, 'Pending')
+})
