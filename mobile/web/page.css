@@ -44,6 +44,69 @@ body {
   }
 }
 
+/* The parts in platform/plain-parts.web.tsx. `:where` lets every style of theirs win. */
+:where(.plain-view, .plain-text) {
+  box-sizing: border-box;
+  margin: 0;
+  padding: 0;
+  border: 0 solid;
+  background-color: transparent;
+}
+
+:where(.plain-view) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.pressable) {
+  position: relative;
+  z-index: 0;
+  touch-action: manipulation;
+}
+
+:where(.pressable:not([aria-disabled])) {
+  cursor: pointer;
+}
+
+.pressable:not([aria-disabled]):active {
+  opacity: var(--pressed-opacity);
+}
+
+:where(.plain-text) {
+  position: relative;
+  display: inline;
+  font-weight: normal;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.plain-text .plain-text) {
+  font-weight: inherit;
+  white-space: inherit;
+}
+
+:where(.one-line, .few-lines) {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+:where(.one-line) {
+  white-space: nowrap;
+}
+
+:where(.few-lines) {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  overflow: clip;
+}
+
 /* Fields draw their own focus ring. */
 input,
 textarea {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { PlainView } from '@app/platform/plain-parts'
 import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { RADIUS } from '@app/ui/tokens'
@@ -12,11 +12,11 @@ export const initialsOf = (artist: string): string =>
 
 export function ArtistMark({ artist }: { artist: string }): ReactElement {
   return (
-    <View aria-hidden style={useStyles().disc}>
+    <PlainView aria-hidden style={useStyles().disc}>
       <Text kind="tag" maxFontSizeMultiplier={1} color="dim">
         {initialsOf(artist)}
       </Text>
-    </View>
+    </PlainView>
   )
 }
 

@@ -1,14 +1,14 @@
 import Heart from 'lucide-react-native/icons/heart'
 import Plus from 'lucide-react-native/icons/plus'
 import { memo, type ReactElement } from 'react'
-import { Pressable, View } from 'react-native'
 import type { BookSong } from '@domain/search/songbook'
+import { PlainPressable, PlainView } from '@app/platform/plain-parts'
 import { SongText } from '@app/songbook/list/SongText'
 import { takeTap } from '@app/ui/kit/tap-guard'
 import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { themed, useColors } from '@app/ui/theme'
-import { LARGE_TEXT, OPACITY, SIZE, SPACE } from '@app/ui/tokens'
+import { LARGE_TEXT, SIZE, SPACE } from '@app/ui/tokens'
 import { ArtistMark, initialsOf } from './ArtistMark'
 
 export interface RequestState {
@@ -30,7 +30,7 @@ interface Props {
 export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Props): ReactElement {
   const styles = useStyles()
   return (
-    <View style={styles.row}>
+    <PlainView style={styles.row}>
       <Touchable
         aria-label={`Songs by ${song.artist} (${initialsOf(song.artist)})`}
         onPress={() => on.onArtist(song.artist)}
@@ -39,16 +39,14 @@ export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Pro
         <ArtistMark artist={song.artist} />
       </Touchable>
       {/* Not a Touchable, which would dim the song too: the book is for reading before it opens. */}
-      <Pressable
-        role="button"
+      <PlainPressable
         disabled={!requests.open}
-        aria-disabled={!requests.open}
         onPress={event => takeTap(event) && on.onRequest(song)}
-        style={({ pressed }) => (pressed ? [styles.song, styles.pressed] : styles.song)}
+        style={styles.song}
       >
         <SongText title={song.title} detail={song.artist} isNew={isNew} />
         <RequestFace requests={requests} />
-      </Pressable>
+      </PlainPressable>
       <Touchable
         role="checkbox"
         aria-label={`Favourite: ${song.title} by ${song.artist}`}
@@ -59,7 +57,7 @@ export function PatronSongRow({ song, isNew, isFavourite, requests, ...on }: Pro
       >
         <HeartIcon filled={isFavourite} />
       </Touchable>
-    </View>
+    </PlainView>
   )
 }
 
@@ -82,9 +80,9 @@ const RequestFace = memo(function RequestLabel({
   const styles = useStyles()
   const colors = useColors()
   return requests.open ? (
-    <View role="img" aria-label={requests.label} style={styles.openFace}>
+    <PlainView role="img" aria-label={requests.label} style={styles.openFace}>
       <Plus size={SIZE.icon} color={colors.accentText} />
-    </View>
+    </PlainView>
   ) : (
     <Text kind="tag" maxFontSizeMultiplier={LARGE_TEXT.inBars} color="dim" style={styles.shutFace}>
       {requests.label}
@@ -103,7 +101,6 @@ const useStyles = themed(colors => ({
     gap: SPACE.sm,
     paddingVertical: SPACE.sm + SPACE.hair,
   },
-  pressed: { opacity: OPACITY.pressed },
   openFace: { padding: SPACE.xs },
   shutFace: { maxWidth: '32%', textAlign: 'right' },
 }))

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import type { BookSong, Songbook } from '@domain/search/songbook'
+import { PlainPressable, PlainView } from '@app/platform/plain-parts'
 import { Artwork } from '@app/ui/kit/Artwork'
 import { takeTap } from '@app/ui/kit/tap-guard'
 import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { themed } from '@app/ui/theme'
-import { OPACITY, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import type { RequestState } from './PatronSongRow'
 import { SHELF_LENGTH, SHELF_NAMES, type BookShelves, type ShelfKind } from './shelves'
 
@@ -22,8 +23,8 @@ interface ShelfProps {
 function Shelf({ name, onSeeAll, children }: ShelfProps): ReactElement {
   const styles = useStyles()
   return (
-    <View>
-      <View style={styles.top}>
+    <PlainView>
+      <PlainView style={styles.top}>
         <Text kind="heading" role="heading" aria-level={2} style={styles.name}>
           {name}
         </Text>
@@ -34,7 +35,7 @@ function Shelf({ name, onSeeAll, children }: ShelfProps): ReactElement {
             </Text>
           </Touchable>
         )}
-      </View>
+      </PlainView>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -44,7 +45,7 @@ function Shelf({ name, onSeeAll, children }: ShelfProps): ReactElement {
       >
         {children}
       </ScrollView>
-    </View>
+    </PlainView>
   )
 }
 
@@ -61,26 +62,25 @@ export function ShelfRows({ book, shelves, requests, ...on }: Props): ReactEleme
   const styles = useStyles()
   // Until requests open, a card leads to the list, whose rows say when they do.
   const card = (kind: ShelfKind, song: BookSong): ReactElement => (
-    <Pressable
+    <PlainPressable
       key={song.number}
-      role="button"
       aria-label={`${SHELF_NAMES[kind]}: ${song.title}, ${song.artist}`}
       onPress={event => takeTap(event) && (requests.open ? on.onRequest(song) : on.onSeeAll(kind))}
-      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+      style={styles.card}
     >
       <Artwork seed={song.title} />
-      <View style={styles.lines}>
+      <PlainView style={styles.lines}>
         <Text kind="strong" numberOfLines={2}>
           {song.title}
         </Text>
         <Text kind="detail" color="dim" numberOfLines={1}>
           {song.artist}
         </Text>
-      </View>
-    </Pressable>
+      </PlainView>
+    </PlainPressable>
   )
   return (
-    <View style={styles.shelves}>
+    <PlainView style={styles.shelves}>
       {ORDER.filter(kind => shelves[kind].length > 0).map(kind => (
         <Shelf
           key={kind}
@@ -106,7 +106,7 @@ export function ShelfRows({ book, shelves, requests, ...on }: Props): ReactEleme
           ))}
         </Shelf>
       )}
-    </View>
+    </PlainView>
   )
 }
 
@@ -138,7 +138,6 @@ const useStyles = themed(colors => {
       padding: SPACE.sm,
       borderRadius: RADIUS.card,
     },
-    pressed: { opacity: OPACITY.pressed },
     lines: { flex: 1, minWidth: 0 },
     artist: {
       ...panel,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { PlainView } from '@app/platform/plain-parts'
 import { NewTag } from '@app/ui/kit/Pill'
 import { Text } from '@app/ui/kit/Text'
 import { SPACE } from '@app/ui/tokens'
@@ -17,17 +18,17 @@ const NEW_TAG = <NewTag />
 /** The two lines of a song in a list. */
 export function SongText({ title, detail, isNew }: Props): ReactElement {
   return (
-    <View style={styles.lines}>
+    <PlainView style={styles.lines}>
       <Text kind="heading" numberOfLines={2}>
         {title}
       </Text>
-      <View style={styles.second}>
+      <PlainView style={styles.second}>
         {isNew && NEW_TAG}
         <Text kind="detail" color="dim" numberOfLines={1} style={styles.detail}>
           {detail}
         </Text>
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   )
 }
 

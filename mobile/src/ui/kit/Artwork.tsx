@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { PlainView } from '@app/platform/plain-parts'
 import { FIXED, RADIUS, SIZE } from '@app/ui/tokens'
 
 const BARS = [0, 1, 2, 3]
@@ -22,12 +23,12 @@ export const Artwork = memo(function ArtworkTile({
 }): ReactElement {
   const hash = hashOf(seed)
   return (
-    <View
+    <PlainView
       aria-hidden
       style={[styles.well, { width: size, height: size, borderRadius: size / 4, gap: size / 14 }]}
     >
       {BARS.map(bar => (
-        <View
+        <PlainView
           key={bar}
           style={{
             width: size / 11,
@@ -37,7 +38,7 @@ export const Artwork = memo(function ArtworkTile({
           }}
         />
       ))}
-    </View>
+    </PlainView>
   )
 })
 

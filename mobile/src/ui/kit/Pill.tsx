@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { PlainView } from '@app/platform/plain-parts'
 import { themed, useColors, useTone, type Tone } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { Text } from './Text'
@@ -19,12 +19,12 @@ function Badge({
 }: Props & { fill: string; ink: string }): ReactElement {
   const styles = useStyles()
   return (
-    <View style={[styles.pill, { backgroundColor: fill }]}>
+    <PlainView style={[styles.pill, { backgroundColor: fill }]}>
       {Icon && <Icon size={SIZE.smallIcon} color={ink} />}
       <Text kind="tag" style={[styles.label, { color: ink }]}>
         {label}
       </Text>
-    </View>
+    </PlainView>
   )
 }
 

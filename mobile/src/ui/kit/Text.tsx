@@ -5,11 +5,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react'
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { PlainText } from '@app/platform/plain-parts'
+import type { PlainTextProps } from '@app/platform/plain-props'
 import { styleForEach, themed } from '@app/ui/theme'
 import { LARGE_TEXT, PALETTES, TYPE, type Colors } from '@app/ui/tokens'
 
-interface Props extends TextProps {
+interface Props extends PlainTextProps {
   kind?: keyof typeof TYPE
   color?: keyof Colors
   centered?: boolean
@@ -33,7 +35,7 @@ export function Text({
   const inks = useInks()
   const limit = Math.min(useContext(ScaleLimit), LARGE_TEXT.largest / TYPE[kind].fontSize)
   return (
-    <NativeText
+    <PlainText
       maxFontSizeMultiplier={Math.max(1, limit)}
       {...text}
       style={[styles[kind], inks[color], centered && styles.centered, style]}

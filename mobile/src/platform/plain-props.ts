@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react'
+import type { AccessibilityProps, GestureResponderEvent, TextProps, ViewProps } from 'react-native'
+
+/** Only what a browser's element takes as it is. */
+type Described = Pick<
+  AccessibilityProps,
+  'role' | Extract<keyof AccessibilityProps, `aria-${string}`>
+> & {
+  id?: string
+  children?: ReactNode
+}
+
+export type PlainViewProps = Described & Pick<ViewProps, 'style'>
+
+export type PlainTextProps = Described &
+  Pick<
+    TextProps,
+    'style' | 'numberOfLines' | 'selectable' | 'allowFontScaling' | 'maxFontSizeMultiplier'
+  > & { 'aria-level'?: number }
+
+export interface PlainPressableProps extends PlainViewProps {
+  disabled?: boolean
+  onPress?(event: GestureResponderEvent): void
+}
