@@ -102,11 +102,10 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
 
   /** Draws what has come into view. */
   function fill(): void {
-    if (!box.current) return
-    const layout = measure(box.current, drawn.first, seen.current.layout)
+    const layout = measure(box.current!, drawn.first, seen.current.layout)
     // With a height of its own, the list is never short for a moment, which would move it.
     const height = topOfRow(layout, rows.length)
-    box.current.style.minHeight = `${height}px`
+    box.current!.style.minHeight = `${height}px`
     const { scrollTop, clientHeight } = scroller()
     const screenful = Math.ceil((clientHeight + DRAW_AHEAD) / layout.rowHeight)
     seen.current = { drawn, layout, scrollTop, screenful }
@@ -124,6 +123,7 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
   }
 
   function followScroll(): void {
+    if (!box.current) return
     fill()
     const { layout, scrollTop } = seen.current
     if (rows.length > 0) props.onTopRow?.(rows[rowAt(layout, rows.length, scrollTop + SPACE.sm)])

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native'
 import { OPACITY } from '@app/ui/tokens'
 import type { PlainPressableProps, PlainTextProps, PlainViewProps } from './plain-props'
 
-/** Only lays out and paints. Nothing in it may be placed absolutely. */
+/** Only lays out and paints. Give it `position: 'relative'` to place something absolutely in it. */
 export const PlainView: ComponentType<PlainViewProps> = View
 
 export const PlainText: ComponentType<PlainTextProps> = Text

@@ -1,6 +1,7 @@
 import { memo, useRef, useState, type ReactElement } from 'react'
 import { View, type GestureResponderEvent } from 'react-native'
 import type { Section } from '@domain/search/songbook'
+import { PlainView } from '@app/platform/plain-parts'
 import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE, TYPE } from '@app/ui/tokens'
@@ -104,7 +105,7 @@ interface LetterProps {
 const Letter = memo(function RailLetter({ letter, height, isCurrent }: LetterProps): ReactElement {
   const styles = useStyles()
   return (
-    <View aria-hidden style={[styles.slot, { height }]}>
+    <PlainView aria-hidden style={[styles.slot, { height }]}>
       {letter !== null && (
         <Text
           kind="tag"
@@ -115,7 +116,7 @@ const Letter = memo(function RailLetter({ letter, height, isCurrent }: LetterPro
           {letter}
         </Text>
       )}
-    </View>
+    </PlainView>
   )
 })
 
@@ -132,7 +133,7 @@ const useStyles = themed(colors => ({
     justifyContent: 'center',
   },
   rail: { width: RAIL_WIDTH },
-  slot: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  slot: { position: 'relative', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   letter: { position: 'absolute' },
   bubble: {
     position: 'absolute',
