@@ -1,3 +1,5 @@
+import { numberedName } from './namesakes'
+import { singersOf } from './partner'
 import type { Instant } from './time'
 import type { WaitEstimate } from './wait'
 
@@ -11,6 +13,13 @@ export interface StageTurn extends Omit<WaitEstimate, 'dropOutSec' | 'maySlip'> 
   artist: string
   title: string
 }
+
+export const whoSings = ({
+  singerName,
+  namesake,
+  partnerName,
+}: Pick<StageTurn, 'singerName' | 'namesake' | 'partnerName'>): string =>
+  singersOf(numberedName(singerName, namesake), partnerName)
 
 /** Who has the stage, and who has been called to it. */
 export interface CurrentTurns {

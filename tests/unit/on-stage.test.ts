@@ -4,7 +4,7 @@ import { boardOf } from '@app/queue/board'
 import { applyChange } from '@app/queue/changes'
 import { stageAction } from '@app/queue/wording'
 import { describeCall } from '@app/requests/wording'
-import { describeNoQueue, whoSings } from '@app/stage/wording'
+import { describeNoQueue } from '@app/stage/wording'
 import { describeBreak, isOnStage } from '@domain/on-stage'
 
 const instant = time => `2027-01-08T${time}:00.000Z`

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { describeReturn } from '@domain/on-stage'
-import type { StageTurn } from '@domain/stage'
+import { whoSings, type StageTurn } from '@domain/stage'
 import type { Instant } from '@domain/time'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { DARK } from '@app/ui/kit/Text'
 import { RADIUS, SPACE } from '@app/ui/tokens'
 import { PADDING, StageText } from './StageText'
-import { whoSings } from './wording'
 
 const LONG_NAME = 16
 

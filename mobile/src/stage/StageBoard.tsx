@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { venueLink } from '@domain/links'
 import { isStillAhead } from '@domain/on-stage'
 import { shortAddress } from '@domain/poster'
-import { STAGE_ROWS, type Stage, type StageTurn } from '@domain/stage'
+import { whoSings, STAGE_ROWS, type Stage, type StageTurn } from '@domain/stage'
 import { SECOND } from '@domain/time'
 import { describeWait } from '@domain/wait'
 import { useAccount } from '@app/api/current-account'
@@ -17,7 +17,7 @@ import { DARK } from '@app/ui/kit/Text'
 import { RADIUS, SPACE, STAGE } from '@app/ui/tokens'
 import { FollowingTurn, MainTurn, OnBreak } from './Headlines'
 import { PADDING, StageMessage, StageText } from './StageText'
-import { describeNoQueue, whoSings } from './wording'
+import { describeNoQueue } from './wording'
 
 const CODE_SIZE = STAGE.side - 2 * PADDING
 /** About as much of the house rules as takes the room of one singer's row. */

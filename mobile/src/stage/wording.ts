@@ -1,15 +1,6 @@
-import { numberedName } from '@domain/namesakes'
-import { singersOf } from '@domain/partner'
-import type { Stage, StageTurn } from '@domain/stage'
+import type { Stage } from '@domain/stage'
 import { calendarDate, describeComingDay, describeInstant } from '@domain/time'
 import { opensTonight } from '@domain/venue-status'
-
-export const whoSings = ({
-  singerName,
-  namesake,
-  partnerName,
-}: Pick<StageTurn, 'singerName' | 'namesake' | 'partnerName'>): string =>
-  singersOf(numberedName(singerName, namesake), partnerName)
 
 const CLOSED = 'Requests are closed'
 
