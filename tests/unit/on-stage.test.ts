@@ -6,6 +6,7 @@ import { stageAction } from '@app/queue/wording'
 import { describeCall } from '@app/requests/wording'
 import { describeNoQueue } from '@app/stage/wording'
 import { describeBreak, isOnStage } from '@domain/on-stage'
+import { whoSings } from '@domain/stage'
 
 const instant = time => `2027-01-08T${time}:00.000Z`
 const at = time => Date.parse(instant(time))
