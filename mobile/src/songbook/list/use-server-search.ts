@@ -1,7 +1,8 @@
 // The server answers searches until the device has the book and has indexed it.
 import { keepPreviousData } from '@tanstack/react-query'
 import { useMemo } from 'react'
-import { packSongs, type NumberedSong } from '@domain/search/pack'
+import type { NumberedSong } from '@domain/search/pack'
+import { packSongs } from '@domain/search/packer'
 import { Songbook } from '@domain/search/songbook'
 import { splitSongId, type Song, type SongPage } from '@domain/song'
 import { tagText } from '@domain/song-tags'
