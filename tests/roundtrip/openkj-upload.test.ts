@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 import { isNewSong, MAX_BOOK_SONGS } from '@domain/song'
 import { UPLOAD_SILENCE } from '@domain/song-upload'
+import { HOUR } from '@domain/time'
 import {
   changeSong,
   deleteSongs,
@@ -138,6 +139,25 @@ test('songs between batches, or past where an upload stopped, are not called mis
   expect(found.uploads).toMatchObject([{ state: 'finished', received: 2098, skippedCount: 2 }])
   expect(titlesOf(found.missing)).toEqual(['Air 00007 (sold)', 'Sold too'])
   expect(titlesOf(found.unsure)).toEqual(['Renamed'])
+})
+
+test('one undo takes back an upload that was cut short and its retry, but no earlier upload', async () => {
+  const { server, http, upload, uploads } = await start()
+  const undo = async () => undoImport(http, (await uploads()).items[0].importId)
+  const songCount = async () => (await fetchLastImport(http)).songCount
+  const library = numbered(1100)
+  await upload([song('Bo Day', 'Earlier')])
+  await upload(library, { stopAfter: 1 })
+  await upload([song('Abe', 'Bought since'), ...library])
+  expect((await uploads()).items).toMatchObject([{ received: 1100, added: 1101 }])
+  await undo()
+  expect(await songCount()).toBe(1)
+
+  await upload(library, { stopAfter: 1 })
+  server.setTime(server.context.now() + HOUR)
+  await upload(library)
+  await undo()
+  expect(await songCount()).toBe(1001)
 })
 
 test('a song is missing only when no rig has it', async () => {

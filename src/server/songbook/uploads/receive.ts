@@ -13,9 +13,10 @@ import {
   uploadOrderOf,
   type RejectedSong,
 } from '@domain/song-upload'
-import { MINUTE } from '@domain/time'
+import { HOUR, MINUTE } from '@domain/time'
 import { counted } from '@domain/wording'
 import type { Command, Context } from '../../db/context'
+import type { Db } from '../../db/store'
 import { badInput, conflict, Refusal } from '../../http/refusal'
 import { userTopic } from '../../live/topics'
 import { changeBook } from '../changes'
@@ -31,6 +32,8 @@ import { cleanName, forgetStaleNames, saveUploadedNames } from './names'
 const MAX_BATCHES = (2 * MAX_BOOK_SONGS) / FULL_BATCH
 /** After this long, a batch belongs to another upload, whose opening call was lost. */
 const LONGEST_PAUSE = 10 * MINUTE
+/** An upload that begins this soon after one that was cut short is its retry. */
+const RETRIED_WITHIN = HOUR
 
 interface Batch {
   size: number
@@ -80,13 +83,29 @@ function readBatch(rows: readonly unknown[]): Batch {
   }
 }
 
-/** Takes the place of the rig's last upload. */
+const lastUploadOf = (db: Db, book: SongbookRow, rig: number): Promise<UploadRow | undefined> =>
+  db
+    .selectFrom('uploads')
+    .selectAll()
+    .where('songbookId', '=', book.id)
+    .where('rig', '=', rig)
+    .executeTakeFirst()
+
+const canBeRetried = (upload: UploadRow, book: SongbookRow, now: number): boolean =>
+  upload.state === 'arriving' &&
+  !upload.isUndone &&
+  upload.importId === book.lastImportId &&
+  now - upload.lastBatchAt < RETRIED_WITHIN
+
+/** Takes the place of the rig's last upload. A retry carries on its import, so one Undo has both. */
 async function openUpload(command: Command, book: SongbookRow, rig: number): Promise<UploadRow> {
   if (!Number.isInteger(rig) || rig < 1 || rig > MAX_RIGS)
     throw badInput(`The system ID must be from 1 to ${MAX_RIGS}.`)
   const { db, now } = command
+  const last = await lastUploadOf(db, book, rig)
+  const retried = last && canBeRetried(last, book, now) ? last : undefined
   const upload: UploadRow = {
-    importId: randomUUID(),
+    importId: retried?.importId ?? randomUUID(),
     songbookId: book.id,
     rig,
     state: 'arriving',
@@ -94,7 +113,7 @@ async function openUpload(command: Command, book: SongbookRow, rig: number): Pro
     notNew: book.uploadsNotNew,
     batches: 0,
     received: 0,
-    added: 0,
+    added: retried?.added ?? 0,
     rejectedCount: 0,
     lastSongNumber: book.lastSongNumber,
     lastBatchAt: now,
@@ -113,12 +132,7 @@ async function uploadTaking(
   { checksum }: Batch,
 ): Promise<UploadRow | null> {
   const { db, now } = command
-  const upload = await db
-    .selectFrom('uploads')
-    .selectAll()
-    .where('songbookId', '=', book.id)
-    .where('rig', '=', rig)
-    .executeTakeFirst()
+  const upload = await lastUploadOf(db, book, rig)
   if (!upload || now - upload.lastBatchAt > LONGEST_PAUSE) return openUpload(command, book, rig)
   const last = await db
     .selectFrom('uploadBatches')
@@ -152,7 +166,7 @@ async function storeBatch(
   if (!upload) return
   const { importId, notNew } = upload
   const { checksum, first, last } = batch
-  const part = upload.batches + 1
+  const batches = upload.batches + 1
 
   const numbers = new Map(known)
   const unknown = batch.songs.filter(({ duplicateKey }) => !numbers.has(duplicateKey))
@@ -161,6 +175,8 @@ async function storeBatch(
     noRoom ? unknown.map(({ song }) => ({ ...song, reason: noRoom })) : [],
   )
   if (fresh.length > 0) {
+    // A retry counts its batches from 1 again, so a part is named by its first song's number.
+    const part = book.lastSongNumber + 1
     const write = partWriter(
       {
         fresh: fresh.map(({ song: { artist, title }, fingerprint }) => ({
@@ -188,7 +204,7 @@ async function storeBatch(
     .insertInto('uploadBatches')
     .values({
       importId,
-      batch: part,
+      batch: batches,
       checksum,
       first,
       last,
@@ -202,7 +218,7 @@ async function storeBatch(
     .updateTable('uploads')
     .set({
       state: isLast ? 'finished' : 'arriving',
-      batches: part,
+      batches,
       received: upload.received + batch.size,
       added,
       rejectedCount: upload.rejectedCount + rejected.length,
