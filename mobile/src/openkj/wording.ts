@@ -31,7 +31,7 @@ export function describeContact({ lastCalledAt }: OpenkjStatus, now: number): Co
   return {
     label: 'Not calling',
     tone: 'neutral',
-    detail: `OpenKJ last called ${when}. If it is running, press Test in its network settings to see why.`,
+    detail: `OpenKJ last called ${when}. It pauses after an hour untouched, so move the mouse over it. If that does not help, press Test in its network settings to see why.`,
   }
 }
 

@@ -15,7 +15,7 @@ import { Column, Row } from '@app/ui/kit/Stack'
 import { SwitchRow } from '@app/ui/kit/SwitchRow'
 import { Text } from '@app/ui/kit/Text'
 import { useForgetUpload, useSaveUploadSettings, useUploads } from './hooks'
-import { countsLine, CUT_SHORT, skippedLine, STATES } from './wording'
+import { countsLine, CUT_SHORT, SKIPPED, skippedTitle, STATES } from './wording'
 
 const FORGET = {
   title: 'Forget this system?',
@@ -25,6 +25,7 @@ const FORGET = {
 
 function RigUpload({ upload, isAlone }: { upload: Upload; isAlone: boolean }): ReactElement {
   const { rig, importId, state, skippedCount, lastBatchAt } = upload
+  const navigation = useNavigation()
   const now = useNow(10 * SECOND)
   const when = now - Date.parse(lastBatchAt) < MINUTE ? 'just now' : timeSince(lastBatchAt, now)
   const forgetting = useForgetUpload()
@@ -44,9 +45,15 @@ function RigUpload({ upload, isAlone }: { upload: Upload; isAlone: boolean }): R
       )}
       {state === 'cutShort' && <Notice tone="danger" message={CUT_SHORT} />}
       {state === 'finished' && skippedCount > 0 && (
-        <Text kind="detail" color="dim">
-          {skippedLine(skippedCount)}
-        </Text>
+        <>
+          <Notice title={skippedTitle(skippedCount)} message={SKIPPED} />
+          <Button
+            label="Import its export"
+            look="secondary"
+            compact
+            onPress={() => navigation.navigate('Import')}
+          />
+        </>
       )}
       {state !== 'arriving' && <UndoImportButton importId={importId} label="Undo this upload" />}
       {!isAlone && (

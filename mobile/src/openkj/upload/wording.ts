@@ -17,8 +17,10 @@ export function countsLine({ received, added, rejectedCount }: Upload): string {
 export const CUT_SHORT =
   'It was cancelled or lost its connection, whatever OpenKJ said. What arrived is in your book. Upload again for the rest.'
 
-export const skippedLine = (count: number): string =>
-  `OpenKJ left out ${counted(count, 'song')}, as it does after every 1,000. Its CSV export has them all.`
+export const skippedTitle = (count: number): string => `OpenKJ left out ${counted(count, 'song')}`
+
+export const SKIPPED =
+  'Every upload skips a song after each 1,000. Its export has them all: under Karaoke, Manage Karaoke DB, press Export CSV, and import that file here.'
 
 export const missingLine = ({ total }: AbsentSongs): string =>
   total === 0
