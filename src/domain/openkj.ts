@@ -8,6 +8,8 @@ export const openkjAddress = (serverUrl: string): string => `${serverUrl}/openkj
 export interface OpenkjStatus {
   /** Null while there is no key. */
   createdAt: Instant | null
+  /** There is no key because the account's password was changed or reset. */
+  endedWithPassword: boolean
   lastCalledAt: Instant | null
   /** The venue that OpenKJ last asked about. */
   venueId: string | null

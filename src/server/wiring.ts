@@ -5,6 +5,7 @@ import type { Command, Context, Hooks } from './db/context'
 import type { Api } from './http/api'
 import { stageTopic, userTopic } from './live/topics'
 import * as night from './night'
+import * as openkj from './openkj'
 import * as songbook from './songbook'
 import * as venues from './venues'
 
@@ -16,6 +17,7 @@ export const HOOKS: Hooks = {
     for (const venue of await venues.venuesOwnedBy(command.db, accountId))
       venues.tellVenue(command, venue)
   },
+  passwordReplaced: openkj.endKeyWithPassword,
   eraseHostData: songbook.eraseBook,
   async accountDeleted(command, { id, role }) {
     if (role === 'host') await venues.removeHostVenues(command, id)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, onTestFinished, test } from 'vitest'
+import { changePassword, resetPassword } from '@app/account/api'
 import { closeSession, fetchTonight, openSession, setLastCall } from '@app/night/api'
 import {
   fetchOpenkjStatus,
@@ -17,10 +18,11 @@ import {
 } from '@app/queue/api'
 import { skipNoShow } from '@app/queue/away/api'
 import { changeRequest } from '@app/requests/api'
+import { issueResetCode } from '../../src/server/accounts'
 import { buildApp } from '../../src/server/app'
 import { RATE_LIMITS } from '../../src/server/http/rate-limits'
 import { connectOpenkj, openkjWith } from '../support/openkj'
-import { addVenue, clientFor, newGuest, newHost, openNight } from '../support/scene'
+import { addVenue, clientFor, newGuest, newHost, openNight, PASSWORD } from '../support/scene'
 import { startServer } from '../support/server'
 
 const isId = number => Number.isInteger(number) && number > 0 && number < 2 ** 31
@@ -65,6 +67,28 @@ describe('the key', () => {
     await revokeOpenkjKey(host.http)
     expect(await second('getSerial')).toMatchObject(refused('revoked'))
     expect((await fetchOpenkjStatus(host.http)).createdAt).toBeNull()
+  })
+
+  test('ends when the password is changed or reset, and the host is told why', async () => {
+    const server = await startServer()
+    const [host, other] = [await newHost(server), await newHost(server, 'Kim')]
+    const others = await connectOpenkj(server, other)
+    const ended = { createdAt: null, lastCalledAt: null, endedWithPassword: true }
+
+    const first = await connectOpenkj(server, host)
+    await changePassword(host.http, { currentPassword: PASSWORD, newPassword: 'another long one' })
+    expect(await first('getSerial')).toMatchObject(refused('revoked'))
+    expect(await fetchOpenkjStatus(host.http)).toMatchObject(ended)
+
+    const second = await connectOpenkj(server, host)
+    expect((await second('getSerial')).error).toBe(false)
+    expect((await fetchOpenkjStatus(host.http)).endedWithPassword).toBe(false)
+    const code = await server.context.command(command => issueResetCode(command, host.user.id))
+    const reset = { email: host.user.email, code, password: PASSWORD }
+    const { token } = await resetPassword(clientFor(server), reset)
+    expect(await second('getSerial')).toMatchObject(refused('revoked'))
+    expect(await fetchOpenkjStatus(clientFor(server, token))).toMatchObject(ended)
+    expect((await others('getSerial')).error).toBe(false)
   })
 
   test('is no token, a token is no key, and it ends with its account', async () => {

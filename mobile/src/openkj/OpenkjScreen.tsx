@@ -26,6 +26,20 @@ import { describeContact, timeSince } from './wording'
 
 const REFUSAL_SHOWN_FOR = HOUR
 
+const NO_KEY = {
+  icon: Disc3,
+  title: 'Stop retyping requests',
+  message:
+    'If OpenKJ plays your tracks, each request that you accept appears there with its singer and key. It can upload your songbook too.',
+}
+
+const KEY_ENDED = {
+  icon: KeyRound,
+  title: 'OpenKJ needs a new key',
+  message:
+    'The last one was revoked when your password changed. No requests reach OpenKJ until you make another and paste it there.',
+}
+
 const REPLACE = {
   title: 'Make a new key?',
   message: 'The present key stops working at once, so OpenKJ needs the new one.',
@@ -61,11 +75,7 @@ export default function OpenkjScreen(): ReactElement {
         {loaded =>
           loaded.createdAt === null ? (
             <>
-              <EmptyState
-                icon={Disc3}
-                title="Stop retyping requests"
-                message="If OpenKJ plays your tracks, each request that you accept appears there with its singer and key. It can upload your songbook too."
-              />
+              <EmptyState {...(loaded.endedWithPassword ? KEY_ENDED : NO_KEY)} />
               <UploadCard hasKey={false} />
             </>
           ) : (

@@ -4,6 +4,7 @@ import { credentialsSchema, passwordChangeSchema, profileSchema } from '@domain/
 import { EmailField, NameField, PasswordField } from '@app/account/fields'
 import { useAddCredentials, useChangePassword, useUpdateProfile } from '@app/account/hooks'
 import { NAME_HINTS } from '@app/account/wording'
+import { KeyEndsNotice } from '@app/openkj/KeyEndsNotice'
 import { useForm } from '@app/ui/kit/forms'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { Submit } from '@app/ui/kit/Submit'
@@ -45,7 +46,7 @@ export function NameSheet({ user, onClose }: AccountSheetProps): ReactElement {
   )
 }
 
-export function PasswordSheet({ onClose }: AccountSheetProps): ReactElement {
+export function PasswordSheet({ user, onClose }: AccountSheetProps): ReactElement {
   const change = useChangePassword()
   const form = useForm({
     initialValues: { currentPassword: '', newPassword: '' },
@@ -66,6 +67,7 @@ export function PasswordSheet({ onClose }: AccountSheetProps): ReactElement {
         {...form.field('newPassword')}
         onSubmitEditing={form.submit}
       />
+      {user.role === 'host' && <KeyEndsNotice />}
       <Submit label="Save password" write={change} onPress={form.submit} />
     </Sheet>
   )

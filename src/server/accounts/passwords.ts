@@ -14,6 +14,13 @@ import type { UserRow } from './tables'
 import { hashSecret, hashTypedCode, newTypedCode, revokeTokens, type Caller } from './tokens'
 import { changeUser, findByEmail, lockUser, signIn, signInMethodOf } from './users'
 
+declare module '../db/context' {
+  interface Hooks {
+    /** Ends whatever else someone who knew the old password could have kept. */
+    passwordReplaced(command: Command, accountId: string): Promise<void>
+  }
+}
+
 /** Keyboards compose accents differently, and the same password must work on all of them. */
 const normalised = (password: string): string => password.normalize('NFKC')
 
@@ -67,6 +74,7 @@ async function replacePassword(
   const user = await changeUser(command, userId, { passwordHash })
   await command.db.deleteFrom('resetCodes').where('userId', '=', userId).execute()
   await revokeTokens(command, userId, { except: keptTokenHash })
+  await command.hooks.passwordReplaced(command, userId)
   return user
 }
 

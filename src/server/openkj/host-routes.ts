@@ -8,6 +8,7 @@ import { listAgain, readTaken } from './listings'
 
 const statusReply = replySchema<OpenkjStatus>({
   createdAt: instant.allow(null),
+  endedWithPassword: Joi.boolean(),
   lastCalledAt: instant.allow(null),
   venueId: Joi.string().allow(null),
   refusal: replySchema<NonNullable<OpenkjStatus['refusal']>>({

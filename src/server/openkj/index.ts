@@ -1,2 +1,3 @@
 export { hostRoutes } from './host-routes'
+export { endKeyWithPassword } from './keys'
 export { protocolRoute } from './protocol-route'

@@ -54,13 +54,29 @@ export async function revokeKey(command: Command, hostId: string): Promise<void>
   tellHost(command, hostId)
 }
 
+/** No key hashes to this, since a hash has no space. */
+const endedHashOf = (hostId: string): string => `ended ${hostId}`
+
+/** The row stays, so that the host's screen can say why OpenKJ has stopped. */
+export async function endKeyWithPassword(command: Command, hostId: string): Promise<void> {
+  const { numUpdatedRows } = await command.db
+    .updateTable('openkjKeys')
+    .set({ hash: endedHashOf(hostId) })
+    .where('hostId', '=', hostId)
+    .executeTakeFirst()
+  if (numUpdatedRows > 0) tellHost(command, hostId)
+}
+
 export async function readStatus(db: Db, hostId: string): Promise<OpenkjStatus> {
-  const key = await db
+  const row = await db
     .selectFrom('openkjKeys')
     .selectAll()
     .where('hostId', '=', hostId)
     .executeTakeFirst()
+  const endedWithPassword = row?.hash === endedHashOf(hostId)
+  const key = endedWithPassword ? undefined : row
   return {
+    endedWithPassword,
     createdAt: toInstantOrNull(key?.createdAt ?? null),
     lastCalledAt: toInstantOrNull(key?.lastCalledAt ?? null),
     venueId: key?.venueId ?? null,

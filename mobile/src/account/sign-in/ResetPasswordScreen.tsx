@@ -19,7 +19,7 @@ export default function ResetPasswordScreen(): ReactElement {
     <Screen title="Reset password">
       <Text color="dim">
         This server sends no mail. Ask whoever runs it for a reset code, then choose a new password
-        here. Your other devices will be signed out.
+        here. Your other devices will be signed out, and a host’s OpenKJ key is revoked.
       </Text>
       <EmailField {...form.field('email')} />
       <Field
