@@ -114,8 +114,9 @@ export const deviceKeyOf = (request: FastifyRequest): string | undefined =>
 export const guestTokenOf = (request: FastifyRequest): string | undefined =>
   cookieOf(request, GUEST_COOKIE)
 
+/** Left to itself, `clearCookie` names the path "/", where the browser has no such cookie. */
 export const clearGuestCookie = (reply: FastifyReply): void =>
-  void reply.clearCookie(GUEST_COOKIE, OPTIONS)
+  void reply.clearCookie(GUEST_COOKIE, { ...OPTIONS, path: undefined })
 
 /** Ties a sign-in to the calling device. A guest's cookie is their token, and so ends with it. */
 export async function keepOnDevice(
