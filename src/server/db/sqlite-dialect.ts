@@ -10,6 +10,7 @@ import {
   type CompiledQuery,
   type DatabaseConnection,
   type Dialect,
+  type LimitNode,
   type QueryResult,
   type SelectModifierNode,
 } from 'kysely'
@@ -75,6 +76,12 @@ class Compiler extends SqliteQueryCompiler {
     }
     const rows = raw`(select value from json_each(${JSON.stringify(list.values)}))`
     super.visitBinaryOperation({ ...node, rightOperand: rows.toOperationNode() })
+  }
+
+  /** SQLite plans a statement afresh at every run if its limit is a bare parameter. */
+  protected override visitLimit(node: LimitNode): void {
+    super.visitLimit(node)
+    this.append(' + 0')
   }
 
   /** SQLite has one writer, so the row locks that PostgreSQL needs are left out. */

@@ -33,41 +33,48 @@ const lastPosition = prepared((db, { sessionId }: Placeholders<{ sessionId: stri
     .where('position', '>', 0),
 )
 
-async function settleMoves(command: Command, sessionId: string): Promise<void> {
-  const moved = await command.db
-    .updateTable('requests')
-    .set({ position: sql`-"position"`, updatedAt: command.now })
-    .where('sessionId', '=', sessionId)
-    .where('position', '<', 0)
-    .returning(PATRON_IDS)
-    .execute()
-  tellPatrons(command, moved)
-}
+const startMoves = prepared(
+  (db, move: Placeholders<{ sessionId: string; behind: number; places: number }>) =>
+    db
+      .updateTable('requests')
+      .set({ position: sql`-("position" + ${move.places})` })
+      .where('sessionId', '=', move.sessionId)
+      .where('position', '>', move.behind),
+)
 
-/** Moves everyone behind a position that has just been left one place up. */
-export async function closeGap(command: Command, sessionId: string, gap: number): Promise<void> {
-  await command.db
+const endMoves = prepared((db, move: Placeholders<{ sessionId: string; now: number }>) =>
+  db
     .updateTable('requests')
-    .set({ position: sql`1 - "position"` })
-    .where('sessionId', '=', sessionId)
-    .where('position', '>', gap)
-    .execute()
+    .set({ position: sql`-"position"`, updatedAt: move.now })
+    .where('sessionId', '=', move.sessionId)
+    .where('position', '<', 0)
+    .returning(PATRON_IDS),
+)
+
+const settleMoves = async (command: Command, sessionId: string): Promise<void> =>
+  tellPatrons(command, await endMoves.all(command.db, { sessionId, now: command.now }))
+
+/** Moves everyone behind a position one place up or down. */
+async function shift(
+  command: Command,
+  sessionId: string,
+  behind: number,
+  places: -1 | 1,
+): Promise<void> {
+  await startMoves.all(command.db, { sessionId, behind, places })
   await settleMoves(command, sessionId)
 }
+
+/** For a position that has just been left. */
+export const closeGap = (command: Command, sessionId: string, gap: number): Promise<void> =>
+  shift(command, sessionId, gap, -1)
 
 /** The position for a request that is being accepted, with everyone behind it moved one place down. */
 async function makePlace(command: Command, { venue, request }: LockedRequest): Promise<number> {
   const { db } = command
   const end = ((await lastPosition.first(db, request))?.last ?? 0) + 1
   const position = venue.rotation ? await fairPositionIn(db, request, end) : end
-  if (position === end) return end
-  await db
-    .updateTable('requests')
-    .set({ position: sql`-1 - "position"` })
-    .where('sessionId', '=', request.sessionId)
-    .where('position', '>=', position)
-    .execute()
-  await settleMoves(command, request.sessionId)
+  if (position < end) await shift(command, request.sessionId, position - 1, 1)
   return position
 }
 

@@ -8,6 +8,13 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .on('requests')
     .columns(['accountId', 'createdAt'])
     .execute()
+  await schema.dropIndex('requests_by_account').execute()
+  await schema
+    .createIndex('rejected_by_account')
+    .on('requests')
+    .columns(['accountId', 'sessionId'])
+    .where(sql<boolean>`"status" = 'rejected'`)
+    .execute()
   await schema
     .createIndex('calls_by_account')
     .on('requests')
