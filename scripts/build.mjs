@@ -32,7 +32,11 @@ if (!(process.argv.includes('--if-stale') && isCurrent())) {
   rmSync('dist/server', { recursive: true, force: true })
   await vite.build({ configFile: 'mobile/vite.config.mjs', logLevel: 'warn' })
   await esbuild.build({
-    entryPoints: { cli: 'src/server/cli/main.ts', worker: 'src/server/songbook/worker.ts' },
+    entryPoints: {
+      cli: 'src/server/cli/main.ts',
+      worker: 'src/server/songbook/worker.ts',
+      checkpointer: 'src/server/db/checkpointer.ts',
+    },
     outdir: 'dist/server',
     bundle: true,
     splitting: true,

@@ -5,11 +5,11 @@ import { yieldToOthers } from '../common/background'
 import { migrate } from './migrate'
 import { sqliteDialect } from './sqlite-dialect'
 import { refuseCutShort } from './sqlite-file'
+import { WriteAheadLog } from './sqlite-log'
 import { closeOnFailure, type Db, type Notice, type Store, type Work } from './store'
 
 export const IN_MEMORY = ':memory:'
 
-const LOG_ERASE_INTERVAL = 30 * SECOND
 const UNHEARD_CHECK_INTERVAL = SECOND
 const BUSY_TIMEOUT = 5 * SECOND
 /** Then the batch is committed, so that its replies go out and other calls are read. */
@@ -31,13 +31,14 @@ const countUnheard = (database: Database): number =>
 class SqliteStore implements Store {
   readonly db: Db
   private readonly writeDb: Db
+  private readonly log: WriteAheadLog
   private readonly savepoint: Statement
   private readonly release: Statement
   private readonly listeners: ((notice: Notice) => void)[] = []
   private readonly waiting: PendingWork[] = []
   private wentUnheard = false
   private draining: Promise<void> | null = null
-  private readonly timers = [setInterval(() => this.eraseLog(), LOG_ERASE_INTERVAL).unref()]
+  private readonly timers: NodeJS.Timeout[] = []
 
   constructor(
     private readonly writer: Database,
@@ -45,6 +46,7 @@ class SqliteStore implements Store {
   ) {
     this.writeDb = new Kysely({ dialect: sqliteDialect(writer) })
     this.db = new Kysely({ dialect: sqliteDialect(reader) })
+    this.log = new WriteAheadLog(writer)
     this.savepoint = writer.prepare('savepoint job')
     this.release = writer.prepare('release job')
   }
@@ -83,22 +85,10 @@ class SqliteStore implements Store {
   async close(): Promise<void> {
     for (const timer of this.timers) clearInterval(timer)
     await this.draining
+    await this.log.close()
     if (this.wentUnheard) this.writer.pragma(`user_version = ${countUnheard(this.writer) + 1}`)
     this.reader.close()
     this.writer.close()
-  }
-
-  /** `secure_delete` clears deleted rows from the main file, but the log keeps its older pages. */
-  private eraseLog(): void {
-    if (this.writer.inTransaction) return
-    // A backup that is reading must not make the server wait.
-    this.writer.pragma('busy_timeout = 0')
-    try {
-      this.writer.pragma('wal_checkpoint(TRUNCATE)')
-    } catch {
-      // The log stays whole, and the next write reports the disk's fault.
-    }
-    this.writer.pragma(`busy_timeout = ${BUSY_TIMEOUT}`)
   }
 
   private async drain(): Promise<void> {
@@ -127,6 +117,7 @@ class SqliteStore implements Store {
       return
     }
     for (const settle of afterCommit) settle()
+    this.log.afterCommit()
   }
 
   private async run({ work, resolve, reject }: PendingWork): Promise<() => void> {
