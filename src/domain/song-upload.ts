@@ -70,9 +70,16 @@ export interface Gap {
   before: string | null
 }
 
+const NOT_ASCII = /[^ -~]/
+
+const lowerAToZ = (text: string): string =>
+  NOT_ASCII.test(text)
+    ? text.replace(/[A-Z]+/g, letters => letters.toLowerCase()).replace(/\0/g, ' ')
+    : text.toLowerCase()
+
 /** Sorts as OpenKJ does: by artist and then title, ignoring the case of A to Z only. */
 export const uploadOrderOf = ({ artist, title }: SongName): string =>
-  `${artist}\x01${title}`.replace(/[A-Z]+/g, letters => letters.toLowerCase()).replace(/\0/g, ' ')
+  `${lowerAToZ(artist)}\x01${lowerAToZ(title)}`
 
 /** `batches` are in the order in which they came, each with its first and last name in that order. */
 export function gapsOf(

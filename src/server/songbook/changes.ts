@@ -1,16 +1,14 @@
 // Large changes to a book. While a command runs nobody else can write, so it is left only the writing.
 import { setTimeout as sleep } from 'node:timers/promises'
 import { yieldToOthers } from '../common/background'
-import type { Command, Context } from '../db/context'
-import type { Db } from '../db/store'
+import { readerOf, type Command, type Context, type Reader } from '../db/context'
 import { lockBook, readOwnBook } from './songbooks'
 import type { SongbookRow } from './tables'
 
 /** Long enough for the calls that waited to be read, so that they are served before the next piece. */
 const REST_MS = 2
 
-export interface Reading {
-  db: Db
+export interface Reading extends Reader {
   book: SongbookRow
   /** Lets other calls in, unless this is inside a command. */
   pause(): Promise<void>
@@ -31,12 +29,12 @@ export async function changeBook<Result>(
   prepare: (reading: Reading) => Promise<Writing<Result>>,
 ): Promise<Result> {
   const read = await readOwnBook(context.db, ownerId)
-  const prepared = await prepare({ db: context.db, book: read, pause: yieldToOthers })
+  const prepared = await prepare({ ...readerOf(context), book: read, pause: yieldToOthers })
   await yieldToOthers()
   return context.command(async command => {
     const book = await lockBook(command, ownerId)
     const isAsRead = book.version === read.version && book.makers === read.makers
-    const write = isAsRead ? prepared : await prepare({ db: command.db, book, pause: noPause })
+    const write = isAsRead ? prepared : await prepare({ ...command, book, pause: noPause })
     return write(command, book)
   })
 }

@@ -31,6 +31,7 @@ interface PartChange {
 
 /** Saves one part, so that it can be undone. Fresh songs take the next numbers. */
 export function partWriter(
+  { book, now }: Pick<Reading, 'book' | 'now'>,
   { fresh, edited }: PartChange,
   { importId, part, checksum, fileName, notNew, moreToCome }: Part & { moreToCome?: boolean },
 ): Writing<void> {
@@ -39,26 +40,23 @@ export function partWriter(
   recoded.forEach(checkVersions)
   const size = sizeOf({ added: fresh, edited })
   const entry = logEntryOf({ ...name, fileName, added: fresh.length, edited })
+  const afterNumber = book.lastSongNumber
+  const makers = makersOf(book)
+  const addedAt = notNew ? now - NEW_SONG_PERIOD - DAY : now
+  const added = fresh.map((song, index) => {
+    const { code, otherCodes } = song.otherCodes ? codesFrom(versionsOf(song), makers) : song
+    const { artist, title, tags, fingerprint } = song
+    const number = afterNumber + index + 1
+    return { number, artist, title, code, otherCodes, tags, addedAt, fingerprint }
+  })
 
-  return async (command, book) => {
-    const { db, now } = command
-    const afterNumber = book.lastSongNumber
-    const makers = makersOf(book)
-    checkRoom(book, size)
-    const addedAt = notNew ? now - NEW_SONG_PERIOD - DAY : now
-    await insertSongs(
-      db,
-      book.id,
-      fresh.map((song, index) => {
-        const { code, otherCodes } = song.otherCodes ? codesFrom(versionsOf(song), makers) : song
-        const { artist, title, tags, fingerprint } = song
-        const number = afterNumber + index + 1
-        return { number, artist, title, code, otherCodes, tags, addedAt, fingerprint }
-      }),
-    )
+  return async (command, locked) => {
+    const { db } = command
+    checkRoom(locked, size)
+    await insertSongs(db, book.id, added)
     await setDetails(db, book.id, recoded)
-    await saveBook(command, book, size, { moreToCome })
-    await logChange(command, book, entry)
+    await saveBook(command, locked, size, { moreToCome })
+    await logChange(command, locked, entry)
     const lastNumber = afterNumber + fresh.length
     await db
       .insertInto('importParts')
@@ -69,7 +67,7 @@ export function partWriter(
 
 /** Its writing gives the rows whose songs the book already had. */
 async function preparePart(
-  { db, book, pause }: Reading,
+  { db, book, now, pause }: Reading,
   { songs, tagNames }: Upload,
   query: Part,
 ): Promise<Writing<number[]>> {
@@ -108,7 +106,7 @@ async function preparePart(
   }
   if (earlierTry || fresh.length + edited.length === 0) return async () => knownRows
   await pause()
-  const write = partWriter({ fresh, edited }, query)
+  const write = partWriter({ book, now }, { fresh, edited }, query)
   return (command, locked) => write(command, locked).then(() => knownRows)
 }
 

@@ -119,16 +119,34 @@ export async function* songPages(db: Db, songbookId: string): AsyncGenerator<Num
   }
 }
 
+const SONGS_A_SCAN = 20_000
+
+/** Tags have no index, so others are answered between scans. */
+async function hasTags(db: Db, songbookId: string): Promise<boolean> {
+  for (let after = 0; ;) {
+    const some = db
+      .selectFrom('songs')
+      .select(['number', 'tags'])
+      .where('songbookId', '=', songbookId)
+      .where('number', '>', after)
+      .orderBy('number')
+      .limit(SONGS_A_SCAN)
+    const { last, tagged } = await db
+      .selectFrom(some.as('some'))
+      .select(({ fn }) => [
+        fn.max<number | null>('number').as('last'),
+        fn.count<number>('tags').as('tagged'),
+      ])
+      .executeTakeFirstOrThrow()
+    if (last === null || tagged > 0) return tagged > 0
+    after = last
+    await yieldToOthers()
+  }
+}
+
 /** The book as CSV, a page at a time, in the order in which its songs were added. */
 export async function* exportBook(db: Db, songbookId: string): AsyncGenerator<string> {
-  const tagged = await db
-    .selectFrom('songs')
-    .select('number')
-    .where('songbookId', '=', songbookId)
-    .where('tags', 'is not', null)
-    .limit(1)
-    .executeTakeFirst()
-  const tags = tagged ? TAG_NAMES : []
+  const tags = (await hasTags(db, songbookId)) ? TAG_NAMES : []
   yield songsHeader(tags)
   for await (const songs of songPages(db, songbookId)) yield songLines(songs, tags)
 }

@@ -15,7 +15,8 @@ const ROWS_A_READ = 10 * ROWS_A_STATEMENT
 interface BulkStatement<Item> {
   /** `rows` stands for "(?, ?), (?, ?)". The book's id must be the only other parameter, and first. */
   build(rows: RawBuilder<unknown>): RawBuilder<unknown>
-  valuesOf(item: Item): unknown[]
+  /** Pushes one row's values. */
+  addValues(values: unknown[], item: Item): void
 }
 
 /** Building a statement costs more than running it, so one serves every chunk of its size. */
@@ -23,16 +24,18 @@ export async function runInChunks<Item>(
   db: Db,
   songbookId: string,
   items: readonly Item[],
-  { build, valuesOf }: BulkStatement<Item>,
+  { build, addValues }: BulkStatement<Item>,
 ): Promise<void> {
   let statement
   for (const chunk of chunksOf(items, ROWS_A_STATEMENT)) {
+    const parameters: unknown[] = [songbookId]
+    for (const item of chunk) addValues(parameters, item)
     if (!statement || chunk.length < ROWS_A_STATEMENT) {
-      const row = sql`(${sql.join(valuesOf(chunk[0]))})`
+      const firstRow: unknown[] = []
+      addValues(firstRow, chunk[0])
+      const row = sql`(${sql.join(firstRow)})`
       statement = build(sql.join(chunk.map(() => row))).compile(db)
     }
-    const parameters: unknown[] = [songbookId]
-    for (const item of chunk) parameters.push(...valuesOf(item))
     await db.executeQuery({ ...statement, parameters })
   }
 }
@@ -99,10 +102,9 @@ export async function insertSongs(
       sql`insert into "songs" (${sql.join(names.map(name => sql.id(name)))})
         select ${songbookId}, cast("column1" as integer), "column2", "column3", "column4",
           cast("column5" as bigint)${moreColumns} from (values ${rows}) as "added"`,
-    valuesOf(song) {
-      const values = [song.number, song.artist, song.title, song.code, song.addedAt]
+    addValues(values, song) {
+      values.push(song.number, song.artist, song.title, song.code, song.addedAt)
       for (const name of more) values.push(song[name] ?? null)
-      return values
     },
   })
   await saveFingerprints(db, songbookId, songs)
@@ -120,7 +122,7 @@ export async function setDetails(
         from (select cast(${songbookId} as text) as "book", cast("column1" as integer) as "song",
           "column2", "column3", "column4" from (values ${rows}) as "rows") as "given"
         where "songbookId" = "given"."book" and "number" = "given"."song"`,
-    valuesOf: song => [song.number, song.code, song.otherCodes, song.tags],
+    addValues: (values, song) => values.push(song.number, song.code, song.otherCodes, song.tags),
   })
 }
 

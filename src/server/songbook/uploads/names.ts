@@ -57,7 +57,7 @@ export async function saveUploadedNames(
         where true
         on conflict ("songbookId", "songNumber") do update set "name" = "excluded"."name"
         where "uploadedNames"."name" <> "excluded"."name"`,
-    valuesOf: ([number, name]) => [number, encode(name)],
+    addValues: (values, [number, name]) => values.push(number, encode(name)),
   })
 }
 

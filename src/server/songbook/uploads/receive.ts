@@ -55,13 +55,16 @@ const shortened = ({ artist, title }: SongName): SongName => ({
 function readBatch(rows: readonly unknown[]): Batch {
   const songs = new Map<string, Batch['songs'][0]>()
   const rejected: RejectedSong[] = []
-  const orders: string[] = []
+  let first: string | null = null
+  let last: string | null = null
   // OpenKJ fills each batch from its end.
   for (const row of [...rows].reverse() as (Partial<SongName> | null)[]) {
     const sent = { artist: textOf(row?.artist), title: textOf(row?.title) }
     const song = cleanName(sent)
     const reason = problemIn(song.artist, song.title, '') ?? problemIn(sent.artist, sent.title, '')
-    orders.push(uploadOrderOf(reason ? shortened(sent) : sent))
+    const order = uploadOrderOf(reason ? shortened(sent) : sent)
+    if (first === null || order < first) first = order
+    if (last === null || order > last) last = order
     const duplicateKey = duplicateKeyOf(song)
     if (reason) rejected.push({ ...shortened(song), reason })
     else if (!songs.has(duplicateKey))
@@ -72,12 +75,11 @@ function readBatch(rows: readonly unknown[]): Batch {
         fingerprint: fingerprintOf(song),
       })
   }
-  orders.sort()
   return {
     size: rows.length,
     checksum: crc32(JSON.stringify(rows)),
-    first: orders[0] ?? null,
-    last: orders[orders.length - 1] ?? null,
+    first,
+    last,
     songs: [...songs.values()],
     rejected,
   }
@@ -178,6 +180,7 @@ async function storeBatch(
     // A retry counts its batches from 1 again, so a part is named by its first song's number.
     const part = book.lastSongNumber + 1
     const write = partWriter(
+      { book, now },
       {
         fresh: fresh.map(({ song: { artist, title }, fingerprint }) => ({
           artist,
