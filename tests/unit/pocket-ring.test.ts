@@ -80,6 +80,36 @@ test('a proof that the singer or a real call cuts short decides nothing', async 
   expect([phone.saved, phone.state.step, player.isRinging]).toEqual([undefined, null, false])
 })
 
+test('the lock screen shows the place again after a test ring that goes unanswered', async () => {
+  const { pocket, player, phone, lock } = switchOn()
+  pocket.beginProof()
+  lock()
+  await wait(95)
+  expect(player.card.title).toBe('This is the test ring')
+  await wait(30)
+  expect([player.card.title, phone.state.step]).toEqual(['Position 3', 'asking'])
+})
+
+test('a test ring that got stuck does not sound later', async () => {
+  const { pocket, player, phone, lock } = switchOn()
+  player.ring = async () => !(player.isRinging = true)
+  pocket.beginProof()
+  lock()
+  await wait(95)
+  expect([phone.saved, player.isRinging]).toEqual(['paused', false])
+})
+
+test('a proof that was cut short does not hide a lost connection or a pause', () => {
+  const { pocket, player, phone, lock, unlock } = switchOn()
+  pocket.beginProof()
+  lock()
+  unlock()
+  expect(describePocket(phone.state, true)).toContain('showed nothing')
+  expect(describePocket(phone.state, false)).toContain('Listen for your name')
+  player.interrupt()
+  expect(describePocket(phone.state, true)).toContain('may not ring')
+})
+
 test('an interrupted ring is not counted on, says so, and resumes when the singer is back', async () => {
   const { pocket, player, lock, unlock } = switchOn()
   lock()

@@ -19,7 +19,7 @@ const runSerially = createSerialRunner()
 
 export const alertDevice: AlertDevice = {
   limit: isAndroid
-    ? 'With alerts allowed you can lock your phone. A strict battery saver can still cut the app off.'
+    ? 'With alerts allowed, the app tries to keep listening while your phone is locked. Some phones stop it, so keep the screen on to be sure.'
     : 'An iPhone that is locked, or in another app, cannot be woken by this app. You would get only a reminder at the estimated time.',
 
   install() {

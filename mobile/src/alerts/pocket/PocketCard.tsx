@@ -14,8 +14,8 @@ import { describePocket, OFFER } from './wording'
 
 function statusOf({ playback, step, result }: PocketState): { label: string; tone: Tone } {
   if (playback === 'off') return { label: 'Off', tone: 'neutral' }
-  if (step) return { label: 'Testing', tone: 'accent' }
   if (playback === 'paused') return { label: 'Paused', tone: 'danger' }
+  if (step) return { label: 'Testing', tone: 'accent' }
   if (!result) return { label: 'Untested', tone: 'accent' }
   return result === 'passed'
     ? { label: 'Tested', tone: 'success' }
@@ -64,8 +64,8 @@ function actionsOf(pocket: PocketRing, { playback, step, result }: PocketState):
     ]
   }
   const cancel: Action = ['Cancel the test', () => pocket.cancelProof()]
-  if (step === 'cutShort') return [['Test again', () => pocket.beginProof()], cancel]
-  if (step) return [cancel]
+  if (step && step !== 'cutShort') return [cancel]
   if (playback === 'paused') return [['Resume', () => pocket.start()], switchOff]
+  if (step) return [['Test again', () => pocket.beginProof()], cancel]
   return [[result ? 'Test again' : 'Test it', () => pocket.beginProof()], switchOff]
 }

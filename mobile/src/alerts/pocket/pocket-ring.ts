@@ -2,7 +2,7 @@ import { SECOND } from '@domain/time'
 import type { MediaCard, OpenPocketPlayer, PocketPlayer } from '@app/platform/pocket-device'
 import { advanceProof, type Proof, type ProofResult } from './proof'
 import { POCKET_OFF, type PocketState } from './state'
-import { PAUSED_CARD, PROOF_CARDS } from './wording'
+import { PAUSED_CARD, proofCard } from './wording'
 
 export interface PocketOptions {
   openPlayer: OpenPocketPlayer
@@ -80,7 +80,6 @@ export class PocketRing {
   }
 
   answerProof(wasHeard: boolean): void {
-    this.stopRinging()
     this.endProof(wasHeard ? 'passed' : 'unheard')
     this.update()
   }
@@ -104,7 +103,7 @@ export class PocketRing {
     const card = this.options.readCard()
     if (!card) return this.stop()
     this.followProof(player)
-    player.show(this.isPlaying ? (this.proof && PROOF_CARDS[this.proof.step]) || card : PAUSED_CARD)
+    player.show(this.isPlaying ? (proofCard(this.proof, Date.now()) ?? card) : PAUSED_CARD)
     this.report()
   }
 
@@ -122,13 +121,15 @@ export class PocketRing {
     if (!isDue) return
     void player.ring().then(rang => {
       if (this.proof !== next) return
-      if (rang) this.proof = { step: 'asking' }
+      if (rang) this.proof = { step: 'asking', rangAt: Date.now() }
       else this.endProof('paused')
       this.update()
     })
   }
 
   private endProof(result: ProofResult): void {
+    // A test ring that could not start would otherwise sound when the playback resumes.
+    this.stopRinging()
     this.proof = null
     this.result = result
     this.options.saveResult(result)

@@ -10,7 +10,8 @@ export type ProofResult = (typeof PROOF_RESULTS)[number]
 
 /** The singer's test of their own phone, while it is under way. */
 export type Proof =
-  | { step: 'awaitingLock' | 'cutShort' | 'ringing' | 'asking' }
+  | { step: 'awaitingLock' | 'cutShort' | 'ringing' }
+  | { step: 'asking'; rangAt: number }
   | { step: 'counting'; lockedAt: number; ranAt: number }
 
 export interface Conditions {

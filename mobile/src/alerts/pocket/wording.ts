@@ -1,4 +1,6 @@
+import { SECOND } from '@domain/time'
 import type { MediaCard } from '@app/platform/pocket-device'
+import { TRACK } from '@app/platform/pocket-track'
 import type { Proof, ProofResult } from './proof'
 import type { PocketState } from './state'
 
@@ -7,12 +9,16 @@ export const PAUSED_CARD: MediaCard = {
   body: 'Press play, so that this phone can ring.',
 }
 
-const RINGING_CARD: MediaCard = { title: 'This is the test ring', body: 'Unlock your phone.' }
+const RING_LASTS = (TRACK.quietFrom - TRACK.ringFrom) * SECOND
 
-export const PROOF_CARDS: Partial<Record<Proof['step'], MediaCard>> = {
-  counting: { title: 'Testing the ring', body: 'Leave your phone locked until it rings.' },
-  ringing: RINGING_CARD,
-  asking: RINGING_CARD,
+/** Null once the test ring is over: the singer may leave the question unanswered all night. */
+export function proofCard(proof: Proof | null, now: number): MediaCard | null {
+  if (proof?.step === 'counting') {
+    return { title: 'Testing the ring', body: 'Leave your phone locked until it rings.' }
+  }
+  const isRinging =
+    proof?.step === 'ringing' || (proof?.step === 'asking' && now - proof.rangAt < RING_LASTS)
+  return isRinging ? { title: 'This is the test ring', body: 'Unlock your phone.' } : null
 }
 
 export const OFFER =
@@ -33,7 +39,8 @@ const PROOF_STEPS: Record<Proof['step'], string> = {
 
 /** The only promise of a ring in a pocket, and the reasons for withholding it. */
 const RESULTS: Record<ProofResult, string> = {
-  passed: 'This phone rang while locked, so you can put it away. Keep the media volume up.',
+  passed:
+    'This phone rang while locked, so you can put it away. Keep the media volume up. Only your call rings: the heads-up and messages do not.',
   slept: 'This phone put the page to sleep in the test. Keep the screen on while you wait.',
   paused: 'This phone stopped the sound in the test. Keep the screen on while you wait.',
   cutOff: 'This phone lost its connection in the test. Keep the screen on while you wait.',
@@ -47,8 +54,9 @@ export function describePocket(
   connected: boolean,
 ): string | null {
   if (playback === 'off') return null
-  if (step) return PROOF_STEPS[step]
+  if (step && step !== 'cutShort') return PROOF_STEPS[step]
   if (playback === 'paused') return PAUSED
   if (!connected) return 'It cannot ring until the connection is back. Listen for your name.'
+  if (step) return PROOF_STEPS[step]
   return result ? RESULTS[result] : UNTESTED
 }
