@@ -56,7 +56,7 @@ async function joinAndAsk(page, name, title) {
 }
 
 test("a whole night on a venue's plain HTTP, with only what the oldest browsers have", async () => {
-  const server = await startServer({ time: FRIDAY_AFTERNOON })
+  const server = await startServer({ time: FRIDAY_AFTERNOON, settings: { sharedUrl: null } })
   const site = { url: server.url.replace('127.0.0.1', PLAIN_HOST) }
   const open = options => openApp(site, { prepare: removeNewerFeatures, ...options })
 
@@ -106,5 +106,6 @@ test("a whole night on a venue's plain HTTP, with only what the oldest browsers 
   await button(host, 'Close requests').click()
   await button(host, 'Close now').click()
   await see(ann, 'It closed before you could sing Daisy Bell.')
-  await see(tv, 'Requests are closed')
+  // It is still the afternoon, so the scheduled night is yet to come.
+  await see(tv, 'Requests open at')
 }, 300_000)
