@@ -43,9 +43,11 @@ export const letterRunsOf = (folded: string): string[] =>
 
 const ASCII_GAPS = /[^a-z0-9]{2,}|[^a-z0-9 ]/g
 const GAPS = /[^\p{L}\p{N}\p{M}]+/gu
+const PLAIN_WORDS = /^[a-zA-Z0-9]+(?: [a-zA-Z0-9]+)*$/
 
 /** A name's bare words. One with no letters at all, such as "!!!", stays as it is. */
 export function plainName(name: string): string {
+  if (PLAIN_WORDS.test(name)) return name.toLowerCase()
   const folded = foldText(name)
   const spelt = /['&]/.test(folded) ? folded.replace(/'/g, '').replace(/&/g, ' and ') : folded
   return spelt.replace(BEYOND_ASCII.test(spelt) ? GAPS : ASCII_GAPS, ' ').trim() || folded.trim()

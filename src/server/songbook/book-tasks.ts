@@ -20,8 +20,8 @@ export interface BookToPack {
 }
 
 /**
- * A page is UTF-8: these for each song, in the order of their numbers, all between tabs. No song's
- * text holds a tab, since `cleanSongText` makes it a space.
+ * A page is UTF-8: these for each song, each followed by a tab. No song's text holds a tab, since
+ * `cleanSongText` makes it a space.
  */
 export const ROW_COLUMNS = [
   'number',
@@ -34,21 +34,28 @@ export const ROW_COLUMNS = [
 ] as const
 
 function songsIn(page: Uint8Array): NumberedSong[] {
-  const cells = new TextDecoder().decode(page).split('\t')
-  if (cells.length % ROW_COLUMNS.length !== 0) throw new Error("A song's text holds a tab.")
+  const text = new TextDecoder().decode(page)
+  let at = 0
+  function nextCell(): string {
+    const from = at
+    at = text.indexOf('\t', from) + 1
+    if (at === 0) throw new Error("A song's text holds a tab.")
+    return text.slice(from, at - 1)
+  }
   const songs: NumberedSong[] = []
-  for (let at = 0; at < cells.length; at += ROW_COLUMNS.length) {
+  while (at < text.length) {
     songs.push({
-      number: Number(cells[at]),
-      addedAt: Number(cells[at + 1]),
-      artist: cells[at + 2],
-      title: cells[at + 3],
-      code: cells[at + 4] || null,
-      otherCodes: cells[at + 5] || null,
-      tags: cells[at + 6] || null,
+      number: Number(nextCell()),
+      addedAt: Number(nextCell()),
+      artist: nextCell(),
+      title: nextCell(),
+      code: nextCell() || null,
+      otherCodes: nextCell() || null,
+      tags: nextCell() || null,
     })
   }
-  return songs
+  // SQL does not promise the order in which it joined them.
+  return songs.sort((one, other) => one.number - other.number)
 }
 
 class TooLarge extends Error {}

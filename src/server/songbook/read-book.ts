@@ -60,12 +60,11 @@ export const isSmall = (book: StoredBook): boolean => book.textBytes < 64 * KB
 
 const SONGS_A_PAGE = 1000
 
-/** The database joins a page into one text, in a quarter of the time that its rows take to read. */
+/** The database joins a page into one text, which is far quicker to fetch and pass on than its rows. */
 const joinedPage = prepared(
   (db, { songbookId, after }: Placeholders<{ songbookId: string; after: number }>) => {
-    const tab = sql.lit('\t')
-    const cells = ROW_COLUMNS.map(name => sql`coalesce(cast(${sql.ref(name)} as text), '')`)
-    const row = sql`concat_ws(${tab}, ${sql.join(cells)})`
+    // `concat` takes a null for empty text.
+    const cells = ROW_COLUMNS.flatMap(name => [sql.ref(name), sql.lit('\t')])
     const page = db
       .selectFrom('songs')
       .select(ROW_COLUMNS)
@@ -76,7 +75,7 @@ const joinedPage = prepared(
     return db
       .selectFrom(page.as('page'))
       .select([
-        sql<string | null>`string_agg(${row}, ${tab} order by "number")`.as('text'),
+        sql<string | null>`string_agg(concat(${sql.join(cells)}), '')`.as('text'),
         sql<number>`max("number")`.as('last'),
       ])
   },
