@@ -7,9 +7,10 @@ import { numbered } from '../support/books'
 import { addVenue, newGuest, newHost } from '../support/scene'
 import { startServer } from '../support/server'
 
-const names = Array.from({ length: 3000 }, (_, at) => [
-  `The Ténors ${(at * 7) % 400}`,
-  `${at % 3 ? 'Morning' : 'Evening'} Song 晚风 🎤 ${at}`,
+const LONG = 'a'.repeat(270)
+const names = Array.from({ length: 6000 }, (_, at) => [
+  `The Ténors ${(at * 7) % 400} ${LONG}`,
+  `${at % 3 ? 'Morning' : 'Evening'} Song 晚风 🎤 ${at} ${LONG}`,
   at % 2 ? `PD-${at}` : null,
 ])
 
@@ -21,10 +22,10 @@ test('a large book is searched and downloaded as a small one is, less what its v
   await changeVenue(host.http, venue.id, { hiddenWords: ['evening'] })
   const path = `/venues/${venue.id}/songs`
 
-  expect((await host.http.get('/songbook/songs', { q: 'song 风' })).total).toBe(3000)
-  expect((await patron.http.get(path, { q: 'song 风' })).total).toBe(2000)
+  expect((await host.http.get('/songbook/songs', { q: 'song 风' })).total).toBe(6000)
+  expect((await patron.http.get(path, { q: 'song 风' })).total).toBe(4000)
   expect((await patron.http.get(path, { q: 'tenors pd2999' })).items[0]).toMatchObject({
-    title: 'Morning Song 晚风 🎤 2999',
+    title: `Morning Song 晚风 🎤 2999 ${LONG}`,
     code: 'PD-2999',
   })
 

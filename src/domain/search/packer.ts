@@ -1,4 +1,5 @@
-// Puts a book's songs in A–Z order. Only a server does, so a phone never loads this.
+// Puts a book's songs in A–Z order.
+import { inChunks, NUMBER_STEPS, runAtOnce, sortedOrder, TEXT_STEPS, type Job } from '../job'
 import { expandSongs, type CompactSongs } from './compact'
 import { plainName } from './normalise'
 import { artistSortKey, type NumberedSong, type PackedSongs } from './pack'
@@ -51,13 +52,15 @@ export class Packer {
     return this
   }
 
-  finish(): CompactSongs {
+  *finish(): Job<CompactSongs> {
     const [titles, otherCodes] = [this.titles.finish(), this.otherCodes.finish()]
-    const order = this.sortedSongs(titles)
+    const order = yield* this.sortedSongs(titles)
     const sortedNumbers = (column: number[]): Int32Array => order.map(song => column[song])
-    function sortedTexts(column: TextList): TextList {
+    function* sortedTexts(column: TextList): Job<TextList> {
       const sorted = new TextListBuilder()
-      for (let index = 0; index < order.length; index++) sorted.add(textAt(column, order[index]))
+      yield* inChunks(order.length, NUMBER_STEPS, (from, to) => {
+        for (let index = from; index < to; index++) sorted.add(textAt(column, order[index]))
+      })
       return sorted.finish()
     }
 
@@ -71,12 +74,12 @@ export class Packer {
     return {
       artists: textListOf(artists),
       artistEnds: new Int32Array(artistEnds),
-      titles: sortedTexts(titles),
-      codes: sortedTexts(this.codes.finish()),
+      titles: yield* sortedTexts(titles),
+      codes: yield* sortedTexts(this.codes.finish()),
       numbers: sortedNumbers(this.numbers),
       dateNumbers: this.dateNumbers,
       dates: this.dates,
-      ...(otherCodes.text && { otherCodes: sortedTexts(otherCodes) }),
+      ...(otherCodes.text && { otherCodes: yield* sortedTexts(otherCodes) }),
       ...(this.tagSets.texts.length > 1 && {
         years: sortedNumbers(this.years),
         tags: sortedNumbers(this.tags),
@@ -86,13 +89,18 @@ export class Packer {
   }
 
   /** By `sortKeyOf`: first the artists, and then each one's few titles. */
-  private sortedSongs(titles: TextList): Int32Array {
+  private *sortedSongs(titles: TextList): Job<Int32Array> {
     const counted = (key: string): string => {
       this.countKey?.(key)
       return key
     }
     const keys = new Numbering()
-    const keyOfArtist = this.artistNames.texts.map(name => keys.idOf(counted(artistSortKey(name))))
+    const names = this.artistNames.texts
+    const keyOfArtist = new Int32Array(names.length)
+    yield* inChunks(names.length, TEXT_STEPS, (from, to) => {
+      for (let at = from; at < to; at++)
+        keyOfArtist[at] = keys.idOf(counted(artistSortKey(names[at])))
+    })
     // Each key's songs as a chain, in the order of their numbers.
     const firstSong = new Int32Array(keys.texts.length).fill(-1)
     const nextSong = new Int32Array(this.artists.length)
@@ -104,10 +112,11 @@ export class Packer {
 
     const order = new Int32Array(nextSong.length)
     let filled = 0
-    for (const artistKey of [...keys.texts].sort()) {
+    for (const artistKey of yield* sortedOrder(keys.texts)) {
       const songs: { song: number; key: string }[] = []
-      for (let song = firstSong[keys.idOf(artistKey)]; song >= 0; song = nextSong[song]) {
+      for (let song = firstSong[artistKey]; song >= 0; song = nextSong[song]) {
         songs.push({ song, key: counted(plainName(textAt(titles, song))) })
+        if ((filled + songs.length) % TEXT_STEPS === 0) yield
       }
       songs.sort((one, other) => (one.key < other.key ? -1 : one.key === other.key ? 0 : 1))
       for (const { song } of songs) order[filled++] = song
@@ -118,4 +127,4 @@ export class Packer {
 
 /** Songs must be in the order of their numbers. */
 export const packSongs = (songs: readonly NumberedSong[]): PackedSongs =>
-  expandSongs(new Packer().add(songs).finish())
+  expandSongs(runAtOnce(new Packer().add(songs).finish()))

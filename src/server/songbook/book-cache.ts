@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache'
-import { KB, MB } from '@domain/sizes'
+import { KB } from '@domain/sizes'
 import { KeyedQueue } from '../common/keyed-queue'
 import { Refusal } from '../http/refusal'
 import { editionOf, hidingSuffix } from './edits'
-import type { StoredBook } from './read-book'
+import { isLarge, type StoredBook } from './read-book'
 
 interface Options<Value> {
   maxBytes: number
@@ -13,7 +13,6 @@ interface Options<Value> {
   make(book: StoredBook): Promise<Value>
 }
 
-const LARGE_BOOK = 1.5 * MB
 /** What any entry takes, however small its book. */
 const ENTRY_BYTES = 8 * KB
 
@@ -75,7 +74,7 @@ export class BookCache<Value> {
   /** A refusal is kept too, so that asking again costs nothing. */
   private async make(book: StoredBook): Promise<Value | Refusal> {
     this.kept.delete(keyOf(book))
-    const lane = book.textBytes > LARGE_BOOK ? 'large' : 'small'
+    const lane = isLarge(book) ? 'large' : 'small'
     try {
       return await making.run(lane, () => this.options.make(book))
     } catch (error) {

@@ -1,15 +1,15 @@
-// Turns a book's rows into what is kept of it. For all but a small book, this runs in the worker.
+// Turns a book's rows into what is kept of it. For a large book, this runs in the worker.
 import { buffer } from 'node:stream/consumers'
 import { pipeline } from 'node:stream/promises'
 import { constants, createBrotliCompress, createGunzip } from 'node:zlib'
 import { hidingTest, type HidingRules } from '@domain/hiding'
-import { runAtOnce } from '@domain/job'
 import { expandBook, type CompactBook } from '@domain/search/compact'
 import type { NumberedSong } from '@domain/search/pack'
 import { Packer } from '@domain/search/packer'
 import { buildWordIndex, type WordIndex } from '@domain/search/word-index'
 import { MB } from '@domain/sizes'
 import { MAX_BOOK_BYTES } from '@domain/song'
+import { runInBackground } from '../common/background'
 import type { Parts } from '../common/threads'
 import { gzipPack } from './gzip-pack'
 
@@ -82,7 +82,7 @@ async function packOf({ hiding, ...names }: BookToPack, pages: Parts): Promise<C
   })
   const hiddenFor = hiding && hidingTest(hiding)
   for await (const page of pages) packer.add(songsIn(page).filter(song => !hiddenFor?.(song)))
-  return { ...names, ...packer.finish() }
+  return { ...names, ...(await runInBackground(packer.finish())) }
 }
 
 export const indexBook = (
@@ -90,7 +90,10 @@ export const indexBook = (
   pages: Parts,
 ): Promise<{ pack: CompactBook; index: WordIndex } | null> =>
   packOf(book, pages)
-    .then(pack => ({ pack, index: runAtOnce(buildWordIndex(pack, checkIndexSize)) }))
+    .then(async pack => ({
+      pack,
+      index: await runInBackground(buildWordIndex(pack, checkIndexSize)),
+    }))
     .catch(nullIfTooLarge)
 
 export const gzipBook = (book: BookToPack, pages: Parts): Promise<Uint8Array | null> =>

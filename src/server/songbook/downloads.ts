@@ -7,15 +7,15 @@ import { BookCache } from './book-cache'
 import { gzipBook, gzipToBrotli } from './book-tasks'
 import { editedSince, editionOf } from './edits'
 import { inWorker } from './in-worker'
-import { isSmall, readToPack, tooLargeToRead } from './read-book'
+import { isLarge, readToPack, tooLargeToRead } from './read-book'
 import { visibleSongs } from './venue-book'
 
 interface Download {
   edition: string
   gzip: Uint8Array
   /**
-   * A tenth smaller, and slow to make, so nobody waits for it. Browsers offer it only over HTTPS, and
-   * Android's client never does.
+   * Up to a tenth smaller, but slow to make, so nobody waits for a large book's. Browsers offer it
+   * only over HTTPS, and Android's client never does.
    */
   br?: Uint8Array
 }
@@ -34,9 +34,9 @@ export const createDownloads = (db: Db): BookCache<Download> =>
     },
     async make(book) {
       const input = readToPack(db, book)
-      const gzip = await (isSmall(book) ? gzipBook(...input) : inWorker('gzipBook', ...input))
+      const gzip = await (isLarge(book) ? inWorker('gzipBook', ...input) : gzipBook(...input))
       if (!gzip) throw tooLargeToRead()
-      const br = isSmall(book) ? await gzipToBrotli(gzip) : undefined
+      const br = isLarge(book) ? undefined : await gzipToBrotli(gzip)
       return { edition: editionOf(book), gzip, br }
     },
   })

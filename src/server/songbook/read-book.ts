@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import { songLines, songsHeader } from '@domain/csv/write'
 import type { NumberedSong } from '@domain/search/pack'
-import { KB } from '@domain/sizes'
+import { MB } from '@domain/sizes'
 import { TAG_NAMES } from '@domain/song-tags'
 import { yieldToOthers } from '../common/background'
 import type { Parts } from '../common/threads'
@@ -15,7 +15,7 @@ import { editionOf, type BookState } from './edits'
 import type { SungState } from './sung-counts'
 import { hidingOf } from './venue-book'
 
-export type StoredBook = BookState & { textBytes: number }
+export type StoredBook = BookState & { songCount: number; textBytes: number }
 
 export const tooLargeToRead = (): Refusal =>
   conflict(
@@ -38,7 +38,7 @@ const bookOfVenue = prepared((db, { venueId }: Placeholders<{ venueId: string }>
       'active',
       'expiresAt',
     ])
-    .select(['hideExplicit', 'hiddenWords', 'entries'])
+    .select(['hideExplicit', 'hiddenWords', 'entries', 'songCount'])
     .select(['venues.hostId', 'sungVersions.version as sungVersion'])
     .where('venues.id', '=', venueId),
 )
@@ -55,8 +55,12 @@ export async function findVenueBook(
   return { ...found, hiding: hidingOf(found) }
 }
 
-/** It is packed and indexed in about 20 ms, which is less than a thread takes to start. */
-export const isSmall = (book: StoredBook): boolean => book.textBytes < 64 * KB
+/**
+ * A large book is packed and indexed by the worker. For a small one, which is done in place and in
+ * slices, a thread would add a quarter to the server's memory and save no time.
+ */
+export const isLarge = ({ songCount, textBytes }: StoredBook): boolean =>
+  songCount > 60_000 || textBytes > 3 * MB
 
 const SONGS_A_PAGE = 1000
 

@@ -11,7 +11,7 @@ import { BookCache } from './book-cache'
 import { indexBook } from './book-tasks'
 import { readEdits } from './edits'
 import { inWorker } from './in-worker'
-import { isSmall, readToPack, tooLargeToRead, type StoredBook } from './read-book'
+import { isLarge, readToPack, tooLargeToRead, type StoredBook } from './read-book'
 import { toSong } from './song-reply'
 import { sungCountsAt, type SungState } from './sung-counts'
 
@@ -41,7 +41,7 @@ const createSearchableBooks = (db: Db): BookCache<Songbook> =>
     },
     async make(book) {
       const input = readToPack(db, book)
-      const made = await (isSmall(book) ? indexBook(...input) : inWorker('indexBook', ...input))
+      const made = await (isLarge(book) ? inWorker('indexBook', ...input) : indexBook(...input))
       if (!made) throw tooLargeToRead()
       return Songbook.ofCompact(made.pack).withIndex(made.index)
     },
