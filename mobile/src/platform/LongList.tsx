@@ -2,8 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react'
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 import { firstWhere } from '@domain/arrays'
-import { SPACE } from '@app/ui/tokens'
-import { DRAW_AHEAD, NEAR_AN_END, type LongListProps } from './long-list-props'
+import { DRAW_AHEAD, NEAR_AN_END, TOP_ROW_AT, type LongListProps } from './long-list-props'
 
 /** Draws only the rows that are in view. */
 export function LongList<Row>(props: LongListProps<Row>): ReactElement {
@@ -15,7 +14,7 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
   }, [subject])
 
   function followScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const top = nativeEvent.contentOffset.y + SPACE.sm
+    const top = nativeEvent.contentOffset.y + TOP_ROW_AT
     const below = firstWhere(0, rows.length, row => (list.current?.getLayout(row)?.y ?? 0) > top)
     if (below > 0) onTopRow?.(rows[below - 1])
   }

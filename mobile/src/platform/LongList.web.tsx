@@ -9,9 +9,8 @@ import {
   type ReactElement,
 } from 'react'
 import { ScrollView } from 'react-native'
-import { SPACE } from '@app/ui/tokens'
 import { draw, firstAmong, rowAt, topOfRow, type Drawn, type Layout } from './drawn-rows'
-import { DRAW_AHEAD, NEAR_AN_END, type LongListProps } from './long-list-props'
+import { DRAW_AHEAD, NEAR_AN_END, TOP_ROW_AT, type LongListProps } from './long-list-props'
 
 /** In points. A list that has left its top is being read, not searched. */
 const DRAW_AHEAD_OF_SCROLL = 300
@@ -19,20 +18,32 @@ const FIRST_LAYOUT: Layout = { first: 0, edges: [0], rowHeight: 64 }
 /** Fewer drawn rows than this say too little about a usual row's height. */
 const ENOUGH_ROWS = 5
 
+interface ContentProps<Row> extends Pick<LongListProps<Row>, 'renderRow'> {
+  row: Row | undefined
+}
+
 const CELL: CSSProperties = { display: 'flex', flexDirection: 'column' }
+const SPARE: CSSProperties = {
+  ...CELL,
+  height: 0,
+  overflow: 'hidden',
+  visibility: 'hidden',
+  contentVisibility: 'hidden',
+}
 const ROWS: CSSProperties = { position: 'relative', boxSizing: 'border-box' }
 /** The list keeps its place itself, since Safari would not. */
 const NO_ANCHOR: object = { overflowAnchor: 'none' }
 
-const Cell = memo(function DrawnRow<Row>({
-  row,
-  renderRow,
-}: { row: Row } & Pick<LongListProps<Row>, 'renderRow'>): ReactElement {
-  return <div style={CELL}>{renderRow(row)}</div>
-})
+/** Without a row it is a spare, and stays as it was. */
+const Content = memo(
+  function RowContent<Row>({ row, renderRow }: ContentProps<Row>): ReactElement | null {
+    return row === undefined ? null : renderRow(row)
+  },
+  (was, now) => now.row === undefined || (was.row === now.row && was.renderRow === now.renderRow),
+) as <Row>(props: ContentProps<Row>) => ReactElement | null
 
-function measure(box: HTMLElement, first: number, before: Layout): Layout {
-  const cells = [...box.children] as HTMLElement[]
+function measure<Row>(box: HTMLElement, { first, slots }: Drawn<Row>, before: Layout): Layout {
+  const cells = [...box.children].slice(0, slots.length) as HTMLElement[]
   const heights = cells.map(cell => cell.offsetHeight)
   const tops = cells.map(cell => cell.offsetTop)
   const edges = [...tops, (tops.at(-1) ?? 0) + (heights.at(-1) ?? 0)]
@@ -89,7 +100,7 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
       return
     }
     const { scrollTop } = scroller()
-    const layout = measure(box.current!, drawn.first, seen.current.layout)
+    const layout = measure(box.current!, drawn, seen.current.layout)
     const kept = roomThatKeepsPlace(seen.current, drawn, layout, scrollTop)
     // Setting `scrollTop` stops a flick on an iPhone, so the room is put right only when it must be.
     const needed = drawn.first * layout.rowHeight
@@ -100,9 +111,9 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
     scroller().scrollTop = scrollTop + room - kept
   }
 
-  /** Draws what has come into view. */
-  function fill(): void {
-    const layout = measure(box.current!, drawn.first, seen.current.layout)
+  /** Draws what is in view, or within `ahead` points of it. */
+  function fill(ahead: number): void {
+    const layout = measure(box.current!, drawn, seen.current.layout)
     // With a height of its own, the list is never short for a moment, which would move it.
     const height = topOfRow(layout, rows.length)
     box.current!.style.minHeight = `${height}px`
@@ -111,7 +122,6 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
     seen.current = { drawn, layout, scrollTop, screenful }
     if (clientHeight === 0 || rows.length === 0) return
 
-    const ahead = scrollTop > 0 ? DRAW_AHEAD_OF_SCROLL : DRAW_AHEAD
     const first = rowAt(layout, rows.length, scrollTop - ahead)
     const end = rowAt(layout, rows.length, scrollTop + clientHeight + ahead - 1) + 1
     if (first < drawn.first || end > drawn.first + drawn.slots.length) {
@@ -124,14 +134,14 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
 
   function followScroll(): void {
     if (!box.current) return
-    fill()
+    fill(scroller().scrollTop > 0 ? DRAW_AHEAD_OF_SCROLL : DRAW_AHEAD)
     const { layout, scrollTop } = seen.current
-    if (rows.length > 0) props.onTopRow?.(rows[rowAt(layout, rows.length, scrollTop + SPACE.sm)])
+    if (rows.length > 0) props.onTopRow?.(rows[rowAt(layout, rows.length, scrollTop + TOP_ROW_AT)])
   }
 
   useLayoutEffect(() => {
     keepPlace()
-    fill()
+    fill(DRAW_AHEAD)
   })
 
   // The scroller calls late with the handler that it had, so each call goes to the latest.
@@ -151,8 +161,10 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
       contentContainerStyle={props.contentStyle}
     >
       <div ref={box} style={ROWS}>
-        {drawn.slots.map(({ id }, slot) => (
-          <Cell key={id} row={rows[drawn.first + slot]} renderRow={renderRow} />
+        {[...drawn.slots, ...drawn.spares].map(({ id }, slot) => (
+          <div key={id} style={slot < drawn.slots.length ? CELL : SPARE}>
+            <Content row={rows[drawn.first + slot]} renderRow={renderRow} />
+          </div>
         ))}
       </div>
       {rows.length === 0 && props.empty}

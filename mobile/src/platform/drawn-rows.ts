@@ -19,30 +19,41 @@ export interface Drawn<Row> {
   /** The index of the first slot's row. */
   first: number
   slots: Slot[]
+  /** Hidden after a short list, since making them again costs twice what changing them does. */
+  spares: Slot[]
   nextId: number
 }
 
+type Elements = Pick<Drawn<unknown>, 'slots' | 'spares' | 'nextId'>
+
 /**
- * A row that stays keeps its slot, and with it the focus. If none stays, as after a keystroke, the
- * slots are used again in their order, so that only their text changes.
+ * A row that stays keeps its slot, and with it the focus. The rows after the last of those, which
+ * after a keystroke are all of them, use the slots after it in their order, so only text changes.
  */
 export function draw<Row>(
   source: Source<Row>,
   first: number,
   count: number,
-  { slots: before, nextId }: Pick<Drawn<Row>, 'slots' | 'nextId'> = { slots: [], nextId: 0 },
+  before: Elements = { slots: [], spares: [], nextId: 0 },
 ): Drawn<Row> {
   const { rows, keyOf, typeOf } = source
   const wanted = rows
     .slice(first, first + count)
     .map(row => ({ key: keyOf(row), type: typeOf(row) }))
-  const kept = new Map(before.map(({ key, id }) => [key, id]))
-  const spare = wanted.some(({ key }) => kept.has(key)) ? [] : [...before]
-  const slots = wanted.map(row => {
-    const free = spare.findIndex(({ type }) => type === row.type)
-    return { ...row, id: kept.get(row.key) ?? (free < 0 ? nextId++ : spare.splice(free, 1)[0].id) }
+  const idOfKey = new Map(before.slots.map(({ key, id }) => [key, id]))
+  const keys = new Set(wanted.map(({ key }) => key))
+  const firstToReuse = wanted.map(({ key }) => idOfKey.has(key)).lastIndexOf(true) + 1
+  const firstFree = before.slots.map(({ key }) => keys.has(key)).lastIndexOf(true) + 1
+  const free = [...before.slots.slice(firstFree), ...before.spares]
+
+  let { nextId } = before
+  const slots = wanted.map((row, at) => {
+    const found = at < firstToReuse ? -1 : free.findIndex(({ type }) => type === row.type)
+    const id = found < 0 ? (idOfKey.get(row.key) ?? nextId++) : free.splice(found, 1)[0].id
+    return { ...row, id }
   })
-  return { source, first, slots, nextId }
+  const spares = free.slice(Math.max(0, free.length - (count - slots.length)))
+  return { source, first, slots, spares, nextId }
 }
 
 /** Where the drawn rows start among rows that have changed. */

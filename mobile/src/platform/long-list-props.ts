@@ -5,6 +5,8 @@ import type { StyleProp, ViewStyle } from 'react-native'
 export const NEAR_AN_END = 1.5
 /** In points. Each row drawn ahead is drawn again on every keystroke. */
 export const DRAW_AHEAD = 80
+/** In points below the edge, so that a sliver of the row above does not count as the top one. */
+export const TOP_ROW_AT = 8
 
 /** Keep `rows` and the three functions of a row stable: every row on screen follows a change. */
 export interface LongListProps<Row> {

@@ -1,8 +1,12 @@
 // The parts that a screen has dozens of. A browser gets lighter ones than react-native-web's.
 import type { ComponentType, ReactElement } from 'react'
 import { Pressable, StyleSheet, Text, View } from 'react-native'
-import { OPACITY } from '@app/ui/tokens'
-import type { PlainPressableProps, PlainTextProps, PlainViewProps } from './plain-props'
+import {
+  PRESSED_OPACITY,
+  type PlainPressableProps,
+  type PlainTextProps,
+  type PlainViewProps,
+} from './plain-props'
 
 /** Only lays out and paints. Give it `position: 'relative'` to place something absolutely in it. */
 export const PlainView: ComponentType<PlainViewProps> = View
@@ -21,4 +25,4 @@ export function PlainPressable({ style, ...pressable }: PlainPressableProps): Re
   )
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: OPACITY.pressed } })
+const styles = StyleSheet.create({ pressed: { opacity: PRESSED_OPACITY } })

@@ -8,10 +8,14 @@ import {
   type ReactElement,
 } from 'react'
 import { StyleSheet, type GestureResponderEvent } from 'react-native'
-import { OPACITY } from '@app/ui/tokens'
-import type { PlainPressableProps, PlainTextProps, PlainViewProps } from './plain-props'
+import {
+  PRESSED_OPACITY,
+  type PlainPressableProps,
+  type PlainTextProps,
+  type PlainViewProps,
+} from './plain-props'
 
-document.documentElement.style.setProperty('--pressed-opacity', String(OPACITY.pressed))
+document.documentElement.style.setProperty('--pressed-opacity', String(PRESSED_OPACITY))
 
 /** In a browser, StyleSheet is also the function that turns styles into classes. */
 const resolve = StyleSheet as unknown as (styles: unknown) => [string, CSSProperties | null]

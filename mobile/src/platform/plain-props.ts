@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react'
 import type { AccessibilityProps, GestureResponderEvent, TextProps, ViewProps } from 'react-native'
 
+export const PRESSED_OPACITY = 0.7
+
 /** Only what a browser's element takes as it is. */
 type Described = Pick<
   AccessibilityProps,

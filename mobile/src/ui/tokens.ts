@@ -1,4 +1,5 @@
 import type { TextStyle } from 'react-native'
+import { PRESSED_OPACITY } from '@app/platform/plain-props'
 
 const dark = {
   ground: '#12100d',
@@ -116,7 +117,7 @@ export const LARGE_TEXT = {
   inBars: 1.3,
 }
 
-export const OPACITY = { pressed: 0.7, disabled: 0.45 }
+export const OPACITY = { pressed: PRESSED_OPACITY, disabled: 0.45 }
 
 export const MOTION_MS = 200
 

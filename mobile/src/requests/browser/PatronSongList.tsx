@@ -1,9 +1,9 @@
 import Heart from 'lucide-react-native/icons/heart'
 import Music from 'lucide-react-native/icons/music'
 import Sparkles from 'lucide-react-native/icons/sparkles'
-import X from 'lucide-react-native/icons/x'
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react'
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, View } from 'react-native'
+import type { Highlights } from '@domain/highlights'
 import type { BookSong } from '@domain/search/songbook'
 import { isNewSong, NEW_SONG_PERIOD } from '@domain/song'
 import { DAY } from '@domain/time'
@@ -18,19 +18,15 @@ import { useBookOrFound } from '@app/songbook/list/use-server-search'
 import { useTagFilter } from '@app/songbook/list/use-tag-filter'
 import { ErrorNotice } from '@app/ui/kit/Notice'
 import { onDemand } from '@app/ui/kit/on-demand'
-import { TogglePill } from '@app/ui/kit/Pill'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
-import { SPACE } from '@app/ui/tokens'
 import { AskTheHost, SearchEverything } from './AskTheHost'
+import { FilterPills, type Shown } from './FilterPills'
 import { PatronSongRow, type RequestState } from './PatronSongRow'
 import { ShelfRows } from './ShelfRows'
-import { SHELF_NAMES, shelvesOf, type ShelfKind } from './shelves'
+import { SHELF_NAMES, shelvesOf } from './shelves'
 import { byPlace, singAgainPlaces } from './sing-again'
 
 const WishSheet = onDemand(() => import('./WishSheet'))
-
-/** The part of the book that is listed. Null is all of it. */
-type Shown = ShelfKind | { artist: string } | null
 
 const NO_NEW_SONGS = (
   <EmptyState
@@ -67,22 +63,39 @@ interface Props {
   onRequest(song: BookSong): void
 }
 
-export const PatronSongList = memo(function SongsToRequest({
+/** Reads from the server here, since `SearchedList` is drawn again on every keystroke. */
+export const PatronSongList = memo(function SongsToRequest(props: Props): ReactElement {
+  return <SearchedList {...props} reads={useReads(props.venueId)} />
+})
+
+interface Reads {
+  highlights: Highlights | undefined
+  pastSongs: ReturnType<typeof usePastSongs>['data']
+  favouriteSongs: ReturnType<typeof useFavourites>['data']
+  favouriting: ReturnType<typeof useChangeFavourites>
+}
+
+const useReads = (venueId: string): Reads => ({
+  highlights: useHighlights(venueId).data,
+  pastSongs: usePastSongs().data,
+  favouriteSongs: useFavourites().data,
+  favouriting: useChangeFavourites(),
+})
+
+function SearchedList({
   songbook,
   venueId,
   requests,
   onRequest,
-}: Props): ReactElement {
+  reads: { highlights, pastSongs, favouriteSongs, favouriting },
+}: Props & { reads: Reads }): ReactElement {
   const [shown, setShown] = useState<Shown>(null)
   const [typed, setTyped] = useState('')
   const searched = typed.trim()
   const book = useBookOrFound(songbook.data, venueId, searched)
   const [wishing, setWishing] = useState<string | null>(null)
   const [wished, setWished] = useState<string[]>([])
-  const { data: highlights } = useHighlights(venueId)
-  const { data: pastSongs } = usePastSongs()
-  const { data: favouriteSongs } = useFavourites()
-  const { mutate: changeFavourites, error } = useChangeFavourites()
+  const { mutate: changeFavourites, error } = favouriting
   const favourites = useMemo(() => byPlace(book, favouriteSongs ?? []), [book, favouriteSongs])
 
   const ofBook = useMemo(() => shelvesOf(book, highlights, serverNow()), [book, highlights])
@@ -151,7 +164,6 @@ export const PatronSongList = memo(function SongsToRequest({
     [favourites, requests, onRequest, showArtist, changeFavourites],
   )
 
-  const toggle = (kind: ShelfKind): void => setShown(shown === kind ? null : kind)
   function clearFilters(): void {
     setShown(null)
     tags.clear()
@@ -185,33 +197,9 @@ export const PatronSongList = memo(function SongsToRequest({
         }
         toolbar={
           <>
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              keyboardShouldPersistTaps="handled"
-              style={styles.toEdges}
-              contentContainerStyle={styles.pills}
-            >
-              {filter && shown !== 'new' && shown !== 'again' ? (
-                <TogglePill label={filter.name} icon={X} on onPress={() => setShown(null)} />
-              ) : (
-                <>
-                  <TogglePill
-                    label={SHELF_NAMES.new}
-                    icon={Sparkles}
-                    on={shown === 'new'}
-                    onPress={() => toggle('new')}
-                  />
-                  <TogglePill
-                    label={SHELF_NAMES.again}
-                    icon={Heart}
-                    on={shown === 'again'}
-                    onPress={() => toggle('again')}
-                  />
-                </>
-              )}
+            <FilterPills shown={shown} onShow={setShown}>
               {songbook.data && tags.control}
-            </ScrollView>
+            </FilterPills>
             <ErrorNotice error={error} />
           </>
         }
@@ -229,9 +217,4 @@ export const PatronSongList = memo(function SongsToRequest({
       )}
     </>
   )
-})
-
-const styles = StyleSheet.create({
-  toEdges: { flexGrow: 0, marginHorizontal: -SPACE.gutter },
-  pills: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
-})
+}

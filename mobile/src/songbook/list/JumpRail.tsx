@@ -133,7 +133,12 @@ const useStyles = themed(colors => ({
     justifyContent: 'center',
   },
   rail: { width: RAIL_WIDTH },
-  slot: { position: 'relative', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  slot: {
+    position: 'relative',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   letter: { position: 'absolute' },
   bubble: {
     position: 'absolute',

@@ -1,12 +1,4 @@
-import {
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Selection } from '@domain/search/search'
 import type { BookSong, Section, Songbook } from '@domain/search/songbook'
@@ -80,9 +72,11 @@ export function SongRows({
     if (stretch.to < selection.length) setStretch({ ...stretch, to: stretch.to + MORE_ROWS })
   }
 
+  const settled = useRef(true)
   const jump = useCallback(
     (target: number) => {
       const from = sections[target].start
+      settled.current = false
       setSection(target)
       setStretch(({ jumps }) => ({ subject, jumps: jumps + 1, from, to: from + FIRST_ROWS }))
     },
@@ -90,10 +84,6 @@ export function SongRows({
   )
 
   const { jumps } = stretch
-  const settled = useRef(true)
-  useLayoutEffect(() => {
-    settled.current = false
-  }, [subject, jumps])
   useEffect(() => {
     // What lies above is added once the finger rests, and the list holds its place.
     const timer = setTimeout(() => {

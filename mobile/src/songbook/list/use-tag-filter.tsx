@@ -34,24 +34,29 @@ export function useTagFilter(book: Songbook, within: SongFilter | undefined): Ta
     return { name: 'the filtered songs', places, empty: NONE_PASS }
   }, [book, chosen, chosenCount, within])
 
-  const control = isOffered && (
-    <>
-      <TogglePill
-        label="Filters"
-        icon={SlidersHorizontal}
-        on={chosenCount > 0}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && (
-        <TagFilterSheet
-          book={book}
-          filter={chosen}
-          songCount={filter?.places.length ?? book.size}
-          onChange={setChosen}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+  const songCount = filter?.places.length ?? book.size
+  const control = useMemo(
+    () =>
+      isOffered && (
+        <>
+          <TogglePill
+            label="Filters"
+            icon={SlidersHorizontal}
+            on={chosenCount > 0}
+            onPress={() => setOpen(true)}
+          />
+          {isOpen && (
+            <TagFilterSheet
+              book={book}
+              filter={chosen}
+              songCount={songCount}
+              onChange={setChosen}
+              onClose={() => setOpen(false)}
+            />
+          )}
+        </>
+      ),
+    [isOffered, isOpen, book, chosen, chosenCount, songCount],
   )
   return { filter, control, clear: () => setChosen({}) }
 }

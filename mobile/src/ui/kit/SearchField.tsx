@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View, type TextInputProps } from 'react-native'
 import { useColors } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
@@ -13,8 +13,31 @@ interface Props extends TextInputProps {
   onChangeText(text: string): void
 }
 
+// These two are not drawn again on a keystroke.
+
+const Glass = memo(function SearchMark(): ReactElement {
+  return (
+    <View style={styles.glass}>
+      <Search size={SIZE.icon} color={useColors().dim} />
+    </View>
+  )
+})
+
+const Clear = memo(function ClearButton({
+  onChangeText,
+}: Pick<Props, 'onChangeText'>): ReactElement {
+  return (
+    <IconButton
+      label="Clear search"
+      icon={X}
+      look="bare"
+      onPress={() => onChangeText('')}
+      style={styles.clear}
+    />
+  )
+})
+
 export function SearchField({ label, ...input }: Props): ReactElement {
-  const colors = useColors()
   return (
     <View style={styles.box}>
       <Input
@@ -27,18 +50,8 @@ export function SearchField({ label, ...input }: Props): ReactElement {
         {...input}
         style={styles.input}
       />
-      <View style={styles.glass}>
-        <Search size={SIZE.icon} color={colors.dim} />
-      </View>
-      {input.value !== '' && (
-        <IconButton
-          label="Clear search"
-          icon={X}
-          look="bare"
-          onPress={() => input.onChangeText('')}
-          style={styles.clear}
-        />
-      )}
+      <Glass />
+      {input.value !== '' && <Clear onChangeText={input.onChangeText} />}
     </View>
   )
 }
