@@ -47,7 +47,7 @@ class TrackPlayer implements PocketPlayer {
   constructor(onChange: () => void) {
     const { audio } = this
     const { signal } = this.closing
-    audio.addEventListener('loadedmetadata', () => this.keepQuiet(), { signal })
+    audio.addEventListener('loadedmetadata', () => this.noteLoaded(), { signal })
     audio.addEventListener('timeupdate', () => this.noteProgress(), { signal })
     for (const type of ['playing', 'pause', 'error']) {
       audio.addEventListener(type, onChange, { signal })
@@ -103,6 +103,12 @@ class TrackPlayer implements PocketPlayer {
     for (const action of Object.keys(this.buttons)) {
       mediaSession.setActionHandler(action as MediaSessionAction, null)
     }
+  }
+
+  /** WebKit pauses an element whose page is hidden before it knows that the track has sound. */
+  private noteLoaded(): void {
+    this.keepQuiet()
+    this.play()
   }
 
   private noteProgress(): void {
