@@ -1,4 +1,5 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client'
 import { useEffect, useState, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { queryClient, storedQueriesIn } from '@app/api/query-client'
@@ -16,14 +17,16 @@ import { usePreferences } from '@app/ui/preferences'
 import { Shell } from '@app/shell/Shell'
 import { SchemeContext, useWantedScheme } from '@app/ui/theme'
 
+/** Only at launch: an account that signs in later has nothing stored. */
+async function restoreAccountAndQueries(): Promise<void> {
+  await restoreAccount()
+  await persistQueryClientRestore(storedQueriesIn(accountStorage()))
+}
+
 /** Mounted afresh for each account. */
 function AccountQueries({ children }: { children: ReactElement }): ReactElement {
-  const [stored] = useState(() => storedQueriesIn(accountStorage()))
-  return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={stored}>
-      {children}
-    </PersistQueryClientProvider>
-  )
+  useEffect(() => persistQueryClientSubscribe(storedQueriesIn(accountStorage())), [])
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
 }
 
 export function App(): ReactElement | null {
@@ -35,7 +38,7 @@ export function App(): ReactElement | null {
   const scheme = useWantedScheme()
 
   useEffect(() => {
-    void Promise.allSettled([restoreAccount(), usePreferences.persist.rehydrate()]).then(() =>
+    void Promise.allSettled([restoreAccountAndQueries(), usePreferences.persist.rehydrate()]).then(() =>
       setRestored(true),
     )
   }, [])

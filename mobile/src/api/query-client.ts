@@ -48,7 +48,8 @@ export const queryClient = new QueryClient({
 
 export const storedQueriesIn = (
   storage: AccountStorage,
-): Omit<PersistQueryClientOptions, 'queryClient'> => ({
+): PersistQueryClientOptions => ({
+  queryClient,
   persister: createAsyncStoragePersister({ storage, key: 'queries', throttleTime: 300 }),
   maxAge: KEEP_FOR,
   dehydrateOptions: {

@@ -86,23 +86,18 @@ function storedBook(source: BookSource): StoredBook {
   }
 }
 
-async function upgradeSongs(onDevice: StoredBook): Promise<CompactBook | null> {
-  const pack = await onDevice.readText('pack')
-  const songs = pack && compactBook(pack)
-  if (songs) await onDevice.writeSongs(songs)
-  return songs
-}
-
 const indexNameOf = ({ edition }: CompactBook): string => `${INDEX_FORMAT}.${edition}`
 
 async function restore(onDevice: StoredBook): Promise<Songbook | undefined> {
-  const [stored, words, edits] = await Promise.all([
+  const [stored, words, edits, pack] = await Promise.all([
     onDevice.readTable('songs'),
     onDevice.readTable('words'),
     onDevice.readText('edits'),
+    onDevice.readText('pack'),
   ])
-  const songs = stored ?? (await upgradeSongs(onDevice))
+  const songs = stored ?? (pack && compactBook(pack))
   if (!songs) return undefined
+  if (pack) await onDevice.writeSongs(songs)
   onDevice.markUsed()
   const packed = Songbook.ofCompact(songs)
   const book = words?.madeFrom === indexNameOf(songs) ? packed.withIndex(words) : packed

@@ -8,14 +8,18 @@ async function fetchPage() {
   if (!response.ok) throw new Error(`The page answered ${response.status}`)
   // Its links are relative to PAGE, and it is shown at every screen's address.
   const html = (await response.text()).replaceAll('="./', `="${PAGE}`)
-  const page = new Response(html, { headers: response.headers })
-  await (await caches.open('page')).put(PAGE, page.clone())
-  return page
+  return new Response(html, { headers: response.headers })
+}
+
+async function keepPage(page) {
+  const copy = page.clone()
+  await (await caches.open('page')).put(PAGE, copy)
 }
 
 /** The server's page, or the last one that it sent if it is slow or out of reach. */
-async function openPage() {
+async function openPage(event) {
   const fresh = fetchPage()
+  event.waitUntil(fresh.then(keepPage, () => undefined))
   const kept = await caches.match(PAGE)
   if (!kept) return fresh
   const tooSlow = new Promise(resolve => setTimeout(resolve, PATIENCE_MS, kept))
@@ -23,11 +27,15 @@ async function openPage() {
 }
 
 self.addEventListener('install', event => {
-  event.waitUntil(fetchPage().then(() => self.skipWaiting()))
+  // Where a browser can, everything but the page goes to the network without waking this worker.
+  for (const requestMode of ['cors', 'no-cors']) {
+    void event.addRoutes?.({ condition: { requestMode }, source: 'network' })
+  }
+  event.waitUntil(fetchPage().then(keepPage).then(() => self.skipWaiting()))
 })
 
 self.addEventListener('fetch', event => {
-  if (event.request.mode === 'navigate') event.respondWith(openPage())
+  if (event.request.mode === 'navigate') event.respondWith(openPage(event))
 })
 
 self.addEventListener('notificationclick', event => {
