@@ -1,5 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query'
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client'
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client'
 import { useEffect, useState, type ReactElement } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { queryClient, storedQueriesIn } from '@app/api/query-client'
@@ -38,8 +41,8 @@ export function App(): ReactElement | null {
   const scheme = useWantedScheme()
 
   useEffect(() => {
-    void Promise.allSettled([restoreAccountAndQueries(), usePreferences.persist.rehydrate()]).then(() =>
-      setRestored(true),
+    void Promise.allSettled([restoreAccountAndQueries(), usePreferences.persist.rehydrate()]).then(
+      () => setRestored(true),
     )
   }, [])
   useEffect(followOtherTabs, [])

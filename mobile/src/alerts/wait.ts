@@ -24,13 +24,16 @@ export function describePlace({ status, position, away }: SongRequest): string {
 /** The times that this device has given its singer, by request. Every screen and card shows these. */
 export const useToldTimes = create<Record<string, number>>(() => ({}))
 
-/** Whether this device writes 23:00 as 11. A phone may have no `Intl` to ask. */
-export const twelveHour = new Date(2000, 0, 1, 23).toLocaleTimeString().includes('11')
+let twelveHour: boolean | undefined
+
+/** Whether this device writes 23:00 as 11. A phone may have no `Intl`, and the first asking is slow. */
+export const usesTwelveHours = (): boolean =>
+  (twelveHour ??= new Date(2000, 0, 1, 23).toLocaleTimeString().includes('11'))
 
 /** By the venue's clock, written as the reader's device writes times. */
 export const describeClock = (time: number, { utcOffsetMin }: SongRequest): string =>
   describeInstant(toInstant(time), utcOffsetMin ?? -new Date(time).getTimezoneOffset(), {
-    twelveHour,
+    twelveHour: usesTwelveHours(),
   })
 
 const toldTime = (request: SongRequest, now: number): number | null =>

@@ -46,10 +46,9 @@ export const queryClient = new QueryClient({
   },
 })
 
-export const storedQueriesIn = (
-  storage: AccountStorage,
-): PersistQueryClientOptions => ({
-  queryClient,
+export const storedQueriesIn = (storage: AccountStorage): PersistQueryClientOptions => ({
+  // That library has its own copy of the client's class.
+  queryClient: queryClient as unknown as PersistQueryClientOptions['queryClient'],
   persister: createAsyncStoragePersister({ storage, key: 'queries', throttleTime: 300 }),
   maxAge: KEEP_FOR,
   dehydrateOptions: {

@@ -1,12 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react'
-import { Animated, type ViewProps } from 'react-native'
-import { MOTION_MS, SIZE } from '@app/ui/tokens'
+import { Animated } from 'react-native'
+import type { SlideInProps } from './slide-in-props'
 
-/** A view as wide as the menu, which comes in from the right. */
-export function SlideIn({ style, ...view }: ViewProps): ReactElement {
-  const [slide] = useState(() => new Animated.Value(SIZE.menu))
+/** A view that comes in from the right. */
+export function SlideIn({ width, durationMs, style, children }: SlideInProps): ReactElement {
+  const [slide] = useState(() => new Animated.Value(width))
   useEffect(() => {
-    Animated.timing(slide, { toValue: 0, duration: MOTION_MS, useNativeDriver: true }).start()
-  }, [slide])
-  return <Animated.View {...view} style={[style, { transform: [{ translateX: slide }] }]} />
+    Animated.timing(slide, { toValue: 0, duration: durationMs, useNativeDriver: true }).start()
+  }, [slide, durationMs])
+  return (
+    <Animated.View style={[style, { width, transform: [{ translateX: slide }] }]}>
+      {children}
+    </Animated.View>
+  )
 }

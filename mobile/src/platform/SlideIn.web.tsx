@@ -1,16 +1,16 @@
 // Animated, and the lists that it brings, would be a sixth of the first load.
 import type { ReactElement } from 'react'
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native'
-import { MOTION_MS } from '@app/ui/tokens'
+import { StyleSheet, View, type ViewStyle } from 'react-native'
+import type { SlideInProps } from './slide-in-props'
 
-export const SlideIn = ({ style, ...view }: ViewProps): ReactElement => (
-  <View {...view} style={[style, styles.sliding]} />
-)
+export function SlideIn({ width, durationMs, style, children }: SlideInProps): ReactElement {
+  const sized = { width, animationDuration: `${durationMs}ms` }
+  return <View style={[style, styles.sliding, sized]}>{children}</View>
+}
 
 const styles = StyleSheet.create({
   sliding: {
     animationKeyframes: [{ from: { transform: 'translateX(100%)' } }],
-    animationDuration: `${MOTION_MS}ms`,
     animationTimingFunction: 'ease-in-out',
   } as ViewStyle,
 })

@@ -1,4 +1,5 @@
 import type { Role } from '@domain/account'
+import { SECOND } from '@domain/time'
 import { log } from '@app/lib/log'
 import { appFile } from './server-address.web'
 import { HAS_WORKER, readyWorker } from './service-worker.web'
@@ -25,7 +26,8 @@ export function keepOfflineCopy(role: Role): (() => void) | undefined {
       touch,
       () => {
         waiting.abort()
-        fetchAhead(role).catch(logFailure)
+        // Whatever that touch opens comes first.
+        setTimeout(() => fetchAhead(role).catch(logFailure), SECOND)
       },
       { capture: true, signal: waiting.signal },
     )

@@ -32,7 +32,7 @@ import { Text } from '@app/ui/kit/Text'
 import { Touchable } from '@app/ui/kit/Touchable'
 import { closeSideMenu, homeOf, navigationRef, useSideMenuOpen, type Routes } from '@app/ui/routes'
 import { themed, useColors } from '@app/ui/theme'
-import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { MOTION_MS, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { useLastVenue } from '@app/venues/last-venue'
 
 type Destination = [label: string, icon: LucideIcon, route: keyof Routes]
@@ -102,7 +102,11 @@ function OpenMenu({ venueId }: { venueId?: string }): ReactElement {
   return (
     <Overlay label="Menu" onClose={closeSideMenu}>
       <Scrim onPress={closeSideMenu} />
-      <SlideIn style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <SlideIn
+        width={SIZE.menu}
+        durationMs={MOTION_MS}
+        style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
         <ScrollView contentContainerStyle={styles.items}>
           <Row style={styles.who}>
             <Logo size={SIZE.target} />
@@ -170,7 +174,6 @@ const useStyles = themed(colors => ({
   panel: {
     flex: 1,
     alignSelf: 'flex-end',
-    width: SIZE.menu,
     maxWidth: '88%',
     borderTopLeftRadius: RADIUS.sheet,
     borderBottomLeftRadius: RADIUS.sheet,

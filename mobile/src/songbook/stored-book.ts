@@ -133,7 +133,12 @@ export async function syncBook(
     const current = known && (await catchUp(source, onDevice, known))
     if (current) return current
 
-    const downloaded = Songbook.of(JSON.parse(await downloadBook(http, source)) as PackedBook)
+    // The singer may be typing by now, so each long step has a task of its own.
+    const json = await downloadBook(http, source)
+    await BETWEEN_FRAMES.pause()
+    const pack = JSON.parse(json) as PackedBook
+    await BETWEEN_FRAMES.pause()
+    const downloaded = Songbook.of(pack)
     show(downloaded)
     // The old ones may name a song that the venue has since hidden.
     onDevice.writeEdits(null)

@@ -31,7 +31,11 @@ self.addEventListener('install', event => {
   for (const requestMode of ['cors', 'no-cors']) {
     void event.addRoutes?.({ condition: { requestMode }, source: 'network' })
   }
-  event.waitUntil(fetchPage().then(keepPage).then(() => self.skipWaiting()))
+  event.waitUntil(
+    fetchPage()
+      .then(keepPage)
+      .then(() => self.skipWaiting()),
+  )
 })
 
 self.addEventListener('fetch', event => {

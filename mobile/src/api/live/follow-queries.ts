@@ -61,17 +61,29 @@ export function followQueries(): () => void {
     if (wait < Infinity) timer = setTimeout(followClock, Math.min(wait, HOUR))
   }
 
+  // Every drawing of a screen reports each of its queries, so they are looked at together.
+  let isLookDue = false
+  function lookSoon(): void {
+    if (isLookDue) return
+    isLookDue = true
+    void Promise.resolve().then(() => {
+      isLookDue = false
+      watchWhatIsShown()
+      plan()
+    })
+  }
+
   const stopCache = queryClient.getQueryCache().subscribe(change => {
     const query = change.query as Query
     if (change.type === 'observerResultsUpdated') return
-    if (change.type !== 'updated') watchWhatIsShown()
-    else if (change.action.type === 'fetch') startedAt.set(query, Date.now())
+    lookSoon()
+    if (change.type !== 'updated') return
+    if (change.action.type === 'fetch') startedAt.set(query, Date.now())
     else if (query.state.fetchStatus === 'idle' && startedAt.has(query)) {
       // Worked out afterwards, because the reply itself may have corrected the clock.
       askedAt.set(query, serverNow() - (Date.now() - startedAt.get(query)!))
       startedAt.delete(query)
     }
-    plan()
   })
   const stopClock = onClockCorrection(plan)
 

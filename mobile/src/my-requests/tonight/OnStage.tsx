@@ -5,7 +5,7 @@ import type { SongRequest } from '@domain/request'
 import { whoSings, type StageTurn } from '@domain/stage'
 import { SECOND } from '@domain/time'
 import type { Session } from '@domain/venue'
-import { twelveHour } from '@app/alerts/wait'
+import { usesTwelveHours } from '@app/alerts/wait'
 import { useNow } from '@app/lib/clock'
 import { Notice } from '@app/ui/kit/Notice'
 import { Column } from '@app/ui/kit/Stack'
@@ -19,7 +19,7 @@ function useBreak(venueId: string): { title: string; message: string } | null {
   const venue = useVenue(venueId).data
   const now = useNow(5 * SECOND)
   // Written like the singer's own time, which stands right under it.
-  const title = venue && describeBreak({ ...venue, twelveHour }, now)
+  const title = venue && describeBreak({ ...venue, twelveHour: usesTwelveHours() }, now)
   return title ? { title, message: describeReturn(venue.session!.breakEndsAt!, now) } : null
 }
 

@@ -24,7 +24,7 @@ import { PatronSongList } from './PatronSongList'
 import { UnreadRules } from './UnreadRules'
 
 const RequestSheet = onDemand(() => import('@app/requests/RequestSheet'))
-const NEEDED_NEXT = [RequestSheet, Sheet]
+const NEEDED_NEXT = [RequestSheet, Sheet, 'MyRequests'] as const
 
 export default function SongbookBrowserScreen({
   route,

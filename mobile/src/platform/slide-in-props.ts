@@ -1,0 +1,6 @@
+import type { ViewProps } from 'react-native'
+
+export interface SlideInProps extends Pick<ViewProps, 'style' | 'children'> {
+  width: number
+  durationMs: number
+}
