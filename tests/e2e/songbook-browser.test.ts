@@ -93,6 +93,12 @@ test('the rail jumps to a letter of a long book, which scrolls on both ways from
   await rail.click({ position: { x: width / 2, y: (height * 3.5) / 6 } })
   await requestButton(page, 'D Song 1000').hover()
   await requestButton(page, 'C Song 1499').waitFor()
+
+  const place = await requestButton(page, 'D Song 1000').boundingBox()
+  await addSongs(host, [{ artist: 'C Band', title: 'C Song 1500' }])
+  await requestButton(page, 'C Song 1500').waitFor()
+  expect(await requestButton(page, 'D Song 1000').boundingBox()).toEqual(place)
+
   for (const [distance, letter] of [
     [-1000, 'C'],
     [1000, 'D'],
@@ -103,6 +109,6 @@ test('the rail jumps to a letter of a long book, which scrolls on both ways from
   }
 
   await toggle(page, 'New').click()
-  await see(page, /^1 song$/)
+  await see(page, /^2 songs$/)
   await see(requestButton(page, 'Fresh'), 'New')
 })

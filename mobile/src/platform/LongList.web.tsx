@@ -44,9 +44,12 @@ const Content = memo(
 
 function measure<Row>(box: HTMLElement, { first, slots }: Drawn<Row>, before: Layout): Layout {
   const cells = [...box.children].slice(0, slots.length) as HTMLElement[]
-  const heights = cells.map(cell => cell.offsetHeight)
-  const tops = cells.map(cell => cell.offsetTop)
-  const edges = [...tops, (tops.at(-1) ?? 0) + (heights.at(-1) ?? 0)]
+  const last = cells.at(-1)
+  const edges = [
+    ...cells.map(cell => cell.offsetTop),
+    last ? last.offsetTop + last.offsetHeight : 0,
+  ]
+  const heights = cells.map((_, at) => edges[at + 1] - edges[at])
   const median = heights.sort((one, other) => one - other)[cells.length >> 1]
   return { first, edges, rowHeight: (cells.length >= ENOUGH_ROWS && median) || before.rowHeight }
 }
@@ -114,10 +117,10 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
   /** Draws what is in view, or within `ahead` points of it. */
   function fill(ahead: number): void {
     const layout = measure(box.current!, drawn, seen.current.layout)
+    const { scrollTop, clientHeight } = scroller()
     // With a height of its own, the list is never short for a moment, which would move it.
     const height = topOfRow(layout, rows.length)
     box.current!.style.minHeight = `${height}px`
-    const { scrollTop, clientHeight } = scroller()
     const screenful = Math.ceil((clientHeight + DRAW_AHEAD) / layout.rowHeight)
     seen.current = { drawn, layout, scrollTop, screenful }
     if (clientHeight === 0 || rows.length === 0) return

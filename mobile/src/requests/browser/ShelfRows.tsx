@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useDeferredValue, type ReactElement } from 'react'
 import { ScrollView } from 'react-native'
 import type { BookSong, Songbook } from '@domain/search/songbook'
 import { PlainPressable, PlainView } from '@app/platform/plain-parts'
@@ -13,15 +13,19 @@ import { SHELF_LENGTH, SHELF_NAMES, type BookShelves, type ShelfKind } from './s
 
 const ORDER: ShelfKind[] = ['again', 'picks', 'popular', 'new', 'starters']
 const CARD_WIDTH = 208
+/** As many of the narrowest as a phone shows. */
+const DRAWN_AT_ONCE = 4
 
 interface ShelfProps {
   name: string
   onSeeAll?(): void
-  children: ReactNode
+  children: ReactElement[]
 }
 
 function Shelf({ name, onSeeAll, children }: ShelfProps): ReactElement {
   const styles = useStyles()
+  // The cards that are out of sight follow the first frame.
+  const count = useDeferredValue(Infinity, DRAWN_AT_ONCE)
   return (
     <PlainView>
       <PlainView style={styles.top}>
@@ -43,7 +47,7 @@ function Shelf({ name, onSeeAll, children }: ShelfProps): ReactElement {
         style={styles.scroller}
         contentContainerStyle={styles.cards}
       >
-        {children}
+        {children.slice(0, count)}
       </ScrollView>
     </PlainView>
   )

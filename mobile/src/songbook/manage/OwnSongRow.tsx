@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { isNewSong, type SongInput } from '@domain/song'
 import { serverNow } from '@app/lib/clock'
 import { SongText } from '@app/songbook/list/SongText'
@@ -24,9 +24,7 @@ export function OwnSongRow<Song extends ShownSong>({
   onPress,
 }: Props<Song>): ReactElement {
   const styles = useRowStyles()
-  const colors = useColors()
   const isCheckbox = isSelected !== undefined
-  const Box = isSelected ? SquareCheck : Square
   return (
     <Touchable
       role={isCheckbox ? 'checkbox' : 'button'}
@@ -34,18 +32,28 @@ export function OwnSongRow<Song extends ShownSong>({
       onPress={() => onPress(song)}
       style={styles.row}
     >
-      {isCheckbox && (
-        <Box size={SPACE.xl} color={isSelected ? colors.accentText : colors.outline} />
-      )}
+      {isCheckbox && <TickBox isTicked={isSelected} />}
       <SongText
         title={song.title}
         detail={song.code ? `${song.artist} · ${song.code}` : song.artist}
         isNew={song.addedAt !== undefined && isNewSong(song.addedAt, serverNow())}
       />
-      {!isCheckbox && <Pencil size={SIZE.smallIcon} color={colors.dim} />}
+      {!isCheckbox && <EditMark />}
     </Touchable>
   )
 }
+
+// Rows are reused for other songs on every keystroke, and their icons rarely change.
+
+const TickBox = memo(function TickIcon({ isTicked }: { isTicked: boolean }): ReactElement {
+  const colors = useColors()
+  const Box = isTicked ? SquareCheck : Square
+  return <Box size={SPACE.xl} color={isTicked ? colors.accentText : colors.outline} />
+})
+
+const EditMark = memo(function PencilIcon(): ReactElement {
+  return <Pencil size={SIZE.smallIcon} color={useColors().dim} />
+})
 
 export const useRowStyles = themed(colors => ({
   row: {

@@ -1,12 +1,13 @@
 import { format } from 'date-fns/format'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import type { BookSong } from '@domain/search/songbook'
 import { isNewSong } from '@domain/song'
 import { versionsOf } from '@domain/song-versions'
 import { formatCount } from '@domain/wording'
 import { serverNow } from '@app/lib/clock'
+import { PlainView } from '@app/platform/plain-parts'
 import { Input } from '@app/ui/kit/Field'
 import { NewTag } from '@app/ui/kit/Pill'
 import { Text } from '@app/ui/kit/Text'
@@ -46,7 +47,7 @@ function Cell({ field, ...row }: Props & { field: EditedField }): ReactElement {
 
   if (editing && isHere(editing)) {
     return (
-      <View role="cell" style={WIDTHS[field]}>
+      <PlainView role="cell" style={WIDTHS[field]}>
         <Input
           aria-label={FIELD_NAMES[field]}
           autoFocus
@@ -58,7 +59,7 @@ function Cell({ field, ...row }: Props & { field: EditedField }): ReactElement {
           onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && actions.cancel()}
           style={styles.input}
         />
-      </View>
+      </PlainView>
     )
   }
 
@@ -66,7 +67,7 @@ function Cell({ field, ...row }: Props & { field: EditedField }): ReactElement {
   const text = sending?.text ?? song[field] ?? ''
   const otherVersions = field === 'code' ? versionsOf(song).length - 1 : 0
   return (
-    <View role="cell" style={WIDTHS[field]}>
+    <PlainView role="cell" style={WIDTHS[field]}>
       <Touchable
         aria-label={`${FIELD_NAMES[field]}: ${text || 'none'}`}
         onPress={() => actions.open({ song: { ...song, [field]: text }, field, text })}
@@ -82,7 +83,7 @@ function Cell({ field, ...row }: Props & { field: EditedField }): ReactElement {
         </Text>
         {otherVersions > 0 && <Text kind="tag" color="dim">{`+${otherVersions}`}</Text>}
       </Touchable>
-    </View>
+    </PlainView>
   )
 }
 
@@ -91,22 +92,22 @@ export function TableRow(row: Props): ReactElement {
   const styles = useStyles()
   const colors = useColors()
   return (
-    <View role="row" style={styles.row}>
+    <PlainView role="row" style={styles.row}>
       <Cell {...row} field="artist" />
       <Cell {...row} field="title" />
       <Cell {...row} field="code" />
-      <View role="cell" style={[styles.cell, WIDTHS.addedAt]}>
+      <PlainView role="cell" style={[styles.cell, WIDTHS.addedAt]}>
         <Text kind="detail" color="dim" numberOfLines={1} style={styles.figure}>
           {format(song.addedAt, 'd MMM yyyy')}
         </Text>
         {isNewSong(song.addedAt, serverNow()) && <NewTag />}
-      </View>
-      <View role="cell" style={[styles.cell, WIDTHS.timesSung]}>
+      </PlainView>
+      <PlainView role="cell" style={[styles.cell, WIDTHS.timesSung]}>
         <Text kind="detail" color={timesSung > 0 ? 'text' : 'dim'} style={styles.figure}>
           {formatCount(timesSung)}
         </Text>
-      </View>
-      <View role="cell" style={WIDTHS.more}>
+      </PlainView>
+      <PlainView role="cell" style={WIDTHS.more}>
         <Touchable
           aria-label={`Edit ${song.title}`}
           onPress={() => onOpen(song)}
@@ -114,8 +115,8 @@ export function TableRow(row: Props): ReactElement {
         >
           <Pencil size={SIZE.smallIcon} color={colors.dim} />
         </Touchable>
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   )
 }
 
