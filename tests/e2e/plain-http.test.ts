@@ -33,7 +33,6 @@ async function setUpAsNewHost(page) {
   await button(page, 'Fri: add hours').click()
   await button(page, 'Save venue').click()
 
-  await button(page, 'Import your songs').click()
   const choosing = page.waitForEvent('filechooser')
   await button(page, 'Choose a file').click()
   const file = { name: 'book.csv', mimeType: 'text/csv', buffer: Buffer.from(BOOK) }

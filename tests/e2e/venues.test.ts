@@ -37,7 +37,7 @@ test('acceptance check 1: a new host adds a venue with Friday hours and an offse
   await expectAccessible(page)
   await button(page, 'Save venue').click()
 
-  await button(page, 'Import your songs').waitFor()
+  await button(page, 'Choose a file').waitFor()
   await openFromMenu(page, 'Venues')
   const listed = page.getByRole('group', { name: 'Blue Mic' })
   await listed.waitFor()

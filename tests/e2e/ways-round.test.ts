@@ -4,7 +4,7 @@ import { closeSession } from '@app/night/api'
 import { button, openApp, openFromMenu, see } from '../support/browser'
 import { row } from '../support/queue'
 import { nightWith } from '../support/queue-night'
-import { addSongs, addVenue, newGuest, newHost } from '../support/scene'
+import { addSongs, newGuest, newHost } from '../support/scene'
 import { startServer } from '../support/server'
 
 test('a patron who came by a venue’s code gets everywhere, and back to its songbook', async () => {
@@ -16,22 +16,6 @@ test('a patron who came by a venue’s code gets everywhere, and back to its son
   }
   await button(page, 'Back').click()
   await see(page, 'Danny Boy')
-})
-
-test('a first import leads on to the next step of setting up', async () => {
-  const server = await startServer()
-  const host = await newHost(server)
-  await addVenue(host, { hours: [{ weekday: 1, start: '20:00', end: '23:00' }] })
-  const page = await openApp(server, { as: host, path: 'host' })
-  await button(page, 'Import your songs').click()
-  const choosing = page.waitForEvent('filechooser')
-  await button(page, 'Choose a file').click()
-  const buffer = Buffer.from('artist,title\nHarry Dacre,Daisy Bell\n')
-  await (await choosing).setFiles({ name: 'book.csv', mimeType: 'text/csv', buffer })
-  await button(page, 'Import 1 song').click()
-  await button(page, 'No, I already had them').click()
-  await button(page, 'Continue setting up').click()
-  await button(page, 'Print your poster').waitFor()
 })
 
 test('selecting songs starts from the search that the host had typed', async () => {

@@ -1,12 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import BookOpen from 'lucide-react-native/icons/book-open'
-import CalendarClock from 'lucide-react-native/icons/calendar-clock'
-import History from 'lucide-react-native/icons/history'
-import ListOrdered from 'lucide-react-native/icons/list-ordered'
-import Printer from 'lucide-react-native/icons/printer'
 import Smartphone from 'lucide-react-native/icons/smartphone'
-import UserPlus from 'lucide-react-native/icons/user-plus'
-import Users from 'lucide-react-native/icons/users'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { MINUTE } from '@domain/time'
 import type { Venue } from '@domain/venue'
@@ -29,7 +23,8 @@ import { ComingNightsSection } from '@app/venues/calendar/ComingNights'
 import { HostPhoneCard } from '@app/venues/helpers/HostPhoneCard'
 import { useMyVenues } from '@app/venues/hooks'
 import { OldPosterNotice } from '@app/venues/poster/OldPosterNotice'
-import { SetupCard, useStepsLeft } from './SetupCard'
+import { VenueTile } from '@app/venues/VenueTile'
+import { QueueOffer, SetupCard, useStepsLeft } from './SetupCard'
 import { isOn, stillHolds, venueToShow, type VenueChoice } from './shown-venue'
 import { TonightCard } from './TonightCard'
 import { VenuePicker } from './VenuePicker'
@@ -82,7 +77,7 @@ function FirstVisit(): ReactElement {
     <>
       <Column gap="xs">
         <Text kind="display">Welcome, {name}</Text>
-        <Text color="dim">Three steps, and singers can send requests from their phones.</Text>
+        <Text color="dim">A few steps, and singers can send requests from their phones.</Text>
       </Column>
       <SetupCard left={useStepsLeft(undefined)} />
     </>
@@ -100,7 +95,6 @@ export function VenueDashboard({
   const query = useTonight(venue.id)
   const subscription = useSubscription().data
   const left = useStepsLeft(venue)
-  const params = { venueId: venue.id }
   // Once a night has run, only an empty songbook is worth the top of the screen.
   const settingUp = query.data?.session ? left.includes('songs') : left.length > 0
 
@@ -121,7 +115,7 @@ export function VenueDashboard({
           label="Print new posters"
           look="secondary"
           compact
-          onPress={() => navigation.navigate('Poster', params)}
+          onPress={() => navigation.navigate('Poster', { venueId: venue.id })}
         />
       </OldPosterNotice>
       {settingUp && <SetupCard left={left} venueId={venue.id} />}
@@ -131,27 +125,11 @@ export function VenueDashboard({
         )}
       </Loaded>
       <Row gap="xs" wrap>
-        <ActionTile
-          label="Queue"
-          icon={ListOrdered}
-          onPress={() => navigation.navigate('Queue', params)}
-        />
-        <ActionTile
-          label="Singers"
-          icon={Users}
-          onPress={() => navigation.navigate('Singers', params)}
-        />
+        <VenueTile opens="Queue" venueId={venue.id} />
+        <VenueTile opens="Singers" venueId={venue.id} />
         <ActionTile label="Songs" icon={BookOpen} onPress={() => navigation.navigate('Songbook')} />
-        <ActionTile
-          label="Hours"
-          icon={CalendarClock}
-          onPress={() => navigation.navigate('VenueForm', params)}
-        />
-        <ActionTile
-          label="Poster"
-          icon={Printer}
-          onPress={() => navigation.navigate('Poster', params)}
-        />
+        <VenueTile opens="VenueForm" venueId={venue.id} />
+        <VenueTile opens="Poster" venueId={venue.id} />
       </Row>
     </>
   )
@@ -159,22 +137,15 @@ export function VenueDashboard({
     <>
       <ComingNightsSection venue={venue} />
       <Row gap="xs" wrap>
-        <ActionTile
-          label="Past nights"
-          icon={History}
-          onPress={() => navigation.navigate('PastNights', params)}
-        />
-        <ActionTile
-          label="Helpers"
-          icon={UserPlus}
-          onPress={() => navigation.navigate('Helpers', params)}
-        />
+        <VenueTile opens="PastNights" venueId={venue.id} />
+        <VenueTile opens="Helpers" venueId={venue.id} />
         <ActionTile
           label="Connect phones"
           icon={Smartphone}
           onPress={() => navigation.navigate('ConnectPhones')}
         />
       </Row>
+      <QueueOffer venue={venue} />
       <HostPhoneCard venueId={venue.id} />
       <StageLinkCard venueId={venue.id} />
     </>

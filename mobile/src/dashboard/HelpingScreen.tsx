@@ -1,7 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
-import ListOrdered from 'lucide-react-native/icons/list-ordered'
 import LogOut from 'lucide-react-native/icons/log-out'
-import Users from 'lucide-react-native/icons/users'
 import type { ReactElement } from 'react'
 import type { Venue } from '@domain/venue'
 import { useAccount } from '@app/api/current-account'
@@ -15,6 +12,7 @@ import { Column, Row } from '@app/ui/kit/Stack'
 import { Loaded } from '@app/ui/kit/States'
 import { Text } from '@app/ui/kit/Text'
 import { useHelpedVenues, useStopHelping } from '@app/venues/helpers/hooks'
+import { VenueTile } from '@app/venues/VenueTile'
 import { TonightCard } from './TonightCard'
 
 /** A helper's Dashboard. A host has their own as well. */
@@ -30,7 +28,6 @@ export default function HelpingScreen(): ReactElement {
 }
 
 function HelpedVenue({ venue }: { venue: Venue }): ReactElement {
-  const navigation = useNavigation()
   const stop = useStopHelping(venue.id)
   const confirmStopping = useConfirm({
     title: `Stop helping at ${venue.name}?`,
@@ -38,7 +35,6 @@ function HelpedVenue({ venue }: { venue: Venue }): ReactElement {
     confirmLabel: 'Stop helping',
     destructive: true,
   })
-  const params = { venueId: venue.id }
   return (
     <Column gap="lg" role="group" aria-label={venue.name}>
       <Row>
@@ -55,16 +51,8 @@ function HelpedVenue({ venue }: { venue: Venue }): ReactElement {
       </Loaded>
       <ErrorNotice error={stop.error} />
       <Row gap="xs" wrap>
-        <ActionTile
-          label="Queue"
-          icon={ListOrdered}
-          onPress={() => navigation.navigate('Queue', params)}
-        />
-        <ActionTile
-          label="Singers"
-          icon={Users}
-          onPress={() => navigation.navigate('Singers', params)}
-        />
+        <VenueTile opens="Queue" venueId={venue.id} />
+        <VenueTile opens="Singers" venueId={venue.id} />
         <ActionTile
           label="Stop helping"
           icon={LogOut}

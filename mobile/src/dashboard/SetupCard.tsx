@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import type { Venue } from '@domain/venue'
+import { useSharedAddress } from '@app/connect/shared-address'
 import { serverNow } from '@app/lib/clock'
 import { useSongCount } from '@app/songbook/manage/hooks'
 import { Button } from '@app/ui/kit/Button'
@@ -14,9 +15,8 @@ import { SectionLabel, Text } from '@app/ui/kit/Text'
 import { usePreferences } from '@app/ui/preferences'
 import { themed, useColors } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
-import { useVenue } from '@app/venues/hooks'
 import { SavedQueueSwitches } from '@app/venues/manage/QueueSwitches'
-import { STEP_NAMES, stepsLeft, type StepName } from './setup'
+import { isNewVenue, STEP_NAMES, stepsLeft, type StepName } from './setup'
 
 const STEPS: Record<StepName, { title: string; detail: string; action: string }> = {
   venue: {
@@ -41,6 +41,14 @@ const STEPS: Record<StepName, { title: string; detail: string; action: string }>
   },
 }
 
+/** In place of the poster's step, while the server has no address that a poster could show. */
+const NO_POSTER_YET = {
+  title: 'Your poster',
+  detail:
+    'It can be printed once phones can reach this server. See how, or try a request from this computer first.',
+  action: 'Get your link',
+}
+
 export function useStepsLeft(venue: Venue | undefined): StepName[] {
   const postersSeen = usePreferences(preferences => preferences.postersSeen)
   const isPhonesStepOver = usePreferences(preferences => preferences.isPhonesStepOver)
@@ -53,12 +61,13 @@ export function SetupCard({ left, venueId }: { left: StepName[]; venueId?: strin
   const styles = useStyles()
   const colors = useColors()
   const navigation = useNavigation()
+  const steps = useSharedAddress()?.url === null ? { ...STEPS, poster: NO_POSTER_YET } : STEPS
   const [current] = left
   const doneCount = STEP_NAMES.length - left.length
 
   function start(): void {
-    if (!venueId) navigation.navigate('VenueForm')
-    else if (current === 'songs') navigation.navigate('Import', { settingUp: true })
+    if (!venueId) navigation.navigate('VenueForm', { thenImport: left.includes('songs') })
+    else if (current === 'songs') navigation.navigate('Import', { setupVenueId: venueId })
     else if (current === 'phones') navigation.navigate('ConnectPhones')
     else navigation.navigate('Poster', { venueId })
   }
@@ -82,18 +91,18 @@ export function SetupCard({ left, venueId }: { left: StepName[]; venueId?: strin
             </View>
             <Column gap="hair" grow>
               <Text kind={name === current ? 'heading' : 'strong'} color={done ? 'dim' : 'text'}>
-                {done ? `${STEPS[name].title}: done` : STEPS[name].title}
+                {done ? `${steps[name].title}: done` : steps[name].title}
               </Text>
               {(name === current || !venueId) && !done && (
                 <Text kind="detail" color="dim">
-                  {STEPS[name].detail}
+                  {steps[name].detail}
                 </Text>
               )}
             </Column>
           </Row>
         )
       })}
-      <Button label={STEPS[current].action} onPress={start} />
+      <Button label={steps[current].action} onPress={start} />
       {current === 'songs' && (
         <Button
           label="No file? Add songs one by one"
@@ -110,16 +119,14 @@ export function SetupCard({ left, venueId }: { left: StepName[]; venueId?: strin
           onPress={() => usePreferences.setState({ isPhonesStepOver: true })}
         />
       )}
-      {venueId !== undefined && <QueueOffer venueId={venueId} />}
     </Card>
   )
 }
 
-/** No step: a first night runs without it. */
-function QueueOffer({ venueId }: { venueId: string }): ReactElement | undefined {
-  const venue = useVenue(venueId).data
+/** No step, since a first night runs without it: it is offered for as long as the venue is new. */
+export function QueueOffer({ venue }: { venue: Venue }): ReactElement | false {
   return (
-    venue && (
+    isNewVenue(venue, serverNow()) && (
       <Fold title="Let the queue run itself" detail="Optional: fair turns, and no tap to accept">
         <SavedQueueSwitches venue={venue} />
       </Fold>

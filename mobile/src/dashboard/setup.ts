@@ -15,10 +15,13 @@ interface Progress {
   now: number
 }
 
+export const isNewVenue = (venue: Pick<Venue, 'createdAt'>, now: number): boolean =>
+  now - Date.parse(venue.createdAt) <= SUGGESTED_FOR
+
 /** What a new host has still to do, in the order to do it. */
 export function stepsLeft(progress: Progress): StepName[] {
   const { venue, songCount, postersSeen, isPhonesStepOver, now } = progress
-  const isSettled = venue !== undefined && now - Date.parse(venue.createdAt) > SUGGESTED_FOR
+  const isSettled = venue !== undefined && !isNewVenue(venue, now)
   const done: Record<StepName, boolean> = {
     venue: venue !== undefined,
     songs: songCount > 0,

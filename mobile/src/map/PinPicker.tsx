@@ -5,6 +5,7 @@ import { formatCoordinates, readCoordinates, roundCoordinates } from '@domain/ma
 import type { Coordinates } from '@domain/venue'
 import type { MapMarker } from '@app/platform/map-types'
 import { Button } from '@app/ui/kit/Button'
+import type { InputProps } from '@app/ui/kit/Field'
 import { Notice } from '@app/ui/kit/Notice'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
@@ -30,11 +31,12 @@ const OUT_OF_RANGE = 'Latitude comes first, from −90 to 90, and then longitude
 
 interface Props {
   value: Coordinates | null
+  searchRef?: InputProps['ref']
   onChange(pin: Coordinates & { timezone: string }): void
 }
 
 /** Places a venue: by town, by pasted coordinates, by the device's position, by tap or by drag. */
-export function PinPicker({ value, onChange }: Props): ReactElement {
+export function PinPicker({ value, searchRef, onChange }: Props): ReactElement {
   const colors = useColors()
   const [text, setText] = useState('')
   const [isLocating, setLocating] = useState(false)
@@ -92,6 +94,7 @@ export function PinPicker({ value, onChange }: Props): ReactElement {
   return (
     <Column gap="sm">
       <TownSearch
+        ref={searchRef}
         label="Town or coordinates"
         text={text}
         onChangeText={setText}

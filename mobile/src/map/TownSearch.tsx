@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { Keyboard } from 'react-native'
 import type { FoundTown } from '@domain/town'
 import { Card } from '@app/ui/kit/Card'
+import type { InputProps } from '@app/ui/kit/Field'
 import { ErrorNotice } from '@app/ui/kit/Notice'
 import { SearchField } from '@app/ui/kit/SearchField'
 import { Column } from '@app/ui/kit/Stack'
@@ -37,7 +38,7 @@ export function Suggestion({
   )
 }
 
-interface Props {
+interface Props extends Pick<InputProps, 'ref'> {
   label: string
   text: string
   onChangeText(text: string): void
@@ -46,7 +47,14 @@ interface Props {
   instead?: { offer: ReactElement; onSubmit?(): void }
 }
 
-export function TownSearch({ label, text, onChangeText, onPick, instead }: Props): ReactElement {
+export function TownSearch({
+  label,
+  text,
+  onChangeText,
+  onPick,
+  instead,
+  ...input
+}: Props): ReactElement {
   const styles = useStyles()
   const words = instead ? '' : text.trim()
   const search = usePlaceSearch(words)
@@ -86,6 +94,7 @@ export function TownSearch({ label, text, onChangeText, onPick, instead }: Props
   return (
     <Column gap="sm">
       <SearchField
+        {...input}
         label={label}
         value={text}
         onChangeText={onChangeText}

@@ -6,6 +6,7 @@ import { useAddCredentials, useChangePassword, useUpdateProfile } from '@app/acc
 import { NAME_HINTS } from '@app/account/wording'
 import { KeyEndsNotice } from '@app/openkj/KeyEndsNotice'
 import { useForm } from '@app/ui/kit/forms'
+import { useNextField } from '@app/ui/kit/next-field'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { Submit } from '@app/ui/kit/Submit'
 import { toast } from '@app/ui/kit/Toast'
@@ -48,6 +49,7 @@ export function NameSheet({ user, onClose }: AccountSheetProps): ReactElement {
 
 export function PasswordSheet({ user, onClose }: AccountSheetProps): ReactElement {
   const change = useChangePassword()
+  const [beforeNew, newPassword] = useNextField()
   const form = useForm({
     initialValues: { currentPassword: '', newPassword: '' },
     schema: passwordChangeSchema,
@@ -60,11 +62,12 @@ export function PasswordSheet({ user, onClose }: AccountSheetProps): ReactElemen
       unsaved={form.dirty}
       onClose={onClose}
     >
-      <PasswordField label="Current password" {...form.field('currentPassword')} />
+      <PasswordField label="Current password" {...form.field('currentPassword')} {...beforeNew} />
       <PasswordField
         isNew
         label="New password"
         {...form.field('newPassword')}
+        {...newPassword}
         onSubmitEditing={form.submit}
       />
       {user.role === 'host' && <KeyEndsNotice />}
@@ -75,6 +78,7 @@ export function PasswordSheet({ user, onClose }: AccountSheetProps): ReactElemen
 
 export function CredentialsSheet({ onClose }: AccountSheetProps): ReactElement {
   const add = useAddCredentials()
+  const [beforePassword, password] = useNextField()
   const form = useForm({
     initialValues: { email: '', password: '' },
     schema: credentialsSchema,
@@ -88,8 +92,13 @@ export function CredentialsSheet({ onClose }: AccountSheetProps): ReactElement {
       unsaved={form.dirty}
       onClose={onClose}
     >
-      <EmailField {...form.field('email')} />
-      <PasswordField isNew {...form.field('password')} onSubmitEditing={form.submit} />
+      <EmailField {...form.field('email')} {...beforePassword} />
+      <PasswordField
+        isNew
+        {...form.field('password')}
+        {...password}
+        onSubmitEditing={form.submit}
+      />
       <Submit label="Save account" write={add} onPress={form.submit} />
     </Sheet>
   )

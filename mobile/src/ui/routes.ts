@@ -6,7 +6,7 @@ import type { FederatedProblem, User } from '@domain/account'
 export type Routes = {
   Welcome: undefined
   SignIn: undefined
-  SignUp: undefined
+  SignUp: { asHost?: boolean } | undefined
   ResetPassword: undefined
   Federated: { code?: string; problem?: FederatedProblem } | undefined
   Settings: undefined
@@ -28,7 +28,7 @@ export type Routes = {
   Singers: { venueId: string }
   Calendar: undefined
   Venues: undefined
-  VenueForm: { venueId?: string } | undefined
+  VenueForm: { venueId?: string; thenImport?: boolean } | undefined
   Helpers: { venueId: string }
   HelperInvitation: { code?: string } | undefined
   HostPhone: { venueId: string; code: string }
@@ -38,7 +38,8 @@ export type Routes = {
   ConnectPhones: undefined
   Poster: { venueId: string }
   Songbook: undefined
-  Import: { settingUp?: boolean } | undefined
+  /** With a venue that is being set up, it leads on to that venue's poster. */
+  Import: { setupVenueId?: string } | undefined
   Tidy: undefined
   HiddenSongs: { venueId: string }
   Openkj: undefined

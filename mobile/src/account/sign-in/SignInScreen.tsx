@@ -5,6 +5,7 @@ import { EmailField, PasswordField } from '@app/account/fields'
 import { useAccount } from '@app/api/current-account'
 import { Button } from '@app/ui/kit/Button'
 import { useForm } from '@app/ui/kit/forms'
+import { useNextField } from '@app/ui/kit/next-field'
 import { Notice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column } from '@app/ui/kit/Stack'
@@ -16,6 +17,7 @@ import { ProviderButton } from './ProviderButton'
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const signIn = useSignIn()
   const serverUrl = useAccount(account => account.serverUrl)
+  const [beforePassword, password] = useNextField()
   const form = useForm({
     initialValues: { email: '', password: '' },
     schema: signInSchema,
@@ -30,8 +32,13 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
           message="Hosts need not type it here: on your laptop’s Dashboard, press Use my phone and scan the code. Singers need only the poster."
         />
       )}
-      <EmailField {...form.field('email')} onSubmitEditing={form.submit} />
-      <PasswordField {...form.field('password')} enterKeyHint="go" onSubmitEditing={form.submit} />
+      <EmailField {...form.field('email')} {...beforePassword} />
+      <PasswordField
+        {...form.field('password')}
+        {...password}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
       <Column gap="sm">
         <Submit label="Sign in" write={signIn} onPress={form.submit} />
         <ProviderButton />

@@ -12,6 +12,7 @@ import { Text } from '@app/ui/kit/Text'
 import type { ScreenProps } from '@app/ui/routes'
 import { useIsWide } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
+import { useSignInOptions } from './hooks'
 import { ProviderButton } from './ProviderButton'
 import { Spotlight } from './Spotlight'
 
@@ -19,6 +20,7 @@ const ServerSheet = onDemand(() => import('./ServerSheet'))
 
 export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const wide = useIsWide()
+  const takesHosts = useSignInOptions().data?.newHosts !== 'closed'
   return (
     <Screen title="Karaoke Request" wide={wide}>
       <WhySignedOut />
@@ -41,11 +43,22 @@ export default function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): R
           </Column>
           <Column gap="sm">
             <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
-            <Button
-              label="Sign in"
-              look="secondary"
-              onPress={() => navigation.navigate('SignIn')}
-            />
+            <Row gap="sm" wrap>
+              <Button
+                label="Sign in"
+                look="secondary"
+                onPress={() => navigation.navigate('SignIn')}
+                style={styles.half}
+              />
+              {takesHosts && (
+                <Button
+                  label="Start hosting"
+                  look="secondary"
+                  onPress={() => navigation.navigate('SignUp', { asHost: true })}
+                  style={styles.half}
+                />
+              )}
+            </Row>
             <ProviderButton />
             {CAN_CHANGE_SERVER ? (
               <ServerChoice />
@@ -91,6 +104,7 @@ function ServerChoice(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  half: { flexGrow: 1, minWidth: '40%' },
   stacked: { flexGrow: 1, gap: SPACE.sm },
   beside: { flexGrow: 1, flexDirection: 'row-reverse', alignItems: 'center', gap: 2 * SPACE.xl },
   picture: { flexGrow: 1, minHeight: 2 * SIZE.button },

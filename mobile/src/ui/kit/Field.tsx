@@ -1,10 +1,21 @@
-import { createContext, useContext, useState, type ComponentType, type ReactElement } from 'react'
+import {
+  createContext,
+  useContext,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type Ref,
+} from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { themed, useColors } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE, TYPE } from '@app/ui/tokens'
 import { useIsSaving } from './saving'
 import { Column, Row } from './Stack'
 import { Text } from './Text'
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>
+}
 
 /** A sheet swaps in its own input, so that it can keep clear of the keyboard. */
 export const InputComponent = createContext<ComponentType<TextInputProps>>(TextInput)
@@ -16,7 +27,7 @@ export function Input({
   onFocus,
   onBlur,
   ...input
-}: TextInputProps & { invalid?: boolean }): ReactElement {
+}: InputProps & { invalid?: boolean }): ReactElement {
   const Component = useContext(InputComponent)
   const styles = useStyles()
   const colors = useColors()
@@ -42,7 +53,7 @@ export function Input({
   )
 }
 
-interface Props extends TextInputProps {
+interface Props extends InputProps {
   label: string
   error?: string | false | null
   hint?: string

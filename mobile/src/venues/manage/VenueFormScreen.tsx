@@ -14,6 +14,7 @@ import { confirm } from '@app/ui/kit/Dialog'
 import { Field } from '@app/ui/kit/Field'
 import { useForm } from '@app/ui/kit/forms'
 import { useLeaveGuard } from '@app/ui/kit/leave-guard'
+import { useNextField } from '@app/ui/kit/next-field'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column, MainAction, Panes } from '@app/ui/kit/Stack'
@@ -33,12 +34,16 @@ import { TimeZoneField } from './TimeZoneField'
 
 export default function VenueFormScreen({ route }: ScreenProps<'VenueForm'>): ReactElement {
   const venueId = route.params?.venueId
-  return venueId ? <EditVenue key={venueId} venueId={venueId} /> : <AddVenue />
+  return venueId ? (
+    <EditVenue key={venueId} venueId={venueId} />
+  ) : (
+    <AddVenue thenImport={route.params?.thenImport} />
+  )
 }
 
-function AddVenue(): ReactElement {
+function AddVenue({ thenImport }: Pick<FormProps, 'thenImport'>): ReactElement {
   const add = useAddVenue()
-  return <VenueForm save={add} onSave={input => add.mutate(input)} />
+  return <VenueForm save={add} thenImport={thenImport} onSave={input => add.mutate(input)} />
 }
 
 function EditVenue({ venueId }: { venueId: string }): ReactElement {
@@ -74,6 +79,8 @@ const NO_HOURS = {
 interface FormProps {
   /** As it is saved now. With none, the form adds one. */
   venue?: Venue
+  /** A new host goes straight on to their songbook. */
+  thenImport?: boolean
   save: Pick<
     Write<Partial<VenueInput>, Venue>,
     'data' | 'variables' | 'error' | 'isPending' | 'isSuccess'
@@ -81,9 +88,11 @@ interface FormProps {
   onSave(input: VenueInput, changes: Partial<VenueInput>): void
 }
 
-export function VenueForm({ venue, save, onSave }: FormProps): ReactElement {
+export function VenueForm({ venue, thenImport, save, onSave }: FormProps): ReactElement {
   const saved = useMemo(() => (venue ? draftOf(venue) : BLANK_DRAFT), [venue])
   const [hoursAtEdit, setHoursAtEdit] = useState(saved.hours)
+  const [beforeAddress, address] = useNextField()
+  const [beforeTown, { ref: townRef }] = useNextField()
   const form = useForm({
     initialValues: saved,
     schema: venueSchema,
@@ -109,14 +118,19 @@ export function VenueForm({ venue, save, onSave }: FormProps): ReactElement {
     () => (
       <PinPicker
         value={lat === undefined || lng === undefined ? null : { lat, lng }}
+        searchRef={townRef}
         onChange={pin => void setValues(values => withPin(values, pin))}
       />
     ),
-    [lat, lng, setValues],
+    [lat, lng, townRef, setValues],
   )
 
   useLeaveGuard(form.dirty && !save.isSuccess)
-  useLeaveOnceSaved(save.data, save.variables?.active, venue === undefined)
+  useLeaveOnceSaved(save.data, {
+    wantedActive: save.variables?.active,
+    isNew: venue === undefined,
+    thenImport,
+  })
 
   const others = useMyVenues().data?.filter(({ id }) => id !== venue?.id) ?? []
   const subscription = useSubscription().data
@@ -139,13 +153,17 @@ export function VenueForm({ venue, save, onSave }: FormProps): ReactElement {
           placeholder="As on the sign outside"
           autoCapitalize="words"
           maxLength={MAX_VENUE_NAME_LENGTH}
+          autoFocus={!venue}
           {...form.field('name')}
+          {...beforeAddress}
         />
         <Field
           label="Address"
           placeholder="Street and town"
           autoCapitalize="words"
           {...form.field('addressText')}
+          {...address}
+          {...(lat === undefined && beforeTown)}
         />
       </Column>
       <Section title="On the map">
@@ -209,7 +227,10 @@ export function VenueForm({ venue, save, onSave }: FormProps): ReactElement {
 }
 
 /** An effect, so that it runs after the leave guard has let go. */
-function useLeaveOnceSaved(saved: Venue | undefined, wantedActive = false, isNew: boolean): void {
+function useLeaveOnceSaved(
+  saved: Venue | undefined,
+  { wantedActive = false, isNew = false, thenImport = false },
+): void {
   const navigation = useNavigation<ScreenProps<'VenueForm'>['navigation']>()
   useEffect(() => {
     if (!saved) return
@@ -218,6 +239,7 @@ function useLeaveOnceSaved(saved: Venue | undefined, wantedActive = false, isNew
     toast(keptOff ? 'Saved, but switched off' : 'Venue saved')
     // The list says why a venue is off.
     if (keptOff || !navigation.canGoBack()) navigation.popTo('Venues')
+    else if (thenImport) navigation.replace('Import', { setupVenueId: saved.id })
     else navigation.goBack()
-  }, [saved, wantedActive, isNew, navigation])
+  }, [saved, wantedActive, isNew, thenImport, navigation])
 }

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import History from 'lucide-react-native/icons/history'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
-import Printer from 'lucide-react-native/icons/printer'
 import Store from 'lucide-react-native/icons/store'
 import Trash from 'lucide-react-native/icons/trash'
-import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useState, type ReactElement } from 'react'
 import type { Venue } from '@domain/venue'
 import { useSubscription } from '@app/plans/hooks'
@@ -31,6 +28,7 @@ import { SIZE } from '@app/ui/tokens'
 import { ComingNightsSheet } from '@app/venues/calendar/ComingNights'
 import { describeHours } from '@app/venues/dates'
 import { useMyVenues } from '@app/venues/hooks'
+import { VenueTile } from '@app/venues/VenueTile'
 import { describeVisibility } from '@app/venues/visibility'
 import { useChangeVenue, useDeleteVenue } from './hooks'
 
@@ -93,7 +91,6 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
   const switchVenue = useChangeVenue(venue.id)
   const remove = useDeleteVenue(venue.id)
   const [showsNights, setShowsNights] = useState(false)
-  const params = { venueId: venue.id }
   const keptOff = !venue.active && noRoom !== null
 
   const isOpen = venue.session?.state === 'open'
@@ -124,7 +121,7 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
 
   return (
     <Card role="group" aria-label={venue.name}>
-      <Touchable onPress={() => navigation.navigate('VenueDetail', params)}>
+      <Touchable onPress={() => navigation.navigate('VenueDetail', { venueId: venue.id })}>
         <Row>
           <Artwork seed={venue.name} />
           <Column gap="hair" grow>
@@ -159,29 +156,13 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
       )}
       <ErrorNotice error={remove.error ?? switchVenue.error} />
       <Row gap="sm" wrap>
-        <ActionTile
-          label="Edit"
-          icon={Pencil}
-          onPress={() => navigation.navigate('VenueForm', params)}
-        />
+        <VenueTile opens="VenueForm" venueId={venue.id} label="Edit" icon={Pencil} />
         <ActionTile label="Nights" icon={CalendarDays} onPress={() => setShowsNights(true)} />
-        <ActionTile
-          label="Poster"
-          icon={Printer}
-          onPress={() => navigation.navigate('Poster', params)}
-        />
+        <VenueTile opens="Poster" venueId={venue.id} />
       </Row>
       <Row gap="sm" wrap>
-        <ActionTile
-          label="Past nights"
-          icon={History}
-          onPress={() => navigation.navigate('PastNights', params)}
-        />
-        <ActionTile
-          label="Helpers"
-          icon={UserPlus}
-          onPress={() => navigation.navigate('Helpers', params)}
-        />
+        <VenueTile opens="PastNights" venueId={venue.id} />
+        <VenueTile opens="Helpers" venueId={venue.id} />
         <ActionTile
           label="Delete"
           icon={Trash}

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
 import Printer from 'lucide-react-native/icons/printer'
 import Share2 from 'lucide-react-native/icons/share-2'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
@@ -15,7 +15,7 @@ import { Button } from '@app/ui/kit/Button'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Screen } from '@app/ui/kit/Screen'
 import { Loaded } from '@app/ui/kit/States'
-import { usePreferences } from '@app/ui/preferences'
+import { pickHostVenue, usePreferences } from '@app/ui/preferences'
 import type { ScreenProps } from '@app/ui/routes'
 import { SIZE, SPACE } from '@app/ui/tokens'
 import { useMyVenues } from '@app/venues/hooks'
@@ -68,9 +68,26 @@ function OwnPoster({ venue }: { venue: Venue }): ReactElement {
       shortCode={poster?.shortCode ?? null}
       linkProblem={linkProblemOf(venue)}
       onPrint={onPrint}
+      trialNotice={venue.session?.state !== 'open' && <ClosedNotice venueId={venue.id} />}
     >
       <OldPosterNotice venueId={venue.id} triedUrl={triedUrl} />
     </PosterPage>
+  )
+}
+
+function ClosedNotice({ venueId }: { venueId: string }): ReactElement {
+  const navigation = useNavigation<ScreenProps<'Poster'>['navigation']>()
+  function goToDashboard(): void {
+    pickHostVenue(venueId)
+    navigation.popTo('Dashboard')
+  }
+  return (
+    <Notice
+      title="Requests are closed now"
+      message="The link shows your songs. To send a request from it, tap Open requests on the Dashboard."
+    >
+      <Button label="Go to Dashboard" look="secondary" compact onPress={goToDashboard} />
+    </Notice>
   )
 }
 
@@ -89,10 +106,18 @@ function PublicPoster({ venueId }: { venueId: string }): ReactElement {
 interface PageProps extends Pick<PosterContent, 'venueId' | 'name' | 'shortCode'> {
   linkProblem?: string | null
   onPrint?(url: string): void
+  /** Shown with the link for this computer, while no phone can get in. */
+  trialNotice?: ReactNode
   children?: ReactNode
 }
 
-function PosterPage({ linkProblem, onPrint, children, ...venue }: PageProps): ReactElement {
+function PosterPage({
+  linkProblem,
+  onPrint,
+  trialNotice,
+  children,
+  ...venue
+}: PageProps): ReactElement {
   const address = useSharedAddress()
   const url = address?.url
   const focused = useIsFocused()
@@ -102,6 +127,7 @@ function PosterPage({ linkProblem, onPrint, children, ...venue }: PageProps): Re
     return (
       <Screen title="Poster">
         <WithSharedUrl linkAt={own => venueLink(own, venue.venueId)}>{() => null}</WithSharedUrl>
+        {address && trialNotice}
         {address && <Preview {...venue} url={null} wifi={null} />}
       </Screen>
     )

@@ -33,6 +33,7 @@ export default function ImportScreen({ navigation, route }: ScreenProps<'Import'
   const importing = useImporting()
   const { songCount = 0, import: lastImport = null } = useLastImport().data ?? {}
   const { run, outcome } = importing
+  const venueId = route.params?.setupVenueId
   useLeaveGuard(run !== null && !outcome, LEAVE_UNFINISHED)
 
   if (run && outcome) {
@@ -42,15 +43,21 @@ export default function ImportScreen({ navigation, route }: ScreenProps<'Import'
         outcome={outcome}
         onUndone={importing.reset}
         next={
-          route.params?.settingUp
-            ? { label: 'Continue setting up', onPress: () => navigation.popTo('Dashboard') }
+          venueId
+            ? {
+                label: 'Next: your poster',
+                onPress: () => navigation.replace('Poster', { venueId }),
+              }
             : { label: 'Open my songbook', onPress: () => navigation.popTo('Songbook') }
         }
       />
     )
   }
   if (run) return <ImportProgress run={run} importing={importing} />
-  if (!file) return <ChooseFile {...choosing} onChoose={choose} />
+  if (!file) {
+    const onNoFile = venueId ? () => navigation.replace('Songbook') : undefined
+    return <ChooseFile {...choosing} onChoose={choose} onNoFile={onNoFile} />
+  }
   return (
     <ImportPreview
       key={file.id}
@@ -73,9 +80,10 @@ interface ChooseProps {
   isReading: boolean
   problem: Error | null
   onChoose(): void
+  onNoFile?(): void
 }
 
-export function ChooseFile({ isReading, problem, onChoose }: ChooseProps): ReactElement {
+export function ChooseFile({ isReading, problem, onChoose, onNoFile }: ChooseProps): ReactElement {
   const colors = useColors()
   return (
     <Screen
@@ -86,6 +94,9 @@ export function ChooseFile({ isReading, problem, onChoose }: ChooseProps): React
             <Notice tone="danger" title="Nothing was imported" message={problem.message} />
           )}
           <Button label="Choose a file" icon={FileUp} busy={isReading} onPress={onChoose} />
+          {onNoFile && (
+            <Button label="No file? Add songs one by one" look="quiet" compact onPress={onNoFile} />
+          )}
         </>
       }
     >
