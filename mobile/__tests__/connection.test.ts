@@ -42,7 +42,7 @@ test("an import does not go on in the next host's songbook", async () => {
     useAccount.setState({ token: 'second' })
     return answer()
   })
-  const plan = { parts: [{ csv: 'one' }, { csv: 'two' }], tagNames: [] }
+  const plan = { parts: [[], []], tagNames: [] }
   await expect(sendImport(http, { fileName: 'book.csv', plan })).rejects.toThrow('signed out')
   expect(request).toHaveBeenCalledTimes(1)
 })

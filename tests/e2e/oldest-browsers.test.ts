@@ -16,6 +16,7 @@ const HARMLESS = {
     'navigator.userActivation',
     'navigator.wakeLock',
     'Notification',
+    'CompressionStream',
     '.requestPermission()',
     '.showNotification()',
     '.getNotifications()',

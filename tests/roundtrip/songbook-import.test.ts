@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { gzipSync } from 'node:zlib'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { planImport, planReplacement } from '@domain/csv/plan'
@@ -7,6 +8,7 @@ import { detectLayout } from '@domain/csv/layout'
 import { runAtOnce } from '@domain/job'
 import { cleanSongText, duplicateKeyOf, isNewSong, MAX_BOOK_SONGS } from '@domain/song'
 import { MAX_IMPORT_BYTES } from '@domain/song-import'
+import { compressText } from '@app/platform/compress-text.web'
 import {
   addSong,
   exportSongbook,
@@ -101,6 +103,23 @@ test('a body past the limit is refused by its stated length', async () => {
   expect([reply.statusCode, reply.json().message]).toEqual([413, expect.stringContaining('32 MB')])
 })
 
+test('a gzipped body is read, within the same limit', async () => {
+  const { host } = await start()
+  const send = body => importCsv(host.http, body, {}, { 'Content-Encoding': 'gzip' })
+  const whole = gzipSync(numbered(5000))
+  for (const broken of [Buffer.from('A,One'), whole.subarray(0, -20)]) {
+    await expect(send(broken)).rejects.toMatchObject({
+      status: 400,
+      message: expect.stringContaining('not gzip'),
+    })
+  }
+  await expect(send(gzipSync('\n'.repeat(MAX_IMPORT_BYTES + 1)))).rejects.toMatchObject({
+    status: 413,
+  })
+  expect(await sizeOf(host)).toBe(0)
+  expect(await send(whole)).toMatchObject({ imported: 5000, rejected: [] })
+})
+
 test('a large file goes in parts, survives a lost reply, and is undone as one', async () => {
   const { server, host } = await start()
   await addSong(host.http, { artist: 'Band', title: 'Song 20001' })
@@ -108,9 +127,16 @@ test('a large file goes in parts, survives a lost reply, and is undone as one', 
   let replies = []
 
   server.inject('lose-reply', /part=2/)
-  await expect(sendImport(host.http, run, [], sent => (replies = sent))).rejects.toThrow(
-    /not answer/,
-  )
+  // The second try goes uncompressed, and is still known for the same part.
+  await expect(
+    sendImport(
+      host.http,
+      run,
+      [],
+      sent => (replies = sent),
+      csv => compressText(runAtOnce(csv)),
+    ),
+  ).rejects.toThrow(/not answer/)
   await addSong(host.http, { artist: 'Band', title: 'Added meanwhile' })
   expect(await sendImport(host.http, run, replies)).toMatchObject({
     imported: 20_002,

@@ -93,7 +93,7 @@ test("a song's versions travel in one part, and no part is over the limit", () =
     Array.from({ length: MAX_IMPORT_ROWS * 0.6 }, (_row, at) => `A,Song ${at},${maker}${at}`)
   const plan = planOf(['artist,title,code', ...rows('SC'), ...rows('ZM')].join('\n'), true)
   expect(plan.extraCodeCount).toBe(12_000)
-  expect(
-    plan.parts.map(({ songs }) => songs.reduce((sum, song) => sum + rowCountOf(song), 0)),
-  ).toEqual([20_000, 4000])
+  expect(plan.parts.map(songs => songs.reduce((sum, song) => sum + rowCountOf(song), 0))).toEqual([
+    20_000, 4000,
+  ])
 })

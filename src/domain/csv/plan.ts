@@ -16,19 +16,14 @@ import {
 import type { CsvLayout } from './layout'
 import { songLines, songsHeader } from './write'
 
-export interface ImportPart {
-  songs: SongLine[]
-  /** Those songs and nothing else, so an unused column never leaves the device. */
-  csv: string
-}
-
 export type DuplicateRow = SongLine & SkippedRow
 
 export interface ImportPlan {
   rowCount: number
   /** The first row of each song, by its duplicate key. */
   songs: Map<string, SongLine>
-  parts: ImportPart[]
+  /** The songs of each call to the server. */
+  parts: SongLine[][]
   rejected: SkippedRow[]
   /** Rows that repeat an earlier row of the file. */
   repeated: DuplicateRow[]
@@ -44,25 +39,29 @@ export const rowCountOf = (song: SongCodes): number =>
   song.otherCodes ? versionsOf(song).length : 1
 
 /** A part for each 20,000 rows of the file, and more if later rows' versions overfill one. */
-function* splitIntoParts(songs: Iterable<SongLine>, tagNames: TagName[]): Job<ImportPart[]> {
-  const parts: ImportPart[] = []
+function* splitIntoParts(songs: Iterable<SongLine>): Job<SongLine[][]> {
+  const parts: SongLine[][] = []
   let [lastRow, room] = [0, 0]
   for (const song of songs) {
     if (song.row > lastRow || rowCountOf(song) > room) {
-      parts.push({ songs: [], csv: songsHeader(tagNames) })
+      parts.push([])
       lastRow = Math.ceil(song.row / MAX_IMPORT_ROWS) * MAX_IMPORT_ROWS
       room = MAX_IMPORT_ROWS
       yield
     }
-    parts[parts.length - 1].songs.push(song)
+    parts[parts.length - 1].push(song)
     room -= rowCountOf(song)
   }
-  for (const part of parts) {
-    yield* inChunks(part.songs.length, TEXT_STEPS, (from, to) => {
-      part.csv += songLines(part.songs.slice(from, to), tagNames)
-    })
-  }
   return parts
+}
+
+/** A part's songs and nothing else, so an unused column never leaves the device. */
+export function* writePart(songs: readonly SongLine[], tagNames: readonly TagName[]): Job<string> {
+  let csv = songsHeader(tagNames)
+  yield* inChunks(songs.length, TEXT_STEPS, (from, to) => {
+    csv += songLines(songs.slice(from, to), tagNames)
+  })
+  return csv
 }
 
 export function* planImport(
@@ -102,7 +101,7 @@ export function* planImport(
   }
 
   const tagNames = tagNamesOf(layout, columns)
-  const parts = yield* splitIntoParts(songs.values(), tagNames)
+  const parts = yield* splitIntoParts(songs.values())
   const hasCodes = columns.code !== null
   return {
     rowCount,
@@ -167,7 +166,7 @@ export function* planReplacement(
     }
   })
   for (const part of plan.parts) {
-    for (const song of part.songs) if (!isKept[song.row]) change.added.push(song)
+    for (const song of part) if (!isKept[song.row]) change.added.push(song)
     yield
   }
   return { ...change, keptCount: book.size - change.removed.length }

@@ -1,21 +1,24 @@
 // Bounds the memory and time that bodies and replies take while they cross the network.
 import type { Socket } from 'node:net'
 import { Transform, type Readable } from 'node:stream'
+import { createGunzip } from 'node:zlib'
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify'
 import { KB, MB } from '@domain/sizes'
 import { MINUTE } from '@domain/time'
 import { KeyedQueue } from '../common/keyed-queue'
 import type { Api } from './api'
 import { ByteBudget, type Holding } from './byte-budget'
-import { TooFast } from './refusal'
+import { badInput, TooFast } from './refusal'
 
 export const TRANSFER_BUDGET = { perAccount: 128 * MB, perServer: 256 * MB }
 /** Smaller ones are bounded by the number of connections. */
 const SMALL = { body: 8 * KB, reply: 32 * KB }
 const UNREAD_REPLY_TIMEOUT = MINUTE
 const RETRY_SECONDS = 5
+const NOT_GZIP = 'The body is labelled as gzip, but is not gzip or is cut short.'
 
 const downloads = new WeakSet<FastifyRequest>()
+const gzipped = new WeakSet<FastifyRequest>()
 const endingsBySocket = new WeakMap<Socket, Set<() => void>>()
 
 /** Apart from `whenEnded`, whose closures would keep a socket's first request alive with it. */
@@ -75,8 +78,19 @@ export function budgetTransfers(api: Api): void {
     return body.pipe(meter)
   }
 
+  /** The budget and the route's limit count what it unpacks to, and stop it there. */
+  function unpacked(reply: FastifyReply, body: Readable, declared: number): Readable {
+    const gunzip = createGunzip()
+    const meter = metered(reply, body.pipe(gunzip))
+    gunzip.on('error', () => meter.destroy(badInput(NOT_GZIP)))
+    meter.once('close', () => gunzip.destroy())
+    // Fastify checks this, and not the unpacked length, against the declared one.
+    return Object.assign(meter, { receivedEncodedLength: declared })
+  }
+
   api.addHook('preParsing', (request, reply, body, done) => {
     const declared = Number(request.headers['content-length'] ?? 0)
+    if (gzipped.has(request)) return done(null, unpacked(reply, body, declared))
     // A body that is declared too large is refused without being read.
     const isCounted = declared > SMALL.body && declared <= request.routeOptions.bodyLimit
     if (!isCounted && !request.headers['transfer-encoding']) return done(null, body)
@@ -103,6 +117,11 @@ export function budgetTransfers(api: Api): void {
     whenEnded(reply, () => budget.release(holding))
     done(null, payload)
   })
+}
+
+/** An `onRequest` hook for a route whose body may come with `Content-Encoding: gzip`. */
+export async function acceptGzip(request: FastifyRequest): Promise<void> {
+  if (request.headers['content-encoding']?.toLowerCase() === 'gzip') gzipped.add(request)
 }
 
 interface DownloadOptions {

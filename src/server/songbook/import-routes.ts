@@ -15,7 +15,7 @@ import { counted } from '@domain/wording'
 import { instant, replySchema, type Api } from '../http/api'
 import { Refusal } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
-import { asDownload } from '../http/transfers'
+import { acceptGzip, asDownload } from '../http/transfers'
 import { importFile } from './import'
 import { exportBook } from './read-book'
 import { readOwnBook } from './songbooks'
@@ -78,7 +78,7 @@ export const importRoutes = defineRoutes(context => ({
     summary: 'Add the songs of a CSV file, sent as text/csv',
     access: 'host',
     rateLimit: 'imports',
-    options: { bodyLimit: MAX_IMPORT_BYTES },
+    options: { bodyLimit: MAX_IMPORT_BYTES, onRequest: acceptGzip },
     setUp: takeBodyAsBytes,
     query: importQuerySchema,
     reply: summaryReply,

@@ -34,13 +34,14 @@ export async function deleteSongs(http: Http, deletion: SongDeletion): Promise<v
 
 export const importCsv = (
   http: Http,
-  csv: string,
+  csv: string | ArrayBuffer,
   params: ImportQuery = {},
+  headers: Record<string, string> = {},
 ): Promise<ImportSummary> =>
-  http.post('/songbook/import', csv, {
+  http.post('/songbook/import', csv as string, {
     ...BULK,
     params,
-    headers: { 'Content-Type': 'text/csv; charset=utf-8' },
+    headers: { 'Content-Type': 'text/csv; charset=utf-8', ...headers },
   })
 
 export const fetchLastImport = (http: Http): Promise<LastImport> =>

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react'
 import { tagNamesOf, type Columns } from '@domain/csv/columns'
+import { isOpenkjExport } from '@domain/csv/openkj'
 import { planImport, type ImportPlan } from '@domain/csv/plan'
 import { isSong, readSongRows, type ReadRow } from '@domain/csv/song-rows'
 import { MAX_BOOK_SONGS, MAX_IMPORT_ROWS } from '@domain/song'
@@ -60,6 +61,10 @@ function ColumnsNotice({
     return <Notice tone="accent" title="One column holds both" message={message} />
   }
   if (file.isCertain) return null
+  if (!file.columns.header && isOpenkjExport(file.layout)) {
+    const message = 'It lists the artist, title and disc code. Its disk paths stay on this device.'
+    return <Notice title="An export from OpenKJ" message={message} />
+  }
   const message = 'The file does not make its columns clear, so this is a guess.'
   return <Notice tone="accent" title="Check the columns" message={message} />
 }

@@ -2,14 +2,18 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { detectLayout, type CsvLayout } from '@domain/csv/layout'
 import { suggestColumns, type Suggestion } from '@domain/csv/suggest'
+import { runInSlices, type Job } from '@domain/job'
 import { describeSize } from '@domain/sizes'
 import { MAX_FILE_BYTES, type ImportSummary } from '@domain/song-import'
 import { http } from '@app/api/client'
 import { keyGroups } from '@app/api/keys'
 import { queryClient } from '@app/api/query-client'
 import { newId } from '@app/lib/new-id'
+import type { TextBody } from '@app/lib/text-body'
+import { compressText } from '@app/platform/compress-text'
 import { pickFile } from '@app/platform/files'
 import type { PickedFile } from '@app/platform/picked-file'
+import { BETWEEN_FRAMES } from '@app/songbook/between-frames'
 import { sendImport, type ImportOutcome, type ImportRun } from './api'
 
 export interface SongFile extends Suggestion {
@@ -67,13 +71,16 @@ export interface Importing {
   reset(): void
 }
 
+const compressedBodyOf = (csv: Job<string>): Promise<TextBody> =>
+  runInSlices(csv, BETWEEN_FRAMES).then(compressText)
+
 export function useImporting(): Importing {
   const [run, setRun] = useState<ImportRun | null>(null)
   const [replies, setReplies] = useState<ImportSummary[]>([])
   // Not `useWrite`, which would advise checking before another try: here one is always safe.
   const sending = useMutation({
     mutationFn: (attempt: { run: ImportRun; replies: ImportSummary[] }) =>
-      sendImport(http, attempt.run, attempt.replies, setReplies),
+      sendImport(http, attempt.run, attempt.replies, setReplies, compressedBodyOf),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: keyGroups.songs }),
   })
   return {

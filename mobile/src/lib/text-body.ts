@@ -1,0 +1,7 @@
+/** Text as it is sent in a call, with the headers that say how. */
+export interface TextBody {
+  data: string | ArrayBuffer
+  headers?: Record<string, string>
+}
+
+export const GZIP_HEADERS = { 'Content-Encoding': 'gzip' }
