@@ -5,6 +5,7 @@ import { HAS_CHINESE, type CharacterForms } from '@domain/search/scripts'
 import type { Songbook } from '@domain/search/songbook'
 import { useOnline } from '@app/api/online'
 import { log } from '@app/lib/log'
+import type { BookSource } from '@app/songbook/api'
 import { useJob } from '@app/songbook/between-frames'
 import { useHighlights } from '@app/songbook/highlights'
 import { useServerSearch } from './use-server-search'
@@ -82,23 +83,31 @@ function useDeviceSearch(
   }, [found, near, stale, isUnfinished])
 }
 
+/** The server's first page of results, as places in `book`. False asks nothing. */
+export function useServerResults(
+  book: Songbook,
+  source: BookSource,
+  query: string | false,
+): SearchResults | null {
+  const page = useServerSearch(source, query)
+  return useMemo(() => {
+    if (!page) return null
+    const places = page.items.flatMap(song => book.placeOf({ ...song, songId: song.id }) ?? [])
+    const nearFrom = page.items.findIndex(song => song.near)
+    const matchCount = nearFrom < 0 ? page.total : nearFrom
+    return { selection: selectionOf(places), matchCount, isUnfinished: false }
+  }, [book, page])
+}
+
 /** Searches on the device. Indexing a large book takes seconds, and until then the server answers. */
 export function useSongSearch(
   book: Songbook,
   query: string,
   among: readonly number[] | undefined,
-  venueId: string | undefined,
+  source: BookSource = 'mine',
 ): SearchResults | null {
-  const sung = useHighlights(venueId ?? 'mine').data?.sung
+  const sung = useHighlights(source).data?.sung
   const onDevice = useDeviceSearch(book, query, among, sung)
-  const asksServer = !onDevice && !among && venueId !== undefined
-  const page = useServerSearch(venueId, asksServer && query)
-
-  return useMemo(() => {
-    if (onDevice || !page) return onDevice
-    const places = page.items.flatMap(song => book.placeOf({ ...song, songId: song.id }) ?? [])
-    const nearFrom = page.items.findIndex(song => song.near)
-    const matchCount = nearFrom < 0 ? page.total : nearFrom
-    return { selection: selectionOf(places), matchCount, isUnfinished: false }
-  }, [book, onDevice, page])
+  const onServer = useServerResults(book, source, !onDevice && !among && query)
+  return onDevice ?? onServer
 }

@@ -9,6 +9,7 @@ import { hasVersions } from '@domain/search/book-details'
 import type { BookSong, Songbook } from '@domain/search/songbook'
 import { useSongbook } from '@app/songbook/hooks'
 import { SongList } from '@app/songbook/list/SongList'
+import { useBookOrFound } from '@app/songbook/list/use-server-search'
 import { Button, IconButton } from '@app/ui/kit/Button'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column, MainAction, Row } from '@app/ui/kit/Stack'
@@ -58,6 +59,16 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
     (song: BookSong) => <OwnSongRow song={song} onPress={setTask} />,
     [],
   )
+  const list = {
+    book: useBookOrFound(query.data, 'mine', search[0].trim()),
+    search,
+    toolbar: <PicksAndWishes book={query.data} />,
+    awaitingBook: query.data ? undefined : (
+      <Loaded query={query} loadingLabel="Loading your songbook">
+        {() => null}
+      </Loaded>
+    ),
+  }
 
   if (task === 'select' && query.data)
     return (
@@ -116,33 +127,17 @@ export default function SongbookScreen({ navigation }: ScreenProps<'Songbook'>):
           />
         </Column>
       )}
-      <Loaded query={query} loadingLabel="Loading your songbook">
-        {book =>
-          book.size > 0 ? (
-            isWide ? (
-              <SongTable
-                book={book}
-                search={search}
-                toolbar={<PicksAndWishes book={book} />}
-                onOpen={setTask}
-              />
-            ) : (
-              <SongList
-                book={book}
-                renderSong={renderSong}
-                search={search}
-                toolbar={<PicksAndWishes book={book} />}
-              />
-            )
-          ) : (
-            <EmptyState
-              icon={BookOpen}
-              title="Your songbook is empty"
-              message="Import your list from a CSV file, or add songs one at a time. Patrons request from it at all your venues."
-            />
-          )
-        }
-      </Loaded>
+      {query.data?.size === 0 ? (
+        <EmptyState
+          icon={BookOpen}
+          title="Your songbook is empty"
+          message="Import your list from a CSV file, or add songs one at a time. Patrons request from it at all your venues."
+        />
+      ) : isWide ? (
+        <SongTable {...list} onOpen={setTask} />
+      ) : (
+        <SongList {...list} renderSong={renderSong} />
+      )}
       {task === 'actions' && (
         <SongbookActionsSheet
           onSelect={() => setTask('select')}

@@ -13,6 +13,7 @@ import { counted } from '@domain/wording'
 import { useLatestJob } from '@app/songbook/between-frames'
 import { useHighlights } from '@app/songbook/highlights'
 import { SongRows } from '@app/songbook/list/SongRows'
+import { useServerResults } from '@app/songbook/list/use-song-search'
 import { Button } from '@app/ui/kit/Button'
 import { Notice } from '@app/ui/kit/Notice'
 import { SearchField } from '@app/ui/kit/SearchField'
@@ -104,6 +105,8 @@ interface Props {
   book: Songbook
   search: [typed: string, setTyped: (typed: string) => void]
   toolbar: ReactNode
+  /** Set while `book` is only what the server found. It is shown in place of any other list. */
+  awaitingBook?: ReactElement
   onOpen(song: BookSong): void
 }
 
@@ -112,6 +115,7 @@ export function SongTable({
   book,
   search: [typed, setTyped],
   toolbar,
+  awaitingBook,
   onOpen,
 }: Props): ReactElement {
   const styles = useStyles()
@@ -135,7 +139,13 @@ export function SongTable({
   const { book: listed, order } = sorted
   const [isReversed, setReversed] = useState(false)
   if (sorted.column === column && isReversed !== wantsReversed) setReversed(wantsReversed)
-  const found = useMemo(() => selectSongs(listed, query), [listed, query])
+  const onDevice = useMemo(
+    () => (awaitingBook ? null : selectSongs(listed, query)),
+    [awaitingBook, listed, query],
+  )
+  // The server gives only the best matches, which another order would pass off as all of them.
+  const onServer = useServerResults(listed, 'mine', !onDevice && !sorting && query)
+  const found = onDevice ?? onServer?.selection
   const selection = useMemo(
     () => (found && sorting ? arrange(found, listed.size, order, isReversed) : found),
     [found, sorting, listed, order, isReversed],
@@ -155,6 +165,11 @@ export function SongTable({
     [book, listed, timesSung, editing, unsaved, actions, onOpen],
   )
 
+  function describeList(): string {
+    if (query && found) return counted(onServer?.matchCount ?? found.length, 'match', 'matches')
+    return awaitingBook ? ' ' : `${counted(book.size, 'song')} · ${COLUMNS[column].order}`
+  }
+
   return (
     <View style={styles.fill}>
       <Column gap="sm" style={styles.above}>
@@ -170,9 +185,7 @@ export function SongTable({
           {toolbar}
           <Column gap="hair" style={styles.count}>
             <Text kind="section" color="dim" aria-live="polite">
-              {query && found
-                ? counted(found.length, 'match', 'matches')
-                : `${counted(book.size, 'song')} · ${COLUMNS[column].order}`}
+              {describeList()}
             </Text>
             <Text kind="detail" color="dim">
               Click an artist, title or code to edit it.
@@ -228,7 +241,7 @@ export function SongTable({
             }
           />
         ) : (
-          <LoadingState label="Getting search ready" />
+          (awaitingBook ?? <LoadingState label="Getting search ready" />)
         )}
       </View>
     </View>

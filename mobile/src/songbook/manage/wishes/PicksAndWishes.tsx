@@ -10,7 +10,7 @@ import { PicksSheet } from './PicksSheet'
 import { WishesSheet } from './WishesSheet'
 
 /** Opens what the host suggests to singers, and what singers have asked the host for. */
-export function PicksAndWishes({ book }: { book: Songbook }): ReactElement {
+export function PicksAndWishes({ book }: { book: Songbook | undefined }): ReactElement {
   const [open, setOpen] = useState<'picks' | 'wishes' | null>(null)
   const wishCount = useWishes().data?.length
   const close = (): void => setOpen(null)
@@ -22,6 +22,7 @@ export function PicksAndWishes({ book }: { book: Songbook }): ReactElement {
           icon={Star}
           look="secondary"
           compact
+          disabled={!book}
           onPress={() => setOpen('picks')}
         />
         {Boolean(wishCount) && (
@@ -34,7 +35,7 @@ export function PicksAndWishes({ book }: { book: Songbook }): ReactElement {
           />
         )}
       </Row>
-      {open === 'picks' && <PicksSheet book={book} onClose={close} />}
+      {open === 'picks' && book && <PicksSheet book={book} onClose={close} />}
       {open === 'wishes' && <WishesSheet onClose={close} />}
     </>
   )
