@@ -1,4 +1,4 @@
-// OpenKJ is a desktop player that polls a request server. docs/OPENKJ.md has the protocol.
+// OpenKJ is a desktop player that polls a request server. docs/API.md has the protocol.
 import type { SongName } from './search/same-song'
 import type { Instant } from './time'
 
