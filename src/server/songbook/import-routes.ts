@@ -110,7 +110,7 @@ export const importRoutes = defineRoutes(context => ({
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', 'attachment; filename="songbook.csv"')
-        .send(Readable.from(exportBook(context.db, book.id), { objectMode: false }))
+        .send(Readable.from(exportBook(context.db, book), { objectMode: false }))
     },
   },
 }))

@@ -13,6 +13,7 @@ import { isAvailable, readVenue, type Actor } from '../venues'
 import { ROW_COLUMNS, type BookToPack } from './book-tasks'
 import { editionOf, type BookState } from './edits'
 import type { SungState } from './sung-counts'
+import type { SongbookRow } from './tables'
 import { hidingOf } from './venue-book'
 
 export type StoredBook = BookState & { songCount: number; textBytes: number }
@@ -125,31 +126,26 @@ export async function* songPages(db: Db, songbookId: string): AsyncGenerator<Num
 const SONGS_A_SCAN = 20_000
 
 /** Tags have no index, so others are answered between scans. */
-async function hasTags(db: Db, songbookId: string): Promise<boolean> {
-  for (let after = 0; ;) {
-    const some = db
+async function hasTags(db: Db, { id, lastSongNumber }: SongbookRow): Promise<boolean> {
+  for (let after = 0; after < lastSongNumber; after += SONGS_A_SCAN) {
+    const tagged = await db
       .selectFrom('songs')
-      .select(['number', 'tags'])
-      .where('songbookId', '=', songbookId)
+      .select('number')
+      .where('songbookId', '=', id)
       .where('number', '>', after)
-      .orderBy('number')
-      .limit(SONGS_A_SCAN)
-    const { last, tagged } = await db
-      .selectFrom(some.as('some'))
-      .select(({ fn }) => [
-        fn.max<number | null>('number').as('last'),
-        fn.count<number>('tags').as('tagged'),
-      ])
-      .executeTakeFirstOrThrow()
-    if (last === null || tagged > 0) return tagged > 0
-    after = last
+      .where('number', '<=', after + SONGS_A_SCAN)
+      .where('tags', 'is not', null)
+      .limit(1)
+      .executeTakeFirst()
+    if (tagged) return true
     await yieldToOthers()
   }
+  return false
 }
 
 /** The book as CSV, a page at a time, in the order in which its songs were added. */
-export async function* exportBook(db: Db, songbookId: string): AsyncGenerator<string> {
-  const tags = (await hasTags(db, songbookId)) ? TAG_NAMES : []
+export async function* exportBook(db: Db, book: SongbookRow): AsyncGenerator<string> {
+  const tags = (await hasTags(db, book)) ? TAG_NAMES : []
   yield songsHeader(tags)
-  for await (const songs of songPages(db, songbookId)) yield songLines(songs, tags)
+  for await (const songs of songPages(db, book.id)) yield songLines(songs, tags)
 }
