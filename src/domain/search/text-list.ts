@@ -41,13 +41,9 @@ export const textAt = ({ text, ends }: TextList, index: number): string =>
 /** 0 if the text at `index` starts with `prefix`, and otherwise below 0 if it sorts before it. */
 export function compareStart({ text, ends }: TextList, index: number, prefix: string): number {
   const start = index > 0 ? ends[index - 1] : 0
-  const length = ends[index] - start
-  for (let at = 0; at < prefix.length; at++) {
-    if (at === length) return -1
-    const difference = text.charCodeAt(start + at) - prefix.charCodeAt(at)
-    if (difference !== 0) return difference
-  }
-  return 0
+  const end = start + prefix.length
+  const beginning = text.slice(start, end < ends[index] ? end : ends[index])
+  return beginning === prefix ? 0 : beginning < prefix ? -1 : 1
 }
 
 export function textsOf(list: TextList): string[] {
