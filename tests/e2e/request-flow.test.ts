@@ -159,6 +159,22 @@ test('a patron changes their key and keeps their place', async () => {
   expect((await fetchSessionRequests(host.http, session.id))[1].changedFrom).not.toBeNull()
 })
 
+test('a finger pulls a sheet away by its handle, unless that would lose a change', async () => {
+  const page = await (await setUp()).openBook()
+  const sheet = await pickSong(page, 'Danny Boy')
+  async function pullHandle(by) {
+    await button(sheet, 'Close').click({ trial: true })
+    const { y } = await button(sheet, 'Close').boundingBox()
+    await swipe(page, { x: 100, y: y - 16 }, { x: 0, y: by })
+  }
+  await button(sheet, 'Raise the key').click()
+  await pullHandle(400)
+  await button(sheet, 'Lower the key').click()
+  await see(sheet, 'Original key')
+  await pullHandle(400)
+  await sheet.waitFor({ state: 'detached' })
+})
+
 test('a finger swipes to cancel and pulls to refresh', async () => {
   const { server, patron, request, openMyRequests } = await setUp()
   await request(patron, 5)

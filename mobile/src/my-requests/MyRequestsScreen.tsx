@@ -6,7 +6,6 @@ import Moon from 'lucide-react-native/icons/moon'
 import Plus from 'lucide-react-native/icons/plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useState, type ReactElement } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { isOnStage } from '@domain/on-stage'
 import { finishedRequests, queueOf, soonestFirst } from '@domain/queue'
 import { isLive, isWaiting, type SongRequest } from '@domain/request'
@@ -18,6 +17,7 @@ import { useAccount } from '@app/api/current-account'
 import { isGone } from '@app/api/declare-query'
 import { useNow } from '@app/lib/clock'
 import { PullToRefresh } from '@app/platform/PullToRefresh'
+import { SwipeArea } from '@app/platform/SwipeRow'
 import { namesOnPhone } from '@app/requests/draft'
 import { useMyRequests } from '@app/requests/hooks'
 import { Button, IconButton } from '@app/ui/kit/Button'
@@ -88,7 +88,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
     ))
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <SwipeArea>
       <Screen
         title="My Requests"
         subtitle={atOneVenue ? latest?.venueName : undefined}
@@ -160,7 +160,7 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
           onClose={() => setInvitingId(null)}
         />
       )}
-    </GestureHandlerRootView>
+    </SwipeArea>
   )
 }
 

@@ -1,39 +1,22 @@
 import X from 'lucide-react-native/icons/x'
-import { useRef, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import type { ReactElement } from 'react'
+import { PlainView } from '@app/platform/plain-parts'
+import type { SwipeRowProps } from '@app/platform/pulled-props'
+import { SwipeRow } from '@app/platform/SwipeRow'
 import { themed, useColors } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 
-interface Props {
-  enabled: boolean
-  /** The row stays aside until this settles. */
-  onSwiped(): Promise<unknown>
-  children: ReactNode
-}
-
-export function SwipeToCancel({ enabled, onSwiped, children }: Props): ReactElement {
-  const row = useRef<SwipeableMethods>(null)
-  return (
-    <Swipeable
-      ref={row}
-      enabled={enabled}
-      overshootRight={false}
-      renderRightActions={renderMark}
-      onSwipeableWillOpen={() => void onSwiped().finally(() => row.current?.close())}
-    >
-      {children}
-    </Swipeable>
-  )
+export function SwipeToCancel(props: Omit<SwipeRowProps, 'renderMark'>): ReactElement {
+  return <SwipeRow {...props} renderMark={renderMark} />
 }
 
 const renderMark = (): ReactElement => <CancelMark />
 
 function CancelMark(): ReactElement {
   return (
-    <View aria-hidden style={useStyles().mark}>
+    <PlainView aria-hidden style={useStyles().mark}>
       <X size={SPACE.xl} color={useColors().danger} />
-    </View>
+    </PlainView>
   )
 }
 

@@ -25,7 +25,11 @@ function looksOf(reset: string, styles: unknown): { className: string; style?: C
   return { className: `${reset} ${classes}`, style: inline ?? undefined }
 }
 
-export const PlainView = ({ style, ...view }: PlainViewProps): ReactElement =>
+export const PlainView = ({
+  style,
+  accessible: _onPhones,
+  ...view
+}: PlainViewProps): ReactElement =>
   createElement('div', { ...view, ...looksOf('plain-view', style) })
 
 export function PlainText({

@@ -12,7 +12,7 @@ type Described = Pick<
   children?: ReactNode
 }
 
-export type PlainViewProps = Described & Pick<ViewProps, 'style'>
+export type PlainViewProps = Described & Pick<ViewProps, 'style' | 'tabIndex' | 'accessible'>
 
 export type PlainTextProps = Described &
   Pick<
@@ -20,7 +20,7 @@ export type PlainTextProps = Described &
     'style' | 'numberOfLines' | 'selectable' | 'allowFontScaling' | 'maxFontSizeMultiplier'
   > & { 'aria-level'?: number }
 
-export interface PlainPressableProps extends PlainViewProps {
+export interface PlainPressableProps extends Described, Pick<ViewProps, 'style'> {
   disabled?: boolean
   onPress?(event: GestureResponderEvent): void
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
-import { AccessibilityInfo, Platform, View } from 'react-native'
+import { AccessibilityInfo, Platform } from 'react-native'
 import { describeKey, formatKey } from '@domain/key-change'
 import { MAX_KEY_CHANGE } from '@domain/request'
+import { PlainView } from '@app/platform/plain-parts'
 import { MinusPlus } from '@app/ui/kit/MinusPlus'
 import { Column } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
@@ -40,9 +41,9 @@ export function KeyStepper({ value, onChange, remark }: Props): ReactElement {
         <Text kind="display" color={value === 0 ? 'text' : 'accentText'} style={styles.figure}>
           {formatKey(value)}
         </Text>
-        <View aria-hidden style={styles.scale}>
+        <PlainView aria-hidden style={styles.scale}>
           {STEPS.map(step => (
-            <View
+            <PlainView
               key={step}
               style={[
                 styles.step,
@@ -52,7 +53,7 @@ export function KeyStepper({ value, onChange, remark }: Props): ReactElement {
               ]}
             />
           ))}
-        </View>
+        </PlainView>
       </MinusPlus>
       <Column gap="hair">
         <Text kind="strong" centered>

@@ -44,7 +44,7 @@ export default function DiagnosticsScreen(): ReactElement {
         Lost connections and refused calls since the app opened. It holds no password, token or
         position, and stays on this device unless you share it.
       </Text>
-      <Card focusable>
+      <Card tabIndex={0}>
         <Text kind="detail" selectable>
           {report}
         </Text>

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View, type ViewProps } from 'react-native'
+import type { PlainViewProps } from '@app/platform/plain-props'
 import { themed } from '@app/ui/theme'
 import { RADIUS, SPACE } from '@app/ui/tokens'
 import { Column } from './Stack'
 import { SectionLabel } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
 
-export function Card({ style, ...view }: ViewProps): ReactElement {
-  return <View {...view} style={[useStyles().card, style]} />
+export function Card({ style, ...view }: PlainViewProps): ReactElement {
+  return <Column {...view} style={[useStyles().card, style]} />
 }
 
 /** A card that is one button. It must hold no other control. */

@@ -1,14 +1,9 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetScrollViewMethods,
-} from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { isOnline } from '@app/api/online'
-import { SHEET_CONTAINER_STYLE, SheetInput } from '@app/platform/sheet-parts'
+import { BottomPanel, PanelInput } from '@app/platform/BottomPanel'
 import { themed } from '@app/ui/theme'
 import { MOTION_MS, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { IconButton } from './Button'
@@ -30,8 +25,6 @@ export interface SheetProps {
   onClose(): void
   children: ReactNode
 }
-
-const OPENING = { duration: MOTION_MS }
 
 const DISCARD = {
   title: 'Discard what you typed?',
@@ -66,7 +59,7 @@ export default function SheetPanel({
   const insets = useSafeAreaInsets()
   const window = useWindowDimensions()
 
-  const scroller = useRef<BottomSheetScrollViewMethods>(null)
+  const scroller = useRef<{ scrollToEnd(): void }>(null)
   // Not before the sheet has grown to what it now holds.
   const showEnd = useCallback(
     () => void setTimeout(() => scroller.current?.scrollToEnd(), MOTION_MS),
@@ -92,52 +85,37 @@ export default function SheetPanel({
   return (
     <Overlay label={title} onClose={askToClose}>
       {isHeld && <LeaveGuard />}
-      <GestureHandlerRootView style={styles.fill}>
-        <Scrim onPress={askToClose} />
-        <BottomSheet
-          // Left accessible, the sheet would be one element that hides its controls.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backgroundComponent={null}
-          handleComponent={Handle}
-          animationConfigs={OPENING}
-          enablePanDownToClose={!isHeld}
-          enableContentPanningGesture={false}
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + SPACE.gutter}
-          onClose={onClose}
-          containerStyle={SHEET_CONTAINER_STYLE}
-          style={[
-            styles.sheet,
-            { marginHorizontal: Math.max(0, (window.width - SIZE.column) / 2) },
-          ]}
-        >
-          <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-            <Column gap="lg" style={[styles.content, { marginBottom: insets.bottom }]}>
-              <Row>
-                {props.leading}
-                <Column gap="hair" grow>
-                  <BarText>
-                    <Text kind="title" role="heading" aria-level={2} numberOfLines={3}>
-                      {title}
-                    </Text>
-                    {subtitle !== undefined && (
-                      <Text color="dim" numberOfLines={3}>
-                        {subtitle}
-                      </Text>
-                    )}
-                  </BarText>
-                </Column>
-                <IconButton label="Close" icon={X} onPress={askToClose} />
-              </Row>
-              <FormContext value={form}>
-                <InputComponent value={SheetInput}>{props.children}</InputComponent>
-              </FormContext>
+      <BottomPanel
+        backdrop={<Scrim onPress={askToClose} />}
+        Handle={Handle}
+        topInset={insets.top + SPACE.gutter}
+        canPullAway={!isHeld}
+        onPulledAway={onClose}
+        scroller={scroller}
+        style={[styles.sheet, { marginHorizontal: Math.max(0, (window.width - SIZE.column) / 2) }]}
+      >
+        <Column gap="lg" style={[styles.content, { marginBottom: insets.bottom }]}>
+          <Row>
+            {props.leading}
+            <Column gap="hair" grow>
+              <BarText>
+                <Text kind="title" role="heading" aria-level={2} numberOfLines={3}>
+                  {title}
+                </Text>
+                {subtitle !== undefined && (
+                  <Text color="dim" numberOfLines={3}>
+                    {subtitle}
+                  </Text>
+                )}
+              </BarText>
             </Column>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
+            <IconButton label="Close" icon={X} onPress={askToClose} />
+          </Row>
+          <FormContext value={form}>
+            <InputComponent value={PanelInput}>{props.children}</InputComponent>
+          </FormContext>
+        </Column>
+      </BottomPanel>
     </Overlay>
   )
 }
@@ -158,7 +136,6 @@ function Handle(): ReactElement {
 }
 
 const useStyles = themed(colors => ({
-  fill: { flex: 1 },
   sheet: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -1,23 +1,25 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View, type ViewProps } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { PlainView } from '@app/platform/plain-parts'
+import type { PlainViewProps } from '@app/platform/plain-props'
 import { styleForEach, useIsWide } from '@app/ui/theme'
 import { SPACE } from '@app/ui/tokens'
 
-interface Props extends ViewProps {
+interface Props extends PlainViewProps {
   gap?: keyof typeof SPACE
   /** Takes the room that its siblings leave, and lets its text shrink. */
   grow?: boolean
 }
 
 export function Column({ gap = 'md', grow, style, ...view }: Props): ReactElement {
-  return <View {...view} style={[gaps[gap], grow && styles.grow, style]} />
+  return <PlainView {...view} style={[gaps[gap], grow && styles.grow, style]} />
 }
 
 export function Row({ wrap, style, ...column }: Props & { wrap?: boolean }): ReactElement {
   return <Column {...column} style={[styles.row, wrap && styles.wrap, style]} />
 }
 
-const gaps = StyleSheet.create(styleForEach(SPACE, gap => ({ gap })))
+const gaps = StyleSheet.create(styleForEach(SPACE, gap => ({ gap, position: 'relative' }) as const))
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
