@@ -7,6 +7,7 @@ import { QueueActionsContext } from '@app/queue/actions'
 import { boardOf } from '@app/queue/board'
 import { Pane } from '@app/queue/list/Pane'
 
+jest.mock('@app/openkj/InOpenkj', () => ({ OpenkjMark: () => null }))
 jest.mock('@app/queue/calling/ReachMark', () => ({ ReachMark: () => null }))
 jest.mock('@app/queue/list/Lines', () => ({ Wait: () => null, Finish: () => null }))
 jest.mock('@app/queue/hooks', () => ({ useFairOrder: () => ({}) }))
