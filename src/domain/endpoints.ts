@@ -203,7 +203,7 @@ export interface Endpoints extends BookReads {
   'GET /me/openkj-key': { reply: openkj.OpenkjStatus }
   'POST /me/openkj-key': { reply: openkj.NewOpenkjKey }
   'DELETE /me/openkj-key': {}
-  'POST /openkj': { body: openkj.OpenkjCall; reply: openkj.OpenkjReply }
+  'POST /openkj': { body: openkj.OpenkjBody; reply: openkj.OpenkjReply }
   'GET /sessions/:id/in-openkj': { reply: List<openkj.TakenRequest> }
   'DELETE /requests/:id/in-openkj': {}
 

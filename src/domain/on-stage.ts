@@ -19,10 +19,10 @@ export const isOnStage = (
 ): boolean => onStage === true && (!onStageUntil || isStillAhead(onStageUntil, now))
 
 /** Whether the called singer has the rest of somebody's song to get to the stage. */
-export const isSongAhead = (
-  call: Pick<Call, 'calledAt' | 'songAhead'> | null,
-  now: number,
-): boolean => call?.songAhead === true && now < Date.parse(call.calledAt) + ON_STAGE_FOR
+const isSongAhead = (call: Pick<Call, 'calledAt' | 'songAhead'> | null, now: number): boolean =>
+  call?.songAhead === true && now < Date.parse(call.calledAt) + ON_STAGE_FOR
+
+export const describeBreakUntil = (clock: string): string => `On a break until ${clock}`
 
 /** Null unless a break is on. */
 export function describeBreak(
@@ -31,7 +31,7 @@ export function describeBreak(
 ): string | null {
   const endsAt = venue.session?.breakEndsAt
   if (!isStillAhead(endsAt, now)) return null
-  return `On a break until ${describeInstant(endsAt, venue.utcOffsetMin, venue)}`
+  return describeBreakUntil(describeInstant(endsAt, venue.utcOffsetMin, venue))
 }
 
 export const describeReturn = (breakEndsAt: Instant, now: number): string =>

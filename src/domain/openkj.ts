@@ -32,7 +32,7 @@ export interface TakenRequest extends Track {
   requestId: string
 }
 
-export interface OpenkjCall {
+export interface OpenkjBody {
   command: string
   api_key: string
   venue_id?: number

@@ -18,7 +18,7 @@ export interface Tagged {
 }
 
 /** No style or language holds one of these, so a list needs no quoting. */
-export const NAME_SEPARATORS = /[,;|]/
+const NAME_SEPARATORS = /[,;|]/
 
 const namesIn = (list: string): string[] => (list ? list.split(',') : [])
 

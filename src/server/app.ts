@@ -110,6 +110,7 @@ export async function buildApp(context: Context): Promise<Api> {
     ...night.callRoutes(context),
     ...night.pastNightRoutes(context),
     ...night.stageRoutes(context),
+    ...night.stageLinkRoutes(context),
     ...openkj.hostRoutes(context),
     ...openkj.protocolRoute(context),
   })

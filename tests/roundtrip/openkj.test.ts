@@ -383,7 +383,7 @@ describe('the protocol', () => {
     const guess = () => openkjWith(server, 'a guess')('getSerial')
     expect((await repeat(RATE_LIMITS.strangers * scale + 1, guess)).some(isTooFast)).toBe(true)
     expect((await send('getSerial')).error).toBe(false)
-    const polls = await repeat(RATE_LIMITS.openkjCalls * scale, () => send('getSerial'))
+    const polls = await repeat(RATE_LIMITS.openkjCommands * scale, () => send('getSerial'))
     expect(polls.some(isTooFast)).toBe(true)
   })
 })

@@ -21,10 +21,10 @@ test('OpenKJ counts as connected for three minutes after its last call', () => {
   const lastCalledAt = '2027-01-08T20:30:00.000Z'
   const after = seconds =>
     describeContact({ lastCalledAt }, Date.parse(lastCalledAt) + seconds * 1000)
-  expect(after(-1).detail).toBe('OpenKJ last called less than a minute ago.')
+  expect(after(-1).detail).toBe('OpenKJ last checked for requests less than a minute ago.')
   expect(after(120)).toMatchObject({
     label: 'Connected',
-    detail: 'OpenKJ last called 2 minutes ago.',
+    detail: 'OpenKJ last checked for requests 2 minutes ago.',
   })
-  expect(after(180).label).toBe('Not calling')
+  expect(after(180).label).toBe('Not connected')
 })

@@ -31,7 +31,7 @@ function switchOn() {
 
 test('the promise comes only after 90 locked seconds, a ring, and the singer hearing it', async () => {
   const { pocket, player, phone, promises, lock, unlock } = switchOn()
-  pocket.beginProof()
+  pocket.beginTest()
   await wait(40)
   lock()
   await wait(89)
@@ -40,7 +40,7 @@ test('the promise comes only after 90 locked seconds, a ring, and the singer hea
   expect(player.isRinging).toBe(true)
   unlock()
   expect([player.isRinging, phone.state.step, promises()]).toEqual([false, 'asking', false])
-  pocket.answerProof(true)
+  pocket.answerTest(true)
   expect([phone.saved, promises()]).toEqual(['passed', true])
 
   phone.connected = false
@@ -51,11 +51,11 @@ test.each([
   ['slept', () => vi.setSystemTime(Date.now() + 25_000)],
   ['paused', ({ player }) => player.interrupt()],
   ['cutOff', ({ phone }) => (phone.connected = false)],
-  ['unheard', ({ pocket }) => wait(31).then(() => pocket.answerProof(false))],
-])('after a proof that ends as %s, the host does not count on the ring', async (result, mishap) => {
+  ['unheard', ({ pocket }) => wait(31).then(() => pocket.answerTest(false))],
+])('after a test that ends as %s, the host does not count on the ring', async (result, mishap) => {
   const scene = switchOn()
   const { pocket, player, phone } = scene
-  pocket.beginProof()
+  pocket.beginTest()
   scene.lock()
   await wait(60)
   await mishap(scene)
@@ -65,14 +65,14 @@ test.each([
   expect([await pocket.ring(), player.isRinging]).toEqual([false, true])
 })
 
-test('a proof that the singer or a real call cuts short decides nothing', async () => {
+test('a test that the singer or a real call cuts short decides nothing', async () => {
   const { pocket, player, phone, lock, unlock } = switchOn()
-  pocket.beginProof()
+  pocket.beginTest()
   lock()
   await wait(50)
   unlock()
   expect(phone.state.step).toBe('cutShort')
-  pocket.beginProof()
+  pocket.beginTest()
   lock()
   expect(await pocket.ring()).toBe(true)
   pocket.stopRinging()
@@ -82,7 +82,7 @@ test('a proof that the singer or a real call cuts short decides nothing', async 
 
 test('the lock screen shows the place again after a test ring that goes unanswered', async () => {
   const { pocket, player, phone, lock } = switchOn()
-  pocket.beginProof()
+  pocket.beginTest()
   lock()
   await wait(95)
   expect(player.card.title).toBe('This is the test ring')
@@ -93,15 +93,15 @@ test('the lock screen shows the place again after a test ring that goes unanswer
 test('a test ring that got stuck does not sound later', async () => {
   const { pocket, player, phone, lock } = switchOn()
   player.ring = async () => !(player.isRinging = true)
-  pocket.beginProof()
+  pocket.beginTest()
   lock()
   await wait(95)
   expect([phone.saved, player.isRinging]).toEqual(['paused', false])
 })
 
-test('a proof that was cut short does not hide a lost connection or a pause', () => {
+test('a test that was cut short does not hide a lost connection or a pause', () => {
   const { pocket, player, phone, lock, unlock } = switchOn()
-  pocket.beginProof()
+  pocket.beginTest()
   lock()
   unlock()
   expect(describePocket(phone.state, true)).toContain('showed nothing')

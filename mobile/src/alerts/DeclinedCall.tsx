@@ -2,11 +2,11 @@ import type { ReactElement } from 'react'
 import { create } from 'zustand'
 import { onDemand } from '@app/ui/kit/on-demand'
 
-const GiveWayOffer = onDemand(() => import('./GiveWayOffer'))
+const StepBackOffer = onDemand(() => import('./StepBackOffer'))
 
 const useDeclinedId = create<string | null>(() => null)
 
-export const offerToGiveWay = (requestId: string): void => useDeclinedId.setState(requestId, true)
+export const offerToStepBack = (requestId: string): void => useDeclinedId.setState(requestId, true)
 
 const withdraw = (): void => useDeclinedId.setState(null, true)
 
@@ -14,6 +14,6 @@ const withdraw = (): void => useDeclinedId.setState(null, true)
 export function DeclinedCall(): ReactElement | null {
   const requestId = useDeclinedId()
   return requestId ? (
-    <GiveWayOffer key={requestId} requestId={requestId} onClose={withdraw} />
+    <StepBackOffer key={requestId} requestId={requestId} onClose={withdraw} />
   ) : null
 }

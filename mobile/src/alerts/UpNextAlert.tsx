@@ -17,7 +17,7 @@ import { Touchable } from '@app/ui/kit/Touchable'
 import { themed, useColors } from '@app/ui/theme'
 import { FIXED, OPACITY, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { AnswerButtons } from './AnswerButtons'
-import { offerToGiveWay } from './DeclinedCall'
+import { offerToStepBack } from './DeclinedCall'
 import { closeAlert } from './listening'
 import { WhenWanted } from './WhenWanted'
 
@@ -103,7 +103,7 @@ export function UpNextAlert({ alert }: { alert: Alert }): ReactElement {
               requestId={summons.requestId}
               onAnswered={answer => {
                 close()
-                if (answer === 'declined') offerToGiveWay(summons.requestId)
+                if (answer === 'declined') offerToStepBack(summons.requestId)
               }}
             />
           ) : (

@@ -227,7 +227,7 @@ export async function loadAlertMemory(): Promise<AlertMemory> {
   return stored ? (JSON.parse(stored) as AlertMemory) : { sounded: [], closed: [] }
 }
 
-export const saveAlertMemory = (memory: AlertMemory): void =>
+const saveAlertMemory = (memory: AlertMemory): void =>
   void accountStorage()
     .setItem(MEMORY, JSON.stringify(memory))
     .catch(() => undefined)

@@ -4,7 +4,7 @@ import { soonestFirst } from '@domain/queue'
 import type { SongRequest } from '@domain/request'
 import { describeInstant, MINUTE, SECOND, toInstant } from '@domain/time'
 import { describeWait, expectedCall, expectedSong, mayNotFit, NEAR, steadyTime } from '@domain/wait'
-import type { Wait } from '@app/platform/alert-device'
+import type { WaitNotice } from '@app/platform/alert-device'
 
 const REMIND_AHEAD = 2 * MINUTE
 const SOONEST_REMINDER = 10 * SECOND
@@ -62,7 +62,7 @@ export const describeLead = (request: SongRequest, now: number): string | null =
     ? 'You are called one song before you sing.'
     : null
 
-export function planWait(request: SongRequest, connected: boolean, now: number): Wait {
+export function planWait(request: SongRequest, connected: boolean, now: number): WaitNotice {
   const songTitle = request.songSnapshot.title
   const expected = expectedSong(request, now) === null ? 0 : expectedCall(request, now)!
   return {

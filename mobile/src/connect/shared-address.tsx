@@ -57,7 +57,7 @@ export function NoAddressNotice({ problem }: { problem: NoAddressReason }): Reac
 type LinkAt = (serverUrl: string) => string
 
 /** While no phone can get in, a second browser can. It is never a code, which would be scanned. */
-export function OwnComputerLink({ linkAt }: { linkAt: LinkAt }): ReactElement {
+function OwnComputerLink({ linkAt }: { linkAt: LinkAt }): ReactElement {
   const link = linkAt(useAccount(account => account.serverUrl))
   const [error, setError] = useState<Error | null>(null)
   const copy = (): void =>

@@ -2,7 +2,7 @@ import Coffee from 'lucide-react-native/icons/coffee'
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical'
 import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { describeReturn, isStillAhead } from '@domain/on-stage'
+import { describeBreakUntil, describeReturn, isStillAhead } from '@domain/on-stage'
 import { describeInstant, MINUTE, SECOND, toInstant, type Instant } from '@domain/time'
 import type { Session } from '@domain/venue'
 import { describeMinutes } from '@domain/wording'
@@ -30,7 +30,7 @@ function useBackAt(session: Session, endsAt: Instant): string {
 }
 
 /** Draws nothing unless a break is on. */
-export function RunningBreak({ session }: { session: Session }): ReactElement | null {
+function RunningBreak({ session }: { session: Session }): ReactElement | null {
   const now = useNow(SECOND)
   const { breakEndsAt } = session
   return isStillAhead(breakEndsAt, now) ? (
@@ -40,6 +40,7 @@ export function RunningBreak({ session }: { session: Session }): ReactElement | 
 
 function BreakControls(props: { session: Session; endsAt: Instant; now: number }): ReactElement {
   const { session, endsAt, now } = props
+  const backAt = useBackAt(session, endsAt)
   const extending = useSetBreak(session)
   const ending = useEndBreak(session)
   const action = { look: 'secondary', compact: true, writes: true, style: styles.grows } as const
@@ -47,7 +48,7 @@ function BreakControls(props: { session: Session; endsAt: Instant; now: number }
     <Notice
       tone="accent"
       icon={Coffee}
-      title={`On a break until ${useBackAt(session, endsAt)}`}
+      title={describeBreakUntil(backAt)}
       message={describeReturn(endsAt, now)}
     >
       <Row gap="sm" wrap>
@@ -84,12 +85,13 @@ function Strip(props: {
 }): ReactElement {
   const { session, endsAt, now, onMore } = props
   const colors = useColors()
+  const backAt = useBackAt(session, endsAt)
   return (
     <Row gap="hair" style={[styles.strip, { backgroundColor: colors.accentTint }]}>
       <Coffee size={SIZE.icon} color={colors.accentText} style={styles.icon} />
       <Column gap="hair" grow>
         <Text kind="strong" role="status" numberOfLines={1}>
-          {`On a break until ${useBackAt(session, endsAt)}`}
+          {describeBreakUntil(backAt)}
         </Text>
         <Text kind="detail" numberOfLines={1}>
           {describeReturn(endsAt, now)}

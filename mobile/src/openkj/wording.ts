@@ -5,7 +5,7 @@ import { isLive, type SongRequest } from '@domain/request'
 import { MINUTE, type Instant } from '@domain/time'
 import type { Tone } from '@app/ui/theme'
 
-/** OpenKJ calls every 30 seconds unless it is set otherwise. */
+/** OpenKJ polls every 30 seconds unless it is set otherwise. */
 const QUIET_AFTER = 3 * MINUTE
 
 export const timeSince = (instant: Instant, now: number): string =>
@@ -21,17 +21,21 @@ export interface Contact {
 
 export function describeContact({ lastCalledAt }: OpenkjStatus, now: number): Contact {
   if (lastCalledAt === null) {
-    return { label: 'Waiting', tone: 'accent', detail: 'OpenKJ has not called with this key yet.' }
+    return { label: 'Waiting', tone: 'accent', detail: 'OpenKJ has not used this key yet.' }
   }
   const silence = now - Date.parse(lastCalledAt)
   const when = timeSince(lastCalledAt, now)
   if (silence < QUIET_AFTER) {
-    return { label: 'Connected', tone: 'success', detail: `OpenKJ last called ${when}.` }
+    return {
+      label: 'Connected',
+      tone: 'success',
+      detail: `OpenKJ last checked for requests ${when}.`,
+    }
   }
   return {
-    label: 'Not calling',
+    label: 'Not connected',
     tone: 'neutral',
-    detail: `OpenKJ last called ${when}. It pauses after an hour untouched, so move the mouse over it. If that does not help, press Test in its network settings to see why.`,
+    detail: `OpenKJ last checked for requests ${when}. It pauses after an hour untouched, so move the mouse over it. If that does not help, press Test in its network settings to see why.`,
   }
 }
 

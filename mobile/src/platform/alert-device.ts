@@ -18,7 +18,7 @@ export interface AlertDevice {
   raise(alert: Alert, options?: { isSilent?: boolean }): Promise<boolean>
   withdraw(kind: AlertKind): Promise<void>
   /** Null when there is nothing to wait for. */
-  showWait(wait: Wait | null): Promise<void>
+  showWait(wait: WaitNotice | null): Promise<void>
 }
 
 /** `unavailable` is a browser that has no notifications, such as on a page without HTTPS. */
@@ -51,7 +51,7 @@ export const FANFARE: number[] = [784, 988, 1175, 1568, 0, 0]
 export const NOTE_SECONDS = 0.18
 
 /** Where a singer stands, for what the system shows while the app is out of sight. */
-export interface Wait {
+export interface WaitNotice {
   title: string
   body: string
   /** By the server's clock. Null when there is no estimate, or it has passed. */

@@ -1,11 +1,11 @@
 import notifee, { TriggerType } from 'react-native-notify-kit'
 import { serverNow } from '@app/lib/clock'
-import type { Wait } from './alert-device'
+import type { WaitNotice } from './alert-device'
 
 const REMINDER = 'reminder'
 
 /** iOS: the one thing that can light a locked screen without Apple's push service. */
-export async function showWaitReminder(wait: Wait | null): Promise<void> {
+export async function showWaitReminder(wait: WaitNotice | null): Promise<void> {
   await notifee.cancelNotification(REMINDER)
   if (!wait?.remindAt) return
   await notifee.createTriggerNotification(

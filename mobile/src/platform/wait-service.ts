@@ -1,7 +1,7 @@
 import { AppState } from 'react-native'
 import notifee, { AndroidForegroundServiceType } from 'react-native-notify-kit'
 import { asHtml, CHANNELS, createChannels, ON_ANDROID } from './alert-channels'
-import type { Wait } from './alert-device'
+import type { WaitNotice } from './alert-device'
 
 let running = false
 let endTask: (() => void) | undefined
@@ -14,7 +14,7 @@ export function registerWaitService(): void {
 }
 
 /** Android: keeps the app, and so its connection, alive behind a locked screen. */
-export async function showWaitService(wait: Wait | null): Promise<void> {
+export async function showWaitService(wait: WaitNotice | null): Promise<void> {
   if (!wait) {
     if (!running) return
     running = false

@@ -70,7 +70,7 @@ export function StageBoard({ stage, isStale }: { stage: Stage; isStale: boolean 
           </StageText>
         )}
       </Column>
-      <VenuePreview stage={stage} isStale={isStale} />
+      <JoinPanel stage={stage} isStale={isStale} />
     </Row>
   )
 }
@@ -94,10 +94,10 @@ function ComingUp(props: { turn: StageTurn; position: number; now: number }): Re
   )
 }
 
-function VenuePreview({ stage, isStale }: { stage: Stage; isStale: boolean }): ReactElement {
+function JoinPanel({ stage, isStale }: { stage: Stage; isStale: boolean }): ReactElement {
   const address = useSharedAddress()
   return (
-    <Column gap="xl" style={styles.invitation}>
+    <Column gap="xl" style={styles.joinPanel}>
       <Column gap="lg" style={styles.centred}>
         <Logo size={STAGE.margin} />
         <StageText
@@ -168,7 +168,7 @@ const styles = StyleSheet.create({
   whole: { flexShrink: 0 },
   singer: { maxWidth: '45%' },
   song: { flex: 1 },
-  invitation: {
+  joinPanel: {
     width: STAGE.side,
     justifyContent: 'space-evenly',
     padding: PADDING,

@@ -25,7 +25,7 @@ export const stageLinkQuery = (venueId: string): DeclaredQuery<StageLink> =>
     stored: true,
   })
 
-export const stageQuery = (stageKey: string): DeclaredQuery<Stage> =>
+const stageQuery = (stageKey: string): DeclaredQuery<Stage> =>
   declareQuery({
     key: stageKeys.stage(stageKey),
     fetch: () => fetchStage(http, stageKey),

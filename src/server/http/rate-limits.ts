@@ -13,7 +13,7 @@ export const RATE_LIMITS = {
   hostWrites: 3000,
   imports: 60,
   /** By key. The upload of the largest songbook is 500 calls. */
-  openkjCalls: 1200,
+  openkjCommands: 1200,
   /** New accounts, by address: a whole bar shares one. */
   joins: 1200,
   /** By address. */

@@ -5,7 +5,7 @@ import { laterSchema, skipSchema, stepBackSchema } from '@domain/schemas/request
 import { replySchema } from '../http/api'
 import { defineRoutes } from '../http/routes'
 import { markLeft, setAway } from './away'
-import { moveLater, skipNoShow, stepBack } from './give-way'
+import { moveLater, skipNoShow, stepBack } from './let-ahead'
 import { requestReply } from './replies'
 
 const singerParams = Joi.object({ id: identifier().required(), patronId: identifier().required() })

@@ -2,7 +2,7 @@ import { LONGEST_BREAK_MIN } from '@domain/on-stage'
 import { MINUTE } from '@domain/time'
 import type { Command } from '../db/context'
 import { badInput, conflict } from '../http/refusal'
-import { setDueAt } from '../venues'
+import { setDueBy } from '../venues'
 import type { LockedNight } from './lock'
 import { clearStage } from './on-stage'
 import { requireOpen, saveSession } from './sessions'
@@ -29,7 +29,7 @@ export async function setBreak(
   }
   await clearStage(command, night)
   await tellCalledSinger(command, session.id)
-  await setDueAt(command, venue, Math.min(venue.dueAt ?? Infinity, breakEndsAt))
+  await setDueBy(command, venue, breakEndsAt)
   return saveSession(command, { venue, session: { ...session, breakEndsAt } })
 }
 

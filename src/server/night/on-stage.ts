@@ -1,7 +1,7 @@
 // Singing now is no status: it is a mark on one sung request of a night.
 import { ON_STAGE_FOR } from '@domain/on-stage'
 import type { Command } from '../db/context'
-import { setDueAt, type VenueRow } from '../venues'
+import { setDueBy, type VenueRow } from '../venues'
 import type { LockedNight, LockedRequest } from './lock'
 import { hasStatus, updateRequest } from './requests'
 import type { RequestRow, SessionRow } from './tables'
@@ -21,7 +21,7 @@ export async function takeStage(
   { venue, request }: LockedRequest,
 ): Promise<RequestRow> {
   const onStageUntil = command.now + ON_STAGE_FOR
-  await setDueAt(command, venue, Math.min(venue.dueAt ?? Infinity, onStageUntil))
+  await setDueBy(command, venue, onStageUntil)
   return updateRequest(command, request.id, { onStageAt: command.now, onStageUntil })
 }
 

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto'
+// What the room may see of a night: on the stage screen, and on singers' phones.
 import Joi from 'joi'
 import { namesakeNumbers, type NumberOf } from '@domain/namesakes'
 import { approvedPartner } from '@domain/partner'
@@ -8,71 +8,18 @@ import {
   STAGE_ROWS,
   type CurrentTurns,
   type Stage,
-  type StageLink,
   type StageOpening,
   type StageTurn,
 } from '@domain/stage'
-import { readerOf, type Command, type Context } from '../db/context'
-import type { Db } from '../db/store'
+import { readerOf, type Context } from '../db/context'
 import { instant, replySchema } from '../http/api'
 import { notFound } from '../http/refusal'
 import { defineRoutes } from '../http/routes'
-import { lockVenueFor, may, readUpToDate, tellAtVenue, type Actor } from '../venues'
+import { readUpToDate, type Actor } from '../venues'
 import { readVenueShowingQueue } from './lock'
 import { presentRequests } from './present'
 import { hasStatus, namesakesIn, requestsIn } from './requests'
 import { readTonight } from './tonight'
-
-/** 96 bits cannot be guessed, and hex can still be typed with a TV's remote. */
-const newStageKey = (): string => randomBytes(12).toString('hex')
-
-export async function findStageVenueId(db: Db, stageKey: string): Promise<string | undefined> {
-  const link = await db
-    .selectFrom('stageLinks')
-    .select('venueId')
-    .where('stageKey', '=', stageKey)
-    .executeTakeFirst()
-  return link?.venueId
-}
-
-async function readStageLink(db: Db, actor: Actor, venueId: string): Promise<StageLink> {
-  const link = await db
-    .selectFrom('venues')
-    .leftJoin('stageLinks', 'stageLinks.venueId', 'venues.id')
-    .select(['id', 'hostId', 'helperIds', 'stageKey'])
-    .where('venues.id', '=', venueId)
-
-    .executeTakeFirst()
-  if (!link || !may(actor, link, 'manage')) throw notFound('venue')
-  return { stageKey: link.stageKey }
-}
-
-export async function createStageLink(
-  command: Command,
-  actor: Actor,
-  venueId: string,
-): Promise<StageLink> {
-  const venue = await lockVenueFor(command, actor, venueId, 'manage')
-  await command.db
-    .insertInto('stageLinks')
-    .values({ venueId, stageKey: newStageKey() })
-    .onConflict(existing => existing.column('venueId').doNothing())
-    .execute()
-  tellAtVenue(command, venue, ['staff'], { type: 'venue', venueId })
-  return readStageLink(command.db, actor, venueId)
-}
-
-export async function revokeStageLink(
-  command: Command,
-  actor: Actor,
-  venueId: string,
-): Promise<StageLink> {
-  const venue = await lockVenueFor(command, actor, venueId, 'manage')
-  await command.db.deleteFrom('stageLinks').where('venueId', '=', venueId).execute()
-  tellAtVenue(command, venue, ['stage'], { type: 'revoked' })
-  tellAtVenue(command, venue, ['staff'], { type: 'venue', venueId })
-  return { stageKey: null }
-}
 
 /** A night's turns as the room may see them. Give `numbers` with only some of its requests. */
 function turnsOf(
@@ -187,8 +134,6 @@ const stageReply = replySchema<Stage>({
   later: Joi.number(),
 })
 
-const linkReply = replySchema<StageLink>({ stageKey: Joi.string().allow(null) })
-
 export const stageRoutes = defineRoutes(context => ({
   'GET /stage/:id': {
     summary: 'What a stage screen shows. The id is the key from its link',
@@ -200,23 +145,5 @@ export const stageRoutes = defineRoutes(context => ({
     summary: 'Who is singing and who is up next, where the venue shows the queue to singers',
     reply: replySchema<CurrentTurns>(currentTurns),
     handle: ({ caller, params }) => readCurrentTurns(context, caller, params.id),
-  },
-  'GET /venues/:id/stage-link': {
-    summary: "The venue's stage link",
-    access: 'host',
-    reply: linkReply,
-    handle: ({ caller, params }) => readStageLink(context.db, caller, params.id),
-  },
-  'POST /venues/:id/stage-link': {
-    summary: 'Give the venue a stage link, unless it has one',
-    access: 'host',
-    reply: linkReply,
-    command: (command, { caller, params }) => createStageLink(command, caller, params.id),
-  },
-  'DELETE /venues/:id/stage-link': {
-    summary: "Revoke the venue's stage link",
-    access: 'host',
-    reply: linkReply,
-    command: (command, { caller, params }) => revokeStageLink(command, caller, params.id),
   },
 }))

@@ -1,6 +1,6 @@
 // What each of OpenKJ's commands does.
 import { hash } from 'node:crypto'
-import type { OpenkjCall, OpenkjReply, OpenkjRequest, OpenkjVenue } from '@domain/openkj'
+import type { OpenkjBody, OpenkjReply, OpenkjRequest, OpenkjVenue } from '@domain/openkj'
 import { MAX_RIGS } from '@domain/song-upload'
 import type { Command, Context } from '../db/context'
 import type { Db } from '../db/store'
@@ -14,7 +14,7 @@ import { numberFor } from './numbers'
 import type { KeyRow } from './tables'
 
 type Answer = Omit<OpenkjReply, 'command' | 'error'> | void
-type Handler = (context: Context, holder: KeyHolder, call: OpenkjCall) => Promise<Answer>
+type Handler = (context: Context, holder: KeyHolder, body: OpenkjBody) => Promise<Answer>
 
 /** A venue, with its session if that is open. */
 interface VenueNow {
@@ -22,51 +22,55 @@ interface VenueNow {
   session: SessionRow | undefined
 }
 
-interface Turn {
+/** What OpenKJ sent, with its key locked in the transaction that answers it. */
+interface Exchange {
   command: Command
   holder: KeyHolder
   key: KeyRow
-  call: OpenkjCall
+  body: OpenkjBody
 }
 
 /** Runs as one transaction, once the clock has had its say at the host's venues. */
 const withKey =
-  (work: (turn: Turn) => Promise<Answer>): Handler =>
-  async (context, holder, call) => {
+  (work: (exchange: Exchange) => Promise<Answer>): Handler =>
+  async (context, holder, body) => {
     await readUpToDate(context, async () =>
       (await venuesOwnedBy(context.db, holder.openkjOf)).map(row => ({ ...row, venueId: row.id })),
     )
     return context.command(async command =>
-      work({ command, holder, call, key: await lockKey(command, holder) }),
+      work({ command, holder, body, key: await lockKey(command, holder) }),
     )
   }
 
-function needed<Field extends keyof OpenkjCall>(
-  call: OpenkjCall,
+function needed<Field extends keyof OpenkjBody>(
+  body: OpenkjBody,
   field: Field,
-): NonNullable<OpenkjCall[Field]> {
-  const value = call[field]
+): NonNullable<OpenkjBody[Field]> {
+  const value = body[field]
   if (value === undefined) throw badInput(`${field} is needed.`)
   return value
 }
 
 /** OpenKJ starts on the first, so those that are switched off come last. */
-const venuesOf = async ({ command, holder }: Turn): Promise<VenueRow[]> =>
+const venuesOf = async ({ command, holder }: Exchange): Promise<VenueRow[]> =>
   (await venuesOwnedBy(command.db, holder.openkjOf)).sort(
     (one, other) => other.active - one.active || one.createdAt - other.createdAt,
   )
 
 /** OpenKJ sends 0 until it has heard of the venues, and then picks the first. */
-function pickedVenue(venues: VenueRow[], { venue_id: id = 0 }: OpenkjCall): VenueRow {
+function pickedVenue(venues: VenueRow[], { venue_id: id = 0 }: OpenkjBody): VenueRow {
   const venue = id === 0 ? venues[0] : venues.find(each => numberFor(each.id) === id)
   if (!venue) throw notFound('venue')
   return venue
 }
 
-async function lockPickedVenue(turn: Turn): Promise<VenueNow> {
-  const venue = await lockVenue(turn.command, pickedVenue(await venuesOf(turn), turn.call).id)
-  if (!venue || !may(turn.holder, venue, 'playTracks')) throw notFound('venue')
-  return { venue, session: (await sessionsOf(turn.command.db, venue.id)).open }
+async function lockPickedVenue(exchange: Exchange): Promise<VenueNow> {
+  const venue = await lockVenue(
+    exchange.command,
+    pickedVenue(await venuesOf(exchange), exchange.body).id,
+  )
+  if (!venue || !may(exchange.holder, venue, 'playTracks')) throw notFound('venue')
+  return { venue, session: (await sessionsOf(exchange.command.db, venue.id)).open }
 }
 
 const openSessionsOf = (db: Db, hostId: string): Promise<SessionRow[]> =>
@@ -90,9 +94,9 @@ interface View {
  * All that OpenKJ can read. The serial moves whenever this differs from the last look, so no change
  * elsewhere has to announce itself, and one that OpenKJ saw is followed even if it is soon undone.
  */
-async function look(turn: Turn): Promise<View> {
-  const { command, key } = turn
-  const venues = await venuesOf(turn)
+async function look(exchange: Exchange): Promise<View> {
+  const { command, key } = exchange
+  const venues = await venuesOf(exchange)
   const open = await openSessionsOf(command.db, key.hostId)
   const offered: OpenkjVenue[] = []
   const lists: OpenkjRequest[][] = []
@@ -114,42 +118,44 @@ async function look(turn: Turn): Promise<View> {
   return { venues, serial, offered, lists }
 }
 
-async function getRequests(turn: Turn): Promise<Answer> {
-  const { venues, lists } = await look(turn)
+async function getRequests(exchange: Exchange): Promise<Answer> {
+  const { venues, lists } = await look(exchange)
   if (venues.length === 0) return { requests: [] }
-  const venue = pickedVenue(venues, turn.call)
-  await updateKey(turn.command, turn.key, { venueId: venue.id })
+  const venue = pickedVenue(venues, exchange.body)
+  await updateKey(exchange.command, exchange.key, { venueId: venue.id })
   return { requests: lists[venues.indexOf(venue)] }
 }
 
-async function removeRequests(turn: Turn, id?: number): Promise<void> {
-  const { venue, session } = await lockPickedVenue(turn)
-  if (session) await takeOffList(turn.command, { venue, session }, id)
+async function removeRequests(exchange: Exchange, id?: number): Promise<void> {
+  const { venue, session } = await lockPickedVenue(exchange)
+  if (session) await takeOffList(exchange.command, { venue, session }, id)
 }
 
-/** Off is Last call, since closing would cancel the queue. */
-async function setAccepting(turn: Turn): Promise<void> {
-  const accepting = needed(turn.call, 'accepting')
-  const { venue, session: open } = await lockPickedVenue(turn)
-  const session = open ?? (accepting && (await openNow(turn.command, venue)))
+/** Off is Last body, since closing would cancel the queue. */
+async function setAccepting(exchange: Exchange): Promise<void> {
+  const accepting = needed(exchange.body, 'accepting')
+  const { venue, session: open } = await lockPickedVenue(exchange)
+  const session = open ?? (accepting && (await openNow(exchange.command, venue)))
   if (!session || !session.lastCall === accepting) return
-  await setLastCall(turn.command, { venue, session }, !accepting)
+  await setLastCall(exchange.command, { venue, session }, !accepting)
 }
 
-/** Only notes the call, for a command that runs its own transactions or needs none. */
+/** Only notes the key's use, for a command that runs its own transactions or needs none. */
 const noted =
   (handle: Handler): Handler =>
-  async (context, holder, call) => {
+  async (context, holder, body) => {
     await context.command(command => lockKey(command, holder))
-    return handle(context, holder, call)
+    return handle(context, holder, body)
   }
 
 export const COMMANDS = new Map<string, Handler>(
   Object.entries({
-    getSerial: withKey(async turn => ({ serial: (await look(turn)).serial })),
-    getVenues: withKey(async turn => ({ venues: (await look(turn)).offered })),
+    getSerial: withKey(async exchange => ({ serial: (await look(exchange)).serial })),
+    getVenues: withKey(async exchange => ({ venues: (await look(exchange)).offered })),
     getRequests: withKey(getRequests),
-    deleteRequest: withKey(turn => removeRequests(turn, needed(turn.call, 'request_id'))),
+    deleteRequest: withKey(exchange =>
+      removeRequests(exchange, needed(exchange.body, 'request_id')),
+    ),
     clearRequests: withKey(removeRequests),
     setAccepting: withKey(setAccepting),
     getAlert: noted(async () => ({ alert: false })),
@@ -157,8 +163,8 @@ export const COMMANDS = new Map<string, Handler>(
     clearDatabase: noted((context, { openkjOf }, { system_id: rig = 1 }) =>
       beginUpload(context, openkjOf, rig),
     ),
-    addSongs: noted((context, { openkjOf }, call) =>
-      addUploadBatch(context, openkjOf, call.system_id ?? 1, needed(call, 'songs')),
+    addSongs: noted((context, { openkjOf }, body) =>
+      addUploadBatch(context, openkjOf, body.system_id ?? 1, needed(body, 'songs')),
     ),
   }),
 )

@@ -10,7 +10,7 @@ import type { KeyRow } from './tables'
 
 const KEY_LENGTH = 32
 
-/** Whoever sent a key that was good when the call came in. */
+/** Whoever sent a key that was good when it arrived. */
 export interface KeyHolder extends KeyActor {
   keyHash: string
 }
@@ -91,7 +91,7 @@ export const findKeyHolder = (db: Db, key: string): Promise<KeyHolder | undefine
     .where('hash', '=', hashTypedCode(key))
     .executeTakeFirst()
 
-/** Notes the call and locks the key's row, so one host's calls take turns and a revoking is exact. */
+/** Notes the key's use and locks its row, so its commands run one at a time and a revoking is exact. */
 export async function lockKey(command: Command, { keyHash }: KeyHolder): Promise<KeyRow> {
   const key = await command.db
     .updateTable('openkjKeys')

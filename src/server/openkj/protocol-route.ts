@@ -1,7 +1,7 @@
 // OpenKJ drops any reply that is not a 200, and tells replies apart by their `command`.
 import type { FastifyError } from 'fastify'
 import Joi from 'joi'
-import type { OpenkjCall, OpenkjReply, OpenkjRequest, OpenkjVenue } from '@domain/openkj'
+import type { OpenkjBody, OpenkjReply, OpenkjRequest, OpenkjVenue } from '@domain/openkj'
 import { MB } from '@domain/sizes'
 import { KeyedQueue } from '../common/keyed-queue'
 import { replySchema, UNMETERED } from '../http/api'
@@ -20,7 +20,7 @@ const MAX_COMMAND_LENGTH = 100
 
 const integer = Joi.number().integer()
 
-const callBody = Joi.object<OpenkjCall, true>({
+const bodySchema = Joi.object<OpenkjBody, true>({
   command: Joi.string().max(MAX_COMMAND_LENGTH).required(),
   api_key: Joi.string().max(200).allow('').default(''),
   venue_id: integer,
@@ -30,7 +30,7 @@ const callBody = Joi.object<OpenkjCall, true>({
   songs: Joi.array().max(MAX_SONGS_A_CALL),
 })
 
-const callReply = replySchema<OpenkjReply>({
+const commandReply = replySchema<OpenkjReply>({
   command: Joi.string().allow(''),
   error: Joi.boolean(),
   errorString: Joi.string().optional(),
@@ -68,15 +68,15 @@ function commandIn(body: unknown): string {
 
 export const protocolRoute = defineRoutes(context => {
   const spend = createRateLimiter(context.settings.rateLimitScale)
-  const turns = new KeyedQueue(WRITES_AT_ONCE)
+  const queues = new KeyedQueue(WRITES_AT_ONCE)
   return {
     'POST /openkj': {
       summary:
         "OpenKJ's request server protocol. Errors come as a 200, with `error` and `errorString`",
       // Counted below, by key, so that nobody on the bar's Wi-Fi can use up OpenKJ's share.
       ...UNMETERED,
-      body: callBody,
-      reply: callReply,
+      body: bodySchema,
+      reply: commandReply,
       options: {
         bodyLimit: BODY_LIMIT,
         errorHandler(error: FastifyError, request, reply) {
@@ -84,18 +84,18 @@ export const protocolRoute = defineRoutes(context => {
           void reply.code(200).send({ command: commandIn(request.body), error: true, errorString })
         },
       },
-      async handle({ body: call, sender }) {
-        const holder = await findKeyHolder(context.db, call.api_key)
+      async handle({ body, sender }) {
+        const holder = await findKeyHolder(context.db, body.api_key)
         if (!holder) {
           spend('strangers', sender)
           throw wrongKey()
         }
-        spend('openkjCalls', holder.openkjOf)
-        const run = COMMANDS.get(call.command)
+        spend('openkjCommands', holder.openkjOf)
+        const run = COMMANDS.get(body.command)
         if (!run) throw badInput('This server does not know that command.')
         try {
-          const answer = await turns.run(holder.openkjOf, () => run(context, holder, call))
-          return { command: call.command, error: false, ...answer }
+          const answer = await queues.run(holder.openkjOf, () => run(context, holder, body))
+          return { command: body.command, error: false, ...answer }
         } catch (error) {
           if (error instanceof Refusal)
             await context.command(command => noteRefusal(command, holder, error))

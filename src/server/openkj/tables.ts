@@ -8,7 +8,7 @@ export interface KeyRow {
   serial: number
   /** Of all that OpenKJ could read when `serial` was set. */
   digest: string
-  /** How many of its calls were refused, and the latest that the host should know of. */
+  /** How many of its commands were refused, and the latest that the host should know of. */
   refusals: number
   refusal: string | null
   refusedAt: number | null

@@ -10,7 +10,7 @@ import {
 import type { Venue } from '@domain/venue'
 import type { Command, Context } from '../db/context'
 import { instant, listOf, replySchema } from '../http/api'
-import { defineRoutes } from '../http/routes'
+import { defineRoutes, type Routes } from '../http/routes'
 import type { Actor } from './access'
 import { calendarOf, exportCalendar } from './calendar'
 import { clearDatedNights, setDatedNight, skipNight } from './dates'
@@ -58,28 +58,28 @@ async function changeDates(
   return readVenue(context, actor, venueId)
 }
 
+const skipRoute = (
+  context: Context,
+  isSkipped: boolean,
+): Omit<Extract<Routes['PUT /venues/:id/skips/:date'], { handle: unknown }>, 'summary'> => ({
+  access: 'host',
+  params: dateParams,
+  query: skipQuery,
+  reply: venueReply,
+  handle: ({ caller, params, query }) =>
+    changeDates(context, caller, params.id, (command, venue) =>
+      skipNight(command, venue, { ...params, ...query }, isSkipped),
+    ),
+})
+
 export const hoursRoutes = defineRoutes(context => ({
   'PUT /venues/:id/skips/:date': {
     summary: 'Skip the nights of one date, or only the one at `start`',
-    access: 'host',
-    params: dateParams,
-    query: skipQuery,
-    reply: venueReply,
-    handle: ({ caller, params, query }) =>
-      changeDates(context, caller, params.id, (command, venue) =>
-        skipNight(command, venue, { ...params, ...query }, true),
-      ),
+    ...skipRoute(context, true),
   },
   'DELETE /venues/:id/skips/:date': {
     summary: 'Hold a skipped night after all',
-    access: 'host',
-    params: dateParams,
-    query: skipQuery,
-    reply: venueReply,
-    handle: ({ caller, params, query }) =>
-      changeDates(context, caller, params.id, (command, venue) =>
-        skipNight(command, venue, { ...params, ...query }, false),
-      ),
+    ...skipRoute(context, false),
   },
   'PUT /venues/:id/dates/:date': {
     summary: 'Add a night on one date, or put it in place of the usual hours',

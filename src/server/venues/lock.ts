@@ -47,6 +47,10 @@ export async function setDueAt(
   return { ...venue, ...clock }
 }
 
+/** Has the clock look at a locked venue no later than `time`. */
+export const setDueBy = (command: Command, venue: VenueRow, time: number): Promise<VenueRow> =>
+  setDueAt(command, venue, Math.min(venue.dueAt ?? Infinity, time))
+
 const CHECK_EVERY_MS = 500
 
 const VENUES_AT_ONCE = 50

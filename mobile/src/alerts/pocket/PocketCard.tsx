@@ -59,13 +59,13 @@ function actionsOf(pocket: PocketRing, { playback, step, result }: PocketState):
   if (playback === 'off') return [['Ring in my pocket', () => pocket.start()]]
   if (step === 'asking') {
     return [
-      ['I heard it', () => pocket.answerProof(true)],
-      ['I did not', () => pocket.answerProof(false)],
+      ['I heard it', () => pocket.answerTest(true)],
+      ['I did not', () => pocket.answerTest(false)],
     ]
   }
-  const cancel: Action = ['Cancel the test', () => pocket.cancelProof()]
+  const cancel: Action = ['Cancel the test', () => pocket.cancelTest()]
   if (step && step !== 'cutShort') return [cancel]
   if (playback === 'paused') return [['Resume', () => pocket.start()], switchOff]
-  if (step) return [['Test again', () => pocket.beginProof()], cancel]
-  return [[result ? 'Test again' : 'Test it', () => pocket.beginProof()], switchOff]
+  if (step) return [['Test again', () => pocket.beginTest()], cancel]
+  return [[result ? 'Test again' : 'Test it', () => pocket.beginTest()], switchOff]
 }

@@ -1,8 +1,8 @@
 import { SECOND } from '@domain/time'
 import type { MediaCard, OpenPocketPlayer, PocketPlayer } from '@app/platform/pocket-device'
-import { advanceProof, type Proof, type ProofResult } from './proof'
+import { advanceTest, type RingTest, type RingTestResult } from './ring-test'
 import { POCKET_OFF, type PocketState } from './state'
-import { PAUSED_CARD, proofCard } from './wording'
+import { PAUSED_CARD, testCard } from './wording'
 
 export interface PocketOptions {
   openPlayer: OpenPocketPlayer
@@ -10,7 +10,7 @@ export interface PocketOptions {
   isConnected(): boolean
   /** The singer's place or call. Null when there is nothing to wait for. */
   readCard(): MediaCard | null
-  saveResult(result: ProofResult): void
+  saveResult(result: RingTestResult): void
   onChange(state: PocketState): void
 }
 
@@ -18,8 +18,8 @@ export interface PocketOptions {
 export class PocketRing {
   private player: PocketPlayer | null = null
   private ticking: ReturnType<typeof setInterval> | undefined
-  private proof: Proof | null = null
-  private result: ProofResult | null = null
+  private test: RingTest | null = null
+  private result: RingTestResult | null = null
   private reported = POCKET_OFF
 
   constructor(private readonly options: PocketOptions) {}
@@ -51,7 +51,7 @@ export class PocketRing {
   stop(): void {
     clearInterval(this.ticking)
     this.player?.close()
-    this.player = this.proof = null
+    this.player = this.test = null
     this.ticking = undefined
     this.report()
   }
@@ -59,7 +59,7 @@ export class PocketRing {
   /** Resolves to whether the call counts as delivered by it. */
   async ring(): Promise<boolean> {
     const ringing = this.player?.ring()
-    this.proof = null
+    this.test = null
     this.update()
     return Boolean(await ringing) && !this.hasFailed
   }
@@ -68,23 +68,23 @@ export class PocketRing {
     this.player?.stopRinging()
   }
 
-  beginProof(): void {
-    this.proof = { step: 'awaitingLock' }
+  beginTest(): void {
+    this.test = { step: 'awaitingLock' }
     this.start()
   }
 
-  cancelProof(): void {
+  cancelTest(): void {
     this.stopRinging()
-    this.proof = null
+    this.test = null
     this.update()
   }
 
-  answerProof(wasHeard: boolean): void {
-    this.endProof(wasHeard ? 'passed' : 'unheard')
+  answerTest(wasHeard: boolean): void {
+    this.endTest(wasHeard ? 'passed' : 'unheard')
     this.update()
   }
 
-  restore(result: ProofResult): void {
+  restore(result: RingTestResult): void {
     this.result ??= result
     this.report()
   }
@@ -92,7 +92,7 @@ export class PocketRing {
   noteAppState(): void {
     this.update()
     if (!this.options.isInFront()) return
-    if (this.proof?.step === 'asking') this.stopRinging()
+    if (this.test?.step === 'asking') this.stopRinging()
     // Not sooner, since that would take the speaker from a phone call or another app.
     this.player?.play()
   }
@@ -102,35 +102,35 @@ export class PocketRing {
     if (!player) return
     const card = this.options.readCard()
     if (!card) return this.stop()
-    this.followProof(player)
-    player.show(this.isPlaying ? (proofCard(this.proof, Date.now()) ?? card) : PAUSED_CARD)
+    this.followTest(player)
+    player.show(this.isPlaying ? (testCard(this.test, Date.now()) ?? card) : PAUSED_CARD)
     this.report()
   }
 
-  private followProof(player: PocketPlayer): void {
-    if (!this.proof) return
-    const next = advanceProof(this.proof, {
+  private followTest(player: PocketPlayer): void {
+    if (!this.test) return
+    const next = advanceTest(this.test, {
       now: Date.now(),
       isInFront: this.options.isInFront(),
       isPlaying: this.isPlaying,
       connected: this.options.isConnected(),
     })
-    if (typeof next === 'string') return this.endProof(next)
-    const isDue = next.step === 'ringing' && next !== this.proof
-    this.proof = next
+    if (typeof next === 'string') return this.endTest(next)
+    const isDue = next.step === 'ringing' && next !== this.test
+    this.test = next
     if (!isDue) return
     void player.ring().then(rang => {
-      if (this.proof !== next) return
-      if (rang) this.proof = { step: 'asking', rangAt: Date.now() }
-      else this.endProof('paused')
+      if (this.test !== next) return
+      if (rang) this.test = { step: 'asking', rangAt: Date.now() }
+      else this.endTest('paused')
       this.update()
     })
   }
 
-  private endProof(result: ProofResult): void {
+  private endTest(result: RingTestResult): void {
     // A test ring that could not start would otherwise sound when the playback resumes.
     this.stopRinging()
-    this.proof = null
+    this.test = null
     this.result = result
     this.options.saveResult(result)
   }
@@ -138,7 +138,7 @@ export class PocketRing {
   private report(): void {
     const state: PocketState = {
       playback: this.isPlaying ? 'playing' : this.player ? 'paused' : 'off',
-      step: this.proof?.step ?? null,
+      step: this.test?.step ?? null,
       result: this.result,
     }
     if (JSON.stringify(state) === JSON.stringify(this.reported)) return

@@ -1,10 +1,10 @@
-import type { Proof, ProofResult } from './proof'
+import type { RingTest, RingTestResult } from './ring-test'
 
 export interface PocketState {
   playback: 'off' | 'playing' | 'paused'
-  step: Proof['step'] | null
-  /** Of the latest proof on this device. */
-  result: ProofResult | null
+  step: RingTest['step'] | null
+  /** Of the latest test on this device. */
+  result: RingTestResult | null
 }
 
 export const POCKET_OFF: PocketState = { playback: 'off', step: null, result: null }

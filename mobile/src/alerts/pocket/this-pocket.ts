@@ -7,10 +7,10 @@ import { storage } from '@app/platform/storage'
 import { usePush } from '@app/alerts/hooks'
 import { mediaCardFor } from './media-card'
 import { PocketRing } from './pocket-ring'
-import { PROOF_RESULTS } from './proof'
+import { TEST_RESULTS } from './ring-test'
 
 /** It is true of the device, whoever is signed in. */
-const RESULT = 'pocket-proof'
+const RESULT = 'pocket-test'
 
 function readCard(): MediaCard | null {
   const { awaited, alerts, connected } = usePush.getState()
@@ -31,7 +31,7 @@ function createPocket(openPlayer: OpenPocketPlayer): PocketRing {
   AppState.addEventListener('change', () => ring.noteAppState())
   storage.getItem(RESULT).then(
     stored => {
-      const result = PROOF_RESULTS.find(known => known === stored)
+      const result = TEST_RESULTS.find(known => known === stored)
       if (result) ring.restore(result)
     },
     () => undefined,

@@ -1,7 +1,7 @@
 import { SECOND } from '@domain/time'
 import type { MediaCard } from '@app/platform/pocket-device'
 import { TRACK } from '@app/platform/pocket-track'
-import type { Proof, ProofResult } from './proof'
+import type { RingTest, RingTestResult } from './ring-test'
 import type { PocketState } from './state'
 
 export const PAUSED_CARD: MediaCard = {
@@ -12,12 +12,12 @@ export const PAUSED_CARD: MediaCard = {
 const RING_LASTS = (TRACK.quietFrom - TRACK.ringFrom) * SECOND
 
 /** Null once the test ring is over: the singer may leave the question unanswered all night. */
-export function proofCard(proof: Proof | null, now: number): MediaCard | null {
-  if (proof?.step === 'counting') {
+export function testCard(test: RingTest | null, now: number): MediaCard | null {
+  if (test?.step === 'counting') {
     return { title: 'Testing the ring', body: 'Leave your phone locked until it rings.' }
   }
   const isRinging =
-    proof?.step === 'ringing' || (proof?.step === 'asking' && now - proof.rangAt < RING_LASTS)
+    test?.step === 'ringing' || (test?.step === 'asking' && now - test.rangAt < RING_LASTS)
   return isRinging ? { title: 'This is the test ring', body: 'Unlock your phone.' } : null
 }
 
@@ -29,7 +29,7 @@ const PAUSED = 'Something paused it, so this phone may not ring while it is lock
 const UNTESTED =
   'Turn your media volume up. Not every phone rings while it is locked, so test yours.'
 
-const PROOF_STEPS: Record<Proof['step'], string> = {
+const TEST_STEPS: Record<RingTest['step'], string> = {
   awaitingLock: 'Lock your phone; we will ring in 90 seconds.',
   counting: 'Leave your phone locked until it rings.',
   cutShort: 'You came back before the ring, so the test showed nothing.',
@@ -38,7 +38,7 @@ const PROOF_STEPS: Record<Proof['step'], string> = {
 }
 
 /** The only promise of a ring in a pocket, and the reasons for withholding it. */
-const RESULTS: Record<ProofResult, string> = {
+const RESULTS: Record<RingTestResult, string> = {
   passed:
     'This phone rang while locked, so you can put it away. Keep the media volume up. Only your call rings: the heads-up and messages do not.',
   slept: 'This phone put the page to sleep in the test. Keep the screen on while you wait.',
@@ -54,9 +54,9 @@ export function describePocket(
   connected: boolean,
 ): string | null {
   if (playback === 'off') return null
-  if (step && step !== 'cutShort') return PROOF_STEPS[step]
+  if (step && step !== 'cutShort') return TEST_STEPS[step]
   if (playback === 'paused') return PAUSED
   if (!connected) return 'It cannot ring until the connection is back. Listen for your name.'
-  if (step) return PROOF_STEPS[step]
+  if (step) return TEST_STEPS[step]
   return result ? RESULTS[result] : UNTESTED
 }

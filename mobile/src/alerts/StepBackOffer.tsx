@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** Follows "Can't make it" on the alert. It is withdrawn once the host has dealt with the call. */
-export default function GiveWayOffer({ requestId, onClose }: Props): null {
+export default function StepBackOffer({ requestId, onClose }: Props): null {
   const { data: mine } = useMyRequests()
   const called = mine?.find(
     ({ id, status, asPartner, call }) =>

@@ -1,15 +1,15 @@
 import { SECOND } from '@domain/time'
 
 /** Longer than the minute after which Chrome freezes a hidden page. */
-export const PROOF_WAIT = 90 * SECOND
+const TEST_WAIT = 90 * SECOND
 /** A page that has not run for this long was put to sleep. It is as long as a host waits. */
 const TOO_LATE = 10 * SECOND
 
-export const PROOF_RESULTS = ['passed', 'slept', 'paused', 'cutOff', 'unheard'] as const
-export type ProofResult = (typeof PROOF_RESULTS)[number]
+export const TEST_RESULTS = ['passed', 'slept', 'paused', 'cutOff', 'unheard'] as const
+export type RingTestResult = (typeof TEST_RESULTS)[number]
 
 /** The singer's test of their own phone, while it is under way. */
-export type Proof =
+export type RingTest =
   | { step: 'awaitingLock' | 'cutShort' | 'ringing' }
   | { step: 'asking'; rangAt: number }
   | { step: 'counting'; lockedAt: number; ranAt: number }
@@ -22,17 +22,17 @@ export interface Conditions {
   connected: boolean
 }
 
-/** Where a proof stands now, or how it failed. Only the singer can say that it passed. */
-export function advanceProof(proof: Proof, conditions: Conditions): Proof | ProofResult {
+/** Where a test stands now, or how it failed. Only the singer can say that it passed. */
+export function advanceTest(test: RingTest, conditions: Conditions): RingTest | RingTestResult {
   const { now, isInFront, isPlaying, connected } = conditions
-  if (proof.step === 'awaitingLock' && !isInFront) {
+  if (test.step === 'awaitingLock' && !isInFront) {
     return { step: 'counting', lockedAt: now, ranAt: now }
   }
-  if (proof.step !== 'counting') return proof
-  if (now - proof.ranAt > TOO_LATE) return 'slept'
+  if (test.step !== 'counting') return test
+  if (now - test.ranAt > TOO_LATE) return 'slept'
   if (isInFront) return { step: 'cutShort' }
-  const overdue = now - proof.lockedAt - PROOF_WAIT
+  const overdue = now - test.lockedAt - TEST_WAIT
   if (overdue >= 0 && isPlaying && connected) return { step: 'ringing' }
   if (overdue > TOO_LATE) return isPlaying ? 'cutOff' : 'paused'
-  return { ...proof, ranAt: now }
+  return { ...test, ranAt: now }
 }
