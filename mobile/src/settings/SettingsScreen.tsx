@@ -62,16 +62,6 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           onChange={chosen => usePreferences.setState({ theme: chosen })}
         />
       </Section>
-      {user && (
-        <Card>
-          <SettingsRow
-            label="Help a host"
-            detail="Type the code from their invitation"
-            icon={HandHelping}
-            onPress={() => navigation.navigate('HelperInvitation')}
-          />
-        </Card>
-      )}
       <Section title="Distances">
         <Segments
           label="Distances"
@@ -80,6 +70,18 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
           onChange={chosen => usePreferences.setState({ distanceUnit: chosen })}
         />
       </Section>
+      {user && (
+        <Section title="Helping">
+          <Card>
+            <SettingsRow
+              label="Help a host"
+              detail="Type the code from their invitation"
+              icon={HandHelping}
+              onPress={() => navigation.navigate('HelperInvitation')}
+            />
+          </Card>
+        </Section>
+      )}
       <Section title="Your data">
         <Card>
           <SettingsRow

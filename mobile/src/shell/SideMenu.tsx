@@ -14,8 +14,8 @@ import MicVocal from 'lucide-react-native/icons/mic-vocal'
 import Settings from 'lucide-react-native/icons/settings'
 import Store from 'lucide-react-native/icons/store'
 import X from 'lucide-react-native/icons/x'
-import type { ReactElement } from 'react'
-import { ScrollView } from 'react-native'
+import { Fragment, type ReactElement } from 'react'
+import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Role, User } from '@domain/account'
 import { askToSignOut } from '@app/account/sign-out'
@@ -38,6 +38,7 @@ import { useLastVenue } from '@app/venues/last-venue'
 type Destination = [label: string, icon: LucideIcon, route: keyof Routes]
 
 const SETTINGS: Destination = ['Settings', Settings, 'Settings']
+const SUBSCRIPTION: Destination = ['Subscription', CreditCard, 'Subscription']
 const FOR_PATRONS: Destination[] = [
   ['Map', MapIcon, 'Map'],
   ['My Requests', ListMusic, 'MyRequests'],
@@ -48,7 +49,6 @@ const FOR_HOSTS: Destination[] = [
   ['Venues', Store, 'Venues'],
   ['Songbooks', BookOpen, 'Songbook'],
   ['OpenKJ', Disc3, 'Openkj'],
-  ['Subscription', CreditCard, 'Subscription'],
 ]
 
 const TONIGHTS_BOOK: Destination = ['Choose a song', MicVocal, 'SongbookBrowser']
@@ -58,15 +58,15 @@ const FOR_HELPERS: Record<Role, Destination> = {
   host: ['Helping', HandHelping, 'Helping'],
 }
 
-function destinationsFor(user: User | null, isAtVenue: boolean): Destination[] {
-  if (!user) return [['Sign in', LogIn, 'Welcome'], SETTINGS]
+/** Running nights, singing, and the account. */
+function groupsFor(user: User | null, isAtVenue: boolean): Destination[][] {
+  if (!user) return [[['Sign in', LogIn, 'Welcome'], SETTINGS]]
+  const isHost = user.role === 'host'
   return [
-    ...(user.role === 'host' ? FOR_HOSTS : []),
-    ...(user.helpsAt ? [FOR_HELPERS[user.role]] : []),
-    ...(isAtVenue ? [TONIGHTS_BOOK] : []),
-    ...FOR_PATRONS,
-    SETTINGS,
-  ]
+    [...(isHost ? FOR_HOSTS : []), ...(user.helpsAt ? [FOR_HELPERS[user.role]] : [])],
+    [...(isAtVenue ? [TONIGHTS_BOOK] : []), ...FOR_PATRONS],
+    [...(isHost ? [SUBSCRIPTION] : []), SETTINGS],
+  ].filter(group => group.length > 0)
 }
 
 export function SideMenu(): ReactElement | null {
@@ -120,14 +120,19 @@ function OpenMenu({ venueId }: { venueId?: string }): ReactElement {
             </Column>
             <IconButton label="Close menu" icon={X} look="bare" onPress={closeSideMenu} />
           </Row>
-          {destinationsFor(user, venueId !== undefined).map(([label, icon, route]) => (
-            <MenuItem
-              key={route}
-              label={label}
-              icon={icon}
-              current={route === current}
-              onPress={() => go(route)}
-            />
+          {groupsFor(user, venueId !== undefined).map((group, index) => (
+            <Fragment key={index}>
+              {index > 0 && <View style={styles.rule} />}
+              {group.map(([label, icon, route]) => (
+                <MenuItem
+                  key={route}
+                  label={label}
+                  icon={icon}
+                  current={route === current}
+                  onPress={() => go(route)}
+                />
+              ))}
+            </Fragment>
           ))}
           <Column grow />
           {user && (
@@ -181,6 +186,12 @@ const useStyles = themed(colors => ({
   },
   items: { flexGrow: 1, gap: SPACE.hair, padding: SPACE.md },
   who: { paddingLeft: SPACE.sm, paddingBottom: SPACE.lg },
+  rule: {
+    height: 1,
+    marginHorizontal: SPACE.lg,
+    marginVertical: SPACE.xs,
+    backgroundColor: colors.hairline,
+  },
   item: {
     minHeight: SIZE.button,
     flexDirection: 'row',

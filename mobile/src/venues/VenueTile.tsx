@@ -17,18 +17,18 @@ const TILES = {
   Helpers: { label: 'Helpers', icon: UserPlus },
 }
 
-interface Props extends Partial<Pick<ComponentProps<typeof ActionTile>, 'label' | 'icon'>> {
+interface Props extends Partial<ComponentProps<typeof ActionTile>> {
   opens: keyof typeof TILES
   venueId: string
 }
 
 /** Opens one of a venue's screens. */
-export function VenueTile({ opens, venueId, ...face }: Props): ReactElement {
+export function VenueTile({ opens, venueId, ...tile }: Props): ReactElement {
   const navigation = useNavigation()
   return (
     <ActionTile
       {...TILES[opens]}
-      {...face}
+      {...tile}
       onPress={() => navigation.navigate(opens, { venueId })}
     />
   )

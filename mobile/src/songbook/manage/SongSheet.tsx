@@ -6,6 +6,7 @@ import { Button } from '@app/ui/kit/Button'
 import { confirm } from '@app/ui/kit/Dialog'
 import { Field } from '@app/ui/kit/Field'
 import { useForm } from '@app/ui/kit/forms'
+import { useNextField } from '@app/ui/kit/next-field'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
 import { Sheet } from '@app/ui/kit/Sheet'
 import { Column } from '@app/ui/kit/Stack'
@@ -62,6 +63,7 @@ export function SongSheet({
     toInput: inputOf,
     onSubmit: save,
   })
+  const [beforeTitle, titleField] = useNextField()
   const typing = { autoCorrect: false, onSubmitEditing: form.submit }
 
   async function remove({ id, title }: { id: string; title: string }): Promise<void> {
@@ -80,8 +82,20 @@ export function SongSheet({
       {isDeletedElsewhere && (
         <Notice tone="accent" message="This song has been deleted on another device." />
       )}
-      <Field label="Artist" autoCapitalize="words" {...typing} {...form.field('artist')} />
-      <Field label="Title" autoCapitalize="words" {...typing} {...form.field('title')} />
+      <Field
+        label="Artist"
+        autoCapitalize="words"
+        {...typing}
+        {...form.field('artist')}
+        {...(!song && beforeTitle)}
+      />
+      <Field
+        label="Title"
+        autoCapitalize="words"
+        {...typing}
+        {...form.field('title')}
+        {...titleField}
+      />
       <VersionFields form={form} />
       <TagFields form={form} />
       <ErrorNotice error={adding.error ?? (saved && (changing.error ?? deleting.error))} />

@@ -9,13 +9,22 @@ interface Props extends TouchableProps {
   label: string
   icon: LucideIcon
   ink?: 'text' | 'danger'
+  /** Three to a row, so that several rows line up. */
+  inGrid?: boolean
 }
 
 /** An icon over a word. Several share a row. */
-export function ActionTile({ label, icon: Icon, ink = 'text', ...touchable }: Props): ReactElement {
+export function ActionTile({
+  label,
+  icon: Icon,
+  ink = 'text',
+  inGrid,
+  ...touchable
+}: Props): ReactElement {
+  const styles = useStyles()
   const colors = useColors()
   return (
-    <Touchable aria-label={label} {...touchable} style={useStyles().tile}>
+    <Touchable aria-label={label} {...touchable} style={[styles.tile, inGrid && styles.third]}>
       <Icon size={SIZE.icon} color={colors[ink]} />
       <Text kind="tag" color={ink}>
         {label}
@@ -35,4 +44,5 @@ const useStyles = themed(colors => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.raised,
   },
+  third: { minWidth: '31%' },
 }))

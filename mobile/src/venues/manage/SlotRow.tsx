@@ -1,6 +1,6 @@
 import Repeat from 'lucide-react-native/icons/repeat'
 import Trash from 'lucide-react-native/icons/trash'
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import type { Slot } from '@domain/venue'
 import { Button, IconButton } from '@app/ui/kit/Button'
@@ -19,6 +19,8 @@ interface Props {
   twelveHour: boolean
   onChange(slot: Slot): void
   onRemove(): void
+  /** Shares the line under the times. */
+  children?: ReactNode
 }
 
 export function SlotRow({
@@ -28,6 +30,7 @@ export function SlotRow({
   twelveHour,
   onChange,
   onRemove,
+  children,
 }: Props): ReactElement {
   const [choosing, setChoosing] = useState(false)
   return (
@@ -58,6 +61,7 @@ export function SlotRow({
           style={styles.repeat}
         />
         <OvernightPill slot={slot} />
+        {children}
       </Row>
       {choosing && (
         <RepeatSheet slot={slot} onChange={onChange} onClose={() => setChoosing(false)} />

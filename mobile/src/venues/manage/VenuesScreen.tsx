@@ -156,14 +156,18 @@ export function VenueCard({ venue, noRoom }: CardProps): ReactElement {
       )}
       <ErrorNotice error={remove.error ?? switchVenue.error} />
       <Row gap="sm" wrap>
-        <VenueTile opens="VenueForm" venueId={venue.id} label="Edit" icon={Pencil} />
-        <ActionTile label="Nights" icon={CalendarDays} onPress={() => setShowsNights(true)} />
-        <VenueTile opens="Poster" venueId={venue.id} />
-      </Row>
-      <Row gap="sm" wrap>
-        <VenueTile opens="PastNights" venueId={venue.id} />
-        <VenueTile opens="Helpers" venueId={venue.id} />
+        <VenueTile inGrid opens="VenueForm" venueId={venue.id} label="Edit" icon={Pencil} />
         <ActionTile
+          inGrid
+          label="Nights"
+          icon={CalendarDays}
+          onPress={() => setShowsNights(true)}
+        />
+        <VenueTile inGrid opens="Poster" venueId={venue.id} />
+        <VenueTile inGrid opens="PastNights" venueId={venue.id} />
+        <VenueTile inGrid opens="Helpers" venueId={venue.id} />
+        <ActionTile
+          inGrid
           label="Delete"
           icon={Trash}
           ink="danger"

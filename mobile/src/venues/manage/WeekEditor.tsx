@@ -69,17 +69,20 @@ export function WeekEditor({ hours, problems, twelveHour, onChange }: Props): Re
                     twelveHour={twelveHour}
                     onChange={changed => onChange(hours.map(old => (old === slot ? changed : old)))}
                     onRemove={() => onChange(hours.filter((_, at) => at !== index))}
-                  />
+                  >
+                    {place === slots.length - 1 && (
+                      <Button
+                        label="Copy to other days"
+                        aria-label={`Copy to other days from ${day}`}
+                        icon={CopyIcon}
+                        look="quiet"
+                        compact
+                        onPress={() => setCopying(weekday)}
+                        style={styles.copy}
+                      />
+                    )}
+                  </SlotRow>
                 ))}
-                <Button
-                  label="Copy to other days"
-                  aria-label={`Copy to other days from ${day}`}
-                  icon={CopyIcon}
-                  look="quiet"
-                  compact
-                  onPress={() => setCopying(weekday)}
-                  style={styles.copy}
-                />
               </Column>
             )}
           </View>
@@ -105,7 +108,7 @@ const useStyles = themed(colors => ({
   busyDay: { borderBottomWidth: 1, borderColor: colors.hairline },
   name: { minWidth: SIZE.target },
   add: { width: SIZE.target, alignItems: 'center' },
-  copy: { alignSelf: 'flex-start', paddingHorizontal: SPACE.xs, marginTop: -SPACE.sm },
+  copy: { flexShrink: 1, paddingHorizontal: SPACE.xs },
 }))
 
 interface CopyDayProps {
