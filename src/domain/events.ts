@@ -30,7 +30,7 @@ export type LiveEvent =
   | { type: 'profile' | 'favourites' | 'wishes' | 'plan' | 'blocks' }
   /** To the host, when one of a session's singers came within reach or left it. */
   | { type: 'reach'; sessionId: string }
-  /** To the host, when OpenKJ called or its key changed. */
+  /** To the host, when the OpenKJ key was used or changed. */
   | { type: 'openkj' }
   /** To a venue's staff, when a request was taken off OpenKJ's list or put on it again. */
   | { type: 'taken'; sessionId: string }
