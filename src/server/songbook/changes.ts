@@ -30,6 +30,8 @@ export async function changeBook<Result>(
 ): Promise<Result> {
   const read = await readOwnBook(context.db, ownerId)
   const prepared = await prepare({ ...readerOf(context), book: read, pause: yieldToOthers })
+  // The calls that waited are read in one turn and committed in the next, apart from this command.
+  await yieldToOthers()
   await yieldToOthers()
   return context.command(async command => {
     const book = await lockBook(command, ownerId)
