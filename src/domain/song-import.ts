@@ -53,6 +53,7 @@ export interface UpdateRules extends Pick<
 
 function codesAfter(known: SongCodes, inFile: SongCodes, rules: UpdateRules): SongCodes {
   const { versions, updateCodes, makers } = rules
+  if (known.code === inFile.code && !known.otherCodes && !inFile.otherCodes) return known
   if (versions) {
     return codesFrom([...(updateCodes ? [] : versionsOf(known)), ...versionsOf(inFile)], makers)
   }

@@ -9,7 +9,11 @@ import { bookOf, numbered } from '../support/books'
 
 function twinsIn(names) {
   const book = bookOf(numbered(names))
-  return runAtOnce(findTwins(book, runAtOnce(placesByArtist(book))))
+  const places = runAtOnce(placesByArtist(book))
+  const twins = runAtOnce(findTwins(book, places))
+  const quick = runAtOnce(findTwins(book, places, { artistsOnly: true }))
+  expect(quick).toEqual({ artists: twins.artists, songs: [] })
+  return twins
 }
 
 test.each([

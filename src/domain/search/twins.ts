@@ -69,13 +69,14 @@ function* groupSpellings(names: string[]): Job<Set<string[]>> {
   yield* inChunks(names.length, TEXT_STEPS, (from, to) => {
     for (const name of names.slice(from, to)) {
       const keys = artistKeysOf(name)
-      const [group = [], other] = keys.flatMap(key => (byKey.has(key) ? [byKey.get(key)!] : []))
+      const other = byKey.get(keys[1])
+      const group = byKey.get(keys[0]) ?? other ?? []
       const joining = other && other !== group ? [name, ...other] : [name]
-      if (other !== group) groups.delete(other)
+      if (other && other !== group) groups.delete(other)
       groups.add(group)
       for (const member of joining) {
         group.push(member)
-        for (const key of artistKeysOf(member)) byKey.set(key, group)
+        for (const key of member === name ? keys : artistKeysOf(member)) byKey.set(key, group)
       }
     }
   })
@@ -94,6 +95,7 @@ function isTurnedRound(name: string, spellings: readonly string[]): boolean {
 }
 
 function likeliestFirst(spellings: Spelling[]): Spelling[] {
+  if (spellings.length === 1) return spellings
   const names = spellings.map(({ name }) => name)
   const turned = new Set(names.filter(name => isTurnedRound(name, names)))
   return spellings.sort(
@@ -112,16 +114,22 @@ const plainTitleFirst = (one: BookSong, other: BookSong): number =>
   Number(AWKWARD_END.test(one.title)) - Number(AWKWARD_END.test(other.title)) ||
   other.title.normalize('NFD').length - one.title.normalize('NFD').length
 
-/** `places` is from `placesByArtist`. */
-export function* findTwins(book: Songbook, places: ReadonlyMap<string, number[]>): Job<Twins> {
+/** `places` is from `placesByArtist`. `artistsOnly` reads few titles, so it takes far less time. */
+export function* findTwins(
+  book: Songbook,
+  places: ReadonlyMap<string, number[]>,
+  { artistsOnly = false } = {},
+): Job<Twins> {
   const artists: (ArtistTwins & { songs: number })[] = []
   const songTwins: BookSong[][] = []
 
   for (const names of yield* groupSpellings([...places.keys()])) {
+    if (artistsOnly && names.length === 1) continue
     const spellings = likeliestFirst(
       names.slice(0, MAX_TWINS).map(name => ({ name, songs: places.get(name)!.length })),
     )
     const ofArtist = spellings.flatMap(({ name }) => places.get(name)!)
+    if (ofArtist.length === 1) continue
     const byTitle = new Map<string, BookSong[]>()
     yield* inChunks(ofArtist.length, TEXT_STEPS, (from, to) => {
       for (const place of ofArtist.slice(from, to)) {
@@ -135,7 +143,8 @@ export function* findTwins(book: Songbook, places: ReadonlyMap<string, number[]>
       if (alike.length === 1) continue
       const titles = new Set(alike.map(exactTitleOf)).size
       doubles += alike.length - titles
-      if (titles > 1) songTwins.push(alike.sort(plainTitleFirst).slice(0, MAX_TWINS))
+      if (titles > 1 && !artistsOnly)
+        songTwins.push(alike.sort(plainTitleFirst).slice(0, MAX_TWINS))
     }
     if (spellings.length > 1) artists.push({ spellings, doubles, songs: ofArtist.length })
   }

@@ -31,10 +31,10 @@ const TABS = [
   { value: 'rename', label: 'Rename' },
 ] as const
 
-interface Findings {
+interface ArtistFindings {
+  book: Songbook
   places: Map<string, number[]>
-  artists: TwinGroup[]
-  songs: TwinGroup[]
+  groups: TwinGroup[]
 }
 
 function* mapInChunks<Item>(items: Item[], toGroup: (item: Item) => TwinGroup): Job<TwinGroup[]> {
@@ -45,14 +45,15 @@ function* mapInChunks<Item>(items: Item[], toGroup: (item: Item) => TwinGroup): 
   return groups
 }
 
-function* examine(book: Songbook): Job<Findings> {
+function* examineArtists(book: Songbook): Job<ArtistFindings> {
   const places = yield* placesByArtist(book)
-  const { artists, songs } = yield* findTwins(book, places)
-  return {
-    places,
-    artists: yield* mapInChunks(artists, artistGroup),
-    songs: yield* mapInChunks(songs, songGroup),
-  }
+  const { artists } = yield* findTwins(book, places, { artistsOnly: true })
+  return { book, places, groups: yield* mapInChunks(artists, artistGroup) }
+}
+
+function* examineSongs({ book, places }: ArtistFindings): Job<TwinGroup[]> {
+  const { songs } = yield* findTwins(book, places)
+  return yield* mapInChunks(songs, songGroup)
 }
 
 function UndoTidying(): ReactElement | null {
@@ -85,13 +86,15 @@ export default function TidyScreen(): ReactElement {
   // A large tidying changes the book many times, and each would start a download.
   const bookQuery = useSongbook('mine', { watching: !tidy.isPending })
   const book = bookQuery.data
-  const { result: found, isCurrent } = useLatestJob(
-    useMemo(() => (book ? () => examine(book) : null), [book]),
-  )
+  const artists = useLatestJob(useMemo(() => (book ? () => examineArtists(book) : null), [book]))
+  // The songs take longer, and are compared while the host reads the artists.
+  const found = artists.result
+  const songs = useLatestJob(useMemo(() => found && (() => examineSongs(found)), [found]))
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('artists')
   const [typed, setTyped] = useState('')
   const [kept, setKept] = useState<ReadonlyMap<string, string>>(new Map())
-  const groups = tab === 'rename' ? undefined : found?.[tab]
+  const groups = { artists: found?.groups, songs: songs.result, rename: null }[tab]
+  const isCurrent = artists.isCurrent && (tab !== 'songs' || songs.isCurrent)
   const listed = useMemo(() => holdingWords(groups ?? [], typed), [groups, typed])
   const ticked = groups?.filter(({ id }) => kept.has(id)) ?? []
   const what = counted(ticked.length, tab === 'artists' ? 'artist' : 'song')
@@ -151,8 +154,9 @@ export default function TidyScreen(): ReactElement {
       </BarText>
       <Loaded query={bookQuery} loadingLabel="Loading your songbook">
         {() => {
-          if (!found) return <LoadingState label="Looking for twins" />
-          if (tab === 'rename') return <RenameArtist artists={found.places} typed={typed} />
+          if (found && tab === 'rename')
+            return <RenameArtist artists={found.places} typed={typed} />
+          if (!groups) return <LoadingState label="Looking for twins" />
           return (
             <TwinList
               key={tab}
