@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { expect, test } from 'vitest'
+import { addSong } from '@app/songbook/manage/api'
 import { expectAccessible } from '../support/accessibility'
 import { button, LAPTOP, NARROW_PHONE, openApp, see } from '../support/browser'
 import { chooseFile } from '../support/choose-file'
@@ -119,4 +120,26 @@ test('a host adds, edits, deletes many and exports', async () => {
   expect(await download(page, 'Export as CSV')).toBe(
     '\ufeffartist,title,code\r\n"Frederic Weatherly","Danny Boy","PD-06"\r\n"\'=Trad","Shenandoah",""\r\n',
   )
+})
+
+test('the server answers a search while the book is on its way', async () => {
+  const server = await startServer()
+  const host = await newHost(server)
+  await addSong(host.http, { artist: 'Harry Dacre', title: 'Daisy Bell' })
+  await addSong(host.http, { artist: 'John Newton', title: 'Amazing Grace' })
+  let release
+  const released = new Promise(resolve => (release = resolve))
+  const page = await openApp(server, {
+    as: host,
+    path: 'host/songbook',
+    viewport: LAPTOP,
+    prepare: context => context.route('**/packed', route => released.then(() => route.continue())),
+  })
+  await see(page, 'Loading your songbook')
+  await page.getByRole('searchbox').fill('daisy')
+  await see(page, '1 match')
+  await see(page, 'Daisy Bell')
+  release()
+  await page.getByRole('searchbox').fill('')
+  await see(page, '2 songs · by artist')
 })

@@ -8,7 +8,7 @@ import { detectLayout } from '@domain/csv/layout'
 import { runAtOnce } from '@domain/job'
 import { cleanSongText, duplicateKeyOf, isNewSong, MAX_BOOK_SONGS } from '@domain/song'
 import { MAX_IMPORT_BYTES } from '@domain/song-import'
-import { compressText } from '@app/platform/compress-text.web'
+import { GZIP_HEADERS } from '@app/lib/text-body'
 import {
   addSong,
   exportSongbook,
@@ -33,6 +33,8 @@ function runOf(text, book = null) {
     book && runAtOnce(planReplacement(plan, { size: book.length, songAt: at => book[at] }))
   return { importId: randomUUID(), fileName: 'book.csv', plan, notNew: false, replacement }
 }
+
+const gzipped = async csv => ({ data: gzipSync(runAtOnce(csv)), headers: GZIP_HEADERS })
 
 async function start() {
   const server = await startServer()
@@ -105,7 +107,7 @@ test('a body past the limit is refused by its stated length', async () => {
 
 test('a gzipped body is read, within the same limit', async () => {
   const { host } = await start()
-  const send = body => importCsv(host.http, body, {}, { 'Content-Encoding': 'gzip' })
+  const send = body => importCsv(host.http, body, {}, GZIP_HEADERS)
   const whole = gzipSync(numbered(5000))
   for (const broken of [Buffer.from('A,One'), whole.subarray(0, -20)]) {
     await expect(send(broken)).rejects.toMatchObject({
@@ -128,15 +130,9 @@ test('a large file goes in parts, survives a lost reply, and is undone as one', 
 
   server.inject('lose-reply', /part=2/)
   // The second try goes uncompressed, and is still known for the same part.
-  await expect(
-    sendImport(
-      host.http,
-      run,
-      [],
-      sent => (replies = sent),
-      csv => compressText(runAtOnce(csv)),
-    ),
-  ).rejects.toThrow(/not answer/)
+  await expect(sendImport(host.http, run, [], sent => (replies = sent), gzipped)).rejects.toThrow(
+    /not answer/,
+  )
   await addSong(host.http, { artist: 'Band', title: 'Added meanwhile' })
   expect(await sendImport(host.http, run, replies)).toMatchObject({
     imported: 20_002,

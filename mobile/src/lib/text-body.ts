@@ -1,6 +1,6 @@
 /** Text as it is sent in a call, with the headers that say how. */
 export interface TextBody {
-  data: string | ArrayBuffer
+  data: string | Blob
   headers?: Record<string, string>
 }
 

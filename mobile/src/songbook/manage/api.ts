@@ -34,7 +34,7 @@ export async function deleteSongs(http: Http, deletion: SongDeletion): Promise<v
 
 export const importCsv = (
   http: Http,
-  csv: string | ArrayBuffer,
+  csv: string | Blob,
   params: ImportQuery = {},
   headers: Record<string, string> = {},
 ): Promise<ImportSummary> =>
@@ -63,6 +63,6 @@ export async function exportSongbook(http: Http): Promise<string> {
   return data.startsWith(BYTE_ORDER_MARK) ? data : BYTE_ORDER_MARK + data
 }
 
-/** The size of the host's own book, without downloading it. */
+/** The size of the host's own book, without downloading it or making the server index it. */
 export const fetchSongCount = async (http: Http): Promise<number> =>
-  (await http.get('/songbook/songs', { limit: 1 })).total
+  (await fetchLastImport(http)).songCount

@@ -13,6 +13,7 @@ import type { TextBody } from '@app/lib/text-body'
 import { compressText } from '@app/platform/compress-text'
 import { pickFile } from '@app/platform/files'
 import type { PickedFile } from '@app/platform/picked-file'
+import { searchSongs } from '@app/songbook/api'
 import { BETWEEN_FRAMES } from '@app/songbook/between-frames'
 import { sendImport, type ImportOutcome, type ImportRun } from './api'
 
@@ -81,6 +82,8 @@ export function useImporting(): Importing {
   const sending = useMutation({
     mutationFn: (attempt: { run: ImportRun; replies: ImportSummary[] }) =>
       sendImport(http, attempt.run, attempt.replies, setReplies, compressedBodyOf),
+    // Any search has the server index the book, which is then ready for the first real one.
+    onSuccess: () => void searchSongs(http, 'mine', '').catch(() => undefined),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: keyGroups.songs }),
   })
   return {
