@@ -49,8 +49,10 @@ export async function openInWebKit(server, path) {
       async () => {
         try {
           for (const element of await driver.findElements(By.xpath(selector))) {
-            if ((await element.isDisplayed()) && (await isStill(element)))
-              return await action(element).then(() => true)
+            if (!(await element.isDisplayed())) continue
+            // The driver neither measures nor scrolls to a button that is half under the footer.
+            await driver.executeScript('arguments[0].scrollIntoView({ block: "nearest" })', element)
+            if (await isStill(element)) return await action(element).then(() => true)
           }
         } catch (failure) {
           if (!PASSING_FAILURES.some(kind => failure instanceof kind)) throw failure
