@@ -27,10 +27,6 @@ test("draws the coast without Google's map, and its pin can be dragged", async (
   fireEvent(frame.children[0], 'layout', { nativeEvent: { layout: { width: 350, height: 260 } } })
 
   expect(screen.queryByTestId('street-map')).toBeNull()
-  const isLand = ({ props }) => /^M.*L.*Z$/.test(props.d) && props.strokeOpacity !== undefined
-  await waitFor(() => expect(screen.UNSAFE_getAllByType(Path).some(isLand)).toBe(true), {
-    timeout: 30_000,
-  })
 
   const pin = screen.getByLabelText(/^The venue's pin/)
   fireEvent(pin, 'responderGrant', { nativeEvent: { pageX: 100, pageY: 100 } })
@@ -40,6 +36,13 @@ test("draws the coast without Google's map, and its pin can be dragged", async (
     lat: expect.closeTo(BRIGHTON.lat + 0.009, 3),
     lng: BRIGHTON.lng,
     timezone: 'Europe/London',
+  })
+
+  // The coast is left out of a close view.
+  fireEvent.press(screen.getByLabelText('Zoom out'))
+  const isLand = ({ props }) => /^M.*L.*Z$/.test(props.d) && props.strokeOpacity !== undefined
+  await waitFor(() => expect(screen.UNSAFE_getAllByType(Path).some(isLand)).toBe(true), {
+    timeout: 30_000,
   })
   unmount()
   client.clear()

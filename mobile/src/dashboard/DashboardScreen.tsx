@@ -29,7 +29,8 @@ import { isOn, stillHolds, venueToShow, type VenueChoice } from './shown-venue'
 import { TonightCard } from './TonightCard'
 import { VenuePicker } from './VenuePicker'
 
-const NEEDED_NEXT = ['Queue'] as const
+const NEEDED_IN_A_NIGHT = ['Queue'] as const
+const NEEDED_OTHERWISE = ['VenueForm'] as const
 
 /** What the device had stored is shown until `isFresh`, but is not held to. */
 function useShownVenue(venues: Venue[], isFresh: boolean): Venue | undefined {
@@ -51,7 +52,10 @@ export default function DashboardScreen(): ReactElement {
   const query = useMyVenues()
   const venues = query.data ?? []
   const venue = useShownVenue(venues, query.isFetchedAfterMount)
-  usePreload(NEEDED_NEXT, venue?.session?.state === 'open')
+  usePreload(
+    venue?.session?.state === 'open' ? NEEDED_IN_A_NIGHT : NEEDED_OTHERWISE,
+    query.isSuccess,
+  )
   return (
     <Screen title="Dashboard" wide={venue !== undefined}>
       <Loaded query={query}>

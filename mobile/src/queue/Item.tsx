@@ -2,10 +2,11 @@ import DoorOpen from 'lucide-react-native/icons/door-open'
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical'
 import Pencil from 'lucide-react-native/icons/pencil'
 import type { ReactElement, ReactNode } from 'react'
-import { View, type ViewProps } from 'react-native'
 import { describeKey, formatKey } from '@domain/key-change'
 import type { SongRequest } from '@domain/request'
 import { OpenkjMark } from '@app/openkj/InOpenkj'
+import { PlainView } from '@app/platform/plain-parts'
+import type { PlainViewProps } from '@app/platform/plain-props'
 import { Artwork } from '@app/ui/kit/Artwork'
 import { IconButton } from '@app/ui/kit/Button'
 import { NewTag, Pill } from '@app/ui/kit/Pill'
@@ -26,19 +27,19 @@ export function ItemCard({
   style,
   children,
   ...view
-}: { item: QueueItem } & ViewProps): ReactElement {
+}: { item: QueueItem } & PlainViewProps): ReactElement {
   const styles = useStyles()
   const { isNewSong } = item.request
   return (
-    <View
+    <PlainView
       role="group"
       aria-label={describeItem(item)}
       {...view}
       style={[styles.card, isNewSong && styles.newSong, style]}
     >
-      {isNewSong && <View style={styles.bar} />}
+      {isNewSong && <PlainView style={styles.bar} />}
       {children}
-    </View>
+    </PlainView>
   )
 }
 
@@ -60,7 +61,7 @@ export function ItemText({
             {whoSings(item)}
           </Text>
           <KeyTag keyChange={request.keyChange} />
-          {trailing && <View style={styles.trailing}>{trailing}</View>}
+          {trailing && <PlainView style={styles.trailing}>{trailing}</PlainView>}
         </Row>
         <SongName request={request} />
       </Column>
@@ -68,9 +69,9 @@ export function ItemText({
         <Code request={request} />
         {request.isNewSong && <NewTag />}
         {request.status === 'accepted' && (
-          <View style={styles.reach}>
+          <PlainView style={styles.reach}>
             <ReachMark request={request} />
-          </View>
+          </PlainView>
         )}
         <Remarks request={request} />
       </Row>
@@ -148,6 +149,7 @@ export function Remarks({ request }: { request: SongRequest }): ReactElement {
 
 const useStyles = themed(colors => ({
   card: {
+    position: 'relative',
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.hairline,

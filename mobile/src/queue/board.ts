@@ -53,8 +53,19 @@ const OUTSIDE_SHAPE = {
   call: 0,
 } satisfies Partial<Record<keyof SongRequest, 0>>
 
-const shapeOf = ({ request, singer }: QueueItem): string =>
-  JSON.stringify({ ...request, ...OUTSIDE_SHAPE, singer })
+function entryOf(kind: ItemEntry['kind'], { request, singer }: QueueItem): ItemEntry {
+  let shape: string | undefined
+  return {
+    request,
+    singer,
+    kind,
+    key: request.id,
+    // Most rows of a long queue are never compared.
+    get shape() {
+      return (shape ??= JSON.stringify({ ...request, ...OUTSIDE_SHAPE, singer }))
+    },
+  }
+}
 
 /** What the lists depend on besides the requests. */
 export interface Layout {
@@ -116,7 +127,7 @@ export function boardOf(requests: SongRequest[], sideBySide: boolean, layout: La
   const nameOf = singerNames(requests)
   const itemOf = (request: SongRequest): QueueItem => ({ request, singer: nameOf(request) })
   const entries = (kind: ItemEntry['kind'], list: SongRequest[]): ItemEntry[] =>
-    list.map(itemOf).map(item => ({ ...item, kind, key: item.request.id, shape: shapeOf(item) }))
+    list.map(request => entryOf(kind, itemOf(request)))
 
   const pending = requests
     .filter(request => request.status === 'pending')

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { describeKey, formatKey } from '@domain/key-change'
+import { PlainView } from '@app/platform/plain-parts'
 import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
@@ -10,14 +10,19 @@ export function KeyBadge({ keyChange }: { keyChange: number }): ReactElement | n
   const styles = useStyles()
   if (keyChange === 0) return null
   return (
-    <View accessible role="img" aria-label={`Key: ${describeKey(keyChange)}`} style={styles.badge}>
+    <PlainView
+      accessible
+      role="img"
+      aria-label={`Key: ${describeKey(keyChange)}`}
+      style={styles.badge}
+    >
       <Text kind="section" color="ground">
         Key
       </Text>
       <Text kind="figure" color="ground" style={styles.figure}>
         {formatKey(keyChange)}
       </Text>
-    </View>
+    </PlainView>
   )
 }
 

@@ -95,7 +95,14 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
   const turnedDown = latest && describeTurnedDown(latest)
 
   const displayName = useAccount(account => account.user?.displayName ?? '')
-  const [draft, setDraft] = useState<Draft>({})
+  const [typed, setDraft] = useState<Draft>({})
+  // The key and version that were sent stay, though last time's may change meanwhile.
+  const sent = submitting.variables
+  const draft = {
+    ...(sent && { keyChange: sent.keyChange }),
+    ...(sent?.code && { code: sent.code }),
+    ...typed,
+  }
   const lastVersion = versionAmong(song, lastTime?.code)
   const untouched = asked
     ? fieldsOf(asked)
@@ -116,7 +123,6 @@ export default function RequestSheet({ venue, book, tapped, onClose }: Props): R
   }
 
   function submit(unlessAsked: boolean): void {
-    setDraft({ ...draft, keyChange, ...(code && { code }) })
     const shownSong = { artist: song.artist, title: song.title }
     const request = { id, sessionId: venue.session!.id, songId: song.id }
     submitting.mutate(

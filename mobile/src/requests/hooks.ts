@@ -10,6 +10,7 @@ import type {
 import { MINUTE, SECOND } from '@domain/time'
 import { http } from '@app/api/client'
 import { declareQuery, useDeclared } from '@app/api/declare-query'
+import { gotNoAnswer } from '@app/api/http'
 import { queryClient } from '@app/api/query-client'
 import { useWrite, type Write } from '@app/api/write'
 import { songKeys } from '@app/songbook/keys'
@@ -75,13 +76,14 @@ async function findMine(requestId: string): Promise<SongRequest | undefined> {
 /** Gives null for a request that was found later, after its reply was lost. */
 export const useSubmitRequest = (venueId: string): Write<CheckedRequest, SongRequest | null> =>
   useWrite<CheckedRequest, SongRequest | null>(
-    async input => showInList(await submitOrAmend(http, input)),
-    [
-      requestKeys.myRequests,
-      requestKeys.pastSongs,
-      venueKeys.venue(venueId),
-      songKeys.book(venueId),
-    ],
+    input =>
+      submitOrAmend(http, input).then(showInList, error => {
+        // The night may have closed, or the song changed, without our hearing of it.
+        const doubted = gotNoAnswer(error) ? [] : [venueKeys.venue(venueId), songKeys.book(venueId)]
+        for (const queryKey of doubted) void queryClient.invalidateQueries({ queryKey })
+        throw error
+      }),
+    [requestKeys.myRequests, requestKeys.pastSongs],
     async ({ id }) => (await findMine(id)) && null,
   )
 

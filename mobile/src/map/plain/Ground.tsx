@@ -13,7 +13,7 @@ import { formatDistance, KM_A_MILE, type DistanceUnit } from '@domain/map/nearby
 import { NEARBY_RADIUS_KM, type Coordinates } from '@domain/venue'
 import type { MapProps } from '@app/platform/map-types'
 import { useColors } from '@app/ui/theme'
-import { landPath, useOutlines } from './outlines'
+import { COAST_GONE_AT_ZOOM, landPath, useOutlines } from './outlines'
 
 const RINGS_KM: Record<DistanceUnit, number[]> = {
   km: [0.05, 0.2, 0.5, 1, 2, 5, 10, NEARBY_RADIUS_KM],
@@ -48,8 +48,6 @@ export function ringsInView(
 
 const GRID_STEP = 64
 const COAST_OPACITY = 0.6
-/** The outlines are a kilometre or more out, so they fade before they can put a bar in the sea. */
-const COAST_GONE_AT_ZOOM = 11.5
 
 /** Faint lines that move with the ground, so that a drag shows far from any coast. */
 function gridPath(reach: number): string {

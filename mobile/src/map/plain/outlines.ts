@@ -15,6 +15,9 @@ interface Outline extends Bounds {
 /** From here on, few enough countries are in view to draw them finely. */
 const FINE_FROM_ZOOM = 4
 
+/** The outlines are a kilometre or more out, so they fade before they can put a bar in the sea. */
+export const COAST_GONE_AT_ZOOM = 11.5
+
 const ATLASES = {
   coarse: (): Promise<{ default: unknown }> => import('world-atlas/countries-110m.json'),
   fine: (): Promise<{ default: unknown }> => import('world-atlas/countries-50m.json'),
@@ -44,11 +47,13 @@ async function readOutlines(detail: Detail): Promise<Outline[]> {
 
 const reading: Partial<Record<Detail, Promise<Outline[]>>> = {}
 
-/** Natural Earth's countries. Null until some have loaded; the map works without them. */
+/** Natural Earth's countries. Null close up, and until some have loaded; the map works without them. */
 export function useOutlines(zoom: number): Outline[] | null {
   const detail = zoom < FINE_FROM_ZOOM ? 'coarse' : 'fine'
+  const isInSight = zoom < COAST_GONE_AT_ZOOM
   const [outlines, setOutlines] = useState<Outline[] | null>(null)
   useEffect(() => {
+    if (!isInSight) return undefined
     let isWanted = true
     reading[detail] ??= readOutlines(detail)
     reading[detail].then(
@@ -56,8 +61,8 @@ export function useOutlines(zoom: number): Outline[] | null {
       () => log('The outlines of the map could not be loaded'),
     )
     return () => void (isWanted = false)
-  }, [detail])
-  return outlines
+  }, [detail, isInSight])
+  return isInSight ? outlines : null
 }
 
 /** An SVG path of the land within `reach` points of a camera's middle, which is at 0,0. */

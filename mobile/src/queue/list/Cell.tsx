@@ -1,6 +1,6 @@
 import { memo, useContext, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react'
 import { StyleSheet, type View } from 'react-native'
-import Animated from 'react-native-reanimated'
+import { GlidingView } from '@app/platform/GlidingView'
 import { dropFocusWithin } from '@app/platform/keyboard'
 import type { Entry } from '@app/queue/board'
 import { MOTION_MS, OPACITY, SPACE } from '@app/ui/tokens'
@@ -90,7 +90,7 @@ const Frame = memo(function MovingFrame({
   useLayoutEffect(() => dropFocusWithin(frame.current), [entryKey])
   const opacity = ignoresTaps ? OPACITY.disabled : 1
   return (
-    <Animated.View
+    <GlidingView
       ref={frame}
       style={[
         styles[spacing],
@@ -99,12 +99,12 @@ const Frame = memo(function MovingFrame({
           opacity: hidden ? 0 : opacity,
           transform: [{ translateY: offset }],
           transitionProperty: 'transform',
-          transitionDuration: glides ? MOTION_MS : 0,
+          transitionDuration: `${glides ? MOTION_MS : 0}ms`,
         },
       ]}
     >
       {children}
-    </Animated.View>
+    </GlidingView>
   )
 })
 

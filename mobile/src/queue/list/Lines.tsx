@@ -1,7 +1,7 @@
 // The lines across the queue, and each row's wait.
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { counted } from '@domain/wording'
+import { PlainView } from '@app/platform/plain-parts'
 import { forecastFor, timeAt, useTimes, waitOf } from '@app/queue/times'
 import { Row } from '@app/ui/kit/Stack'
 import { Text } from '@app/ui/kit/Text'
@@ -16,7 +16,7 @@ function Line({ text, warns }: { text: string; warns?: boolean }): ReactElement 
       <Text kind="tag" color={warns ? 'danger' : 'dim'} style={styles.label}>
         {text}
       </Text>
-      <View style={[styles.rule, warns && styles.warning]} />
+      <PlainView style={[styles.rule, warns && styles.warning]} />
     </Row>
   )
 }
@@ -59,7 +59,7 @@ export function Wait({
   const item = times.queue.find(({ request }) => request.id === requestId)
   const shown = item && waitOf(item.request, times)
   return (
-    <View style={styles.wait}>
+    <PlainView style={styles.wait}>
       <Text kind="tag" color={withTime ? 'text' : 'dim'} style={styles.figures}>
         {shown?.wait}
       </Text>
@@ -68,7 +68,7 @@ export function Wait({
           {shown?.time}
         </Text>
       )}
-    </View>
+    </PlainView>
   )
 }
 

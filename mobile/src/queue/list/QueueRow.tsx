@@ -1,7 +1,9 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import { memo, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View, type ViewProps } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { PlainView } from '@app/platform/plain-parts'
+import type { PlainViewProps } from '@app/platform/plain-props'
 import { useQueueActions } from '@app/queue/actions'
 import type { ItemEntry } from '@app/queue/board'
 import { ReachMark } from '@app/queue/calling/ReachMark'
@@ -14,7 +16,7 @@ import { Text } from '@app/ui/kit/Text'
 import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 import { Wait } from './Lines'
 
-interface Props extends Pick<ViewProps, 'style'> {
+interface Props extends Pick<PlainViewProps, 'style'> {
   item: ItemEntry
   grip: ReactNode
   /** Given when there is room to set the row in columns, with move buttons. */
@@ -60,11 +62,11 @@ const Body = memo(
     }
     return (
       <Row gap="sm" grow>
-        <View style={styles.singer}>
+        <PlainView style={styles.singer}>
           <Text kind="strong">{whoSings(item)}</Text>
           <ReachMark request={request} />
-        </View>
-        <View style={styles.song}>
+        </PlainView>
+        <PlainView style={styles.song}>
           <Text kind="strong" numberOfLines={2}>
             {request.songSnapshot.title}
           </Text>
@@ -74,17 +76,17 @@ const Body = memo(
             </Text>
             <Remarks request={request} />
           </Row>
-        </View>
+        </PlainView>
         <KeyTag keyChange={request.keyChange} />
         {request.isNewSong && <NewTag />}
-        <View style={styles.code}>
+        <PlainView style={styles.code}>
           <Code request={request} />
-        </View>
+        </PlainView>
         <Wait requestId={item.key} withTime />
-        <View style={styles.buttons}>
+        <PlainView style={styles.buttons}>
           <MoveButtons requestId={item.key} first={first} last={last} />
           <MoreButton item={item} />
-        </View>
+        </PlainView>
       </Row>
     )
   },

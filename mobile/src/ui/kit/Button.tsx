@@ -1,5 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement } from 'react'
+import type { LucideIcon, LucideProps } from 'lucide-react-native'
+import { memo, type ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import { useColors } from '@app/ui/theme'
 import { RADIUS, SIZE, SPACE, type Colors } from '@app/ui/tokens'
@@ -30,11 +30,19 @@ interface Props extends Omit<TouchableProps, 'children'> {
   saves?: boolean
 }
 
+/** An icon costs more to draw than the rest of its button, and seldom changes with it. */
+const ButtonIcon = memo(function KeptIcon({
+  icon: Icon,
+  ...looks
+}: LucideProps & { icon: LucideIcon }): ReactElement {
+  return <Icon {...looks} />
+})
+
 export function Button({
   label,
   detail,
   look = 'primary',
-  icon: Icon,
+  icon,
   compact,
   busy,
   saves = false,
@@ -62,7 +70,9 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator color={colors[ink]} aria-hidden />}
-      {Icon && !busy && <Icon size={SIZE.icon} color={colors[ink]} style={styles.icon} />}
+      {icon && !busy && (
+        <ButtonIcon icon={icon} size={SIZE.icon} color={colors[ink]} style={styles.icon} />
+      )}
       <Text
         kind={compact ? 'strong' : 'heading'}
         color={ink}
@@ -85,7 +95,7 @@ export function Button({
 export function IconButton({
   label,
   look = 'secondary',
-  icon: Icon,
+  icon,
   style,
   ...touchable
 }: Omit<Props, 'detail' | 'compact' | 'busy' | 'saves'> & { icon: LucideIcon }): ReactElement {
@@ -97,7 +107,7 @@ export function IconButton({
       {...touchable}
       style={[styles.round, fill && { backgroundColor: colors[fill] }, style]}
     >
-      <Icon size={SIZE.icon + SPACE.hair} color={colors[ink]} />
+      <ButtonIcon icon={icon} size={SIZE.icon + SPACE.hair} color={colors[ink]} />
     </Touchable>
   )
 }

@@ -52,9 +52,13 @@ export function useForm<Values extends FormikValues, Input>({
   const [saved, setSaved] = useState(initialValues)
   const inputOf = (values: Values): Input & object =>
     schema.validate(toInput(values), EVERY_FIELD).value
+  const validate = (values: Values): FormikErrors<Values> =>
+    errorsByField(schema, toInput(values)) as FormikErrors<Values>
   const formik = useFormik<Values>({
     initialValues,
-    validate: values => errorsByField(schema, toInput(values)) as FormikErrors<Values>,
+    validate,
+    // Formik would draw the form three more times for each key, to check it.
+    validateOnChange: false,
     onSubmit: async values =>
       onSubmit(inputOf(values), changesFrom(inputOf(saved), inputOf(values))),
   })
@@ -66,13 +70,15 @@ export function useForm<Values extends FormikValues, Input>({
     setSaved(initialValues)
   }, [saved, initialValues, setValues])
 
+  const errors = validate(formik.values)
   // An error shown on blur would move the button that the finger is on its way to.
   const errorOf = (name: keyof Values): string | undefined =>
-    formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined
+    formik.submitCount > 0 ? (errors[name] as string | undefined) : undefined
 
   return {
     ...formik,
     dirty: !isSame(saved, formik.values),
+    errors,
     errorOf,
     field: name => ({
       value: formik.values[name],

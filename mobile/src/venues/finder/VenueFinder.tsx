@@ -100,6 +100,8 @@ export default function VenueFinder(): ReactElement {
       renderItem={({ item }) => <VenueRow venue={item} distance={distanceTo(item)} now={now} />}
       ListHeaderComponent={header}
       ListEmptyComponent={<>{whyEmpty()}</>}
+      // Under the map only a few rows show, and a town may have hundreds.
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       // Android would detach the map when it scrolls out of sight, and draw it afresh.
       removeClippedSubviews={false}

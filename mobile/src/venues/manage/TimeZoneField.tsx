@@ -1,5 +1,5 @@
 import Globe from 'lucide-react-native/icons/globe'
-import { useState, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { describeInstant, MINUTE, toInstant } from '@domain/time'
 import type { Timezone } from '@domain/town'
 import { useNow } from '@app/lib/clock'
@@ -25,7 +25,11 @@ interface Props {
   onChange(timezone: string): void
 }
 
-export function TimeZoneField({ value, twelveHour, onChange }: Props): ReactElement {
+export const TimeZoneField = memo(function ZoneField({
+  value,
+  twelveHour,
+  onChange,
+}: Props): ReactElement {
   const colors = useColors()
   const query = useTimezones()
   const now = toInstant(useNow(MINUTE))
@@ -101,4 +105,4 @@ export function TimeZoneField({ value, twelveHour, onChange }: Props): ReactElem
       )}
     </Card>
   )
-}
+})

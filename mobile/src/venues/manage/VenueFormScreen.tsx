@@ -114,6 +114,7 @@ export function VenueForm({ venue, thenImport, save, onSave }: FormProps): React
     },
     [setValues, saved.hours],
   )
+  const changeZone = useCallback((zone: string) => change({ timezone: zone }), [change])
   const pinPicker = useMemo(
     () => (
       <PinPicker
@@ -172,11 +173,7 @@ export function VenueForm({ venue, thenImport, save, onSave }: FormProps): React
         )}
         {pinPicker}
         {timezone !== '' && (
-          <TimeZoneField
-            value={timezone}
-            twelveHour={twelveHour}
-            onChange={zone => change({ timezone: zone })}
-          />
+          <TimeZoneField value={timezone} twelveHour={twelveHour} onChange={changeZone} />
         )}
       </Section>
     </>

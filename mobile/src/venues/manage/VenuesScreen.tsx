@@ -15,6 +15,7 @@ import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
 import { useConfirm } from '@app/ui/kit/Dialog'
 import { ErrorNotice, Notice } from '@app/ui/kit/Notice'
+import { usePreload } from '@app/ui/kit/on-demand'
 import { Screen } from '@app/ui/kit/Screen'
 import { Column, Row } from '@app/ui/kit/Stack'
 import { EmptyState, Loaded } from '@app/ui/kit/States'
@@ -32,7 +33,10 @@ import { VenueTile } from '@app/venues/VenueTile'
 import { describeVisibility } from '@app/venues/visibility'
 import { useChangeVenue, useDeleteVenue } from './hooks'
 
+const NEEDED_NEXT = ['VenueForm'] as const
+
 export default function VenuesScreen({ navigation }: ScreenProps<'Venues'>): ReactElement {
+  usePreload(NEEDED_NEXT)
   const query = useMyVenues()
   const subscription = useSubscription().data
   const activeCount = query.data?.filter(venue => venue.active).length

@@ -1,11 +1,11 @@
 import CopyIcon from 'lucide-react-native/icons/copy'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
 import { describeTimes } from '@domain/slots'
 import { weekdayName } from '@domain/time'
 import type { Slot } from '@domain/venue'
 import { counted } from '@domain/wording'
+import { PlainView } from '@app/platform/plain-parts'
 import { Button } from '@app/ui/kit/Button'
 import { Card } from '@app/ui/kit/Card'
 import { Notice } from '@app/ui/kit/Notice'
@@ -37,14 +37,14 @@ export function WeekEditor({ hours, problems, twelveHour, onChange }: Props): Re
 
   return (
     <Card style={styles.card}>
-      <View style={styles.axis}>
+      <PlainView style={styles.axis}>
         <AxisLabels axis={axis} twelveHour={twelveHour} />
-      </View>
+      </PlainView>
       {WEEK.map(weekday => {
         const day = weekdayName(weekday)
         const slots = entries.filter(({ slot }) => slot.weekday === weekday)
         return (
-          <View key={weekday} style={slots.length > 0 && styles.busyDay}>
+          <PlainView key={weekday} style={slots.length > 0 && styles.busyDay}>
             <Touchable
               aria-label={`${shortDayName(weekday)}: add hours`}
               onPress={() => onChange([...hours, suggestSlot(hours, weekday)])}
@@ -54,9 +54,9 @@ export function WeekEditor({ hours, problems, twelveHour, onChange }: Props): Re
                 {shortDayName(weekday)}
               </Text>
               <DayBars axis={axis} slots={slots} />
-              <View style={styles.add}>
+              <PlainView style={styles.add}>
                 <Plus size={SIZE.icon} color={colors.accentText} />
-              </View>
+              </PlainView>
             </Touchable>
             {slots.length > 0 && (
               <Column gap="sm">
@@ -85,7 +85,7 @@ export function WeekEditor({ hours, problems, twelveHour, onChange }: Props): Re
                 ))}
               </Column>
             )}
-          </View>
+          </PlainView>
         )
       })}
       {copying !== null && (
