@@ -4,10 +4,10 @@ import { PlainView } from '@app/platform/plain-parts'
 import type { SwipeRowProps } from '@app/platform/pulled-props'
 import { SwipeRow } from '@app/platform/SwipeRow'
 import { themed, useColors } from '@app/ui/theme'
-import { RADIUS, SIZE, SPACE } from '@app/ui/tokens'
+import { MOTION_MS, RADIUS, SIZE, SPACE } from '@app/ui/tokens'
 
-export function SwipeToCancel(props: Omit<SwipeRowProps, 'renderMark'>): ReactElement {
-  return <SwipeRow {...props} renderMark={renderMark} />
+export function SwipeToCancel(props: Omit<SwipeRowProps, 'renderMark' | 'motionMs'>): ReactElement {
+  return <SwipeRow {...props} motionMs={MOTION_MS} renderMark={renderMark} />
 }
 
 const renderMark = (): ReactElement => <CancelMark />

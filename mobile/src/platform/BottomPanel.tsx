@@ -3,19 +3,17 @@ import BottomSheet, {
   BottomSheetTextInput,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet'
-import type { ComponentType, ReactElement, Ref } from 'react'
+import { useMemo, type ComponentType, type ReactElement, type Ref } from 'react'
 import { StyleSheet, type TextInputProps } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { MOTION_MS } from '@app/ui/tokens'
 import type { BottomPanelProps } from './pulled-props'
 
 /** Tells its panel when it has the keyboard, so that the panel moves clear. */
 export const PanelInput: ComponentType<TextInputProps> = BottomSheetTextInput
 
-const OPENING = { duration: MOTION_MS }
-
 /** Rises from the bottom, as tall as what it holds. */
 export function BottomPanel(props: BottomPanelProps): ReactElement {
+  const opening = useMemo(() => ({ duration: props.motionMs }), [props.motionMs])
   return (
     <GestureHandlerRootView style={styles.fill}>
       {props.backdrop}
@@ -26,7 +24,7 @@ export function BottomPanel(props: BottomPanelProps): ReactElement {
         accessibilityLabel={null}
         backgroundComponent={null}
         handleComponent={props.Handle}
-        animationConfigs={OPENING}
+        animationConfigs={opening}
         enablePanDownToClose={props.canPullAway}
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"

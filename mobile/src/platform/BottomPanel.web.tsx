@@ -19,10 +19,15 @@ export const PanelInput: ComponentType<TextInputProps> = TextInput
 /** The first frame after the tap already shows what was opened. */
 const RISES_FROM = 'translateY(40%)'
 
-export function BottomPanel({ Handle, scroller, ...props }: BottomPanelProps): ReactElement {
+export function BottomPanel({
+  Handle,
+  scroller,
+  motionMs,
+  ...props
+}: BottomPanelProps): ReactElement {
   const panel = useRef<HTMLDivElement>(null)
   const content = useRef<HTMLDivElement>(null)
-  useLayoutEffect(() => void glideFrom(panel.current!, RISES_FROM), [])
+  useLayoutEffect(() => void glideFrom(panel.current!, RISES_FROM, motionMs), [motionMs])
   useImperativeHandle(scroller, () => ({
     scrollToEnd: () =>
       content.current?.scrollTo({ top: content.current.scrollHeight, behavior: 'smooth' }),
@@ -32,6 +37,7 @@ export function BottomPanel({ Handle, scroller, ...props }: BottomPanelProps): R
   const pull = usePull(panel, {
     direction: 'down',
     enabled: props.canPullAway,
+    motionMs,
     reach: () => panel.current!.offsetHeight,
     onPulled: arrived => void arrived.then(() => panel.current && close.current()),
   })

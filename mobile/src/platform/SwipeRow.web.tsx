@@ -4,12 +4,19 @@ import type { SwipeRowProps } from './pulled-props'
 
 export { Fragment as SwipeArea } from 'react'
 
-export function SwipeRow({ enabled, renderMark, onSwiped, children }: SwipeRowProps): ReactElement {
+export function SwipeRow({
+  enabled,
+  motionMs,
+  renderMark,
+  onSwiped,
+  children,
+}: SwipeRowProps): ReactElement {
   const row = useRef<HTMLDivElement>(null)
   const mark = useRef<HTMLDivElement>(null)
   const pull = usePull(row, {
     direction: 'left',
     enabled,
+    motionMs,
     reach: () => mark.current?.offsetWidth ?? 0,
     onPulled: (_arrived, goBack) => void onSwiped().finally(goBack),
   })

@@ -1,7 +1,6 @@
 // A browser moves a pulled element itself. The phones' animation libraries would run here on the
 // thread that draws, and be a third of a patron's download.
 import { useRef, type DOMAttributes, type PointerEvent, type RefObject } from 'react'
-import { MOTION_MS } from '@app/ui/tokens'
 
 /** A shorter move is a tap. */
 const STARTS_AFTER = 10
@@ -20,15 +19,20 @@ const DIRECTIONS = {
 }
 
 /** Glides from `transform` to where the element's style puts it. */
-export async function glideFrom(element: HTMLElement, transform: string): Promise<void> {
+export async function glideFrom(
+  element: HTMLElement,
+  transform: string,
+  duration: number,
+): Promise<void> {
   if (matchMedia('(prefers-reduced-motion: reduce)').matches) return
-  const timing = { duration: MOTION_MS, easing: 'ease-out' }
+  const timing = { duration, easing: 'ease-out' }
   await element.animate({ transform, offset: 0 }, timing).finished
 }
 
 interface Pull {
   direction: keyof typeof DIRECTIONS
   enabled: boolean
+  motionMs: number
   /** How far the element can go. */
   reach(): number
   /** It was let go of past half of its reach, and stays at the end until `goBack`. */
@@ -38,7 +42,7 @@ interface Pull {
 /** Gives the listeners for whatever `moved` is pulled by. */
 export function usePull(
   moved: RefObject<HTMLElement | null>,
-  { direction, enabled, reach, onPulled }: Pull,
+  { direction, enabled, motionMs, reach, onPulled }: Pull,
 ): DOMAttributes<HTMLElement> {
   const { along, transform } = DIRECTIONS[direction]
   const held = useRef<{ from: number; distance: number; speed: number; at: number }>(null)
@@ -48,7 +52,7 @@ export function usePull(
     if (!element) return
     const from = element.style.transform || 'none'
     element.style.transform = distance === 0 ? '' : transform(distance)
-    await glideFrom(element, from)
+    await glideFrom(element, from, motionMs)
   }
   const goBack = (): void => void glideTo(0)
 

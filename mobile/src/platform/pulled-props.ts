@@ -8,6 +8,7 @@ export interface BottomPanelProps extends Pick<ViewProps, 'style'> {
   Handle(): ReactElement
   /** The room that is always left above the panel. */
   topInset: number
+  motionMs: number
   canPullAway: boolean
   onPulledAway(): void
   scroller: Ref<{ scrollToEnd(): void }>
@@ -16,6 +17,8 @@ export interface BottomPanelProps extends Pick<ViewProps, 'style'> {
 
 export interface SwipeRowProps {
   enabled: boolean
+  /** A phone uses a spring instead. */
+  motionMs: number
   /** What a swipe to the left uncovers. */
   renderMark(): ReactElement
   /** The row stays aside until this settles. */

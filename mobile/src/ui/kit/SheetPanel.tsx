@@ -89,6 +89,7 @@ export default function SheetPanel({
         backdrop={<Scrim onPress={askToClose} />}
         Handle={Handle}
         topInset={insets.top + SPACE.gutter}
+        motionMs={MOTION_MS}
         canPullAway={!isHeld}
         onPulledAway={onClose}
         scroller={scroller}
