@@ -11,14 +11,12 @@ const storedBy = async page =>
 
 test("the side menu has each role's items", async () => {
   const server = await startServer()
-  const forPatrons = ['Map', 'My Requests', 'Settings', 'Sign out']
+  const hosting = ['Dashboard', 'Calendar', 'Venues', 'Songbooks', 'OpenKJ']
+  const singing = ['Map', 'My Requests']
   for (const [as, items] of [
     [null, ['Sign in', 'Settings']],
-    [await newGuest(server), forPatrons],
-    [
-      await newHost(server),
-      ['Dashboard', 'Calendar', 'Venues', 'Songbooks', 'OpenKJ', 'Subscription', ...forPatrons],
-    ],
+    [await newGuest(server), [...singing, 'Settings', 'Sign out']],
+    [await newHost(server), [...hosting, ...singing, 'Subscription', 'Settings', 'Sign out']],
   ]) {
     const page = await openApp(server, { as, path: 'settings', viewport: SMALL_PHONE })
     await see(page, 'Theme')
