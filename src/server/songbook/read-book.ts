@@ -1,4 +1,4 @@
-import { sql } from 'kysely'
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely'
 import { songLines, songsHeader } from '@domain/csv/write'
 import type { NumberedSong } from '@domain/search/pack'
 import { MB } from '@domain/sizes'
@@ -7,7 +7,7 @@ import { yieldToOthers } from '../common/background'
 import type { Parts } from '../common/threads'
 import type { Context } from '../db/context'
 import { prepared, type Placeholders } from '../db/prepared'
-import type { Db } from '../db/store'
+import type { Db, Tables } from '../db/store'
 import { conflict, notFound, Refusal } from '../http/refusal'
 import { isAvailable, readVenue, type Actor } from '../venues'
 import { ROW_COLUMNS, type BookToPack } from './book-tasks'
@@ -63,22 +63,35 @@ export async function findVenueBook(
 export const isLarge = ({ songCount, textBytes }: StoredBook): boolean =>
   songCount > 60_000 || textBytes > 3 * MB
 
-const SONGS_A_PAGE = 1000
+const NUMBERS_A_PAGE = 1000
+
+/**
+ * The next songs after a number. It asks for a range of numbers and not for a count, since just after
+ * an import PostgreSQL takes a book for small, and would sort all of it for every page.
+ */
+export function pageAfter(
+  db: Db,
+  songbookId: string | Expression<string>,
+  after: number | Expression<number>,
+): SelectQueryBuilder<Tables, 'songs', Required<NumberedSong>> {
+  const rest = db
+    .selectFrom('songs')
+    .where('songbookId', '=', songbookId)
+    .where('number', '>', after)
+  const next = rest.select(({ fn }) => fn.min('number').as('next'))
+  return rest
+    .select(ROW_COLUMNS)
+    .where('number', '<', sql<number>`${next} + ${sql.lit(NUMBERS_A_PAGE)}`)
+    .orderBy('number')
+}
 
 /** The database joins a page into one text, which is far quicker to fetch and pass on than its rows. */
 const joinedPage = prepared(
   (db, { songbookId, after }: Placeholders<{ songbookId: string; after: number }>) => {
     // `concat` takes a null for empty text.
     const cells = ROW_COLUMNS.flatMap(name => [sql.ref(name), sql.lit('\t')])
-    const page = db
-      .selectFrom('songs')
-      .select(ROW_COLUMNS)
-      .where('songbookId', '=', songbookId)
-      .where('number', '>', after)
-      .orderBy('number')
-      .limit(sql.lit(SONGS_A_PAGE))
     return db
-      .selectFrom(page.as('page'))
+      .selectFrom(pageAfter(db, songbookId, after).as('page'))
       .select([
         sql<string | null>`string_agg(concat(${sql.join(cells)}), '')`.as('text'),
         sql<number>`max("number")`.as('last'),
@@ -108,17 +121,10 @@ async function* joinedPages(db: Db, songbookId: string): AsyncGenerator<Uint8Arr
 /** A whole book in the order in which its songs were added. Others are answered between pages. */
 export async function* songPages(db: Db, songbookId: string): AsyncGenerator<NumberedSong[]> {
   for (let after = 0; ;) {
-    const page = await db
-      .selectFrom('songs')
-      .select(['number', 'artist', 'title', 'code', 'otherCodes', 'tags', 'addedAt'])
-      .where('songbookId', '=', songbookId)
-      .where('number', '>', after)
-      .orderBy('number')
-      .limit(SONGS_A_PAGE)
-      .execute()
-    if (page.length > 0) yield page
-    if (page.length < SONGS_A_PAGE) return
-    after = page[SONGS_A_PAGE - 1].number
+    const page = await pageAfter(db, songbookId, after).execute()
+    if (page.length === 0) return
+    yield page
+    after = page.at(-1)!.number
     await yieldToOthers()
   }
 }

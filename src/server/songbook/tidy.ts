@@ -17,6 +17,7 @@ import { eraseForgotten } from './erase'
 import { keepFormerNames } from './former-names'
 import { asHiddenSong, editHiddenList } from './hidden-lists'
 import { redirectMerged } from './merged-songs'
+import { pageAfter } from './read-book'
 import { findAlike, findByNumber, replaceSongs, withFingerprint } from './song-rows'
 import {
   checkRoom,
@@ -34,7 +35,6 @@ import { parseRules, readEntries } from './venue-book'
 
 const SONGS_A_PIECE = 250
 const MERGES_A_PIECE = 50
-const SONGS_A_READ = 5000
 
 /** The name that each of some songs is to have. */
 type Naming = { song: SongRow; name: SongName }[]
@@ -163,17 +163,13 @@ async function numbersByArtists(
 ): Promise<number[]> {
   const numbers: number[] = []
   for (let after = 0; ;) {
-    const page = await db
-      .selectFrom('songs')
+    const page = await pageAfter(db, songbookId, after)
+      .clearSelect()
       .select(['number', 'artist'])
-      .where('songbookId', '=', songbookId)
-      .where('number', '>', after)
-      .orderBy('number')
-      .limit(SONGS_A_READ)
       .execute()
+    if (page.length === 0) return numbers
     for (const { number, artist } of page) if (artists.has(artist)) numbers.push(number)
-    if (page.length < SONGS_A_READ) return numbers
-    after = page[SONGS_A_READ - 1].number
+    after = page.at(-1)!.number
     await yieldToOthers()
   }
 }
