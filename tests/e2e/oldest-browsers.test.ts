@@ -15,6 +15,7 @@ const HARMLESS = {
   'we check for it first': [
     'navigator.userActivation',
     'navigator.wakeLock',
+    'navigator.permissions',
     'Notification',
     'CompressionStream',
     '.requestPermission()',
@@ -27,7 +28,13 @@ const HARMLESS = {
     'window.cookieStore',
     'Error.captureStackTrace',
   ],
-  "an object's own method of that name": ['.dispose()', '.drop()', '.toArray()', '.when()'],
+  "an object's own method of that name": [
+    '.dispose()',
+    '.drop()',
+    '.grow()',
+    '.toArray()',
+    '.when()',
+  ],
   "joi builds it only for email's `multiple` option": ['pattern (?:(?<!\\\\s)\\\\s+)?['],
   "gesture-handler runs it only when a detector's userSelect, touchAction or enableContextMenu changes":
     ['.union()', '.intersection()', '.difference()'],
