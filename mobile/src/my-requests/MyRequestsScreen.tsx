@@ -5,7 +5,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off'
 import Moon from 'lucide-react-native/icons/moon'
 import Plus from 'lucide-react-native/icons/plus'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
-import { useState, type ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
 import { isOnStage } from '@domain/on-stage'
 import { finishedRequests, queueOf, soonestFirst } from '@domain/queue'
 import { isLive, isWaiting, type SongRequest } from '@domain/request'
@@ -65,6 +65,8 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
   const aheadOf = ({ sessionId, position }: SongRequest): SongRequest | undefined =>
     ownQueue.filter(own => own.sessionId === sessionId && own.position! < (position ?? 0)).at(-1)
   useNoteVenue(latest?.venueId, latest?.venueName)
+  // What is under a lone request waits a frame, so that the one just sent shows sooner.
+  const showsRest = useDeferredValue(true, live.length !== 1)
 
   function refresh(): void {
     setRefreshing(true)
@@ -124,28 +126,34 @@ export default function MyRequestsScreen({ navigation }: ScreenProps<'MyRequests
               {query.error?.status !== null && <ErrorNotice error={query.error} />}
               {latest && <BreakNotice venueId={latest.venueId} />}
               <Column>
-                {cards(live).flatMap((card, index) => (index === 0 ? [card, BANNER] : card))}
+                {cards(live).flatMap((card, index) =>
+                  index === 0 && showsRest ? [card, BANNER] : card,
+                )}
                 {live.length === 0 && BANNER}
               </Column>
-              {live.some(request => isWaiting(request.status)) && <HeadsUpButton />}
-              {latest && <SeeQueueButton venueId={latest.venueId} />}
-              {live.some(request => isWaiting(request.status)) && (
-                <Button
-                  label="Keep the screen on while I wait"
-                  icon={Moon}
-                  look="quiet"
-                  compact
-                  onPress={() => navigation.navigate('Waiting')}
-                />
+              {showsRest && (
+                <>
+                  {live.some(request => isWaiting(request.status)) && <HeadsUpButton />}
+                  {latest && <SeeQueueButton venueId={latest.venueId} />}
+                  {live.some(request => isWaiting(request.status)) && (
+                    <Button
+                      label="Keep the screen on while I wait"
+                      icon={Moon}
+                      look="quiet"
+                      compact
+                      onPress={() => navigation.navigate('Waiting')}
+                    />
+                  )}
+                  {over.length > 0 && (
+                    <Column>
+                      <SectionLabel>Earlier tonight</SectionLabel>
+                      {cards(over)}
+                    </Column>
+                  )}
+                  {!latest && <NoRequests />}
+                  <HostCodeButton requests={requests} />
+                </>
               )}
-              {over.length > 0 && (
-                <Column>
-                  <SectionLabel>Earlier tonight</SectionLabel>
-                  {cards(over)}
-                </Column>
-              )}
-              {!latest && <NoRequests />}
-              <HostCodeButton requests={requests} />
             </>
           )}
         </Loaded>
