@@ -27,7 +27,7 @@ test('the server answers a search until the device has its index, and never afte
   http.get.mockImplementation(async path =>
     path.endsWith('/highlights') ? { sung: [] } : search(),
   )
-  const client = new QueryClient()
+  const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })
   const unindexed = Songbook.of(pack)
   const { result, rerender } = renderHook(
     ({ book, query }) => useSongSearch(book, query, undefined, 'venue'),

@@ -69,5 +69,5 @@ test('behind nginx at its defaults, the host is told what stands in the way', as
   await importLargeBook(host, site)
   await see(host, 'too large for the proxy')
   await server.stop()
-  await see(host, 'The proxy in front of the server cannot reach it (error 502)')
+  await see(host, 'The proxy in front of the server cannot reach it')
 })

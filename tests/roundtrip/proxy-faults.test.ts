@@ -17,7 +17,7 @@ test.each([
   [404, 'Something else answered', false],
   [413, 'too large for the proxy', false],
   [418, 'answered with error 418', false],
-  [429, 'limiting calls', false],
+  [429, 'too much from this network', false],
   [502, 'cannot reach it', true],
   [504, 'gave up waiting', true],
   [200, 'The server did not answer', true],
