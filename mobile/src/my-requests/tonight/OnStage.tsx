@@ -18,9 +18,10 @@ import { useCurrentTurns } from './hooks'
 function useBreak(venueId: string): { title: string; message: string } | null {
   const venue = useVenue(venueId).data
   const now = useNow(5 * SECOND)
+  if (!venue?.session?.breakEndsAt) return null
   // Written like the singer's own time, which stands right under it.
-  const title = venue && describeBreak({ ...venue, twelveHour: usesTwelveHours() }, now)
-  return title ? { title, message: describeReturn(venue.session!.breakEndsAt!, now) } : null
+  const title = describeBreak({ ...venue, twelveHour: usesTwelveHours() }, now)
+  return title ? { title, message: describeReturn(venue.session.breakEndsAt, now) } : null
 }
 
 /** Draws nothing unless a break is on. */
