@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import { memo, type ReactElement } from 'react'
-import { StyleSheet, View, type TextInputProps } from 'react-native'
+import { memo, useRef, type ReactElement, type RefObject } from 'react'
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native'
 import { useColors } from '@app/ui/theme'
 import { SIZE, SPACE } from '@app/ui/tokens'
 import { IconButton } from './Button'
@@ -25,22 +25,24 @@ const Glass = memo(function SearchMark(): ReactElement {
 
 const Clear = memo(function ClearButton({
   onChangeText,
-}: Pick<Props, 'onChangeText'>): ReactElement {
+  field,
+}: Pick<Props, 'onChangeText'> & { field: RefObject<TextInput | null> }): ReactElement {
+  function clear(): void {
+    onChangeText('')
+    // In a browser this button has taken the focus, and the keyboard would go with it.
+    field.current?.focus()
+  }
   return (
-    <IconButton
-      label="Clear search"
-      icon={X}
-      look="bare"
-      onPress={() => onChangeText('')}
-      style={styles.clear}
-    />
+    <IconButton label="Clear search" icon={X} look="bare" onPress={clear} style={styles.clear} />
   )
 })
 
 export function SearchField({ label, ...input }: Props): ReactElement {
+  const field = useRef<TextInput>(null)
   return (
     <View style={styles.box}>
       <Input
+        ref={field}
         aria-label={label}
         placeholder={label}
         role="searchbox"
@@ -51,7 +53,7 @@ export function SearchField({ label, ...input }: Props): ReactElement {
         style={styles.input}
       />
       <Glass />
-      {input.value !== '' && <Clear onChangeText={input.onChangeText} />}
+      {input.value !== '' && <Clear onChangeText={input.onChangeText} field={field} />}
     </View>
   )
 }
