@@ -59,6 +59,7 @@ test('a patron searches, keeps a favourite and finds it again, offline after a r
   await toggle(page, 'Favourite: Scarborough Fair by Traditional').click()
   await saved
   await button(page, 'Clear search').click()
+  await page.getByRole('searchbox').and(page.locator(':focus')).waitFor()
   await toggle(page, 'Sing again').click()
   await see(page, '2 songs')
   await requestButton(page, 'Auld Lang Syne').waitFor()
@@ -97,6 +98,11 @@ test('the rail jumps to a letter of a long book, which scrolls on both ways from
   const place = await requestButton(page, 'D Song 1000').boundingBox()
   await addSongs(host, [{ artist: 'C Band', title: 'C Song 1500' }])
   await requestButton(page, 'C Song 1500').waitFor()
+  expect(await requestButton(page, 'D Song 1000').boundingBox()).toEqual(place)
+
+  const earlier = rows.slice(0, 500).map(row => row.replace('A Band', 'Another Band'))
+  await importCsv(host.http, ['artist,title', ...earlier].join('\n'), { notNew: 1 })
+  await see(page, '3,502 songs')
   expect(await requestButton(page, 'D Song 1000').boundingBox()).toEqual(place)
 
   for (const [distance, letter] of [

@@ -7,7 +7,7 @@ import { Text } from '@app/ui/kit/Text'
 import { themed } from '@app/ui/theme'
 import { MOTION_MS, SPACE } from '@app/ui/tokens'
 import { JumpRail, RAIL_WIDTH } from './JumpRail'
-import { INTRO_ROW, NEAR_ROW, rowsOf, sectionOfRow, type ListRow } from './rows'
+import { INTRO_ROW, NEAR_ROW, rowsOf, sectionOfRow, stretchAfterMove, type ListRow } from './rows'
 
 const FIRST_ROWS = 40
 const MORE_ROWS = 200
@@ -57,6 +57,22 @@ export function SongRows({
   // Otherwise going back to an earlier subject would take up its stretch again.
   if (!isCurrent && (grown.from > 0 || grown.to > FIRST_ROWS)) setStretch(stretch)
   if (sections.length === 0 && section > 0) setSection(0)
+
+  // An import can move the song at the top out of the stretch, which then goes with it.
+  const topSong = useRef<BookSong>(null)
+  const [listed, setListed] = useState(book)
+  if (book !== listed) {
+    setListed(book)
+    const song = sections.length > 0 && topSong.current
+    const [was, now] = [listed, book].map(of =>
+      song ? of.placeOf({ ...song, songId: song.id }) : null,
+    )
+    if (was !== null && now !== null) {
+      setStretch({ ...stretch, ...stretchAfterMove(stretch, was, now) })
+      setSection(sectionOfRow(sections, now))
+    }
+  }
+
   const hasIntro = intro !== undefined
   const rows = useMemo(
     () => rowsOf(selection, sections, stretch, { hasIntro, nearFrom }),
@@ -85,6 +101,7 @@ export function SongRows({
 
   const { jumps } = stretch
   useEffect(() => {
+    topSong.current = null
     // What lies above is added once the finger rests, and the list holds its place.
     const timer = setTimeout(() => {
       settled.current = true
@@ -94,7 +111,11 @@ export function SongRows({
   }, [subject, jumps, growUp])
 
   function followTopRow(row: ListRow): void {
-    if (settled.current) setSection(sectionOfRow(sections, row))
+    if (!settled.current) return
+    const top = sectionOfRow(sections, row)
+    const place = typeof row === 'number' ? row : sections[top].start
+    topSong.current = place > 0 ? book.songAt(place) : null
+    setSection(top)
   }
 
   // A key is new after a jump or a keystroke, or the list would follow a row to its new place.

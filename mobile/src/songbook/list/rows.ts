@@ -18,6 +18,12 @@ export interface Stretch {
   to: number
 }
 
+/** The stretch that still holds a song which has moved from `was` to `now`. */
+export function stretchAfterMove({ from, to }: Stretch, was: number, now: number): Stretch {
+  const shift = now >= from && now < to ? 0 : now - was
+  return { from: Math.max(0, from + shift), to: to + shift }
+}
+
 export function rowsOf(
   selection: Selection,
   sections: Section[],
