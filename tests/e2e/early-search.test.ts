@@ -1,11 +1,14 @@
 import { expect, test } from 'vitest'
+import { importCsv } from '@app/songbook/manage/api'
 import { button, openApp, see } from '../support/browser'
 import { newGuest, openNight } from '../support/scene'
 import { startServer } from '../support/server'
 
 test('a song is found and chosen before the book has come, and its coming disturbs nothing', async () => {
   const server = await startServer()
-  const { venue } = await openNight(server)
+  const { host, venue } = await openNight(server)
+  const reels = Array.from({ length: 120 }, (_, at) => `Fiddler,Reel ${at}`)
+  await importCsv(host.http, ['artist,title', ...reels].join('\n'))
   const page = await openApp(server, { as: await newGuest(server), path: 'settings' })
   let letBookCome
   const held = new Promise(resolve => (letBookCome = resolve))
@@ -16,6 +19,11 @@ test('a song is found and chosen before the book has come, and its coming distur
   const field = await page.getByRole('searchbox').elementHandle()
   await field.fill('danny')
   await see(page, '1 match')
+  await field.fill('reel')
+  await see(page, /First \d+ of 120 matches/)
+  await page.route('**/songs?q=grace', () => undefined)
+  await field.fill('grace')
+  await see(page, 'Searching…')
   await field.fill('')
   await see(page, 'Fetching the songbook')
   expect(await page.getByText('Danny Boy').count()).toBe(0)

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { MAX_QUERY_LENGTH } from '@domain/search/query'
 import type { Selection } from '@domain/search/search'
 import type { BookSong, Section, Songbook } from '@domain/search/songbook'
-import { counted } from '@domain/wording'
+import { counted, formatCount } from '@domain/wording'
 import { SearchField } from '@app/ui/kit/SearchField'
 import { Column } from '@app/ui/kit/Stack'
 import { EmptyState, LoadingState } from '@app/ui/kit/States'
@@ -33,7 +33,7 @@ interface Props {
   toolbar?: ReactNode
   /** Above the A–Z list. Keep it stable. */
   intro?: ReactElement
-  /** Under the results of a search. */
+  /** Under the results of a search, once they are all there. */
   afterResults?: ReactElement
   /** Inside something that has side margins of its own, such as a sheet. */
   flush?: boolean
@@ -47,7 +47,13 @@ interface Props {
 const NO_SECTIONS: Section[] = []
 const NO_SONGS: Selection = { length: 0, placeAt: index => index }
 
-function describeResults({ selection, matchCount, isUnfinished }: SearchResults): string {
+const isFirstPage = ({ selection, matchCount }: SearchResults): boolean =>
+  matchCount > selection.length
+
+function describeResults(results: SearchResults): string {
+  const { selection, matchCount, isUnfinished, isOutdated } = results
+  if (isOutdated) return 'Searching…'
+  if (isFirstPage(results)) return `First ${selection.length} of ${formatCount(matchCount)} matches`
   if (matchCount > 0) return counted(matchCount, 'match', 'matches')
   if (selection.length > 0) return 'No exact match · closest first'
   return isUnfinished ? ' ' : counted(0, 'match', 'matches')
@@ -76,7 +82,8 @@ export function SongList({
   const selection = found?.selection
   const sections = useMemo(() => book.sections(), [book])
   const gutter = flush ? 0 : SPACE.gutter
-  const ending = query ? afterResults : undefined
+  const isPartial = found && (found.isOutdated || isFirstPage(found))
+  const ending = query && !isPartial ? afterResults : undefined
 
   function describeList(): string {
     if (query && found) return describeResults(found)
@@ -94,7 +101,7 @@ export function SongList({
           {ending}
         </>
       )
-    if (found?.isUnfinished) return null
+    if (found?.isUnfinished || found?.isOutdated) return null
     return (
       <EmptyState
         icon={SearchX}

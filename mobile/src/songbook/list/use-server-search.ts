@@ -1,5 +1,5 @@
 // The server answers searches until the device has the book and has indexed it.
-import { keepPreviousData } from '@tanstack/react-query'
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import type { NumberedSong } from '@domain/search/pack'
 import { packSongs } from '@domain/search/packer'
@@ -16,7 +16,7 @@ import { songKeys } from '@app/songbook/keys'
 export function useServerSearch(
   venueId: string | undefined,
   query: string | false,
-): SongPage | undefined {
+): UseQueryResult<SongPage> {
   const asks = query !== false
   return useDeclared(
     declareQuery({
@@ -27,7 +27,7 @@ export function useServerSearch(
       gcTime: 0,
     }),
     { enabled: asks, placeholderData: asks ? keepPreviousData : undefined },
-  ).data
+  )
 }
 
 const toNumbered = (song: Song): NumberedSong => ({
@@ -54,6 +54,6 @@ export function useBookOrFound(
   venueId: string,
   query: string,
 ): Songbook {
-  const page = useServerSearch(venueId, !whole && query !== '' && query)
+  const page = useServerSearch(venueId, !whole && query !== '' && query).data
   return useMemo(() => whole ?? bookOfSongs(page?.items ?? []), [whole, page])
 }

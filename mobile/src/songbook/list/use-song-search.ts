@@ -17,6 +17,8 @@ export interface SearchResults {
   matchCount: number
   /** Near misses are still being looked for. */
   isUnfinished: boolean
+  /** These are the results of the search before, until the server answers. */
+  isOutdated?: boolean
 }
 
 const loadChinese = (): Promise<{ CHINESE_FORMS: CharacterForms }> =>
@@ -89,14 +91,14 @@ export function useServerResults(
   source: BookSource,
   query: string | false,
 ): SearchResults | null {
-  const page = useServerSearch(source, query)
+  const { data: page, isPlaceholderData: isOutdated } = useServerSearch(source, query)
   return useMemo(() => {
     if (!page) return null
     const places = page.items.flatMap(song => book.placeOf({ ...song, songId: song.id }) ?? [])
     const nearFrom = page.items.findIndex(song => song.near)
     const matchCount = nearFrom < 0 ? page.total : nearFrom
-    return { selection: selectionOf(places), matchCount, isUnfinished: false }
-  }, [book, page])
+    return { selection: selectionOf(places), matchCount, isUnfinished: false, isOutdated }
+  }, [book, page, isOutdated])
 }
 
 /** Searches on the device. Indexing a large book takes seconds, and until then the server answers. */
