@@ -38,3 +38,22 @@ test('a song is found and chosen before the book has come, and its coming distur
   await button(page, 'Send request').click()
   await see(page, 'Pending')
 })
+
+test('a download that keeps breaking stops no request, and is tried again unasked', async () => {
+  const server = await startServer()
+  const { venue } = await openNight(server)
+  server.inject('drop', /songs\/packed/, Infinity)
+  const page = await openApp(server, { as: await newGuest(server), path: `v/${venue.id}` })
+  await see(page, 'Not on this device yet')
+  expect(await page.getByText('Offline').count()).toBe(0)
+
+  await page.getByRole('searchbox').fill('daisy')
+  await page.getByRole('button', { name: /^Daisy Bell/ }).click()
+  await button(page, 'Send request').click()
+  await see(page, 'Pending')
+
+  await page.goBack()
+  await page.getByRole('searchbox').fill('')
+  server.clearFaults()
+  await see(page, '6 songs')
+})

@@ -6,8 +6,11 @@ import { useConnection } from './online'
 
 function recordOutcome(outcome: Outcome): void {
   const { method, path, status, proxyError, token, serverTime, tookMs } = outcome
-  // One refused write, such as an upload that is too large, says nothing of the connection.
-  if (method.toUpperCase() === 'GET' || proxyError?.code !== 'proxy_refused') {
+  // Neither says anything of the connection: an upload can be too large for a proxy, and Wi-Fi too
+  // weak for a songbook can still carry a request.
+  const isRefusedWrite = method.toUpperCase() !== 'GET' && proxyError?.code === 'proxy_refused'
+  const isBrokenDownload = outcome.isDownload && status === null
+  if (!isRefusedWrite && !isBrokenDownload) {
     useConnection.setState({
       serverAnswers: status !== null,
       proxyFault: proxyError?.message ?? null,

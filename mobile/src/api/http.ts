@@ -37,6 +37,7 @@ function proxyErrorOf({ status }: AxiosResponse): ApiError | null {
 export interface Outcome {
   method: string
   path: string
+  isDownload: boolean
   /** Null when nothing came back from our server. */
   status: number | null
   /** What answered in the server's place, if that was an error. */
@@ -92,7 +93,7 @@ export function createHttp(
 ): Http {
   async function send<Reply>(
     config: AxiosRequestConfig,
-    abortIsTimeout = false,
+    isDownload = false,
   ): Promise<AxiosResponse<Reply>> {
     const { serverUrl, token } = target()
     const startedAt = Date.now()
@@ -106,7 +107,8 @@ export function createHttp(
         headers: { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) },
       })
       .catch((error: unknown) => {
-        if (axios.isCancel(error) && !abortIsTimeout) throw error
+        // A download is aborted only when it stalls.
+        if (axios.isCancel(error) && !isDownload) throw error
         return null
       })
 
@@ -117,6 +119,7 @@ export function createHttp(
     onOutcome?.({
       method: config.method ?? 'GET',
       path: config.url ?? '',
+      isDownload,
       status: answer?.status ?? null,
       proxyError,
       token,

@@ -3,9 +3,11 @@ import { useEffect, useMemo, useState } from 'react'
 import type { CompactBook } from '@domain/search/compact'
 import type { Songbook } from '@domain/search/songbook'
 import type { WordIndex } from '@domain/search/word-index'
-import { MINUTE } from '@domain/time'
+import { MINUTE, SECOND } from '@domain/time'
 import { useAccount } from '@app/api/current-account'
 import { declareQuery, useDeclared, type DeclaredQuery } from '@app/api/declare-query'
+import { gotNoAnswer } from '@app/api/http'
+import { useOnline } from '@app/api/online'
 import { queryClient } from '@app/api/query-client'
 import { createSerialRunner, type SerialRunner } from '@app/lib/async'
 import type { BookSource } from './api'
@@ -13,6 +15,8 @@ import { songKeys } from './keys'
 import { indexBook, syncBook } from './stored-book'
 
 export type SongbookQuery = Pick<UseQueryResult<Songbook>, 'data' | 'error' | 'refetch'>
+
+const DOWNLOAD_AGAIN_AFTER = 5 * SECOND
 
 const syncRunners = new Map<string, SerialRunner>()
 
@@ -60,7 +64,11 @@ export const prefetchSongbook = (source: BookSource): void =>
  * an import does not start a download.
  */
 export function useSongbook(source: BookSource, { watching = true } = {}): SongbookQuery {
-  const { data, error, refetch } = useDeclared(bookQuery(source), { enabled: watching })
+  const online = useOnline()
+  const { data, error, refetch } = useDeclared(bookQuery(source), {
+    enabled: watching,
+    refetchInterval: ({ state }) => online && gotNoAnswer(state.error) && DOWNLOAD_AGAIN_AFTER,
+  })
 
   // A book from the device's storage has its index already.
   const pack = data?.canSearch ? undefined : data?.pack
