@@ -12,10 +12,7 @@ const brief = (songs, rejected) => ({
 
 async function byApi(lines, query = {}) {
   const { songs, rejected } = await readUpload(Buffer.from(lines.join('\n')), query)
-  return brief(
-    songs.map(({ song }) => song),
-    rejected,
-  )
+  return brief(songs, rejected)
 }
 
 function byApp(lines) {

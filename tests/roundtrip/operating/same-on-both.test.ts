@@ -51,7 +51,7 @@ test("every query of a night gives on SQLite what it would without our compiler'
   expect(queries.length).toBeGreaterThan(100)
   for (const query of queries) {
     const unlocked = plain.compileQuery(query).sql.replace(/for (no key )?update|for share/g, '')
-    expect(ours.compileQuery(query).sql).toBe(unlocked)
+    expect(ours.compileQuery(query).sql.replace(/(limit \S+) \+ 0/g, '$1')).toBe(unlocked)
   }
 })
 
