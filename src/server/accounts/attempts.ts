@@ -21,7 +21,8 @@ const hashOf = ({ email, deviceHash }: AttemptSource): string =>
   hashSecret(deviceHash ? `${email}\0${deviceHash}` : email)
 
 function tooManyAttempts(waitMs: number): Refusal {
-  const wait = counted(Math.ceil(waitMs / MINUTE), 'minute')
+  // A guess may have read the clock a moment before the one that began the window.
+  const wait = counted(Math.ceil(Math.min(waitMs, ATTEMPT_WINDOW) / MINUTE), 'minute')
   return new Refusal(429, 'too_many_attempts', `Too many wrong passwords. Try again in ${wait}.`)
 }
 
