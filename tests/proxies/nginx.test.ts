@@ -58,10 +58,13 @@ test('behind nginx at its defaults, the host is told what stands in the way', as
   await night.request(await newGuest(server, 'Ann'))
   await see(host, 'Scarborough Fair')
 
-  for (const status of [401, 404]) {
+  for (const [status, named] of [
+    [401, 'wants a sign-in of its own'],
+    [404, 'Something else answered'],
+  ]) {
     const isCall = url => !url.pathname.startsWith('/app/')
     await host.route(isCall, route => route.fulfill({ status, body: '<html>' }))
-    await see(host, `(error ${status})`)
+    await see(host, named)
     expect(await text(host, 'Scarborough Fair').isVisible()).toBe(true)
     await host.unroute(isCall)
   }
