@@ -4,10 +4,24 @@ import { log } from '@app/lib/log'
 import { appFile } from './server-address.web'
 import { HAS_WORKER, readyWorker } from './service-worker.web'
 
+const TYPING_PAUSE_MS = 400
+
+let lastKeyAt = -Infinity
+addEventListener('input', () => (lastKeyAt = performance.now()), { capture: true })
+
+async function untilTypingPauses(): Promise<void> {
+  while (performance.now() < lastKeyAt + TYPING_PAUSE_MS) {
+    await new Promise(resume => setTimeout(resume, TYPING_PAUSE_MS))
+  }
+}
+
 async function fetchScreens(role: Role): Promise<void> {
   const files: string[] = await (await fetch(appFile(`offline-${role}.json`))).json()
   // One at a time, so that they never crowd out a request on poor Wi-Fi.
-  for (const file of files) await (await fetch(appFile(file), { priority: 'low' })).blob()
+  for (const file of files) {
+    await untilTypingPauses()
+    await (await fetch(appFile(file), { priority: 'low' })).blob()
+  }
 }
 
 async function fetchAhead(role: Role): Promise<void> {

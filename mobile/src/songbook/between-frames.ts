@@ -24,10 +24,16 @@ export function useLatestJob<Result>(start: Start<Result>): {
     let isWanted = true
     const pause = (): Promise<unknown> =>
       isWanted ? BETWEEN_FRAMES.pause() : new Promise(() => undefined)
-    void runInSlices(start(), { ...BETWEEN_FRAMES, pause }).then(result => {
+    // The key or tap that asked for the work is painted first.
+    const frame = requestAnimationFrame(async () => {
+      await pause()
+      const result = await runInSlices(start(), { ...BETWEEN_FRAMES, pause })
       if (isWanted) setDone({ start, result })
     })
-    return () => void (isWanted = false)
+    return () => {
+      isWanted = false
+      cancelAnimationFrame(frame)
+    }
   }, [start])
   return { result: done?.result ?? null, isCurrent: done?.start === start }
 }
