@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 import { importCsv } from '@app/songbook/manage/api'
-import { button, openApp, see } from '../support/browser'
+import { button, openApp, see, text } from '../support/browser'
 import { newGuest, openNight } from '../support/scene'
 import { startServer } from '../support/server'
 
@@ -26,7 +26,7 @@ test('a song is found and chosen before the book has come, and its coming distur
   await see(page, 'Searching…')
   await field.fill('')
   await see(page, 'Fetching the songbook')
-  expect(await page.getByText('Danny Boy').count()).toBe(0)
+  expect(await text(page, 'Danny Boy').count()).toBe(0)
 
   await field.fill('daisy')
   await page.getByRole('button', { name: /^Daisy Bell/ }).click()

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest'
 import { MINUTE } from '@domain/time'
 import { notifyNext } from '@app/queue/api'
 import { changeVenue } from '@app/venues/api'
-import { button, LAPTOP, openApp, see, SMALL_PHONE } from '../support/browser'
+import { button, LAPTOP, openApp, see, SMALL_PHONE, text } from '../support/browser'
 import { row, topOf } from '../support/queue'
 import { expectQueue, nightWith } from '../support/queue-night'
 import { newGuest } from '../support/scene'
@@ -22,7 +22,7 @@ test('the queue runs itself, singers watch it, and a walk-up moves to a phone', 
   await see(phone, '1 song waiting')
   await request(guests[0], 1)
   await button(host, 'Walk-up').click()
-  await host.getByRole('dialog').getByText('Danny Boy').click()
+  await text(host.getByRole('dialog'), 'Danny Boy').click()
   await host.getByLabel('Singer name').fill('Walt')
   await button(host, 'Add to the queue').click()
   await expectQueue(host, ['Ann', 'Walt', 'Ann'])
@@ -71,7 +71,7 @@ test('on a laptop, a walk-up is typed without a click on either field', async ()
   await host.locator('[role=searchbox]:focus').waitFor()
   await host.keyboard.type('danny')
   await see(host, '1 match')
-  await host.getByRole('dialog').getByText('Danny Boy').click()
+  await text(host.getByRole('dialog'), 'Danny Boy').click()
   await host.getByLabel('Singer name').and(host.locator(':focus')).waitFor()
   await host.keyboard.type('Walt')
   await host.keyboard.press('Enter')
