@@ -82,7 +82,6 @@ export async function openApp(
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true })
 
-/** Screens lower in the stack stay in the page, hidden, so only what is visible counts. */
 /** Only what is in sight: covered screens, and the spare rows of a song list, keep their text. */
 export const text = (scope, content) => scope.getByText(content).filter({ visible: true }).first()
 

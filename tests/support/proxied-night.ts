@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
 import { expect } from 'vitest'
 import { button, LAPTOP, openApp, see, text } from './browser'
@@ -52,7 +53,13 @@ export async function expectToOpenOffline(page, url, words) {
 
 /** Imports a book whose upload is over nginx's usual 1 MB. */
 export async function importLargeBook(host, site) {
-  const rows = Array.from({ length: 5000 }, (_, at) => `Choir,${'La '.repeat(80)}${at}`)
+  // Hashes, so that it is still that large once the app has gzipped it.
+  const rows = Array.from({ length: 5000 }, (_, at) => {
+    const [artist, ...words] = [1, 2, 3, 4].map(word =>
+      hash('sha512', `${at} ${word}`, 'base64url'),
+    )
+    return `A${artist},T${words.join(' ')}`
+  })
   const buffer = Buffer.from(['artist,title', ...rows].join('\n'))
   await host.goto(`${site.url}/app/host/import`)
   const choosing = host.waitForEvent('filechooser')
