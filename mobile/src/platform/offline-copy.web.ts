@@ -1,5 +1,6 @@
 import type { Role } from '@domain/account'
 import { SECOND } from '@domain/time'
+import { pause } from '@app/lib/async'
 import { log } from '@app/lib/log'
 import { appFile } from './server-address.web'
 import { HAS_WORKER, readyWorker } from './service-worker.web'
@@ -10,9 +11,7 @@ let lastKeyAt = -Infinity
 addEventListener('input', () => (lastKeyAt = performance.now()), { capture: true })
 
 async function untilTypingPauses(): Promise<void> {
-  while (performance.now() < lastKeyAt + TYPING_PAUSE_MS) {
-    await new Promise(resume => setTimeout(resume, TYPING_PAUSE_MS))
-  }
+  while (performance.now() < lastKeyAt + TYPING_PAUSE_MS) await pause(TYPING_PAUSE_MS)
 }
 
 async function fetchScreens(role: Role): Promise<void> {
